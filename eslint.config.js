@@ -1,0 +1,61 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.js', '**/*.spec.js', 'test/**', 'server/test/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'e2e/output/', 'server/storage/', '**/*.d.ts']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+    rules: {
+      eqeqeq: 'error',
+      'max-lines': ['error', 250],
+      'max-params': ['error', 3],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // These rules parse dependencies, which is slow and misreads CommonJS packages.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['index.js', 'src/**', 'server/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            { target: ['./index.js', './src'], from: ['./dev', './server', './test'] },
+            { target: './server/src', from: ['./server/dev', './server/illustration'] },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', '__DEV__'],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'react/jsx-no-literals': 'error' },
+  },
+  {
+    files: ['server/**', 'scripts/**', 'e2e/**', '**/*.config.js'],
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    // Playwright names a fixture's callback parameter `use`.
+    files: ['e2e/**', 'server/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['src/**/*.test.js', 'dev/**/*.test.js', 'test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+]);

@@ -1,0 +1,1152 @@
+openapi: 3.1.0
+info:
+  title: Panelkin API
+  version: 1.0.0
+  description: >-
+    Text lengths count code points after trimming and NFC normalization. Image URLs are relative
+    to the server's root. Another user's resource answers 404. Any route can also answer
+    400 invalid_request, 401 unauthenticated, 404 not_found, 413 payload_too_large,
+    429 rate_limited and 500 internal_error.
+servers:
+  - url: /
+security:
+  - bearerToken: []
+
+x-photo-limits:
+  maxBytes: 15728640
+  maxPixels: 64000000
+  minShortSide: 512
+  maxStoredLongSide: 2048
+  maxSubjectCount: 6
+x-page-grids:
+  4: { columnCount: 2, rowCount: 2 }
+  6: { columnCount: 2, rowCount: 3 }
+  9: { columnCount: 3, rowCount: 3 }
+  12: { columnCount: 3, rowCount: 4 }
+  16: { columnCount: 4, rowCount: 4 }
+x-initial-free-credits: 2
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Reports whether the database is reachable.
+      security: []
+      responses:
+        '200':
+          description: Healthy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Creates an account with two free credits.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignUpRequest' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 email_taken.
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Starts a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LogInRequest' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 401 invalid_credentials.
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Ends the session and removes its device token.
+      responses:
+        '204':
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/providers:
+    get:
+      operationId: listIdentityProviders
+      summary: Lists the configured identity providers.
+      security: []
+      responses:
+        '200':
+          description: Providers.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/IdentityProvider' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/apple:
+    post:
+      operationId: logInWithApple
+      summary: Starts a session from an ID token issued by Apple.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IdentityTokenRequest' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 401 invalid_identity_token; 503 provider_unavailable.
+  /auth/google:
+    post:
+      operationId: logInWithGoogle
+      summary: Starts a session from an ID token issued by Google.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IdentityTokenRequest' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 401 invalid_identity_token; 503 provider_unavailable.
+  /auth/callback:
+    post:
+      operationId: forwardIdentityToken
+      summary: Receives a provider's form post and forwards it to the app.
+      description: >-
+        Redirects to panelkin://auth with id_token and state, or error and state, in the fragment.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema: { $ref: '#/components/schemas/IdentityCallbackRequest' }
+      responses:
+        '303':
+          description: Redirect to the app.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code. The reply is the same for an unknown address.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '204':
+          description: Accepted.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets a new password, ends every session and starts a new one.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetConfirmation' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 400 invalid_reset_code.
+  /account:
+    get:
+      operationId: getAccount
+      summary: Returns the signed-in user.
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateAccount
+      summary: Changes preferences.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountChanges' }
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAccount
+      summary: Deletes the account with all its photos, comics and links.
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /device-token:
+    put:
+      operationId: setDeviceToken
+      summary: Registers the session's device for push notifications.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceToken' }
+      responses:
+        '204':
+          description: Registered.
+        default:
+          $ref: '#/components/responses/Error'
+  /subscription:
+    post:
+      operationId: verifyPurchase
+      summary: Verifies a store purchase and binds it to the account.
+      description: >-
+        The purchase must carry the user's id as appAccountToken or obfuscatedExternalAccountId.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Purchase' }
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 422 invalid_receipt; 409 receipt_in_use; 503 store_unavailable.
+  /subscription/notifications/app-store:
+    post:
+      operationId: receiveAppStoreNotification
+      summary: Receives an App Store Server Notification, version 2.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AppStoreNotification' }
+      responses:
+        '204':
+          description: Processed.
+        default:
+          $ref: '#/components/responses/Error'
+  /subscription/notifications/google-play:
+    post:
+      operationId: receiveGooglePlayNotification
+      summary: Receives a Google Play developer notification through a Pub/Sub push.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GooglePlayNotification' }
+      responses:
+        '204':
+          description: Processed.
+        default:
+          $ref: '#/components/responses/Error'
+  /analytics/events:
+    post:
+      operationId: recordAnalyticsEvents
+      summary: Records anonymous events, only when the server runs in the EU region.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AnalyticsBatch' }
+      responses:
+        '204':
+          description: Accepted.
+        default:
+          $ref: '#/components/responses/Error'
+  /templates:
+    get:
+      operationId: listTemplates
+      summary: Lists story templates, translated by Accept-Language.
+      security: []
+      responses:
+        '200':
+          description: Templates in display order.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Template' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /styles:
+    get:
+      operationId: listStyles
+      summary: Lists global styles, then template looks, translated by Accept-Language.
+      security: []
+      responses:
+        '200':
+          description: Styles in display order.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Style' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /caption-languages:
+    get:
+      operationId: listCaptionLanguages
+      summary: Lists caption languages, translated by Accept-Language.
+      security: []
+      responses:
+        '200':
+          description: Languages.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/CaptionLanguage' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /story-ideas:
+    get:
+      operationId: listStoryIdeas
+      summary: Lists one-line stories, translated by Accept-Language.
+      security: []
+      responses:
+        '200':
+          description: Ideas.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/StoryIdea' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/detect:
+    post:
+      operationId: detectSubjects
+      summary: Finds people and pets in a photo. Stores nothing and calls no model server.
+      security: []
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/DetectionRequest' }
+      responses:
+        '200':
+          description: The subjects.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Detection' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 413 payload_too_large; 415 unsupported_format; 422 corrupt_image, photo_too_small, too_many_pixels, no_subject, too_many_subjects; 503 server_busy.
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Checks and stores a photo. A repeated upload returns the same photo.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/PhotoUpload' }
+      responses:
+        '201':
+          description: The photo.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: The errors of /photos/detect; 422 unsafe; 503 model_unavailable.
+  /comics:
+    get:
+      operationId: listComics
+      summary: Lists the user's comics, newest first.
+      parameters:
+        - name: cursor
+          in: query
+          description: The nextCursor of the previous page.
+          schema: { type: string, pattern: '^[0-9]{1,18}$' }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 100, default: 24 }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ComicList' }
+        '304':
+          description: Unchanged.
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createComic
+      summary: Reserves a credit and queues a render.
+      parameters:
+        - name: Idempotency-Key
+          in: header
+          required: true
+          description: A repeated key returns the first request's comic.
+          schema: { type: string, minLength: 1, maxLength: 200 }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ComicRequest' }
+      responses:
+        '201':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 402 no_credit; 404 photo_not_found; 409 idempotency_key_reused; 422 unsafe; 429 too_many_cancellations; 503 model_unavailable.
+  /comics/{id}:
+    get:
+      operationId: getComic
+      summary: Returns a comic. Polled during a render.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      responses:
+        '200':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        '304':
+          description: Unchanged.
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: renameComic
+      summary: Changes the title and recomposes the page.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ComicChanges' }
+      responses:
+        '200':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable.
+    delete:
+      operationId: deleteComic
+      summary: Deletes a comic, its images and its link. A running render is canceled first.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /comics/{id}/cancel:
+    post:
+      operationId: cancelComic
+      summary: Cancels a render and returns its free credit.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      responses:
+        '200':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_already_finished.
+  /comics/{id}/translate:
+    post:
+      operationId: translateComic
+      summary: Queues a translation of the title and captions.
+      description: >-
+        pendingCaptionLang is set until it ends. If captionLang has not changed by then, it failed.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TranslationRequest' }
+      responses:
+        '202':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished, comic_busy.
+  /comics/{id}/panels/{index}:
+    patch:
+      operationId: editCaption
+      summary: Changes a caption and recomposes the page.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - $ref: '#/components/parameters/PanelIndex'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PanelChanges' }
+      responses:
+        '200':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable.
+  /comics/{id}/panels/{index}/redo:
+    post:
+      operationId: redoPanel
+      summary: Redraws a failed panel of a partial comic, at no cost.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - $ref: '#/components/parameters/PanelIndex'
+      responses:
+        '202':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 panel_not_redoable; 410 photo_expired.
+  /comics/{id}/images/{fileName}:
+    get:
+      operationId: getComicImage
+      summary: Returns an image. Its content never changes; an edit gives a new file name.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - name: fileName
+          in: path
+          required: true
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        '304':
+          description: Unchanged.
+        default:
+          $ref: '#/components/responses/Error'
+  /comics/{id}/pdf:
+    get:
+      operationId: getComicPdf
+      summary: Returns the A4 page, or a book with a cover and one panel a page.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - name: layout
+          in: query
+          schema: { type: string, enum: [page, book], default: page }
+      responses:
+        '200':
+          description: The document.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished.
+  /comics/{id}/share:
+    post:
+      operationId: shareComic
+      summary: Returns the active link, creating one if there is none.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShareLink' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished.
+    delete:
+      operationId: stopSharingComic
+      summary: Revokes the active link.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      responses:
+        '204':
+          description: Revoked.
+        default:
+          $ref: '#/components/responses/Error'
+  /s/{slug}:
+    get:
+      operationId: getSharedPage
+      summary: Returns the read-only web page of a shared comic.
+      security: []
+      parameters:
+        - name: slug
+          in: path
+          required: true
+          schema: { type: string }
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
+        '410':
+          description: The comic is no longer shared.
+          content:
+            text/html:
+              schema: { type: string }
+        default:
+          $ref: '#/components/responses/Error'
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer }
+
+  parameters:
+    ComicId:
+      name: id
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    PanelIndex:
+      name: index
+      in: path
+      required: true
+      schema: { type: integer, minimum: 0, maximum: 15 }
+
+  responses:
+    Error:
+      description: An error with a stable code.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+
+  schemas:
+    Email: { type: string, format: email, maxLength: 254 }
+    Password: { type: string, minLength: 8, maxLength: 128 }
+    ResetCode: { type: string, pattern: '^[0-9]+$', minLength: 6, maxLength: 6 }
+    StoryText: { type: string, minLength: 5, maxLength: 200 }
+    SubjectName: { type: string, maxLength: 20, description: Empty for an unnamed subject. }
+    Title: { type: string, minLength: 1, maxLength: 60 }
+    CaptionText: { type: string, minLength: 1, maxLength: 90 }
+    PanelCount: { type: integer, enum: [4, 6, 9, 12, 16] }
+    AppLanguage: { type: string, enum: [en, de, fr, es, it, pt, ja, ko] }
+    LanguageCode: { type: string, pattern: '^[a-z]{2}$', description: One of /caption-languages. }
+    CatalogId: { type: string, pattern: '^[a-z0-9-]{1,40}$' }
+    Fraction: { type: number, minimum: 0, maximum: 1 }
+    Error:
+      type: object
+      additionalProperties: false
+      required: [error]
+      properties:
+        error: { $ref: '#/components/schemas/ErrorDetail' }
+    ErrorDetail:
+      type: object
+      additionalProperties: false
+      required: [code, message]
+      properties:
+        code:
+          {
+            type: string,
+            enum:
+              [
+                invalid_request,
+                unauthenticated,
+                not_found,
+                payload_too_large,
+                rate_limited,
+                internal_error,
+                server_busy,
+                model_unavailable,
+                email_taken,
+                invalid_credentials,
+                invalid_identity_token,
+                provider_unavailable,
+                invalid_reset_code,
+                invalid_receipt,
+                receipt_in_use,
+                store_unavailable,
+                unsupported_format,
+                corrupt_image,
+                photo_too_small,
+                too_many_pixels,
+                no_subject,
+                too_many_subjects,
+                unsafe,
+                no_credit,
+                photo_not_found,
+                photo_expired,
+                idempotency_key_reused,
+                too_many_cancellations,
+                comic_not_finished,
+                comic_already_finished,
+                comic_busy,
+                panel_not_redoable,
+              ],
+          }
+        message: { type: string }
+    Health:
+      type: object
+      additionalProperties: false
+      required: [status]
+      properties:
+        status: { type: string, enum: [ok] }
+    User:
+      type: object
+      additionalProperties: false
+      required:
+        [id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: [string, 'null'] }
+        createdAt: { type: string, format: date-time }
+        freeCreditsLeft: { type: integer }
+        isPro: { type: boolean }
+        proPlan: { type: [string, 'null'], enum: [weekly, monthly, annual, null] }
+        proExpiresAt: { type: [string, 'null'], format: date-time }
+        locale: { $ref: '#/components/schemas/AppLanguage' }
+        tourSeen: { type: boolean }
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    SignUpRequest:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+    LogInRequest:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { type: string, minLength: 1, maxLength: 128 }
+    IdentityProvider:
+      type: object
+      additionalProperties: false
+      required: [id, clientId, authorizationEndpoint, redirectUri, responseType, scopes]
+      properties:
+        id: { type: string, enum: [apple, google] }
+        clientId: { type: string }
+        authorizationEndpoint: { type: string }
+        redirectUri: { type: string }
+        responseType: { type: string }
+        scopes: { type: array, items: { type: string } }
+    IdentityTokenRequest:
+      type: object
+      additionalProperties: false
+      required: [idToken, nonce]
+      properties:
+        idToken: { type: string, minLength: 1, maxLength: 8192 }
+        nonce:
+          {
+            type: string,
+            minLength: 16,
+            maxLength: 200,
+            description: "Single use. The token's nonce claim is its SHA-256 hash in hex.",
+          }
+    IdentityCallbackRequest:
+      type: object
+      properties:
+        id_token: { type: string, maxLength: 8192 }
+        state: { type: string, maxLength: 200 }
+        error: { type: string, maxLength: 200 }
+    PasswordResetRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    PasswordResetConfirmation:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { $ref: '#/components/schemas/ResetCode' }
+        password: { $ref: '#/components/schemas/Password' }
+    AccountChanges:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        locale: { $ref: '#/components/schemas/AppLanguage' }
+        tourSeen: { type: boolean }
+    DeviceToken:
+      type: object
+      additionalProperties: false
+      required: [platform, token]
+      properties:
+        platform: { type: string, enum: [ios, android] }
+        token: { type: string, pattern: '^[A-Za-z0-9_:.-]+$', maxLength: 1024 }
+    Purchase:
+      type: object
+      additionalProperties: false
+      required: [store, token]
+      properties:
+        store: { type: string, maxLength: 20, description: app-store or google-play. }
+        token:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 20000,
+            description: A signed transaction or a purchase token.,
+          }
+    AppStoreNotification:
+      type: object
+      required: [signedPayload]
+      properties:
+        signedPayload: { type: string }
+    GooglePlayNotification:
+      type: object
+      required: [message]
+      properties:
+        message: { type: object, required: [data], properties: { data: { type: string } } }
+    AnalyticsBatch:
+      type: object
+      additionalProperties: false
+      required: [events]
+      properties:
+        events:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 50,
+            items: { $ref: '#/components/schemas/AnalyticsEvent' },
+          }
+    AnalyticsEvent:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name:
+          {
+            type: string,
+            enum:
+              [
+                tour_completed,
+                template_viewed,
+                style_viewed,
+                signed_in,
+                photo_selected,
+                render_started,
+                render_canceled,
+                comic_shared,
+                comic_exported,
+                paywall_viewed,
+                purchase_completed,
+              ],
+          }
+        properties: { $ref: '#/components/schemas/AnalyticsProperties' }
+    AnalyticsProperties:
+      type: object
+      description: No property takes free text. Ids must exist in the catalog.
+      additionalProperties: false
+      properties:
+        templateId: { $ref: '#/components/schemas/CatalogId' }
+        styleId: { $ref: '#/components/schemas/CatalogId' }
+        panelCount: { $ref: '#/components/schemas/PanelCount' }
+        captionLang: { $ref: '#/components/schemas/LanguageCode' }
+        subjectCount: { type: integer, minimum: 0, maximum: 6 }
+        plan: { type: string, enum: [weekly, monthly, annual] }
+        method:
+          { type: string, enum: [email, apple, google, camera, library, image, link, page, book] }
+    Template:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          title,
+          genre,
+          tagline,
+          outline,
+          defaultStyleId,
+          lookStyleId,
+          thumbUrl,
+          coverUrl,
+          sampleUrls,
+          order,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/CatalogId' }
+        title: { type: string }
+        genre: { type: string }
+        tagline: { type: string }
+        outline: { type: array, items: { type: string } }
+        defaultStyleId: { $ref: '#/components/schemas/CatalogId' }
+        lookStyleId: { type: [string, 'null'] }
+        thumbUrl: { type: string }
+        coverUrl: { type: string }
+        sampleUrls: { type: array, items: { type: string } }
+        order: { type: integer }
+    Style:
+      type: object
+      additionalProperties: false
+      required: [id, name, description, kind, promptKey, thumbUrl, sampleUrls]
+      properties:
+        id: { $ref: '#/components/schemas/CatalogId' }
+        name: { type: string }
+        description: { type: string }
+        kind: { type: string, enum: [global, template] }
+        promptKey: { type: string }
+        thumbUrl: { type: string }
+        sampleUrls: { type: array, items: { type: string } }
+    CaptionLanguage:
+      type: object
+      additionalProperties: false
+      required: [code, name, nativeName, englishName, isRightToLeft]
+      properties:
+        code: { $ref: '#/components/schemas/LanguageCode' }
+        name: { type: string }
+        nativeName: { type: string }
+        englishName: { type: string }
+        isRightToLeft: { type: boolean }
+    StoryIdea:
+      type: object
+      additionalProperties: false
+      required: [id, label, storyText]
+      properties:
+        id: { type: string }
+        label: { type: string }
+        storyText: { $ref: '#/components/schemas/StoryText' }
+    BoundingBox:
+      type: object
+      description: Fractions of the upright photo's width and height.
+      additionalProperties: false
+      required: [x, y, width, height]
+      properties:
+        x: { $ref: '#/components/schemas/Fraction' }
+        y: { $ref: '#/components/schemas/Fraction' }
+        width: { $ref: '#/components/schemas/Fraction' }
+        height: { $ref: '#/components/schemas/Fraction' }
+    Subject:
+      type: object
+      additionalProperties: false
+      required: [kind, boundingBox]
+      properties:
+        kind: { type: string, enum: [person, pet] }
+        boundingBox: { $ref: '#/components/schemas/BoundingBox' }
+    DetectionRequest:
+      type: object
+      additionalProperties: false
+      required: [photo]
+      properties:
+        photo: { type: string, format: binary, description: A JPEG or PNG file. }
+    PhotoUpload:
+      type: object
+      additionalProperties: false
+      required: [photo]
+      properties:
+        photo: { type: string, format: binary, description: A JPEG or PNG file. }
+        subjects:
+          {
+            type: string,
+            maxLength: 4000,
+            description: 'A JSON array of Subject that replaces the detected list. Detected subjects that it omits are blurred.',
+          }
+    Detection:
+      type: object
+      additionalProperties: false
+      required: [subjectCount, subjects]
+      properties:
+        subjectCount: { type: integer }
+        subjects:
+          {
+            type: array,
+            description: 'Left to right, by the centre of the box.',
+            items: { $ref: '#/components/schemas/Subject' },
+          }
+    Photo:
+      type: object
+      additionalProperties: false
+      required: [id, subjectCount, subjects]
+      properties:
+        id: { type: string, format: uuid }
+        subjectCount: { type: integer }
+        subjects:
+          {
+            type: array,
+            description: 'Left to right, by the centre of the box.',
+            items: { $ref: '#/components/schemas/Subject' },
+          }
+    ComicRequest:
+      type: object
+      description: Takes exactly one of templateId and storyText. A look needs its own template.
+      additionalProperties: false
+      required: [photoId, styleId, panelCount, captionLang]
+      properties:
+        photoId: { type: string, format: uuid }
+        templateId: { $ref: '#/components/schemas/CatalogId' }
+        storyText: { $ref: '#/components/schemas/StoryText' }
+        subjectNames:
+          {
+            type: array,
+            maxItems: 6,
+            default: [],
+            description: In the order of the photo's subjects.,
+            items: { $ref: '#/components/schemas/SubjectName' },
+          }
+        styleId: { $ref: '#/components/schemas/CatalogId' }
+        panelCount: { $ref: '#/components/schemas/PanelCount' }
+        captionLang: { $ref: '#/components/schemas/LanguageCode' }
+    ComicChanges:
+      type: object
+      additionalProperties: false
+      required: [title]
+      properties:
+        title: { $ref: '#/components/schemas/Title' }
+    PanelChanges:
+      type: object
+      additionalProperties: false
+      required: [captionText]
+      properties:
+        captionText: { $ref: '#/components/schemas/CaptionText' }
+    TranslationRequest:
+      type: object
+      additionalProperties: false
+      required: [captionLang]
+      properties:
+        captionLang: { $ref: '#/components/schemas/LanguageCode' }
+    Panel:
+      type: object
+      additionalProperties: false
+      required: [index, status, captionText, imageUrl, attempts]
+      properties:
+        index: { type: integer }
+        status: { type: string, enum: [pending, done, failed] }
+        captionText: { type: string, description: Empty until the script is written. }
+        imageUrl: { type: [string, 'null'] }
+        attempts: { type: integer }
+    Comic:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          userId,
+          title,
+          photoId,
+          templateId,
+          storyText,
+          subjectNames,
+          styleId,
+          panelCount,
+          captionLang,
+          status,
+          failureCode,
+          panelsDone,
+          estimatedSecondsLeft,
+          isUpdating,
+          pendingCaptionLang,
+          pageImageKey,
+          pageImageUrl,
+          previewImageUrl,
+          thumbnailUrl,
+          shareSlug,
+          creditUsed,
+          createdAt,
+          updatedAt,
+          panels,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        title: { $ref: '#/components/schemas/Title' }
+        photoId: { type: string, format: uuid }
+        templateId: { type: [string, 'null'] }
+        storyText: { type: [string, 'null'] }
+        subjectNames: { type: array, items: { type: string } }
+        styleId: { type: string }
+        panelCount: { $ref: '#/components/schemas/PanelCount' }
+        captionLang: { $ref: '#/components/schemas/LanguageCode' }
+        status: { type: string, enum: [queued, rendering, done, partial, failed, canceled] }
+        failureCode: { type: [string, 'null'], enum: [unsafe, render_failed, null] }
+        panelsDone: { type: integer }
+        estimatedSecondsLeft:
+          {
+            type: [integer, 'null'],
+            description: As of the last finished panel; null before the first.,
+          }
+        isUpdating: { type: boolean, description: A redo or a translation is running. }
+        pendingCaptionLang: { type: [string, 'null'] }
+        pageImageKey: { type: [string, 'null'] }
+        pageImageUrl: { type: [string, 'null'], description: 2480 x 3508 pixels. }
+        previewImageUrl: { type: [string, 'null'], description: The page at screen size. }
+        thumbnailUrl: { type: [string, 'null'] }
+        shareSlug: { type: [string, 'null'] }
+        creditUsed: { type: string, enum: [free, pro] }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+        panels:
+          {
+            type: array,
+            description: A canceled comic keeps only the panels that had finished.,
+            items: { $ref: '#/components/schemas/Panel' },
+          }
+    ComicList:
+      type: object
+      additionalProperties: false
+      required: [comics, nextCursor]
+      properties:
+        comics: { type: array, items: { $ref: '#/components/schemas/Comic' } }
+        nextCursor: { type: [string, 'null'] }
+    ShareLink:
+      type: object
+      additionalProperties: false
+      required: [slug, url]
+      properties:
+        slug: { type: string, minLength: 10, maxLength: 10 }
+        url: { type: string }
