@@ -1,0 +1,31 @@
+import { ModelResponseError, ModelUnavailableError } from '../model-clients/model-errors.js';
+import { ApiError } from './api-error.js';
+
+const CODES_BY_STATUS = { 401: 'unauthenticated', 404: 'not_found', 413: 'payload_too_large' };
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof ModelUnavailableError || error instanceof ModelResponseError) {
+    return new ApiError(503, 'model_unavailable', 'A model server gave no usable answer. Retry.');
+  }
+  // The validator and the body parsers set a 4xx status on their errors.
+  if (error.status >= 400 && error.status < 500) {
+    return new ApiError(
+      error.status,
+      CODES_BY_STATUS[error.status] ?? 'invalid_request',
+      error.message,
+    );
+  }
+  return new ApiError(500, 'internal_error', 'The server failed. Retry the request.');
+}
+
+export function createErrorHandler(logger) {
+  // eslint-disable-next-line max-params -- Express identifies an error handler by its four parameters.
+  return (error, request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, code, message, retryAfterSeconds } = convertToApiError(error);
+    if (status >= 500) logger.error({ error, route: request.route?.path }, 'Request failed');
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+    response.status(status).set('Cache-Control', 'no-store').json({ error: { code, message } });
+  };
+}

@@ -1,0 +1,65 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseCronItems, run } from 'graphile-worker';
+import { createQueueLogger } from './queue.js';
+import { startHeartbeat } from './worker-heartbeat.js';
+
+const RESTART_DELAY_MS = 1000;
+
+async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
+  const { configuration, logger } = context;
+  let stopHeartbeat;
+  const events = new EventEmitter().on('pool:create', ({ workerPool }) => {
+    stopHeartbeat = startHeartbeat(context, workerPool.id);
+  });
+  const runner = await run({
+    connectionString: configuration.databaseUrl,
+    concurrency: configuration.workerConcurrency,
+    maxPoolSize: 5,
+    pollInterval: 1000,
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 1,
+    // Unbatched, a failure to record a job's result is an unhandled rejection. Batched, it stops the pool.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    logger: createQueueLogger(logger),
+    parsedCronItems: parseCronItems(cronItems),
+    taskList,
+    events,
+  });
+
+  let stopping;
+  const stopRunner = () => {
+    stopping = runner.stop().catch((error) => logger.warn({ error }, 'Worker pool had stopped'));
+  };
+  if (stopSignal.aborted) stopRunner();
+  stopSignal.addEventListener('abort', stopRunner);
+  try {
+    await runner.promise;
+    await stopping;
+  } finally {
+    stopSignal.removeEventListener('abort', stopRunner);
+    await stopHeartbeat();
+  }
+}
+
+/** Runs jobs until `stop`. A pool that a database outage ends is replaced by a new one. */
+export function startWorker(context, jobDefinitions) {
+  const stopController = new AbortController();
+
+  async function runUntilStopped() {
+    while (!stopController.signal.aborted) {
+      await runWorkerPool(context, jobDefinitions, stopController.signal).catch((error) =>
+        context.logger.error({ error }, 'Worker pool failed'),
+      );
+      if (!stopController.signal.aborted) await sleep(RESTART_DELAY_MS);
+    }
+  }
+
+  const running = runUntilStopped();
+  return {
+    async stop() {
+      stopController.abort();
+      await running;
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
+import { createFakeVendorServices } from '../../dev/fake-vendor-services.js';
+import { startApplication } from '../../src/application.js';
+import { loadConfiguration } from '../../src/infrastructure/configuration.js';
+import { createLogger } from '../../src/infrastructure/logger.js';
+import { createStorage } from '../../src/infrastructure/storage.js';
+import { createImageModel } from '../../src/model-clients/image-model.js';
+import { createStoryModel } from '../../src/model-clients/story-model.js';
+import { signUp } from './api-client.js';
+import { createTestEnvironment } from './test-environment.js';
+import { waitUntil } from './wait-until.js';
+
+// The real detector takes seconds to load, so only the photo tests pass it in.
+const singlePersonDetector = {
+  detectSubjects: async () => [
+    { kind: 'person', boundingBox: { x: 0.35, y: 0.12, width: 0.18, height: 0.22 } },
+  ],
+  close: async () => {},
+};
+
+/**
+ * Starts the API and a worker on a new database, with response validation on.
+ * `settings` overrides environment variables, and `services` overrides services.
+ */
+export async function startTestServer({ settings, services } = {}) {
+  const environment = await createTestEnvironment();
+  const fakeModels = await startFakeModelServer({
+    port: 0,
+    storyDelayMs: 0,
+    imageDelayMs: 0,
+    isIllustrated: false,
+  });
+  const configuration = loadConfiguration({
+    ...environment.settings,
+    STORY_MODEL_URL: fakeModels.url,
+    IMAGE_MODEL_URL: fakeModels.url,
+    WORKER_CONCURRENCY: '4',
+    ...settings,
+  });
+  const logLines = [];
+  const { context, port, stop } = await startApplication({
+    configuration,
+    httpOptions: { validateResponses: true },
+    services: {
+      logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+      storage: createStorage(configuration.storage),
+      storyModel: createStoryModel(configuration.storyModel),
+      imageModel: createImageModel(configuration.imageModel),
+      subjectDetector: singlePersonDetector,
+      ...createFakeVendorServices(),
+      ...services,
+    },
+  });
+  const url = `http://127.0.0.1:${port}`;
+
+  /** Makes every delayed job due now, in place of waiting out its backoff. */
+  const skipJobDelays = () =>
+    context.database.raw(`
+      select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+      from graphile_worker.jobs where run_at > now() and locked_at is null;
+      notify "jobs:insert", '{"count": 4}'`);
+
+  return {
+    url,
+    context,
+    fakeModels,
+    logLines,
+    skipJobDelays,
+    request: supertest(url),
+    listStoredKeys: environment.listStoredKeys,
+    signUp: (email) => signUp(url, email),
+    listModelRequests: (task) => fakeModels.requests.filter((request) => request.task === task),
+
+    /** Runs every queued job, retries included, until the queue is empty. */
+    drainJobs: () =>
+      waitUntil(async () => {
+        await skipJobDelays();
+        return !(await context.database('graphile_worker.jobs').first('id'));
+      }),
+
+    async stop() {
+      await stop();
+      await fakeModels.close();
+      await environment.remove();
+    },
+  };
+}
+
+/** One server for a test file. `getOptions` may be async. The fake models are reset for each test. */
+export function useTestServer(getOptions = () => ({})) {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(await getOptions()));
+  });
+  beforeEach(() => {
+    server.fakeModels.reset();
+  });
+  afterAll(() => server.stop?.());
+  return server;
+}
