@@ -1,0 +1,45 @@
+import { findTemplate } from '../catalog/templates.js';
+import { updateComic, updatePanel } from '../comics/comic-repository.js';
+import { isInProgress } from '../comics/comic-status.js';
+import { ModelRefusalError, ModelResponseError } from '../model-clients/model-errors.js';
+import { writeScript } from '../prompts/write-script.js';
+import { loadComicReferences } from './comic-references.js';
+import { enqueuePanel } from './render-jobs.js';
+import { failComic } from './settle-comic.js';
+
+async function requestScript(context, { comic, signal }) {
+  const { subjects } = await loadComicReferences(context, comic);
+  const { templateId, storyText, panelCount, captionLang } = comic;
+  const premise = templateId ? { template: findTemplate(templateId) } : { storyText };
+  return writeScript(context.storyModel, { ...premise, subjects, panelCount, captionLang, signal });
+}
+
+async function saveScript(transaction, comicId, { title, panels }) {
+  for (const [index, { caption, ...script }] of panels.entries()) {
+    await updatePanel(transaction, { comicId, index }, { captionText: caption, script });
+  }
+  await updateComic(transaction, comicId, { title, scriptWrittenAt: transaction.fn.now() });
+  await enqueuePanel(transaction, { comicId, index: 0 });
+}
+
+/** @type {import('./render-step.js').RenderStep} */
+export const scriptStep = {
+  isDue: (comic) => isInProgress(comic) && !comic.scriptWrittenAt,
+
+  async run(context, job) {
+    const { comic, commit } = job;
+    await commit((transaction) => updateComic(transaction, comic.id, { status: 'rendering' }));
+    try {
+      const script = await requestScript(context, job);
+      await commit((transaction) => saveScript(transaction, comic.id, script));
+    } catch (error) {
+      const isRefusal = error instanceof ModelRefusalError;
+      if (!isRefusal && !(error instanceof ModelResponseError)) throw error;
+      context.logger.warn({ error, comicId: comic.id }, 'The story model gave no valid script');
+      const failureCode = isRefusal ? 'unsafe' : 'render_failed';
+      await commit((transaction, lockedComic) => failComic(transaction, lockedComic, failureCode));
+    }
+  },
+
+  abandon: (context, { commit }) => commit(failComic),
+};
