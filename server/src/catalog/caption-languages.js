@@ -4,6 +4,8 @@ const CAPTION_LANGUAGE_CODES =
     ' ',
   );
 
+const RIGHT_TO_LEFT_CODES = ['ar', 'he', 'fa'];
+
 /** Returns the name of the language `code` in `displayLanguage`, capitalized for a list. */
 export function getLanguageName(code, displayLanguage) {
   const name = new Intl.DisplayNames(displayLanguage, { type: 'language' }).of(code);
@@ -14,6 +16,7 @@ export const CAPTION_LANGUAGES = CAPTION_LANGUAGE_CODES.map((code) => ({
   code,
   englishName: getLanguageName(code, 'en'),
   nativeName: getLanguageName(code, code),
+  isRightToLeft: RIGHT_TO_LEFT_CODES.includes(code),
 }));
 
 export function findCaptionLanguage(code) {

@@ -1,4 +1,4 @@
-import { readCatalogText } from './catalog-text.js';
+import { getCatalogText } from './catalog-text.js';
 
 // In display order. `setting` is model input only, so it has no translation.
 const TEMPLATE_DEFINITIONS = [
@@ -85,7 +85,7 @@ const TEMPLATE_DEFINITIONS = [
   },
 ];
 
-const englishText = readCatalogText('en').templates;
+const englishText = getCatalogText('en').templates;
 
 /** Templates with their English `title`, `genre`, `tagline` and `beats`. */
 export const TEMPLATES = TEMPLATE_DEFINITIONS.map((definition) => ({

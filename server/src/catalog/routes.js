@@ -1,0 +1,35 @@
+import express, { Router } from 'express';
+import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
+import { ART_DIRECTORY, ART_ROUTE, computeArtVersion } from './catalog-art.js';
+import { negotiateLanguage } from './catalog-text.js';
+import { listCaptionLanguages, listStoryIdeas, listStyles, listTemplates } from './list-catalog.js';
+
+export function createCatalogArtRouter() {
+  return Router().use(
+    ART_ROUTE,
+    express.static(ART_DIRECTORY, { immutable: true, maxAge: '1y', redirect: false }),
+  );
+}
+
+/** The catalog changes only with a deployment, so each translation is built once, at startup. */
+function createListHandler(listEntries, artVersion) {
+  const entriesByLanguage = new Map(
+    APP_LANGUAGES.map((language) => [language, listEntries(language, artVersion)]),
+  );
+  return (request, response) => {
+    const language = negotiateLanguage(request);
+    response
+      .vary('Accept-Language')
+      .set({ 'Content-Language': language, 'Cache-Control': 'no-cache' })
+      .json(entriesByLanguage.get(language));
+  };
+}
+
+export function createCatalogRouter() {
+  const artVersion = computeArtVersion(ART_DIRECTORY);
+  return Router()
+    .get('/templates', createListHandler(listTemplates, artVersion))
+    .get('/styles', createListHandler(listStyles, artVersion))
+    .get('/caption-languages', createListHandler(listCaptionLanguages))
+    .get('/story-ideas', createListHandler(listStoryIdeas));
+}
