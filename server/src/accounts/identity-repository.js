@@ -1,0 +1,34 @@
+const IDENTITY_LOCK_NAMESPACE = 4;
+
+/** Returns false when the nonce was used before. The row outlives any token that carries it. */
+export async function consumeNonce(database, nonceHash) {
+  const rows = await database('usedNonces')
+    .insert({ nonceHash, expiresAt: database.raw("now() + interval '1 day'") })
+    .onConflict()
+    .ignore()
+    .returning('nonceHash');
+  return rows.length > 0;
+}
+
+export async function deleteExpiredNonces(database) {
+  await database('usedNonces').where('expiresAt', '<=', database.fn.now()).delete();
+}
+
+/** An advisory lock, since a first sign-in has no row to lock. */
+export async function lockIdentity(transaction, { provider, subject }) {
+  await transaction.raw('select pg_advisory_xact_lock(?, hashtext(?))', [
+    IDENTITY_LOCK_NAMESPACE,
+    `${provider}:${subject}`,
+  ]);
+}
+
+export function findIdentityUser(transaction, { provider, subject }) {
+  return transaction('users')
+    .whereIn('id', transaction('identities').where({ provider, subject }).select('userId'))
+    .forKeyShare()
+    .first();
+}
+
+export async function insertIdentity(database, { provider, subject, userId }) {
+  await database('identities').insert({ provider, subject, userId });
+}

@@ -1,0 +1,111 @@
+import { pick } from 'es-toolkit';
+import { Router } from 'express';
+import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
+import { deleteAccount } from './delete-account.js';
+import { logInWithIdentity } from './identity-login.js';
+import { logIn, signUp } from './password-login.js';
+import { confirmPasswordReset, requestPasswordReset } from './password-reset.js';
+import { serializeUser } from './serialize-user.js';
+import { deleteSession } from './session-repository.js';
+import { findUser, updateUser } from './user-repository.js';
+
+const CALLBACK_PATH = '/auth/callback';
+const APP_REDIRECT_URL = 'panelkin://auth';
+
+const getEmail = (request) => request.body.email.toLowerCase();
+const getLocale = (request) => request.acceptsLanguages(APP_LANGUAGES) || APP_LANGUAGES[0];
+
+function sendSession(response, { token, user }) {
+  response.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
+}
+
+function addPasswordRoutes(router, context) {
+  const { rateLimiter } = context;
+
+  router.post('/auth/signup', async (request, response) => {
+    await rateLimiter.consume('signUpByAddress', request.ip);
+    const fields = { ...request.body, email: getEmail(request), locale: getLocale(request) };
+    sendSession(response.status(201), await signUp(context, fields));
+  });
+
+  router.post('/auth/login', async (request, response) => {
+    const email = getEmail(request);
+    await rateLimiter.consume('logInByAddress', request.ip);
+    await rateLimiter.consume('logInByEmail', email);
+    sendSession(response, await logIn(context, { ...request.body, email }));
+  });
+
+  router.post('/auth/password-reset', async (request, response) => {
+    const email = getEmail(request);
+    await rateLimiter.consume('passwordResetByAddress', request.ip);
+    await rateLimiter.consume('passwordResetByEmail', email);
+    await requestPasswordReset(context, email);
+    response.status(204).end();
+  });
+
+  router.post('/auth/password-reset/confirm', async (request, response) => {
+    await rateLimiter.consume('passwordResetByAddress', request.ip);
+    const confirmation = { ...request.body, email: getEmail(request) };
+    sendSession(response, await confirmPasswordReset(context, confirmation));
+  });
+}
+
+function addIdentityRoutes(router, context) {
+  const { configuration, identityProviders, rateLimiter } = context;
+
+  router.get('/auth/providers', (request, response) => {
+    const redirectUri = configuration.publicUrl + CALLBACK_PATH;
+    response.json(
+      Object.entries(identityProviders).map(([id, { authorizationRequest }]) => ({
+        id,
+        redirectUri,
+        ...authorizationRequest,
+      })),
+    );
+  });
+
+  for (const provider of ['apple', 'google']) {
+    router.post(`/auth/${provider}`, async (request, response) => {
+      await rateLimiter.consume('logInByAddress', request.ip);
+      const credentials = { ...request.body, provider, locale: getLocale(request) };
+      sendSession(response, await logInWithIdentity(context, credentials));
+    });
+  }
+
+  router.post(CALLBACK_PATH, (request, response) => {
+    const fragment = new URLSearchParams(pick(request.body, ['id_token', 'error', 'state']));
+    response.set('Cache-Control', 'no-store').redirect(303, `${APP_REDIRECT_URL}#${fragment}`);
+  });
+}
+
+function addAccountRoutes(router, context) {
+  const { database } = context;
+
+  router.post('/auth/logout', async (request, response) => {
+    await deleteSession(database, request.sessionTokenHash);
+    response.status(204).end();
+  });
+
+  router.get('/account', async (request, response) => {
+    const user = await findUser(database, request.userId);
+    response.set('Cache-Control', 'no-store').json(serializeUser(user));
+  });
+
+  router.patch('/account', async (request, response) => {
+    const changes = pick(request.body, ['locale', 'tourSeen']);
+    response.json(serializeUser(await updateUser(database, request.userId, changes)));
+  });
+
+  router.delete('/account', async (request, response) => {
+    await deleteAccount(context, request.userId);
+    response.status(204).end();
+  });
+}
+
+export function createAccountsRouter(context) {
+  const router = Router();
+  addPasswordRoutes(router, context);
+  addIdentityRoutes(router, context);
+  addAccountRoutes(router, context);
+  return router;
+}

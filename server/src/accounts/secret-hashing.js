@@ -1,0 +1,22 @@
+import { createHash } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+/** SHA-256 in hex, for values with too much entropy to guess. */
+export function hashToken(token) {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+// Keyboards differ in how they encode the same accented or full-width character.
+const normalizeSecret = (secret) => secret.normalize('NFKC');
+
+/** Argon2id, for passwords and reset codes. */
+export function hashSecret(secret) {
+  return hash(normalizeSecret(secret));
+}
+
+/** Takes as long without `secretHash` as with it, so timing does not reveal a missing account. */
+export async function verifySecret(secret, secretHash) {
+  if (secretHash) return verify(secretHash, normalizeSecret(secret));
+  await hashSecret(secret);
+  return false;
+}

@@ -1,0 +1,3 @@
+export function hasActivePro({ proExpiresAt }) {
+  return proExpiresAt !== null && proExpiresAt > new Date();
+}

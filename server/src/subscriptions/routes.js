@@ -1,0 +1,26 @@
+import { Router } from 'express';
+import { serializeUser } from '../accounts/serialize-user.js';
+import { getBearerToken } from '../accounts/sessions.js';
+import { processStoreNotification, verifyPurchase } from './record-purchases.js';
+
+export function createSubscriptionsRouter(context) {
+  const router = Router();
+
+  router.post('/subscription', async ({ body, userId }, response) => {
+    await context.rateLimiter.consume('purchaseByUser', userId);
+    response.json(serializeUser(await verifyPurchase(context, { ...body, userId })));
+  });
+
+  router.post('/subscription/notifications/app-store', async (request, response) => {
+    await processStoreNotification(context, 'app-store', request.body.signedPayload);
+    response.status(204).end();
+  });
+
+  router.post('/subscription/notifications/google-play', async (request, response) => {
+    const notification = { data: request.body.message.data, idToken: getBearerToken(request) };
+    await processStoreNotification(context, 'google-play', notification);
+    response.status(204).end();
+  });
+
+  return router;
+}
