@@ -51,9 +51,8 @@ export async function reviewPanel(storyModel, { image, panel, subjects, signal }
   if (!reply) return { isSafe: false, isAcceptable: false, score: 0 };
 
   const scores = reply.likeness.map((grade) => LIKENESS_SCORES[grade]);
-  return {
-    isSafe: true,
-    isAcceptable: reply.defects.length === 0 && Math.min(...scores) >= LIKENESS_SCORES.fair,
-    score: mean(scores) * DEFECT_FACTOR ** reply.defects.length,
-  };
+  const isAcceptable = reply.defects.length === 0 && Math.min(...scores) >= LIKENESS_SCORES.fair;
+  const quality = mean(scores) * DEFECT_FACTOR ** reply.defects.length;
+  // Halving ranks every unacceptable panel below every acceptable one.
+  return { isSafe: true, isAcceptable, score: isAcceptable ? quality : quality / 2 };
 }
