@@ -1,0 +1,107 @@
+import { groupBy } from 'es-toolkit';
+import {
+  getArea,
+  getContainment,
+  getIntersectionOverUnion,
+  roundBox,
+  sortLeftToRight,
+} from '../box-geometry.js';
+import { suppressOverlaps } from './suppress-overlaps.js';
+
+// The thresholds were tuned together on 45 photos. Re-measure accuracy after changing one.
+
+// NanoDet confuses species (a rabbit is a cat, a big dog a bear), so these all count as pets.
+const PET_LABELS = ['cat', 'dog', 'bird', 'horse', 'sheep', 'cow', 'bear'];
+const MAX_OBJECT_IOU = 0.6;
+const MAX_FACE_IOU = 0.5;
+const SAME_BODY = { minIou: 0.5, minContainment: 0.85 };
+const MIN_FACE_CONTAINMENT = 0.7;
+const PET = { minScore: 0.3, minArea: 0.02, minRelativeArea: 0.15, maxNonPetIou: 0.7 };
+const FACE = { minScore: 0.8, minScoreOnPet: 0.9, minHeight: 0.03, minRelativeHeight: 0.4 };
+const FACELESS_PERSON = { minScore: 0.6, minArea: 0.02, minRelativeArea: 0.25 };
+
+function suppressByIou(detections, maxIou) {
+  return suppressOverlaps(
+    detections,
+    (firstBox, secondBox) => getIntersectionOverUnion(firstBox, secondBox) > maxIou,
+  );
+}
+
+function isSameBody(firstBox, secondBox) {
+  return (
+    getIntersectionOverUnion(firstBox, secondBox) > SAME_BODY.minIou ||
+    getContainment(firstBox, secondBox) > SAME_BODY.minContainment ||
+    getContainment(secondBox, firstBox) > SAME_BODY.minContainment
+  );
+}
+
+function containsFace(body, face) {
+  return getContainment(face.box, body.box) > MIN_FACE_CONTAINMENT;
+}
+
+function selectProminentBodies(detections, { minScore, minArea, minRelativeArea }) {
+  const candidates = detections.filter(({ score }) => score >= minScore);
+  const bodies = suppressOverlaps(candidates, isSameBody);
+  const largestArea = Math.max(...bodies.map(({ box }) => getArea(box)));
+  return bodies.filter(
+    ({ box }) => getArea(box) >= Math.max(minArea, minRelativeArea * largestArea),
+  );
+}
+
+function selectPets(objects) {
+  const nonPets = objects.filter(({ label }) => !PET_LABELS.includes(label));
+  const isOutscored = (pet) =>
+    nonPets.some(
+      ({ score, box }) =>
+        score > pet.score && getIntersectionOverUnion(box, pet.box) > PET.maxNonPetIou,
+    );
+  const candidates = objects.filter(({ label }) => PET_LABELS.includes(label));
+  return selectProminentBodies(
+    candidates.filter((pet) => !isOutscored(pet)),
+    PET,
+  );
+}
+
+// The face network also fires on pets, so a face on a pet needs more evidence.
+function isHumanFace(face, { people, pets }) {
+  const isOnPerson = people.some((person) => containsFace(person, face));
+  const isOnPet = pets.some((pet) => containsFace(pet, face));
+  if (isOnPet) return isOnPerson && face.score >= FACE.minScoreOnPet;
+  return isOnPerson || face.score >= FACE.minScore;
+}
+
+function dropBystanders(faces) {
+  const tallestHeight = Math.max(...faces.map(({ box }) => box.height));
+  const minHeight = Math.max(FACE.minHeight, FACE.minRelativeHeight * tallestHeight);
+  return faces.filter(({ box }) => box.height >= minHeight);
+}
+
+function createSubjects(detections, kind, boxType) {
+  return detections.map(({ box }) => ({ kind, boxType, boundingBox: roundBox(box) }));
+}
+
+/** Combines the two networks' candidates into the photo's subjects, left to right. */
+export function selectSubjects({ faceCandidates, objectCandidates }) {
+  const objects = Object.values(groupBy(objectCandidates, ({ label }) => label)).flatMap(
+    (candidates) => suppressByIou(candidates, MAX_OBJECT_IOU),
+  );
+  const pets = selectPets(objects);
+  const people = objects.filter(
+    ({ label, box }) =>
+      label === 'person' &&
+      !pets.some((pet) => getIntersectionOverUnion(box, pet.box) > SAME_BODY.minIou),
+  );
+  const faces = dropBystanders(
+    suppressByIou(faceCandidates, MAX_FACE_IOU).filter((face) =>
+      isHumanFace(face, { people, pets }),
+    ),
+  );
+  const facelessPeople = selectProminentBodies(people, FACELESS_PERSON).filter(
+    (person) => !faces.some((face) => containsFace(person, face)),
+  );
+  return sortLeftToRight([
+    ...createSubjects(faces, 'person', 'face'),
+    ...createSubjects(facelessPeople, 'person', 'body'),
+    ...createSubjects(pets, 'pet', 'body'),
+  ]);
+}

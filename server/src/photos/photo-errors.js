@@ -1,0 +1,20 @@
+import { PHOTO_LIMITS } from '../infrastructure/api-contract.js';
+import { ApiError } from '../infrastructure/api-error.js';
+
+export function throwCorruptImageError() {
+  throw new ApiError(422, 'corrupt_image', 'The image file is truncated or corrupt.');
+}
+
+export function assertAnySubject(subjects) {
+  if (subjects.length === 0) {
+    throw new ApiError(422, 'no_subject', "We couldn't find anyone in this photo");
+  }
+}
+
+export function assertSubjectLimit(subjects) {
+  const { maxSubjectCount } = PHOTO_LIMITS;
+  if (subjects.length > maxSubjectCount) {
+    const message = `Use a photo with up to ${maxSubjectCount} people or pets`;
+    throw new ApiError(422, 'too_many_subjects', message);
+  }
+}

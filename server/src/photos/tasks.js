@@ -1,0 +1,34 @@
+import { enqueueJob } from '../infrastructure/queue.js';
+import { getPhotoPrefix } from '../infrastructure/storage.js';
+import { deleteExpiredPhotos } from './photo-repository.js';
+
+const RETENTION_DAYS = 30;
+const BATCH_SIZE = 200;
+
+// The file deletions commit with the row deletions, so a storage outage only delays them.
+function deleteExpiredBatch(database) {
+  return database.transaction(async (transaction) => {
+    const photos = await deleteExpiredPhotos(transaction, {
+      retentionDays: RETENTION_DAYS,
+      limit: BATCH_SIZE,
+    });
+    for (const photo of photos) {
+      const payload = { prefix: getPhotoPrefix(photo) };
+      await enqueueJob(transaction, { task: 'delete_files', payload });
+    }
+    return photos.length;
+  });
+}
+
+export function createPhotoTasks({ database }) {
+  return {
+    async delete_expired_photos() {
+      let deletedCount;
+      do {
+        deletedCount = await deleteExpiredBatch(database);
+      } while (deletedCount === BATCH_SIZE);
+    },
+  };
+}
+
+export const PHOTO_CRON_ITEMS = [{ task: 'delete_expired_photos', match: '17 * * * *' }];
