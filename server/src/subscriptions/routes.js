@@ -3,6 +3,8 @@ import { serializeUser } from '../accounts/serialize-user.js';
 import { getBearerToken } from '../accounts/sessions.js';
 import { processStoreNotification, verifyPurchase } from './record-purchases.js';
 
+export const GOOGLE_PLAY_NOTIFICATION_PATH = '/subscription/notifications/google-play';
+
 export function createSubscriptionsRouter(context) {
   const router = Router();
 
@@ -16,7 +18,7 @@ export function createSubscriptionsRouter(context) {
     response.status(204).end();
   });
 
-  router.post('/subscription/notifications/google-play', async (request, response) => {
+  router.post(GOOGLE_PLAY_NOTIFICATION_PATH, async (request, response) => {
     const notification = { data: request.body.message.data, idToken: getBearerToken(request) };
     await processStoreNotification(context, 'google-play', notification);
     response.status(204).end();
