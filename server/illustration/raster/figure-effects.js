@@ -1,0 +1,92 @@
+import sharp from 'sharp';
+
+import { parseColor } from '../svg/color.js';
+import {
+  blurImage,
+  clampUnit,
+  compositeImages,
+  getLuminance,
+  getUnitSize,
+  mapPixels,
+  openImage,
+  readImage,
+} from './image.js';
+
+async function blurAlpha(image, radius) {
+  const sigma = Math.max(0.3, radius * getUnitSize(image));
+  const alpha = await openImage(image).extractChannel(3).png({ compressionLevel: 0 }).toBuffer();
+  return sharp(alpha).blur(sigma).extractChannel(0).raw().toBuffer();
+}
+
+function createSilhouetteEffect(color, radius, getAlpha) {
+  const channels = parseColor(color);
+  return async (image) => {
+    const blurredAlpha = await blurAlpha(image, radius);
+    const silhouette = mapPixels(image, (data, offset) => {
+      [data[offset], data[offset + 1], data[offset + 2]] = channels;
+      data[offset + 3] = getAlpha(blurredAlpha[offset / 4]);
+    });
+    return compositeImages(silhouette, image);
+  };
+}
+
+/** Returns an effect that draws a contour of about `width` canvas units around the silhouette. */
+export const createOutline = (color, width) =>
+  createSilhouetteEffect(color, width * 0.75, (alpha) => (alpha - 12) * 22);
+
+/** Returns an effect that puts a soft shadow or glow behind the silhouette. */
+export const createHalo = (color, radius, opacity) =>
+  createSilhouetteEffect(color, radius, (alpha) => alpha * opacity);
+
+/** Returns an effect that lights the edges that face sideways by `offset` (negative is left). */
+export function createRimLight(color, offset) {
+  const channels = parseColor(color);
+  return async (image) => {
+    const blurredAlpha = await blurAlpha(image, Math.abs(offset) / 2);
+    const shift = Math.round(offset * getUnitSize(image));
+    return mapPixels(image, (data, pixelOffset, { x, y }) => {
+      const column = Math.min(image.width - 1, Math.max(0, x + shift));
+      const strength = (1 - blurredAlpha[y * image.width + column] / 255) * 0.7;
+      for (let channel = 0; channel < 3; channel += 1) {
+        data[pixelOffset + channel] += (channels[channel] - data[pixelOffset + channel]) * strength;
+      }
+    });
+  };
+}
+
+/** Removes fine texture from a photo and keeps its edges. */
+export const smoothPhoto = (image) =>
+  readImage(openImage(image).median(1 + 2 * Math.ceil(getUnitSize(image) * 2)));
+
+/** Returns an effect that flattens shading into `levelCount` tones and keeps each hue. */
+export function createCelShading(levelCount) {
+  return (image) =>
+    mapPixels(image, (data, offset) => {
+      const luminance = getLuminance(data, offset) + 0.004;
+      // Equal steps of the square root give dark skin as many tones as light skin.
+      const level = Math.sqrt(luminance) * levelCount;
+      const steppedLevel = Math.floor(level) + clampUnit(((level % 1) - 0.5) * 5 + 0.5);
+      const gain = (steppedLevel / levelCount) ** 1.75 / luminance;
+      for (let index = offset; index < offset + 3; index += 1) data[index] *= gain;
+    });
+}
+
+/** Returns an effect that inks the pixels that are darker than their surroundings. */
+export function createInkLines(opacity) {
+  return async (image) => {
+    const [fine, coarse] = await Promise.all([blurImage(image, 1), blurImage(image, 3.5)]);
+    return mapPixels(image, (data, offset) => {
+      const ratio =
+        (getLuminance(fine.data, offset) + 0.12) / (getLuminance(coarse.data, offset) + 0.12);
+      const gain = 1 - clampUnit((0.955 - ratio) * 12) * opacity;
+      for (let index = offset; index < offset + 3; index += 1) data[index] *= gain;
+    });
+  };
+}
+
+/** Raises dark tones, so that a face in shadow survives a style with solid blacks. */
+export const liftShadows = (image) =>
+  mapPixels(image, (data, offset) => {
+    const gain = (getLuminance(data, offset) + 0.02) ** -0.32;
+    for (let index = offset; index < offset + 3; index += 1) data[index] *= gain;
+  });

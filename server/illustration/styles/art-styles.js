@@ -1,0 +1,201 @@
+// How each catalog style draws. `backdrop` and `figure` set the vector line, palette and shading.
+// `backdropEffects`, `figureEffects` (drawn figures) and `photoEffects` (cut-out photos) are raster
+// passes on one layer, and `printEffects` run last on all of them.
+import {
+  createCelShading,
+  createHalo,
+  createInkLines,
+  createOutline,
+  createRimLight,
+  liftShadows,
+  smoothPhoto,
+} from '../raster/figure-effects.js';
+import { blurImage } from '../raster/image.js';
+import { applyWatercolor, createBrushEffect } from '../raster/paint-effects.js';
+import {
+  applyHalftone,
+  applyPixelGrid,
+  applyScreentone,
+  createColorGrade,
+} from '../raster/print-effects.js';
+import { findNearestColor, INK, lightenColor, mixColors, WHITE } from '../svg/color.js';
+import {
+  drawAnimeOverlay,
+  drawBokehOverlay,
+  drawMangaOverlay,
+  drawNoirOverlay,
+  drawStreetsOverlay,
+} from './overlays.js';
+
+const POSTER_INKS = [
+  '#12404f',
+  '#1b7f86',
+  '#6cc0b3',
+  '#fdeccb',
+  '#f2b134',
+  '#f59e6b',
+  '#e8604c',
+  '#8c3f45',
+];
+const PULP_INKS = [
+  INK,
+  '#1d4fa8',
+  '#39a7e0',
+  '#e5322d',
+  '#ffd21f',
+  '#f79a3e',
+  '#3f9d53',
+  '#fff6dc',
+];
+
+const createPaletteMap = (palette, ratio) => (color) =>
+  mixColors(color, findNearestColor(color, palette), ratio);
+const createSaturation = (saturation) => createColorGrade('#000000', WHITE, saturation);
+
+const INKED_PHOTO = [smoothPhoto, createInkLines(0.75), createCelShading(7)];
+const STICKER_BORDER = [createOutline(INK, 5), createOutline(WHITE, 13), createHalo(INK, 12, 1.2)];
+const NEON_LIGHTS = [createRimLight('#ff4fb0', -12), createRimLight('#3df0ff', 12)];
+const FIGURE_BRUSH = createBrushEffect({ strokeLength: 14, tolerance: 0.05, variation: 5 });
+
+const ART_STYLES = {
+  cartoon: {
+    backdrop: { lineWidth: 3.2, lineColor: '#2c2147' },
+    figure: { lineWidth: 5, eyeShape: 'round' },
+    figureEffects: [createOutline(INK, 3)],
+    photoEffects: [...INKED_PHOTO, createSaturation(1.3), createOutline(INK, 7)],
+  },
+  anime: {
+    backdrop: { shading: 0.14, drawOverlay: drawAnimeOverlay },
+    figure: { lineWidth: 2.6, lineColor: '#4a2440', rimColor: '#fff0f5', eyeShape: 'anime' },
+    figureEffects: [createHalo('#fff0f8', 14, 1.1)],
+    photoEffects: [
+      smoothPhoto,
+      createInkLines(0.5),
+      createCelShading(6),
+      createRimLight('#fff0f8', 10),
+      createOutline('#4a2440', 3),
+      createHalo('#fff0f8', 14, 1.2),
+    ],
+    printEffects: [createColorGrade('#1a1038', '#fffaff', 1.1)],
+  },
+  realistic: {
+    backdrop: { shading: 0.4, drawOverlay: drawBokehOverlay },
+    backdropEffects: [(image) => blurImage(image, 9), createSaturation(0.8)],
+    figure: { shading: 0.24, softness: 9, eyeShape: 'natural', headScale: 0.84 },
+    figureEffects: [createRimLight('#ffe6b8', -6), createSaturation(0.86)],
+    photoEffects: [createRimLight('#ffe6b8', -5)],
+    printEffects: [createColorGrade('#060c0e', '#fff6e6')],
+  },
+  'semi-realistic': {
+    backdrop: { shading: 0.3 },
+    backdropEffects: [createBrushEffect({ strokeLength: 26, tolerance: 0.16, variation: 11 })],
+    figure: {
+      lineWidth: 1.8,
+      lineColor: '#5a3320',
+      shading: 0.18,
+      softness: 4,
+      eyeShape: 'natural',
+      headScale: 0.9,
+    },
+    figureEffects: [FIGURE_BRUSH, createRimLight('#ffd58a', -7)],
+    photoEffects: [smoothPhoto, createInkLines(0.3), FIGURE_BRUSH, createOutline('#5a3320', 2)],
+    printEffects: [createColorGrade('#1c0e08', '#fff0d0')],
+  },
+  '3d-animation': {
+    backdrop: { shading: 0.36 },
+    backdropEffects: [(image) => blurImage(image, 3.5)],
+    figure: { shading: 0.3, softness: 7, rimColor: '#c9ecff', eyeShape: 'glossy', headScale: 1.08 },
+    figureEffects: [createHalo('#1d0f3a', 18, 0.75)],
+    photoEffects: [
+      smoothPhoto,
+      liftShadows,
+      createRimLight('#c9ecff', 12),
+      createRimLight('#ffe0b0', -8),
+      createHalo('#1d0f3a', 18, 0.75),
+    ],
+    printEffects: [createSaturation(1.16)],
+  },
+  streets: {
+    backdrop: { lineWidth: 6, drawOverlay: drawStreetsOverlay },
+    figure: { lineWidth: 7, rimColor: '#12e3ff', eyeShape: 'round' },
+    figureEffects: STICKER_BORDER,
+    photoEffects: [smoothPhoto, createInkLines(0.9), createCelShading(5), ...STICKER_BORDER],
+    printEffects: [createSaturation(1.25)],
+  },
+  'manga-ink': {
+    backdrop: { lineWidth: 3.5, drawOverlay: drawMangaOverlay },
+    figure: { lineWidth: 4, eyeShape: 'anime' },
+    figureEffects: [createOutline(INK, 2), createOutline(WHITE, 8)],
+    photoEffects: [
+      smoothPhoto,
+      liftShadows,
+      createInkLines(0.9),
+      createOutline(INK, 4),
+      createOutline(WHITE, 8),
+    ],
+    printEffects: [applyScreentone],
+  },
+  'neon-noir': {
+    backdrop: { lineWidth: 3, lineColor: '#0a0620', drawOverlay: drawNoirOverlay },
+    figure: { lineWidth: 4.5, lineColor: '#0a0620', rimColor: '#3df0ff', eyeShape: 'natural' },
+    figureEffects: [NEON_LIGHTS[0], createOutline('#0a0620', 3)],
+    photoEffects: [...INKED_PHOTO, ...NEON_LIGHTS, createOutline('#0a0620', 5)],
+    printEffects: [createColorGrade('#05021c', '#f8ecff', 1.12)],
+  },
+  'golden-age': {
+    backdrop: { lineWidth: 4, mapColor: createPaletteMap(PULP_INKS, 0.6) },
+    figure: { lineWidth: 5.5, eyeShape: 'natural', headScale: 0.92 },
+    figureEffects: [createOutline(INK, 3)],
+    photoEffects: [...INKED_PHOTO, createSaturation(1.3), createOutline(INK, 6)],
+    printEffects: [applyHalftone, createColorGrade('#1c1218', '#fff0c8')],
+  },
+  storybook: {
+    backdrop: { lineWidth: 1.6, lineColor: '#6f5a86', shading: 0.12 },
+    figure: { lineWidth: 2.2, lineColor: '#6b4a52', eyeShape: 'dot', headScale: 1.1 },
+    photoEffects: [
+      smoothPhoto,
+      createInkLines(0.35),
+      createOutline('#6b4a52', 2),
+      createOutline('#fff8ea', 6),
+    ],
+    printEffects: [applyWatercolor, createColorGrade('#120c28', '#fffaec')],
+  },
+  'travel-poster': {
+    backdrop: { mapColor: createPaletteMap(POSTER_INKS, 0.72) },
+    figure: { mapColor: createPaletteMap(POSTER_INKS, 0.25), eyeShape: 'dot' },
+    figureEffects: [createOutline('#fdeccb', 5)],
+    photoEffects: [
+      smoothPhoto,
+      createCelShading(5),
+      createColorGrade('#0c2a36', '#fff0d4', 1.15),
+      createOutline('#fdeccb', 7),
+    ],
+  },
+  'pixel-quest': {
+    backdrop: { lineWidth: 2.5, lineColor: '#241a4a', shading: 0.2 },
+    figure: { lineWidth: 5, eyeShape: 'anime', headScale: 1.1 },
+    figureEffects: [createOutline(INK, 4)],
+    photoEffects: [createSaturation(1.2), createOutline(INK, 8)],
+    printEffects: [applyPixelGrid],
+  },
+  'sunday-strip': {
+    backdrop: {
+      lineWidth: 3,
+      mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.42)),
+    },
+    figure: { lineWidth: 4.2, eyeShape: 'dot', headScale: 1.08 },
+    photoEffects: [
+      smoothPhoto,
+      liftShadows,
+      createInkLines(0.85),
+      createCelShading(5),
+      createOutline(INK, 4),
+    ],
+    printEffects: [createColorGrade('#141018', '#fcf4e0', 0.92)],
+  },
+};
+
+export function getArtStyle(styleId) {
+  if (!Object.hasOwn(ART_STYLES, styleId)) throw new Error(`Unknown styleId "${styleId}"`);
+  return ART_STYLES[styleId];
+}
