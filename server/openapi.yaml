@@ -653,7 +653,7 @@ components:
       name: id
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema: { $ref: '#/components/schemas/Id' }
     PanelIndex:
       name: index
       in: path
@@ -668,6 +668,8 @@ components:
           schema: { $ref: '#/components/schemas/Error' }
 
   schemas:
+    # The length excludes the urn:uuid: form, which PostgreSQL does not accept.
+    Id: { type: string, format: uuid, maxLength: 36 }
     Email: { type: string, format: email, maxLength: 254 }
     Password: { type: string, minLength: 8, maxLength: 128 }
     ResetCode: { type: string, pattern: '^[0-9]+$', minLength: 6, maxLength: 6 }
@@ -743,7 +745,7 @@ components:
       required:
         [id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen]
       properties:
-        id: { type: string, format: uuid }
+        id: { $ref: '#/components/schemas/Id' }
         email: { type: [string, 'null'] }
         createdAt: { type: string, format: date-time }
         freeCreditsLeft: { type: integer }
@@ -1014,7 +1016,7 @@ components:
       additionalProperties: false
       required: [id, subjectCount, subjects]
       properties:
-        id: { type: string, format: uuid }
+        id: { $ref: '#/components/schemas/Id' }
         subjectCount: { type: integer }
         subjects:
           {
@@ -1028,7 +1030,7 @@ components:
       additionalProperties: false
       required: [photoId, styleId, panelCount, captionLang]
       properties:
-        photoId: { type: string, format: uuid }
+        photoId: { $ref: '#/components/schemas/Id' }
         templateId: { $ref: '#/components/schemas/CatalogId' }
         storyText: { $ref: '#/components/schemas/StoryText' }
         subjectNames:
@@ -1102,10 +1104,10 @@ components:
           panels,
         ]
       properties:
-        id: { type: string, format: uuid }
-        userId: { type: string, format: uuid }
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Title' }
-        photoId: { type: string, format: uuid }
+        photoId: { $ref: '#/components/schemas/Id' }
         templateId: { type: [string, 'null'] }
         storyText: { type: [string, 'null'] }
         subjectNames: { type: array, items: { type: string } }
