@@ -2,7 +2,7 @@ import { once } from 'es-toolkit';
 import sharp from 'sharp';
 import { createBackdropSvg } from './ornaments.js';
 import { PALETTE } from './palette.js';
-import { openRaster, toOverlay, toRaster } from './raster.js';
+import { addBorder, openRaster, rotateRaster, toCenteredOverlay, toRaster } from './raster.js';
 
 export const LINK_PREVIEW = { width: 1200, height: 630 };
 
@@ -12,19 +12,11 @@ const CARD_ANGLES = [-3, 1, 3];
 
 const renderBackdrop = once(() => toRaster(sharp(createBackdropSvg(LINK_PREVIEW))));
 
-function centerOverlay(raster, { x, y }) {
-  const left = Math.round(x - raster.width / 2);
-  return toOverlay(raster, { left, top: Math.round(y - raster.height / 2) });
-}
-
 async function renderCard(cell, angle) {
-  const margin = { top: CARD.border, bottom: CARD.border, left: CARD.border, right: CARD.border };
-  const card = await toRaster(
-    openRaster(cell)
-      .resize(CARD.width, CARD.height, { fit: 'inside' })
-      .extend({ ...margin, background: PALETTE.paper }),
+  const resized = await toRaster(
+    openRaster(cell).resize(CARD.width, CARD.height, { fit: 'inside' }),
   );
-  return toRaster(openRaster(card).rotate(angle, { background: 'transparent' }));
+  return rotateRaster(addBorder(resized, { size: CARD.border, color: PALETTE.paper }), angle);
 }
 
 /** The image that chat apps show for a link: the title above the first three of `cells`. */
@@ -39,10 +31,13 @@ export async function createLinkPreview({ lettering, cells, isMirrored }) {
   ]);
   const pitch = isMirrored ? -CARD.pitch : CARD.pitch;
   const cardOverlays = cards.map((card, index) =>
-    centerOverlay(card, { x: centerX + (index - (cards.length - 1) / 2) * pitch, y: CARD.centerY }),
+    toCenteredOverlay(card, {
+      x: centerX + (index - (cards.length - 1) / 2) * pitch,
+      y: CARD.centerY,
+    }),
   );
   return openRaster(backdrop)
-    .composite([...cardOverlays, centerOverlay(title, { x: centerX, y: TITLE_BOX.centerY })])
+    .composite([...cardOverlays, toCenteredOverlay(title, { x: centerX, y: TITLE_BOX.centerY })])
     .jpeg({ quality: 80 })
     .toBuffer();
 }

@@ -4,11 +4,11 @@ import { PAGE_GRIDS } from '../infrastructure/api-contract.js';
 export const PAGE = { width: 2480, height: 3508, density: 300 };
 
 /** 10 mm, outside the unprintable edge of home printers. */
-const MARGIN = 118;
+export const MARGIN = 118;
 const CONTENT_WIDTH = PAGE.width - 2 * MARGIN;
 
 export const MASTHEAD = { left: MARGIN, top: MARGIN, width: CONTENT_WIDTH, height: 270 };
-export const FOOTER = { left: MARGIN, top: 3346, width: CONTENT_WIDTH, height: 44 };
+export const FOOTER = { left: MARGIN, top: 3342, width: CONTENT_WIDTH, height: 48 };
 const GRID = { left: MARGIN, top: 416, width: CONTENT_WIDTH, height: 2910 };
 
 /** Each band holds 90 Latin characters at 8 pt or more; `fontSize` is the size of short captions. */
@@ -30,7 +30,7 @@ export function createCellLayout({ width, height }, { border, bandHeight, paddin
     padding,
     band: { left: border, top: border, width: innerWidth, height: bandHeight },
     art: { left: border, top: artTop, width: innerWidth, height: height - artTop - border },
-    captionBox: { width: innerWidth - 2 * padding, height: bandHeight - padding, fontSize },
+    captionBox: { width: innerWidth - 2 * padding, height: bandHeight - 1.3 * padding, fontSize },
   };
 }
 

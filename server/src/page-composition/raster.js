@@ -39,3 +39,23 @@ export function toOverlay({ data, width, height, channels }, placement) {
 export function flattenRaster(raster, background) {
   return toRaster(openRaster(raster).flatten({ background }));
 }
+
+export function toCenteredOverlay(raster, { x, y }) {
+  const left = Math.round(x - raster.width / 2);
+  return toOverlay(raster, { left, top: Math.round(y - raster.height / 2) });
+}
+
+/** A larger copy of an RGB raster, framed in `color`. */
+export function addBorder(raster, { size, color }) {
+  const framed = createRaster(
+    { width: raster.width + 2 * size, height: raster.height + 2 * size },
+    color,
+  );
+  copyRaster(raster, framed, { left: size, top: size });
+  return framed;
+}
+
+/** An RGBA copy, rotated clockwise by `angle` degrees. */
+export function rotateRaster(raster, angle) {
+  return toRaster(openRaster(raster).rotate(angle, { background: 'transparent' }));
+}

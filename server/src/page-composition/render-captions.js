@@ -1,6 +1,7 @@
+import { normalizeText } from '../infrastructure/normalize-text.js';
 import { PALETTE } from './palette.js';
-import { fitText } from './typography/render-text.js';
-import { createTextMarkup, normalizeText } from './typography/text-markup.js';
+import { balanceLines, fitText, shrinkText } from './typography/render-text.js';
+import { createTextMarkup } from './typography/text-markup.js';
 import { getCaptionTypeface } from './typography/typefaces.js';
 
 /** One unusually long caption reduces the others to no less than this share of the full size. */
@@ -22,8 +23,11 @@ export async function renderCaptions(captionTexts, { language, box }) {
     Math.round(box.fontSize * MINIMUM_SHARED_SCALE),
   );
   return Promise.all(
-    captions.map((caption, index) =>
-      caption.fontSize > fontSize ? fitText(blocks[index], { ...box, fontSize }) : caption,
-    ),
+    blocks.map(async (block, index) => {
+      const caption = captions[index];
+      const resized =
+        caption.fontSize > fontSize ? await shrinkText(block, box, fontSize) : caption;
+      return balanceLines(block, resized, box);
+    }),
   );
 }

@@ -6,7 +6,7 @@ import { isRightToLeft } from './typography/typefaces.js';
 
 /** A caption band for each of `panels`, with the text at the start of the line. */
 export async function renderCaptionBands(panels, { cell, language }) {
-  const captionTexts = panels.map((panel) => panel.captionText ?? '');
+  const captionTexts = panels.map((panel) => panel.captionText);
   const captions = await renderCaptions(captionTexts, { language, box: cell.captionBox });
   return Promise.all(
     captions.map(async (caption) => {

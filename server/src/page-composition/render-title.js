@@ -1,7 +1,8 @@
+import { normalizeText } from '../infrastructure/normalize-text.js';
 import { PALETTE } from './palette.js';
 import { createRaster, openRaster, toOverlay, toRaster } from './raster.js';
-import { fitText } from './typography/render-text.js';
-import { createTextMarkup, normalizeText } from './typography/text-markup.js';
+import { balanceLines, fitText } from './typography/render-text.js';
+import { createTextMarkup } from './typography/text-markup.js';
 import { getTitleTypeface } from './typography/typefaces.js';
 
 const OUTLINE_RATIO = 0.04;
@@ -26,7 +27,7 @@ async function createSilhouette(letters, outline) {
   const mask = await toRaster(
     openRaster(alpha)
       .blur({ sigma: Math.max(0.3, outline * 0.6), minAmplitude: 0.05 })
-      .linear(14, -120)
+      .linear(22, -260)
       .toColourspace('b-w'),
   );
   const { width, height, data } = mask;
@@ -42,11 +43,12 @@ async function createSilhouette(letters, outline) {
 export async function renderTitle(title, { language, box, align }) {
   const block = createTitleBlock(title, { language, align });
   const effectSize = Math.ceil(box.fontSize * (2 * OUTLINE_RATIO + SHADOW_RATIO)) + 3;
-  const letters = await fitText(block, {
+  const textBox = {
     fontSize: Math.round(box.fontSize * block.typeface.sizeRatio),
     width: box.width - effectSize,
     height: box.height - effectSize,
-  });
+  };
+  const letters = await balanceLines(block, await fitText(block, textBox), textBox);
   const outline = Math.ceil(letters.fontSize * OUTLINE_RATIO);
   const shadow = Math.ceil(letters.fontSize * SHADOW_RATIO);
   const silhouette = await createSilhouette(letters, outline);

@@ -1,19 +1,26 @@
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 import { toRaster } from '../raster.js';
 import { registerFonts } from './fonts.js';
+import { SOFT_HYPHEN } from './line-breaks.js';
+
+/**
+ * @typedef {{ text: string, markup: string, typeface: object, align?: string }} TextBlock
+ * @typedef {{ width: number, height: number, fontSize: number }} TextBox
+ */
 
 const PANGO_UNITS_PER_PIXEL = 1024;
 const VISIBLE_CHARACTER_PATTERN = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Format}]/u;
+/** A word that is too wide reduces the text to this share of its size before it is broken. */
+const WORD_BREAK_SCALE = 0.68;
+const MEASURING_FONT_SIZE = 16;
+const BALANCING_WIDTH_RATIOS = [0.62, 0.74, 0.86];
 
-/**
- * Draws a text block, wrapped at `width`, as an RGBA raster that is cropped to the ink.
- *
- * @param {{ text: string, markup: string, typeface: object, align?: string }} block
- */
-export async function renderText(block, { fontSize, width }) {
+/** Draws a TextBlock, wrapped at `width`, as an RGBA raster that is cropped to the ink. */
+export async function renderText(block, { fontSize, width, wrap = 'word' }) {
   // libvips throws for text that has no ink.
   if (!VISIBLE_CHARACTER_PATTERN.test(block.text)) {
-    return { data: Buffer.alloc(4), width: 1, height: 1, channels: 4 };
+    return { data: Buffer.alloc(4), width: 1, height: 1, channels: 4, fontSize };
   }
   await registerFonts();
   const { families, style, lineHeight } = block.typeface;
@@ -22,22 +29,58 @@ export async function renderText(block, { fontSize, width }) {
   const text = {
     text: `<span line_height="${lineHeightUnits}">${block.markup}</span>`,
     font: `${families.join(',')}, ${style} ${fontSize}px`,
-    width,
     align: block.align,
-    wrap: 'word-char',
     rgba: true,
+    width,
+    wrap,
   };
-  return toRaster(sharp({ text }));
+  return { ...(await toRaster(sharp({ text }))), fontSize };
 }
 
-/** Draws a text block at the largest size, up to `fontSize`, that fits `width` x `height`. */
-export async function fitText(block, { fontSize, width, height }) {
-  const raster = await renderText(block, { fontSize, width: width - Math.ceil(fontSize / 4) });
-  const overflowRatio = Math.max(raster.height / height, raster.width / width);
+/** Draws a TextBlock at the largest size, up to `fontSize`, that fits the TextBox. */
+export async function shrinkText(block, box, fontSize) {
+  const raster = await renderText(block, {
+    fontSize,
+    // Slanted letters and hyphens extend past the wrap width.
+    width: box.width - Math.ceil(fontSize / 4),
+    wrap: fontSize > box.fontSize * WORD_BREAK_SCALE ? 'word' : 'word-char',
+  });
+  const overflowRatio = Math.max(raster.height / box.height, raster.width / box.width);
   if (overflowRatio <= 1) {
-    return { ...raster, fontSize };
+    return raster;
   }
   // The area of wrapped text is quadratic in the font size.
-  const scale = Math.min(0.94, 1.08 / Math.sqrt(overflowRatio));
-  return fitText(block, { fontSize: Math.floor(fontSize * scale), width, height });
+  const scale = clamp(1.1 / Math.sqrt(overflowRatio), 0.82, 0.95);
+  return shrinkText(block, box, Math.floor(fontSize * scale));
+}
+
+/**
+ * Draws a TextBlock at the largest size, up to `box.fontSize`, that fits the TextBox. The search
+ * starts at the size whose ink would fill the box, because a long unbreakable text at full size
+ * can exceed Cairo's limit of 32,767 pixels.
+ */
+export async function fitText(block, box) {
+  const singleLine = await renderText(block, { fontSize: MEASURING_FONT_SIZE, wrap: 'none' });
+  const areaRatio = (box.width * box.height) / (singleLine.width * singleLine.height);
+  const fillingSize = Math.ceil(MEASURING_FONT_SIZE * Math.sqrt(areaRatio));
+  return shrinkText(block, box, Math.min(box.fontSize, fillingSize));
+}
+
+/** Rewraps fitted text into lines of similar length, so that no word is left alone on the last. */
+export async function balanceLines(block, raster, box) {
+  const { fontSize } = raster;
+  const lineHeight = fontSize * block.typeface.lineHeight;
+  if (raster.height < 1.3 * lineHeight) {
+    return raster;
+  }
+  const maximumHeight = Math.min(box.height, raster.height + lineHeight / 3);
+  const unhyphenatedBlock = { ...block, markup: block.markup.replaceAll(SOFT_HYPHEN, '') };
+  for (const widthRatio of BALANCING_WIDTH_RATIOS) {
+    const width = Math.ceil(raster.width * widthRatio);
+    const candidate = await renderText(unhyphenatedBlock, { fontSize, width });
+    if (candidate.width <= raster.width && candidate.height <= maximumHeight) {
+      return candidate;
+    }
+  }
+  return raster;
 }

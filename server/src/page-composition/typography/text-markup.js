@@ -5,20 +5,11 @@ import { hasAllLetters, isRightToLeft } from './typefaces.js';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const ALPHABETIC_WORD_PATTERN =
-  /([\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}][\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\p{Diacritic}\u00ad]*)/u;
-
-/** One paragraph of well-formed NFC text, without the control characters that markup rejects. */
-export function normalizeText(text) {
-  return text
-    .toWellFormed()
-    .normalize('NFC')
-    .replace(/[\p{Control}\p{Noncharacter_Code_Point}\u2028\u2029 ]+/gu, ' ')
-    .trim();
-}
+  /((?:[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]\p{Mark}*\u00ad?)+)/u;
 
 /** Pango falls back letter by letter, which would mix two faces in a name such as "Nguyễn". */
 function createWordMarkup(word, family) {
-  return hasAllLetters(family, word.replaceAll('\u00ad', ''))
+  return hasAllLetters(family, word)
     ? escape(word)
     : `<span face="Noto Sans">${escape(word)}</span>`;
 }

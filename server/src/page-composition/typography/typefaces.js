@@ -30,8 +30,9 @@ export function isRightToLeft(language) {
 
 /** Whether `family` has a glyph for every letter and accent of `text`. */
 export function hasAllLetters(family, text) {
-  const letters = text.match(/[\p{Letter}\p{Diacritic}]/gu) ?? [];
-  return letters.every((letter) => openFont(family).hasGlyphForCodePoint(letter.codePointAt(0)));
+  const font = openFont(family);
+  const letters = text.match(/[\u0300-\u036f\p{Letter}]/gu) ?? [];
+  return letters.every((letter) => font.hasGlyphForCodePoint(letter.codePointAt(0)));
 }
 
 export function getCaptionTypeface(language) {
