@@ -1,0 +1,80 @@
+import { Router } from 'express';
+import helmet from 'helmet';
+import { negotiateLanguage } from '../catalog/catalog-text.js';
+import { getComicReference } from '../comics/routes.js';
+import { ApiError } from '../infrastructure/api-error.js';
+import { createFileName } from '../printing/file-name.js';
+import { createPanelImageReader } from './panel-images.js';
+import { renderComicPage, renderRevokedPage } from './render-link-page.js';
+import { findSharedComic, shareComic, stopSharingComic } from './share-links.js';
+import { createStaticFileRouter } from './static-files.js';
+
+const setContentSecurityPolicy = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    imgSrc: ["'self'"],
+    styleSrc: ["'self'"],
+    fontSrc: ["'self'"],
+    baseUri: ["'none'"],
+    formAction: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+});
+
+export function createSharingRouter(context) {
+  return Router()
+    .post('/comics/:id/share', async (request, response) => {
+      response.json(await shareComic(context, getComicReference(request)));
+    })
+    .delete('/comics/:id/share', async (request, response) => {
+      await stopSharingComic(context, getComicReference(request));
+      response.sendStatus(204);
+    });
+}
+
+/** Puts the shared comic in `response.locals.comic`, or answers with the revoked page. */
+function createLinkGuard(database) {
+  return async (request, response, next) => {
+    const language = negotiateLanguage(request);
+    // No cache may keep a page or an image past the link's revocation.
+    response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' });
+    const comic = await findSharedComic(database, request.params.slug);
+    if (!comic) return response.status(410).send(renderRevokedPage(language));
+    Object.assign(response.locals, { comic, language });
+    next();
+  };
+}
+
+export function createLinkPageRouter({ configuration, database, storage }) {
+  const readPanelImage = createPanelImageReader(storage);
+  const guards = [setContentSecurityPolicy, createLinkGuard(database)];
+  const router = Router().use('/s/static', createStaticFileRouter());
+
+  router.get('/s/:slug', guards, (request, response) => {
+    const { comic, language } = response.locals;
+    response.send(renderComicPage(comic, { language, publicUrl: configuration.publicUrl }));
+  });
+
+  router.get('/s/:slug/preview.jpg', guards, async (request, response) => {
+    const image = await storage.readFile(response.locals.comic.linkPreviewImageKey);
+    // Chat apps that run in a browser embed the preview from their own origin.
+    response.set('Cross-Origin-Resource-Policy', 'cross-origin').type('jpeg').send(image);
+  });
+
+  router.get('/s/:slug/page.jpg', guards, async (request, response) => {
+    const { pageImageKey, title } = response.locals.comic;
+    const image = await storage.readFile(pageImageKey);
+    response.attachment(createFileName(title, 'jpg')).send(image);
+  });
+
+  router.get('/s/:slug/panels/:index.webp', guards, async (request, response) => {
+    const { comic } = response.locals;
+    const panel = comic.panels.find(({ index }) => String(index) === request.params.index);
+    if (!panel) throw new ApiError(404, 'not_found', 'The comic has no panel at this index.');
+    const image = await readPanelImage(comic, panel);
+    response.type('webp').send(image);
+  });
+
+  return router;
+}

@@ -1,0 +1,11 @@
+export async function insertShareLink(transaction, { slug, comicId }) {
+  await transaction('shareLinks').insert({ slug, comicId });
+}
+
+export async function revokeShareLink(transaction, comicId) {
+  await transaction('shareLinks').where({ comicId, revoked: false }).update({ revoked: true });
+}
+
+export function findActiveShareLink(database, slug) {
+  return database('shareLinks').where({ slug, revoked: false }).first();
+}

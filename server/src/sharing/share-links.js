@@ -1,0 +1,38 @@
+import { customAlphabet } from 'nanoid';
+import { findComic } from '../comics/comic-repository.js';
+import { assertHasPage } from '../comics/comic-status.js';
+import { changeOwnedComic } from '../comics/owned-comic.js';
+import { findActiveShareLink, insertShareLink, revokeShareLink } from './share-link-repository.js';
+
+// No "-" or "_": chat apps drop them from the end of a link, or read them as formatting.
+const SLUG_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
+const SLUG_PATTERN = /^[0-9A-Za-z]{10}$/;
+
+const createSlug = customAlphabet(SLUG_ALPHABET, 10);
+
+export const getLinkPath = (slug) => `/s/${slug}`;
+
+/** Returns the comic's active link. The comic's row lock makes concurrent calls share one. */
+export async function shareComic({ configuration, database, rateLimiter }, reference) {
+  await rateLimiter.consume('editByUser', reference.userId);
+  const { shareSlug } = await changeOwnedComic(database, reference, async (transaction, comic) => {
+    assertHasPage(comic);
+    if (!comic.shareSlug) {
+      await insertShareLink(transaction, { slug: createSlug(), comicId: comic.id });
+    }
+  });
+  return { slug: shareSlug, url: configuration.publicUrl + getLinkPath(shareSlug) };
+}
+
+export async function stopSharingComic({ database }, reference) {
+  await changeOwnedComic(database, reference, (transaction, comic) =>
+    revokeShareLink(transaction, comic.id),
+  );
+}
+
+/** Returns the comic that `slug` shares, or undefined for a revoked, deleted or unknown link. */
+export async function findSharedComic(database, slug) {
+  const link = SLUG_PATTERN.test(slug) && (await findActiveShareLink(database, slug));
+  const comic = link && (await findComic(database, { id: link.comicId }));
+  return comic?.shareSlug === slug ? comic : undefined;
+}
