@@ -55,17 +55,20 @@ function isAddedAgain(detectedSubject, subject) {
   );
 }
 
-/** Returns the user's subjects, each with a `boxType`, and the detected ones that they omit. */
+function getBoxType(detectedSubject) {
+  if (!detectedSubject) return 'manual';
+  return detectedSubject.isFace ? 'face' : 'body';
+}
+
+/** Returns the user's subjects and the detected ones that they omit, each with a `boxType`. */
 export function applyCorrections(detectedSubjects, corrections) {
-  const subjects = corrections.map((correction) => {
-    const match = detectedSubjects.find((detected) => isSameSubject(detected, correction));
-    return { ...correction, boxType: match?.boxType ?? 'manual' };
-  });
-  const removedSubjects = detectedSubjects.filter(
-    (detected) =>
-      !subjects.some(
-        (subject) => isSameSubject(detected, subject) || isAddedAgain(detected, subject),
-      ),
-  );
+  const addBoxType = ({ kind, boundingBox }) => {
+    const match = detectedSubjects.find((detected) => isSameSubject(detected, { boundingBox }));
+    return { kind, boundingBox, boxType: getBoxType(match) };
+  };
+  const subjects = corrections.map(addBoxType);
+  const isKept = (detected) =>
+    subjects.some((subject) => isSameSubject(detected, subject) || isAddedAgain(detected, subject));
+  const removedSubjects = detectedSubjects.filter((detected) => !isKept(detected)).map(addBoxType);
   return { subjects, removedSubjects };
 }

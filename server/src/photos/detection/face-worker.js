@@ -1,34 +1,43 @@
-import { fileURLToPath } from 'node:url';
-import faceApi from '@vladmandic/face-api/dist/face-api.node-wasm.js';
+import { ANCHORS, runFaceNetwork } from './face-network.js';
 import { FACE_NETWORK } from './networks.js';
 import { tf } from './tensorflow.js';
 
-const INPUT_SHAPE = [FACE_NETWORK.inputSize, FACE_NETWORK.inputSize, 3];
+const INPUT_SHAPE = [1, FACE_NETWORK.inputSize, FACE_NETWORK.inputSize, 3];
+const FACE_CLASS_INDEX = 1;
 const MIN_SCORE = 0.3;
-const WEIGHTS_URL = new URL('model', import.meta.resolve('@vladmandic/face-api/package.json'));
+// The scale factors of SSD's box encoding.
+const CENTER_SCALE = 10;
+const SIZE_SCALE = 5;
 
-const network = new faceApi.SsdMobilenetv1();
-await network.loadFromDisk(fileURLToPath(WEIGHTS_URL));
-
-// The library's locateFaces copies all 5,118 boxes for each pair that it compares, which is slow
-// on group photos. The caller suppresses overlaps instead.
 function runNetwork(pixels) {
+  const values = new Float32Array(pixels).map((value) => value / 127.5 - 1);
   return tf.tidy(() => {
-    const input = new faceApi.NetInput([tf.tensor3d(Float32Array.from(pixels), INPUT_SHAPE)]);
-    const { boxes, scores } = network.forwardInput(input);
-    return { boxes: boxes[0].arraySync(), scores: scores[0].arraySync() };
+    const { offsets, logits } = runFaceNetwork(tf.tensor4d(values, INPUT_SHAPE));
+    return { offsets: offsets.arraySync(), scores: tf.sigmoid(logits).arraySync() };
   });
+}
+
+function decodeAxis([anchorStart, anchorEnd], centerOffset, sizeOffset) {
+  const anchorSize = anchorEnd - anchorStart;
+  const center = anchorStart + anchorSize * (0.5 + centerOffset / CENTER_SCALE);
+  const size = anchorSize * Math.exp(sizeOffset / SIZE_SCALE);
+  return [center - size / 2, center + size / 2];
+}
+
+function decodeEdges(anchor, [offsetY, offsetX, offsetHeight, offsetWidth]) {
+  const [anchorTop, anchorLeft, anchorBottom, anchorRight] = anchor;
+  const [top, bottom] = decodeAxis([anchorTop, anchorBottom], offsetY, offsetHeight);
+  const [left, right] = decodeAxis([anchorLeft, anchorRight], offsetX, offsetWidth);
+  return { left, top, right, bottom };
 }
 
 /** Returns every candidate face in a letterbox, with edges in fractions of the letterbox. */
 export function detectFaces(pixels) {
-  const { boxes, scores } = runNetwork(pixels);
-  return boxes
-    .map(([top, left, bottom, right], index) => ({
-      score: scores[index],
-      edges: { left, top, right, bottom },
-    }))
-    .filter(({ score }) => score >= MIN_SCORE);
+  const { offsets, scores } = runNetwork(pixels);
+  return ANCHORS.flatMap((anchor, index) => {
+    const score = scores[index][FACE_CLASS_INDEX];
+    return score < MIN_SCORE ? [] : { score, edges: decodeEdges(anchor, offsets[index]) };
+  });
 }
 
 // The first run compiles the kernels and packs the weights.

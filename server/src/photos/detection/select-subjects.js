@@ -76,8 +76,8 @@ function dropBystanders(faces) {
   return faces.filter(({ box }) => box.height >= minHeight);
 }
 
-function createSubjects(detections, kind, boxType) {
-  return detections.map(({ box }) => ({ kind, boxType, boundingBox: roundBox(box) }));
+function createSubjects(detections, fields) {
+  return detections.map(({ box }) => ({ ...fields, boundingBox: roundBox(box) }));
 }
 
 /** Combines the two networks' candidates into the photo's subjects, left to right. */
@@ -100,8 +100,8 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
     (person) => !faces.some((face) => containsFace(person, face)),
   );
   return sortLeftToRight([
-    ...createSubjects(faces, 'person', 'face'),
-    ...createSubjects(facelessPeople, 'person', 'body'),
-    ...createSubjects(pets, 'pet', 'body'),
+    ...createSubjects(faces, { kind: 'person', isFace: true }),
+    ...createSubjects(facelessPeople, { kind: 'person', isFace: false }),
+    ...createSubjects(pets, { kind: 'pet', isFace: false }),
   ]);
 }

@@ -31,7 +31,7 @@ export function createSubjectDetector({ threadCount }) {
   }
 
   return {
-    /** Resolves to [{ kind, boxType: 'face' | 'body', boundingBox }], left to right. */
+    /** Resolves to [{ kind, boundingBox, isFace }], left to right. Other boxes hold a body. */
     async detectSubjects(imageBuffer) {
       if (pendingCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) {
         const error = new ApiError(503, 'server_busy', 'The detection queue is full. Retry.');

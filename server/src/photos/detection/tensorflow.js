@@ -9,12 +9,22 @@ tf.enableProdMode();
 
 export { tf };
 
+async function readWeightData(manifest, baseUrl) {
+  const paths = manifest.flatMap((group) => group.paths);
+  const files = await Promise.all(paths.map((path) => readFile(new URL(path, baseUrl))));
+  return new Uint8Array(Buffer.concat(files)).buffer;
+}
+
 /** Loads a graph model from the file URL of its JSON. The weight files lie beside the JSON. */
 export async function loadGraphModel(modelUrl) {
   const modelJson = JSON.parse(await readFile(modelUrl, 'utf8'));
-  const weightPaths = modelJson.weightsManifest.flatMap((group) => group.paths);
-  const weightFiles = await Promise.all(
-    weightPaths.map((path) => readFile(new URL(path, modelUrl))),
-  );
-  return tf.loadGraphModelSync([modelJson, new Uint8Array(Buffer.concat(weightFiles)).buffer]);
+  const weightData = await readWeightData(modelJson.weightsManifest, modelUrl);
+  return tf.loadGraphModelSync([modelJson, weightData]);
+}
+
+/** Loads tensors by name from the file URL of a weights manifest. */
+export async function loadWeights(manifestUrl) {
+  const manifest = JSON.parse(await readFile(manifestUrl, 'utf8'));
+  const weightSpecs = manifest.flatMap((group) => group.weights);
+  return tf.io.decodeWeights(await readWeightData(manifest, manifestUrl), weightSpecs);
 }
