@@ -1,0 +1,35 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/App';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { createNativeServices } from '@/services/native-services';
+
+import { createFakeBilling } from './billing.fake';
+import { createBrowserServices } from './browser-services';
+import { createFakeIdentity } from './identity.fake';
+import { createFakePush } from './push.fake';
+
+const API_PORT = 3000;
+const isBrowser = Platform.OS === 'web';
+
+function getApiUrl() {
+  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  const { hostname } = isBrowser
+    ? window.location
+    : new URL(`http://${Constants.expoConfig.hostUri}`);
+  return `http://${hostname}:${API_PORT}`;
+}
+
+const fakes = {
+  billing: createFakeBilling(),
+  identity: createFakeIdentity(),
+  push: createFakePush(),
+};
+const platformServices = isBrowser ? createBrowserServices() : createNativeServices();
+
+// Controls the fakes from the debugger console and from end-to-end tests.
+globalThis.panelkin = { ...fakes, navigation: navigationRef };
+
+registerRootComponent(createApp({ apiUrl: getApiUrl(), ...platformServices, ...fakes }));

@@ -1,0 +1,37 @@
+import { Platform } from 'react-native';
+
+/** Grants the permission when asked. `openNotification(comicId)` simulates a tap. */
+export function createFakePush() {
+  let permissionStatus = 'undetermined';
+  let pendingComicId = null;
+  let openListener = null;
+
+  return {
+    getPermissionStatus: async () => permissionStatus,
+    async requestPermission() {
+      if (permissionStatus === 'undetermined') permissionStatus = 'granted';
+      return permissionStatus;
+    },
+    getDeviceToken: async () => ({
+      platform: Platform.OS === 'android' ? 'android' : 'ios',
+      token: 'fake-device-token',
+    }),
+    addOpenListener(listener) {
+      openListener = listener;
+      if (pendingComicId) listener(pendingComicId);
+      pendingComicId = null;
+      return () => {
+        openListener = null;
+      };
+    },
+    openSettings: async () => {},
+
+    setPermissionStatus(status) {
+      permissionStatus = status;
+    },
+    openNotification(comicId) {
+      if (openListener) openListener(comicId);
+      else pendingComicId = comicId;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+import { Text } from './Text';
+
+export function Dialog({ title, message, onDismiss, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View aria-modal style={styles.card}>
+            <Text variant="section" align="center">
+              {title}
+            </Text>
+            {message && (
+              <Text color="textSecondary" align="center">
+                {message}
+              </Text>
+            )}
+            <View style={styles.body}>{children}</View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: COLORS.scrim },
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter },
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.xl,
+    borderRadius: RADII.xl,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  body: { gap: 10, marginTop: SPACING.md },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Shows the banner above `children`, which then no longer touch the status bar. */
+export function OfflineBannerLayout({ children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+
+  return (
+    <View style={styles.layout}>
+      {!isOnline && (
+        <View
+          accessible
+          role="alert"
+          aria-live="polite"
+          style={[styles.banner, { paddingTop: insets.top + SPACING.sm }]}
+        >
+          <Icon name="cloud-offline" size={16} color="warning" />
+          <Text variant="label" color="warning">
+            {t('offline.banner')}
+          </Text>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, backgroundColor: COLORS.background },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    backgroundColor: COLORS.warningTint,
+  },
+});

@@ -1,0 +1,54 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/services/api/errors';
+import { normalizeText } from '@/utils/text';
+import { validateLength } from '@/utils/validation';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormInput } from './FormInput';
+
+/** Stays open with the typed text and the error when `onSubmit` rejects. */
+export function PromptDialog({
+  title,
+  message,
+  label,
+  initialValue = '',
+  limits,
+  isMultiline = false,
+  onSubmit,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { text: initialValue }, mode: 'onChange' });
+  const handleCancel = () => onClose(false);
+
+  const handleSave = form.handleSubmit(async ({ text }) => {
+    try {
+      await onSubmit(normalizeText(text));
+      onClose(true);
+    } catch (error) {
+      form.setError('text', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Dialog title={title} message={message} onDismiss={handleCancel}>
+      <FormInput
+        control={form.control}
+        name="text"
+        rules={{ validate: (text) => validateLength(text, limits) }}
+        label={label}
+        characterLimit={limits.maxLength}
+        multiline={isMultiline}
+        autoFocus
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onSubmitEditing={handleSave}
+      />
+      <Button label={t('save')} isLoading={form.formState.isSubmitting} onPress={handleSave} />
+      <Button label={t('cancel')} variant="secondary" onPress={handleCancel} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+
+/** Shown while `query` has no data: the offline state, the error with a retry, or `skeleton`. */
+export function QueryFallback({ query, skeleton, style }) {
+  const { t } = useTranslation();
+
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('offline.title')}
+        message={t('offline.message')}
+        style={style}
+      />
+    );
+  }
+  if (query.isError && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} style={style} />;
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.loading}>
+      {skeleton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { flexGrow: 1 } });

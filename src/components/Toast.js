@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { Text } from './Text';
+
+export function Toast({ message, tone }) {
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.toast, { top: top + SPACING.sm }]}
+    >
+      <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADII.lg,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surfaceRaised,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+});

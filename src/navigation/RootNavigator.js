@@ -1,0 +1,59 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useTour } from '@/hooks/useTour';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { StyleDetailScreen } from '@/screens/catalog/StyleDetailScreen';
+import { TemplateDetailScreen } from '@/screens/catalog/TemplateDetailScreen';
+import { CreateOptionsScreen } from '@/screens/create/CreateOptionsScreen';
+import { CreatePhotoScreen } from '@/screens/create/CreatePhotoScreen';
+import { CreateStoryScreen } from '@/screens/create/CreateStoryScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { RenderingScreen } from '@/screens/rendering/RenderingScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { LanguageScreen } from '@/screens/settings/LanguageScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { TermsScreen } from '@/screens/settings/TermsScreen';
+import { TourScreen } from '@/screens/tour/TourScreen';
+import { ViewerScreen } from '@/screens/viewer/ViewerScreen';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const getComicId = ({ params }) => params.comicId;
+
+export function RootNavigator() {
+  const { isTourSeen } = useTour();
+
+  return (
+    <Stack.Navigator
+      initialRouteName={isTourSeen ? 'Tabs' : 'Tour'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Group screenOptions={{ animation: 'fade' }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tour" component={TourScreen} />
+      </Stack.Group>
+      <Stack.Screen name="TemplateDetail" component={TemplateDetailScreen} />
+      <Stack.Screen name="StyleDetail" component={StyleDetailScreen} />
+      <Stack.Screen name="CreatePhoto" component={CreatePhotoScreen} />
+      <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
+      <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} getId={getComicId} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      {/* Not native modals, which would cover the toasts and the offline banner on iOS. */}
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Rendering" component={RenderingScreen} getId={getComicId} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { navigationRef } from '@/navigation/navigation-ref';
+
+import { createAnalytics } from './analytics';
+import { createApiClient } from './api/client';
+import { createFileCache } from './file-cache';
+import { i18n } from './i18n';
+import { createPersistOptions, createQueryClient } from './query-client';
+import { createSession } from './session';
+
+/** Adds the platform-independent services to those that the entry point passes in. */
+export function createAppServices(platformServices) {
+  const { apiUrl, httpAdapter, tokenStorage, fileStore, sharing } = platformServices;
+  const queryClient = createQueryClient();
+  const persistOptions = createPersistOptions();
+  const session = createSession({ tokenStorage, clearAccountData });
+
+  const apiClient = createApiClient({
+    apiUrl,
+    httpAdapter,
+    getToken: () => session.token$.peek(),
+    getLanguage: () => i18n.language,
+    async onSessionExpired() {
+      await session.expire();
+      navigationRef.navigate('SignIn', { isSessionExpired: true });
+    },
+  });
+  const fileCache = createFileCache({ apiClient, fileStore });
+  const analytics = createAnalytics(apiClient);
+
+  async function clearAccountData() {
+    // Not awaited: it also refetches the queries that are on screen.
+    queryClient.resetQueries();
+    await Promise.all([
+      persistOptions.persister.removeClient(),
+      fileCache.clear(),
+      sharing.clearExports(),
+    ]);
+  }
+
+  return {
+    ...platformServices,
+    queryClient,
+    persistOptions,
+    session,
+    apiClient,
+    fileCache,
+    analytics,
+  };
+}

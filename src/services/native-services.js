@@ -1,0 +1,19 @@
+import { createBilling } from './billing';
+import { createFileStore } from './file-store';
+import { createIdentity } from './identity';
+import { createPhotoSource } from './photo-source';
+import { createPush } from './push';
+import { sharing } from './sharing';
+import { createTokenStorage } from './token-storage';
+
+export function createNativeServices() {
+  return {
+    tokenStorage: createTokenStorage(),
+    billing: createBilling(),
+    identity: createIdentity(),
+    push: createPush(),
+    photoSource: createPhotoSource(),
+    fileStore: createFileStore(),
+    sharing,
+  };
+}

@@ -1,0 +1,62 @@
+import { AxiosError } from 'axios';
+
+import { getNetworkStateAsync } from './network';
+
+class ErrorReply {
+  constructor(status, code) {
+    this.status = status;
+    this.data = { error: { code, message: code } };
+  }
+}
+
+export const createErrorReply = (status, code) => new ErrorReply(status, code);
+
+export const NETWORK_FAILURE = Symbol('network failure');
+
+const matchesRoute = (request, route) =>
+  new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(`${request.method} ${request.path}`);
+
+const parseRequest = (config) => ({
+  method: config.method.toUpperCase(),
+  path: config.url,
+  query: config.params,
+  headers: config.headers.toJSON(),
+  body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+});
+
+/**
+ * An axios adapter that answers from `handlers`, keyed like 'GET /comics/:id'. A handler is a
+ * reply or a function from the request to a reply. A reply is a body, createErrorReply(...) or
+ * NETWORK_FAILURE. The handler added last wins, and a route without one answers 404.
+ */
+export function createFakeApi(handlers) {
+  const routes = Object.entries(handlers);
+  const requests = [];
+
+  async function getReply(request) {
+    if (!(await getNetworkStateAsync()).isConnected) return NETWORK_FAILURE;
+    requests.push(request);
+    const match = routes.findLast(([route]) => matchesRoute(request, route));
+    if (!match) return createErrorReply(404, 'not_found');
+    const [, handler] = match;
+    return typeof handler === 'function' ? handler(request) : handler;
+  }
+
+  async function httpAdapter(config) {
+    const reply = await getReply(parseRequest(config));
+    if (reply === NETWORK_FAILURE) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+    if (reply instanceof ErrorReply) {
+      throw new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, {
+        ...reply,
+        config,
+      });
+    }
+    return { status: 200, data: reply, headers: {}, config };
+  }
+
+  return {
+    httpAdapter,
+    setHandler: (route, handler) => routes.push([route, handler]),
+    getRequests: (route) => requests.filter((request) => matchesRoute(request, route)),
+  };
+}

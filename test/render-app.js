@@ -1,0 +1,80 @@
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createApp } from '@/App';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { updatePreferences } from '@/state/preferences';
+
+import { createFakeBilling } from '../dev/billing.fake';
+import { createFakeIdentity } from '../dev/identity.fake';
+import { createFakePush } from '../dev/push.fake';
+import { createFakeApi } from './fakes/api';
+import { createFakeFileStore } from './fakes/file-store';
+import { setNetworkState } from './fakes/network';
+import { createFakePhotoSource } from './fakes/photo-source';
+import { createFakeSharing } from './fakes/sharing';
+import { createFakeTokenStorage } from './fakes/token-storage';
+import { SESSION_TOKEN } from './fixtures/user';
+
+const createDefaultHandlers = (account) => ({
+  'GET /account': account,
+  'PATCH /account': account,
+  'GET /templates': [],
+  'GET /styles': [],
+  'GET /comics': { comics: [], nextCursor: null },
+  'GET /auth/providers': [],
+  'PUT /device-token': null,
+  'POST /analytics/events': null,
+});
+
+const createFakeServices = (account) => ({
+  apiUrl: 'https://api.example.com',
+  tokenStorage: createFakeTokenStorage(account ? SESSION_TOKEN : null),
+  billing: createFakeBilling({ delayMs: 0 }),
+  identity: createFakeIdentity(),
+  push: createFakePush(),
+  photoSource: createFakePhotoSource(),
+  fileStore: createFakeFileStore(),
+  sharing: createFakeSharing(),
+});
+
+async function mountApp(services) {
+  const App = createApp(services);
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export const getCurrentRoute = () => navigationRef.getCurrentRoute();
+
+export const waitForRoute = (name) => waitFor(() => expect(getCurrentRoute().name).toBe(name));
+
+export const navigateTo = (name, params) => act(async () => navigationRef.navigate(name, params));
+
+export const setOnline = (isConnected) => act(async () => setNetworkState({ isConnected }));
+
+export const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+export const typeText = async (label, text) =>
+  userEvent.paste(await screen.findByLabelText(label), text);
+
+/** Mounts the whole app, signed in when `account` is given. `restartApp` is a cold start. */
+export async function renderApp(options = {}) {
+  const { account, handlers, isOnline = true, isTourSeen = true, language = null } = options;
+  const api = createFakeApi({ ...createDefaultHandlers(account), ...handlers });
+  const services = {
+    ...createFakeServices(account),
+    httpAdapter: api.httpAdapter,
+    ...options.services,
+  };
+
+  setNetworkState({ isConnected: isOnline });
+  await updatePreferences({ tourSeen: isTourSeen, language });
+  await mountApp(services);
+
+  async function restartApp() {
+    await screen.unmountAsync();
+    await mountApp(services);
+  }
+
+  return { api, services, restartApp };
+}
