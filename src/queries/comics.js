@@ -1,0 +1,137 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { useApiClient, useServices } from '@/context/ServicesContext';
+import { useSession } from '@/hooks/useSession';
+import { getErrorCode } from '@/services/api/errors';
+import { isChanging, isInProgress } from '@/utils/comic-status';
+
+import {
+  COMIC_LIST_QUERY_KEY,
+  flattenComicList,
+  getComicQueryKey,
+  listReadingUrls,
+  useComicCache,
+} from './comic-cache';
+
+/** @typedef {import('@/utils/comic-status').Comic} Comic */
+
+const POLL_INTERVAL_MS = 1000;
+const PAGE_SIZE = 40;
+
+// Android reads at most 2 MB from one AsyncStorage row, and a comic can take 10 kB.
+const PERSISTED_PAGE_COUNT = 3;
+
+// A comic has up to 5 MB of images, so these fill at most half of the file cache.
+const PREFETCHED_COMIC_COUNT = 20;
+
+export const isNotFoundError = (error) => getErrorCode(error) === 'not_found';
+
+const trimListForStorage = ({ pages, pageParams }) => ({
+  pages: pages.slice(0, PERSISTED_PAGE_COUNT),
+  pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT),
+});
+
+function getPollInterval({ state: { data, error } }) {
+  if (isNotFoundError(error)) return false;
+  return data && isChanging(data) ? POLL_INTERVAL_MS : false;
+}
+
+/**
+ * One comic, at first from the list. It is polled while the server works on it and the app is in
+ * the foreground, and each result goes into the list, which is what stays on the device.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Comic>}
+ */
+export function useComicQuery(comicId) {
+  const apiClient = useApiClient();
+  const comicCache = useComicCache();
+  const { isSignedIn } = useSession();
+
+  async function fetchComic({ signal }) {
+    try {
+      const { data: comic } = await apiClient.get(`/comics/${comicId}`, { signal });
+      comicCache.updateListedComic(comic);
+      return comic;
+    } catch (error) {
+      if (isNotFoundError(error)) comicCache.removeComic(comicId);
+      throw error;
+    }
+  }
+
+  return useQuery({
+    queryKey: getComicQueryKey(comicId),
+    queryFn: fetchComic,
+    enabled: isSignedIn && Boolean(comicId),
+    initialData: () => comicCache.findComic(comicId),
+    refetchInterval: getPollInterval,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** The user's comics. `data` is one array of all loaded pages, newest first. */
+export function useComicsQuery({ select = flattenComicList } = {}) {
+  const { apiClient, fileCache } = useServices();
+  const comicCache = useComicCache();
+  const { isSignedIn } = useSession();
+
+  async function fetchPage({ pageParam: cursor, signal }) {
+    const params = { cursor, limit: PAGE_SIZE };
+    const { data: page } = await apiClient.get('/comics', { params, signal });
+    page.comics.forEach(comicCache.trackChanges);
+    const prefetchedComics = cursor ? [] : page.comics.slice(0, PREFETCHED_COMIC_COUNT);
+    prefetchedComics.forEach((comic) => fileCache.prefetch(listReadingUrls(comic)));
+    return page;
+  }
+
+  return useInfiniteQuery({
+    queryKey: COMIC_LIST_QUERY_KEY,
+    queryFn: fetchPage,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select,
+    enabled: isSignedIn,
+    meta: { trimForStorage: trimListForStorage },
+  });
+}
+
+const findActiveComicId = (list) => flattenComicList(list).find(isInProgress)?.id;
+
+/** @returns {Comic | undefined} The newest comic that is queued or rendering, kept up to date. */
+export function useActiveComic() {
+  const { data: comicId } = useComicsQuery({ select: findActiveComicId });
+  const { data: comic } = useComicQuery(comicId);
+  return comic && isInProgress(comic) ? comic : undefined;
+}
+
+/** Takes `{ request, idempotencyKey }` and resolves to the new comic. */
+export function useCreateComicMutation() {
+  const apiClient = useApiClient();
+  const comicCache = useComicCache();
+
+  return useMutation({
+    mutationFn: async ({ request, idempotencyKey }) => {
+      const headers = { 'Idempotency-Key': idempotencyKey };
+      return (await apiClient.post('/comics', request, { headers })).data;
+    },
+    onSuccess: comicCache.addComic,
+  });
+}
+
+/** A mutation whose request, made by `sendRequest(apiClient, variables)`, returns the comic. */
+export function useComicChangeMutation(sendRequest) {
+  const apiClient = useApiClient();
+  const comicCache = useComicCache();
+
+  return useMutation({
+    mutationFn: async (variables) => (await sendRequest(apiClient, variables)).data,
+    onSuccess: comicCache.storeChangedComic,
+  });
+}
+
+/** Takes the comic's id. */
+export function useCancelComicMutation() {
+  return useComicChangeMutation((apiClient, comicId) =>
+    apiClient.post(`/comics/${comicId}/cancel`),
+  );
+}

@@ -1,0 +1,12 @@
+// A print-quality page has several megabytes, which a slow network cannot deliver in the usual 15 s.
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
+/** Returns the body of a successful response. An error status rejects, as in any API call. */
+export async function downloadBytes(apiClient, url, signal) {
+  const { data } = await apiClient.get(url, {
+    responseType: 'arraybuffer',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+    signal,
+  });
+  return new Uint8Array(data);
+}

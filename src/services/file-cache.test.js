@@ -1,0 +1,145 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+import { createFakeFileStore } from '@test/fakes/file-store';
+import { createFileCache } from './file-cache';
+
+const FILE_SIZE = 100;
+
+function createJpegResponse(size = FILE_SIZE) {
+  const bytes = new Uint8Array(size);
+  bytes.set([0xff, 0xd8, 0xff]);
+  return { data: bytes.buffer };
+}
+
+function setUpCache({ fileStore = createFakeFileStore(), maxBytes = 3 * FILE_SIZE } = {}) {
+  const get = jest.fn(async () => createJpegResponse());
+  const fileCache = createFileCache({ apiClient: { get }, fileStore, maxBytes });
+  const listNames = () => [...fileStore.files.keys()].sort();
+  return { fileCache, fileStore, get, listNames };
+}
+
+/** Holds the next response until `respond` is called. */
+function holdResponse(get) {
+  return new Promise((resolveRequest) => {
+    get.mockImplementationOnce(
+      () => new Promise((resolve) => resolveRequest(() => resolve(createJpegResponse()))),
+    );
+  });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('an image stored before a restart opens without a request', async () => {
+  const { fileCache, fileStore } = setUpCache();
+  const uri = await fileCache.getUri('/comics/1/images/page.jpg');
+  const restarted = setUpCache({ fileStore });
+
+  expect(await restarted.fileCache.getUri('/comics/1/images/page.jpg')).toBe(uri);
+  expect(restarted.get).not.toHaveBeenCalled();
+});
+
+test('simultaneous requests for one image share a download', async () => {
+  const { fileCache, get } = setUpCache();
+
+  await Promise.all([fileCache.getUri('a'), fileCache.getUri('a')]);
+
+  expect(get).toHaveBeenCalledTimes(1);
+});
+
+test('a full cache evicts the least recently used file', async () => {
+  const { fileCache, listNames } = setUpCache();
+
+  await fileCache.prefetch(['a', 'b', 'c', 'a', 'd']);
+
+  expect(listNames()).toEqual(['a', 'c', 'd']);
+});
+
+test('the order of use survives a restart', async () => {
+  const { fileCache, fileStore } = setUpCache();
+  await fileCache.prefetch(['a', 'b', 'c', 'a']);
+  await jest.runAllTimersAsync();
+  const restarted = setUpCache({ fileStore });
+
+  await restarted.fileCache.getUri('d');
+
+  expect(restarted.listNames()).toEqual(['a', 'c', 'd']);
+});
+
+test('stored bytes stay within the limit for any sizes, requested all at once', async () => {
+  const sizeLists = fc.array(fc.integer({ min: 4, max: 300 }), { minLength: 1, maxLength: 20 });
+  const property = fc.asyncProperty(sizeLists, async (sizes) => {
+    const { fileCache, fileStore, get } = setUpCache({ maxBytes: 300 });
+    get.mockImplementation(async (url) => createJpegResponse(sizes[url]));
+
+    await Promise.all(sizes.map((_, index) => fileCache.getUri(String(index))));
+
+    const files = await fileStore.listFiles();
+    expect(files.reduce((sum, { size }) => sum + size, 0)).toBeLessThanOrEqual(300);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+test('a failed download is not stored, and is tried again on the next request', async () => {
+  const { fileCache, get, listNames } = setUpCache();
+  get.mockRejectedValueOnce(new Error('Request failed with status code 500'));
+
+  await expect(fileCache.getUri('a')).rejects.toThrow('500');
+  expect(listNames()).toEqual([]);
+  expect(await fileCache.getUri('a')).toBe('file:///cache/a');
+});
+
+test('an HTML page with status 200 is not stored', async () => {
+  const { fileCache, get, listNames } = setUpCache();
+  get.mockResolvedValueOnce({ data: Uint8Array.from(Buffer.from('<html>Wi-Fi login')).buffer });
+
+  await expect(fileCache.getUri('a')).rejects.toThrow('neither JPEG nor WebP');
+  expect(listNames()).toEqual([]);
+});
+
+test('a file that the system removed is downloaded again', async () => {
+  const { fileCache, fileStore, listNames } = setUpCache();
+  await fileCache.getUri('a');
+  fileStore.files.clear();
+
+  await fileCache.getUri('a');
+
+  expect(listNames()).toEqual(['a']);
+});
+
+test('a failed prefetch does not stop later ones', async () => {
+  const { fileCache, get, listNames } = setUpCache();
+  get.mockRejectedValueOnce(new Error('Network Error'));
+
+  await Promise.all([fileCache.prefetch(['a']), fileCache.prefetch(['b'])]);
+
+  expect(listNames()).toEqual(['b']);
+});
+
+test('pruning deletes the files under the prefix that are not kept', async () => {
+  const { fileCache, listNames } = setUpCache();
+  await fileCache.prefetch(['one-new', 'one-old', 'two-old']);
+
+  await fileCache.prune({ prefix: 'one-', keptUrls: ['one-new'] });
+
+  expect(listNames()).toEqual(['one-new', 'two-old']);
+});
+
+test('clearing deletes stored files and discards running and queued downloads', async () => {
+  const { fileCache, get, listNames } = setUpCache();
+  await fileCache.getUri('stored');
+  const request = holdResponse(get);
+  fileCache.prefetch(['running']);
+  const queuedPrefetch = fileCache.prefetch(['queued']);
+  const respond = await request;
+
+  await fileCache.clear();
+  respond();
+  await queuedPrefetch;
+
+  expect(listNames()).toEqual([]);
+});
