@@ -3,8 +3,8 @@ import { getUserPrefix } from '../infrastructure/storage.js';
 import { deleteUser } from './user-repository.js';
 
 /**
- * Whatever writes a user's file holds a key-share lock on the user row. Deleting the row waits for
- * those writers and stops later ones, so no file appears after the prefix is deleted.
+ * A render writes files under a key-share lock on the user row, so deleting the row waits for a
+ * running write and stops later ones. An upload whose user is gone deletes its own files.
  */
 export function deleteAccount(context, userId) {
   return deleteRowsAndFiles(context, getUserPrefix(userId), (transaction) =>

@@ -2,6 +2,7 @@ import { customAlphabet } from 'nanoid';
 import { API_SCHEMAS } from '../infrastructure/api-contract.js';
 import { ApiError } from '../infrastructure/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
+import { MAX_DELIVERY_ATTEMPTS } from '../notifications/delivery-task.js';
 import { claimResetAttempt, consumeResetCode, saveResetCode } from './password-reset-repository.js';
 import { createResetMail } from './reset-mail.js';
 import { hashSecret, verifySecret } from './secret-hashing.js';
@@ -11,7 +12,6 @@ import { findPasswordUser, findUser, lockUser, updateUser } from './user-reposit
 
 const CODE_LIFETIME_MINUTES = 15;
 const MAX_CODE_ATTEMPTS = 5;
-const MAX_DELIVERY_ATTEMPTS = 5;
 
 const generateCode = customAlphabet('0123456789', API_SCHEMAS.ResetCode.maxLength);
 

@@ -1,3 +1,4 @@
+import { createDeliveryTask } from '../notifications/delivery-task.js';
 import { deleteExpiredNonces } from './identity-repository.js';
 import { deleteExpiredResetCodes } from './password-reset-repository.js';
 import { sendResetCode } from './password-reset.js';
@@ -7,7 +8,9 @@ export const ACCOUNT_CRON_ITEMS = [{ task: 'delete_expired_credentials', match: 
 
 export function createAccountTasks(context) {
   return {
-    send_reset_code: ({ userId }) => sendResetCode(context, userId),
+    send_reset_code: createDeliveryTask(context.logger, ({ userId }) =>
+      sendResetCode(context, userId),
+    ),
     async delete_expired_credentials() {
       await deleteExpiredSessions(context.database);
       await deleteExpiredResetCodes(context.database);

@@ -1,8 +1,7 @@
 import { enqueueJob } from '../infrastructure/queue.js';
+import { createDeliveryTask, MAX_DELIVERY_ATTEMPTS } from './delivery-task.js';
 import { deleteDeviceToken, findDeviceToken, listDeviceTokens } from './device-token-repository.js';
 import { NOTIFICATION_TEXTS } from './notification-texts.js';
-
-const MAX_DELIVERY_ATTEMPTS = 5;
 
 /**
  * Queues one job for each of the user's devices, so a retry repeats no other device's push.
@@ -33,11 +32,8 @@ async function sendComicNotification({ database, pushSenders }, payload) {
 
 export function createNotificationTasks(context) {
   return {
-    send_comic_notification: (payload, { job }) =>
-      sendComicNotification(context, payload).catch((error) => {
-        // A job that fails its last attempt would stay in the table, with the user's id.
-        if (job.attempts < job.max_attempts) throw error;
-        context.logger.warn({ error }, 'Push notification dropped');
-      }),
+    send_comic_notification: createDeliveryTask(context.logger, (payload) =>
+      sendComicNotification(context, payload),
+    ),
   };
 }

@@ -23,7 +23,8 @@ function createHttp2Client(apiUrl) {
 
   function getSession() {
     if (!session || session.closed || session.destroyed) {
-      session = connect(apiUrl).unref();
+      session = connect(apiUrl);
+      session.unref();
       session.setTimeout(IDLE_TIMEOUT_MS, session.close.bind(session));
       // Each open stream reports the same error to its caller.
       session.on('error', () => {});

@@ -4,8 +4,8 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { createInvalidReceiptError } from '../subscriptions/purchase-errors.js';
 
 // Apple's root also certifies developers' own keys. These extensions mark the App Store's.
-export const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 const CHAIN_LENGTH = 3;
 const CLOCK_TOLERANCE_MS = 60_000;

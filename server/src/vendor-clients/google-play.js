@@ -65,8 +65,10 @@ export function createGooglePlay({ acceptsTestPurchases, pushIdentity, ...client
     const isEntitled = ENTITLED_STATES.includes(subscription.subscriptionState);
     const needsAcknowledgement =
       isEntitled && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+    // The replaced purchase can be another user's, whose record this one must not claim.
+    const getPurchaseId = (purchaseToken) => `${hashToken(purchaseToken)}:${userId}`;
     const purchase = {
-      purchaseId: hashToken(token),
+      purchaseId: getPurchaseId(token),
       userId,
       plan: PLANS_BY_PRODUCT_ID.get(item.productId),
       expiresAt: isEntitled ? new Date(item.expiryTime) : null,
@@ -79,7 +81,7 @@ export function createGooglePlay({ acceptsTestPurchases, pushIdentity, ...client
     };
     const replacedToken = isEntitled && subscription.linkedPurchaseToken;
     if (!replacedToken) return [purchase];
-    return [purchase, { ...purchase, purchaseId: hashToken(replacedToken), expiresAt: null }];
+    return [purchase, { ...purchase, purchaseId: getPurchaseId(replacedToken), expiresAt: null }];
   }
 
   async function readReceipt({ token }) {

@@ -1,0 +1,131 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/test-logins.js';
+import { createVendorServices } from '../../src/vendor-services.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useTestServer } from '../support/test-server.js';
+import { createRsaKeyPair } from '../support/vendor-mock.js';
+
+const exportPem = ({ privateKey }) => privateKey.export({ type: 'pkcs8', format: 'pem' });
+
+const RSA_KEY = exportPem(createRsaKeyPair());
+const EC_KEY = exportPem(generateKeyPairSync('ec', { namedCurve: 'P-256' }));
+const SERVICE_ACCOUNT = JSON.stringify({
+  project_id: 'comics',
+  client_email: 'server@comics.test',
+  private_key: RSA_KEY,
+  token_uri: 'https://comics.test/token',
+});
+
+const REQUIRED_SETTINGS = { PUBLIC_URL: 'https://comics.test', SMTP_URL: 'smtp://comics.test' };
+const ALL_SETTINGS = {
+  ...REQUIRED_SETTINGS,
+  APPLE_CLIENT_ID: 'apple-client',
+  GOOGLE_CLIENT_ID: 'google-client',
+  APP_STORE_BUNDLE_ID: 'test.comics',
+  APP_STORE_APP_ID: '123',
+  GOOGLE_PLAY_PACKAGE_NAME: 'test.comics',
+  GOOGLE_PLAY_SERVICE_ACCOUNT: SERVICE_ACCOUNT,
+  APNS_BUNDLE_ID: 'test.comics',
+  APNS_TEAM_ID: 'TEAM',
+  APNS_KEY_ID: 'KEY',
+  APNS_PRIVATE_KEY: EC_KEY.replaceAll('\n', '\\n'),
+  FCM_SERVICE_ACCOUNT: SERVICE_ACCOUNT,
+};
+
+// These services hold the vendors' real addresses, so no request may leave the process.
+vi.stubGlobal('fetch', () => Promise.reject(new Error('Outbound request in a test')));
+afterAll(() => vi.unstubAllGlobals());
+
+describe('vendor settings', () => {
+  it('need only SMTP_URL, and then configure no vendor', () => {
+    const { identityProviders, stores, pushSenders } = createVendorServices(REQUIRED_SETTINGS);
+
+    expect([identityProviders, stores, pushSenders]).toEqual([{}, {}, {}]);
+  });
+
+  it('configure every vendor when all are set', () => {
+    const { identityProviders, stores, pushSenders } = createVendorServices(ALL_SETTINGS);
+
+    expect(Object.keys({ ...identityProviders, ...stores, ...pushSenders })).toEqual([
+      'apple',
+      'google',
+      'app-store',
+      'google-play',
+      'ios',
+      'android',
+    ]);
+  });
+
+  it.each(['SMTP_URL', 'APP_STORE_APP_ID', 'GOOGLE_PLAY_SERVICE_ACCOUNT', 'APNS_KEY_ID'])(
+    'name %s when it alone is missing',
+    (name) => {
+      const { [name]: omitted, ...settings } = ALL_SETTINGS;
+
+      expect(() => createVendorServices(settings)).toThrow(`${name} is required.`);
+    },
+  );
+
+  it.each([
+    ['APNS_PRIVATE_KEY', RSA_KEY],
+    ['FCM_SERVICE_ACCOUNT', SERVICE_ACCOUNT.slice(0, -1)],
+  ])('name an invalid %s without quoting it', (name, value) => {
+    expect(() => createVendorServices({ ...ALL_SETTINGS, [name]: value })).toThrow(
+      new RegExp(`\\n${name}: Expected [\\w ']+$`),
+    );
+  });
+});
+
+describe('the production services', () => {
+  const server = useTestServer(() => ({ services: createVendorServices(ALL_SETTINGS) }));
+
+  it.each(['apple', 'google'])('refuse the fake ID token of %s', async (provider) => {
+    const credentials = { idToken: `fake:${provider}:1`, nonce: randomUUID() };
+
+    const response = await server.request.post(`/auth/${provider}`).send(credentials);
+
+    expect(response).toMatchObject(createErrorResponse(401, 'invalid_identity_token'));
+  });
+
+  it.each(['fake', 'app-store', 'google-play', 'constructor'])(
+    'refuse a fake receipt for the store %s',
+    async (store) => {
+      const user = await server.signUp();
+      const receipt = { store, token: `fake:annual:${randomUUID()}` };
+
+      const response = await user.request.post('/subscription').send(receipt);
+
+      expect(response).toMatchObject(createErrorResponse(422, 'invalid_receipt'));
+    },
+  );
+
+  it.each(TEST_LOGINS)('refuse the test login $email', async ({ email }) => {
+    const response = await server.request
+      .post('/auth/login')
+      .send({ email, password: TEST_PASSWORD });
+
+    expect(response).toMatchObject(createErrorResponse(401, 'invalid_credentials'));
+  });
+});
+
+describe('a server without vendors', () => {
+  const server = useTestServer(() => ({ services: createVendorServices(REQUIRED_SETTINGS) }));
+
+  it('reports sign-in with Apple as unavailable', async () => {
+    const credentials = { idToken: 'a.b.c', nonce: randomUUID() };
+
+    const response = await server.request.post('/auth/apple').send(credentials);
+
+    expect(response).toMatchObject(createErrorResponse(503, 'provider_unavailable'));
+  });
+
+  it('reports the App Store as unavailable', async () => {
+    const user = await server.signUp();
+
+    const response = await user.request
+      .post('/subscription')
+      .send({ store: 'app-store', token: 'a.b.c' });
+
+    expect(response).toMatchObject(createErrorResponse(503, 'store_unavailable'));
+  });
+});

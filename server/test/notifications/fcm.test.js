@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest';
+import { createFcmSender } from '../../src/vendor-clients/fcm.js';
+import { addServiceAccount, startVendorMock } from '../support/vendor-mock.js';
+
+const MESSAGE = { deviceToken: 'a1:b2', title: 'Title', body: 'Body', data: { comicId: '7' } };
+const FAILURES = {
+  unregistered: { code: 404, details: [{ errorCode: 'UNREGISTERED' }] },
+  'other-sender': { code: 403, details: [{ errorCode: 'SENDER_ID_MISMATCH' }] },
+  'unknown-project': { code: 404 },
+  overloaded: { code: 503, details: [{ errorCode: 'UNAVAILABLE' }] },
+};
+
+const mock = await startVendorMock();
+const serviceAccount = addServiceAccount(mock, 'https://www.googleapis.com/auth/cloud-platform');
+const { sendPush } = createFcmSender({ apiUrl: mock.url, serviceAccount });
+const receivedMessages = [];
+
+mock.app.post('/v1/projects/comics/messages\\:send', ({ body: { message } }, response) => {
+  receivedMessages.push(message);
+  const error = FAILURES[message.token];
+  response.status(error?.code ?? 200).json({ error });
+});
+
+it("sends a notification with its data to the service account's project", async () => {
+  expect(await sendPush(MESSAGE)).toEqual({ isTokenExpired: false });
+
+  expect(receivedMessages.at(-1)).toMatchObject({
+    token: 'a1:b2',
+    notification: { title: 'Title', body: 'Body' },
+    data: { comicId: '7' },
+  });
+});
+
+it('reports a token as expired on UNREGISTERED', async () => {
+  const result = await sendPush({ ...MESSAGE, deviceToken: 'unregistered' });
+
+  expect(result).toEqual({ isTokenExpired: true });
+});
+
+it.each(['other-sender', 'unknown-project', 'overloaded'])(
+  'throws on the failure %s',
+  async (name) => {
+    const sending = sendPush({ ...MESSAGE, deviceToken: name });
+
+    await expect(sending).rejects.toThrow(`status ${FAILURES[name].code}`);
+  },
+);
