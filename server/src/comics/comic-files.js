@@ -7,6 +7,9 @@ import { lockComic } from './comic-repository.js';
 import { filterPanels } from './comic-status.js';
 import { getOwnedComic } from './owned-comic.js';
 
+// Lets a request that has just read a replaced page's key finish reading the file.
+const PRUNE_DELAY_SECONDS = 3;
+
 /**
  * Stores a JPEG under a new key and returns the key. The caller must hold the comic's row lock:
  * deletion and pruning take it too, so neither can miss the file or remove it too early.
@@ -43,7 +46,7 @@ export async function readPublishedImage({ database, storage }, { fileName, ...r
   return storage.readFile(key);
 }
 
-export function enqueueFilePruning(database, comicId, delaySeconds = 0) {
+export function enqueueFilePruning(database, comicId, delaySeconds = PRUNE_DELAY_SECONDS) {
   return enqueueJob(database, { task: 'prune_comic_files', payload: { comicId }, delaySeconds });
 }
 

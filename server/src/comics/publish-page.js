@@ -8,6 +8,7 @@ export async function publishPage({ storage }, transaction, comicId) {
   const images = await readPanelImages(storage, comic);
   const { page, preview, linkPreview } = await composePage({
     title: comic.title,
+    subjectNames: comic.subjectNames,
     captionLang: comic.captionLang,
     panels: comic.panels.map(({ captionText }, index) => ({ captionText, image: images[index] })),
   });

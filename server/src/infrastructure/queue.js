@@ -13,7 +13,8 @@ export async function enqueueJob(database, { task, payload, ...options }) {
   );
 }
 
-const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
+// The queue logs each job as info, and tuning advice as a warning.
+const LOG_LEVELS = { error: 'error', warning: 'info', info: 'debug', debug: 'debug' };
 
 export function createQueueLogger(logger) {
   return new Logger(() => (level, message) => logger[LOG_LEVELS[level]](message));

@@ -18,8 +18,8 @@ async function tryAcquirePermit(client, permitCount) {
  * that dies releases its own. Callers queue on one more lock, which serves them in order.
  */
 export function createSemaphore({ databaseUrl, permitCount, logger }) {
-  // Its callers are jobs, so the worker's concurrency bounds the number of connections.
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: Infinity });
+  // One connection for each permit and one in the shared queue; further callers wait for the pool.
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: permitCount + 1 });
   const logError = (error) => logger.warn({ error }, 'Semaphore connection failed');
   pool.on('error', logError).on('connect', (client) => client.on('error', logError));
 

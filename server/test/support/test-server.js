@@ -32,13 +32,14 @@ export async function startTestServer({ settings, services } = {}) {
     imageDelayMs: 0,
     isIllustrated: false,
   });
-  const configuration = loadConfiguration({
+  const allSettings = {
     ...environment.settings,
     STORY_MODEL_URL: fakeModels.url,
     IMAGE_MODEL_URL: fakeModels.url,
     WORKER_CONCURRENCY: '4',
     ...settings,
-  });
+  };
+  const configuration = loadConfiguration(allSettings);
   const logLines = [];
   const { context, port, stop } = await startApplication({
     configuration,
@@ -64,6 +65,7 @@ export async function startTestServer({ settings, services } = {}) {
 
   return {
     url,
+    settings: allSettings,
     context,
     fakeModels,
     logLines,

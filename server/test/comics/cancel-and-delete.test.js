@@ -1,0 +1,100 @@
+import { describe, expect, test } from 'vitest';
+import {
+  listComicFileNames,
+  listOrphanedFileNames,
+  listPanelStatuses,
+  startStalledComic,
+} from '../support/comic-scenarios.js';
+import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const user = useSignedUpUser(server);
+
+const cancelComic = ({ id }) => user.request.post(`/comics/${id}/cancel`);
+const deleteComic = ({ id }) => user.request.delete(`/comics/${id}`);
+
+describe('cancel', () => {
+  test('returns the credit', async () => {
+    const { body } = await cancelComic(await startStalledComic(server, user)).expect(200);
+
+    expect(body.status).toBe('canceled');
+    expect(await user.getCreditCount()).toBe(2);
+  });
+
+  test('keeps finished panels, drops pending ones and makes no page', async () => {
+    const { id } = await startStalledComic(server, user, { panelsDone: 2 });
+
+    await cancelComic({ id });
+    await server.drainJobs();
+
+    const comic = await user.getComic(id);
+    expect(listPanelStatuses(comic)).toEqual(['done', 'done']);
+    expect(comic.pageImageUrl).toBeNull();
+    expect(server.listModelRequests('image')).toHaveLength(3);
+  });
+
+  test('during a review leaves no unreviewed image in storage', async () => {
+    server.fakeModels.addRule({ task: 'review', action: 'hang' });
+    const { id } = await user.startComic();
+    await expect.poll(() => listComicFileNames(server, id), { timeout: 30_000 }).toHaveLength(1);
+
+    await cancelComic({ id });
+    await server.drainJobs();
+
+    expect(await listOrphanedFileNames(server, await user.getComic(id))).toEqual([]);
+  });
+
+  test('sent several times at once returns one credit', async () => {
+    const comic = await startStalledComic(server, user);
+
+    await Promise.all(Array.from({ length: 5 }, () => cancelComic(comic).expect(200)));
+
+    expect(await user.getCreditCount()).toBe(2);
+  });
+
+  test('of a finished comic is refused and returns nothing', async () => {
+    const response = await cancelComic(await user.renderComic());
+
+    expect(getError(response)).toEqual([409, 'comic_already_finished']);
+    expect(await user.getCreditCount()).toBe(1);
+  });
+
+  test('ten times in a day blocks the next free render, also when the comics are deleted', async () => {
+    server.fakeModels.addRule({ task: 'script', action: 'hang' });
+    for (let count = 0; count < 10; count += 1) {
+      const comic = await user.startComic();
+      await cancelComic(comic);
+      await deleteComic(comic);
+    }
+
+    expect(getError(await user.postComic())).toEqual([429, 'too_many_cancellations']);
+  });
+});
+
+describe('delete', () => {
+  test('removes the comic and every stored image of it', async () => {
+    const comic = await user.renderComic();
+
+    await deleteComic(comic).expect(204);
+
+    await user.request.get(`/comics/${comic.id}`).expect(404);
+    expect(await listComicFileNames(server, comic.id)).toEqual([]);
+  });
+
+  test('of a finished comic returns no credit', async () => {
+    await deleteComic(await user.renderComic());
+
+    expect(await user.getCreditCount()).toBe(1);
+  });
+
+  test('during a render returns the credit and leaves no file', async () => {
+    const comic = await startStalledComic(server, user, { panelsDone: 2 });
+
+    await deleteComic(comic).expect(204);
+    await server.drainJobs();
+
+    expect(await user.getCreditCount()).toBe(2);
+    expect(await listComicFileNames(server, comic.id)).toEqual([]);
+  });
+});

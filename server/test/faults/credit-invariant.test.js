@@ -1,0 +1,91 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { listOrphanedFileNames } from '../support/comic-scenarios.js';
+import { useTestServer } from '../support/test-server.js';
+
+const GRANTED_CREDITS = 4;
+const SPENDING_STATUSES = ['queued', 'rendering', 'done', 'partial'];
+
+const server = useTestServer();
+
+const OPERATIONS = {
+  async create({ user, comicIds }) {
+    const response = await user.postComic();
+    if (response.status === 201) comicIds.push(response.body.id);
+    return response;
+  },
+  cancel: ({ user }, path) => user.request.post(`${path}/cancel`),
+  delete: ({ user }, path) => user.request.delete(path),
+  redo: ({ user }, path, index) => user.request.post(`${path}/panels/${index}/redo`),
+  edit: ({ user }, path, index) =>
+    user.request.patch(`${path}/panels/${index}`).send({ captionText: `Edit ${index}` }),
+  failImages: (state, path, index) =>
+    server.fakeModels.addRule({ task: 'image', times: 2 * index + 1, action: 'no-image' }),
+  failScript: () => server.fakeModels.addRule({ task: 'script', times: 1, action: 'refuse' }),
+  wait: (state, path, index) => sleep(150 * index),
+};
+
+const operationArbitrary = fc.record({
+  name: fc.constantFrom('create', 'wait', ...Object.keys(OPERATIONS)),
+  comicIndex: fc.nat(7),
+  index: fc.nat(3),
+});
+const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, maxLength: 4 }), {
+  minLength: 6,
+  maxLength: 10,
+});
+
+async function runOperation(state, { name, comicIndex, index }) {
+  const path = `/comics/${state.comicIds[comicIndex % state.comicIds.length]}`;
+  const response = await OPERATIONS[name](state, path, index);
+  expect(response?.status ?? 200).toBeLessThan(500);
+}
+
+// A deleted comic's row is gone, so a trigger records the status that it had.
+const RECORD_DELETIONS_SQL = `
+  create table deleted_comics (user_id uuid, status text);
+  create function record_deletion() returns trigger language plpgsql
+    as 'begin insert into deleted_comics values (old.user_id, old.status); return old; end';
+  create trigger record_deletion after delete on comics
+    for each row execute function record_deletion()`;
+
+async function countAccountedCredits(userId) {
+  const { rows } = await server.context.database.raw(
+    `select free_credits_left + (
+       select count(*)::int
+       from (select user_id, status from comics union all table deleted_comics) all_comics
+       where user_id = users.id and status = any(?)
+     ) as total from users where id = ?`,
+    [SPENDING_STATUSES, userId],
+  );
+  return rows[0].total;
+}
+
+test('credits left plus those reserved or used always equal those granted', async () => {
+  const { database } = server.context;
+  await database.raw(RECORD_DELETIONS_SQL);
+
+  const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
+    server.fakeModels.reset();
+    const user = await server.signUp();
+    await database('users').where({ id: user.id }).update({ freeCreditsLeft: GRANTED_CREDITS });
+    const state = { user, comicIds: [(await user.startComic()).id] };
+
+    for (const batch of batches) {
+      await Promise.all(batch.map((operation) => runOperation(state, operation)));
+      expect(await countAccountedCredits(user.id)).toBe(GRANTED_CREDITS);
+    }
+    await server.drainJobs();
+
+    expect(await countAccountedCredits(user.id)).toBe(GRANTED_CREDITS);
+    for (const comic of (await user.request.get('/comics')).body.comics) {
+      expect(comic).toMatchObject({
+        status: expect.not.stringMatching(/queued|rendering/),
+        isUpdating: false,
+      });
+      expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+    }
+  });
+  await fc.assert(property, { seed: 20270110, numRuns: 12, endOnFailure: true });
+}, 180_000);

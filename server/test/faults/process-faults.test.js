@@ -1,0 +1,132 @@
+import { expect, onTestFinished, test } from 'vitest';
+import {
+  listComicFileNames,
+  listOrphanedFileNames,
+  startStalledComic,
+} from '../support/comic-scenarios.js';
+import { startServerProcess } from '../support/server-process.js';
+import { useTestServer } from '../support/test-server.js';
+import { waitUntil } from '../support/wait-until.js';
+
+const server = useTestServer(() => ({ settings: { PROCESS_ROLE: 'api' } }));
+
+async function startWorkerProcess(settings) {
+  const worker = await startServerProcess({
+    ...server.settings,
+    PROCESS_ROLE: 'worker',
+    ...settings,
+  });
+  onTestFinished(() => worker.stop());
+  return worker;
+}
+
+/** Replaces a killed worker without waiting for its heartbeat to expire. */
+async function killAndReplaceWorker(worker) {
+  await worker.stop('SIGKILL');
+  await server.context.database('workerHeartbeats').update({ recordedAt: new Date(0) });
+  await startWorkerProcess();
+}
+
+async function expectCompletedOnce(user, comicId, expectedImageRequestCount) {
+  await server.drainJobs();
+  const comic = await user.getComic(comicId);
+  expect(comic.status).toBe('done');
+  expect(server.listModelRequests('image')).toHaveLength(expectedImageRequestCount);
+  expect(await user.getCreditCount()).toBe(1);
+  expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+}
+
+test('a worker killed after panel 2 of 4 is resumed at panel 3 when its heartbeat expires', async () => {
+  const worker = await startWorkerProcess();
+  const user = await server.signUp();
+  const before = await startStalledComic(server, user, { panelsDone: 2 });
+
+  await worker.stop('SIGKILL');
+  await startWorkerProcess();
+
+  await expectCompletedOnce(user, before.id, 5);
+  expect((await user.getComic(before.id)).panels.slice(0, 2)).toEqual(before.panels.slice(0, 2));
+});
+
+test('a worker killed during the script is resumed', async () => {
+  const worker = await startWorkerProcess();
+  const user = await server.signUp();
+  server.fakeModels.addRule({ task: 'script', times: 1, action: 'hang' });
+  const { id } = await user.startComic();
+  await waitUntil(() => server.listModelRequests('script').length > 0);
+
+  await killAndReplaceWorker(worker);
+
+  await expectCompletedOnce(user, id, 4);
+});
+
+test('a worker killed during a review is resumed without drawing again', async () => {
+  const worker = await startWorkerProcess();
+  const user = await server.signUp();
+  server.fakeModels.addRule({ task: 'review', times: 1, action: 'hang' });
+  const { id } = await user.startComic();
+  await waitUntil(() => server.listModelRequests('review').length > 0);
+  await waitUntil(() =>
+    server.context.database('panels').whereNotNull('unreviewedImageKey').first(),
+  );
+
+  await killAndReplaceWorker(worker);
+
+  await expectCompletedOnce(user, id, 4);
+});
+
+test('a worker killed between storing the page and committing it is resumed', async () => {
+  const { database } = server.context;
+  await database.raw(`
+    create function delay_update() returns trigger language plpgsql
+      as 'begin perform pg_sleep(2); return new; end';
+    create trigger delay_finish before update of status on comics
+      for each row when (new.status = 'done') execute function delay_update()`);
+  onTestFinished(() => database.raw('drop function delay_update cascade'));
+  const worker = await startWorkerProcess();
+  const user = await server.signUp();
+  const { id } = await user.startComic();
+  await waitUntil(async () =>
+    (await listComicFileNames(server, id)).join().includes('link-preview'),
+  );
+
+  await killAndReplaceWorker(worker);
+
+  await expectCompletedOnce(user, id, 4);
+});
+
+test('a worker that gets SIGTERM unlocks its job and exits with code 0', async () => {
+  const worker = await startWorkerProcess();
+  const user = await server.signUp();
+  const { id } = await startStalledComic(server, user, { panelsDone: 1 });
+
+  expect(await worker.stop('SIGTERM')).toBe(0);
+
+  const jobs = await server.context
+    .database('graphile_worker.jobs')
+    .where({ taskIdentifier: 'render_panel' });
+  expect(jobs).toMatchObject([{ lockedAt: null, attempts: 0 }]);
+  await startWorkerProcess();
+  await expectCompletedOnce(user, id, 5);
+});
+
+test('IMAGE_MODEL_CONCURRENCY bounds image requests across workers', async () => {
+  await Promise.all([1, 2].map(() => startWorkerProcess({ IMAGE_MODEL_CONCURRENCY: '1' })));
+  const user = await server.signUp();
+  const stalled = await startStalledComic(server, user);
+  const waiting = await user.startComic();
+  // The second job holds the queue's lock while it waits for the one permit.
+  await expect.poll(countAdvisoryLocks, { timeout: 30_000 }).toBe(2);
+  expect(server.listModelRequests('image')).toHaveLength(1);
+
+  await user.request.post(`/comics/${stalled.id}/cancel`);
+
+  expect((await user.waitForComic(waiting.id)).status).toBe('done');
+});
+
+async function countAdvisoryLocks() {
+  const { rowCount } = await server.context.database.raw(`
+    select from pg_locks join pg_database on pg_database.oid = database
+    where locktype = 'advisory' and datname = current_database()`);
+  return rowCount;
+}

@@ -1,0 +1,78 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { listComicFileNames, listOrphanedFileNames } from '../support/comic-scenarios.js';
+import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const user = useSignedUpUser(server);
+
+afterEach(() => vi.restoreAllMocks());
+
+/** Like a full disk, a failing write leaves an empty file behind. */
+function failWrites(fileNamePrefix, failureCount = Infinity) {
+  const { storage } = server.context;
+  const { writeFile } = storage;
+  let remainingCount = failureCount;
+  vi.spyOn(storage, 'writeFile').mockImplementation(async (key, content) => {
+    if (!key.includes(`/${fileNamePrefix}-`) || remainingCount === 0)
+      return writeFile(key, content);
+    remainingCount -= 1;
+    await writeFile(key, Buffer.alloc(0));
+    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+  });
+}
+
+async function renderUntilIdle() {
+  const { id } = await user.startComic();
+  await server.drainJobs();
+  return user.getComic(id);
+}
+
+test.each(['panel', 'thumbnail', 'preview'])(
+  'a passing failure to store a %s is waited out',
+  async (name) => {
+    failWrites(name, 2);
+
+    const comic = await renderUntilIdle();
+
+    expect(comic.status).toBe('done');
+    expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+  },
+);
+
+test.each(['panel', 'thumbnail', 'preview'])(
+  'a lasting failure to store a %s returns the credit',
+  async (name) => {
+    failWrites(name);
+
+    const comic = await renderUntilIdle();
+
+    expect(comic.status).toBe('failed');
+    expect(await user.getCreditCount()).toBe(2);
+    expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+  },
+);
+
+test('an edit whose page cannot be stored changes nothing', async () => {
+  const comic = await user.renderComic();
+  failWrites('preview');
+
+  const response = await user.request.patch(`/comics/${comic.id}`).send({ title: 'Lost' });
+  await server.drainJobs();
+
+  expect(getError(response)).toEqual([500, 'internal_error']);
+  expect(await user.getComic(comic.id)).toEqual(comic);
+  expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+});
+
+test('files that cannot be deleted with their comic are deleted later', async () => {
+  const comic = await user.renderComic();
+  vi.spyOn(server.context.storage, 'deleteFiles')
+    .mockRejectedValueOnce(new Error('Storage is down'))
+    .mockRejectedValueOnce(new Error('Storage is down'));
+
+  await user.request.delete(`/comics/${comic.id}`).expect(204);
+  await server.drainJobs();
+
+  expect(await listComicFileNames(server, comic.id)).toEqual([]);
+});
