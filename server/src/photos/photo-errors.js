@@ -1,6 +1,11 @@
 import { PHOTO_LIMITS } from '../infrastructure/api-contract.js';
 import { ApiError } from '../infrastructure/api-error.js';
 
+export function throwServerBusyError() {
+  const error = new ApiError(503, 'server_busy', 'Subject detection is overloaded. Retry.');
+  throw Object.assign(error, { retryAfterSeconds: 2 });
+}
+
 export function throwCorruptImageError() {
   throw new ApiError(422, 'corrupt_image', 'The image file is truncated or corrupt.');
 }

@@ -1,10 +1,11 @@
 import { subtle } from 'node:crypto';
+import { once } from 'node:events';
 import { ApiError } from '../infrastructure/api-error.js';
 import { createModelDeadline } from '../infrastructure/model-deadline.js';
 import { inspectPhoto } from '../prompts/inspect-photo.js';
 import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
-import { assertAnySubject } from './photo-errors.js';
+import { assertAnySubject, throwServerBusyError } from './photo-errors.js';
 import { markPhotoUsedByHash } from './photo-repository.js';
 import { prepareImages } from './prepare-images.js';
 import { storePhoto } from './store-photo.js';
@@ -37,7 +38,10 @@ export async function uploadPhoto(context, { userId, imageBuffer, corrections })
   if (existingPhoto) return existingPhoto;
 
   await context.rateLimiter.consume('photoUploadByUser', userId);
-  const detectedSubjects = await detectPhotoSubjects(context, imageBuffer);
+  const detectedSubjects = await Promise.race([
+    detectPhotoSubjects(context, imageBuffer),
+    once(signal, 'abort').then(throwServerBusyError),
+  ]);
   const { subjects, removedSubjects } = applyCorrections(
     detectedSubjects,
     corrections ?? detectedSubjects,

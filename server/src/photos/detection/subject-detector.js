@@ -1,6 +1,6 @@
 import { Semaphore } from 'es-toolkit';
-import { ApiError } from '../../infrastructure/api-error.js';
 import { decodeImage } from '../bitmap.js';
+import { throwServerBusyError } from '../photo-errors.js';
 import { createNetworkPool } from './network-pool.js';
 import { FACE_NETWORK, OBJECT_NETWORK } from './networks.js';
 import { selectSubjects } from './select-subjects.js';
@@ -33,10 +33,7 @@ export function createSubjectDetector({ threadCount }) {
   return {
     /** Resolves to [{ kind, boundingBox, isFace }], left to right. Other boxes hold a body. */
     async detectSubjects(imageBuffer) {
-      if (pendingCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) {
-        const error = new ApiError(503, 'server_busy', 'The detection queue is full. Retry.');
-        throw Object.assign(error, { retryAfterSeconds: 2 });
-      }
+      if (pendingCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) throwServerBusyError();
       pendingCount += 1;
       await semaphore.acquire();
       try {

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { selectSubjects } from '../../src/photos/detection/select-subjects.js';
+
+const BODY_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.8 };
+const FACE_BOX = { x: 0.2, y: 0.15, width: 0.15, height: 0.2 };
+const DISTANT_FACE_BOX = { x: 0.8, y: 0.2, width: 0.04, height: 0.05 };
+
+const createBody = (label, score) => ({ label, score, box: BODY_BOX });
+const createFace = (score, box = FACE_BOX) => ({ score, box });
+
+function selectKinds(faceCandidates, objectCandidates) {
+  return selectSubjects({ faceCandidates, objectCandidates }).map(({ kind }) => kind);
+}
+
+test('a low-scoring face alone is dropped', () => {
+  expect(selectKinds([createFace(0.5)], [])).toEqual([]);
+});
+
+test('a low-scoring face on a person counts', () => {
+  expect(selectKinds([createFace(0.5)], [createBody('person', 0.3)])).toEqual(['person']);
+});
+
+test('a face and its body count once', () => {
+  expect(selectKinds([createFace(0.9)], [createBody('person', 0.9)])).toEqual(['person']);
+});
+
+test('a person who is turned away counts', () => {
+  expect(selectKinds([], [createBody('person', 0.7)])).toEqual(['person']);
+});
+
+test('a face on a pet is not a person', () => {
+  expect(selectKinds([createFace(0.86)], [createBody('cat', 0.7)])).toEqual(['pet']);
+});
+
+test('one pet with two labels counts once', () => {
+  expect(selectKinds([], [createBody('cat', 0.5), createBody('dog', 0.4)])).toEqual(['pet']);
+});
+
+test('a teddy bear is not a pet', () => {
+  expect(selectKinds([], [createBody('teddyBear', 0.6), createBody('dog', 0.4)])).toEqual([]);
+});
+
+test('a small face in the background is dropped', () => {
+  expect(selectKinds([createFace(0.9), createFace(0.9, DISTANT_FACE_BOX)], [])).toEqual(['person']);
+});
