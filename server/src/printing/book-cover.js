@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import sharp from 'sharp';
+import { formatNames } from '../page-composition/format-names.js';
 import { createBackdropSvg } from '../page-composition/ornaments.js';
 import { MARGIN, PAGE } from '../page-composition/page-layout.js';
 import { PALETTE } from '../page-composition/palette.js';
@@ -13,6 +14,7 @@ import {
 } from '../page-composition/raster.js';
 import { createCaptionBlock } from '../page-composition/render-captions.js';
 import { renderTitle, renderWordmark } from '../page-composition/render-title.js';
+import { NO_BREAK_SPACE } from '../page-composition/typography/line-breaks.js';
 import { balanceLines, fitText } from '../page-composition/typography/render-text.js';
 
 const FRAME_WIDTH = 16;
@@ -43,20 +45,22 @@ async function renderArtCard(image) {
   return rotateRaster(addInkBorder(matted), -3);
 }
 
-async function renderNamesLabel(names, language) {
+async function renderNamesLabel(subjectNames, language) {
+  const unbreakableNames = subjectNames.map((name) => name.replaceAll(' ', NO_BREAK_SPACE));
+  const names = formatNames(unbreakableNames, language);
   const block = { ...createCaptionBlock(names, language), align: 'centre' };
   const text = await balanceLines(block, await fitText(block, NAMES_BOX), NAMES_BOX);
   const label = await flattenRaster(text, PALETTE.caption);
   return rotateRaster(addInkBorder(addBorder(label, { size: 56, color: PALETTE.caption })), 2);
 }
 
-/** The cover as a JPEG of the full page. `names` may be empty. */
-export async function renderBookCover({ title, names, language, image }) {
+/** The cover as a JPEG of the full page. */
+export async function renderBookCover({ title, subjectNames, language, image }) {
   const [backdrop, lettering, card, label, wordmark] = await Promise.all([
     renderBackdrop(),
     renderTitle(title, { language, box: TITLE_BOX, align: 'centre' }),
     renderArtCard(image),
-    names && renderNamesLabel(names, language),
+    subjectNames.some(Boolean) && renderNamesLabel(subjectNames, language),
     renderWordmark({ height: 84, color: PALETTE.paper }),
   ]);
   const cardTop = ART_CENTER_Y - card.height / 2;

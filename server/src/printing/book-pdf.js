@@ -71,11 +71,10 @@ async function renderPanelPages(comic, { cell, images }) {
 
 /** A cover, then one panel a page. `images` has a JPEG for each panel, or null if it failed. */
 export async function createBookPdf(comic, images) {
-  const { title, captionLang: language } = comic;
-  const names = formatNames(comic.subjectNames, language);
+  const { title, subjectNames, captionLang: language } = comic;
   const cell = getBookCell(comic.panelCount);
   const [cover, panelPages] = await Promise.all([
-    renderBookCover({ title, names, language, image: images.find(Boolean) }),
+    renderBookCover({ title, subjectNames, language, image: images.find(Boolean) }),
     renderPanelPages(comic, { cell, images }),
   ]);
 
@@ -83,7 +82,7 @@ export async function createBookPdf(comic, images) {
   addPage(document);
   drawFullPageImage(document, cover);
   addTextLayer(document, title, MASTHEAD);
-  addTextLayer(document, names, FOOTER);
+  addTextLayer(document, formatNames(subjectNames, language), FOOTER);
   panelPages.forEach((panelPage, index) => {
     addPage(document);
     document.rect(0, 0, PAGE.width, PAGE.height).fill(PALETTE.paper);

@@ -3,6 +3,8 @@ import PDFDocument from 'pdfkit';
 import { PAGE } from '../page-composition/page-layout.js';
 import { getFontPath } from '../page-composition/typography/fonts.js';
 
+const TEXT_LAYER_FONT_SIZE = 80;
+
 export function createDocument({ title, captionLang }) {
   return new PDFDocument({
     autoFirstPage: false,
@@ -30,8 +32,13 @@ export function drawFullPageImage(document, image) {
  * invisible placeholder.
  */
 export function addTextLayer(document, text, { left, top }) {
+  if (!text) return;
   document.save().fillOpacity(0).markContent('Span', { actual: text });
-  document.fontSize(40).text('Panelkin', left, top, { lineBreak: false });
+  document.fontSize(TEXT_LAYER_FONT_SIZE).text('Panelkin', left, top, { lineBreak: false });
+  // Poppler measures replacement text by the graphics state at the end of its span, so this
+  // repeats the transformation and the font (the document's only one) that `text` has restored.
+  document.transform(1, 0, 0, -1, 0, document.page.height);
+  document.addContent(`/F1 ${TEXT_LAYER_FONT_SIZE} Tf`);
   document.endMarkedContent().restore();
 }
 

@@ -3,8 +3,13 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { composePage } from '../../src/page-composition/compose-page.js';
 import { createThumbnail } from '../../src/page-composition/create-thumbnail.js';
-import { getPageLayout, getPanelAspectRatio } from '../../src/page-composition/page-layout.js';
+import {
+  FOOTER,
+  getPageLayout,
+  getPanelAspectRatio,
+} from '../../src/page-composition/page-layout.js';
 import { renderCaptionBands } from '../../src/page-composition/render-cells.js';
+import { renderFooter } from '../../src/page-composition/render-footer.js';
 import {
   createNoiseImage,
   createPlainImage,
@@ -92,6 +97,18 @@ describe('composePage', () => {
     const band = await readFirstCell(page, { panelCount: 4, part: 'band' });
     expect(getMeanDifference(band, expectedBand.data)).toBeLessThan(
       getMeanDifference(band, otherBand.data) / 2,
+    );
+  });
+
+  test('prints the name "<3 Mia" in the footer', async () => {
+    const expected = await renderFooter(['<3 Mia'], 'en');
+    const withoutNames = await renderFooter([], 'en');
+
+    const { page } = await composePage(await createComic({ subjectNames: ['<3 Mia', ''] }));
+
+    const footer = await readPixels(page, FOOTER);
+    expect(getMeanDifference(footer, expected.data)).toBeLessThan(
+      getMeanDifference(footer, withoutNames.data) / 2,
     );
   });
 

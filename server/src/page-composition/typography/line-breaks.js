@@ -7,7 +7,7 @@ import norwegian from 'hyphen/no/index.js';
 import swedish from 'hyphen/sv/index.js';
 
 export const SOFT_HYPHEN = '\u00ad';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
 const ZERO_WIDTH_SPACE = '\u200b';
 
