@@ -1,5 +1,86 @@
-import { Screen } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-export function TourScreen() {
-  return <Screen />;
+import { Button } from '@/components/Button';
+import { PageDots } from '@/components/PageDots';
+import { Screen } from '@/components/Screen';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useAnalytics } from '@/context/ServicesContext';
+import { useTour } from '@/hooks/useTour';
+
+import { BookScene } from './components/BookScene';
+import { PhotoScene } from './components/PhotoScene';
+import { ShareScene } from './components/ShareScene';
+import { Sunburst } from './components/Sunburst';
+import { TourSlide } from './components/TourSlide';
+import { usePager } from './hooks/usePager';
+
+const SLIDES = [
+  { name: 'photo', Scene: PhotoScene },
+  { name: 'book', Scene: BookScene },
+  { name: 'share', Scene: ShareScene },
+];
+
+export function TourScreen({ navigation }) {
+  const { t } = useTranslation('catalog');
+  const { markTourSeen } = useTour();
+  const { trackEvent } = useAnalytics();
+  const { pageIndex, position, showPage, pagerProps } = usePager();
+  const isLastSlide = pageIndex === SLIDES.length - 1;
+
+  function closeTour() {
+    markTourSeen();
+    navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
+  function completeTour() {
+    trackEvent('tour_completed');
+    closeTour();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {!isLastSlide && (
+        <Button label={t('tour.skip')} variant="plain" isCompact onPress={closeTour} />
+      )}
+    </View>
+  );
+  const footer = (
+    <>
+      <PageDots
+        accessible
+        role="img"
+        aria-live="polite"
+        aria-label={t('tour.progress', { number: pageIndex + 1, total: SLIDES.length })}
+        pageCount={SLIDES.length}
+        position={position}
+        style={styles.dots}
+      />
+      <Button
+        label={t(isLastSlide ? 'tour.getStarted' : 'common:next')}
+        onPress={isLastSlide ? completeTour : () => showPage(pageIndex + 1)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      background={<Sunburst position={position} />}
+      header={header}
+      footer={footer}
+    >
+      <Animated.ScrollView testID="tour-pager" {...pagerProps}>
+        {SLIDES.map((slide, index) => (
+          <TourSlide key={slide.name} slide={slide} isActive={index === pageIndex} />
+        ))}
+      </Animated.ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget, alignItems: 'flex-end', paddingHorizontal: SPACING.sm },
+  dots: { marginBottom: SPACING.md },
+});

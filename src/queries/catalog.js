@@ -1,0 +1,61 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApiClient } from '@/context/ServicesContext';
+
+/** @typedef {import('@/services/api/schema').components['schemas']} Schemas */
+/**
+ * @template Entry
+ * @typedef {import('@tanstack/react-query').UseQueryResult<Entry[]>} ListQuery
+ */
+
+const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
+
+function useCatalogListQuery(path) {
+  const apiClient = useApiClient();
+  const { language } = useTranslation().i18n;
+
+  return useQuery({
+    queryKey: ['catalog', path, language],
+    queryFn: async ({ signal }) => (await apiClient.get(path, { signal })).data,
+    staleTime: CATALOG_STALE_TIME_MS,
+    // After a language change, the previous translation shows until the new one arrives.
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** @returns {ListQuery<Schemas['Template']>} */
+export const useTemplatesQuery = () => useCatalogListQuery('/templates');
+
+/** @returns {ListQuery<Schemas['Style']>} */
+export const useStylesQuery = () => useCatalogListQuery('/styles');
+
+/** @returns {ListQuery<Schemas['CaptionLanguage']>} */
+export const useCaptionLanguagesQuery = () => useCatalogListQuery('/caption-languages');
+
+/** @returns {ListQuery<Schemas['StoryIdea']>} */
+export const useStoryIdeasQuery = () => useCatalogListQuery('/story-ideas');
+
+const combineQueryStates = (queries) => ({
+  isPaused: queries.some((query) => query.isPaused),
+  isFetching: queries.some((query) => query.isFetching),
+  isError: queries.some((query) => query.isError),
+  error: queries.find((query) => query.isError)?.error,
+  refetch: () => queries.forEach((query) => query.refetch()),
+});
+
+/**
+ * The templates and the styles together. Until both have data, `fallbackQuery` is their combined
+ * state, for QueryFallback.
+ */
+export function useCatalog() {
+  const templatesQuery = useTemplatesQuery();
+  const stylesQuery = useStylesQuery();
+  const emptyQueries = [templatesQuery, stylesQuery].filter((query) => !query.data);
+
+  return {
+    templates: templatesQuery.data,
+    artStyles: stylesQuery.data,
+    fallbackQuery: emptyQueries.length > 0 ? combineQueryStates(emptyQueries) : undefined,
+  };
+}

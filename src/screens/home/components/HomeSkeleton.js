@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton } from '@/components/Skeleton';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+
+import { CARD_GAP, useCardSize } from '../hooks/useCardSize';
+
+const PLATE_HEIGHT = 80;
+
+export function HomeSkeleton() {
+  const { width, artHeight } = useCardSize();
+  const card = <Skeleton width={width} height={artHeight + PLATE_HEIGHT} radius={RADII.xl} />;
+  const tile = <Skeleton radius={RADII.lg} style={styles.tile} />;
+
+  return (
+    <View style={styles.skeleton}>
+      <View style={[styles.row, styles.carousel]}>
+        {card}
+        {card}
+      </View>
+      <Skeleton height={SIZES.button} radius={RADII.pill} />
+      <Skeleton width={120} height={28} />
+      <View style={styles.row}>
+        {tile}
+        {tile}
+        {tile}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {
+    gap: SPACING.xl,
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+  row: { flexDirection: 'row', gap: CARD_GAP },
+  carousel: { marginBottom: SPACING.sm },
+  tile: { flex: 1, aspectRatio: 1 },
+});

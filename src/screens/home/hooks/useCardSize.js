@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+const NEXT_CARD_VISIBLE_WIDTH = 36;
+const MAX_WIDTH_TO_WINDOW_HEIGHT = 0.39;
+const ART_ASPECT_RATIO = 1.06;
+
+export const CARD_GAP = SPACING.md;
+
+/** Sizes a carousel card so that the next card and the Create button show on a short screen too. */
+export function useCardSize() {
+  const window = useWindowDimensions();
+  const availableWidth = window.width - SPACING.gutter - CARD_GAP - NEXT_CARD_VISIBLE_WIDTH;
+  const width = Math.round(Math.min(availableWidth, window.height * MAX_WIDTH_TO_WINDOW_HEIGHT));
+  return { width, artHeight: Math.round(width / ART_ASPECT_RATIO) };
+}

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+/** Stores the catalog's art for offline use, starting with the images that Home shows. */
+export function useCatalogPrefetch(templates, artStyles) {
+  const { fileCache } = useServices();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline || !templates || !artStyles) return;
+    const entries = [...artStyles, ...templates];
+    fileCache.prefetch([
+      ...templates.map((template) => template.coverUrl),
+      ...entries.map((entry) => entry.thumbUrl),
+      ...entries.flatMap((entry) => entry.sampleUrls),
+    ]);
+  }, [fileCache, isOnline, templates, artStyles]);
+}

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+const REVEAL_SPRING = { damping: 15, stiffness: 140, mass: 0.9 };
+
+/**
+ * Springs from the pose `from` to its layout position, turned by `angle` degrees, when `isActive`
+ * becomes true. With reduced motion, Reanimated skips both the delay and the spring.
+ */
+export function Reveal({ isActive, delayMs = 0, from = {}, angle = 0, style, children }) {
+  const { x = 0, y = 0, scale = 1, opacity = 0, angle: startAngle = angle } = from;
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(isActive ? withDelay(delayMs, withSpring(1, REVEAL_SPRING)) : withTiming(0));
+  }, [progress, isActive, delayMs]);
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const mix = (start, end) => start + (end - start) * progress.get();
+    return {
+      opacity: Math.min(1, mix(opacity, 1)),
+      transform: [
+        { translateX: mix(x, 0) },
+        { translateY: mix(y, 0) },
+        { rotate: `${mix(startAngle, angle)}deg` },
+        { scale: mix(scale, 1) },
+      ],
+    };
+  });
+
+  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+import { SceneStage } from './SceneStage';
+
+export function TourSlide({ slide: { name, Scene }, isActive }) {
+  const { t } = useTranslation('catalog');
+  const { width } = useWindowDimensions();
+
+  return (
+    <View aria-hidden={!isActive} style={[styles.slide, { width }]}>
+      <SceneStage>
+        <Scene isActive={isActive} />
+      </SceneStage>
+      <View style={styles.text}>
+        <Text variant="title" align="center" maxFontSizeMultiplier={1.3}>
+          {t(`tour.${name}.title`)}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t(`tour.${name}.body`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: { height: '100%', overflow: 'hidden' },
+  // Two lines of title and two of body fit, so that the scenes of all slides line up.
+  text: { minHeight: 140, gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useScrollPosition } from '@/hooks/useScrollPosition';
+
+/** Drives an Animated.ScrollView of full-width pages. Spread `pagerProps` on it. */
+export function usePager() {
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const ref = useRef(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const { position, scrollProps } = useScrollPosition('x', width);
+
+  useAnimatedReaction(
+    () => Math.round(position.get()),
+    (nearestIndex, previousIndex) => {
+      if (previousIndex !== null && nearestIndex !== previousIndex) {
+        scheduleOnRN(setPageIndex, nearestIndex);
+      }
+    },
+  );
+
+  function showPage(index) {
+    setPageIndex(index);
+    ref.current.scrollTo({ x: index * width, animated: !isMotionReduced });
+  }
+
+  const pagerProps = {
+    ref,
+    horizontal: true,
+    pagingEnabled: true,
+    bounces: false,
+    showsHorizontalScrollIndicator: false,
+    ...scrollProps,
+  };
+  return { pageIndex, position, showPage, pagerProps };
+}
