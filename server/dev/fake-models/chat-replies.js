@@ -1,4 +1,5 @@
-import { translateCannedComic, writeCannedScript } from './canned-stories.js';
+import { translateCannedComic } from './stories/translate-canned-comic.js';
+import { writeCannedScript } from './stories/write-canned-script.js';
 
 const UNSAFE_WORDS = /\b(unsafe|gore|gory|nude|naked|porn\w*|tortur\w+|behead\w*|suicide)\b/i;
 const CLOTHING_COLOURS = ['red', 'blue', 'green', 'yellow', 'purple', 'orange'];

@@ -4,6 +4,7 @@ const ruleSchema = z.strictObject({
   task: z.enum(['photo', 'safety', 'script', 'image', 'review', 'translation']),
   action: z.enum([
     'unavailable',
+    'server-error',
     'hang',
     'refuse',
     'unsafe',

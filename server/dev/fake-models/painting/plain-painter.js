@@ -14,5 +14,6 @@ export function createPlainPainter() {
       };
       return sharp({ create }).png().toBuffer();
     },
+    close() {},
   };
 }

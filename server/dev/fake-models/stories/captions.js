@@ -1,0 +1,25 @@
+import { getCatalogText } from '../../../src/catalog/catalog-text.js';
+import { API_SCHEMAS } from '../../../src/infrastructure/api-contract.js';
+import { CAPTIONS } from './story-data.js';
+
+/** Languages without canned captions get English ones. */
+export function getCannedLanguage({ code }) {
+  return code in CAPTIONS ? code : 'en';
+}
+
+/** A template's beats are the catalog's own outline. */
+export function getBeatCaptions(storyId, language) {
+  return CAPTIONS[language][storyId] ?? getCatalogText(language).templates[storyId].beats;
+}
+
+export function formatCaption(pattern, name) {
+  return pattern.replace(/\[(.*?)\|(.*?)\]/g, name ? '$1' : '$2').replace('{name}', () => name);
+}
+
+/** Puts "Meet Mia and Ben." before `caption`, when there are names and the result fits. */
+export function addIntroduction(caption, names, language) {
+  if (names.length === 0) return caption;
+  const nameList = new Intl.ListFormat(language).format(names);
+  const text = formatCaption(CAPTIONS[language].introduction, nameList) + caption;
+  return [...text].length <= API_SCHEMAS.CaptionText.maxLength ? text : caption;
+}

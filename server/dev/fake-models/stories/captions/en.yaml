@@ -1,0 +1,27 @@
+# "[a|b]" is a when the panel's subject has a name, and b otherwise.
+introduction: 'Meet {name}. '
+big-idea:
+  - '[{name} wakes up with|The day begins with] a brilliant idea. What could go wrong?'
+  - 'Quite a lot, it turns out. And all at the same time.'
+  - 'Plan B is just plan A, but faster and louder.'
+  - 'Then comes the rain. [Even {name} is|Even heroes run] out of ideas.'
+  - '[{name} tries|One last try:] the whole thing backwards. And it works!'
+  - '[“Exactly as planned,” says {name}.|Victory! Exactly as planned.] Now for a very long nap.'
+lucky-key:
+  - 'The big day! [{name} has thought of everything|Everything is ready], even the snacks.'
+  - 'One small problem: the lucky key is gone. Nothing starts without it.'
+  - '[{name} finds|The search turns up] three socks, a banana and a suspicious feather.'
+  - 'Night falls. All is lost. Then something goes “quack”.'
+  - '[{name} cracks the case|Case solved]: a duck is trying to hatch the key!'
+  - 'The day is saved. [{name} gets|The hero gets] the glory, the duck gets the snacks.'
+asides:
+  - '[{name} has no idea|Nobody knows] what is coming. Probably for the best.'
+  - 'Historians agree: this was the last calm moment.'
+  - '[{name} stays|Everyone stays] perfectly calm. On the outside.'
+  - 'A sensible person would stop here. Luckily, none is available.'
+  - '[“All under control,” says {name}.|All under control.] More or less. Mostly less.'
+  - 'A short pause to look heroic. Right, where were we?'
+  - 'What else could possibly happen? Never ask that.'
+  - '[{name} was ready|You can be ready] for anything. Except that.'
+  - 'For one long second, the whole world holds its breath.'
+  - '[{name} will tell this story|This story will be told] for years, a bit bigger each time.'
