@@ -18,7 +18,7 @@ export function applyScreentone(image) {
   const getThreshold = createDotScreen(image, 11);
   return mapPixels(image, (data, offset, { x, y }) => {
     const luminance = getLuminance(data, offset);
-    const coverage = clampUnit((0.74 - luminance) * 0.85);
+    const coverage = clampUnit((0.76 - luminance) * 1.05);
     const dot = clampUnit((coverage - getThreshold(x, y)) * 5) * 0.62 + coverage * 0.4;
     data.fill(16 + 239 * clampUnit((luminance - 0.13) * 7) * (1 - dot), offset, offset + 3);
   });

@@ -18,7 +18,14 @@ import {
   applyScreentone,
   createColorGrade,
 } from '../raster/print-effects.js';
-import { findNearestColor, INK, lightenColor, mixColors, WHITE } from '../svg/color.js';
+import {
+  darkenColor,
+  findNearestColor,
+  INK,
+  lightenColor,
+  mixColors,
+  WHITE,
+} from '../svg/color.js';
 import {
   drawAnimeOverlay,
   drawBokehOverlay,
@@ -76,7 +83,7 @@ const ART_STYLES = {
       createOutline('#4a2440', 3),
       createHalo('#fff0f8', 14, 1.2),
     ],
-    printEffects: [createColorGrade('#1a1038', '#fffaff', 1.1)],
+    printEffects: [createColorGrade('#0c0620', '#fffaff', 1.1)],
   },
   realistic: {
     backdrop: { shading: 0.4, drawOverlay: drawBokehOverlay },
@@ -104,8 +111,8 @@ const ART_STYLES = {
   '3d-animation': {
     backdrop: { shading: 0.36 },
     backdropEffects: [(image) => blurImage(image, 3.5)],
-    figure: { shading: 0.3, softness: 7, rimColor: '#c9ecff', eyeShape: 'glossy', headScale: 1.08 },
-    figureEffects: [createHalo('#1d0f3a', 18, 0.75)],
+    figure: { shading: 0.3, softness: 7, eyeShape: 'glossy', headScale: 1.08 },
+    figureEffects: [createRimLight('#c9ecff', 5), createHalo('#1d0f3a', 18, 0.75)],
     photoEffects: [
       smoothPhoto,
       liftShadows,
@@ -123,7 +130,11 @@ const ART_STYLES = {
     printEffects: [createSaturation(1.25)],
   },
   'manga-ink': {
-    backdrop: { lineWidth: 3.5, drawOverlay: drawMangaOverlay },
+    backdrop: {
+      lineWidth: 3.5,
+      mapColor: (color) => darkenColor(color, 0.12),
+      drawOverlay: drawMangaOverlay,
+    },
     figure: { lineWidth: 4, eyeShape: 'anime' },
     figureEffects: [createOutline(INK, 2), createOutline(WHITE, 8)],
     photoEffects: [
@@ -181,7 +192,7 @@ const ART_STYLES = {
   'sunday-strip': {
     backdrop: {
       lineWidth: 3,
-      mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.42)),
+      mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.35)),
     },
     figure: { lineWidth: 4.2, eyeShape: 'dot', headScale: 1.08 },
     photoEffects: [

@@ -1,0 +1,89 @@
+import { placePerson } from '../../figures/person.js';
+import { drawRain, drawSparkle } from '../../scenery/atmosphere.js';
+import { drawPicnicBlanket } from '../../set-pieces/objects.js';
+import { drawProp } from '../../svg/props.js';
+
+export const BEST_FRIENDS = {
+  cover: {
+    setting: 'park',
+    elements: [
+      placePerson('maya', [330, 370, 1.25, 5], {
+        expression: 'laugh',
+        arms: ['cheer', 'hug'],
+        tilt: 5,
+        turn: 0.4,
+      }),
+      placePerson('erin', [672, 390, 1.25, -5], {
+        expression: 'wink',
+        arms: ['hip', 'present'],
+        tilt: -7,
+        turn: -0.4,
+        held: [null, ['soft-ice-cream', 150]],
+      }),
+      drawProp('goose', [150, 860, -400]),
+    ],
+    effects: drawSparkle([510, 170, 44]),
+  },
+  samples: [
+    {
+      setting: 'park',
+      elements: [
+        drawPicnicBlanket(800),
+        placePerson('maya', [320, 400, 0.68], {
+          expression: 'grin',
+          arms: ['hip', 'present'],
+          turn: 1,
+          held: [null, ['grapes', 150]],
+        }),
+        placePerson('erin', [690, 410, 0.68], {
+          expression: 'content',
+          arms: ['hold', 'wave'],
+          turn: -1,
+        }),
+        drawProp('basket', [510, 850, 210]),
+        drawProp('watermelon', [170, 930, 130]),
+        drawProp('sandwich', [850, 930, 130]),
+      ],
+    },
+    {
+      setting: 'town',
+      elements: [
+        placePerson('erin', [190, 400, 0.66, 14], {
+          expression: 'panicked',
+          arms: ['reach', 'reach'],
+          legs: ['kick', 'bent'],
+          turn: 1,
+        }),
+        placePerson('maya', [470, 380, 0.78, 18], {
+          expression: 'fierce',
+          arms: ['hip', 'point'],
+          legs: ['kick', 'bent'],
+          turn: 1,
+        }),
+        drawProp('goose', [740, 770, -420, 10]),
+        drawProp('basket', [900, 740, 170, -16]),
+      ],
+    },
+    {
+      setting: 'park',
+      viewBox: [200, 60, 760, 760],
+      elements: [
+        placePerson('maya', [230, 400, 1.4, 4], {
+          expression: 'content',
+          arms: ['rest', 'chest'],
+          turn: 1,
+          held: [null, ['cookie', 110]],
+        }),
+        placePerson('erin', [770, 410, 1.4, -4], {
+          expression: 'laugh',
+          arms: ['chest', 'rest'],
+          turn: -1,
+          held: [['cookie', 110]],
+        }),
+        drawProp('goose', [560, 850, 470]),
+        drawProp('red-heart', [505, 440, 130, -8]),
+      ],
+      effects: drawRain(),
+    },
+  ],
+};
