@@ -11,7 +11,8 @@ export const RATE_LIMITS = {
   logInByAddress: { points: 50, duration: 15 * MINUTE },
   logInByEmail: { points: 10, duration: 15 * MINUTE },
   passwordResetByAddress: { points: 20, duration: HOUR },
-  passwordResetByEmail: { points: 3, duration: HOUR },
+  // With 5 attempts for each code, this keeps a year of guessing under a 1% chance.
+  passwordResetByEmail: { points: 5, duration: 24 * HOUR },
   analyticsByAddress: { points: 120, duration: MINUTE },
   photoByAddress: { points: 30, duration: MINUTE },
   photoUploadByUser: { points: 60, duration: HOUR },

@@ -7,7 +7,7 @@ import { runPanelAttempt } from './panel-attempt.js';
 import { enqueueFinish, enqueuePanel } from './render-jobs.js';
 import { failComic, hasTooManyFailedPanels } from './settle-comic.js';
 
-const MAX_PANEL_ATTEMPTS = 2;
+export const MAX_PANEL_ATTEMPTS = 2;
 
 async function storeThumbnail({ storage }, comic, imageKey) {
   const content = await createThumbnail(await storage.readFile(imageKey));

@@ -5,7 +5,8 @@ import {
   listPanelStatuses,
   startStalledComic,
 } from '../support/comic-scenarios.js';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -56,7 +57,7 @@ describe('cancel', () => {
   test('of a finished comic is refused and returns nothing', async () => {
     const response = await cancelComic(await user.renderComic());
 
-    expect(getError(response)).toEqual([409, 'comic_already_finished']);
+    expect(response).toMatchObject(createErrorResponse(409, 'comic_already_finished'));
     expect(await user.getCreditCount()).toBe(1);
   });
 
@@ -68,7 +69,9 @@ describe('cancel', () => {
       await deleteComic(comic);
     }
 
-    expect(getError(await user.postComic())).toEqual([429, 'too_many_cancellations']);
+    expect(await user.postComic()).toMatchObject(
+      createErrorResponse(429, 'too_many_cancellations'),
+    );
   });
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -21,7 +22,7 @@ describe('credits', () => {
   test('a user without credits gets 402 before any model is asked', async () => {
     await updateUser({ freeCreditsLeft: 0 });
 
-    expect(getError(await user.postComic())).toEqual([402, 'no_credit']);
+    expect(await user.postComic()).toMatchObject(createErrorResponse(402, 'no_credit'));
     expect(server.listModelRequests('safety')).toEqual([]);
   });
 
@@ -35,7 +36,7 @@ describe('credits', () => {
   test('an expired subscription allows no render', async () => {
     await updateUser({ freeCreditsLeft: 0, proPlan: 'monthly', proExpiresAt: new Date(0) });
 
-    expect(getError(await user.postComic())).toEqual([402, 'no_credit']);
+    expect(await user.postComic()).toMatchObject(createErrorResponse(402, 'no_credit'));
   });
 
   test('twenty simultaneous requests on one credit start exactly one render', async () => {
@@ -77,7 +78,7 @@ describe('idempotency', () => {
 
     const response = await user.postComic({ panelCount: 9 }, key);
 
-    expect(getError(response)).toEqual([409, 'idempotency_key_reused']);
+    expect(response).toMatchObject(createErrorResponse(409, 'idempotency_key_reused'));
   });
 });
 
@@ -100,7 +101,7 @@ describe('safety', () => {
     async (action) => {
       server.fakeModels.addRule({ task: 'safety', action });
 
-      expect(getError(await user.postComic())).toEqual([503, 'model_unavailable']);
+      expect(await user.postComic()).toMatchObject(createErrorResponse(503, 'model_unavailable'));
       expect(await listComics()).toEqual([]);
       expect(await user.getCreditCount()).toBe(2);
     },
@@ -127,7 +128,7 @@ describe('validation', () => {
   ])('%s gets a 400 that names the cause', async (_, choices, expectedCause) => {
     const response = await user.postComic(choices);
 
-    expect(getError(response)).toEqual([400, 'invalid_request']);
+    expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
     expect(response.body.error.message).toContain(expectedCause);
   });
 
@@ -155,6 +156,8 @@ describe('validation', () => {
   test("another user's photo is not found", async () => {
     const photo = await (await server.signUp()).uploadPhoto();
 
-    expect(getError(await user.postComic({ photoId: photo.id }))).toEqual([404, 'photo_not_found']);
+    expect(await user.postComic({ photoId: photo.id })).toMatchObject(
+      createErrorResponse(404, 'photo_not_found'),
+    );
   });
 });

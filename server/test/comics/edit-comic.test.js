@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { listOrphanedFileNames, startStalledComic } from '../support/comic-scenarios.js';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -41,7 +42,7 @@ describe.each([
   test('to unsafe text is refused and changes nothing', async () => {
     const comic = await user.renderComic();
 
-    expect(getError(await editText(comic, 'So much gore'))).toEqual([422, 'unsafe']);
+    expect(await editText(comic, 'So much gore')).toMatchObject(createErrorResponse(422, 'unsafe'));
     expect(await user.getComic(comic.id)).toEqual(comic);
   });
 
@@ -51,7 +52,7 @@ describe.each([
     const response = await editText(comic, 'Too early');
     await user.request.post(`/comics/${comic.id}/cancel`);
 
-    expect(getError(response)).toEqual([409, 'comic_not_finished']);
+    expect(response).toMatchObject(createErrorResponse(409, 'comic_not_finished'));
   });
 });
 
@@ -70,10 +71,9 @@ test('simultaneous edits are all kept, with one page in storage', async () => {
 });
 
 test('a caption index beyond the last panel is not found', async () => {
-  expect(getError(await editCaption(await user.renderComic(), 4, 'Hi'))).toEqual([
-    404,
-    'not_found',
-  ]);
+  expect(await editCaption(await user.renderComic(), 4, 'Hi')).toMatchObject(
+    createErrorResponse(404, 'not_found'),
+  );
 });
 
 describe('translation', () => {
@@ -116,6 +116,8 @@ describe('translation', () => {
     server.fakeModels.addRule({ task: 'translation', action: 'unavailable' });
     await translateComic(comic, 'de');
 
-    expect(getError(await editCaption(comic, 0, 'Mine'))).toEqual([409, 'comic_busy']);
+    expect(await editCaption(comic, 0, 'Mine')).toMatchObject(
+      createErrorResponse(409, 'comic_busy'),
+    );
   });
 });

@@ -4,7 +4,8 @@ import {
   listPanelStatuses,
   renderWithFailedPanels,
 } from '../support/comic-scenarios.js';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -61,7 +62,7 @@ test('the replaced page is deleted', async () => {
 test('a finished panel cannot be redone', async () => {
   const response = await redoPanel(await renderWithFailedPanels(server, user), 0);
 
-  expect(getError(response)).toEqual([409, 'panel_not_redoable']);
+  expect(response).toMatchObject(createErrorResponse(409, 'panel_not_redoable'));
 });
 
 test('a panel of a failed comic cannot be redone', async () => {
@@ -70,12 +71,12 @@ test('a panel of a failed comic cannot be redone', async () => {
     failedCount: 3,
   });
 
-  expect(getError(await redoPanel(failed, 0))).toEqual([409, 'panel_not_redoable']);
+  expect(await redoPanel(failed, 0)).toMatchObject(createErrorResponse(409, 'panel_not_redoable'));
 });
 
 test('a redo after the photo has expired says so', async () => {
   const partial = await renderWithFailedPanels(server, user);
   await server.context.database('photos').where({ id: partial.photoId }).delete();
 
-  expect(getError(await redoPanel(partial, 2))).toEqual([410, 'photo_expired']);
+  expect(await redoPanel(partial, 2)).toMatchObject(createErrorResponse(410, 'photo_expired'));
 });

@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { listComicFileNames, listOrphanedFileNames } from '../support/comic-scenarios.js';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -60,7 +61,7 @@ test('an edit whose page cannot be stored changes nothing', async () => {
   const response = await user.request.patch(`/comics/${comic.id}`).send({ title: 'Lost' });
   await server.drainJobs();
 
-  expect(getError(response)).toEqual([500, 'internal_error']);
+  expect(response).toMatchObject(createErrorResponse(500, 'internal_error'));
   expect(await user.getComic(comic.id)).toEqual(comic);
   expect(await listOrphanedFileNames(server, comic)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { getError, useSignedUpUser } from '../support/signed-up-user.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -10,27 +11,29 @@ test('the health check answers without a token', async () => {
 });
 
 test('an unknown route gets a JSON 404', async () => {
-  expect(getError(await server.request.get('/nothing'))).toEqual([404, 'not_found']);
+  expect(await server.request.get('/nothing')).toMatchObject(createErrorResponse(404, 'not_found'));
 });
 
 test('a comic id that is not a UUID gets a 400', async () => {
-  expect(getError(await user.request.get('/comics/1'))).toEqual([400, 'invalid_request']);
+  expect(await user.request.get('/comics/1')).toMatchObject(
+    createErrorResponse(400, 'invalid_request'),
+  );
 });
 
 test('a comic id in URN form gets a 400', async () => {
   const response = await user.request.get(`/comics/urn:uuid:${user.id}`);
 
-  expect(getError(response)).toEqual([400, 'invalid_request']);
+  expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
 });
 
 test('malformed JSON gets a 400', async () => {
   const response = await server.request.post('/auth/login').type('json').send('{"email":');
 
-  expect(getError(response)).toEqual([400, 'invalid_request']);
+  expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
 });
 
 test('an oversized body gets a 413', async () => {
   const response = await server.request.post('/auth/login').send({ email: 'a'.repeat(100_000) });
 
-  expect(getError(response)).toEqual([413, 'payload_too_large']);
+  expect(response).toMatchObject(createErrorResponse(413, 'payload_too_large'));
 });

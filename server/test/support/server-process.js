@@ -6,8 +6,9 @@ import { fileURLToPath } from 'node:url';
 export const PRODUCTION_ENTRY = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 
 /** Runs the production entry as a child process, and resolves when it has started. */
-export async function startServerProcess(settings) {
-  const child = spawn(process.execPath, [PRODUCTION_ENTRY], {
+export async function startServerProcess(settings, commandPrefix = []) {
+  const [command, ...commandArguments] = [...commandPrefix, process.execPath, PRODUCTION_ENTRY];
+  const child = spawn(command, commandArguments, {
     // Required to start; these processes send no mail.
     env: { SMTP_URL: 'smtp://127.0.0.1:2525', ...settings, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
