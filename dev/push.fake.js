@@ -16,6 +16,7 @@ export function createFakePush() {
       platform: Platform.OS === 'android' ? 'android' : 'ios',
       token: 'fake-device-token',
     }),
+    revokeDeviceToken: async () => {},
     addOpenListener(listener) {
       openListener = listener;
       if (pendingComicId) listener(pendingComicId);

@@ -1,23 +1,16 @@
 import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { NOTIFICATION_PERMISSION_QUERY_KEY } from '@/queries/notifications';
 
-export async function registerDeviceToken({ push, apiClient }) {
-  await apiClient.put('/device-token', await push.getDeviceToken());
-}
-
-/** Returns a function that asks for the permission once and resolves to whether pushes will arrive. */
+/** Returns a function that asks for the permission and resolves to whether it is granted. */
 export function useEnableNotifications() {
-  const services = useServices();
+  const { push, queryClient } = useServices();
 
   return useCallback(async () => {
-    try {
-      if ((await services.push.requestPermission()) !== 'granted') return false;
-      await registerDeviceToken(services);
-      return true;
-    } catch {
-      // A render does not depend on notifications, and the next launch registers again.
-      return false;
-    }
-  }, [services]);
+    // A render does not depend on notifications, so a failed prompt counts as a refusal.
+    const status = await push.requestPermission().catch(() => 'denied');
+    queryClient.setQueryData(NOTIFICATION_PERMISSION_QUERY_KEY, status);
+    return status === 'granted';
+  }, [push, queryClient]);
 }

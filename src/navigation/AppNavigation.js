@@ -2,9 +2,11 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
 
 import { COLORS } from '@/constants/theme';
 
+import { AppEffects } from './AppEffects';
 import { navigationRef } from './navigation-ref';
 import { RootNavigator } from './RootNavigator';
 
@@ -22,17 +24,19 @@ const LINKING = {
 };
 
 export function AppNavigation() {
+  const [isReady, setIsReady] = useState(false);
   const isRestoringQueries = useIsRestoring();
   if (isRestoringQueries) return null;
 
+  function handleReady() {
+    setIsReady(true);
+    SplashScreen.hide();
+  }
+
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={THEME}
-      linking={LINKING}
-      onReady={() => SplashScreen.hide()}
-    >
+    <NavigationContainer ref={navigationRef} theme={THEME} linking={LINKING} onReady={handleReady}>
       <RootNavigator />
+      {isReady && <AppEffects />}
     </NavigationContainer>
   );
 }

@@ -41,7 +41,12 @@ export function RootNavigator() {
       <Stack.Screen name="CreatePhoto" component={CreatePhotoScreen} />
       <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
       <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
-      <Stack.Screen name="Viewer" component={ViewerScreen} getId={getComicId} />
+      <Stack.Screen
+        name="Viewer"
+        component={ViewerScreen}
+        getId={getComicId}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Language" component={LanguageScreen} />

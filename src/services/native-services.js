@@ -1,6 +1,6 @@
 import { createBilling } from './billing';
 import { createFileStore } from './file-store';
-import { createIdentity } from './identity';
+import { identity } from './identity';
 import { createPhotoSource } from './photo-source';
 import { createPush } from './push';
 import { sharing } from './sharing';
@@ -10,7 +10,7 @@ export function createNativeServices() {
   return {
     tokenStorage: createTokenStorage(),
     billing: createBilling(),
-    identity: createIdentity(),
+    identity,
     push: createPush(),
     photoSource: createPhotoSource(),
     fileStore: createFileStore(),

@@ -17,7 +17,8 @@ export function createSession({ tokenStorage, clearAccountData }) {
   /** Removes the account's data from the device and keeps the draft. */
   async function expire() {
     token$.set(null);
-    await Promise.all([tokenStorage.removeToken(), clearAccountData()]);
+    // Meanwhile the screens disable their private queries, so the reset does not refetch those.
+    await tokenStorage.removeToken().finally(clearAccountData);
   }
 
   async function end() {

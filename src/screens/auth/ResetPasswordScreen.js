@@ -1,5 +1,35 @@
-import { Screen } from '@/components/Screen';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function ResetPasswordScreen() {
-  return <Screen />;
+import { Button } from '@/components/Button';
+import { useRequestResetMutation } from '@/queries/auth';
+
+import { AuthLayout } from './components/AuthLayout';
+import { EmailField } from './components/CredentialFields';
+import { NewPasswordForm } from './components/NewPasswordForm';
+import { SubmitButton } from './components/SubmitButton';
+import { normalizeEmail } from './credential-rules';
+
+export function ResetPasswordScreen({ route }) {
+  const { t } = useTranslation('auth');
+  const form = useForm({ defaultValues: { email: route.params?.email ?? '' } });
+  const mutation = useRequestResetMutation();
+  const handleSubmit = form.handleSubmit(({ email }) => mutation.mutate(normalizeEmail(email)));
+
+  if (mutation.isSuccess) {
+    const email = mutation.variables;
+    return (
+      <AuthLayout title={t('reset.sentTitle')} subtitle={t('reset.sentSubtitle', { email })}>
+        <NewPasswordForm email={email} />
+        <Button variant="plain" isCompact label={t('reset.changeEmail')} onPress={mutation.reset} />
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout title={t('reset.title')} subtitle={t('reset.subtitle')}>
+      <EmailField control={form.control} returnKeyType="send" onSubmitEditing={handleSubmit} />
+      <SubmitButton label={t('reset.send')} mutation={mutation} onPress={handleSubmit} />
+    </AuthLayout>
+  );
 }

@@ -1,5 +1,47 @@
-import { Screen } from '@/components/Screen';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-export function SignInScreen() {
-  return <Screen />;
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { SPACING } from '@/constants/theme';
+import { useSignInMutation } from '@/queries/auth';
+
+import { AuthLayout } from './components/AuthLayout';
+import { CredentialsForm } from './components/CredentialsForm';
+import { PromptLink } from './components/PromptLink';
+import { ProviderButtons } from './components/ProviderButtons';
+
+export function SignInScreen({ navigation, route }) {
+  const { t } = useTranslation('auth');
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const mutation = useSignInMutation();
+  const openWithEmail = (name) => navigation.navigate(name, { email: form.getValues('email') });
+
+  return (
+    <AuthLayout hasCloseButton title={t('common:signIn')} subtitle={t('signIn.subtitle')}>
+      {route.params?.isSessionExpired && (
+        <Notice tone="warning" message={t('signIn.sessionExpired')} />
+      )}
+      <CredentialsForm form={form} mutation={mutation} submitLabel={t('common:signIn')}>
+        <Button
+          variant="plain"
+          isCompact
+          label={t('signIn.forgotPassword')}
+          onPress={() => openWithEmail('ResetPassword')}
+          style={styles.forgotPassword}
+        />
+      </CredentialsForm>
+      <ProviderButtons />
+      <PromptLink
+        prompt={t('signIn.newUser')}
+        label={t('signIn.createAccount')}
+        onPress={() => openWithEmail('SignUp')}
+      />
+    </AuthLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+});

@@ -1,5 +1,45 @@
-import { Screen } from '@/components/Screen';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function SignUpScreen() {
-  return <Screen />;
+import { LegalLinks } from '@/components/LegalLinks';
+import { Text } from '@/components/Text';
+import { useSignUpMutation } from '@/queries/auth';
+import limits from '@/services/api/limits.json';
+
+import { AuthLayout } from './components/AuthLayout';
+import { CredentialsForm } from './components/CredentialsForm';
+import { PromptLink } from './components/PromptLink';
+import { ProviderButtons } from './components/ProviderButtons';
+
+export function SignUpScreen({ navigation, route }) {
+  const { t } = useTranslation('auth');
+  const form = useForm({ defaultValues: { email: route.params?.email ?? '', password: '' } });
+  const mutation = useSignUpMutation();
+
+  return (
+    <AuthLayout
+      title={t('signUp.title')}
+      subtitle={t('signUp.subtitle', { creditCount: limits.initialFreeCredits })}
+    >
+      <CredentialsForm
+        form={form}
+        mutation={mutation}
+        submitLabel={t('signUp.submit')}
+        isNewPassword
+      />
+      <ProviderButtons />
+      <View>
+        <PromptLink
+          prompt={t('signUp.existingUser')}
+          label={t('common:signIn')}
+          onPress={() => navigation.popTo('SignIn')}
+        />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('signUp.consent')}
+        </Text>
+        <LegalLinks />
+      </View>
+    </AuthLayout>
+  );
 }

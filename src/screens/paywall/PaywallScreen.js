@@ -1,5 +1,107 @@
-import { Screen } from '@/components/Screen';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function PaywallScreen() {
-  return <Screen />;
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { QueryFallback } from '@/components/QueryFallback';
+import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/theme';
+import { useAnalytics } from '@/context/ServicesContext';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { usePlansQuery } from '@/queries/subscription';
+
+import { CheckoutFooter } from './components/CheckoutFooter';
+import { PaywallHero } from './components/PaywallHero';
+import { PlanOffer } from './components/PlanOffer';
+import { PlanPickerSkeleton } from './components/PlanPicker';
+import { sortPlans } from './plans';
+import { useCheckout } from './useCheckout';
+
+export function PaywallScreen({ navigation }) {
+  const { t } = useTranslation('paywall');
+  const { top } = useSafeAreaInsets();
+  const { trackEvent } = useAnalytics();
+  const { isPro } = useEntitlement();
+  const plansQuery = usePlansQuery();
+  const checkout = useCheckout();
+  const [selectedPlanId, setSelectedPlanId] = useState(null);
+
+  const plans = sortPlans(plansQuery.data ?? []);
+  const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
+  const handleClose = () => navigation.goBack();
+
+  useEffect(() => {
+    trackEvent('paywall_viewed');
+  }, [trackEvent]);
+
+  function renderContent() {
+    if (isPro) {
+      const action = { label: t('common:continue'), onPress: checkout.returnToOpener };
+      return (
+        <EmptyState
+          icon="sparkles"
+          tone="accent"
+          title={t('active.title')}
+          message={t('active.message')}
+          action={action}
+        />
+      );
+    }
+    if (!plansQuery.data)
+      return <QueryFallback query={plansQuery} skeleton={<PlanPickerSkeleton />} />;
+    if (!selectedPlan) {
+      const action = {
+        label: t('unavailable.dismiss'),
+        variant: 'secondary',
+        onPress: handleClose,
+      };
+      return (
+        <EmptyState
+          icon="storefront-outline"
+          tone="warning"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+          action={action}
+        />
+      );
+    }
+    return (
+      <PlanOffer
+        plans={plans}
+        selectedPlanId={selectedPlan.id}
+        checkout={checkout}
+        onSelect={setSelectedPlanId}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <Screen
+        isFullBleed
+        contentStyle={styles.content}
+        footer={
+          !isPro && selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />
+        }
+      >
+        <PaywallHero />
+        {renderContent()}
+      </Screen>
+      <IconButton
+        variant="scrim"
+        icon="close"
+        label={t('common:close')}
+        onPress={handleClose}
+        style={[styles.closeButton, { top: top + 10 }]}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { gap: SPACING.lg, paddingTop: 0 },
+  closeButton: { position: 'absolute', left: SPACING.gutter },
+});

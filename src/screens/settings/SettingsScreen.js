@@ -1,5 +1,67 @@
-import { Screen } from '@/components/Screen';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-export function SettingsScreen() {
-  return <Screen />;
+import { LargeHeader } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { Text } from '@/components/Text';
+import { APP_LANGUAGE_NAMES } from '@/constants/app-languages';
+import { SPACING } from '@/constants/theme';
+
+import { AccountActions } from './components/AccountActions';
+import { AccountCard } from './components/AccountCard';
+import { NotificationsRow } from './components/NotificationsRow';
+import { SubscriptionGroup } from './components/SubscriptionGroup';
+
+export function SettingsScreen({ navigation }) {
+  const { t, i18n } = useTranslation('settings');
+
+  return (
+    <Screen
+      hasTabBar
+      header={<LargeHeader title={t('common:tabs.settings')} />}
+      contentStyle={styles.content}
+    >
+      <AccountCard />
+      <SubscriptionGroup />
+      <SettingsGroup title={t('preferences')}>
+        <SettingsRow
+          icon="language"
+          label={t('language.title')}
+          value={APP_LANGUAGE_NAMES[i18n.language]}
+          onPress={() => navigation.navigate('Language')}
+        />
+        <NotificationsRow />
+        <SettingsRow
+          icon="play"
+          label={t('replayTour')}
+          onPress={() => navigation.navigate('Tour')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('about')}>
+        <SettingsRow
+          icon="shield-checkmark"
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <SettingsRow
+          icon="document-text"
+          label={t('terms.title')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <SettingsRow
+          icon="heart"
+          label={t('credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </SettingsGroup>
+      <AccountActions />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.gutter } });

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { usePreferenceSync } from '@/hooks/usePreferenceSync';
+import { useSession } from '@/hooks/useSession';
+import { useDeviceTokenRegistration } from '@/queries/notifications';
+import { useEntitlementRefresh } from '@/queries/subscription';
+
+import { navigationRef } from './navigation-ref';
+
+/** Runs the work that belongs to no screen. Mount it once the navigator is ready. */
+export function AppEffects() {
+  const { push } = useServices();
+  const { isSignedIn } = useSession();
+
+  usePreferenceSync();
+  useEntitlementRefresh(isSignedIn);
+  useDeviceTokenRegistration(isSignedIn);
+
+  useEffect(
+    () => push.addOpenListener((comicId) => navigationRef.navigate('Viewer', { comicId })),
+    [push],
+  );
+
+  return null;
+}

@@ -1,0 +1,83 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useApiClient, useServices } from '@/context/ServicesContext';
+import { createAuthorizationHeader } from '@/services/api/client';
+
+import { ACCOUNT_QUERY_KEY } from './account';
+
+export function useIdentityProvidersQuery() {
+  const apiClient = useApiClient();
+
+  return useQuery({
+    queryKey: ['identity-providers'],
+    queryFn: async ({ signal }) => (await apiClient.get('/auth/providers', { signal })).data,
+  });
+}
+
+/** `createRequest` gives `{ path, body, method }`, or null to cancel. Resolves to true once signed in. */
+function useSessionMutation(createRequest) {
+  const { apiClient, queryClient, session, analytics } = useServices();
+
+  return useMutation({
+    async mutationFn(variables) {
+      const request = await createRequest(variables);
+      if (!request) return false;
+      const { data } = await apiClient.post(request.path, request.body);
+      await session.start(data.token);
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, data.user);
+      analytics.trackEvent('signed_in', { method: request.method });
+      return true;
+    },
+  });
+}
+
+const useEmailSessionMutation = (path) =>
+  useSessionMutation((body) => ({ path, body, method: 'email' }));
+
+export const useSignInMutation = () => useEmailSessionMutation('/auth/login');
+
+export const useSignUpMutation = () => useEmailSessionMutation('/auth/signup');
+
+export const useConfirmResetMutation = () =>
+  useEmailSessionMutation('/auth/password-reset/confirm');
+
+export function useProviderSignInMutation() {
+  const { identity } = useServices();
+
+  return useSessionMutation(async (provider) => {
+    const body = await identity.requestIdToken(provider);
+    return body && { path: `/auth/${provider.id}`, body, method: provider.id };
+  });
+}
+
+export function useRequestResetMutation() {
+  const apiClient = useApiClient();
+  return useMutation({ mutationFn: (email) => apiClient.post('/auth/password-reset', { email }) });
+}
+
+export function useSignOutMutation() {
+  const { apiClient, session, push } = useServices();
+
+  return useMutation({
+    async mutationFn() {
+      const headers = { Authorization: createAuthorizationHeader(session.token$.peek()) };
+      await session.end();
+      // Signing out works offline too, where only revoking the device token stops the pushes.
+      apiClient
+        .post('/auth/logout', undefined, { headers })
+        .catch(push.revokeDeviceToken)
+        .catch(() => {});
+    },
+  });
+}
+
+export function useDeleteAccountMutation() {
+  const { apiClient, session } = useServices();
+
+  return useMutation({
+    async mutationFn() {
+      await apiClient.delete('/account');
+      await session.end();
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+
+export const NOTIFICATION_PERMISSION_QUERY_KEY = ['notification-permission'];
+
+/** Refetches when the app returns from the system settings. */
+export function useNotificationPermissionQuery() {
+  const { push } = useServices();
+
+  return useQuery({
+    queryKey: NOTIFICATION_PERMISSION_QUERY_KEY,
+    queryFn: () => push.getPermissionStatus(),
+    staleTime: 0,
+    networkMode: 'always',
+    meta: { isPersisted: false },
+  });
+}
+
+/** Registers the device once a session and the permission both exist, and retries on reconnect. */
+export function useDeviceTokenRegistration(isSignedIn) {
+  const { push, apiClient } = useServices();
+  const { data: permissionStatus } = useNotificationPermissionQuery();
+
+  useQuery({
+    queryKey: ['device-token'],
+    async queryFn() {
+      const deviceToken = await push.getDeviceToken();
+      await apiClient.put('/device-token', deviceToken);
+      return deviceToken;
+    },
+    enabled: isSignedIn && permissionStatus === 'granted',
+    staleTime: Infinity,
+    meta: { isPersisted: false },
+  });
+}

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+
+export function PromptLink({ prompt, ...buttonProps }) {
+  return (
+    <View style={styles.row}>
+      <Text variant="label" color="textSecondary">
+        {prompt}
+      </Text>
+      <Button variant="plain" isCompact style={styles.button} {...buttonProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  button: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { LegalLinks } from '@/components/LegalLinks';
+import { Text } from '@/components/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { PlanPicker } from './PlanPicker';
+
+export function PlanOffer({ checkout, ...pickerProps }) {
+  const { t } = useTranslation('paywall');
+  const isOnline = useIsOnline();
+
+  return (
+    <View>
+      <PlanPicker isDisabled={checkout.isPurchasing || checkout.isRestoring} {...pickerProps} />
+      <Button
+        variant="plain"
+        isCompact
+        label={t('restore')}
+        isLoading={checkout.isRestoring}
+        isDisabled={!isOnline || checkout.isPurchasing}
+        onPress={checkout.restore}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('billingTerms')}
+      </Text>
+      <LegalLinks />
+    </View>
+  );
+}

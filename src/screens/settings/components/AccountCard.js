@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { QueryFallback } from '@/components/QueryFallback';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
+import { useAccountQuery } from '@/queries/account';
+
+const AVATAR_SIZE = 52;
+
+function ProfileCard({ title, description, children }) {
+  return (
+    <View style={styles.card}>
+      <View style={styles.row}>
+        <LinearGradient
+          colors={[COLORS.primary, COLORS.accent]}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={styles.avatar}
+        >
+          <Icon name="person" size={24} color="textOnColor" />
+        </LinearGradient>
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2} ellipsizeMode="middle">
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function AccountCard() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { isSignedIn } = useSession();
+  const accountQuery = useAccountQuery();
+  const user = accountQuery.data;
+
+  if (!isSignedIn) {
+    return (
+      <ProfileCard title={t('guest.title')} description={t('guest.message')}>
+        <Button label={t('common:signIn')} onPress={() => navigation.navigate('SignIn')} />
+      </ProfileCard>
+    );
+  }
+  if (!user) {
+    const skeleton = <Skeleton height={AVATAR_SIZE + 2 * SPACING.lg} radius={RADII.lg} />;
+    return <QueryFallback query={accountQuery} skeleton={skeleton} style={styles.card} />;
+  }
+  return (
+    <ProfileCard
+      title={user.email ?? t('account.untitled')}
+      description={t('account.joined', { date: dayjs(user.createdAt).format('ll') })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  texts: { flex: 1 },
+});

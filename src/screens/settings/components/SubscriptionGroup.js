@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { useToast } from '@/context/ToastContext';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useAccountQuery } from '@/queries/account';
+import { MANAGE_SUBSCRIPTION_URL } from '@/services/billing';
+
+export function SubscriptionGroup() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { showError } = useToast();
+  const { isPro, freeCreditsLeft, isKnown } = useEntitlement();
+  const { data: user } = useAccountQuery();
+
+  if (!isKnown) return null;
+
+  return (
+    <SettingsGroup title={t('subscription.title')}>
+      {isPro ? (
+        <SettingsRow
+          role="link"
+          icon="sparkles"
+          tone="accent"
+          label={t('subscription.manage')}
+          description={t('subscription.status', {
+            plan: t(`paywall:plans.${user.proPlan}`),
+            date: dayjs(user.proExpiresAt).format('ll'),
+          })}
+          trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
+          onPress={() => Linking.openURL(MANAGE_SUBSCRIPTION_URL).catch(showError)}
+        />
+      ) : (
+        <SettingsRow
+          icon="sparkles"
+          tone="accent"
+          label={t('subscription.upgrade')}
+          value={t('common:freeLeft', { count: freeCreditsLeft })}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
