@@ -46,11 +46,10 @@ function isSameSubject(first, second) {
   return getIntersectionOverUnion(first.boundingBox, second.boundingBox) > MIN_MATCH_IOU;
 }
 
-// A user may remove a subject and then tap it to add it again, with a different box.
+// A user may remove a subject and tap it again, for example a dog that was detected as a person.
 function isAddedAgain(detectedSubject, subject) {
   return (
     subject.boxType === 'manual' &&
-    subject.kind === detectedSubject.kind &&
     containsPoint(detectedSubject.boundingBox, getCenter(subject.boundingBox))
   );
 }

@@ -6,6 +6,8 @@ import { ApiError } from '../infrastructure/api-error.js';
 import { throwCorruptImageError } from './photo-errors.js';
 
 const SUPPORTED_EXTENSIONS = ['jpg', 'png', 'apng'];
+// Progressive JPEGs and interlaced PNGs cannot be streamed: decoding takes up to 8 bytes a pixel.
+const MAX_PROGRESSIVE_PIXELS = 25_000_000;
 
 function describeFormat(fileType, imageBuffer) {
   if (fileType) return fileType.ext.toUpperCase();
@@ -21,11 +23,12 @@ async function assertSupportedFormat(imageBuffer) {
   throw new ApiError(415, 'unsupported_format', `The file is ${format}. Use a JPEG or PNG photo.`);
 }
 
-function assertSupportedSize({ width, height }) {
-  const { maxPixels, minShortSide } = PHOTO_LIMITS;
+function assertSupportedSize({ autoOrient: { width, height }, isProgressive }) {
+  const { minShortSide } = PHOTO_LIMITS;
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : PHOTO_LIMITS.maxPixels;
   const sizeText = `The photo is ${width} x ${height} px.`;
   if (width * height > maxPixels) {
-    const message = `${sizeText} The limit is ${maxPixels / 1e6} megapixels.`;
+    const message = `${sizeText} The limit for its encoding is ${maxPixels / 1e6} megapixels.`;
     throw new ApiError(422, 'too_many_pixels', message);
   }
   if (Math.min(width, height) < minShortSide) {
@@ -40,5 +43,5 @@ export async function validateImage(imageBuffer) {
   const metadata = await sharp(imageBuffer, { limitInputPixels: false })
     .metadata()
     .catch(throwCorruptImageError);
-  assertSupportedSize(metadata.autoOrient);
+  assertSupportedSize(metadata);
 }

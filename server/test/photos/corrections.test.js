@@ -65,11 +65,11 @@ test("a removed face is blurred inside another subject's crop", async () => {
   expect(await measureSharpness(petCrop, removed.boundingBox)).toBeLessThan(MAX_BLURRED_SHARPNESS);
 });
 
-test('a face that was removed and added again with a larger box stays sharp', async () => {
+test('a person who was removed and added again as a pet stays sharp', async () => {
   const [first, second] = await detectCouple();
   const boundingBox = expandBox(second.boundingBox, { horizontal: 1, top: 0.4, bottom: 0.4 });
 
-  const photo = await uploadCouple([first, { kind: 'person', boundingBox }]);
+  const photo = await uploadCouple([first, { kind: 'pet', boundingBox }]);
 
   expect(await measureReferenceSharpness(photo, second)).toBeGreaterThan(MIN_INTACT_SHARPNESS);
 });

@@ -69,6 +69,16 @@ describe.each(['/photos/detect', '/photos'])('POST %s', (path) => {
     });
   });
 
+  test('an interlaced PNG is refused above 25 megapixels', async () => {
+    const interlacedPng = await sharp(astronaut).resize(8).png({ progressive: true }).toBuffer();
+
+    expect(await postFile(replacePngSize(interlacedPng, 5001))).toMatchObject({
+      status: 422,
+      code: 'too_many_pixels',
+      message: expect.stringContaining('25 megapixels'),
+    });
+  });
+
   test('a file over 15 MB is refused', async () => {
     expect(await postFile(Buffer.concat([astronaut], PHOTO_LIMITS.maxBytes + 1))).toMatchObject({
       status: 413,

@@ -28,6 +28,8 @@ export function createNetworkPool({ workerFile, exportName, inputSize }, threadC
     name: exportName,
     minThreads: threadCount,
     maxThreads: threadCount,
+    // Inference leaves much garbage, and V8 collects it late when the heap limit is high.
+    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
   });
 
   return {
