@@ -1,6 +1,7 @@
+import { maxBy } from 'es-toolkit';
 import { normalizeText } from '../infrastructure/normalize-text.js';
 import { PALETTE } from './palette.js';
-import { balanceLines, fitText, shrinkText } from './typography/render-text.js';
+import { balanceLines, fitText } from './typography/render-text.js';
 import { createTextMarkup } from './typography/text-markup.js';
 import { getCaptionTypeface } from './typography/typefaces.js';
 
@@ -17,16 +18,23 @@ export function createCaptionBlock(captionText, language) {
 /** Draws the captions of one comic, each inside `box`, at a shared font size. */
 export async function renderCaptions(captionTexts, { language, box }) {
   const blocks = captionTexts.map((captionText) => createCaptionBlock(captionText, language));
-  const captions = await Promise.all(blocks.map((block) => fitText(block, box)));
-  const fontSize = Math.max(
-    Math.min(...captions.map((caption) => caption.fontSize)),
-    Math.round(box.fontSize * MINIMUM_SHARED_SCALE),
+  const minimumSize = Math.round(box.fontSize * MINIMUM_SHARED_SCALE);
+  const getSharedSize = (captions) =>
+    Math.max(minimumSize, Math.min(...captions.map((caption) => caption.fontSize)));
+
+  // The longest caption nearly always decides the size, which spares the others their search.
+  const longest = await fitText(
+    maxBy(blocks, (block) => block.text.length),
+    box,
   );
+  const captions = await Promise.all(
+    blocks.map((block) => fitText(block, box, getSharedSize([longest]))),
+  );
+  const fontSize = getSharedSize(captions);
   return Promise.all(
     blocks.map(async (block, index) => {
       const caption = captions[index];
-      const resized =
-        caption.fontSize > fontSize ? await shrinkText(block, box, fontSize) : caption;
+      const resized = caption.fontSize > fontSize ? await fitText(block, box, fontSize) : caption;
       return balanceLines(block, resized, box);
     }),
   );

@@ -3,7 +3,7 @@ import { getPageLayout } from '../page-composition/page-layout.js';
 import { openPanelArt } from '../page-composition/render-art.js';
 
 /** For all panels together. With the fonts, the link page stays under 600 kB. */
-const TOTAL_BYTE_LIMIT = 500_000;
+const TOTAL_BYTE_LIMIT = 470_000;
 const MAXIMUM_WIDTH = 900;
 const ENCODING_STEPS = [
   { scale: 1, quality: 82 },

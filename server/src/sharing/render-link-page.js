@@ -5,6 +5,7 @@ import { Eta } from 'eta';
 import { APP_LANGUAGES, PAGE_GRIDS } from '../infrastructure/api-contract.js';
 import { LINK_PREVIEW } from '../page-composition/create-link-preview.js';
 import { formatNames } from '../page-composition/format-names.js';
+import { hyphenateLongWords } from '../page-composition/typography/line-breaks.js';
 import {
   getCaptionTypeface,
   hasAllLetters,
@@ -12,6 +13,8 @@ import {
 } from '../page-composition/typography/typefaces.js';
 import { getPanelImageSize } from './panel-images.js';
 import { getLinkPath } from './share-links.js';
+
+const LONG_TITLE_LENGTH = 28;
 
 const eta = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
 
@@ -35,6 +38,8 @@ function createComicView(comic, { language, publicUrl }) {
   const previewVersion = basename(comic.linkPreviewImageKey, '.jpg');
   return {
     title,
+    hyphenatedTitle: hyphenateLongWords(title, captionLang),
+    hasLongTitle: title.length > LONG_TITLE_LENGTH,
     captionLang,
     panelCount,
     path,
@@ -49,6 +54,7 @@ function createComicView(comic, { language, publicUrl }) {
     panels: comic.panels.map(({ index, status, captionText }) => ({
       index,
       captionText,
+      hyphenatedCaption: hyphenateLongWords(captionText, captionLang),
       isDrawn: status === 'done',
     })),
   };

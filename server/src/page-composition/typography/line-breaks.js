@@ -36,7 +36,7 @@ function joinCharacters(text) {
   return [...text].join(WORD_JOINER);
 }
 
-function hyphenateLongWords(text, language) {
+export function hyphenateLongWords(text, language) {
   const hyphenator = HYPHENATORS[language];
   return text.replace(LONG_WORD_PATTERN, (word) => hyphenator?.hyphenateSync(word) ?? word);
 }

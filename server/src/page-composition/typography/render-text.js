@@ -37,8 +37,7 @@ export async function renderText(block, { fontSize, width, wrap = 'word' }) {
   return { ...(await toRaster(sharp({ text }))), fontSize };
 }
 
-/** Draws a TextBlock at the largest size, up to `fontSize`, that fits the TextBox. */
-export async function shrinkText(block, box, fontSize) {
+async function shrinkText(block, box, fontSize) {
   const raster = await renderText(block, {
     fontSize,
     // Slanted letters and hyphens extend past the wrap width.
@@ -55,28 +54,31 @@ export async function shrinkText(block, box, fontSize) {
 }
 
 /**
- * Draws a TextBlock at the largest size, up to `box.fontSize`, that fits the TextBox. The search
+ * Draws a TextBlock at the largest size, up to `maximumFontSize`, that fits the TextBox. The search
  * starts at the size whose ink would fill the box, because a long unbreakable text at full size
  * can exceed Cairo's limit of 32,767 pixels.
+ *
+ * @returns An RGBA raster with its `fontSize` and `unwrappedWidth`, the width as a single line.
  */
-export async function fitText(block, box) {
+export async function fitText(block, box, maximumFontSize = box.fontSize) {
   const singleLine = await renderText(block, { fontSize: MEASURING_FONT_SIZE, wrap: 'none' });
   const areaRatio = (box.width * box.height) / (singleLine.width * singleLine.height);
   const fillingSize = Math.ceil(MEASURING_FONT_SIZE * Math.sqrt(areaRatio));
-  return shrinkText(block, box, Math.min(box.fontSize, fillingSize));
+  const raster = await shrinkText(block, box, Math.min(maximumFontSize, fillingSize));
+  return { ...raster, unwrappedWidth: (singleLine.width * raster.fontSize) / MEASURING_FONT_SIZE };
 }
 
-/** Rewraps fitted text into lines of similar length, so that no word is left alone on the last. */
+/** Rewraps a result of fitText into lines of similar length, so that no word is left alone. */
 export async function balanceLines(block, raster, box) {
   const { fontSize } = raster;
   const lineHeight = fontSize * block.typeface.lineHeight;
-  if (raster.height < 1.3 * lineHeight) {
-    return raster;
-  }
+  const lineCount = Math.max(1, Math.round(raster.height / lineHeight));
+  const widths = BALANCING_WIDTH_RATIOS.map((ratio) => Math.ceil(raster.width * ratio)).filter(
+    (width) => width * lineCount > raster.unwrappedWidth,
+  );
   const maximumHeight = Math.min(box.height, raster.height + lineHeight / 3);
   const unhyphenatedBlock = { ...block, markup: block.markup.replaceAll(SOFT_HYPHEN, '') };
-  for (const widthRatio of BALANCING_WIDTH_RATIOS) {
-    const width = Math.ceil(raster.width * widthRatio);
+  for (const width of widths) {
     const candidate = await renderText(unhyphenatedBlock, { fontSize, width });
     if (candidate.width <= raster.width && candidate.height <= maximumHeight) {
       return candidate;

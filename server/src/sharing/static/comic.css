@@ -14,6 +14,10 @@
   font-size: clamp(40px, 7.4vw, 84px);
 }
 
+.masthead-long {
+  font-size: clamp(30px, 5.4vw, 58px);
+}
+
 .masthead::before {
   content: '';
   position: absolute;
@@ -42,7 +46,7 @@
 
 .masthead h1.comic-font {
   font:
-    400 1em/1.08 Bangers,
+    400 1em/1.12 Bangers,
     system-ui,
     sans-serif;
   letter-spacing: 0.025em;
