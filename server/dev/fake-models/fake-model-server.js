@@ -35,7 +35,7 @@ export async function startFakeModelServer({
     .set('etag', false)
     .use(express.raw({ type: () => true, limit: '30mb' }))
     .use('/v1', createModelRouter({ painter, receiveRequest, storyDelayMs, imageDelayMs }))
-    .use(['/control/rules', '/v1/control/rules'], createControlRouter(addRule, reset))
+    .use('/control/rules', createControlRouter(addRule, reset))
     .listen(port, '127.0.0.1');
   await once(server, 'listening');
 

@@ -23,8 +23,11 @@ export const captionSchema = createTextSchema(API_SCHEMAS.CaptionText.maxLength)
  */
 export function getCaptionRules(captionLang, panelCount) {
   const widthFactor = FULL_WIDTH_LANGUAGES.includes(captionLang) ? 0.5 : 1;
+  // The bundled Chinese font is the simplified one.
+  const name =
+    captionLang === 'zh' ? 'Simplified Chinese' : findCaptionLanguage(captionLang).englishName;
   return {
-    language: { code: captionLang, name: findCaptionLanguage(captionLang).englishName },
+    language: { code: captionLang, name },
     titleLength: 32 * widthFactor,
     captionLength: (panelCount > 9 ? 56 : 72) * widthFactor,
   };

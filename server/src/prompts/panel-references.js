@@ -1,4 +1,4 @@
-import { createReferenceSheet, getTilePosition } from './reference-sheet.js';
+import { createPhotoTile, createReferenceSheet, getTilePosition } from './reference-sheet.js';
 
 /**
  * Fits the photo and the crops into the model's reference limit. Resolves to the `images` to send,
@@ -6,7 +6,7 @@ import { createReferenceSheet, getTilePosition } from './reference-sheet.js';
  */
 export async function arrangeReferences(imageModel, { photo, crops }) {
   const { referenceLimit, getReferenceLabel } = imageModel;
-  const sources = [photo, ...crops];
+  const sources = [referenceLimit === 1 ? await createPhotoTile(photo) : photo, ...crops];
   const separateCount =
     sources.length <= referenceLimit ? sources.length : Math.min(1, referenceLimit - 1);
   const images = sources.slice(0, separateCount);

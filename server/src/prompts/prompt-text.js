@@ -12,7 +12,7 @@ export function normalizeText(text) {
     .trim();
 }
 
-/** Shortens English model output to `maxLength` code points, at a word boundary. */
+/** Shortens `text` to `maxLength` code points, at a word boundary. */
 export function truncateText(text, maxLength) {
   const codePoints = [...text];
   if (codePoints.length <= maxLength) return text;

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
-// Text encoders see a reference at about this size, so larger tiles add nothing.
-const TILE_SIZE = 384;
+const MAX_TILE_SIZE = 512;
 
 /** Up to three tiles make one row; more make two rows. */
 export function getSheetColumnCount(tileCount) {
@@ -17,25 +16,17 @@ export function getTilePosition(tileIndex, tileCount) {
   return `${tileIndex < columnCount ? 'top' : 'bottom'} ${column}`;
 }
 
+/** Reduces the photo to the size of a crop, because the largest tile sets the size of every cell. */
+export function createPhotoTile(photo) {
+  return sharp(photo)
+    .resize(MAX_TILE_SIZE, MAX_TILE_SIZE, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer();
+}
+
 /** Combines 2 to 7 images into one JPEG grid, with no labels that the model could copy. */
-export async function createReferenceSheet(images) {
-  const columnCount = getSheetColumnCount(images.length);
-  const tile = { width: TILE_SIZE, height: TILE_SIZE, channels: 3 };
-  const tiles = await Promise.all(
-    images.map(async (image, index) => ({
-      input: await sharp(image)
-        .resize(TILE_SIZE, TILE_SIZE, { fit: 'contain', background: 'white' })
-        .raw()
-        .toBuffer(),
-      raw: tile,
-      left: (index % columnCount) * TILE_SIZE,
-      top: Math.floor(index / columnCount) * TILE_SIZE,
-    })),
-  );
-  const width = columnCount * TILE_SIZE;
-  const height = Math.ceil(images.length / columnCount) * TILE_SIZE;
-  return sharp({ create: { width, height, channels: 3, background: 'white' } })
-    .composite(tiles)
+export function createReferenceSheet(tiles) {
+  const across = getSheetColumnCount(tiles.length);
+  return sharp(tiles, { join: { across, background: 'white', halign: 'centre', valign: 'centre' } })
     .jpeg({ quality: 90, optimiseCoding: false })
     .toBuffer();
 }

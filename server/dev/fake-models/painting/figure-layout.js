@@ -2,7 +2,7 @@
 const FRAMINGS = {
   wide: { height: 0.6, width: 0.6, offset: 0.17, tilt: 0, zoom: 1 },
   medium: { height: 0.76, width: 0.76, offset: 0.14, tilt: 2, zoom: 1.15 },
-  'close-up': { height: 1.12, width: 1.15, offset: 0.1, tilt: -3, lift: -0.14 },
+  'close-up': { height: 1.02, width: 1.05, offset: 0.1, tilt: -3, lift: -0.05 },
   'low-angle': { height: 0.86, width: 0.82, offset: 0.14, tilt: -4, zoom: 1.3 },
   'high-angle': { height: 0.64, width: 0.64, offset: 0.17, tilt: 4, zoom: 1.2 },
   action: { height: 0.74, width: 0.74, offset: 0.15, tilt: 9, zoom: 1.25 },

@@ -20,15 +20,18 @@ export async function interpretPanelRequest({ prompt, images }) {
 async function getCrops(images, subjectCount) {
   if (subjectCount === 0 || images.length === subjectCount + 1) return images.slice(1);
   const photoTileCount = images.length === 1 ? 1 : 0;
-  const columnCount = getSheetColumnCount(photoTileCount + subjectCount);
+  const tileCount = photoTileCount + subjectCount;
+  const columnCount = getSheetColumnCount(tileCount);
   const sheet = images.at(-1);
-  const size = (await sharp(sheet).metadata()).width / columnCount;
+  const sheetSize = await sharp(sheet).metadata();
+  const width = sheetSize.width / columnCount;
+  const height = sheetSize.height / Math.ceil(tileCount / columnCount);
   return Promise.all(
     Array.from({ length: subjectCount }, async (_, index) => {
       const tileIndex = photoTileCount + index;
-      const left = (tileIndex % columnCount) * size;
-      const top = Math.floor(tileIndex / columnCount) * size;
-      const tile = await sharp(sheet).extract({ left, top, width: size, height: size }).toBuffer();
+      const left = (tileIndex % columnCount) * width;
+      const top = Math.floor(tileIndex / columnCount) * height;
+      const tile = await sharp(sheet).extract({ left, top, width, height }).toBuffer();
       return sharp(tile).trim({ background: 'white', threshold: 24 }).png().toBuffer();
     }),
   );

@@ -8,8 +8,10 @@ const SINK_FRACTION = 0.03;
  * repeated down to the panel's edge, so that a tilted or raised torso never floats.
  */
 export async function placeFigure(figure, slot, size) {
+  // A lying pet would be tiny at the width of an upright figure.
+  const widthFactor = Math.max(1, figure.width / figure.height) ** 0.4;
   const scale = Math.min(
-    (slot.width * size.width) / figure.width,
+    (widthFactor * slot.width * size.width) / figure.width,
     (slot.height * size.height) / figure.height,
   );
   const width = Math.round(figure.width * scale);

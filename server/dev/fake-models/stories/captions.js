@@ -1,5 +1,6 @@
 import { getCatalogText } from '../../../src/catalog/catalog-text.js';
 import { API_SCHEMAS } from '../../../src/infrastructure/api-contract.js';
+import { truncateText } from '../../../src/prompts/prompt-text.js';
 import { CAPTIONS } from './story-data.js';
 
 /** Languages without canned captions get English ones. */
@@ -7,9 +8,15 @@ export function getCannedLanguage({ code }) {
   return code in CAPTIONS ? code : 'en';
 }
 
+export function ellipsizeText(text, { maxLength }) {
+  return [...text].length <= maxLength ? text : `${truncateText(text, maxLength - 1)}…`;
+}
+
 /** A template's beats are the catalog's own outline. */
 export function getBeatCaptions(storyId, language) {
-  return CAPTIONS[language][storyId] ?? getCatalogText(language).templates[storyId].beats;
+  const template = getCatalogText(language).templates[storyId];
+  if (!template) return CAPTIONS[language][storyId];
+  return template.beats.map((beat) => ellipsizeText(beat, API_SCHEMAS.CaptionText));
 }
 
 export function formatCaption(pattern, name) {

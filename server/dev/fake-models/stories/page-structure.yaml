@@ -5,7 +5,7 @@
 - { asideIndex: 1, minPanelCount: 16, shotType: high-angle, cast: pair, props: [null, butterfly] }
 - { beatIndex: 1, shotType: medium }
 - { asideIndex: 2, minPanelCount: 9, shotType: close-up, props: [null, sweat-droplets] }
-- { asideIndex: 3, minPanelCount: 12, shotType: wide, cast: pair, props: [stop-sign] }
+- { asideIndex: 3, minPanelCount: 12, shotType: wide, cast: pair, props: [warning] }
 - { beatIndex: 2, shotType: action, cast: pair }
 - { asideIndex: 4, minPanelCount: 12, shotType: medium, props: [fire, thumbs-up] }
 - { asideIndex: 5, minPanelCount: 16, shotType: low-angle, cast: all, effect: sparkles }

@@ -136,7 +136,7 @@ big-idea:
     - { props: [collision, null] }
     - { props: [null, megaphone], effect: speed }
     - { props: [umbrella, cloud-with-rain], effect: rain }
-    - { props: [null, counterclockwise-arrows-button], effect: rays }
+    - { props: [null, upside-down-face], effect: rays }
     - { props: [trophy, zzz], effect: confetti }
 lucky-key:
   shortBeatIndexes: [0, 1, 4, 5]

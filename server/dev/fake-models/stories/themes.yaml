@@ -1,9 +1,9 @@
 # The first theme whose `words` (a regular expression) match a text gives its settings, in story
 # order. Every matching theme can give props. The last theme matches any text.
-- words: \b(space|rocket|moon|mars|alien|astronaut|planet|weltraum|rakete|mond|espac|fusée|lune\b|cohete|luna\b|spazio|razzo|foguete|lua\b)|宇宙|ロケット|우주|로켓
+- words: \b(space|rocket|moon|mars\b|alien|astronaut|planet|weltraum|rakete|mond\b|espace|espacio|fusée|lune\b|cohete|luna\b|spazio|razzo|foguete|lua\b)|宇宙|ロケット|우주|로켓
   settings: [cockpit, space, alien-planet, space]
   props: [rocket, ringed-planet]
-- words: \b(beach|sea\b|ocean|surf|pirate|island|swim|strand|meer|plage|mer\b|playa|spiaggia|mare\b|praia)|海|바다|해변
+- words: \b(beach|sea\b|ocean|surf(s|ing)?\b|pirate|island|swim|strand|meer|plage|mer\b|playa|spiaggia|mare\b|praia)|海|바다|해변
   settings: [beach, sea-cliff, jungle, beach]
   props: [crab, sailboat]
 - words: \b(dragon|castle|knight|wizard|magic|princess|fairy|drache|ritter|château|dragón|drago|dragão)|ドラゴン|魔法|드래곤|마법
@@ -18,7 +18,7 @@
 - words: \b(office|boss|meeting|work|colleague|büro|bureau|oficina|ufficio|escritório)|会社|会議|회사|회의
   settings: [office, break-room, evening-office, forecourt]
   props: [laptop, hot-beverage]
-- words: \b(school|class|teacher|exam|schule|école|escuela|scuola|escola)|学校|학교
+- words: \b(school|class|teacher|exam\b|schule|école|escuela|scuola|escola)|学校|학교
   settings: [school, school-roof, school, festival]
   props: [books, graduation-cap]
 - words: \b(jungle|treasure|safari|dino|zoo|dschungel|schatz|trésor|selva|tesoro|giungla|tesouro)|宝|恐竜|보물|공룡
@@ -40,7 +40,7 @@
   settings: [living-room, street-wall, festival, festival]
   props: [guitar, musical-notes]
 - words: \b(football|soccer|fußball|fútbol|calcio|futebol)|サッカー|축구
-  settings: [town, park, street-wall, park]
+  settings: [town, park, city, park]
   props: [soccer-ball, running-shoe]
 - words: ''
   settings: [town, park, forest, sea-cliff]

@@ -2,12 +2,17 @@ import { uniq } from 'es-toolkit';
 import { getTemplateTitle } from '../../../src/catalog/catalog-text.js';
 import { TEMPLATES } from '../../../src/catalog/templates.js';
 import { API_SCHEMAS } from '../../../src/infrastructure/api-contract.js';
-import { truncateText } from '../../../src/prompts/prompt-text.js';
-import { addIntroduction, formatCaption, getBeatCaptions, getCannedLanguage } from './captions.js';
+import {
+  addIntroduction,
+  ellipsizeText,
+  formatCaption,
+  getBeatCaptions,
+  getCannedLanguage,
+} from './captions.js';
 import { formatScene } from './scene-format.js';
 import { CAPTIONS, findTheme, OWN_STORY_IDS, PAGE_STRUCTURE, STORYBOARDS } from './story-data.js';
 
-const THEME_SETTING_INDEX_BY_BEAT = [0, 1, 2, 2, 1, 3];
+const THEME_SETTING_INDEX_BY_BEAT = [0, 1, 2, 1, 2, 3];
 
 function getTemplateStory({ title }, language) {
   const { id } = TEMPLATES.find((template) => template.title === title);
@@ -28,8 +33,7 @@ function createOwnStory(storyText) {
 
 function createTitle(storyText) {
   const title = storyText.replace(/^./u, (letter) => letter.toUpperCase());
-  const shortTitle = truncateText(title, API_SCHEMAS.Title.maxLength - 1);
-  return shortTitle === title ? title.replace(/(?<=[^.])[.。]$/, '') : `${shortTitle}…`;
+  return ellipsizeText(title.replace(/(?<=[^.])[.。]$/, ''), API_SCHEMAS.Title);
 }
 
 function selectPanels(story, panelCount) {

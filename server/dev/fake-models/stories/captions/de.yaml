@@ -1,4 +1,4 @@
-introduction: 'Mit dabei: {name}. '
+introduction: 'Mit {name}: '
 big-idea:
   - '[{name} erwacht|Der Tag beginnt] mit einer genialen Idee. Was soll schon schiefgehen?'
   - 'Eine ganze Menge, wie sich zeigt. Und alles auf einmal.'

@@ -1,4 +1,4 @@
-introduction: 'Con ustedes, {name}. '
+introduction: 'Con {name}. '
 big-idea:
   - '[{name} se despierta|El día empieza] con una idea genial. ¿Qué podría salir mal?'
   - 'Pues bastantes cosas. Y todas a la vez.'

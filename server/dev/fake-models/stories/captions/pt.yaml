@@ -1,4 +1,4 @@
-introduction: 'Com vocês, {name}. '
+introduction: 'Com {name}. '
 big-idea:
   - '[{name} acorda|O dia começa] com uma ideia genial. O que pode dar errado?'
   - 'Muita coisa, pelo visto. E tudo ao mesmo tempo.'

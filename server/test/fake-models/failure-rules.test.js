@@ -1,0 +1,84 @@
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
+import { checkTextSafety } from '../../src/prompts/check-text-safety.js';
+import { writeScript } from '../../src/prompts/write-script.js';
+import { createModelClients } from '../support/model-clients.js';
+
+const fake = await startFakeModelServer();
+const { storyModel, imageModel } = createModelClients(fake.url);
+const controlUrl = new URL('/control/rules', fake.url);
+afterEach(fake.reset);
+afterAll(fake.close);
+
+const checkText = (text = 'A picnic') => checkTextSafety(storyModel, { texts: [text] });
+const postRule = (rule) => fetch(controlUrl, { method: 'POST', body: JSON.stringify(rule) });
+
+test.each([
+  ['So much GORE', false],
+  ['an unsafe story', false],
+  ['Gregory the gorilla', true],
+])('the text "%s" is safe: %s', async (text, expected) => {
+  expect(await checkText(text)).toBe(expected);
+});
+
+test('a rule applies to `times` requests after `skip`', async () => {
+  fake.addRule({ task: 'safety', action: 'unsafe', skip: 1, times: 2 });
+
+  const verdicts = [await checkText(), await checkText(), await checkText(), await checkText()];
+
+  expect(verdicts).toEqual([true, false, false, true]);
+});
+
+test.each([
+  ['unavailable', { name: 'ModelUnavailableError', status: 503 }],
+  ['server-error', { name: 'ModelUnavailableError', status: 500 }],
+  ['refuse', { name: 'ModelRefusalError' }],
+  ['no-image', { name: 'ModelResponseError' }],
+])('the image action %s gives %j', async (action, expected) => {
+  fake.addRule({ task: 'image', action });
+
+  const request = { prompt: 'A park.', references: [], size: { width: 64, height: 64 } };
+  await expect(imageModel.generateImage(request)).rejects.toMatchObject(expected);
+});
+
+test.each(['truncated-json', 'too-few-panels', 'too-many-panels'])(
+  'the script action %s causes a retry',
+  async (action) => {
+    fake.addRule({ task: 'script', action, times: 1 });
+
+    const subjects = [{ kind: 'pet', description: 'beagle' }];
+    await writeScript(storyModel, {
+      storyText: 'A walk',
+      subjects,
+      panelCount: 9,
+      captionLang: 'en',
+    });
+
+    expect(fake.requests.map(({ task }) => task)).toEqual(['script', 'script']);
+  },
+);
+
+test('the action hang sends no response', async () => {
+  fake.addRule({ task: 'safety', action: 'hang' });
+
+  const options = { texts: ['A picnic'], signal: AbortSignal.timeout(300) };
+  await expect(checkTextSafety(storyModel, options)).rejects.toThrow('aborted by the caller');
+});
+
+test('a rule can be added over HTTP', async () => {
+  await postRule({ task: 'safety', action: 'unsafe' });
+
+  expect(await checkText()).toBe(false);
+});
+
+test('rules can be reset over HTTP', async () => {
+  fake.addRule({ task: 'safety', action: 'unsafe' });
+
+  await fetch(controlUrl, { method: 'DELETE' });
+
+  expect(await checkText()).toBe(true);
+});
+
+test('a rule with an unknown action gets 400', async () => {
+  expect((await postRule({ task: 'safety', action: 'explode' })).status).toBe(400);
+});
