@@ -49,7 +49,7 @@ function createComicCache({ queryClient, fileCache }) {
   /** A list request that started before a change would undo that change when it ends. */
   async function restartListRequest() {
     if (queryClient.isFetching({ queryKey: COMIC_LIST_QUERY_KEY }) === 0) return;
-    await queryClient.cancelQueries({ queryKey: COMIC_LIST_QUERY_KEY }, { revert: false });
+    await queryClient.cancelQueries({ queryKey: COMIC_LIST_QUERY_KEY });
     queryClient.invalidateQueries({ queryKey: COMIC_LIST_QUERY_KEY });
   }
 

@@ -1,5 +1,58 @@
-import { Screen } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function MyComicsScreen() {
-  return <Screen />;
+import { EmptyState } from '@/components/EmptyState';
+import { LargeHeader } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import { QueryFallback } from '@/components/QueryFallback';
+import { Screen } from '@/components/Screen';
+import { useSession } from '@/hooks/useSession';
+import { useComicsQuery } from '@/queries/comics';
+
+import { ComicGrid, ComicGridSkeleton } from './components/ComicGrid';
+import { CoverFan } from './components/CoverFan';
+
+export function MyComicsScreen({ navigation }) {
+  const { t } = useTranslation('library');
+  const { isSignedIn } = useSession();
+  const query = useComicsQuery();
+  const hasComics = isSignedIn && query.data?.length > 0;
+  const openCreate = () => navigation.navigate('CreatePhoto');
+
+  function renderContent() {
+    if (!isSignedIn) {
+      return (
+        <EmptyState
+          illustration={<CoverFan />}
+          title={t('guest.title')}
+          message={t('guest.message')}
+          action={{ label: t('common:signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      );
+    }
+    if (!query.data) return <QueryFallback query={query} skeleton={<ComicGridSkeleton />} />;
+    if (hasComics) return <ComicGrid query={query} />;
+    return (
+      <EmptyState
+        illustration={<CoverFan />}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('createComic'), icon: 'add', onPress: openCreate }}
+      />
+    );
+  }
+
+  const createButton = hasComics && (
+    <IconButton icon="add" variant="primary" label={t('createComic')} onPress={openCreate} />
+  );
+
+  return (
+    <Screen
+      hasTabBar
+      isScrollable={!hasComics}
+      contentStyle={{ paddingHorizontal: 0 }}
+      header={<LargeHeader title={t('common:tabs.myComics')} right={createButton} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -1,0 +1,153 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+
+import { ServicesContext } from '@/context/ServicesContext';
+import { createAppServices } from '@/services/app-services';
+import { createErrorReply, createFakeApi } from '@test/fakes/api';
+import { createFakeFileStore } from '@test/fakes/file-store';
+import { createFakeTokenStorage } from '@test/fakes/token-storage';
+import { COMIC_ID, createComic, createComicPage } from '@test/fixtures/comic';
+import { createUser, SESSION_TOKEN } from '@test/fixtures/user';
+
+import { useAccountQuery } from './account';
+import { useActiveComic, useComicQuery, useComicsQuery } from './comics';
+
+const COMIC_ROUTE = 'GET /comics/:id';
+
+const createRenderingComic = (doneCount) =>
+  createComic({
+    status: 'rendering',
+    panelStatuses: [0, 1, 2, 3].map((index) => (index < doneCount ? 'done' : 'pending')),
+  });
+
+async function renderQueryHook(useHook, handlers) {
+  const api = createFakeApi(handlers);
+  const services = createAppServices({
+    httpAdapter: api.httpAdapter,
+    tokenStorage: createFakeTokenStorage(SESSION_TOKEN),
+    fileStore: createFakeFileStore(),
+  });
+  await services.session.restore();
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+  const { result } = renderHook(useHook, { wrapper });
+  await advanceTime(100);
+  return { result, api, services };
+}
+
+const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+const useOpenComic = () => useComicQuery(COMIC_ID).data;
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+  focusManager.setFocused(undefined);
+  jest.useRealTimers();
+});
+
+test.each([
+  ['a rendering comic is polled once a second', createRenderingComic(1), 4],
+  ['an updating comic is polled once a second', createComic({ isUpdating: true }), 4],
+  ['a finished comic is not polled', createComic(), 1],
+])('%s', async (_, comic, expectedRequestCount) => {
+  const { api } = await renderQueryHook(useOpenComic, { [COMIC_ROUTE]: comic });
+
+  await advanceTime(3000);
+
+  expect(api.getRequests(COMIC_ROUTE)).toHaveLength(expectedRequestCount);
+});
+
+test('polling stops in the background', async () => {
+  const { api } = await renderQueryHook(useOpenComic, { [COMIC_ROUTE]: createRenderingComic(1) });
+
+  focusManager.setFocused(false);
+  await advanceTime(3000);
+
+  expect(api.getRequests(COMIC_ROUTE)).toHaveLength(1);
+});
+
+test('polling stops when the comic has been deleted', async () => {
+  const { api } = await renderQueryHook(useOpenComic, { [COMIC_ROUTE]: createRenderingComic(1) });
+
+  api.setHandler(COMIC_ROUTE, createErrorReply(404, 'not_found'));
+  await advanceTime(5000);
+
+  expect(api.getRequests(COMIC_ROUTE)).toHaveLength(2);
+});
+
+test('a poll replaces only the panel that changed', async () => {
+  const { result, api } = await renderQueryHook(useOpenComic, {
+    [COMIC_ROUTE]: createRenderingComic(1),
+  });
+  const previousPanels = result.current.panels;
+
+  api.setHandler(COMIC_ROUTE, createRenderingComic(2));
+  await advanceTime(1000);
+
+  const identityFlags = result.current.panels.map(
+    (panel, index) => panel === previousPanels[index],
+  );
+  expect(identityFlags).toEqual([true, false, true, true]);
+});
+
+test('the account shows the credit that a failed render returns', async () => {
+  const useCredits = () => [useAccountQuery().data?.freeCreditsLeft, useOpenComic()][0];
+  const { result, api } = await renderQueryHook(useCredits, {
+    'GET /account': createUser({ freeCreditsLeft: 1 }),
+    [COMIC_ROUTE]: createRenderingComic(1),
+  });
+
+  api.setHandler('GET /account', createUser({ freeCreditsLeft: 2 }));
+  api.setHandler(COMIC_ROUTE, createComic({ status: 'failed' }));
+  await advanceTime(1500);
+
+  expect(result.current).toBe(2);
+});
+
+test('the active comic is live until its render ends', async () => {
+  const { result, api } = await renderQueryHook(useActiveComic, {
+    'GET /comics': createComicPage([createRenderingComic(1)]),
+    [COMIC_ROUTE]: createRenderingComic(2),
+  });
+  await waitFor(() => expect(result.current?.panelsDone).toBe(2));
+
+  api.setHandler(COMIC_ROUTE, createComic());
+  await advanceTime(1500);
+
+  expect(result.current).toBeUndefined();
+});
+
+test("500 comics with the longest texts are stored in under Android's 2 MB", async () => {
+  const createLargestComic = () => {
+    const comic = createComic({
+      panelStatuses: Array(16).fill('done'),
+      title: '🐶'.repeat(60),
+      storyText: '🐶'.repeat(200),
+      subjectNames: Array(6).fill('🐶'.repeat(20)),
+    });
+    return {
+      ...comic,
+      panels: comic.panels.map((panel) => ({ ...panel, captionText: '🐶'.repeat(90) })),
+    };
+  };
+  const { result, services } = await renderQueryHook(useComicsQuery, {
+    'GET /comics': ({ query }) =>
+      createComicPage(Array.from({ length: query.limit }, createLargestComic), '1'),
+  });
+  while (result.current.data.length < 500) {
+    await act(() => result.current.fetchNextPage());
+    await advanceTime(100);
+  }
+
+  await persistQueryClientSave({ queryClient: services.queryClient, ...services.persistOptions });
+
+  const byteCount = Buffer.byteLength(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
+  expect(byteCount).toBeGreaterThan(1_000_000);
+  expect(byteCount).toBeLessThan(1_500_000);
+});

@@ -1,0 +1,79 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { ApiImage } from '@/components/ApiImage';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { hasPage, isInProgress } from '@/utils/comic-status';
+
+export const COVER_ASPECT_RATIO = 2 / 3;
+
+function CoverArt({ comic }) {
+  if (comic.thumbnailUrl) {
+    const isAbandoned = !hasPage(comic) && !isInProgress(comic);
+    return (
+      <ApiImage
+        url={comic.thumbnailUrl}
+        recyclingKey={comic.id}
+        style={[StyleSheet.absoluteFill, isAbandoned && styles.dimmed]}
+      />
+    );
+  }
+  const topColor = isInProgress(comic) ? COLORS.backgroundGlow : COLORS.surfaceRaised;
+  return (
+    <LinearGradient
+      colors={[topColor, COLORS.surface]}
+      style={[StyleSheet.absoluteFill, styles.placeholder]}
+    >
+      <Icon name="brush" size={40} color={isInProgress(comic) ? 'primary' : 'borderStrong'} />
+    </LinearGradient>
+  );
+}
+
+/** The thumbnail with the status. Marks sit along the bottom edge, away from faces. */
+export function ComicCover({ comic, badge }) {
+  return (
+    <View style={styles.cover}>
+      <CoverArt comic={comic} />
+      <LinearGradient colors={['transparent', COLORS.scrim]} style={styles.marks}>
+        <View style={styles.row}>
+          <Badge {...badge} style={styles.badge} />
+          {Boolean(comic.shareSlug) && <Icon name="link" size={20} />}
+        </View>
+        {isInProgress(comic) && (
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.progress,
+                { width: `${(100 * comic.panelsDone) / comic.panelCount}%` },
+              ]}
+            />
+          </View>
+        )}
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    aspectRatio: COVER_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADII.md,
+    backgroundColor: COLORS.surface,
+  },
+  dimmed: { opacity: 0.45 },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  marks: { gap: SPACING.sm, padding: SPACING.sm, paddingTop: SPACING.xxl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  badge: { flexShrink: 1 },
+  track: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.borderStrong },
+  progress: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.accent },
+});

@@ -1,0 +1,111 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useServices } from '@/context/ServicesContext';
+import { listReadingUrls } from '@/queries/comic-cache';
+
+import { useEditActions } from '../hooks/useEditActions';
+import { useLanguageChange } from '../hooks/useLanguageChange';
+import { usePanelRedo } from '../hooks/usePanelRedo';
+import { useReaderState } from '../hooks/useReaderState';
+import { useSharingActions } from '../hooks/useSharingActions';
+import { ComicHeader } from './ComicHeader';
+import { PageControls } from './PageControls';
+import { PanelControls } from './PanelControls';
+import { PanelPager } from './PanelPager';
+import { ReaderLayout } from './ReaderLayout';
+import { UpdateStatus } from './UpdateStatus';
+import { ZoomablePage } from './ZoomablePage';
+
+const MODES = ['page', 'panels'];
+
+/** A done or partial comic, as a whole page or panel by panel. */
+export function FinishedComic({ comic }) {
+  const { t } = useTranslation('library');
+  const { fileCache } = useServices();
+  const [mode, setMode] = useState('page');
+  const reader = useReaderState(comic.panels);
+  const { rename, deleteComic, createCaptionAction } = useEditActions(comic);
+  const { shareImage, shareLink, copyLink, stopSharing, exportPdf } = useSharingActions(comic);
+  const languageChange = useLanguageChange(comic);
+  const redo = usePanelRedo(comic);
+  const isPageMode = mode === 'page';
+
+  // A comic that was opened once can be read offline, however old it is.
+  useEffect(() => {
+    fileCache.prefetch(listReadingUrls(comic));
+  }, [fileCache, comic]);
+
+  const tools = [rename, languageChange.action, exportPdf, copyLink];
+  const editCaptions = {
+    label: t('actions.editCaptions'),
+    icon: 'chatbox-outline',
+    onPress: () => setMode('panels'),
+  };
+  const menuActions = [
+    ...tools,
+    isPageMode && editCaptions,
+    comic.shareSlug && stopSharing,
+    deleteComic,
+  ];
+
+  const header = (
+    <>
+      <ComicHeader title={comic.title} menuActions={menuActions.filter(Boolean)} />
+      <SegmentedControl
+        options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+        style={styles.modes}
+      />
+    </>
+  );
+
+  const footer = (
+    <>
+      <UpdateStatus comic={comic} redo={redo} />
+      {isPageMode ? (
+        <PageControls tools={tools} shareImage={shareImage} shareLink={shareLink} />
+      ) : (
+        <>
+          <PanelControls panelCount={comic.panelCount} {...reader.slideProps} />
+          <Button variant="secondary" isCompact {...createCaptionAction(reader.currentPanel)} />
+        </>
+      )}
+    </>
+  );
+
+  const renderContent = (frame) =>
+    isPageMode ? (
+      <ZoomablePage
+        comic={comic}
+        frame={frame}
+        onZoomChange={(isZoomed) => reader.setAreControlsVisible(!isZoomed)}
+        onTap={reader.toggleControls}
+      />
+    ) : (
+      <PanelPager
+        captionLang={comic.captionLang}
+        frame={frame}
+        onTap={reader.toggleControls}
+        {...reader.slideProps}
+      />
+    );
+
+  return (
+    <>
+      <ReaderLayout
+        backdropUrl={isPageMode ? comic.thumbnailUrl : reader.currentPanel.imageUrl}
+        header={header}
+        footer={footer}
+        areControlsVisible={reader.areControlsVisible}
+        renderContent={renderContent}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ modes: { alignSelf: 'center', width: '64%' } });

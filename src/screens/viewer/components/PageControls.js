@@ -1,0 +1,66 @@
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
+
+// In a lower window the page needs the space. The menu has the same actions.
+const MIN_HEIGHT_FOR_TOOLS = 760;
+const MIN_WIDTH_FOR_LARGE_BUTTONS = 380;
+
+function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={styles.tool}
+    >
+      <View style={styles.toolIcon}>
+        {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} size={22} />}
+      </View>
+      <Text variant="badge" color="textSecondary" align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PageControls({ tools, shareImage, shareLink }) {
+  const { width, height } = useWindowDimensions();
+  const isCompact = width < MIN_WIDTH_FOR_LARGE_BUTTONS;
+
+  return (
+    <>
+      {height >= MIN_HEIGHT_FOR_TOOLS && (
+        <View style={styles.tools}>
+          {tools.map((tool) => (
+            <ToolButton key={tool.label} {...tool} />
+          ))}
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <Button variant="secondary" isCompact={isCompact} style={styles.button} {...shareImage} />
+        <Button isCompact={isCompact} style={styles.button} {...shareLink} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  tool: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  toolIcon: { height: 24, justifyContent: 'center' },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+function getSegmentColor(panel, isCurrent) {
+  if (isCurrent) return COLORS.accent;
+  return panel.status === 'failed' ? COLORS.warning : COLORS.borderStrong;
+}
+
+/** The position in the comic, between buttons that do what a swipe does. */
+export function PanelControls({ panels, panelCount, slideIndex, onSelect }) {
+  const { t } = useTranslation('library');
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="arrow-back"
+        label={t('previousPanel')}
+        isDisabled={slideIndex === 0}
+        onPress={() => onSelect(slideIndex - 1)}
+      />
+      <View style={styles.position}>
+        <Text variant="label" align="center">
+          {t('panelPosition', { number: panels[slideIndex].index + 1, total: panelCount })}
+        </Text>
+        <View style={styles.segments}>
+          {panels.map((panel, index) => (
+            <View
+              key={panel.index}
+              style={[
+                styles.segment,
+                { backgroundColor: getSegmentColor(panel, index === slideIndex) },
+              ]}
+            />
+          ))}
+        </View>
+      </View>
+      <IconButton
+        icon="arrow-forward"
+        label={t('nextPanel')}
+        isDisabled={slideIndex === panels.length - 1}
+        onPress={() => onSelect(slideIndex + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  position: { flex: 1, gap: SPACING.sm },
+  segments: { flexDirection: 'row', gap: 3 },
+  segment: { flex: 1, height: 4, borderRadius: RADII.pill },
+});

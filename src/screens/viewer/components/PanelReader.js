@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/Header';
+
+import { useReaderState } from '../hooks/useReaderState';
+import { PanelControls } from './PanelControls';
+import { PanelPager } from './PanelPager';
+import { ReaderLayout } from './ReaderLayout';
+
+/** Reads the finished `panels` of a comic that has no page. */
+export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
+  const { t } = useTranslation();
+  const reader = useReaderState(panels, initialSlideIndex);
+
+  return (
+    <ReaderLayout
+      backdropUrl={reader.currentPanel.imageUrl}
+      header={
+        <Header title={comic.title} backIcon="close" backLabel={t('close')} onBack={onClose} />
+      }
+      footer={<PanelControls panelCount={comic.panelCount} {...reader.slideProps} />}
+      areControlsVisible={reader.areControlsVisible}
+      renderContent={(frame) => (
+        <PanelPager
+          captionLang={comic.captionLang}
+          frame={frame}
+          onTap={reader.toggleControls}
+          {...reader.slideProps}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ApiImage } from '@/components/ApiImage';
+import { COLORS, SPACING } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useInsets';
+
+const FADE = { duration: 200 };
+
+function ControlBar({ isVisible, colors, style, children }) {
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isVisible ? 1 : 0, FADE) }));
+
+  return (
+    <Animated.View
+      aria-hidden={!isVisible}
+      style={[styles.bar, !isVisible && styles.inert, fadeStyle]}
+    >
+      <LinearGradient colors={colors} style={style}>
+        {children}
+      </LinearGradient>
+    </Animated.View>
+  );
+}
+
+/**
+ * Full-bleed content under two bars of controls, on a blur of the image at `backdropUrl`.
+ * `renderContent(frame)` gets the rectangle that the bars leave free.
+ */
+export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, renderContent }) {
+  const { top: paddingTop } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const { width, height } = useWindowDimensions();
+  const [frame, setFrame] = useState({ x: 0, y: 0, width, height });
+
+  return (
+    <View style={styles.screen}>
+      <ApiImage
+        url={backdropUrl}
+        blurRadius={40}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <ControlBar
+        isVisible={areControlsVisible}
+        colors={[COLORS.background, 'transparent']}
+        style={[styles.header, { paddingTop }]}
+      >
+        {header}
+      </ControlBar>
+      <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} />
+      <View style={StyleSheet.absoluteFill}>{renderContent(frame)}</View>
+      <ControlBar
+        isVisible={areControlsVisible}
+        colors={['transparent', COLORS.background]}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        {footer}
+      </ControlBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.background },
+  backdrop: { opacity: 0.3 },
+  bar: { zIndex: 1 },
+  inert: { pointerEvents: 'none' },
+  header: { paddingBottom: SPACING.sm },
+  frame: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
+import { filterPanels } from '@/utils/comic-status';
+
+import { useEditActions } from '../hooks/useEditActions';
+import { useRenderRetry } from '../hooks/useRenderRetry';
+import { ComicHeader } from './ComicHeader';
+import { PanelGrid } from './PanelGrid';
+import { PanelReader } from './PanelReader';
+
+const OUTCOME_MARKS = {
+  canceled: { icon: 'stop-circle-outline', tone: 'primary' },
+  failed: { icon: 'alert-circle-outline', tone: 'danger' },
+  unsafe: { icon: 'hand-left-outline', tone: 'warning' },
+};
+
+/** "Try again", or a new comic when the same choices cannot succeed. */
+function RetryControls({ comic }) {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { retryRender, isPending, error } = useRenderRetry(comic);
+  const isFinal = ['unsafe', 'photo_expired'].includes(
+    error ? getErrorCode(error) : comic.failureCode,
+  );
+
+  return (
+    <>
+      {error && <Notice message={getErrorMessage(error)} />}
+      {isFinal ? (
+        <Button
+          label={t('createComic')}
+          icon="add"
+          onPress={() => navigation.replace('CreatePhoto')}
+        />
+      ) : (
+        <Button
+          label={t('common:retry')}
+          icon="refresh"
+          isLoading={isPending}
+          isDisabled={!isOnline}
+          onPress={retryRender}
+        />
+      )}
+    </>
+  );
+}
+
+/** A failed or canceled comic: what happened, the panels that were finished, and what to do. */
+export function UnfinishedComic({ comic }) {
+  const { t } = useTranslation('library');
+  const { rename, deleteComic } = useEditActions(comic);
+  const [openSlideIndex, setOpenSlideIndex] = useState(null);
+  const panels = filterPanels(comic, 'done');
+  const outcome = comic.failureCode === 'unsafe' ? 'unsafe' : comic.status;
+
+  if (openSlideIndex !== null) {
+    return (
+      <PanelReader
+        comic={comic}
+        panels={panels}
+        initialSlideIndex={openSlideIndex}
+        onClose={() => setOpenSlideIndex(null)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ComicHeader title={comic.title} menuActions={[rename, deleteComic]} />}
+      footer={<RetryControls comic={comic} />}
+    >
+      <EmptyState
+        {...OUTCOME_MARKS[outcome]}
+        title={t(`outcomes.${outcome}.title`)}
+        message={t(`outcomes.${outcome}.message`)}
+        style={styles.outcome}
+      >
+        {comic.creditUsed === 'free' && (
+          <Badge icon="sparkles" label={t('creditReturned')} style={styles.credit} />
+        )}
+      </EmptyState>
+      {panels.length > 0 && <PanelGrid panels={panels} onSelect={setOpenSlideIndex} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { paddingHorizontal: 0, paddingTop: SPACING.sm },
+  credit: { alignSelf: 'center', marginTop: SPACING.sm },
+});

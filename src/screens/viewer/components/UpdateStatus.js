@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { filterPanels } from '@/utils/comic-status';
+
+/** A running translation or redo, or else the offer to redo the failed panels. */
+export function UpdateStatus({ comic, redo }) {
+  const { t } = useTranslation('library');
+  const failedPanels = filterPanels(comic, 'failed');
+
+  if (comic.isUpdating) {
+    return (
+      <View aria-live="polite" style={[styles.bar, styles.progress]}>
+        <ActivityIndicator color={COLORS.primary} />
+        <Text variant="label" style={styles.message}>
+          {t(comic.pendingCaptionLang ? 'translation.pending' : 'redo.pending')}
+        </Text>
+      </View>
+    );
+  }
+  if (failedPanels.length === 0) return null;
+  if (redo.expiryMessage) return <Notice tone="warning" message={redo.expiryMessage} />;
+  return (
+    <View style={[styles.bar, styles.offer]}>
+      <Text variant="caption" style={styles.message}>
+        {t('redo.offer', { count: failedPanels.length })}
+      </Text>
+      <Button variant="light" isCompact {...redo.createAction(t('actions.redo'), failedPanels)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADII.lg,
+  },
+  progress: { backgroundColor: COLORS.primaryTint },
+  offer: { backgroundColor: COLORS.warningTint },
+  message: { flex: 1 },
+});

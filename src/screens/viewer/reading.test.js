@@ -1,0 +1,124 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createErrorReply } from '@test/fakes/api';
+import { COMIC_ID, createComic, JPEG_BYTES } from '@test/fixtures/comic';
+import { navigateTo, pressButton, renderApp, waitForRoute } from '@test/render-app';
+import { renderViewer, showPanels } from '@test/render-viewer';
+
+const FULL_PAGE_ROUTE = 'GET /comics/:id/images/page-1.jpg';
+
+const fireGesture = (testId, events) =>
+  act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+
+const swipe = (translationX, velocityX = 0) =>
+  fireGesture('panel-swipe', [{ translationX: 0 }, { translationX, velocityX }]);
+
+test('the page opens as its preview, without the print-size image', async () => {
+  const { api } = await renderViewer(createComic());
+  const page = await screen.findByLabelText('Comic page: The Shortcut');
+
+  await waitFor(() => expect(JSON.stringify(page.props.source)).toMatch(/file:.*preview-1\.jpg/));
+  expect(api.getRequests(FULL_PAGE_ROUTE)).toHaveLength(0);
+});
+
+test("a private image stays out of the image library's disk cache", async () => {
+  await renderViewer(createComic());
+
+  expect(await screen.findByLabelText('Comic page: The Shortcut')).toHaveProp(
+    'cachePolicy',
+    'memory',
+  );
+});
+
+test.each([
+  ['a double tap', 'page-double-tap', [{ x: 100, y: 100 }]],
+  ['a pinch', 'page-pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]],
+])('%s loads the print-size page', async (_, testId, events) => {
+  const { api } = await renderViewer(createComic());
+  await screen.findByLabelText('Comic page: The Shortcut');
+
+  await fireGesture(testId, events);
+
+  await waitFor(() => expect(api.getRequests(FULL_PAGE_ROUTE)).toHaveLength(1));
+});
+
+test('a page that failed to load offers a retry', async () => {
+  const { api } = await renderViewer(createComic(), {
+    'GET /comics/:id/images/:fileName': createErrorReply(500, 'internal_error'),
+  });
+  await screen.findByText("That didn't work");
+  api.setHandler('GET /comics/:id/images/:fileName', JPEG_BYTES);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Comic page: The Shortcut')).toBeOnTheScreen();
+});
+
+test('a screen reader finds only the caption of the current panel', async () => {
+  await renderViewer(createComic());
+
+  await showPanels();
+
+  expect(screen.getByText('Caption 1')).toHaveProp('accessibilityLanguage', 'en');
+  expect(screen.queryByText('Caption 2')).toBeNull();
+});
+
+test.each([
+  ['a long swipe left shows the next panel', [-500], 'Panel 2 of 4'],
+  ['a quick flick left shows the next panel', [-40, -2000], 'Panel 2 of 4'],
+  ['a short drag stays on the panel', [-40], 'Panel 1 of 4'],
+  ['a swipe right stays on the first panel', [500], 'Panel 1 of 4'],
+])('%s', async (_, swipeArguments, expectedPosition) => {
+  await renderViewer(createComic());
+  await showPanels();
+
+  await swipe(...swipeArguments);
+
+  expect(await screen.findByText(expectedPosition)).toBeOnTheScreen();
+});
+
+test('the next panel announces its caption', async () => {
+  await renderViewer(createComic());
+  await showPanels();
+
+  await pressButton('Next panel');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Caption 2');
+});
+
+test('a tap hides the controls, and another brings them back', async () => {
+  await renderViewer(createComic());
+  await showPanels();
+
+  await fireGesture('panel-tap');
+  expect(screen.queryByRole('button', { name: 'Next panel' })).toBeNull();
+
+  await fireGesture('panel-tap');
+  expect(screen.getByRole('button', { name: 'Next panel' })).toBeOnTheScreen();
+});
+
+test('a comic in progress is redirected to its render', async () => {
+  await renderViewer(createComic({ status: 'queued', panelStatuses: Array(4).fill('pending') }));
+
+  await waitForRoute('Rendering');
+});
+
+test('a comic that no longer exists says so and leads to My Comics', async () => {
+  await renderViewer(createComic(), { 'GET /comics/:id': createErrorReply(404, 'not_found') });
+  await screen.findByText('This comic is no longer here');
+
+  await pressButton('See my comics');
+
+  await waitForRoute('MyComics');
+});
+
+test('a guest who follows a link to a comic is asked to sign in', async () => {
+  await renderApp();
+  await navigateTo('Viewer', { comicId: COMIC_ID });
+
+  await pressButton('Sign in');
+
+  await waitForRoute('SignIn');
+});

@@ -1,0 +1,43 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createComicPage, JPEG_BYTES } from './fixtures/comic';
+import { createUser } from './fixtures/user';
+import { navigateTo, pressButton, renderApp } from './render-app';
+
+/** Opens the viewer on `comic`. `setComic` changes what the server returns from then on. */
+export async function renderViewer(comic, handlers) {
+  let currentComic = comic;
+  const app = await renderApp({
+    account: createUser(),
+    handlers: {
+      'GET /comics': () => createComicPage([currentComic]),
+      'GET /comics/:id': () => currentComic,
+      'GET /comics/:id/images/:fileName': JPEG_BYTES,
+      ...handlers,
+    },
+  });
+  await navigateTo('Viewer', { comicId: comic.id });
+
+  function setComic(nextComic) {
+    currentComic = nextComic;
+    return nextComic;
+  }
+
+  return { ...app, setComic };
+}
+
+export async function showPanels() {
+  await userEvent.press(await screen.findByRole('tab', { name: 'Panels' }));
+}
+
+/** The open menu comes after the screen, which can have a button of the same name. */
+export async function pressMenuItem(name) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+export async function chooseMoreAction(name) {
+  await pressButton('More actions');
+  await pressMenuItem(name);
+}
+
+export const listStoredFiles = (services) => [...services.fileStore.files.keys()];
