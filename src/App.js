@@ -41,6 +41,8 @@ export function createApp(platformServices) {
         <PersistQueryClientProvider
           client={services.queryClient}
           persistOptions={services.persistOptions}
+          // Restored data is shown at once and refreshed at every launch.
+          onSuccess={() => services.queryClient.invalidateQueries({ refetchType: 'none' })}
         >
           <GestureHandlerRootView>
             <SafeAreaProvider>

@@ -1,16 +1,177 @@
-import { screen } from '@testing-library/react-native';
-import { getCurrentRoute, renderApp, setOnline } from '@test/render-app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createErrorReply } from '@test/fakes/api';
+import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  renderApp,
+  setOnline,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
+import { Linking } from 'react-native';
 
-test('the first launch opens the tour', async () => {
-  await renderApp({ isTourSeen: false });
+import { draft$, updateDraft } from '@/state/draft';
 
-  expect(getCurrentRoute().name).toBe('Tour');
+import { createFakeBilling } from '../dev/billing.fake';
+import { createFakePush } from '../dev/push.fake';
+
+const COMIC_ID = '0b9d1c52-7f0e-4d0b-8a51-3f1f0c6f7a11';
+
+const openSettings = () => navigateTo('Tabs', { screen: 'Settings' });
+const readStoredQueries = async () =>
+  String(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
+
+describe('launch', () => {
+  test('the first launch opens the tour', async () => {
+    await renderApp({ isTourSeen: false });
+
+    expect(getCurrentRoute().name).toBe('Tour');
+  });
+
+  test('a tour seen on the device is saved to the account', async () => {
+    const { api } = await renderApp({ account: createUser({ tourSeen: false }) });
+
+    await waitFor(() => expect(api.getRequests('PATCH /account')[0]?.body.tourSeen).toBe(true));
+  });
+
+  test('an unreadable token starts the app as a guest', async () => {
+    const tokenStorage = { getToken: () => Promise.reject(new Error('Keychain is locked.')) };
+    await renderApp({ services: { tokenStorage } });
+
+    await openSettings();
+
+    expect(screen.getByText("You're browsing as a guest")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['panelkin://create', { name: 'CreatePhoto' }],
+    [`panelkin://comics/${COMIC_ID}`, { name: 'Viewer', params: { comicId: COMIC_ID } }],
+  ])('%s opens its screen', async (url, expectedRoute) => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+
+    await renderApp();
+
+    expect(getCurrentRoute()).toMatchObject(expectedRoute);
+  });
 });
 
-test('losing the connection shows the offline banner', async () => {
-  await renderApp();
-
-  await setOnline(false);
-
+test('the offline banner follows the connection', async () => {
+  await renderApp({ isOnline: false });
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
+
+  await setOnline(true);
+
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
+describe('expired session', () => {
+  async function expireSession() {
+    await renderApp({
+      account: createUser(),
+      handlers: {
+        'DELETE /account': createErrorReply(401, 'unauthenticated'),
+        'POST /auth/login': { token: 'next-token', user: createUser() },
+      },
+    });
+    updateDraft({ templateId: 'best-friends' });
+    await openSettings();
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+    await waitForRoute('SignIn');
+  }
+
+  test('a 401 opens Sign in, which returns to the previous screen', async () => {
+    await expireSession();
+
+    await typeText('Email', 'reader@example.com');
+    await typeText('Password', 'correct horse');
+    await pressButton('Sign in');
+
+    await waitForRoute('Settings');
+  });
+
+  test('a 401 keeps the draft', async () => {
+    await expireSession();
+
+    expect(draft$.templateId.peek()).toBe('best-friends');
+  });
+});
+
+describe('entitlement', () => {
+  test("the store's purchase is verified at launch", async () => {
+    const billing = createFakeBilling({ delayMs: 0 });
+    billing.grantPlan('monthly');
+    await renderApp({
+      account: createUser(),
+      services: { billing },
+      handlers: { 'POST /subscription': createProUser() },
+    });
+
+    await openSettings();
+
+    expect(await screen.findByText('Manage Pro')).toBeOnTheScreen();
+  });
+
+  test('the last known expiry is used when the refresh fails', async () => {
+    const { api, services, restartApp } = await renderApp({ account: createProUser() });
+    await waitFor(async () => expect(await readStoredQueries()).toContain('2099'));
+    api.setHandler('GET /account', createErrorReply(500, 'internal_error'));
+    services.billing.setOutcome('failed');
+
+    await restartApp();
+    await waitFor(() => expect(api.getRequests('GET /account')).toHaveLength(2));
+    await openSettings();
+
+    expect(await screen.findByText('Manage Pro')).toBeOnTheScreen();
+    expect(await readStoredQueries()).not.toContain(SESSION_TOKEN);
+  });
+
+  test('an expiry in the past ends Pro', async () => {
+    await renderApp({ account: createProUser({ proExpiresAt: '2020-01-01T00:00:00.000Z' }) });
+
+    await openSettings();
+
+    expect(await screen.findByRole('button', { name: /Go Pro/ })).toHaveTextContent(/0 free left/);
+  });
+});
+
+describe('notifications', () => {
+  const expectedRoute = { name: 'Viewer', params: { comicId: COMIC_ID } };
+
+  test('a tap opens the comic', async () => {
+    const { services } = await renderApp({ account: createUser() });
+
+    await act(async () => services.push.openNotification(COMIC_ID));
+
+    expect(getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('a tap that launches the app opens the comic', async () => {
+    const push = createFakePush();
+    push.openNotification(COMIC_ID);
+
+    await renderApp({ account: createUser(), services: { push } });
+
+    await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+  });
+
+  test('the launch does not ask for the permission', async () => {
+    const { services } = await renderApp({ account: createUser() });
+
+    expect(await services.push.getPermissionStatus()).toBe('undetermined');
+  });
+
+  test('a granted permission registers the device token at launch', async () => {
+    const push = createFakePush();
+    push.setPermissionStatus('granted');
+
+    const { api } = await renderApp({ account: createUser(), services: { push } });
+
+    await waitFor(() =>
+      expect(api.getRequests('PUT /device-token')[0]?.body.token).toBe('fake-device-token'),
+    );
+  });
 });

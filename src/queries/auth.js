@@ -65,7 +65,7 @@ export function useSignOutMutation() {
       // Signing out works offline too, where only revoking the device token stops the pushes.
       apiClient
         .post('/auth/logout', undefined, { headers })
-        .catch(push.revokeDeviceToken)
+        .catch(() => push.revokeDeviceToken())
         .catch(() => {});
     },
   });

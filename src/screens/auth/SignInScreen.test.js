@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorReply } from '@test/fakes/api';
+import { createIdentityProvider } from '@test/fixtures/identity';
+import { createUser, SESSION_TOKEN } from '@test/fixtures/user';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  renderApp,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
+
+const SESSION = { token: SESSION_TOKEN, user: createUser() };
+
+async function openSignIn({ handlers, services } = {}) {
+  const app = await renderApp({
+    services,
+    handlers: {
+      'GET /account': SESSION.user,
+      'GET /auth/providers': ['apple', 'google'].map(createIdentityProvider),
+      'POST /auth/:method': SESSION,
+      ...handlers,
+    },
+  });
+  await navigateTo('Credits');
+  await navigateTo('SignIn');
+  return app;
+}
+
+async function submitCredentials(
+  buttonName,
+  email = 'reader@example.com',
+  password = 'correct horse',
+) {
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton(buttonName);
+}
+
+describe('sign in', () => {
+  test('valid credentials store the token and return to the previous screen', async () => {
+    const { services } = await openSignIn();
+
+    await submitCredentials('Sign in');
+
+    await waitForRoute('Credits');
+    expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN);
+  });
+
+  test('the email is normalized and the password is sent as typed', async () => {
+    const { api } = await openSignIn();
+
+    await submitCredentials('Sign in', ' Reader＠Example.com ', ' correct horse ');
+
+    await waitForRoute('Credits');
+    expect(api.getRequests('POST /auth/login')[0].body).toEqual({
+      email: 'reader@example.com',
+      password: ' correct horse ',
+    });
+  });
+
+  test('a malformed email shows its error and sends no request', async () => {
+    const { api } = await openSignIn();
+
+    await submitCredentials('Sign in', 'reader@example');
+
+    expect(await screen.findByText('Enter an email like name@example.com')).toBeOnTheScreen();
+    expect(api.getRequests('POST /auth/login')).toEqual([]);
+  });
+
+  test('wrong credentials show the reason and keep the typed email', async () => {
+    await openSignIn({
+      handlers: { 'POST /auth/login': createErrorReply(401, 'invalid_credentials') },
+    });
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByText("That email and password don't match.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('reader@example.com');
+  });
+
+  test('"Show password" reveals the password', async () => {
+    await openSignIn();
+
+    await pressButton('Show password');
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  });
+});
+
+describe('identity providers', () => {
+  test.each([
+    ['Apple', 'apple'],
+    ['Google', 'google'],
+  ])('%s sends the ID token with its nonce', async (name, id) => {
+    const { api } = await openSignIn();
+
+    await pressButton(`Continue with ${name}`);
+
+    await waitForRoute('Credits');
+    expect(api.getRequests(`POST /auth/${id}`)[0].body).toEqual({
+      idToken: `fake:${id}:developer`,
+      nonce: expect.any(String),
+    });
+  });
+
+  test('canceling at the provider stays on Sign in without an error', async () => {
+    await openSignIn({ services: { identity: { requestIdToken: async () => null } } });
+
+    await pressButton('Continue with Apple');
+
+    await screen.findByRole('button', { name: 'Continue with Apple', busy: false });
+    expect(getCurrentRoute().name).toBe('SignIn');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('a provider that the server does not list has no button', async () => {
+    await openSignIn({ handlers: { 'GET /auth/providers': [createIdentityProvider('apple')] } });
+
+    await screen.findByRole('button', { name: 'Continue with Apple' });
+
+    expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
+  });
+});
+
+describe('sign up', () => {
+  test('a new account returns to the screen that opened Sign in', async () => {
+    const { api } = await openSignIn();
+    await pressButton('Create an account');
+
+    await submitCredentials('Create account');
+
+    await waitForRoute('Credits');
+    expect(api.getRequests('POST /auth/signup')).toHaveLength(1);
+  });
+
+  test('the email typed on Sign in is carried over', async () => {
+    await openSignIn();
+    await typeText('Email', 'reader@example.com');
+
+    await pressButton('Create an account');
+
+    await screen.findByText('Join Panelkin');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('reader@example.com');
+  });
+
+  test('a password of 7 code points is refused', async () => {
+    await openSignIn();
+    await pressButton('Create an account');
+
+    await submitCredentials('Create account', 'reader@example.com', '🐶🐶🐶🐶abc');
+
+    expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
+  });
+
+  test('a taken email suggests signing in', async () => {
+    await openSignIn({ handlers: { 'POST /auth/signup': createErrorReply(409, 'email_taken') } });
+    await pressButton('Create an account');
+
+    await submitCredentials('Create account');
+
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
