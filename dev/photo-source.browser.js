@@ -1,3 +1,35 @@
+import { createPhotoSource } from '@/services/photo-source';
+
+const openCache = () => caches.open('draft');
+
+const readBlob = async (fileName) => (await (await openCache()).match(`/${fileName}`))?.blob();
+
+/** Keeps the photo in the Cache API, because a `blob:` URL does not survive a reload. */
+const browserPhotoStore = {
+  async importFile(temporaryUri, fileName) {
+    const blob = await (await fetch(temporaryUri)).blob();
+    await (await openCache()).put(`/${fileName}`, new Response(blob));
+  },
+
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+
+  async findUri(fileName) {
+    const blob = await readBlob(fileName);
+    return blob ? URL.createObjectURL(blob) : null;
+  },
+
+  createUploadPart: ({ fileName }) => readBlob(fileName),
+
+  async deleteOtherFiles(keptFileName) {
+    const cache = await openCache();
+    const requests = (await cache.keys()).filter(({ url }) => !url.endsWith(`/${keptFileName}`));
+    await Promise.all(requests.map((request) => cache.delete(request)));
+  },
+};
+
 export function createBrowserPhotoSource() {
-  return {};
+  return {
+    ...createPhotoSource(browserPhotoStore),
+    openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  };
 }

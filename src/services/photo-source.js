@@ -1,3 +1,67 @@
-export function createPhotoSource() {
-  return {};
+import { randomUUID } from 'expo-crypto';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { AppError } from './api/errors';
+import { preparePhoto } from './photo-preparation';
+import { createPhotoStore } from './photo-store';
+
+/**
+ * @typedef {'camera' | 'library'} PhotoMethod
+ * @typedef {{ fileName: string, mimeType: string, width: number, height: number }} DraftPhoto
+ */
+
+// Quality 1 makes the picker copy the original, so that the photo is encoded only once.
+const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
+
+const PICKERS = {
+  camera: {
+    requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+    launch: () => ImagePicker.launchCameraAsync(PICKER_OPTIONS),
+  },
+  library: {
+    requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+    launch: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
+  },
+};
+
+async function launchPicker(method) {
+  const deniedError = new AppError('permission_denied', `Permission for ${method} was denied.`);
+  const { granted } = await PICKERS[method].requestPermission();
+  if (!granted) throw deniedError;
+
+  return PICKERS[method].launch().catch((error) => {
+    // Before Android 10 the camera also asks for the storage permission.
+    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? deniedError : error;
+  });
+}
+
+export function createPhotoSource(store = createPhotoStore()) {
+  /** @returns {Promise<DraftPhoto | null>} */
+  async function importResult(pickerResult) {
+    const asset = pickerResult?.assets?.[0];
+    if (!asset) return null;
+    try {
+      const { uri, width, height, format } = await preparePhoto(asset);
+      const fileName = `${randomUUID()}.${format}`;
+      await store.importFile(uri, fileName);
+      return { fileName, mimeType: `image/${format}`, width, height };
+    } finally {
+      // The picker's copy has the original's location metadata.
+      await store.deleteTemporaryFile(asset.uri);
+    }
+  }
+
+  return {
+    /** Takes a PhotoMethod. Resolves to null when the user cancels. */
+    pickPhoto: async (method) => importResult(await launchPicker(method)),
+
+    /** The photo that was taken while Android had ended the app, or null. */
+    getPendingPhoto: async () => importResult(await ImagePicker.getPendingResultAsync()),
+
+    findUri: store.findUri,
+    createUploadPart: store.createUploadPart,
+    deleteOtherFiles: store.deleteOtherFiles,
+    openSettings: () => Linking.openSettings(),
+  };
 }

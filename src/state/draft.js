@@ -1,18 +1,54 @@
 import { observable } from '@legendapp/state';
+import { useSelector } from '@legendapp/state/react';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const createEmptyDraft = () => ({ templateId: null, styleId: null });
+import limits from '@/services/api/limits.json';
+
+const STORAGE_KEY = 'draft';
+
+// Increment when the shape of the draft changes. A draft of another version is discarded.
+const DRAFT_VERSION = 1;
+
+const createEmptyDraft = () => ({
+  photo: null,
+  // Null until detection has run, then left to right.
+  subjects: null,
+  // Null selects `storyText`.
+  templateId: null,
+  storyText: '',
+  // A null style follows the template, and a null language follows the device.
+  styleId: null,
+  captionLang: null,
+  panelCount: limits.panelCounts[0],
+  lastRequest: null,
+});
 
 export const draft$ = observable(createEmptyDraft());
 
+export const useDraft = () => useSelector(draft$);
+
+function saveDraft(draft) {
+  draft$.set(draft);
+  // After a failed write the draft still works from memory, and the next change writes it again.
+  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: DRAFT_VERSION, draft })).catch(
+    () => {},
+  );
+}
+
 export function updateDraft(changes) {
-  draft$.assign(changes);
+  saveDraft({ ...draft$.peek(), ...changes });
+}
+
+export function setDraftPhoto(photo) {
+  updateDraft({ photo, subjects: null });
 }
 
 export function resetDraft() {
-  draft$.set(createEmptyDraft());
+  saveDraft(createEmptyDraft());
 }
 
 /** Runs once at startup, before the first screen. */
 export async function restoreDraft() {
-  resetDraft();
+  const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
+  draft$.set(stored?.version === DRAFT_VERSION ? stored.draft : createEmptyDraft());
 }

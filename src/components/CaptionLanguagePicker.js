@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/theme';
+import { useCaptionLanguagesQuery } from '@/queries/catalog';
+import { searchLanguages } from '@/utils/caption-languages';
+
+import { EmptyState } from './EmptyState';
+import { Header } from './Header';
+import { Input } from './Input';
+import { QueryFallback } from './QueryFallback';
+import { RadioIndicator } from './RadioIndicator';
+import { Screen } from './Screen';
+import { SettingsGroup, SettingsRow } from './SettingsRow';
+import { Skeleton } from './Skeleton';
+
+function LanguageList({ searchText, selectedCode, onSelect }) {
+  const { t } = useTranslation('create');
+  const query = useCaptionLanguagesQuery();
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<Skeleton height={360} radius={RADII.lg} />} />;
+  }
+
+  const matches = searchLanguages(query.data, searchText);
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('language.emptyTitle')}
+        message={t('language.emptyMessage')}
+      />
+    );
+  }
+
+  const isSelected = ({ code }) => code === selectedCode;
+  const languages = [
+    ...matches.filter(isSelected),
+    ...matches.filter((match) => !isSelected(match)),
+  ];
+  return (
+    <SettingsGroup>
+      {languages.map((language) => (
+        <SettingsRow
+          key={language.code}
+          role="radio"
+          aria-label={language.name}
+          aria-checked={isSelected(language)}
+          label={language.name}
+          value={language.nativeName === language.name ? undefined : language.nativeName}
+          trailing={<RadioIndicator isSelected={isSelected(language)} />}
+          onPress={() => onSelect(language.code)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}
+
+function PickerContent({ selectedCode, onSelect, onClose }) {
+  const { t } = useTranslation('create');
+  const [searchText, setSearchText] = useState('');
+
+  const header = (
+    <>
+      <Header
+        title={t('language.title')}
+        backIcon="close"
+        backLabel={t('common:close')}
+        onBack={onClose}
+      />
+      <Input
+        label={t('language.search')}
+        isLabelHidden
+        icon="search"
+        placeholder={t('language.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.search}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <LanguageList searchText={searchText} selectedCode={selectedCode} onSelect={onSelect} />
+    </Screen>
+  );
+}
+
+/** A choice calls `onClose`, then `onSelect` with the language's code. */
+export function CaptionLanguagePicker({ isVisible, selectedCode, onSelect, onClose }) {
+  function selectLanguage(code) {
+    onClose();
+    onSelect(code);
+  }
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      onRequestClose={onClose}
+    >
+      <PickerContent selectedCode={selectedCode} onSelect={selectLanguage} onClose={onClose} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,30 @@
+import { useSelector } from '@legendapp/state/react';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { draft$, setDraftPhoto } from '@/state/draft';
+
+/** Deletes a photo when it leaves the draft, and recovers one that Android interrupted. */
+export function useDraftPhotoLifecycle() {
+  const { photoSource } = useServices();
+  const { showError } = useToast();
+  const fileName = useSelector(() => draft$.photo.get()?.fileName);
+
+  useEffect(() => {
+    // A failed deletion is repeated at the next change or launch.
+    photoSource.deleteOtherFiles(fileName).catch(() => {});
+  }, [photoSource, fileName]);
+
+  const recoverPendingPhoto = useEffectEvent(async () => {
+    const photo = await photoSource.getPendingPhoto().catch(showError);
+    if (!photo) return;
+    setDraftPhoto(photo);
+    navigationRef.navigate('CreatePhoto');
+  });
+
+  useEffect(() => {
+    recoverPendingPhoto();
+  }, []);
+}
