@@ -29,16 +29,17 @@ export function StyleDetailScreen({ navigation, route }) {
   const relatedTemplates = ownerTemplate
     ? [ownerTemplate]
     : templates.filter(({ defaultStyleId }) => defaultStyleId === styleId);
+  const [heroUrl, ...otherSampleUrls] = artStyle.sampleUrls;
 
   return (
     <DetailLayout
-      heroUrl={artStyle.sampleUrls[0]}
+      heroUrl={heroUrl}
       category={t(`detail.styleKind.${artStyle.kind}`)}
       title={artStyle.name}
       description={artStyle.description}
       draftChanges={ownerTemplate ? { templateId: ownerTemplate.id, styleId } : { styleId }}
     >
-      <SampleStrip name={artStyle.name} urls={artStyle.sampleUrls} />
+      <SampleStrip name={artStyle.name} urls={[...otherSampleUrls, heroUrl]} />
       {relatedTemplates.length > 0 && (
         <Section title={t(`detail.relatedTemplates.${artStyle.kind}`)} entryIndex={2}>
           {relatedTemplates.map((template) => (

@@ -82,5 +82,5 @@ export function TourScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, alignItems: 'flex-end', paddingHorizontal: SPACING.sm },
-  dots: { marginBottom: SPACING.md },
+  dots: { marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

@@ -33,7 +33,7 @@ export function DetailHero({ url, position }) {
     <Animated.View style={[styles.hero, { height }, stretchStyle]}>
       <View style={styles.clip}>
         <Animated.View style={[styles.fill, parallaxStyle]}>
-          <ApiImage url={url} style={styles.fill} />
+          <ApiImage url={url} contentPosition="top" style={styles.fill} />
         </Animated.View>
       </View>
       {top > 0 && (

@@ -10,6 +10,7 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useCardSize } from '../hooks/useCardSize';
 
 const PARALLAX_WIDTH_RATIO = 0.06;
+const TITLE_SIZE_RATIO = 0.084;
 const SIDE_CARD_SCALE_DROP = 0.06;
 
 /** The title has its own plate under the art, so that it never covers a face. */
@@ -18,6 +19,7 @@ export function TemplateCard({ template, index, position }) {
   const { width, artHeight } = useCardSize();
   const motionFactor = useReducedMotion() ? 0 : 1;
   const overscan = Math.round(width * PARALLAX_WIDTH_RATIO);
+  const fontSize = Math.round(width * TITLE_SIZE_RATIO);
 
   const cardStyle = useAnimatedStyle(() => {
     const distance = Math.min(1, Math.abs(position.get() - index)) * motionFactor;
@@ -35,10 +37,16 @@ export function TemplateCard({ template, index, position }) {
         style={styles.card}
       >
         <Animated.View style={[{ height: artHeight, marginHorizontal: -overscan }, artStyle]}>
-          <ApiImage url={template.coverUrl} style={styles.art} />
+          <ApiImage url={template.coverUrl} contentPosition="top" style={styles.art} />
         </Animated.View>
         <View style={styles.plate}>
-          <Text variant="comicTitle" color="ink" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="comicTitle"
+            color="ink"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={{ fontSize, lineHeight: fontSize + 6 }}
+          >
             {template.title}
           </Text>
           <Text variant="caption" color="ink" numberOfLines={2}>

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 const NEXT_CARD_VISIBLE_WIDTH = 36;
-const MAX_WIDTH_TO_WINDOW_HEIGHT = 0.39;
+const MAX_WIDTH_TO_WINDOW_HEIGHT = 0.37;
 const ART_ASPECT_RATIO = 1.06;
 
 export const CARD_GAP = SPACING.md;
