@@ -67,7 +67,7 @@ export const ANCHORS = weights['Output/extra_dim'].arraySync()[0];
 
 /**
  * Takes a [1, 512, 512, 3] tensor of RGB values from -1 to 1, and disposes of it. Returns four box
- * offsets and three class logits for each anchor. Call it inside `tf.tidy`.
+ * offsets and three class logits for each anchor. Call it inside `runInference`.
  */
 export function runFaceNetwork(input) {
   const [offsets, logits] = [[], []];

@@ -1,6 +1,6 @@
 import { ANCHORS, runFaceNetwork } from './face-network.js';
 import { FACE_NETWORK } from './networks.js';
-import { tf } from './tensorflow.js';
+import { runInference, tf } from './tensorflow.js';
 
 const INPUT_SHAPE = [1, FACE_NETWORK.inputSize, FACE_NETWORK.inputSize, 3];
 const FACE_CLASS_INDEX = 1;
@@ -11,9 +11,9 @@ const SIZE_SCALE = 5;
 
 function runNetwork(pixels) {
   const values = new Float32Array(pixels).map((value) => value / 127.5 - 1);
-  return tf.tidy(() => {
+  return runInference(() => {
     const { offsets, logits } = runFaceNetwork(tf.tensor4d(values, INPUT_SHAPE));
-    return { offsets: offsets.arraySync(), scores: tf.sigmoid(logits).arraySync() };
+    return { offsets, scores: tf.sigmoid(tf.slice(logits, [0, FACE_CLASS_INDEX], [-1, 1])) };
   });
 }
 
@@ -35,8 +35,9 @@ function decodeEdges(anchor, [offsetY, offsetX, offsetHeight, offsetWidth]) {
 export function detectFaces(pixels) {
   const { offsets, scores } = runNetwork(pixels);
   return ANCHORS.flatMap((anchor, index) => {
-    const score = scores[index][FACE_CLASS_INDEX];
-    return score < MIN_SCORE ? [] : { score, edges: decodeEdges(anchor, offsets[index]) };
+    if (scores[index] < MIN_SCORE) return [];
+    const edges = decodeEdges(anchor, offsets.subarray(4 * index, 4 * (index + 1)));
+    return { score: scores[index], edges };
   });
 }
 

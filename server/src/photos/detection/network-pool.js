@@ -28,7 +28,7 @@ export function createNetworkPool({ workerFile, exportName, inputSize }, threadC
     name: exportName,
     minThreads: threadCount,
     maxThreads: threadCount,
-    // Inference leaves much garbage, and V8 collects it late when the heap limit is high.
+    // V8 collects garbage late under its default heap limit, which costs about 100 MB.
     resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
   });
 

@@ -1,6 +1,6 @@
-import { sum } from 'es-toolkit';
+import { sum, zipObject } from 'es-toolkit';
 import { OBJECT_NETWORK } from './networks.js';
-import { loadGraphModel, tf } from './tensorflow.js';
+import { loadGraphModel, runInference, tf } from './tensorflow.js';
 
 const INPUT_SIZE = OBJECT_NETWORK.inputSize;
 const BGR_MEAN = [103.53, 116.28, 123.675];
@@ -45,10 +45,7 @@ function createInput(pixels) {
 
 function runNetwork(pixels) {
   const names = OUTPUT_LEVELS.flatMap((level) => [level.scoreOutput, level.distanceOutput]);
-  return tf.tidy(() => {
-    const tensors = model.execute(createInput(pixels), names);
-    return Object.fromEntries(names.map((name, index) => [name, tensors[index].dataSync()]));
-  });
+  return runInference(() => zipObject(names, model.execute(createInput(pixels), names)));
 }
 
 function getSoftmaxExpectation(logits) {

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
+import { mapValues } from 'es-toolkit';
 
 // Import this module in worker threads only: WASM inference blocks its thread, and the backend
 // installs process-level handlers that rethrow uncaught errors.
@@ -27,4 +28,13 @@ export async function loadWeights(manifestUrl) {
   const manifest = JSON.parse(await readFile(manifestUrl, 'utf8'));
   const weightSpecs = manifest.flatMap((group) => group.weights);
   return tf.io.decodeWeights(await readWeightData(manifest, manifestUrl), weightSpecs);
+}
+
+/** Runs `computeTensors`, frees every tensor, and returns its named results as typed arrays. */
+export function runInference(computeTensors) {
+  // Read outside tf.tidy, which would search each element of a returned array for tensors.
+  const tensors = tf.tidy(computeTensors);
+  const values = mapValues(tensors, (tensor) => tensor.dataSync());
+  tf.dispose(tensors);
+  return values;
 }
