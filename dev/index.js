@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 
 import { createApp } from '@/App';
 import { navigationRef } from '@/navigation/navigation-ref';
-import { createNativeServices } from '@/services/native-services';
 
 import { createFakeBilling } from './billing.fake';
 import { createBrowserServices } from './browser-services';
@@ -27,7 +26,10 @@ const fakes = {
   identity: createFakeIdentity(),
   push: createFakePush(),
 };
-const platformServices = isBrowser ? createBrowserServices() : createNativeServices();
+// Loaded on demand, because importing expo-notifications in a browser logs a warning.
+const platformServices = isBrowser
+  ? createBrowserServices()
+  : require('@/services/native-services').createNativeServices();
 
 // Controls the fakes from the debugger console and from end-to-end tests.
 globalThis.panelkin = { ...fakes, navigation: navigationRef };

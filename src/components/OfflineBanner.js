@@ -1,3 +1,4 @@
+import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,11 +9,17 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const BannerHeightContext = createContext(0);
+
+/** The distance by which the banner moves the screens down. */
+export const useBannerHeight = () => use(BannerHeightContext);
+
 /** Shows the banner above `children`, which then no longer touch the status bar. */
 export function OfflineBannerLayout({ children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   return (
     <View style={styles.layout}>
@@ -21,6 +28,7 @@ export function OfflineBannerLayout({ children }) {
           accessible
           role="alert"
           aria-live="polite"
+          onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
           style={[styles.banner, { paddingTop: insets.top + SPACING.sm }]}
         >
           <Icon name="cloud-offline" size={16} color="warning" />
@@ -30,7 +38,7 @@ export function OfflineBannerLayout({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>
-        {children}
+        <BannerHeightContext value={isOnline ? 0 : bannerHeight}>{children}</BannerHeightContext>
       </SafeAreaInsetsContext>
     </View>
   );

@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useBottomInset, useTabBarInset } from '@/hooks/useInsets';
 
+import { BottomFade } from './BottomFade';
+import { useBannerHeight } from './OfflineBanner';
+
 /**
  * Handles the safe areas and the keyboard. Scrollable content gets the gutter; other content fills
  * the space between `header` and `footer`. `isFullBleed` lets content run under the status bar.
@@ -20,13 +23,18 @@ export function Screen({
   ...scrollProps
 }) {
   const { top } = useSafeAreaInsets();
+  const bannerHeight = useBannerHeight();
   const bottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
   const edgeInset = hasTabBar ? tabBarInset : bottomInset;
   const paddingBottom = footer ? SPACING.lg : edgeInset;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={bannerHeight}
+      style={styles.screen}
+    >
       {background}
       <View style={{ paddingTop: isFullBleed ? 0 : top }}>{header}</View>
       {isScrollable ? (
@@ -41,7 +49,12 @@ export function Screen({
       ) : (
         <View style={[styles.content, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: edgeInset }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: edgeInset }]}>
+          {isScrollable && <BottomFade style={styles.fade} />}
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -49,6 +62,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
   content: { flex: 1 },
+  fade: { top: -SPACING.lg, height: SPACING.lg },
   scrollContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
 });

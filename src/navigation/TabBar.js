@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { BottomFade } from '@/components/BottomFade';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -49,17 +50,20 @@ export function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          icon={TAB_ICONS[route.name]}
-          label={descriptors[route.key].options.title}
-          isFocused={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <BottomFade style={{ bottom: 0, height: bottom + SIZES.tabBar + SPACING.xl }} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            icon={TAB_ICONS[route.name]}
+            label={descriptors[route.key].options.title}
+            isFocused={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -74,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: COLORS.border,
-    backgroundColor: COLORS.surface,
+    backgroundColor: COLORS.surfaceRaised,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },

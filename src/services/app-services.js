@@ -30,11 +30,8 @@ export function createAppServices(platformServices) {
   async function clearAccountData() {
     // Not awaited: it also refetches the queries that are on screen.
     queryClient.resetQueries();
-    await Promise.all([
-      persistOptions.persister.removeClient(),
-      fileCache.clear(),
-      sharing.clearExports(),
-    ]);
+    await Promise.all([fileCache.clear(), sharing.clearExports()]);
+    await persistOptions.persister.removeClient();
   }
 
   return {

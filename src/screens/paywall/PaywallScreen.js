@@ -80,7 +80,6 @@ export function PaywallScreen({ navigation }) {
   return (
     <View style={styles.container}>
       <Screen
-        isFullBleed
         contentStyle={styles.content}
         footer={
           !isPro && selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />
@@ -94,7 +93,7 @@ export function PaywallScreen({ navigation }) {
         icon="close"
         label={t('common:close')}
         onPress={handleClose}
-        style={[styles.closeButton, { top: top + 10 }]}
+        style={[styles.closeButton, { top: top + SPACING.lg }]}
       />
     </View>
   );
@@ -102,6 +101,6 @@ export function PaywallScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { gap: SPACING.lg, paddingTop: 0 },
-  closeButton: { position: 'absolute', left: SPACING.gutter },
+  content: { gap: SPACING.lg },
+  closeButton: { position: 'absolute', right: SPACING.gutter + SPACING.sm },
 });

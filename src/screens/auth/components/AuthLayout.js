@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: SPACING.xs,
-    marginTop: -SPACING.xxl,
+    marginTop: -SPACING.xl,
     marginBottom: SPACING.sm,
     pointerEvents: 'none',
   },

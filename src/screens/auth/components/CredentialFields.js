@@ -17,6 +17,7 @@ export function EmailField(props) {
       name="email"
       rules={{ validate: validateEmail }}
       label={t('email')}
+      placeholder={t('emailPlaceholder')}
       icon="mail-outline"
       inputMode="email"
       autoComplete="email"

@@ -1,53 +1,58 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { COLORS, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 
 const HERO_IMAGE = require('@/assets/paywall-hero.webp');
-const HERO_HEIGHT_FRACTION = 0.31;
 const BENEFIT_KEYS = ['unlimited', 'keep', 'cancel'];
+
+// Below this window height the large artwork would push the plans out of view.
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function PaywallHero() {
   const { t } = useTranslation('paywall');
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
-    <View>
-      <View style={[styles.artwork, { height: height * HERO_HEIGHT_FRACTION }]}>
+    <View style={styles.hero}>
+      <View style={isTall ? styles.tallHeading : styles.compactHeading}>
         <Image
           source={HERO_IMAGE}
-          contentFit="cover"
+          contentPosition="top"
           accessible={false}
-          style={StyleSheet.absoluteFill}
+          style={isTall ? styles.artwork : styles.thumbnail}
         />
-        <LinearGradient
-          colors={[`${COLORS.background}00`, COLORS.background]}
-          style={styles.fade}
-        />
+        <Text variant={isTall ? 'title' : 'section'} style={styles.text}>
+          {t('title')}
+        </Text>
       </View>
-      <View style={styles.texts}>
-        <Text variant="title">{t('title')}</Text>
-        {BENEFIT_KEYS.map((key) => (
-          <View key={key} style={styles.benefit}>
-            <Icon name="checkmark" color="accent" />
-            <Text variant="label" style={styles.benefitText}>
-              {t(`benefits.${key}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {BENEFIT_KEYS.map((key) => (
+        <View key={key} style={styles.benefit}>
+          <Icon name="checkmark" color="accent" />
+          <Text variant="label" style={styles.text}>
+            {t(`benefits.${key}`)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  artwork: { marginHorizontal: -SPACING.gutter },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '28%' },
-  texts: { gap: 6 },
+  hero: { gap: 6 },
+  tallHeading: { gap: SPACING.lg },
+  compactHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: SIZES.touchTarget + SPACING.md,
+    marginBottom: 6,
+  },
+  artwork: { width: '100%', aspectRatio: 1.5, borderRadius: RADII.xl },
+  thumbnail: { width: 64, height: 64, borderRadius: RADII.lg },
   benefit: { flexDirection: 'row', gap: SPACING.sm },
-  benefitText: { flex: 1 },
+  text: { flexShrink: 1 },
 });
