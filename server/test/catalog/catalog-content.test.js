@@ -23,6 +23,14 @@ describe.each(APP_LANGUAGES)('the %s catalog text', (language) => {
     expect(flattenText(getCatalogText(language)).filter(([, text]) => !text.trim())).toEqual([]);
   });
 
+  test('has beats that are short enough to serve as captions', () => {
+    const beats = Object.values(getCatalogText(language).templates).flatMap(({ beats }) => beats);
+
+    expect(beats.filter((beat) => [...beat].length > API_SCHEMAS.CaptionText.maxLength)).toEqual(
+      [],
+    );
+  });
+
   test('has story ideas within the length limits of a story', () => {
     const lengths = Object.values(getCatalogText(language).storyIdeas).map(
       ({ storyText }) => [...storyText].length,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/Text';
-import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { FONTS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { BlurredBar } from '@/screens/catalog/components/BlurredBar';
 
 import { EntitlementBadge } from './EntitlementBadge';
@@ -38,7 +38,7 @@ export function HomeHeader({ position }) {
         </Text>
       </Animated.View>
       <Animated.View style={[styles.title, titleStyle]}>
-        <Text variant="title" allowFontScaling={false}>
+        <Text variant="title" allowFontScaling={false} style={styles.wordmark}>
           {APP_NAME}
         </Text>
       </Animated.View>
@@ -58,4 +58,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   title: { transformOrigin: 'left', pointerEvents: 'none' },
+  // The name keeps its typeface in the languages for which Text uses the system font.
+  wordmark: { fontFamily: FONTS.bold, fontWeight: 'normal' },
 });

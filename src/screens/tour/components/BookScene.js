@@ -53,7 +53,7 @@ export function BookScene({ isActive }) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { ...sceneStyles.floating, ...sceneStyles.paper, top: 20, width: 256, height: 356 },
+  sheet: { ...sceneStyles.floating, ...sceneStyles.paper, top: 24, width: 256, height: 356 },
   page: {
     left: PAGE_LEFT,
     gap: SPACING.xs,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+
 const CANVAS_WIDTH = 340;
 const CANVAS_HEIGHT = 400;
 const MAX_SCALE = 1.2;
@@ -21,6 +23,6 @@ export function SceneStage({ children }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', marginTop: SPACING.xs },
   canvas: { position: 'absolute', width: CANVAS_WIDTH, height: CANVAS_HEIGHT },
 });
