@@ -5,20 +5,22 @@ import { i18n } from '@/services/i18n';
 
 const HEADING_VARIANTS = ['title', 'section'];
 
-// Poppins has no glyphs for these languages, and a fallback font ignores the weight in its name.
+// The bundled fonts have no glyphs for these languages, and a fallback font ignores the weight
+// in a family's name.
 const SYSTEM_FONT_LANGUAGES = ['ja', 'ko'];
 const SYSTEM_FONT_WEIGHTS = {
   [FONTS.regular]: '400',
   [FONTS.medium]: '500',
   [FONTS.semiBold]: '600',
   [FONTS.bold]: '700',
+  [FONTS.comicCaption]: '700',
+  [FONTS.comicTitle]: '800',
 };
 
 function getTypography(variant) {
+  if (!SYSTEM_FONT_LANGUAGES.includes(i18n.language)) return TYPOGRAPHY[variant];
   const { fontFamily, ...metrics } = TYPOGRAPHY[variant];
-  const fontWeight = SYSTEM_FONT_WEIGHTS[fontFamily];
-  const usesSystemFont = fontWeight && SYSTEM_FONT_LANGUAGES.includes(i18n.language);
-  return usesSystemFont ? { ...metrics, fontWeight } : TYPOGRAPHY[variant];
+  return { ...metrics, fontWeight: SYSTEM_FONT_WEIGHTS[fontFamily] };
 }
 
 /** `variant` is a key of TYPOGRAPHY and `color` a key of COLORS. */

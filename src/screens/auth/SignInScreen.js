@@ -20,6 +20,12 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <AuthLayout hasCloseButton title={t('common:signIn')} subtitle={t('signIn.subtitle')}>
+      <PromptLink
+        prompt={t('signIn.newUser')}
+        label={t('signIn.createAccount')}
+        onPress={() => openWithEmail('SignUp')}
+        style={styles.signUpLink}
+      />
       {route.params?.isSessionExpired && (
         <Notice tone="warning" message={t('signIn.sessionExpired')} />
       )}
@@ -33,15 +39,11 @@ export function SignInScreen({ navigation, route }) {
         />
       </CredentialsForm>
       <ProviderButtons />
-      <PromptLink
-        prompt={t('signIn.newUser')}
-        label={t('signIn.createAccount')}
-        onPress={() => openWithEmail('SignUp')}
-      />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  signUpLink: { marginTop: -SPACING.gutter, marginBottom: -SPACING.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });

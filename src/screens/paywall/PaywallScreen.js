@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
@@ -21,7 +19,6 @@ import { useCheckout } from './useCheckout';
 
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation('paywall');
-  const { top } = useSafeAreaInsets();
   const { trackEvent } = useAnalytics();
   const { isPro } = useEntitlement();
   const plansQuery = usePlansQuery();
@@ -78,29 +75,16 @@ export function PaywallScreen({ navigation }) {
   }
 
   return (
-    <View style={styles.container}>
-      <Screen
-        contentStyle={styles.content}
-        footer={
-          !isPro && selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />
-        }
-      >
-        <PaywallHero />
-        {renderContent()}
-      </Screen>
-      <IconButton
-        variant="scrim"
-        icon="close"
-        label={t('common:close')}
-        onPress={handleClose}
-        style={[styles.closeButton, { top: top + SPACING.lg }]}
-      />
-    </View>
+    <Screen
+      contentStyle={styles.content}
+      footer={!isPro && selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
+    >
+      <PaywallHero onClose={handleClose} />
+      {renderContent()}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   content: { gap: SPACING.lg },
-  closeButton: { position: 'absolute', right: SPACING.gutter + SPACING.sm },
 });

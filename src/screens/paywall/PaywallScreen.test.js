@@ -1,7 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, renderApp, setOnline, waitForRoute } from '@test/render-app';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  renderApp,
+  setOnline,
+  waitForRoute,
+} from '@test/render-app';
 
 import { navigationRef } from '@/navigation/navigation-ref';
 import { createBilling } from '@/services/billing';
@@ -61,19 +68,14 @@ test('a purchase names the account to the store', async () => {
 
 test('a purchase returns to Options with shouldRender', async () => {
   await openPaywall({ opener: 'CreateOptions' });
-  const dispatchedActions = [];
-  navigationRef.current.addListener('__unsafe_action__', ({ data }) =>
-    dispatchedActions.push(data.action),
-  );
+  // Options clears the parameter once it has read it.
+  const routeHistory = [];
+  navigationRef.current.addListener('state', () => routeHistory.push(getCurrentRoute()));
 
   await pressButton('Continue');
 
-  await waitFor(() =>
-    expect(dispatchedActions[0]?.payload).toMatchObject({
-      name: 'CreateOptions',
-      params: { shouldRender: true },
-    }),
-  );
+  await waitForRoute('CreateOptions');
+  expect(routeHistory[0].params).toEqual({ shouldRender: true });
 });
 
 test.each([

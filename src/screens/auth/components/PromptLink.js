@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 
-export function PromptLink({ prompt, ...buttonProps }) {
+export function PromptLink({ prompt, style, ...buttonProps }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Text variant="label" color="textSecondary">
         {prompt}
       </Text>

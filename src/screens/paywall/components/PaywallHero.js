@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 
@@ -12,7 +13,7 @@ const BENEFIT_KEYS = ['unlimited', 'keep', 'cancel'];
 // Below this window height the large artwork would push the plans out of view.
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
-export function PaywallHero() {
+export function PaywallHero({ onClose }) {
   const { t } = useTranslation('paywall');
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
@@ -37,6 +38,13 @@ export function PaywallHero() {
           </Text>
         </View>
       ))}
+      <IconButton
+        variant={isTall ? 'scrim' : 'surface'}
+        icon="close"
+        label={t('common:close')}
+        onPress={onClose}
+        style={[styles.closeButton, isTall && styles.closeButtonOnArtwork]}
+      />
     </View>
   );
 }
@@ -48,11 +56,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginRight: SIZES.touchTarget + SPACING.md,
+    marginRight: SIZES.touchTarget + SPACING.sm,
     marginBottom: 6,
   },
   artwork: { width: '100%', aspectRatio: 1.5, borderRadius: RADII.xl },
   thumbnail: { width: 64, height: 64, borderRadius: RADII.lg },
+  closeButton: { position: 'absolute', top: SPACING.sm, right: 0 },
+  closeButtonOnArtwork: { right: SPACING.sm },
   benefit: { flexDirection: 'row', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });
