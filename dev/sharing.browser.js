@@ -17,4 +17,4 @@ async function shareLink({ url }) {
 }
 
 /** The browser preview has no share sheet: a file is downloaded and a link is copied. */
-export const createBrowserSharing = () => ({ shareFile, shareLink, clearExports });
+export const browserSharing = { shareFile, shareLink, clearExports };

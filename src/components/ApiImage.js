@@ -26,6 +26,7 @@ export function ApiImage({ url, label, style, ...props }) {
       accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit="cover"
+      draggable={false}
       transition={150}
       style={style}
       {...props}

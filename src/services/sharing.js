@@ -35,4 +35,4 @@ async function shareLink({ url, title }) {
   await Share.share({ message: url, title }, { subject: title, dialogTitle: title });
 }
 
-export const createSharing = () => ({ shareFile, shareLink, clearExports });
+export const sharing = { shareFile, shareLink, clearExports };

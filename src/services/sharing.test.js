@@ -1,11 +1,9 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { createSharing } from './sharing';
+import { sharing } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const sharing = createSharing();
 
 const IMAGE = {
   bytes: Uint8Array.of(0xff, 0xd8, 0xff),

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { LargeHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useComicsQuery } from '@/queries/comics';
 
@@ -49,10 +51,19 @@ export function MyComicsScreen({ navigation }) {
     <Screen
       hasTabBar
       isScrollable={!hasComics}
-      contentStyle={{ paddingHorizontal: 0 }}
-      header={<LargeHeader title={t('common:tabs.myComics')} right={createButton} />}
+      contentStyle={styles.content}
+      header={
+        <View style={styles.header}>
+          <LargeHeader title={t('common:tabs.myComics')} right={createButton} />
+        </View>
+      }
     >
       {renderContent()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.xs },
+  content: { paddingHorizontal: 0 },
+});

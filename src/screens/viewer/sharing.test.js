@@ -72,8 +72,8 @@ test('a comic without a link does not offer Stop sharing', async () => {
 });
 
 test.each([
-  ['One A4 page', 'page', '猫が 逃げた！.pdf'],
-  ['Book, one panel a page', 'book', '猫が 逃げた！ (book).pdf'],
+  ['PDF page (A4)', 'page', '猫が 逃げた！.pdf'],
+  ['PDF book with cover', 'book', '猫が 逃げた！ (book).pdf'],
 ])('"%s" exports that layout under a safe, non-Latin name', async (label, layout, fileName) => {
   const { services } = await renderViewer(createComic({ title: '猫が/逃げた！' }), {
     [`GET /comics/:id/pdf.layout=${layout}`]: PDF_BYTES,

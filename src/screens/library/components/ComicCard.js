@@ -15,6 +15,8 @@ import { ComicCover, COVER_ASPECT_RATIO } from './ComicCover';
 
 export const CARD_MARGIN = 6;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const ComicCard = memo(function ComicCard({ comic }) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
@@ -44,7 +46,10 @@ export const ComicCard = memo(function ComicCard({ comic }) {
       <Text variant="label" numberOfLines={2} style={styles.title}>
         {comic.title}
       </Text>
-      <Text variant="caption" color="textSecondary">{`${panelCount} · ${date}`}</Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{`${panelCount} · ${date.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
     </Touchable>
   );
 });

@@ -39,7 +39,11 @@ export function ComicCover({ comic, badge }) {
       <LinearGradient colors={['transparent', COLORS.scrim]} style={styles.marks}>
         <View style={styles.row}>
           <Badge {...badge} style={styles.badge} />
-          {Boolean(comic.shareSlug) && <Icon name="link" size={20} />}
+          {Boolean(comic.shareSlug) && (
+            <View style={styles.link}>
+              <Icon name="link" size={16} />
+            </View>
+          )}
         </View>
         {isInProgress(comic) && (
           <View style={styles.track}>
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   badge: { flexShrink: 1 },
+  link: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: COLORS.scrim },
   track: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.borderStrong },
   progress: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.accent },
 });

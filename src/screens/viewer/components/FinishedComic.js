@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CaptionLanguagePicker } from '@/components/CaptionLanguagePicker';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useServices } from '@/context/ServicesContext';
 import { listReadingUrls } from '@/queries/comic-cache';
@@ -29,7 +30,8 @@ export function FinishedComic({ comic }) {
   const [mode, setMode] = useState('page');
   const reader = useReaderState(comic.panels);
   const { rename, deleteComic, createCaptionAction } = useEditActions(comic);
-  const { shareImage, shareLink, copyLink, stopSharing, exportPdf } = useSharingActions(comic);
+  const { shareImage, shareLink, copyLink, stopSharing, pdfActions, choosePdf } =
+    useSharingActions(comic);
   const languageChange = useLanguageChange(comic);
   const redo = usePanelRedo(comic);
   const isPageMode = mode === 'page';
@@ -39,15 +41,18 @@ export function FinishedComic({ comic }) {
     fileCache.prefetch(listReadingUrls(comic));
   }, [fileCache, comic]);
 
-  const tools = [rename, languageChange.action, exportPdf, copyLink];
+  const tools = [rename, languageChange.action, choosePdf, copyLink];
   const editCaptions = {
     label: t('actions.editCaptions'),
     icon: 'chatbox-outline',
     onPress: () => setMode('panels'),
   };
   const menuActions = [
-    ...tools,
+    rename,
     isPageMode && editCaptions,
+    languageChange.action,
+    ...pdfActions,
+    copyLink,
     comic.shareSlug && stopSharing,
     deleteComic,
   ];
@@ -104,6 +109,7 @@ export function FinishedComic({ comic }) {
         areControlsVisible={reader.areControlsVisible}
         renderContent={renderContent}
       />
+      <CaptionLanguagePicker {...languageChange.pickerProps} />
     </>
   );
 }

@@ -10,7 +10,17 @@ import { useBottomInset } from '@/hooks/useInsets';
 
 const FADE = { duration: 200 };
 
-function ControlBar({ isVisible, colors, style, children }) {
+// Dark enough for the controls to stay legible over a zoomed page.
+const TOP_SCRIM = {
+  colors: [COLORS.background, COLORS.scrim, 'transparent'],
+  locations: [0, 0.5, 1],
+};
+const BOTTOM_SCRIM = {
+  colors: ['transparent', COLORS.scrim, COLORS.background],
+  locations: [0, 0.25, 1],
+};
+
+function ControlBar({ isVisible, scrim, style, children }) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isVisible ? 1 : 0, FADE) }));
 
   return (
@@ -18,7 +28,7 @@ function ControlBar({ isVisible, colors, style, children }) {
       aria-hidden={!isVisible}
       style={[styles.bar, !isVisible && styles.inert, fadeStyle]}
     >
-      <LinearGradient colors={colors} style={style}>
+      <LinearGradient {...scrim} style={style}>
         {children}
       </LinearGradient>
     </Animated.View>
@@ -44,7 +54,7 @@ export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, 
       />
       <ControlBar
         isVisible={areControlsVisible}
-        colors={[COLORS.background, 'transparent']}
+        scrim={TOP_SCRIM}
         style={[styles.header, { paddingTop }]}
       >
         {header}
@@ -53,7 +63,7 @@ export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, 
       <View style={StyleSheet.absoluteFill}>{renderContent(frame)}</View>
       <ControlBar
         isVisible={areControlsVisible}
-        colors={['transparent', COLORS.background]}
+        scrim={BOTTOM_SCRIM}
         style={[styles.footer, { paddingBottom }]}
       >
         {footer}
@@ -69,5 +79,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   header: { paddingBottom: SPACING.sm },
   frame: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -83,6 +83,7 @@ export function UnfinishedComic({ comic }) {
     >
       <EmptyState
         {...OUTCOME_MARKS[outcome]}
+        illustration={panels.length > 0 ? <View /> : undefined}
         title={t(`outcomes.${outcome}.title`)}
         message={t(`outcomes.${outcome}.message`)}
         style={styles.outcome}

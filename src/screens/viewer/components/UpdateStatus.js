@@ -14,7 +14,7 @@ export function UpdateStatus({ comic, redo }) {
 
   if (comic.isUpdating) {
     return (
-      <View aria-live="polite" style={[styles.bar, styles.progress]}>
+      <View aria-live="polite" style={styles.bar}>
         <ActivityIndicator color={COLORS.primary} />
         <Text variant="label" style={styles.message}>
           {t(comic.pendingCaptionLang ? 'translation.pending' : 'redo.pending')}
@@ -23,10 +23,11 @@ export function UpdateStatus({ comic, redo }) {
     );
   }
   if (failedPanels.length === 0) return null;
-  if (redo.expiryMessage) return <Notice tone="warning" message={redo.expiryMessage} />;
+  if (redo.expiryMessage)
+    return <Notice tone="warning" message={redo.expiryMessage} style={styles.notice} />;
   return (
-    <View style={[styles.bar, styles.offer]}>
-      <Text variant="caption" style={styles.message}>
+    <View style={styles.bar}>
+      <Text variant="caption" color="warning" style={styles.message}>
         {t('redo.offer', { count: failedPanels.length })}
       </Text>
       <Button variant="light" isCompact {...redo.createAction(t('actions.redo'), failedPanels)} />
@@ -43,8 +44,8 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
     borderRadius: RADII.lg,
+    backgroundColor: COLORS.surfaceRaised,
   },
-  progress: { backgroundColor: COLORS.primaryTint },
-  offer: { backgroundColor: COLORS.warningTint },
+  notice: { backgroundColor: COLORS.surfaceRaised },
   message: { flex: 1 },
 });

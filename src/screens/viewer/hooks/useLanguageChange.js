@@ -30,7 +30,6 @@ export function useLanguageChange(comic) {
   useTranslationOutcome(comic);
 
   function handleSelect(captionLang) {
-    setIsPickerVisible(false);
     if (captionLang !== comic.captionLang) translation.mutate(captionLang, { onError: showError });
   }
 

@@ -76,7 +76,8 @@ export function useSharingActions(comic) {
     shareLink: createAction('shareLink', 'link', shareLink),
     copyLink: createAction('copyLink', 'copy-outline', copyLink),
     stopSharing: createAction('stopSharing', 'eye-off-outline', stopSharing),
-    exportPdf: {
+    pdfActions,
+    choosePdf: {
       label: t('actions.pdf'),
       icon: 'print-outline',
       isLoading: pdfActions.some(({ isLoading }) => isLoading),
