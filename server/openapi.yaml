@@ -15,6 +15,8 @@ security:
 x-photo-limits:
   maxBytes: 15728640
   maxPixels: 64000000
+  # Progressive JPEGs and interlaced PNGs cannot be streamed: decoding takes up to 8 bytes a pixel.
+  maxProgressivePixels: 25000000
   minShortSide: 512
   maxStoredLongSide: 2048
   maxSubjectCount: 6

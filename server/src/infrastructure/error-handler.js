@@ -1,3 +1,5 @@
+/* eslint max-params: ['error', 4] -- Express identifies an error handler by its four parameters. */
+import { error as validatorErrors } from 'express-openapi-validator';
 import { ModelResponseError, ModelUnavailableError } from '../model-clients/model-errors.js';
 import { ApiError } from './api-error.js';
 
@@ -19,8 +21,14 @@ function convertToApiError(error) {
   return new ApiError(500, 'internal_error', 'The server failed. Retry the request.');
 }
 
+/** The validator reports a truncated or malformed multipart body as its own failure. */
+export function convertMultipartError(error, request, response, next) {
+  const isMalformedUpload =
+    request.is('multipart') && error instanceof validatorErrors.InternalServerError;
+  next(isMalformedUpload ? new ApiError(400, 'invalid_request', error.message) : error);
+}
+
 export function createErrorHandler(logger) {
-  // eslint-disable-next-line max-params -- Express identifies an error handler by its four parameters.
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, code, message, retryAfterSeconds } = convertToApiError(error);

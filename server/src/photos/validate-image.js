@@ -6,8 +6,6 @@ import { ApiError } from '../infrastructure/api-error.js';
 import { throwCorruptImageError } from './photo-errors.js';
 
 const SUPPORTED_EXTENSIONS = ['jpg', 'png', 'apng'];
-// Progressive JPEGs and interlaced PNGs cannot be streamed: decoding takes up to 8 bytes a pixel.
-const MAX_PROGRESSIVE_PIXELS = 25_000_000;
 
 function describeFormat(fileType, imageBuffer) {
   if (fileType) return fileType.ext.toUpperCase();
@@ -25,7 +23,7 @@ async function assertSupportedFormat(imageBuffer) {
 
 function assertSupportedSize({ autoOrient: { width, height }, isProgressive }) {
   const { minShortSide } = PHOTO_LIMITS;
-  const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : PHOTO_LIMITS.maxPixels;
+  const maxPixels = isProgressive ? PHOTO_LIMITS.maxProgressivePixels : PHOTO_LIMITS.maxPixels;
   const sizeText = `The photo is ${width} x ${height} px.`;
   if (width * height > maxPixels) {
     const message = `${sizeText} The limit for its encoding is ${maxPixels / 1e6} megapixels.`;

@@ -37,3 +37,12 @@ test('an oversized body gets a 413', async () => {
 
   expect(response).toMatchObject(createErrorResponse(413, 'payload_too_large'));
 });
+
+test('a multipart body that ends early gets a 400', async () => {
+  const response = await server.request
+    .post('/photos/detect')
+    .type('multipart/form-data; boundary=x')
+    .send('--x\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nabc');
+
+  expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
+});
