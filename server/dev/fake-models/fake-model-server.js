@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import { createFailureRules } from './failure-rules.js';
+import { createHangingRequests } from './hanging-requests.js';
 import { createModelRouter } from './model-routes.js';
 import { createIllustratedPainter } from './painting/illustrated-painter.js';
 import { createPlainPainter } from './painting/plain-painter.js';
@@ -19,6 +20,7 @@ export async function startFakeModelServer({
 } = {}) {
   const painter = isIllustrated ? createIllustratedPainter() : createPlainPainter();
   const { addRule, clearRules, takeAction } = createFailureRules();
+  const { waitForRelease, releaseOldest } = createHangingRequests();
   const requests = [];
 
   function receiveRequest(request) {
@@ -34,8 +36,14 @@ export async function startFakeModelServer({
   const server = express()
     .set('etag', false)
     .use(express.raw({ type: () => true, limit: '30mb' }))
-    .use('/v1', createModelRouter({ painter, receiveRequest, storyDelayMs, imageDelayMs }))
+    .use(
+      '/v1',
+      createModelRouter({ painter, receiveRequest, waitForRelease, storyDelayMs, imageDelayMs }),
+    )
     .use('/control/rules', createControlRouter(addRule, reset))
+    .post('/control/releases', (request, response) =>
+      response.sendStatus(releaseOldest() ? 204 : 409),
+    )
     .listen(port, '127.0.0.1');
   await once(server, 'listening');
 

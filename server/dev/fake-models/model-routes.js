@@ -10,7 +10,13 @@ function createErrorReply(status, code) {
 }
 
 /** `receiveRequest(request)` returns the action of the failure rule that applies, if any. */
-export function createModelRouter({ painter, receiveRequest, storyDelayMs, imageDelayMs }) {
+export function createModelRouter({
+  painter,
+  receiveRequest,
+  waitForRelease,
+  storyDelayMs,
+  imageDelayMs,
+}) {
   function createChatReply(request, action) {
     return { body: createChatCompletion(request, action) };
   }
@@ -26,7 +32,7 @@ export function createModelRouter({ painter, receiveRequest, storyDelayMs, image
     return async (httpRequest, response) => {
       const request = await parseRequest(httpRequest);
       const action = receiveRequest(request);
-      if (action === 'hang') return;
+      if (action === 'hang') await waitForRelease(response);
       const pendingReply = ERROR_STATUSES[action]
         ? createErrorReply(ERROR_STATUSES[action], action)
         : createReply(request, action);

@@ -65,6 +65,18 @@ test('the action hang sends no response', async () => {
   await expect(checkTextSafety(storyModel, options)).rejects.toThrow('aborted by the caller');
 });
 
+test('a hanging request is answered after its release', async () => {
+  fake.addRule({ task: 'safety', action: 'hang' });
+  const pendingVerdict = checkText();
+
+  const releaseUrl = new URL('/control/releases', fake.url);
+  await expect
+    .poll(async () => (await fetch(releaseUrl, { method: 'POST' })).status, { timeout: 30_000 })
+    .toBe(204);
+
+  expect(await pendingVerdict).toBe(true);
+});
+
 test('a rule can be added over HTTP', async () => {
   await postRule({ task: 'safety', action: 'unsafe' });
 
