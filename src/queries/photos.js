@@ -47,7 +47,7 @@ export function useDetectionQuery(photo, { isEnabled }) {
 
   return useQuery({
     ...PHOTO_QUERY_OPTIONS,
-    queryKey: ['photos', 'detection', photo.fileName],
+    queryKey: ['photos', 'detection', photo?.fileName],
     queryFn: detectSubjects,
     enabled: isEnabled,
   });

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { RADII, SPACING } from '@/constants/theme';
+import { getErrorMessage } from '@/services/api/errors';
+
+import { isPhotoRefusal } from '../render-problem';
+
+/** Shown while the photo has no list of subjects. */
+export function DetectionStatus({ detection: { isPaused, error, retry } }) {
+  const { t } = useTranslation('create');
+
+  if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('photo.offline')} />;
+  if (error) {
+    return (
+      <>
+        <Notice message={getErrorMessage(error)} />
+        {!isPhotoRefusal(error) && (
+          <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={retry} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <Text variant="heading" aria-live="polite">
+        {t('photo.scanning')}
+      </Text>
+      <View style={styles.faces}>
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} width={58} height={58} radius={RADII.pill} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ faces: { flexDirection: 'row', gap: SPACING.md } });

@@ -1,0 +1,52 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Input } from '@/components/Input';
+import { SPACING } from '@/constants/theme';
+import limits from '@/services/api/limits.json';
+import { validateLength } from '@/utils/validation';
+
+import { FaceChip } from './FaceChip';
+
+const RULES = { validate: (name) => validateLength(name, limits.subjectName) };
+
+/** Without `onNext`, the return key closes the keyboard. */
+export function NameField({ control, photo, subject, subjectLabel, onNext, onLayout, onFocus }) {
+  const { t } = useTranslation('create');
+  const { field, fieldState } = useController({
+    control,
+    name: `names.${subject.id}`,
+    defaultValue: subject.name,
+    rules: RULES,
+  });
+  const { ref, value, onChange, onBlur } = field;
+
+  return (
+    <View onLayout={onLayout} style={styles.row}>
+      <FaceChip photo={photo} subject={subject} />
+      <Input
+        ref={ref}
+        label={t('story.nameLabel', { subject: subjectLabel })}
+        isLabelHidden
+        placeholder={t('story.namePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType={onNext ? 'next' : 'done'}
+        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+        value={value}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+        onSubmitEditing={onNext}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  input: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { Input } from '@/components/Input';
+import { useDialogs } from '@/context/DialogContext';
+import { useStoryIdeasQuery } from '@/queries/catalog';
+import limits from '@/services/api/limits.json';
+import { normalizeText } from '@/utils/text';
+import { validateLength } from '@/utils/validation';
+
+import { HorizontalList } from './HorizontalList';
+
+const validateStory = (text, { mode }) => mode !== 'own' || validateLength(text, limits.storyText);
+
+export function OwnStoryField({ control, onLayout, onFocus }) {
+  const { t } = useTranslation('create');
+  const { showConfirmation } = useDialogs();
+  const { data: ideas = [] } = useStoryIdeasQuery();
+  const { field, fieldState } = useController({
+    control,
+    name: 'storyText',
+    rules: { validate: validateStory },
+  });
+  const { ref, value, onChange, onBlur } = field;
+
+  async function applyIdea({ storyText }) {
+    const hasTypedText =
+      normalizeText(value) !== '' && ideas.every((idea) => idea.storyText !== value);
+    const question = {
+      title: t('story.replaceTitle'),
+      message: storyText,
+      confirmLabel: t('story.replace'),
+    };
+    if (!hasTypedText || (await showConfirmation(question))) onChange(storyText);
+  }
+
+  return (
+    <>
+      <View onLayout={onLayout}>
+        <Input
+          ref={ref}
+          label={t('story.label')}
+          isLabelHidden
+          placeholder={t('story.placeholder')}
+          multiline
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          characterLimit={limits.storyText.maxLength}
+          value={value}
+          error={fieldState.error?.message}
+          onChangeText={onChange}
+          onFocus={onFocus}
+          onBlur={onBlur}
+        />
+      </View>
+      {ideas.length > 0 && (
+        <HorizontalList>
+          {ideas.map((idea) => (
+            <Chip
+              key={idea.id}
+              icon="bulb-outline"
+              label={idea.label}
+              isSelected={idea.storyText === value}
+              onPress={() => applyIdea(idea)}
+            />
+          ))}
+        </HorizontalList>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LightSweep } from '@/components/LightSweep';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+import { listKeptSubjects } from '../subjects';
+import { DraftPhoto } from './DraftPhoto';
+import { SubjectBox } from './SubjectBox';
+import { ViewfinderCorners } from './ViewfinderCorners';
+
+const CARD_HEIGHT_FRACTION = 0.44;
+const BACKDROP_BLUR_RADIUS = 30;
+const SCAN_COLORS = [`${COLORS.accent}00`, `${COLORS.accent}66`, COLORS.accent];
+const SCAN_LOCATIONS = [0, 0.96, 1];
+
+function usePreviewLayout(photo) {
+  const window = useWindowDimensions();
+  const cardWidth = window.width - 2 * SPACING.gutter;
+  const cardHeight = window.height * CARD_HEIGHT_FRACTION;
+  const scale = Math.min(cardWidth / photo.width, cardHeight / photo.height);
+  return { cardHeight, size: { width: photo.width * scale, height: photo.height * scale } };
+}
+
+/** The whole photo with its subjects. `onPressPoint` gets a point in fractions of the photo. */
+export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
+  const { t } = useTranslation('create');
+  const { cardHeight, size } = usePreviewLayout(photo);
+  const touchPoint = useRef(null);
+  const keptSubjects = listKeptSubjects(subjects);
+
+  function storeTouchPoint({ nativeEvent: { locationX, locationY } }) {
+    touchPoint.current = { x: locationX / size.width, y: locationY / size.height };
+  }
+
+  return (
+    <View style={[styles.card, { height: cardHeight }]}>
+      <DraftPhoto
+        photo={photo}
+        blurRadius={BACKDROP_BLUR_RADIUS}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <Pressable
+        role="img"
+        aria-label={t('photo.preview')}
+        disabled={!subjects}
+        onPressIn={storeTouchPoint}
+        // A screen reader's activation has no touch, and so no point.
+        onPress={() => touchPoint.current && onPressPoint(touchPoint.current)}
+      >
+        <View aria-hidden style={[size, styles.photo]}>
+          <DraftPhoto photo={photo} style={size} />
+          {subjects?.map((subject) => (
+            <SubjectBox
+              key={subject.id}
+              subject={subject}
+              number={keptSubjects.indexOf(subject) + 1}
+            />
+          ))}
+        </View>
+      </Pressable>
+      {isScanning && (
+        <View style={[StyleSheet.absoluteFill, styles.scanOverlay]}>
+          <LightSweep colors={SCAN_COLORS} locations={SCAN_LOCATIONS} />
+          <ViewfinderCorners />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.xl,
+    backgroundColor: COLORS.surface,
+  },
+  backdrop: { opacity: 0.45 },
+  // A touch's location is relative to the view that it hits, which must be the Pressable.
+  photo: { pointerEvents: 'none' },
+  scanOverlay: { backgroundColor: `${COLORS.background}55` },
+});

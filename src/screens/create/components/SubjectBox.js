@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { COLORS, RADII } from '@/constants/theme';
+
+// The outline and its tag stand off from the box, so that they do not cover a small face.
+const OUTLINE_OFFSET = 6;
+const TAG_SIZE = 20;
+
+// A box that reaches below this fraction of the photo has its tag inside, where it is not clipped.
+const MAX_BOTTOM_EDGE = 0.88;
+
+const toPercent = (fraction) => `${fraction * 100}%`;
+
+export function SubjectBox({ subject, number }) {
+  const { x, y, width, height } = subject.boundingBox;
+  const frame = {
+    left: toPercent(x),
+    top: toPercent(y),
+    width: toPercent(width),
+    height: toPercent(height),
+  };
+  const isAtEdge = y + height > MAX_BOTTOM_EDGE;
+
+  return (
+    <Animated.View entering={FadeIn} style={[styles.box, frame]}>
+      <View
+        style={[
+          styles.outline,
+          isAtEdge && styles.innerOutline,
+          subject.isRemoved && styles.removed,
+        ]}
+      >
+        {subject.isRemoved ? (
+          <Icon name="eye-off" size={18} />
+        ) : (
+          <View style={[styles.tag, isAtEdge && styles.innerTag]}>
+            <Text variant="badge" color="textOnColor" maxFontSizeMultiplier={1}>
+              {number}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute' },
+  outline: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: -OUTLINE_OFFSET,
+    borderRadius: RADII.md,
+    borderWidth: 2,
+    borderColor: COLORS.accent,
+    boxShadow: `0 0 4px ${COLORS.scrim}`,
+  },
+  innerOutline: { margin: 0 },
+  removed: { borderColor: COLORS.borderStrong, backgroundColor: COLORS.scrim },
+  tag: {
+    position: 'absolute',
+    bottom: OUTLINE_OFFSET - TAG_SIZE - 2,
+    width: TAG_SIZE,
+    height: TAG_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.accent,
+  },
+  innerTag: { bottom: OUTLINE_OFFSET },
+});

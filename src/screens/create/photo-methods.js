@@ -1,0 +1,1 @@
+export const METHOD_ICONS = { library: 'images-outline', camera: 'camera-outline' };

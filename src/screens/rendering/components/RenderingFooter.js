@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { Notice } from '@/components/Notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNotificationPermissionQuery } from '@/queries/notifications';
+
+import { useCancelRender } from '../hooks/useCancelRender';
+
+export function RenderingFooter({ comic, isLive }) {
+  const { t } = useTranslation('create');
+  const isOnline = useIsOnline();
+  const willNotify = useNotificationPermissionQuery().data === 'granted';
+  const { cancelRender, isCanceling } = useCancelRender(comic);
+
+  return (
+    <>
+      {isLive ? (
+        <Footnote
+          icon={willNotify ? 'notifications-outline' : 'albums-outline'}
+          text={t(willNotify ? 'rendering.notifyHint' : 'rendering.libraryHint')}
+          style={styles.hint}
+        />
+      ) : (
+        <Notice tone="warning" icon="cloud-offline" message={t('rendering.reconnecting')} />
+      )}
+      <Button
+        variant="outline"
+        label={t('common:cancel')}
+        isDisabled={!isOnline}
+        isLoading={isCanceling}
+        onPress={cancelRender}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { justifyContent: 'center' } });
