@@ -79,8 +79,9 @@ export function useComicsQuery({ select = flattenComicList } = {}) {
     const params = { cursor, limit: PAGE_SIZE };
     const { data: page } = await apiClient.get('/comics', { params, signal });
     page.comics.forEach(comicCache.trackChanges);
-    const prefetchedComics = cursor ? [] : page.comics.slice(0, PREFETCHED_COMIC_COUNT);
-    prefetchedComics.forEach((comic) => fileCache.prefetch(listReadingUrls(comic)));
+    if (!cursor) {
+      fileCache.prefetch(page.comics.slice(0, PREFETCHED_COMIC_COUNT).flatMap(listReadingUrls));
+    }
     return page;
   }
 

@@ -25,8 +25,7 @@ function assertIsImage(bytes, url) {
 export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_BYTES }) {
   const indexPromise = loadFileIndex(fileStore);
   const downloads = new Map();
-  let prefetchQueue = Promise.resolve();
-  let clearCount = 0;
+  const prefetchBatches = new Set();
 
   async function deleteFiles(selectNames) {
     const index = await indexPromise;
@@ -67,35 +66,31 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
     return downloads.get(name).promise;
   }
 
-  /**
-   * Downloads one file at a time, so that visible images keep the bandwidth. Never rejects: it
-   * skips the rest of `urls` after a failure, and an image that is shown loads by itself.
-   */
-  function prefetch(urls) {
-    const initialClearCount = clearCount;
-    prefetchQueue = prefetchQueue
-      .then(async () => {
-        for (const url of urls) {
-          if (clearCount === initialClearCount) await getUri(url);
-        }
-      })
-      .catch(() => {});
-    return prefetchQueue;
+  /** Downloads one file at a time, so that visible images keep the bandwidth. Never rejects. */
+  async function prefetch(urls) {
+    const batch = new Set(urls);
+    prefetchBatches.add(batch);
+    try {
+      for (const url of batch) await getUri(url);
+    } catch {
+      // The rest would probably fail too, and an image that is shown loads by itself.
+    }
+    prefetchBatches.delete(batch);
   }
 
-  /** Deletes the files, and aborts the downloads, under `prefix` that are not in `keptUrls`. */
+  /** Deletes the files, and ends the downloads, under `prefix` that are not in `keptUrls`. */
   function prune({ prefix, keptUrls = [] }) {
     const namePrefix = getFileName(prefix);
     const keptNames = new Set(keptUrls.map(getFileName));
     const isObsolete = (name) => name.startsWith(namePrefix) && !keptNames.has(name);
     downloads.forEach(({ controller }, name) => isObsolete(name) && controller.abort());
+    prefetchBatches.forEach((batch) => {
+      batch.forEach((url) => isObsolete(getFileName(url)) && batch.delete(url));
+    });
     return deleteFiles((index) => index.listNames().filter(isObsolete));
   }
 
-  function clear() {
-    clearCount += 1;
-    return prune({ prefix: '' });
-  }
+  const clear = () => prune({ prefix: '' });
 
   return { getUri, prefetch, prune, clear };
 }

@@ -54,14 +54,14 @@ test('simultaneous requests for one image share a download', async () => {
 test('a full cache evicts the least recently used file', async () => {
   const { fileCache, listNames } = setUpCache();
 
-  await fileCache.prefetch(['a', 'b', 'c', 'a', 'd']);
+  for (const url of ['a', 'b', 'c', 'a', 'd']) await fileCache.getUri(url);
 
   expect(listNames()).toEqual(['a', 'c', 'd']);
 });
 
 test('the order of use survives a restart', async () => {
   const { fileCache, fileStore } = setUpCache();
-  await fileCache.prefetch(['a', 'b', 'c', 'a']);
+  for (const url of ['a', 'b', 'c', 'a']) await fileCache.getUri(url);
   await jest.runAllTimersAsync();
   const restarted = setUpCache({ fileStore });
 
@@ -111,7 +111,7 @@ test('a file that the system removed is downloaded again', async () => {
   expect(listNames()).toEqual(['a']);
 });
 
-test('a failed prefetch does not stop later ones', async () => {
+test('a failed prefetch does not stop another', async () => {
   const { fileCache, get, listNames } = setUpCache();
   get.mockRejectedValueOnce(new Error('Network Error'));
 
@@ -133,13 +133,25 @@ test('clearing deletes stored files and discards running and queued downloads', 
   const { fileCache, get, listNames } = setUpCache();
   await fileCache.getUri('stored');
   const request = holdResponse(get);
-  fileCache.prefetch(['running']);
-  const queuedPrefetch = fileCache.prefetch(['queued']);
+  const prefetch = fileCache.prefetch(['running', 'queued']);
   const respond = await request;
 
   await fileCache.clear();
   respond();
-  await queuedPrefetch;
+  await prefetch;
 
   expect(listNames()).toEqual([]);
+});
+
+test('a pruned image that waits in a prefetch is not requested', async () => {
+  const { fileCache, get, listNames } = setUpCache();
+  const request = holdResponse(get);
+  const prefetch = fileCache.prefetch(['first', 'obsolete', 'last']);
+  const respond = await request;
+
+  await fileCache.prune({ prefix: 'obsolete' });
+  respond();
+  await prefetch;
+
+  expect(listNames()).toEqual(['first', 'last']);
 });

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/navigation-ref';
 import { createErrorReply } from '@test/fakes/api';
 import { createComic } from '@test/fixtures/comic';
 import { getCurrentRoute, pressButton, waitForRoute } from '@test/render-app';
@@ -158,5 +159,14 @@ describe('a canceled comic', () => {
     await pressButton('Panel 2: Caption 2');
 
     expect(screen.getByText('Panel 2 of 4')).toBeOnTheScreen();
+  });
+
+  test('going back from the reader returns to the comic', async () => {
+    await renderViewer(CANCELED_COMIC);
+    await pressButton('Panel 2: Caption 2');
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.getByText('Comic canceled')).toBeOnTheScreen();
   });
 });

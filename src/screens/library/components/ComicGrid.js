@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { COLORS, SPACING } from '@/constants/theme';
@@ -14,14 +15,22 @@ import { isChanging } from '@/utils/comic-status';
 import { CARD_MARGIN, ComicCard, ComicCardSkeleton, LiveComicCard } from './ComicCard';
 
 const COLUMN_COUNT = 2;
+const ANIMATED_CARD_COUNT = 6;
+const STAGGER_MS = 50;
 
 const getComicId = (comic) => comic.id;
 
 // FlashList would otherwise hold the position and leave a new comic above the visible area.
 const SCROLL_ANCHORING = { disabled: true };
 
-function renderComic({ item: comic }) {
-  return isChanging(comic) ? <LiveComicCard comic={comic} /> : <ComicCard comic={comic} />;
+function renderComic({ item: comic, index }) {
+  const Card = isChanging(comic) ? LiveComicCard : ComicCard;
+  const entering = index < ANIMATED_CARD_COUNT ? FadeInDown.delay(index * STAGGER_MS) : undefined;
+  return (
+    <Animated.View entering={entering}>
+      <Card comic={comic} />
+    </Animated.View>
+  );
 }
 
 function NextPageStatus({ query }) {
@@ -57,9 +66,11 @@ export function ComicGrid({ query }) {
     if (error) showError(error);
   }
 
-  function handleEndReached() {
-    // Interrupts a refresh, which would otherwise drop this call, but never an identical request.
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
+  async function handleEndReached() {
+    if (!query.hasNextPage) return;
+    // A query runs one request at a time, so a running refresh has to end first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -23,7 +23,7 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
       <View style={styles.toolIcon}>
         {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} size={22} />}
       </View>
-      <Text variant="badge" color="textSecondary" align="center" numberOfLines={2}>
+      <Text variant="badge" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -31,8 +31,9 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
 }
 
 export function PageControls({ tools, shareImage, shareLink }) {
-  const { width, height } = useWindowDimensions();
-  const isCompact = width < MIN_WIDTH_FOR_LARGE_BUTTONS;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_BUTTONS;
+  const sizeProps = isNarrow ? { isCompact: true, icon: undefined } : {};
 
   return (
     <>
@@ -44,8 +45,8 @@ export function PageControls({ tools, shareImage, shareLink }) {
         </View>
       )}
       <View style={styles.buttons}>
-        <Button variant="secondary" isCompact={isCompact} style={styles.button} {...shareImage} />
-        <Button isCompact={isCompact} style={styles.button} {...shareLink} />
+        <Button variant="secondary" style={styles.button} {...shareImage} {...sizeProps} />
+        <Button style={styles.button} {...shareLink} {...sizeProps} />
       </View>
     </>
   );

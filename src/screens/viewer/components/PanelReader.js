@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/Header';
@@ -11,6 +12,8 @@ import { ReaderLayout } from './ReaderLayout';
 export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
   const { t } = useTranslation();
   const reader = useReaderState(panels, initialSlideIndex);
+  // The system's back action closes the reader before it leaves the comic.
+  usePreventRemove(true, onClose);
 
   return (
     <ReaderLayout

@@ -17,7 +17,9 @@ export function usePanelSwipe({ slideIndex, slideCount, slideWidth, onSelect, on
   const position = useSharedValue(slideIndex);
   const lastIndex = slideCount - 1;
 
-  useEffect(() => position.set(withSpring(slideIndex, SPRING)), [position, slideIndex]);
+  useEffect(() => {
+    position.set(withSpring(slideIndex, SPRING));
+  }, [position, slideIndex]);
 
   const pan = Gesture.Pan()
     .withTestId('panel-swipe')
