@@ -12,8 +12,11 @@ const SAMPLE = { size: 720, maxByteCount: 64_000 };
 const TEMPLATE_THUMBNAIL = { size: 640, maxByteCount: 58_000 };
 const STYLE_THUMBNAIL = { size: 480, maxByteCount: 58_000 };
 
+// The set-up, the turn and the ending.
+const SAMPLE_BEAT_INDEXES = [0, 3, -1];
+
 // A template's look is sampled by that template's story, so those scenes fill two directories.
-function listTemplateImages({ id, defaultStyleId, lookStyleId }) {
+function listTemplateImages({ id, defaultStyleId, lookStyleId, setting, beats }) {
   const { cover, samples } = TEMPLATE_SCENES[id];
   const styleId = lookStyleId ?? defaultStyleId;
   const lookDirectories = lookStyleId ? [`styles/${lookStyleId}`] : [];
@@ -29,7 +32,7 @@ function listTemplateImages({ id, defaultStyleId, lookStyleId }) {
     id,
     scene,
     styleId,
-    sampleIndex: index,
+    description: `${setting}. The characters live this moment: ${beats.at(SAMPLE_BEAT_INDEXES[index])}`,
     files: [`templates/${id}`, ...lookDirectories].map((directory) => ({
       path: `${directory}/sample-${index + 1}.webp`,
       ...SAMPLE,
@@ -43,7 +46,7 @@ function listStyleImages({ id }) {
     id,
     scene,
     styleId: id,
-    sampleIndex: index,
+    description: scene.description,
     files: [
       { path: `styles/${id}/sample-${index + 1}.webp`, ...SAMPLE },
       ...(index === 0 ? [{ path: `styles/${id}/thumbnail.webp`, ...STYLE_THUMBNAIL }] : []),
@@ -51,7 +54,10 @@ function listStyleImages({ id }) {
   }));
 }
 
-/** Every catalog scene, with the files that show it, largest first. `ids` selects a subset. */
+/**
+ * Every catalog scene, with the files that show it, largest first. Samples also have a
+ * `description` for an image model. `ids` selects a subset.
+ */
 export function listCatalogImages(ids = []) {
   const images = [
     ...TEMPLATES.flatMap(listTemplateImages),

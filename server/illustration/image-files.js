@@ -3,15 +3,15 @@ import { dirname, join } from 'node:path';
 
 import sharp from 'sharp';
 
-const WEBP_QUALITIES = [82, 74, 66, 56, 46, 36, 26, 16, 8];
+// Lossless fits only pixel art, which lossy encoding would blur.
+const WEBP_OPTIONS = [
+  { lossless: true, effort: 2 },
+  ...[86, 78, 68, 56, 46, 36, 26, 16, 8].map((quality) => ({ quality, smartSubsample: true })),
+];
 
 async function encodeWebp(image, { path, size, maxByteCount }) {
-  for (const quality of WEBP_QUALITIES) {
-    const webp = await sharp(image)
-      .resize(size, size)
-      .removeAlpha()
-      .webp({ quality, smartSubsample: true })
-      .toBuffer();
+  for (const options of WEBP_OPTIONS) {
+    const webp = await sharp(image).resize(size, size).removeAlpha().webp(options).toBuffer();
     if (webp.length <= maxByteCount) return webp;
   }
   throw new Error(`${path} exceeds ${maxByteCount} bytes at every WebP quality`);

@@ -60,7 +60,7 @@ export const HEADWEAR = {
     drawSymmetric(drawRect([94, -28, 42, 88, 20], '#d9ff1f')),
   ],
   helmet: [
-    drawUnlined(drawEllipse([0, -12, 172, 168], '#b5ecff'), 0.2),
+    drawUnlined(drawEllipse([0, -12, 172, 168], '#b5ecff'), 0.1),
     drawLine(createEllipsePath([0, -12, 172, 168]), '#e6f8ff', 7),
     drawUnlined(drawLine('M-140-50Q-124-120-62-146M-146-20v6', WHITE, 14), 0.8),
     drawSolid('M-104 122Q0 160 104 122V156Q0 200-104 156Z', '#ff7a45'),

@@ -1,6 +1,7 @@
 /** The recurring people of the catalog art. A scene may override any of these traits. */
 export const PEOPLE = {
   maya: {
+    description: 'young Black woman with an afro',
     skinColor: '#a8683f',
     hairstyle: 'afro',
     hairColor: '#2b1a20',
@@ -10,6 +11,7 @@ export const PEOPLE = {
     accentColor: '#fffaf0',
   },
   erin: {
+    description: 'young white woman with long red hair',
     skinColor: '#ffd5b8',
     hairstyle: 'long',
     hairColor: '#d9622b',
@@ -20,6 +22,7 @@ export const PEOPLE = {
     accentColor: '#e6fff8',
   },
   kenji: {
+    description: 'young East Asian man with black hair',
     skinColor: '#f5cba0',
     hairstyle: 'spiky',
     hairColor: '#1f1a33',
@@ -28,6 +31,7 @@ export const PEOPLE = {
     accentColor: '#fffaf0',
   },
   yuna: {
+    description: 'young East Asian woman with dark hair',
     skinColor: '#fcd9b8',
     hairstyle: 'bob',
     hairColor: '#241c3a',
@@ -39,6 +43,7 @@ export const PEOPLE = {
     hasShortSleeves: true,
   },
   omar: {
+    description: 'Middle Eastern man with a short beard',
     skinColor: '#cf9463',
     hairstyle: 'short',
     hairColor: '#33211f',
@@ -48,6 +53,7 @@ export const PEOPLE = {
     accentColor: '#fff0d0',
   },
   priya: {
+    description: 'South Asian woman with a ponytail',
     skinColor: '#c4824f',
     hairstyle: 'ponytail',
     hairColor: '#241626',
@@ -57,6 +63,7 @@ export const PEOPLE = {
     accentColor: '#ffe9a8',
   },
   malik: {
+    description: 'young Black man with a short fade',
     skinColor: '#875030',
     hairstyle: 'fade',
     hairColor: '#1c1418',
@@ -65,6 +72,7 @@ export const PEOPLE = {
     accentColor: '#fffaf0',
   },
   amina: {
+    description: 'woman in a teal hijab',
     skinColor: '#dba273',
     hairstyle: 'hijab',
     hairColor: '#17a398',
@@ -74,6 +82,7 @@ export const PEOPLE = {
     accentColor: '#fff0d0',
   },
   finn: {
+    description: 'white boy with blond hair',
     skinColor: '#ffd9bf',
     hairstyle: 'short',
     hairColor: '#e8b040',
@@ -84,6 +93,7 @@ export const PEOPLE = {
     hasShortSleeves: true,
   },
   rosa: {
+    description: 'older Latina woman with a gray bun and glasses',
     skinColor: '#e6b088',
     hairstyle: 'bun',
     hairColor: '#d6d3e0',
@@ -93,7 +103,18 @@ export const PEOPLE = {
     topColor: '#d9548f',
     accentColor: '#fff0d0',
   },
+  theo: {
+    description: 'young man with curly brown hair and glasses',
+    skinColor: '#d9a070',
+    hairstyle: 'fade',
+    hairColor: '#5c3320',
+    hasGlasses: true,
+    outfit: 'hoodie',
+    topColor: '#3f8fe6',
+    accentColor: '#fffaf0',
+  },
   walter: {
+    description: 'older white man with a gray beard and glasses',
     skinColor: '#f5c4a3',
     hairstyle: 'short',
     hairColor: '#cfccd6',
@@ -104,6 +125,7 @@ export const PEOPLE = {
     accentColor: '#fff0d0',
   },
   zuri: {
+    description: 'Black girl with two hair puffs',
     skinColor: '#965a36',
     hairstyle: 'puffs',
     hairColor: '#24161c',
@@ -114,6 +136,7 @@ export const PEOPLE = {
     hasShortSleeves: true,
   },
   lucia: {
+    description: 'Latina girl with two braids',
     skinColor: '#e0a574',
     hairstyle: 'braids',
     hairColor: '#5c2f1f',
@@ -125,9 +148,22 @@ export const PEOPLE = {
 };
 
 export const PETS = {
-  biscuit: { species: 'dog', furColor: '#eba94f', patchColor: '#a85f2b', collarColor: '#f0384f' },
-  pepper: { species: 'dog', furColor: '#f5f0eb', patchColor: '#4a4258', collarColor: '#00a6fb' },
+  biscuit: {
+    description: 'tan and cream dog with floppy ears',
+    species: 'dog',
+    furColor: '#eba94f',
+    patchColor: '#a85f2b',
+    collarColor: '#f0384f',
+  },
+  pepper: {
+    description: 'white dog with dark ears',
+    species: 'dog',
+    furColor: '#f5f0eb',
+    patchColor: '#4a4258',
+    collarColor: '#00a6fb',
+  },
   ginger: {
+    description: 'orange tabby cat',
     species: 'cat',
     furColor: '#ff9438',
     patchColor: '#d9621f',
@@ -135,6 +171,7 @@ export const PETS = {
     eyeColor: '#4fbf4a',
   },
   smokey: {
+    description: 'gray tabby cat',
     species: 'cat',
     furColor: '#8f94b0',
     patchColor: '#5f6485',

@@ -14,14 +14,14 @@ import { drawEyes } from './eyes.js';
 const DRAGON_RED = '#f0503f';
 const DRAGON_GOLD = '#ffd56b';
 
-export const placeDragon = (placement, expressionName) => (figureStyle) => {
+function drawDragon(expressionName, figureStyle) {
   const expression = EXPRESSIONS[expressionName];
   const features = { ...figureStyle, eyeColor: '#2fd08a', browColor: '#8f1f2f', gaze: [0, 0] };
   const belly = [
     drawEllipse([0, 250, 62, 130], DRAGON_GOLD),
     drawLine('M-50 180h100M-60 226h120M-60 272h120M-50 318h100', '#e09a3f', 5),
   ];
-  return drawAt(placement, [
+  return [
     drawSymmetric([
       drawSolid(
         'M60 170Q130 10 250-50Q350 20 370 170Q310 130 276 196Q220 150 186 230Q130 190 80 250Z',
@@ -48,8 +48,13 @@ export const placeDragon = (placement, expressionName) => (figureStyle) => {
     drawAt([0, -14], drawEyes(expression, features)),
     drawSymmetric(drawEllipse([22, 44, 5, 7], INK)),
     drawAt([0, 76, 1.1], drawMouth(expression.mouth)),
-  ]);
-};
+  ];
+}
+
+export const placeDragon = (placement, expressionName) => ({
+  placement,
+  draw: (figureStyle) => drawDragon(expressionName, figureStyle),
+});
 
 export const drawAlien = (placement, color) =>
   drawAt(placement, [

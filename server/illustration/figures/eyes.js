@@ -11,11 +11,14 @@ import {
 } from '../svg/shapes.js';
 
 const EYE_SHAPES = {
-  round: { width: 23, height: 26, iris: [15, 17], lidWidth: 5 },
+  round: { width: 23, height: 26, iris: [17, 20], lidWidth: 5 },
   glossy: { width: 26, height: 28, iris: [19, 20], lidWidth: 5 },
   anime: { width: 26, height: 28, iris: [18, 26], lidWidth: 8 },
   natural: { width: 23, height: 14, iris: [14, 14.5], lidWidth: 5 },
+  lifelike: { width: 21, height: 11, iris: [11.5, 12], lidWidth: 3.5 },
 };
+
+const EYEBROW_OFFSETS = { natural: -32, lifelike: -25, dot: -32 };
 
 function drawIris([radiusX, radiusY], color) {
   return [
@@ -33,12 +36,17 @@ function drawOpenEye(state, { eyeShape, eyeColor, gaze, hasLashes }, side) {
   const top = state === 'narrow' ? Math.max(10, height * 0.4) : height;
   const lidPath = `M${-width} 2C${-width} ${-top * 1.3} ${width} ${-top * 1.3} ${width} 2`;
   const path = `${lidPath}C${width} ${height * 1.15} ${-width} ${height * 1.15} ${-width} 2Z`;
-  const lashes = hasLashes && drawLine(`M${width - 4} ${-top * 0.4}l13-8`, INK, 5);
+  const lashes =
+    hasLashes && eyeShape !== 'lifelike' && drawLine(`M${width - 4} ${-top * 0.4}l13-8`, INK, 5);
   return [
     drawUnlined(
       drawClipped(path, [
         drawEllipse([0, 0, 44], '#fffdfa'),
-        drawAt([gaze[0] * 7, gaze[1] * 6, state === 'wide' ? 0.76 : 1], drawIris(iris, eyeColor)),
+        drawAt(
+          [gaze[0] * 6, gaze[1] * height * 0.2, state === 'wide' ? 0.76 : 1],
+          drawIris(iris, eyeColor),
+        ),
+        drawUnlined(drawLine(lidPath, INK, 12), 0.18),
       ]),
     ),
     eyeShape === 'round' && drawLine(path, INK, 2.5),
@@ -66,7 +74,7 @@ function drawEye(state, features, side) {
 
 /** Both eyes and eyebrows around the origin, for people and animals alike. */
 export function drawEyes({ eyes, brows: [innerY, outerY] }, features) {
-  const browY = features.eyeShape === 'natural' || features.eyeShape === 'dot' ? -32 : -43;
+  const browY = EYEBROW_OFFSETS[features.eyeShape] ?? -43;
   return [-1, 1].map((side, index) => [
     drawAt([side * 43, 0], drawEye(eyes[index] ?? eyes[0], features, side)),
     drawLine(

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { darkenColor, lightenColor } from '../svg/color.js';
 import {
   createEllipsePath,
+  drawGlow,
   drawLine,
   drawRepeated,
   drawSolid,
@@ -76,6 +77,7 @@ const HAIRSTYLES = {
     front: CENTER_PART,
   },
   hijab: {
+    isFabric: true,
     back: [
       'M0-136C110-136 132-40 124 40C120 100 100 130 120 176Q0 250-120 176C-100 130-120 100-124 40C-132-40-110-136 0-136Z',
     ],
@@ -84,35 +86,56 @@ const HAIRSTYLES = {
   },
 };
 
-function drawSheen(color, isCurly) {
-  const sheenColor = lightenColor(color, 0.3);
-  if (isCurly) {
+const drawCurls = (color) =>
+  drawUnlined(
+    drawRepeated(44, (_, random) =>
+      drawLine(`M${random(-160, 140)} ${random(-200, 60)}q8-12 18-2`, color, 3.5),
+    ),
+    0.55,
+  );
+
+const drawStrands = (color) =>
+  drawRepeated(70, (index, random) => {
+    const x = random(-170, 170);
+    const strandColor = index % 2 ? lightenColor(color, 0.16) : darkenColor(color, 0.35);
     return drawUnlined(
-      drawRepeated(26, (_, random) =>
-        drawLine(`M${random(-150, 130)} ${random(-190, -70)}q8-12 18-2`, sheenColor, 3.5),
+      drawLine(
+        `M${random(-8, 30)} ${random(-175, -130)}C${x * 1.1} -130 ${x} -20 ${x * 1.05} 260`,
+        strandColor,
+        3,
       ),
-      0.6,
+      0.3,
     );
-  }
+  });
+
+// Styles with soft shading get single strands, and the others one graphic highlight.
+function drawTexture({ hairstyle, hairColor }, { softness }) {
+  const { isCurly, isFabric } = HAIRSTYLES[hairstyle];
+  const sheenColor = lightenColor(hairColor, 0.3);
+  if (isCurly) return drawCurls(sheenColor);
+  if (isFabric)
+    return drawLine(
+      'M-104 90Q-50 180 90 136M-96 150Q0 214 100 168M-96-50Q0-150 96-50',
+      darkenColor(hairColor, 0.3),
+      3,
+    );
+  if (softness) return [drawStrands(hairColor), drawGlow([-48, -100, 60, 30], sheenColor, 0.6)];
   return [
     drawUnlined(drawLine('M-78-82Q-62-108-34-114M-16-117h10', sheenColor, 10), 0.85),
-    drawLine('M40-118Q80-96 92-52M22-104Q52-88 66-66', darkenColor(color, 0.35), 2.5),
+    drawLine('M40-118Q80-96 92-52M22-104Q52-88 66-66', darkenColor(hairColor, 0.35), 2.5),
   ];
 }
 
-export function drawBackHair({ hairstyle, hairColor }) {
-  const { back = [], isCurly } = HAIRSTYLES[hairstyle];
-  return back.map((path) =>
-    drawSolid(path, hairColor, { markings: isCurly && drawSheen(hairColor, true) }),
-  );
+export function drawBackHair(person, figureStyle) {
+  const { back = [] } = HAIRSTYLES[person.hairstyle];
+  const markings = drawTexture(person, figureStyle);
+  return back.map((path) => drawSolid(path, person.hairColor, { markings }));
 }
 
-export function drawFrontHair({ hairstyle, hairColor }) {
-  const { front, isCurly, isMerged } = HAIRSTYLES[hairstyle];
-  const hair = drawSolid(front, hairColor, {
-    depth: isMerged ? 0 : 10,
-    markings: drawSheen(hairColor, isCurly),
-  });
+export function drawFrontHair(person, figureStyle) {
+  const { front, isMerged } = HAIRSTYLES[person.hairstyle];
+  const markings = drawTexture(person, figureStyle);
+  const hair = drawSolid(front, person.hairColor, { depth: isMerged ? 0 : 10, markings });
   return isMerged ? drawUnlined(hair) : hair;
 }
 

@@ -5,6 +5,7 @@ import {
   drawGlow,
   drawLine,
   drawPath,
+  drawRect,
   drawSolid,
   drawSymmetric,
   drawUnlined,
@@ -17,6 +18,7 @@ import { drawFrontHair, getFrontHairPath } from './hair.js';
 const ROUND_FACE = 'M0-116C66-116 98-70 98-6C98 70 56 122 0 122S-98 70-98-6C-98-70-66-116 0-116Z';
 const TAPERED_FACE =
   'M0-116C66-116 98-70 97-6C96 50 78 82 26 120Q0 134-26 120C-78 82-96 50-97-6C-98-70-66-116 0-116Z';
+const LIPS = 'M-32 73Q-12 68 0 73Q12 68 32 73C18 104-18 104-32 73Z';
 const BEARD =
   'M-98 10Q-84 56-50 62Q-24 48 0 56Q24 48 50 62Q84 56 98 10C104 96 56 140 0 140S-104 96-98 10Z';
 
@@ -40,11 +42,11 @@ function drawFeatures(person, figureStyle) {
   return drawAt(
     [turn * 15, 0],
     [
-      drawSymmetric(drawGlow([60, 52, 32, 24], '#ff5a66', 0.42)),
+      drawSymmetric(drawGlow([60, 52, 32, 24], '#ff5a66', figureStyle.softness ? 0.26 : 0.42)),
       figureStyle.softness &&
         drawSymmetric(drawGlow([40, 2, 42, 30], darkenColor(skinColor, 0.5), 0.45)),
-      (figureStyle.eyeShape === 'natural' || person.hasBeard) &&
-        drawUnlined(drawEllipse([0, 87, 26, 13], lipColor), person.hasBeard ? 1 : 0.6),
+      person.hasBeard && drawUnlined(drawRect([-38, 68, 76, 30, 15], skinColor)),
+      figureStyle.eyeShape === 'lifelike' && drawUnlined(drawPath(LIPS, lipColor), 0.8),
       drawAt(
         [0, 12],
         [
@@ -67,7 +69,7 @@ function drawFeatures(person, figureStyle) {
 
 export function drawHead(person, figureStyle) {
   const { skinColor, hairColor } = person;
-  const isTapered = ['anime', 'natural'].includes(figureStyle.eyeShape);
+  const isTapered = ['anime', 'natural', 'lifelike'].includes(figureStyle.eyeShape);
   const hairShadow = drawAt([0, 11], drawPath(getFrontHairPath(person), darkenColor(skinColor)));
   return [
     drawSymmetric([
@@ -80,7 +82,7 @@ export function drawHead(person, figureStyle) {
     }),
     person.hasBeard && drawSolid(BEARD, hairColor),
     drawFeatures(person, figureStyle),
-    drawFrontHair(person),
+    drawFrontHair(person, figureStyle),
     HEADWEAR[person.headwear],
   ];
 }

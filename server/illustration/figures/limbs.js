@@ -11,12 +11,12 @@ import {
   drawSolid,
 } from '../svg/shapes.js';
 
-const SHOULDER = [74, 196];
+const SHOULDER = [60, 194];
 const HIP = [42, 420];
 
 // Joints for the limb on the right of the picture. The other limb is its reflection.
 export const ARM_POSES = {
-  rest: { elbow: [124, 300], wrist: [126, 410] },
+  rest: { elbow: [122, 296], wrist: [126, 410] },
   hip: { elbow: [174, 296], wrist: [104, 384], isInFront: true },
   wave: { elbow: [178, 214], wrist: [208, 90], hand: 'open' },
   cheer: { elbow: [166, 116], wrist: [196, -10] },
@@ -26,7 +26,7 @@ export const ARM_POSES = {
   shrug: { elbow: [150, 298], wrist: [228, 246], hand: 'open' },
   hold: { elbow: [140, 318], wrist: [84, 344], isInFront: true },
   chest: { elbow: [130, 316], wrist: [46, 280], isInFront: true },
-  cheek: { elbow: [140, 288], wrist: [106, 150], hand: 'open', isInFront: true },
+  cheek: { elbow: [156, 290], wrist: [112, 128], hand: 'open', isInFront: true },
   hug: { elbow: [180, 204], wrist: [250, 240] },
 };
 
@@ -82,7 +82,7 @@ function drawHand(shape, skinColor) {
 /** Draws the arm from `from` (0 is the shoulder, 1 the wrist) to the hand. */
 export function drawArm({ elbow, wrist, hand }, { skinColor, topColor, hasShortSleeves }, from) {
   const joints = [SHOULDER, elbow, wrist];
-  const sleeveEnd = hasShortSleeves ? 0.36 : 0.95;
+  const sleeveEnd = hasShortSleeves ? 0.36 : 0.99;
   const handAngle = (Math.atan2(wrist[0] - elbow[0], elbow[1] - wrist[1]) * 180) / Math.PI;
   return [
     hasShortSleeves && drawPath(createLimbPath(joints, [28, 20], [from, 1]), skinColor),

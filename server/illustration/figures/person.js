@@ -32,8 +32,8 @@ function drawPerson(person, figureStyle) {
     ARM_POSES[name].isInFront && drawArm(ARM_POSES[name], person, ELBOW_RATIO);
   return [
     person.capeColor && drawCape(person.capeColor),
-    placeOnNeck(drawBackHair(person)),
-    drawPair(legs, (name) => drawLeg(name, person)),
+    placeOnNeck(drawBackHair(person, figureStyle)),
+    !person.isInVehicle && drawPair(legs, (name) => drawLeg(name, person)),
     drawPair(arms, (name) => drawArm(ARM_POSES[name], person, 0)),
     drawTorso(person),
     placeOnNeck(drawHead(person, figureStyle)),
@@ -44,8 +44,14 @@ function drawPerson(person, figureStyle) {
 }
 
 /**
- * Returns a scene element: a function of the figure style. `placement` is `[x, y, scale, rotation]`
- * of the center of the head, and the soles are 740 units below it.
+ * Returns a figure for a scene. `placement` is `[x, y, scale, rotation]` of the center of the head,
+ * and the soles are 740 units below it.
  */
-export const placePerson = (name, placement, traits) => (figureStyle) =>
-  drawAt(placement, drawPerson({ ...PEOPLE[name], ...traits }, figureStyle));
+export function placePerson(name, placement, traits) {
+  const person = { ...PEOPLE[name], ...traits };
+  return {
+    subject: { kind: 'person', description: person.description },
+    placement,
+    draw: (figureStyle) => drawPerson(person, figureStyle),
+  };
+}

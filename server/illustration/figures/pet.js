@@ -87,28 +87,27 @@ function drawCatHead({ furColor, patchColor }, eyes, mouth) {
   ];
 }
 
-/** Like `placePerson`, for a sitting dog or cat whose paws are 372 units below the head's center. */
-export const placePet = (name, placement, traits) => (figureStyle) => {
-  const pet = {
-    eyeColor: '#7a4520',
-    gaze: [0, 0],
-    expression: 'grin',
-    tilt: 0,
-    ...PETS[name],
-    ...traits,
+function drawPet(pet, { eyeShape, headScale }) {
+  const { eyeColor = '#7a4520', gaze = [0, 0], tilt = 0, patchColor: browColor } = pet;
+  const expression = EXPRESSIONS[pet.expression ?? 'grin'];
+  // Narrow human eyes look wrong on an animal.
+  const features = {
+    eyeShape: eyeShape === 'lifelike' ? 'dot' : eyeShape,
+    eyeColor,
+    gaze,
+    browColor,
   };
-  const expression = EXPRESSIONS[pet.expression];
-  const eyes = drawEyes(expression, {
-    ...pet,
-    eyeShape: figureStyle.eyeShape,
-    browColor: pet.patchColor,
-  });
   const drawHead = pet.species === 'dog' ? drawDogHead : drawCatHead;
-  return drawAt(placement, [
-    drawBody(pet),
-    drawAt(
-      [0, 0, figureStyle.headScale, pet.tilt],
-      [drawHead(pet, eyes, expression.mouth), HEADWEAR[pet.headwear]],
-    ),
-  ]);
-};
+  const head = drawHead(pet, drawEyes(expression, features), expression.mouth);
+  return [drawBody(pet), drawAt([0, 0, headScale, tilt], [head, HEADWEAR[pet.headwear]])];
+}
+
+/** Like `placePerson`, for a sitting dog or cat whose paws are 372 units below the head's center. */
+export function placePet(name, placement, traits) {
+  const pet = { ...PETS[name], ...traits };
+  return {
+    subject: { kind: 'pet', description: pet.description },
+    placement,
+    draw: (figureStyle) => drawPet(pet, figureStyle),
+  };
+}

@@ -119,7 +119,7 @@ export function drawTorso(person) {
   return [
     drawSolid(TORSO, topColor, { depth: 20, markings: pattern }),
     drawPath('M-30 90V154Q-26 188 0 188T30 154V90Z', skinColor),
-    drawUnlined(drawPath('M-28 100V134Q0 160 28 146V100Z', darkenColor(skinColor, 0.26))),
+    drawUnlined(drawPath('M-28 100V134Q0 160 28 146V100Z', darkenColor(skinColor, 0.5)), 0.45),
     trim,
   ];
 }

@@ -12,6 +12,8 @@ import {
   readImage,
 } from './image.js';
 
+const CEL_TONE_COUNT = 9;
+
 async function blurAlpha(image, radius) {
   const sigma = Math.max(0.3, radius * getUnitSize(image));
   const alpha = await openImage(image).extractChannel(3).png({ compressionLevel: 0 }).toBuffer();
@@ -58,17 +60,18 @@ export function createRimLight(color, offset) {
 export const smoothPhoto = (image) =>
   readImage(openImage(image).median(1 + 2 * Math.ceil(getUnitSize(image) * 2)));
 
-/** Returns an effect that flattens shading into `levelCount` tones and keeps each hue. */
-export function createCelShading(levelCount) {
-  return (image) =>
-    mapPixels(image, (data, offset) => {
-      const luminance = getLuminance(data, offset) + 0.004;
-      // Equal steps of the square root give dark skin as many tones as light skin.
-      const level = Math.sqrt(luminance) * levelCount;
-      const steppedLevel = Math.floor(level) + clampUnit(((level % 1) - 0.5) * 5 + 0.5);
-      const gain = (steppedLevel / levelCount) ** 1.75 / luminance;
-      for (let index = offset; index < offset + 3; index += 1) data[index] *= gain;
-    });
+/** Flattens shading into a few tones and keeps each hue and the average lightness. */
+export async function applyCelShading(image) {
+  // Stepping a blurred copy gives the tones smooth borders instead of speckles.
+  const blurredImage = await blurImage(image, 4);
+  return mapPixels(image, (data, offset) => {
+    const luminance = getLuminance(blurredImage.data, offset);
+    // Equal steps of the square root give dark skin as many tones as light skin.
+    const level = Math.sqrt(luminance) * CEL_TONE_COUNT;
+    const steppedLevel = Math.floor(level) + clampUnit(((level % 1) - 0.5) * 4 + 0.5);
+    const shift = ((steppedLevel / CEL_TONE_COUNT) ** 2 - luminance) * 255;
+    for (let index = offset; index < offset + 3; index += 1) data[index] += shift;
+  });
 }
 
 /** Returns an effect that inks the pixels that are darker than their surroundings. */
@@ -83,10 +86,3 @@ export function createInkLines(opacity) {
     });
   };
 }
-
-/** Raises dark tones, so that a face in shadow survives a style with solid blacks. */
-export const liftShadows = (image) =>
-  mapPixels(image, (data, offset) => {
-    const gain = (getLuminance(data, offset) + 0.02) ** -0.32;
-    for (let index = offset; index < offset + 3; index += 1) data[index] *= gain;
-  });

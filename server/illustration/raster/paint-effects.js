@@ -31,7 +31,7 @@ export async function applyWatercolor(image) {
     const texture = (washes[index] * 0.55 + blooms[index] * 0.25 + grain[index] * 0.2) / 255;
     const density = 0.45 + texture * 0.95 + edge * 3;
     for (let channel = offset; channel < offset + 3; channel += 1) {
-      const level = 0.1 + (data[channel] / 255) * 0.9;
+      const level = 0.05 + (data[channel] / 255) * 0.95;
       data[channel] = 255 * level * (1 - (1 - level) * (density - 1));
     }
   });

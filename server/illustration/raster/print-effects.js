@@ -2,7 +2,7 @@ import { parseColor } from '../svg/color.js';
 import { clampUnit, getLuminance, getUnitSize, mapPixels, openImage, readImage } from './image.js';
 
 const BAYER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
-const PIXEL_ART_COLUMN_COUNT = 180;
+const PIXEL_ART_COLUMN_COUNT = 144;
 
 // Returns the threshold (0 to 1) of a 45 degree dot screen at a pixel.
 function createDotScreen(image, spacing) {
@@ -18,9 +18,9 @@ export function applyScreentone(image) {
   const getThreshold = createDotScreen(image, 11);
   return mapPixels(image, (data, offset, { x, y }) => {
     const luminance = getLuminance(data, offset);
-    const coverage = clampUnit((0.76 - luminance) * 1.05);
-    const dot = clampUnit((coverage - getThreshold(x, y)) * 5) * 0.62 + coverage * 0.4;
-    data.fill(16 + 239 * clampUnit((luminance - 0.13) * 7) * (1 - dot), offset, offset + 3);
+    const coverage = clampUnit(0.76 - luminance);
+    const dot = clampUnit((coverage - getThreshold(x, y)) * 6 + 0.3) * 0.5 + coverage * 0.7;
+    data.fill(16 + 239 * clampUnit((luminance - 0.11) * 8) * (1 - dot), offset, offset + 3);
   });
 }
 
@@ -42,10 +42,10 @@ export async function applyPixelGrid(image) {
     Math.ceil(length / cellSize),
   );
   const cells = await readImage(
-    openImage(image).resize(columnCount, rowCount, { fit: 'fill' }).sharpen({ sigma: 0.6 }),
+    openImage(image).resize(columnCount, rowCount, { fit: 'fill', kernel: 'nearest' }),
   );
   const ditheredCells = mapPixels(cells, (data, offset, { x, y }) => {
-    const bias = (BAYER_MATRIX[(y % 4) * 4 + (x % 4)] - 7.5) * 0.9;
+    const bias = (BAYER_MATRIX[(y % 4) * 4 + (x % 4)] - 7.5) * 0.55;
     for (let index = offset; index < offset + 3; index += 1) {
       data[index] = Math.round((data[index] + bias) / 25.5) * 25.5;
     }

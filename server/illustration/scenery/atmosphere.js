@@ -72,11 +72,17 @@ export const drawRain = () =>
     0.4,
   );
 
+// The middle band stays clear, so that no piece covers a face.
 export const drawConfetti = () =>
   drawUnlined(
-    drawRepeated(70, (index, random) =>
+    drawRepeated(48, (index, random) =>
       drawAt(
-        [random(0, 1000), random(0, 850), random(0.6, 1.3), random(0, 180)],
+        [
+          random(0, 1000),
+          index % 3 ? random(0, 170) : random(780, 1000),
+          random(0.6, 1.3),
+          random(0, 180),
+        ],
         drawRect([-11, -5, 22, 10, index % 3 ? 1 : 5], getCyclicItem(PARTY_COLORS, index)),
       ),
     ),

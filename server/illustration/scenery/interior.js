@@ -24,10 +24,7 @@ export const drawFloor = (color, y = FLOOR_Y) => [
 ];
 
 export const drawRoom = (wallColor, floorColor) => [
-  drawGradient(
-    [0, 0, 1000, FLOOR_Y],
-    [darkenColor(wallColor, 0.08), lightenColor(wallColor, 0.15)],
-  ),
+  drawGradient([0, 0, 1000, 1000], [darkenColor(wallColor, 0.08), lightenColor(wallColor, 0.15)]),
   drawUnlined(
     drawRepeated(13, (index) => drawRect([index * 80, 0, 36, FLOOR_Y], WHITE)),
     0.1,

@@ -1,8 +1,8 @@
 import { placePerson } from '../figures/person.js';
 import { placePet } from '../figures/pet.js';
-import { drawCloud, drawConfetti } from '../scenery/atmosphere.js';
+import { drawCloud, drawSparkle } from '../scenery/atmosphere.js';
 import { drawFoliage } from '../scenery/nature.js';
-import { drawTrailMap } from '../set-pieces/objects.js';
+import { drawMug, drawTrailMap } from '../set-pieces/objects.js';
 import { INK } from '../svg/color.js';
 import { drawProp } from '../svg/props.js';
 import { drawEllipse, drawGlow } from '../svg/shapes.js';
@@ -16,9 +16,9 @@ export const APP_SCENES = {
     size: 900,
     setting: 'burst',
     elements: [
-      placePerson('omar', [375, 250, 0.8, -4], { expression: 'laugh', arms: ['cheer', 'rest'] }),
-      placePerson('amina', [635, 255, 0.8, 4], { expression: 'grin', arms: ['rest', 'reach'] }),
-      placePerson('maya', [205, 455, 0.92, -7], {
+      placePerson('omar', [370, 215, 0.8, -4], { expression: 'laugh', arms: ['cheer', 'rest'] }),
+      placePerson('amina', [635, 220, 0.8, 4], { expression: 'grin', arms: ['rest', 'reach'] }),
+      placePerson('maya', [195, 465, 0.9, -7], {
         expression: 'cheer',
         arms: ['wave', 'rest'],
         turn: 0.5,
@@ -28,12 +28,12 @@ export const APP_SCENES = {
         arms: ['rest', 'cheer'],
         turn: -0.5,
       }),
-      placePet('biscuit', [500, 480, 1.08], { expression: 'cheer', tilt: -6 }),
-      drawCloud([170, 960, 2.4], '#5a2fb5'),
-      drawCloud([830, 960, 2.4], '#5a2fb5'),
-      drawCloud([500, 980, 2.6], '#431f94'),
+      placePet('biscuit', [500, 500, 1.08], { expression: 'cheer', tilt: -6 }),
+      drawCloud([150, 1010, 2.4], '#5a2fb5'),
+      drawCloud([850, 1010, 2.4], '#5a2fb5'),
+      drawCloud([500, 990, 2.6], '#431f94'),
     ],
-    effects: drawConfetti(),
+    effects: [drawSparkle([110, 170, 56]), drawSparkle([900, 250, 44]), drawSparkle([505, 70, 34])],
   },
   'tour/photo': {
     styleId: 'realistic',
@@ -54,18 +54,17 @@ export const APP_SCENES = {
     size: 560,
     setting: 'mountains',
     elements: [
-      placePerson('maya', [280, 370, 1.15, -3], {
+      placePerson('maya', [260, 390, 1.25, -3], {
         expression: 'grin',
         arms: ['hold', 'hold'],
         turn: 0.6,
         carried: drawTrailMap([0, 310, 0.8, -6]),
       }),
-      placePerson('erin', [660, 370, 1.15, 3], {
+      placePerson('erin', [610, 390, 1.2, -2], {
         expression: 'cheer',
         arms: ['hip', 'point'],
         turn: 1,
       }),
-      placePet('biscuit', [800, 810, 0.85], { tilt: 8 }),
     ],
   },
   'tour/panel-2': {
@@ -73,7 +72,7 @@ export const APP_SCENES = {
     size: 560,
     setting: 'forest',
     elements: [
-      placePerson('maya', [280, 380, 0.76], {
+      placePerson('maya', [300, 380, 0.76], {
         ...HIKER,
         expression: 'worried',
         arms: ['hold', 'hold'],
@@ -88,7 +87,7 @@ export const APP_SCENES = {
         turn: -1,
         tilt: 8,
       }),
-      placePet('biscuit', [500, 740, 0.6], { expression: 'deadpan' }),
+
       drawProp('red-question-mark', [500, 250, 170, 10]),
     ],
   },
@@ -122,10 +121,10 @@ export const APP_SCENES = {
         expression: 'content',
         arms: ['hug', 'chest'],
         tilt: -8,
-        held: [null, ['hot-beverage', 120]],
+        carried: drawMug([20, 262, 1.1]),
       }),
       placePet('biscuit', [505, 620, 1], { expression: 'laugh', tilt: 6 }),
-      drawProp('wood', [500, 990, 240, 40]),
+      drawProp('wood', [500, 1000, 240, 40]),
       drawProp('fire', [500, 890, 230]),
     ],
     effects: drawGlow([500, 900, 420], '#ffb347', 0.4),

@@ -110,20 +110,32 @@ export const drawFoam = (y, color) =>
       drawEllipse([index * 72, y + random(0, 50), random(48, 84)], color),
     ),
   ]) +
-  drawRepeated(18, (_, random) =>
+  drawRepeated(11, (_, random) =>
     drawEllipse([random(0, 1000), random(y + 30, 1000), random(8, 24)], WHITE),
   );
 
 export const drawSplash = (placement, color) =>
-  drawAt(
-    placement,
-    drawRepeated(7, (index, random) =>
-      drawAt(
-        [0, 0, random(0.7, 1.2), index * 24 - 72],
-        drawPath('M0-40C-10-140-50-190-30-230Q0-264 30-230C50-190 10-140 0-40Z', color),
-      ),
+  drawAt(placement, [
+    drawSolid(
+      'M-30 0C-40-70-90-130-160-110C-200-110-190-170-140-170Q-100-168-70-140C-100-200-120-250-76-256C-44-256-40-200-20-180C-20-250-10-300 24-290C56-276 26-220 40-170C70-230 130-250 136-210C136-180 90-170 84-130C140-160 200-130 176-100C150-80 70-130 30 0Z',
+      color,
     ),
-  );
+    [
+      [-205, -190, -50],
+      [-120, -290, -25],
+      [60, -335, 10],
+      [180, -262, 40],
+      [226, -140, 70],
+    ].map(([x, y, angle]) => drawAt([x, y, 1, angle], drawPath('M0 22C-24-14 24-14 0 22Z', color))),
+  ]);
+
+export const drawMug = (placement) =>
+  drawAt(placement, [
+    drawLine('M-14-62q-14-16 0-30t0-26M16-62q-14-16 0-30', WHITE, 6),
+    drawPath('M36-30C90-36 90 36 36 30V14C66 18 66-18 36-14Z', '#fffaf0'),
+    drawRect([-44, -48, 88, 96, 14], '#fffaf0'),
+    drawProp('red-heart', [0, -6, 44]),
+  ]);
 
 export const drawSpeckledEgg = (placement) =>
   drawAt(placement, [

@@ -159,7 +159,7 @@ export const drawNightRooftop = () => [
   drawStars(400),
   drawSun([700, 260, 150], '#e6f6ff'),
   drawUnlined(drawSkyline(560, '#4a2a94', '#ff9ed0')),
-  drawProp('tokyo-tower', [250, 440, 460]),
+  drawProp('tokyo-tower', [450, 420, 460]),
   drawSkyline(701, '#1e1450', '#7fe9ff'),
   drawWaterTower([930, 790, 1.1], '#2f2470'),
   drawNeonSign([20, 500, 76, 240], NEON_COLORS[1]),

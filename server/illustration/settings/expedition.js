@@ -1,4 +1,4 @@
-import { drawCloud, drawRays, drawSky, drawSun } from '../scenery/atmosphere.js';
+import { drawCloud, drawRays, drawSky } from '../scenery/atmosphere.js';
 import {
   drawFoliage,
   drawHills,

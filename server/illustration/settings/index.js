@@ -42,21 +42,3 @@ export const SETTINGS = {
   cockpit: sky.drawCockpit,
   'alien-planet': sky.drawAlienPlanet,
 };
-
-/** The settings of each template, in the order of its story. */
-export const TEMPLATE_SETTING_NAMES = {
-  'best-friends': ['park', 'town', 'burst', 'park'],
-  'mr-and-mrs-lost': ['town', 'country-road', 'forest', 'sea-cliff'],
-  'pet-stories': ['living-room', 'kitchen', 'burst', 'living-room'],
-  'big-adventure': ['living-room', 'jungle', 'forest', 'temple'],
-  'tokyo-detective': ['ramen-shop', 'neon-alley', 'night-rooftop', 'ramen-shop'],
-  'anime-school-stories': ['school', 'school-roof', 'burst', 'festival'],
-  'office-sitcom': ['break-room', 'office', 'break-room', 'evening-office'],
-  'superhero-origin': ['park', 'city-sky', 'burst', 'city'],
-  'birthday-surprise': ['living-room', 'kitchen', 'town', 'party'],
-  'bedtime-story': ['bedroom', 'cloudscape', 'cloudscape', 'bedroom'],
-  'family-trip': ['country-road', 'mountains', 'town', 'beach'],
-  'team-farewell': ['office', 'break-room', 'evening-office', 'forecourt'],
-  'space-crew': ['cockpit', 'space', 'alien-planet', 'cockpit'],
-  'dragon-keepers': ['forest', 'cottage', 'storm-peak', 'cottage'],
-};

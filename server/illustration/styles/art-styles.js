@@ -2,12 +2,11 @@
 // `backdropEffects`, `figureEffects` (drawn figures) and `photoEffects` (cut-out photos) are raster
 // passes on one layer, and `printEffects` run last on all of them.
 import {
-  createCelShading,
+  applyCelShading,
   createHalo,
   createInkLines,
   createOutline,
   createRimLight,
-  liftShadows,
   smoothPhoto,
 } from '../raster/figure-effects.js';
 import { blurImage } from '../raster/image.js';
@@ -59,7 +58,7 @@ const createPaletteMap = (palette, ratio) => (color) =>
   mixColors(color, findNearestColor(color, palette), ratio);
 const createSaturation = (saturation) => createColorGrade('#000000', WHITE, saturation);
 
-const INKED_PHOTO = [smoothPhoto, createInkLines(0.75), createCelShading(7)];
+const INKED_PHOTO = [smoothPhoto, createInkLines(0.75), applyCelShading];
 const STICKER_BORDER = [createOutline(INK, 5), createOutline(WHITE, 13), createHalo(INK, 12, 1.2)];
 const NEON_LIGHTS = [createRimLight('#ff4fb0', -12), createRimLight('#3df0ff', 12)];
 const FIGURE_BRUSH = createBrushEffect({ strokeLength: 14, tolerance: 0.05, variation: 5 });
@@ -69,7 +68,7 @@ const ART_STYLES = {
     backdrop: { lineWidth: 3.2, lineColor: '#2c2147' },
     figure: { lineWidth: 5, eyeShape: 'round' },
     figureEffects: [createOutline(INK, 3)],
-    photoEffects: [...INKED_PHOTO, createSaturation(1.3), createOutline(INK, 7)],
+    photoEffects: [...INKED_PHOTO, createSaturation(1.1), createOutline(INK, 7)],
   },
   anime: {
     backdrop: { shading: 0.14, drawOverlay: drawAnimeOverlay },
@@ -78,20 +77,20 @@ const ART_STYLES = {
     photoEffects: [
       smoothPhoto,
       createInkLines(0.5),
-      createCelShading(6),
+      applyCelShading,
       createRimLight('#fff0f8', 10),
       createOutline('#4a2440', 3),
       createHalo('#fff0f8', 14, 1.2),
     ],
-    printEffects: [createColorGrade('#0c0620', '#fffaff', 1.1)],
+    printEffects: [createColorGrade('#080410', '#fffcff', 1.1)],
   },
   realistic: {
     backdrop: { shading: 0.4, drawOverlay: drawBokehOverlay },
-    backdropEffects: [(image) => blurImage(image, 9), createSaturation(0.8)],
-    figure: { shading: 0.24, softness: 9, eyeShape: 'natural', headScale: 0.84 },
-    figureEffects: [createRimLight('#ffe6b8', -6), createSaturation(0.86)],
+    backdropEffects: [(image) => blurImage(image, 7), createSaturation(1.05)],
+    figure: { shading: 0.32, softness: 9, eyeShape: 'lifelike', headScale: 0.84 },
+    figureEffects: [createRimLight('#ffe6b8', -6), createSaturation(0.94)],
     photoEffects: [createRimLight('#ffe6b8', -5)],
-    printEffects: [createColorGrade('#060c0e', '#fff6e6')],
+    printEffects: [createColorGrade('#020404', '#fffaee')],
   },
   'semi-realistic': {
     backdrop: { shading: 0.3 },
@@ -115,19 +114,19 @@ const ART_STYLES = {
     figureEffects: [createRimLight('#c9ecff', 5), createHalo('#1d0f3a', 18, 0.75)],
     photoEffects: [
       smoothPhoto,
-      liftShadows,
+
       createRimLight('#c9ecff', 12),
       createRimLight('#ffe0b0', -8),
       createHalo('#1d0f3a', 18, 0.75),
     ],
-    printEffects: [createSaturation(1.16)],
+    printEffects: [createSaturation(1.12)],
   },
   streets: {
     backdrop: { lineWidth: 6, drawOverlay: drawStreetsOverlay },
     figure: { lineWidth: 7, rimColor: '#12e3ff', eyeShape: 'round' },
     figureEffects: STICKER_BORDER,
-    photoEffects: [smoothPhoto, createInkLines(0.9), createCelShading(5), ...STICKER_BORDER],
-    printEffects: [createSaturation(1.25)],
+    photoEffects: [smoothPhoto, createInkLines(0.9), applyCelShading, ...STICKER_BORDER],
+    printEffects: [createSaturation(1.12)],
   },
   'manga-ink': {
     backdrop: {
@@ -139,7 +138,7 @@ const ART_STYLES = {
     figureEffects: [createOutline(INK, 2), createOutline(WHITE, 8)],
     photoEffects: [
       smoothPhoto,
-      liftShadows,
+
       createInkLines(0.9),
       createOutline(INK, 4),
       createOutline(WHITE, 8),
@@ -151,13 +150,13 @@ const ART_STYLES = {
     figure: { lineWidth: 4.5, lineColor: '#0a0620', rimColor: '#3df0ff', eyeShape: 'natural' },
     figureEffects: [NEON_LIGHTS[0], createOutline('#0a0620', 3)],
     photoEffects: [...INKED_PHOTO, ...NEON_LIGHTS, createOutline('#0a0620', 5)],
-    printEffects: [createColorGrade('#05021c', '#f8ecff', 1.12)],
+    printEffects: [createColorGrade('#030210', '#fcf6ff', 1.1)],
   },
   'golden-age': {
     backdrop: { lineWidth: 4, mapColor: createPaletteMap(PULP_INKS, 0.6) },
     figure: { lineWidth: 5.5, eyeShape: 'natural', headScale: 0.92 },
     figureEffects: [createOutline(INK, 3)],
-    photoEffects: [...INKED_PHOTO, createSaturation(1.3), createOutline(INK, 6)],
+    photoEffects: [...INKED_PHOTO, createOutline(INK, 6)],
     printEffects: [applyHalftone, createColorGrade('#1c1218', '#fff0c8')],
   },
   storybook: {
@@ -169,7 +168,7 @@ const ART_STYLES = {
       createOutline('#6b4a52', 2),
       createOutline('#fff8ea', 6),
     ],
-    printEffects: [applyWatercolor, createColorGrade('#120c28', '#fffaec')],
+    printEffects: [applyWatercolor, createColorGrade('#180c10', '#fffaec', 1.14)],
   },
   'travel-poster': {
     backdrop: { mapColor: createPaletteMap(POSTER_INKS, 0.72) },
@@ -177,14 +176,14 @@ const ART_STYLES = {
     figureEffects: [createOutline('#fdeccb', 5)],
     photoEffects: [
       smoothPhoto,
-      createCelShading(5),
+      applyCelShading,
       createColorGrade('#0c2a36', '#fff0d4', 1.15),
       createOutline('#fdeccb', 7),
     ],
   },
   'pixel-quest': {
-    backdrop: { lineWidth: 2.5, lineColor: '#241a4a', shading: 0.2 },
-    figure: { lineWidth: 5, eyeShape: 'anime', headScale: 1.1 },
+    backdrop: { shading: 0.25 },
+    figure: { lineWidth: 6, eyeShape: 'anime', headScale: 1.1 },
     figureEffects: [createOutline(INK, 4)],
     photoEffects: [createSaturation(1.2), createOutline(INK, 8)],
     printEffects: [applyPixelGrid],
@@ -195,13 +194,7 @@ const ART_STYLES = {
       mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.35)),
     },
     figure: { lineWidth: 4.2, eyeShape: 'dot', headScale: 1.08 },
-    photoEffects: [
-      smoothPhoto,
-      liftShadows,
-      createInkLines(0.85),
-      createCelShading(5),
-      createOutline(INK, 4),
-    ],
+    photoEffects: [smoothPhoto, createInkLines(0.85), applyCelShading, createOutline(INK, 4)],
     printEffects: [createColorGrade('#141018', '#fcf4e0', 0.92)],
   },
 };

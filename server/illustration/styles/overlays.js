@@ -7,12 +7,13 @@ import {
   drawEllipse,
   drawGlow,
   drawPath,
+  drawRect,
   drawRepeated,
   drawUnlined,
 } from '../svg/shapes.js';
 
 export const drawAnimeOverlay = () => [
-  drawGlow([860, 60, 520], '#fff2f8', 0.7),
+  drawGlow([860, 60, 460], '#fff2f8', 0.5),
   drawUnlined(drawPath('M900-20L120 1000H330ZM920-20L520 1000H640Z', WHITE), 0.13),
   drawUnlined(
     drawRepeated(46, (index, random) =>
@@ -29,7 +30,8 @@ export const drawAnimeOverlay = () => [
 ];
 
 export const drawBokehOverlay = () => [
-  drawGlow([120, 120, 620], '#ffe2a8', 0.6),
+  drawUnlined(drawRect([0, 0, 1000, 1000], '#0c1410'), 0.1),
+  drawGlow([120, 120, 560], '#ffe2a0', 0.6),
   drawRepeated(34, (_, random) =>
     drawUnlined(
       drawEllipse([random(0, 1000), random(0, 620), random(14, 44)], '#fff1c9'),
@@ -38,7 +40,7 @@ export const drawBokehOverlay = () => [
   ),
 ];
 
-export const drawMangaOverlay = () => [drawGlow([500, 500, 420], WHITE, 0.4), drawSpeedLines(INK)];
+export const drawMangaOverlay = () => [drawSpeedLines(INK, 340)];
 
 export const drawStreetsOverlay = () => [
   drawSprayPaint([90, 130, 0.9], '#ff2e93'),

@@ -95,7 +95,7 @@ export const ANIME_SCHOOL_STORIES = {
         placePerson('yuna', [510, 450, 1.05], {
           ...SAILOR,
           expression: 'laugh',
-          arms: ['chest', 'reach'],
+          arms: ['chest', 'hip'],
           tilt: -8,
           held: [['microphone', 130]],
         }),

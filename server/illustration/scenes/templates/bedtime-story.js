@@ -79,8 +79,8 @@ export const BEDTIME_STORY = {
       viewBox: [130, 60, 800, 800],
       elements: [
         drawHeadboard([500, 760, 1.3]),
-        placePerson('finn', [310, 560, 1.2], { ...FINN, expression: 'asleep', tilt: 12 }),
-        placePerson('zuri', [680, 560, 1.2], { ...ZURI, expression: 'asleep', tilt: -12 }),
+        placePerson('finn', [290, 560, 1.12], { ...FINN, expression: 'asleep', tilt: 12 }),
+        placePerson('zuri', [710, 560, 1.12], { ...ZURI, expression: 'asleep', tilt: -12 }),
         drawProp('teddy-bear', [500, 740, 210]),
         drawQuilt([500, 800, 1.3]),
         drawProp('zzz', [470, 230, 170]),

@@ -1,5 +1,4 @@
 import { placePerson } from '../../figures/person.js';
-import { drawRain, drawSparkle } from '../../scenery/atmosphere.js';
 import { drawPicnicBlanket } from '../../set-pieces/objects.js';
 import { drawProp } from '../../svg/props.js';
 
@@ -7,22 +6,21 @@ export const BEST_FRIENDS = {
   cover: {
     setting: 'park',
     elements: [
-      placePerson('maya', [330, 370, 1.25, 5], {
+      placePerson('maya', [320, 380, 1.2, 2], {
         expression: 'laugh',
         arms: ['cheer', 'hug'],
         tilt: 5,
         turn: 0.4,
       }),
-      placePerson('erin', [672, 390, 1.25, -5], {
+      placePerson('erin', [650, 400, 1.2, -3], {
         expression: 'wink',
         arms: ['hip', 'present'],
         tilt: -7,
         turn: -0.4,
         held: [null, ['soft-ice-cream', 150]],
       }),
-      drawProp('goose', [150, 860, -400]),
+      drawProp('goose', [190, 850, -400]),
     ],
-    effects: drawSparkle([510, 170, 44]),
   },
   samples: [
     {
@@ -70,20 +68,19 @@ export const BEST_FRIENDS = {
       elements: [
         placePerson('maya', [230, 400, 1.4, 4], {
           expression: 'content',
-          arms: ['rest', 'chest'],
+          arms: ['chest', 'rest'],
           turn: 1,
-          held: [null, ['cookie', 110]],
+          held: [['cookie', 100]],
         }),
         placePerson('erin', [770, 410, 1.4, -4], {
           expression: 'laugh',
-          arms: ['chest', 'rest'],
+          arms: ['rest', 'chest'],
           turn: -1,
-          held: [['cookie', 110]],
+          held: [null, ['cookie', 100]],
         }),
-        drawProp('goose', [560, 850, 470]),
+        drawProp('goose', [520, 860, 420]),
         drawProp('red-heart', [505, 440, 130, -8]),
       ],
-      effects: drawRain(),
     },
   ],
 };

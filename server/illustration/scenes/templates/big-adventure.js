@@ -13,27 +13,27 @@ const EXPLORER = {
   bottomColor: '#5c7a3f',
   shoeColor: '#8a5a3c',
 };
-const MALIK = { ...EXPLORER, headwear: 'safari-hat' };
+const FINN = { ...EXPLORER, headwear: 'safari-hat' };
 const LUCIA = { ...EXPLORER, topColor: '#ff9a4d', accentColor: '#00a6fb' };
 
 export const BIG_ADVENTURE = {
   cover: {
     setting: 'temple',
     elements: [
-      placePerson('malik', [320, 420, 1.2, -5], {
-        ...MALIK,
+      placePerson('finn', [320, 420, 1.2, -5], {
+        ...FINN,
         expression: 'cheer',
         arms: ['cheer', 'hip'],
         turn: 0.5,
       }),
       placePerson('lucia', [690, 430, 1.2, 4], {
         ...LUCIA,
-        expression: 'determined',
+        expression: 'wink',
         arms: ['hold', 'hold'],
         turn: -0.5,
         carried: drawTrailMap([0, 310, 0.8, -6]),
       }),
-      drawProp('parrot', [830, 230, 210, 8]),
+      drawProp('parrot', [770, 225, 200, 8]),
     ],
   },
   samples: [
@@ -41,7 +41,7 @@ export const BIG_ADVENTURE = {
       setting: 'living-room',
       viewBox: [150, 40, 700, 700],
       elements: [
-        placePerson('malik', [290, 350, 1.35, 5], {
+        placePerson('finn', [290, 350, 1.35, 5], {
           expression: 'surprised',
           arms: ['cheek', 'rest'],
           gaze: [0.7, 1],
@@ -61,8 +61,8 @@ export const BIG_ADVENTURE = {
     {
       setting: 'jungle',
       elements: [
-        placePerson('malik', [330, 450, 0.62, -8], {
-          ...MALIK,
+        placePerson('finn', [330, 450, 0.62, -8], {
+          ...FINN,
           expression: 'panicked',
           arms: ['shrug', 'reach'],
           legs: ['kick', 'stand'],
@@ -85,8 +85,8 @@ export const BIG_ADVENTURE = {
       setting: 'temple',
       viewBox: [200, 40, 600, 600],
       elements: [
-        placePerson('malik', [250, 400, 1.15, 4], {
-          ...MALIK,
+        placePerson('finn', [250, 400, 1.15, 4], {
+          ...FINN,
           expression: 'laugh',
           arms: ['cheer', 'rest'],
         }),

@@ -1,6 +1,6 @@
 import { placeDragon } from '../../figures/creatures.js';
 import { placePerson } from '../../figures/person.js';
-import { drawSparkle } from '../../scenery/atmosphere.js';
+import { drawCloud, drawSparkle } from '../../scenery/atmosphere.js';
 import { drawFoliage } from '../../scenery/nature.js';
 import { drawSpeckledEgg, drawTable } from '../../set-pieces/objects.js';
 import { drawProp } from '../../svg/props.js';
@@ -15,6 +15,7 @@ const RANGER = {
   outfit: 'explorer',
   topColor: '#2fa86b',
   accentColor: '#ffd23f',
+  hasGlasses: false,
   bottomColor: '#7d4e35',
 };
 
@@ -23,16 +24,15 @@ export const DRAGON_KEEPERS = {
     setting: 'cottage',
     elements: [
       placeDragon([500, 270, 1.2], 'cheer'),
-      placePerson('erin', [270, 570, 1.02, -4], {
+      placePerson('erin', [240, 610, 0.98, -4], {
         ...WIZARD,
         expression: 'wink',
-        arms: ['present', 'rest'],
-        held: [['magic-wand', 160]],
+        arms: ['hip', 'hip'],
       }),
-      placePerson('malik', [730, 580, 1.02, 4], {
+      placePerson('theo', [760, 610, 0.98, 4], {
         ...RANGER,
         expression: 'laugh',
-        arms: ['rest', 'cheer'],
+        arms: ['hip', 'hip'],
       }),
     ],
   },
@@ -47,7 +47,7 @@ export const DRAGON_KEEPERS = {
           gaze: [1, 1],
           turn: 1,
         }),
-        placePerson('malik', [750, 430, 1.2, -8], {
+        placePerson('theo', [750, 430, 1.2, -8], {
           ...RANGER,
           expression: 'grin',
           gaze: [-1, 1],
@@ -61,7 +61,7 @@ export const DRAGON_KEEPERS = {
     {
       setting: 'kitchen',
       elements: [
-        placePerson('malik', [770, 400, 1.25, 8], {
+        placePerson('theo', [770, 400, 1.25, 8], {
           ...RANGER,
           expression: 'panicked',
           arms: ['present', 'reach'],
@@ -76,17 +76,19 @@ export const DRAGON_KEEPERS = {
     {
       setting: 'storm-peak',
       elements: [
-        placePerson('erin', [350, 210, 0.62, -14], {
+        placePerson('erin', [290, 250, 0.66, -20], {
           ...WIZARD,
           expression: 'laugh',
           arms: ['cheer', 'rest'],
         }),
-        placePerson('malik', [660, 230, 0.62, 8], {
+        placePerson('theo', [710, 240, 0.66, 16], {
           ...RANGER,
           expression: 'cheer',
           arms: ['rest', 'cheer'],
         }),
-        placeDragon([500, 480, 1.3, -4], 'determined'),
+        placeDragon([500, 480, 1.3, -4], 'cheer'),
+        drawCloud([230, 980, 2.4], '#f0d5f0'),
+        drawCloud([760, 1000, 2.6], '#f7e4f5'),
       ],
     },
   ],

@@ -1,5 +1,5 @@
 import { placePerson } from '../../figures/person.js';
-import { drawFoam, drawSplash, drawWave } from '../../set-pieces/objects.js';
+import { drawFoam, drawWave } from '../../set-pieces/objects.js';
 import { drawCamperBody, drawCamperInterior } from '../../set-pieces/vehicles.js';
 import { drawProp } from '../../svg/props.js';
 
@@ -17,9 +17,14 @@ export const FAMILY_TRIP = {
     elements: [
       drawProp('flamingo', [730, 150, 230]),
       drawCamperInterior([500, 600, 0.92]),
-      placePerson('omar', [310, 450, 0.74], { ...DAD, expression: 'laugh' }),
-      placePerson('priya', [690, 455, 0.72], { ...MOM, expression: 'grin', turn: -0.5 }),
-      placePerson('lucia', [500, 490, 0.62], { expression: 'cheer' }),
+      placePerson('omar', [300, 445, 0.82], { isInVehicle: true, ...DAD, expression: 'laugh' }),
+      placePerson('priya', [695, 465, 0.8], {
+        isInVehicle: true,
+        ...MOM,
+        expression: 'grin',
+        turn: -0.5,
+      }),
+      placePerson('lucia', [495, 490, 0.72], { isInVehicle: true, expression: 'cheer' }),
       drawCamperBody([500, 600, 0.92]),
     ],
   },
@@ -29,7 +34,7 @@ export const FAMILY_TRIP = {
       elements: [
         placePerson('omar', [230, 440, 0.7], { ...DAD, expression: 'grin', arms: ['wave', 'hug'] }),
         placePerson('priya', [450, 455, 0.68], { ...MOM, expression: 'surprised', turn: 1 }),
-        placePerson('lucia', [340, 640, 0.5], { expression: 'laugh', arms: ['cheer', 'cheer'] }),
+        placePerson('lucia', [340, 640, 0.5], { expression: 'laugh', arms: ['hip', 'hip'] }),
         drawProp('goat', [790, 760, 540]),
       ],
     },
@@ -58,7 +63,8 @@ export const FAMILY_TRIP = {
     {
       setting: 'beach',
       elements: [
-        drawSplash([500, 640, 2.2], '#6cc0b3'),
+        drawProp('sweat-droplets', [880, 170, -190, -20]),
+        drawProp('tropical-fish', [540, 170, 190, 20]),
         placePerson('omar', [260, 400, 1.15, -8], {
           ...DAD,
           expression: 'laugh',

@@ -10,7 +10,7 @@ export const MR_AND_MRS_LOST = {
     elements: [
       placePerson('omar', [340, 380, 1.15], {
         expression: 'grin',
-        arms: ['point', 'hold'],
+        arms: ['wave', 'hold'],
         gaze: [-1, 0],
         turn: -0.8,
         tilt: -4,
@@ -31,8 +31,13 @@ export const MR_AND_MRS_LOST = {
     {
       setting: 'town',
       elements: [
-        placePerson('omar', [390, 450, 0.76], { expression: 'wink', arms: ['wave', 'hold'] }),
+        placePerson('omar', [390, 450, 0.76], {
+          isInVehicle: true,
+          expression: 'wink',
+          arms: ['wave', 'hold'],
+        }),
         placePerson('erin', [610, 462, 0.74], {
+          isInVehicle: true,
           expression: 'laugh',
           arms: ['hold', 'cheer'],
           headwear: 'sun-hat',

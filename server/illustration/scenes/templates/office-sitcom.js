@@ -1,6 +1,6 @@
 import { placePerson } from '../../figures/person.js';
 import { drawCloud } from '../../scenery/atmosphere.js';
-import { drawFoam, drawSplash, drawTable } from '../../set-pieces/objects.js';
+import { drawFoam, drawMug, drawSplash, drawTable } from '../../set-pieces/objects.js';
 import { drawProp } from '../../svg/props.js';
 
 const SHIRT = {
@@ -22,7 +22,7 @@ export const OFFICE_SITCOM = {
         arms: ['reach', 'cheek'],
         turn: 0.6,
       }),
-      placePerson('malik', [775, 430, 1.02, 3], {
+      placePerson('theo', [775, 430, 1.02, 3], {
         ...SHIRT,
         topColor: '#ffd66b',
         accentColor: '#2f7fd9',
@@ -33,7 +33,7 @@ export const OFFICE_SITCOM = {
       placePerson('amina', [510, 470, 1.2], {
         expression: 'deadpan',
         arms: ['rest', 'chest'],
-        held: [null, ['hot-beverage', 130]],
+        carried: drawMug([20, 262, 1.1]),
       }),
       drawTable(890, '#e0a566'),
       drawProp('laptop', [210, 830, 250]),
@@ -54,9 +54,8 @@ export const OFFICE_SITCOM = {
         }),
         placePerson('amina', [530, 470, 1], {
           expression: 'sad',
-          arms: ['rest', 'present'],
+          arms: ['rest', 'shrug'],
           turn: 1,
-          held: [null, ['teacup-without-handle', 110]],
         }),
         drawCloud([850, 170, 0.8], '#6a6480'),
         drawProp('high-voltage', [740, 270, 120, -20]),
@@ -64,10 +63,10 @@ export const OFFICE_SITCOM = {
     },
     {
       setting: 'break-room',
-      viewBox: [300, 100, 700, 700],
+      viewBox: [250, 40, 750, 750],
       elements: [
-        drawSplash([790, 330, 1.3], '#b5733f'),
-        placePerson('malik', [190, 470, 1.1, -14], {
+        drawSplash([800, 270, 0.85], '#b5733f'),
+        placePerson('theo', [190, 470, 1.1, -14], {
           ...SHIRT,
           topColor: '#ffd66b',
           hasGlasses: false,
@@ -102,7 +101,7 @@ export const OFFICE_SITCOM = {
           ...CLIENT,
           expression: 'content',
           arms: ['hip', 'chest'],
-          held: [null, ['hot-beverage', 130]],
+          carried: drawMug([20, 262, 1.1]),
         }),
         drawFoam(920, '#ecc99a'),
       ],

@@ -41,15 +41,15 @@ export const PET_STORIES = {
       ],
     },
     {
-      setting: 'living-room',
-      viewBox: [100, 60, 800, 800],
+      setting: 'kitchen',
+      viewBox: [100, 0, 680, 680],
       elements: [
         placePet('biscuit', [310, 440, 1.45], { expression: 'laugh', tilt: 8 }),
         placePet('smokey', [720, 480, 1.35], { expression: 'deadpan' }),
         drawFoam(760, '#e6f6ff'),
         drawTable(900, '#3fc4e6'),
         drawProp('bubbles', [520, 200, 200]),
-        drawProp('duck', [520, 760, 190]),
+        drawProp('sponge', [520, 770, 170, -12]),
       ],
     },
   ],

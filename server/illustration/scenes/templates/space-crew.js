@@ -20,8 +20,8 @@ export const SPACE_CREW = {
   cover: {
     setting: 'space',
     elements: [
-      drawRocket([520, 170, 0.42, 58]),
-      placePerson('malik', [310, 410, 1.05, -10], {
+      drawRocket([560, 130, 0.36, 62]),
+      placePerson('malik', [310, 430, 1.05, -10], {
         ...ASTRONAUT,
         expression: 'cheer',
         arms: ['wave', 'rest'],
@@ -84,7 +84,19 @@ export const SPACE_CREW = {
     {
       setting: 'space',
       elements: [
-        drawRocket([640, 360, 1.15, 40]),
+        placePerson('yuna', [560, 130, 0.52, -12], {
+          ...ASTRONAUT,
+          expression: 'laugh',
+          arms: ['cheer', 'cheer'],
+          isInVehicle: true,
+        }),
+        placePerson('malik', [400, 260, 0.52, -24], {
+          ...ASTRONAUT,
+          expression: 'panicked',
+          arms: ['reach', 'hip'],
+          isInVehicle: true,
+        }),
+        drawRocket([620, 420, 1.25, 54]),
         drawCloud([330, 760, 1.5, -20], '#b5f78f'),
         drawAlien([210, 810, 1.25, -8], '#7fe65c'),
         drawProp('cup-with-straw', [410, 760, 190, 16]),

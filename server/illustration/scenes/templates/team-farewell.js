@@ -1,6 +1,6 @@
 import { placePerson } from '../../figures/person.js';
 import { drawConfetti } from '../../scenery/atmosphere.js';
-import { drawMovingBox, drawTable } from '../../set-pieces/objects.js';
+import { drawMovingBox, drawMug, drawTable } from '../../set-pieces/objects.js';
 import { drawProp } from '../../svg/props.js';
 
 const LEAVER = { outfit: 'suit', topColor: '#2f7fd9', accentColor: '#ffd23f' };
@@ -31,7 +31,7 @@ export const TEAM_FAREWELL = {
           arms: ['rest', 'chest'],
           gaze: [0.6, 1],
           tilt: 7,
-          held: [null, ['hot-beverage', 130]],
+          carried: drawMug([20, 262, 1.1]),
         }),
         drawTable(910, '#e0a566'),
         drawMovingBox([780, 790, 1.4]),
@@ -59,9 +59,9 @@ export const TEAM_FAREWELL = {
         }),
         placePerson('kenji', [730, 530, 0.72], {
           expression: 'wink',
-          arms: ['rest', 'present'],
+          arms: ['rest', 'chest'],
           turn: -1,
-          held: [null, ['bouquet', 220]],
+          held: [null, ['bouquet', 190]],
         }),
         placePerson('malik', [520, 560, 0.95], {
           ...LEAVER,
