@@ -1,3 +1,4 @@
+import { AppError } from '@/services/api/errors';
 import { createPhotoSource } from '@/services/photo-source';
 
 const openCache = () => caches.open('draft');
@@ -27,9 +28,20 @@ const browserPhotoStore = {
   },
 };
 
+/** A browser has no photo permissions, so `setPermissionGranted(false)` simulates a refusal. */
 export function createBrowserPhotoSource() {
+  const photoSource = createPhotoSource(browserPhotoStore);
+  let isPermissionGranted = true;
+
   return {
-    ...createPhotoSource(browserPhotoStore),
+    ...photoSource,
+    async pickPhoto(method) {
+      if (isPermissionGranted) return photoSource.pickPhoto(method);
+      throw new AppError('permission_denied', `Permission for ${method} was denied.`);
+    },
     openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    setPermissionGranted(isGranted) {
+      isPermissionGranted = isGranted;
+    },
   };
 }

@@ -1,16 +1,15 @@
-import { useSelector } from '@legendapp/state/react';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { navigationRef } from '@/navigation/navigation-ref';
-import { draft$, setDraftPhoto } from '@/state/draft';
+import { setDraftPhoto, useDraft } from '@/state/draft';
 
 /** Deletes a photo when it leaves the draft, and recovers one that Android interrupted. */
 export function useDraftPhotoLifecycle() {
   const { photoSource } = useServices();
   const { showError } = useToast();
-  const fileName = useSelector(() => draft$.photo.get()?.fileName);
+  const fileName = useDraft().photo?.fileName;
 
   useEffect(() => {
     // A failed deletion is repeated at the next change or launch.

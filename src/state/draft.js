@@ -21,6 +21,7 @@ const createEmptyDraft = () => ({
   captionLang: null,
   panelCount: limits.panelCounts[0],
   lastRequest: null,
+  revision: 0,
 });
 
 export const draft$ = observable(createEmptyDraft());
@@ -28,7 +29,8 @@ export const draft$ = observable(createEmptyDraft());
 export const useDraft = () => useSelector(draft$);
 
 function saveDraft(draft) {
-  draft$.set(draft);
+  // Legend-State's deep comparison misses a change from null to [], but sees the new revision.
+  draft$.set({ ...draft, revision: draft$.peek().revision + 1 });
   // After a failed write the draft still works from memory, and the next change writes it again.
   AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: DRAFT_VERSION, draft })).catch(
     () => {},

@@ -9,8 +9,8 @@ import { normalizeText } from '@/utils/text';
 const MANUAL_BOX_SIZE = 0.28;
 
 // A person's box that is taller than this, relative to its width, holds a body and not a face.
-const BODY_BOX_RATIO = 1.6;
-const FACE_CROP_SCALE = 1.5;
+const BODY_BOX_RATIO = 2;
+const FACE_CROP_SCALE = 1.45;
 
 const clamp = (value, max) => Math.min(Math.max(value, 0), max);
 
@@ -69,9 +69,11 @@ export function getFaceCrop({ kind, boundingBox, isManual }, photo) {
   const width = boundingBox.width * photo.width;
   const height = boundingBox.height * photo.height;
   const isFaceBox = kind === 'person' && !isManual && height / width < BODY_BOX_RATIO;
-  const idealSize = isFaceBox ? height * FACE_CROP_SCALE : Math.min(width, height);
+  const idealSize = isFaceBox ? height * FACE_CROP_SCALE : width;
   const size = Math.min(idealSize, photo.width, photo.height);
   const left = boundingBox.x * photo.width + (width - size) / 2;
-  const top = boundingBox.y * photo.height + (isFaceBox ? (height - size) / 2 : 0);
+  // In a tall body box the head is at the top.
+  const topOffset = (height - size) / 2;
+  const top = boundingBox.y * photo.height + (isFaceBox ? topOffset : Math.min(topOffset, 0));
   return { left: clamp(left, photo.width - size), top: clamp(top, photo.height - size), size };
 }

@@ -26,15 +26,18 @@ function RenderingHeader() {
 
 function LiveRender({ comic, isLive }) {
   const scrollRef = useRef(null);
+  const viewportHeight = useRef(0);
   const isMotionReduced = useReducedMotion();
   const { data: languages = [] } = useCaptionLanguagesQuery();
   const isRightToLeft = languages.some(
     (language) => language.code === comic.captionLang && language.isRightToLeft,
   );
 
-  // The previous row stays in view, because it holds the panel that has just arrived.
-  const scrollToRow = ({ y, height }) =>
-    scrollRef.current.scrollTo({ y: Math.max(y - height, 0), animated: !isMotionReduced });
+  // The row goes to the bottom edge, which leaves the most room for the panel that just arrived.
+  function scrollToRow({ y, height }) {
+    const offset = Math.min(y, y + height + SPACING.xxl - viewportHeight.current);
+    scrollRef.current.scrollTo({ y: Math.max(offset, 0), animated: !isMotionReduced });
+  }
 
   const header = (
     <>
@@ -46,6 +49,7 @@ function LiveRender({ comic, isLive }) {
   return (
     <Screen
       ref={scrollRef}
+      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
       header={header}
       footer={<RenderingFooter comic={comic} isLive={isLive} />}
     >

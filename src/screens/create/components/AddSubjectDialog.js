@@ -14,9 +14,10 @@ import { DraftPhoto } from './DraftPhoto';
 const ROWS = { top: 1 / 6, middle: 1 / 2, bottom: 5 / 6 };
 const COLUMNS = { left: 1 / 6, center: 1 / 2, right: 5 / 6 };
 
-// Keeps every cell a full touch target, and the buttons on screen.
-const MIN_ASPECT_RATIO = 1.1;
-const MAX_ASPECT_RATIO = 1.7;
+// These keep every cell a full touch target, and the buttons on screen.
+const MAX_GRID_HEIGHT = 210;
+const MIN_ASPECT_RATIO = 0.65;
+const MAX_ASPECT_RATIO = 1.8;
 
 /** Adds a subject by one of nine named positions, for people who cannot aim at the photo. */
 export function AddSubjectDialog({ photo, onAdd, onClose }) {
@@ -34,7 +35,10 @@ export function AddSubjectDialog({ photo, onAdd, onClose }) {
 
   return (
     <Dialog title={t('add.title')} message={t('add.message')} onDismiss={onClose}>
-      <View role="radiogroup" style={[styles.grid, { aspectRatio }]}>
+      <View
+        role="radiogroup"
+        style={[styles.grid, { aspectRatio, maxWidth: MAX_GRID_HEIGHT * aspectRatio }]}
+      >
         <DraftPhoto photo={photo} contentFit="fill" style={StyleSheet.absoluteFill} />
         {Object.entries(ROWS).map(([row, y]) => (
           <View key={row} style={styles.row}>
@@ -77,7 +81,7 @@ export function AddSubjectDialog({ photo, onAdd, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { overflow: 'hidden', borderRadius: RADII.sm },
+  grid: { width: '100%', alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.sm },
   row: { flex: 1, flexDirection: 'row' },
   cell: {
     flex: 1,

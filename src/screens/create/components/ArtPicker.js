@@ -9,7 +9,7 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { HorizontalList } from './HorizontalList';
 
-export const TILE_SIZE = 132;
+export const TILE_SIZE = 124;
 const GAP = SPACING.sm;
 
 function ArtTile({ option, isSelected, onPress }) {

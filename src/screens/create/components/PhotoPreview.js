@@ -10,23 +10,23 @@ import { DraftPhoto } from './DraftPhoto';
 import { SubjectBox } from './SubjectBox';
 import { ViewfinderCorners } from './ViewfinderCorners';
 
-const CARD_HEIGHT_FRACTION = 0.44;
+const MAX_HEIGHT_FRACTION = 0.44;
 const BACKDROP_BLUR_RADIUS = 30;
 const SCAN_COLORS = [`${COLORS.accent}00`, `${COLORS.accent}66`, COLORS.accent];
 const SCAN_LOCATIONS = [0, 0.96, 1];
 
-function usePreviewLayout(photo) {
+function usePreviewSize(photo) {
   const window = useWindowDimensions();
-  const cardWidth = window.width - 2 * SPACING.gutter;
-  const cardHeight = window.height * CARD_HEIGHT_FRACTION;
-  const scale = Math.min(cardWidth / photo.width, cardHeight / photo.height);
-  return { cardHeight, size: { width: photo.width * scale, height: photo.height * scale } };
+  const maxWidth = window.width - 2 * SPACING.gutter;
+  const maxHeight = window.height * MAX_HEIGHT_FRACTION;
+  const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
+  return { width: photo.width * scale, height: photo.height * scale };
 }
 
 /** The whole photo with its subjects. `onPressPoint` gets a point in fractions of the photo. */
 export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
   const { t } = useTranslation('create');
-  const { cardHeight, size } = usePreviewLayout(photo);
+  const size = usePreviewSize(photo);
   const touchPoint = useRef(null);
   const keptSubjects = listKeptSubjects(subjects);
 
@@ -35,7 +35,7 @@ export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
   }
 
   return (
-    <View style={[styles.card, { height: cardHeight }]}>
+    <View style={styles.card}>
       <DraftPhoto
         photo={photo}
         blurRadius={BACKDROP_BLUR_RADIUS}
@@ -73,7 +73,6 @@ export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.xl,
     backgroundColor: COLORS.surface,

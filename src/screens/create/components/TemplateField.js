@@ -31,7 +31,7 @@ export function TemplateField({ control }) {
 
   function selectTemplate(id) {
     if (id === field.value) return;
-    if (isTemplateStyle(draft$.styleId.peek(), selectedTemplate)) updateDraft({ styleId: null });
+    if (isTemplateStyle(draft$.peek().styleId, selectedTemplate)) updateDraft({ styleId: null });
     field.onChange(id);
   }
 

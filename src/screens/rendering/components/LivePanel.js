@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.ink,
     backgroundColor: COLORS.captionBand,
   },
-  caption: { fontSize: 12, lineHeight: 15 },
+  caption: { fontSize: 11, lineHeight: 14 },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   centered: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   activeArt: { backgroundColor: COLORS.primaryTint },
