@@ -8,7 +8,7 @@ import { createCatalogArtRouter, createCatalogRouter } from './catalog/routes.js
 import { createComicsRouter } from './comics/routes.js';
 import { OPENAPI_PATH, PHOTO_LIMITS } from './infrastructure/api-contract.js';
 import { ApiError } from './infrastructure/api-error.js';
-import { convertMultipartError, createErrorHandler } from './infrastructure/error-handler.js';
+import { correctValidatorError, createErrorHandler } from './infrastructure/error-handler.js';
 import { normalizeTextFields } from './infrastructure/normalize-text.js';
 import { createRequestLogger } from './infrastructure/request-logger.js';
 import { createNotificationsRouter } from './notifications/routes.js';
@@ -43,7 +43,7 @@ export function createHttpApp(context, { middleware = [], validateResponses = fa
     next();
   });
   app.use(express.json({ limit: '64kb' }), express.urlencoded({ limit: '16kb' }));
-  app.use(normalizeTextFields, createValidator(context, validateResponses), convertMultipartError);
+  app.use(normalizeTextFields, createValidator(context, validateResponses), correctValidatorError);
 
   app.get('/health', async (request, response) => {
     await database.raw('select 1');

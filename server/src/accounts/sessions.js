@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { ApiError } from '../infrastructure/api-error.js';
 import { hashToken } from './secret-hashing.js';
 import { findActiveSession, insertSession, renewSession } from './session-repository.js';
 
@@ -23,15 +22,14 @@ export function getBearerToken(request) {
 }
 
 /** The validator's security handler. Sets `request.userId` and `request.sessionTokenHash`. */
-export function createBearerTokenHandler({ database, logger }) {
+export function createBearerTokenHandler({ database }) {
   return async function authenticateRequest(request) {
     const token = getBearerToken(request);
     if (!token) return false;
     const tokenHash = hashToken(token);
     const session = await resumeSession(database, tokenHash).catch((error) => {
-      logger.error({ error }, 'Session lookup failed');
-      // The validator turns an error without a status into 401, which signs the user out.
-      throw new ApiError(500, 'internal_error', 'Session lookup failed.');
+      // The validator replaces a thrown error with 401, which would sign the user out.
+      request.sessionLookupError = error;
     });
     if (!session) return false;
     request.userId = session.userId;

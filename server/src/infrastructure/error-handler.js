@@ -21,8 +21,9 @@ function convertToApiError(error) {
   return new ApiError(500, 'internal_error', 'The server failed. Retry the request.');
 }
 
-/** The validator reports a truncated or malformed multipart body as its own failure. */
-export function convertMultipartError(error, request, response, next) {
+/** The validator reports a failed session lookup as 401, and a malformed multipart body as 500. */
+export function correctValidatorError(error, request, response, next) {
+  if (request.sessionLookupError) return next(request.sessionLookupError);
   const isMalformedUpload =
     request.is('multipart') && error instanceof validatorErrors.InternalServerError;
   next(isMalformedUpload ? new ApiError(400, 'invalid_request', error.message) : error);

@@ -69,13 +69,16 @@ describe('a session', () => {
     expect(await selectSessions(user)).toEqual(sessionsBefore);
   });
 
-  it('gives 500 and not 401 when the database query fails', async () => {
+  it.each([
+    ['a JSON request', (request) => request.get('/account')],
+    ['an upload', (request) => request.post('/photos').attach('photo', Buffer.alloc(1), 'a.jpg')],
+  ])('gives %s a 500 when the database query fails', async (_, sendRequest) => {
     const user = await server.signUp();
     const { database } = server.context;
     await database.raw('alter table sessions rename to unavailable_sessions');
     onTestFinished(() => database.raw('alter table unavailable_sessions rename to sessions'));
 
-    const response = await user.request.get('/account');
+    const response = await sendRequest(user.request);
 
     expect(response).toMatchObject(createErrorResponse(500, 'internal_error'));
   });
