@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
@@ -22,6 +23,7 @@ export function createSemaphore({ databaseUrl, permitCount, logger }) {
   const pool = new pg.Pool({ connectionString: databaseUrl, max: permitCount + 1 });
   const logError = (error) => logger.warn({ error }, 'Semaphore connection failed');
   pool.on('error', logError).on('connect', (client) => client.on('error', logError));
+  const busyClients = new Set();
 
   async function acquirePermit(client, signal) {
     await client.query('select pg_advisory_lock($1)', [QUEUE_LOCK_KEY]);
@@ -31,20 +33,30 @@ export function createSemaphore({ databaseUrl, permitCount, logger }) {
     await client.query('select pg_advisory_unlock($1)', [QUEUE_LOCK_KEY]);
   }
 
+  async function runInTurn(callback, signal) {
+    const client = await pool.connect();
+    busyClients.add(client);
+    try {
+      await acquirePermit(client, signal);
+      signal.throwIfAborted();
+      return await callback();
+    } finally {
+      busyClients.delete(client);
+      // Releasing with an error closes the connection, which also frees its locks.
+      await client.query('select pg_advisory_unlock_all()').then(
+        () => client.release(),
+        (error) => client.release(error),
+      );
+    }
+  }
+
   return {
+    /** Rejects as soon as `signal` aborts. The queued lock request is later released unused. */
     async runWithPermit(callback, signal) {
-      const client = await pool.connect();
-      try {
-        await acquirePermit(client, signal);
-        return await callback();
-      } finally {
-        // Releasing with an error closes the connection, which also frees its locks.
-        await client.query('select pg_advisory_unlock_all()').then(
-          () => client.release(),
-          (error) => client.release(error),
-        );
-      }
+      signal.throwIfAborted();
+      const aborting = once(signal, 'abort').then(() => signal.throwIfAborted());
+      return Promise.race([runInTurn(callback, signal), aborting]);
     },
-    close: () => pool.end(),
+    close: () => Promise.all([pool.end(), ...Array.from(busyClients, (client) => client.end())]),
   };
 }
