@@ -6,12 +6,13 @@ import { getPanelAspectRatio } from '../page-composition/page-layout.js';
 import { drawPanel } from '../prompts/draw-panel.js';
 import { reviewPanel } from '../prompts/review-panel.js';
 
-// A 500 can mean an outage or this one request. It is an outage until it has lasted about 10 s.
-const SERVER_ERROR_JOB_ATTEMPTS = 3;
+// A 500 from the image model, or an invalid review, can mean an outage or this one request.
+// It counts as an outage until it has lasted about 10 s.
+const AMBIGUOUS_ERROR_JOB_ATTEMPTS = 3;
 
 function isFailedAttempt(error, attemptNumber) {
   if (error instanceof ModelResponseError || error instanceof ModelRefusalError) return true;
-  return error.status === 500 && attemptNumber >= SERVER_ERROR_JOB_ATTEMPTS;
+  return error.status === 500 && attemptNumber >= AMBIGUOUS_ERROR_JOB_ATTEMPTS;
 }
 
 /** Returns the image, or undefined when the model gave none. Throws on an outage. */
@@ -31,6 +32,18 @@ async function drawImage(context, { comic, signal, attemptNumber }, { panel, ref
   } catch (error) {
     if (!isFailedAttempt(error, attemptNumber)) throw error;
     context.logger.warn({ error, comicId: comic.id, index: panel.index }, 'Panel attempt failed');
+    return undefined;
+  }
+}
+
+/** Returns the review, or undefined when it keeps failing for this image. Throws on an outage. */
+async function reviewImage(context, { comic, signal, attemptNumber }, { image, panel, subjects }) {
+  try {
+    return await reviewPanel(context.storyModel, { image, panel: panel.script, subjects, signal });
+  } catch (error) {
+    const isInvalidReply = error instanceof ModelResponseError;
+    if (!isInvalidReply || attemptNumber < AMBIGUOUS_ERROR_JOB_ATTEMPTS) throw error;
+    context.logger.warn({ error, comicId: comic.id, index: panel.index }, 'Panel review failed');
     return undefined;
   }
 }
@@ -56,12 +69,7 @@ export async function runPanelAttempt(context, job, { panel, references }) {
   if (!image) return {};
 
   const storing = storedKey ?? storeUnreviewedImage(context, job, image);
-  const reviewing = reviewPanel(context.storyModel, {
-    image,
-    panel: panel.script,
-    subjects: references.subjects,
-    signal: job.signal,
-  });
+  const reviewing = reviewImage(context, job, { image, panel, subjects: references.subjects });
   // Neither failure may end the job while the other operation is still running.
   await Promise.allSettled([storing, reviewing]);
   return { imageKey: await storing, review: await reviewing };

@@ -61,3 +61,14 @@ test('a server error on one panel does not fail the later ones', async () => {
 
   expect(listPanelStatuses(comic)).toEqual(['done', 'failed', 'done', 'done']);
 });
+
+test('an invalid review of one panel does not fail the later ones', async () => {
+  const comic = await renderDuringOutage({
+    task: 'review',
+    skip: 1,
+    times: 12,
+    action: 'truncated-json',
+  });
+
+  expect(listPanelStatuses(comic)).toEqual(['done', 'failed', 'done', 'done']);
+});
