@@ -9,13 +9,14 @@ import { failComic, hasTooManyFailedPanels } from './settle-comic.js';
 
 export const MAX_PANEL_ATTEMPTS = 2;
 
-async function storeThumbnail({ storage }, comic, imageKey) {
+async function saveThumbnail({ storage }, transaction, { comic, imageKey }) {
   const content = await createThumbnail(await storage.readFile(imageKey));
-  return writeComicImage(storage, comic, { name: 'thumbnail', content });
+  const thumbnailImageKey = await writeComicImage(storage, comic, { name: 'thumbnail', content });
+  await updateComic(transaction, comic.id, { thumbnailImageKey });
 }
 
 /** A panel is done when any attempt gave a safe image, even one with a poor likeness. */
-async function settlePanel(context, transaction, { comic, index, imageKey }) {
+async function settlePanel(transaction, { comic, index, imageKey }) {
   await updatePanel(
     transaction,
     { comicId: comic.id, index },
@@ -25,11 +26,7 @@ async function settlePanel(context, transaction, { comic, index, imageKey }) {
       finishedAt: transaction.fn.now(),
     },
   );
-  const needsThumbnail = imageKey && !comic.thumbnailImageKey;
-  const changes = needsThumbnail
-    ? { thumbnailImageKey: await storeThumbnail(context, comic, imageKey) }
-    : {};
-  await updateComic(transaction, comic.id, changes);
+  await updateComic(transaction, comic.id);
 }
 
 async function continueRender(transaction, comicId) {
@@ -58,7 +55,10 @@ function recordAttempt(context, job, { panel, imageKey, review }) {
     await updatePanel(transaction, job.payload, changes);
     if (!isFinal) return true;
     const bestImageKey = isBestImage ? imageKey : panel.imageKey;
-    await settlePanel(context, transaction, { comic, index, imageKey: bestImageKey });
+    await settlePanel(transaction, { comic, index, imageKey: bestImageKey });
+    if (bestImageKey && !comic.thumbnailImageKey) {
+      await saveThumbnail(context, transaction, { comic, imageKey: bestImageKey });
+    }
     await continueRender(transaction, comic.id);
     return false;
   });
@@ -81,10 +81,11 @@ export const panelStep = {
   },
 
   // The outage would hold up each later panel just as long, so they all end here.
+  // It can be an outage of the storage, so this touches no file.
   abandon: (context, { commit }) =>
     commit(async (transaction, comic) => {
       for (const { index, imageKey } of filterPanels(comic, 'pending')) {
-        await settlePanel(context, transaction, { comic, index, imageKey });
+        await settlePanel(transaction, { comic, index, imageKey });
       }
       await continueRender(transaction, comic.id);
     }),

@@ -54,6 +54,14 @@ test.each(['panel', 'thumbnail', 'preview'])(
   },
 );
 
+test('a lasting storage failure after a poor likeness returns the credit', async () => {
+  server.fakeModels.addRule({ task: 'review', times: 1, action: 'poor-likeness' });
+  failWrites('thumbnail');
+
+  expect((await renderUntilIdle()).status).toBe('failed');
+  expect(await user.getCreditCount()).toBe(2);
+});
+
 test('an edit whose page cannot be stored changes nothing', async () => {
   const comic = await user.renderComic();
   failWrites('preview');
