@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findCaptionLanguage } from '../catalog/caption-languages.js';
 import { API_SCHEMAS } from '../infrastructure/api-contract.js';
-import { normalizeText } from './prompt-text.js';
+import { compactText } from './prompt-text.js';
 
 const FULL_WIDTH_LANGUAGES = ['ja', 'ko', 'zh'];
 
@@ -9,7 +9,7 @@ const FULL_WIDTH_LANGUAGES = ['ja', 'ko', 'zh'];
 function createTextSchema(maxLength) {
   return z
     .string()
-    .overwrite(normalizeText)
+    .overwrite(compactText)
     .min(1)
     .refine((text) => [...text].length <= maxLength, `longer than ${maxLength} characters`);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DATA_RULE, MAX_DESCRIPTION_LENGTH, normalizeText, truncateText } from './prompt-text.js';
+import { compactText, DATA_RULE, MAX_DESCRIPTION_LENGTH, truncateText } from './prompt-text.js';
 import { requestSafeReply, SAFETY_POLICY, VERDICT_FORMAT, verdictShape } from './safety-policy.js';
 
 // Hair and clothing tell subjects apart; a face described in words lowers the likeness.
@@ -39,7 +39,7 @@ export async function inspectPhoto(storyModel, { photo, subjects, signal }) {
   return {
     isSafe: true,
     descriptions: reply.descriptions.map((description) =>
-      truncateText(normalizeText(description), MAX_DESCRIPTION_LENGTH),
+      truncateText(compactText(description), MAX_DESCRIPTION_LENGTH),
     ),
   };
 }

@@ -1,4 +1,4 @@
-import { MAX_DESCRIPTION_LENGTH, normalizeText, truncateText } from './prompt-text.js';
+import { compactText, MAX_DESCRIPTION_LENGTH, truncateText } from './prompt-text.js';
 import { SUBJECT_ID_PATTERN } from './scene-text.js';
 import { SHOT_DIRECTIONS } from './shot-types.js';
 
@@ -50,5 +50,5 @@ function getDescription({ description }) {
 
 // One server parses tags in the prompt as parameters, and models draw quoted text as lettering.
 function cleanText(text) {
-  return normalizeText(text.replace(/[<>"“”]/g, ' '));
+  return compactText(text.replace(/[<>"“”]/g, ' '));
 }

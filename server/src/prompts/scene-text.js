@@ -1,5 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
-import { normalizeText } from './prompt-text.js';
+import { compactText } from './prompt-text.js';
 
 /** Matches the ids by which a scene refers to subjects. The group is the 1-based number. */
 export const SUBJECT_ID_PATTERN = /\bsubject (\d)\b/gi;
@@ -13,12 +13,12 @@ export function getSubjectId(index) {
 
 /** Removes what an image model would draw as lettering: quotations, the caption and names. */
 export function sanitizeScene({ scene, caption }, subjects) {
-  const unquotedScene = normalizeText(scene).replace(QUOTATION_PATTERN, '');
+  const unquotedScene = compactText(scene).replace(QUOTATION_PATTERN, '');
   const anonymousScene = replaceNames(
     unquotedScene.replace(new RegExp(createWordPattern([caption]), 'gu'), ''),
-    subjects.map(({ name }) => normalizeText(name ?? '')),
+    subjects.map(({ name }) => compactText(name ?? '')),
   );
-  return normalizeText(anonymousScene);
+  return compactText(anonymousScene);
 }
 
 function createWordPattern(words) {

@@ -26,3 +26,9 @@ test('a long description is cut between words', async () => {
 test('fewer descriptions than subjects is a ModelResponseError', async () => {
   await expect(runInspection(['adult'])).rejects.toThrow(ModelResponseError);
 });
+
+test('a lone surrogate, which jsonb rejects, is replaced in a description', async () => {
+  const { descriptions } = await runInspection(['adult \ud83d', 'child']);
+
+  expect(descriptions[0]).toBe('adult \ufffd');
+});
