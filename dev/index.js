@@ -32,6 +32,10 @@ const platformServices = isBrowser
   : require('@/services/native-services').createNativeServices();
 
 // Controls the fakes from the debugger console and from end-to-end tests.
-globalThis.panelkin = { ...fakes, navigation: navigationRef };
+globalThis.panelkin = {
+  ...fakes,
+  photoSource: platformServices.photoSource,
+  navigation: navigationRef,
+};
 
 registerRootComponent(createApp({ apiUrl: getApiUrl(), ...platformServices, ...fakes }));

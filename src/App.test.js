@@ -4,9 +4,9 @@ import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
 import {
   getCurrentRoute,
-  navigateTo,
   pressButton,
   renderApp,
+  selectTab,
   setOnline,
   typeText,
   waitForRoute,
@@ -20,7 +20,7 @@ import { createFakePush } from '../dev/push.fake';
 
 const COMIC_ID = '0b9d1c52-7f0e-4d0b-8a51-3f1f0c6f7a11';
 
-const openSettings = () => navigateTo('Tabs', { screen: 'Settings' });
+const openSettings = () => selectTab('Settings');
 const readStoredQueries = async () =>
   String(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
 
@@ -76,7 +76,7 @@ describe('expired session', () => {
         'POST /auth/login': { token: 'next-token', user: createUser() },
       },
     });
-    updateDraft({ templateId: 'best-friends' });
+    act(() => updateDraft({ templateId: 'best-friends' }));
     await openSettings();
     await pressButton('Delete account');
     await pressButton('Delete everything');
@@ -96,7 +96,7 @@ describe('expired session', () => {
   test('a 401 keeps the draft', async () => {
     await expireSession();
 
-    expect(draft$.templateId.peek()).toBe('best-friends');
+    expect(draft$.peek().templateId).toBe('best-friends');
   });
 });
 

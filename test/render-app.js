@@ -37,10 +37,14 @@ const createFakeServices = (account) => ({
   sharing: createFakeSharing(),
 });
 
+// The tab navigator updates its state from a timer, 32 ms after it mounts or switches tabs.
+const finishTabTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+
 async function mountApp(services) {
   const App = createApp(services);
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await finishTabTransition();
 }
 
 export const getCurrentRoute = () => navigationRef.getCurrentRoute();
@@ -48,6 +52,11 @@ export const getCurrentRoute = () => navigationRef.getCurrentRoute();
 export const waitForRoute = (name) => waitFor(() => expect(getCurrentRoute().name).toBe(name));
 
 export const navigateTo = (name, params) => act(async () => navigationRef.navigate(name, params));
+
+export async function selectTab(name) {
+  await userEvent.press(screen.getByRole('tab', { name }));
+  await finishTabTransition();
+}
 
 export const setOnline = (isConnected) => act(async () => setNetworkState({ isConnected }));
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { useDraftPhotoLifecycle } from '@/hooks/useDraftPhotoLifecycle';
 import { usePreferenceSync } from '@/hooks/usePreferenceSync';
 import { useSession } from '@/hooks/useSession';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
@@ -14,6 +15,7 @@ export function AppEffects() {
   const { isSignedIn } = useSession();
 
   usePreferenceSync();
+  useDraftPhotoLifecycle();
   useEntitlementRefresh(isSignedIn);
   useDeviceTokenRegistration(isSignedIn);
 

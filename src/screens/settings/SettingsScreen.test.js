@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
 import { createFakeFileStore } from '@test/fakes/file-store';
 import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
-import { navigateTo, pressButton, renderApp, waitForRoute } from '@test/render-app';
+import { pressButton, renderApp, selectTab, waitForRoute } from '@test/render-app';
 import { Linking } from 'react-native';
 
 import { MANAGE_SUBSCRIPTION_URL } from '@/services/billing';
@@ -14,7 +14,7 @@ const GUEST_TITLE = "You're browsing as a guest";
 async function openSettings(options) {
   const handlers = { 'POST /auth/logout': null, 'DELETE /account': null, ...options?.handlers };
   const app = await renderApp({ account: createUser(), ...options, handlers });
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await selectTab('Settings');
   return app;
 }
 
@@ -65,7 +65,7 @@ test('"Replay the tour" opens the tour', async () => {
 test.each([
   ['Privacy', /never train a model, and your data is never sold/],
   ['Terms', /renews until you cancel it/],
-  ['Credits', /Johan Melin · CC BY 4\.0/],
+  ['Credits', /trained on WIDER FACE/],
 ])('%s opens its page', async (name, expectedText) => {
   await openSettings();
 
@@ -79,7 +79,7 @@ test('the notifications row opens the system settings after a refusal', async ()
   const openSystemSettings = jest.spyOn(services.push, 'openSettings');
   services.push.setPermissionStatus('denied');
   await restartApp();
-  await navigateTo('Tabs', { screen: 'Settings' });
+  await selectTab('Settings');
 
   await userEvent.press(await screen.findByText('Off'));
 
@@ -132,11 +132,11 @@ describe('sign out', () => {
     await fileStore.writeFile('page.jpg', new Uint8Array(1));
     const { services } = await openSettings({ services: { fileStore } });
     await screen.findByText('reader@example.com');
-    updateDraft({ templateId: 'best-friends' });
+    act(() => updateDraft({ templateId: 'best-friends' }));
 
     await signOut();
 
-    expect(draft$.templateId.peek()).toBeNull();
+    expect(draft$.peek().templateId).toBeNull();
     await waitFor(async () => expect(await services.fileStore.findUri('page.jpg')).toBeFalsy());
     await waitFor(async () =>
       expect(String(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'))).not.toContain(

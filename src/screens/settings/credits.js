@@ -2,11 +2,6 @@
 export const CREDITS = {
   illustrations: [
     {
-      name: 'Toon Head (DiceBear)',
-      notice: 'Johan Melin · CC BY 4.0',
-      url: 'https://www.dicebear.com/styles/toon-head/',
-    },
-    {
       name: 'Fluent Emoji',
       notice: 'Microsoft · MIT',
       url: 'https://github.com/microsoft/fluentui-emoji',
