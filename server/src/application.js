@@ -29,6 +29,8 @@ async function stopHttpServer(server) {
 /** The composition root: migrates the database, then starts the API, the worker or both. */
 export async function startApplication({ configuration, services, httpOptions = {} }) {
   const database = createDatabase(configuration, services.logger);
+  // A job holds a connection while it stores files, which must not stall requests or heartbeats.
+  const jobDatabase = createDatabase(configuration, services.logger);
   const context = {
     configuration,
     database,
@@ -44,7 +46,7 @@ export async function startApplication({ configuration, services, httpOptions = 
 
   const server = configuration.runsApi ? await startHttpServer(context, httpOptions) : null;
   const worker = configuration.runsWorker
-    ? startWorker(context, createJobDefinitions(context))
+    ? startWorker(context, createJobDefinitions({ ...context, database: jobDatabase }))
     : null;
   const port = server?.address().port;
   services.logger.info({ port, runsWorker: configuration.runsWorker }, 'Started');
@@ -58,6 +60,7 @@ export async function startApplication({ configuration, services, httpOptions = 
         services.subjectDetector?.close(),
         context.imageModelSemaphore.close(),
         database.destroy(),
+        jobDatabase.destroy(),
       ]);
     },
   };

@@ -15,7 +15,7 @@ async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
   const runner = await run({
     connectionString: configuration.databaseUrl,
     concurrency: configuration.workerConcurrency,
-    // Only for taking and ending jobs; tasks query through the application's pool.
+    // Only for taking and ending jobs; tasks query through their own pool.
     maxPoolSize: 5,
     pollInterval: 1000,
     noHandleSignals: true,
