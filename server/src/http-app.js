@@ -34,6 +34,12 @@ export function createHttpApp(context, { middleware = [], validateResponses = fa
   app.set('trust proxy', configuration.trustedProxyCount);
   app.use(createRequestLogger(logger), helmet(), ...middleware);
 
+  // Monitors send HEAD and query parameters, which the validator would refuse.
+  app.get('/health', async (request, response) => {
+    await database.raw('select 1');
+    response.json({ status: 'ok' });
+  });
+
   // Static files and web pages are outside the JSON API that the validator describes.
   app.use(createCatalogArtRouter(), createLinkPageRouter(context));
 
@@ -45,10 +51,6 @@ export function createHttpApp(context, { middleware = [], validateResponses = fa
   app.use(express.json({ limit: '64kb' }), express.urlencoded({ limit: '16kb' }));
   app.use(normalizeTextFields, createValidator(context, validateResponses), correctValidatorError);
 
-  app.get('/health', async (request, response) => {
-    await database.raw('select 1');
-    response.json({ status: 'ok' });
-  });
   app.use(
     createComicsRouter(context),
     createAccountsRouter(context),

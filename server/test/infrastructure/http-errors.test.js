@@ -10,6 +10,10 @@ test('the health check answers without a token', async () => {
   expect((await server.request.get('/health')).body).toEqual({ status: 'ok' });
 });
 
+test('the health check answers the HEAD request of an uptime monitor', async () => {
+  expect((await server.request.head('/health').query({ time: 1 })).status).toBe(200);
+});
+
 test('an unknown route gets a JSON 404', async () => {
   expect(await server.request.get('/nothing')).toMatchObject(createErrorResponse(404, 'not_found'));
 });
