@@ -1,0 +1,60 @@
+import { openComic } from '../support/library-flow.js';
+import { testInEachLanguage } from '../support/screenshot-fixtures.js';
+
+testInEachLanguage(
+  'comics of every status',
+  async ({ app, t, capture, user, fakeModels, locale, network }) => {
+    async function renderComic(templateId, rule) {
+      await fakeModels.clearRules();
+      await fakeModels.addRule(rule);
+      return user.renderComic({ templateId, captionLang: locale });
+    }
+    const failedComic = await renderComic('space-crew', { task: 'image', action: 'no-image' });
+    const partialComic = await renderComic('pet-stories', {
+      task: 'image',
+      action: 'no-image',
+      skip: 2,
+      times: 2,
+    });
+    await user.renderComic({
+      templateId: 'birthday-surprise',
+      styleId: 'anime',
+      captionLang: locale,
+    });
+    await app.launch({ user });
+    await app.openTab('myComics');
+    await app.waitForText(failedComic.title);
+    await capture('library');
+    await network.goOffline();
+    await capture('library-offline');
+    await network.goOnline();
+
+    await app.pressItem(t('library:status.failed'));
+    await capture('viewer-failed');
+    await app.pressButton(t('back'));
+
+    await openComic(app, partialComic);
+    await capture('viewer-partial');
+    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.pressButton(t('library:nextPanel'));
+    await app.pressButton(t('library:nextPanel'));
+    await capture('viewer-partial-panel');
+
+    await fakeModels.holdPanels();
+    await app.getButton(t('library:actions.redo')).last().click();
+    await app.waitForText(t('library:redo.pending'));
+    await capture('viewer-redoing');
+  },
+);
+
+testInEachLanguage('library without a list', async ({ app, t, capture, user, network }) => {
+  const failRequests = await network.holdRequests('/comics');
+  await app.launch({ user });
+  await app.openTab('myComics');
+  await app.waitForLoadingState();
+  await capture('library-loading');
+
+  failRequests();
+  await app.waitForText(t('errorTitle'));
+  await capture('library-error');
+});

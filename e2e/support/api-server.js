@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+import { readEnvironment } from '../../server/src/infrastructure/configuration.js';
+import { createTestEnvironment } from '../../server/test/support/test-environment.js';
+import { API_URL, resolveProjectPath } from './locations.js';
+
+/** An empty variable counts as unset and hides its value in server/.env, such as a real model. */
+function createEmptyEnvironment() {
+  return Object.fromEntries(Object.keys(readEnvironment()).map((name) => [name, '']));
+}
+
+function readAddresses(child, exitPromise) {
+  return new Promise((resolve, reject) => {
+    let url;
+    createInterface(child.stdout).on('line', (line) => {
+      const [, name, port] = line.match(/^(API|Fake model server): http:.*:(\d+)/) ?? [];
+      if (name === 'API') url = `http://127.0.0.1:${port}`;
+      else if (name) resolve({ url, fakeModelUrl: `http://127.0.0.1:${port}` });
+    });
+    exitPromise.then(([code]) => reject(new Error(`The server exited with code ${code}.`)), reject);
+  });
+}
+
+/** Runs the server's dev entry on free ports, with the fake models and an empty database. */
+export async function startApiServer() {
+  const environment = await createTestEnvironment();
+  const child = spawn(process.execPath, [resolveProjectPath('server/dev/main.js')], {
+    env: { ...createEmptyEnvironment(), ...environment.settings, PUBLIC_URL: API_URL },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitPromise = once(child, 'exit');
+
+  async function stop() {
+    child.kill();
+    await exitPromise;
+    await environment.remove();
+  }
+
+  try {
+    return { ...(await readAddresses(child, exitPromise)), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { readFixture } from '../../server/test/support/photo-fixtures.js';
+
+export const STORY_TEXT = 'We take a shortcut on a hike and get hopelessly lost';
+
+export const openCreate = (app) => app.pressButton(app.t('catalog:home.create'));
+
+export const pressNext = (app) => app.pressButton(app.t('next'));
+
+export const getRenderButton = (app) => app.getButton(app.t('create:options.render'));
+
+export async function choosePhoto(app, buffer, buttonKey = 'create:photo.library') {
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton(app.t(buttonKey)),
+  ]);
+  await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function typeStory(app, storyText = STORY_TEXT) {
+  await app.getByRole('tab', app.t('create:story.ownTab')).click();
+  await app.fillField(app.t('create:story.label'), storyText);
+}
+
+/** Goes from Home to Options with a portrait and STORY_TEXT. */
+export async function openOptions(app) {
+  await openCreate(app);
+  await choosePhoto(app, await readFixture('astronaut.jpg'));
+  await pressNext(app);
+  await typeStory(app);
+  await pressNext(app);
+  await expect(getRenderButton(app)).toBeVisible();
+}
+
+export const getPanelCountOption = (app, count) =>
+  app.getByRole('radio', app.t('panelCount', { count }));
+
+export async function chooseCaptionLanguage(app, languageName) {
+  await app.pressItem(app.t('create:language.title'));
+  await app.fillField(app.t('create:language.search'), languageName);
+  await app.getByRole('radio', languageName).click();
+}
+
+/** Returns the comic that the server starts in reply to `action`. */
+export async function waitForNewComic(app, action) {
+  const [response] = await Promise.all([
+    app.page.waitForResponse(
+      (response) => response.url().endsWith('/comics') && response.status() === 201,
+    ),
+    action(),
+  ]);
+  return response.json();
+}
+
+export const startRender = (app) => waitForNewComic(app, () => getRenderButton(app).click());

@@ -1,0 +1,72 @@
+import { test as base, expect } from '@playwright/test';
+
+import { signUp } from '../../server/test/support/api-client.js';
+import { startApiServer } from './api-server.js';
+import { createAppDriver } from './app-driver.js';
+import { startAppServer } from './app-server.js';
+import { createLaunchOptions } from './browser-options.js';
+import { monitorConsole } from './console-monitor.js';
+import { createFakeModelControl } from './fake-models.js';
+import { API_URL, APP_URL } from './locations.js';
+import { createTranslator } from './translator.js';
+
+const SERVER_START_TIMEOUT_MS = 180_000;
+
+/* eslint no-empty-pattern: off -- Playwright reads a fixture's dependencies from this pattern. */
+function createServerFixture(startServer) {
+  async function provideServer({}, use) {
+    const server = await startServer();
+    await use(server);
+    await server.stop();
+  }
+  return [provideServer, { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS }];
+}
+
+export const test = base.extend({
+  apiServer: createServerFixture(startApiServer),
+  appServer: createServerFixture(startAppServer),
+
+  launchOptions: [
+    ({ apiServer, appServer }, use) =>
+      use(
+        createLaunchOptions([
+          [API_URL, apiServer.url],
+          [APP_URL, appServer.url],
+        ]),
+      ),
+    { scope: 'worker' },
+  ],
+
+  consoleMonitor: [
+    async ({ context }, use) => {
+      const monitor = monitorConsole(context);
+      await use(monitor);
+      expect(monitor.listUnexpectedMessages(), 'console errors and warnings').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async fakeModels({ apiServer }, use) {
+    const fakeModels = createFakeModelControl(apiServer.fakeModelUrl);
+    await use(fakeModels);
+    await fakeModels.clearRules();
+  },
+
+  /** The API client of a new account with two free credits. */
+  async user({ apiServer, page }, use) {
+    const user = await signUp(apiServer.url);
+    await use(user);
+    // An open app would log a 401 after the deletion.
+    await page.goto('about:blank');
+    // Deleting the account ends its renders, which would otherwise meet the next test's rules.
+    await user.request.delete('/account').expect(204);
+  },
+
+  t: async ({ locale }, use) => use(await createTranslator(locale)),
+
+  async app({ page, t, appServer }, use) {
+    await use(createAppDriver({ page, t, appServer }));
+  },
+});
+
+export { expect };

@@ -1,0 +1,17 @@
+export const getComicPage = (app, { title }) =>
+  app.getByRole('img', app.t('library:pageLabel', { title }));
+
+export async function openComic(app, { title }) {
+  await app.openTab('myComics');
+  await app.pressItem(title);
+}
+
+export const openComicMenu = (app) => app.pressButton(app.t('library:moreActions'));
+
+export async function chooseComicAction(app, label) {
+  await openComicMenu(app);
+  await app.getButton(label).last().click();
+}
+
+export const pressDialogButton = (app, name) =>
+  app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
