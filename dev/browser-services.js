@@ -10,5 +10,6 @@ export function createBrowserServices() {
     photoSource: createBrowserPhotoSource(),
     fileStore: createBrowserFileStore(),
     sharing: browserSharing,
+    hasNativeDriver: false,
   };
 }

@@ -9,17 +9,19 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { OfflineBannerLayout } from '@/components/OfflineBanner';
 import { DialogProvider } from '@/context/DialogContext';
-import { ServicesContext } from '@/context/ServicesContext';
+import { ServicesContext, useServices } from '@/context/ServicesContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { createAppServices } from '@/services/app-services';
 
 function FeedbackProviders({ children }) {
+  const { hasNativeDriver = true } = useServices();
+
   return (
     <ToastProvider>
       <DialogProvider>
-        <ActionSheetProvider useCustomActionSheet>
+        <ActionSheetProvider useCustomActionSheet useNativeDriver={hasNativeDriver}>
           <OfflineBannerLayout>{children}</OfflineBannerLayout>
         </ActionSheetProvider>
       </DialogProvider>
