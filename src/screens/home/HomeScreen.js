@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { COLORS, SIZES } from '@/constants/theme';
+import { useCatalogPrefetch } from '@/hooks/useCatalogPrefetch';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 import { useCatalog } from '@/queries/catalog';
@@ -15,7 +16,6 @@ import { ActiveComicCard } from './components/ActiveComicCard';
 import { CatalogSections } from './components/CatalogSections';
 import { COLLAPSE_DISTANCE, HomeHeader } from './components/HomeHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
-import { useCatalogPrefetch } from './hooks/useCatalogPrefetch';
 import { useRefresh } from './hooks/useRefresh';
 
 export function HomeScreen() {
@@ -27,7 +27,7 @@ export function HomeScreen() {
   const paddingBottom = useTabBarInset();
 
   useScrollToTop(scrollViewRef);
-  useCatalogPrefetch(templates, artStyles);
+  useCatalogPrefetch();
 
   return (
     <Screen isFullBleed isScrollable={false}>

@@ -7,6 +7,7 @@ import { PageDots } from '@/components/PageDots';
 import { Screen } from '@/components/Screen';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAnalytics } from '@/context/ServicesContext';
+import { useCatalogPrefetch } from '@/hooks/useCatalogPrefetch';
 import { useTour } from '@/hooks/useTour';
 
 import { BookScene } from './components/BookScene';
@@ -28,6 +29,9 @@ export function TourScreen({ navigation }) {
   const { trackEvent } = useAnalytics();
   const { pageIndex, position, showPage, pagerProps } = usePager();
   const isLastSlide = pageIndex === SLIDES.length - 1;
+
+  // Home then opens with its art already on the device.
+  useCatalogPrefetch();
 
   function closeTour() {
     markTourSeen();

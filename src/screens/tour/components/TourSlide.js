@@ -30,5 +30,12 @@ export function TourSlide({ slide: { name, Scene }, isActive }) {
 const styles = StyleSheet.create({
   slide: { height: '100%', overflow: 'hidden' },
   // Two lines of title and two of body fit, so that the scenes of all slides line up.
-  text: { minHeight: 144, gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  text: {
+    minHeight: 144,
+    maxWidth: 380,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+  },
 });

@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useCatalog } from '@/queries/catalog';
+
+import { useIsOnline } from './useIsOnline';
 
 /** Stores the catalog's art for offline use, starting with the images that Home shows. */
-export function useCatalogPrefetch(templates, artStyles) {
+export function useCatalogPrefetch() {
+  const { templates, artStyles } = useCatalog();
   const { fileCache } = useServices();
   const isOnline = useIsOnline();
 
