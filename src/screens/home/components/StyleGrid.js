@@ -18,7 +18,7 @@ function StyleTile({ artStyle }) {
       style={styles.tile}
     >
       <ApiImage url={artStyle.thumbUrl} style={styles.thumbnail} />
-      <Text variant="badge" align="center" numberOfLines={2} style={styles.name}>
+      <Text variant="badge" align="center" numberOfLines={2}>
         {artStyle.name}
       </Text>
     </Touchable>
@@ -52,6 +52,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   tile: { flex: 1, gap: SPACING.sm },
   thumbnail: { aspectRatio: 1, borderRadius: RADII.lg, backgroundColor: COLORS.surfaceRaised },
-  // A long name may run into the gaps beside its tile instead of breaking inside a word.
-  name: { marginHorizontal: -SPACING.xs },
 });
