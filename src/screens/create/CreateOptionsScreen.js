@@ -6,7 +6,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useSession } from '@/hooks/useSession';
 import { useDraft } from '@/state/draft';
@@ -46,18 +46,16 @@ function OptionFields({ draft, form }) {
 
   return (
     <>
-      <View>
-        <Text variant="section">{t('options.style')}</Text>
-        <Text variant="caption" color="textSecondary" style={styles.styleDescription}>
-          {style?.description}
-        </Text>
-      </View>
+      <Text variant="section">{t('options.style')}</Text>
       <ArtPicker
         label={t('options.style')}
         options={styleOptions}
         selectedId={style?.id}
         onSelect={(id) => setValue('styleId', id)}
       />
+      <Text variant="caption" color="textSecondary">
+        {style?.description}
+      </Text>
       <Text variant="section">{t('options.panels')}</Text>
       <PanelCountPicker value={panelCount} onChange={(count) => setValue('panelCount', count)} />
       <CaptionLanguageRow
@@ -123,7 +121,5 @@ export function CreateOptionsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  // Two lines, so that the tiles stay in place when the style changes.
-  styleDescription: { minHeight: 2 * TYPOGRAPHY.caption.lineHeight },
   languageRow: { marginTop: SPACING.sm },
 });

@@ -25,7 +25,7 @@ function PanelArt({ panel, aspectRatio }) {
         url={panel.imageUrl}
         label={label}
         transition={REVEAL_DURATION_MS}
-        style={{ aspectRatio }}
+        style={[styles.activeArt, { aspectRatio }]}
       />
     );
   }

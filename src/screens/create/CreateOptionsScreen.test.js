@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  continueTo,
+  findButton,
+  openOptionsStep,
+  openStoryStep,
+  pressEnabledButton,
+  pressRadio,
+  pressTab,
+  renderComic,
+  STORY_TEXT,
+  submitSignIn,
+} from '@test/create-flow';
+import { createErrorReply } from '@test/fakes/api';
+import { createProUser, createUser } from '@test/fixtures/user';
+import { pressButton, setOnline, typeText, waitForRoute } from '@test/render-app';
+
+async function chooseTemplate(title) {
+  await pressTab('Template');
+  await pressRadio(title);
+  await continueTo('CreateOptions');
+}
+
+describe('choices', () => {
+  test('the chosen style, panel count and language are requested', async () => {
+    const { api } = await openOptionsStep({ account: createUser() });
+
+    await pressRadio('Anime');
+    await pressRadio('9 panels');
+    await pressButton(/Caption language/);
+    await pressRadio('German');
+
+    expect(await renderComic(api)).toEqual({
+      photoId: 'photo-id',
+      storyText: STORY_TEXT,
+      subjectNames: ['', ''],
+      styleId: 'anime',
+      panelCount: 9,
+      captionLang: 'de',
+    });
+  });
+
+  test('the summary shows the defaults', async () => {
+    await openOptionsStep();
+
+    expect(await screen.findByText('Cartoon · 4 panels · English')).toBeOnTheScreen();
+  });
+
+  test('the language search narrows the list', async () => {
+    await openOptionsStep();
+    await pressButton(/Caption language/);
+
+    await typeText('Search languages', ' FRANCAIS ');
+
+    expect(screen.getByRole('radio', { name: 'French' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'German' })).toBeNull();
+  });
+
+  test('an own story offers no template look', async () => {
+    await openOptionsStep();
+
+    await screen.findByRole('radio', { name: 'Cartoon' });
+
+    expect(screen.queryByRole('radio', { name: 'Neon Noir' })).toBeNull();
+  });
+
+  test('a template preselects its default style', async () => {
+    await openStoryStep();
+
+    await chooseTemplate('Tokyo Detective');
+
+    expect(await screen.findByRole('radio', { name: 'Manga Ink' })).toBeChecked();
+  });
+
+  test('a look is dropped when the template changes', async () => {
+    const { api } = await openStoryStep({ account: createUser() });
+    await chooseTemplate('Tokyo Detective');
+    await pressRadio('Neon Noir');
+    await pressButton('Back');
+
+    await chooseTemplate('Best Friends');
+
+    expect((await renderComic(api)).styleId).toBe('cartoon');
+  });
+});
+
+describe('entitlement', () => {
+  test.each([
+    [createUser(), 'Uses 1 of your 2 free comics'],
+    [createUser({ freeCreditsLeft: 1 }), 'Uses your last free comic'],
+    [createProUser(), 'Included with Pro'],
+  ])('the credit line matches the account (%#)', async (account, text) => {
+    await openOptionsStep({ account });
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test('a guest signs in and returns with the choices kept', async () => {
+    const handlers = {
+      'POST /auth/login': { token: 'new-token', user: createUser() },
+      'GET /account': createUser(),
+    };
+    const { api } = await openOptionsStep({ handlers });
+    await pressRadio('12 panels');
+
+    await pressEnabledButton('Render');
+    await submitSignIn();
+
+    expect(await renderComic(api)).toMatchObject({ storyText: STORY_TEXT, panelCount: 12 });
+  });
+
+  test('without a credit, a purchase starts the render', async () => {
+    const handlers = { 'POST /subscription': createProUser() };
+    const { api } = await openOptionsStep({
+      account: createUser({ freeCreditsLeft: 0 }),
+      handlers,
+    });
+
+    await pressEnabledButton('Render');
+    await pressRadio(/Monthly/);
+    await pressButton('Continue');
+
+    await waitForRoute('Rendering');
+    expect(api.getRequests('POST /comics')).toHaveLength(1);
+  });
+
+  test('a 402 opens the paywall', async () => {
+    const handlers = { 'POST /comics': createErrorReply(402, 'no_credit') };
+    await openOptionsStep({ account: createUser(), handlers });
+
+    await pressEnabledButton('Render');
+
+    await waitForRoute('Paywall');
+  });
+
+  test('offline, Render is disabled', async () => {
+    await openOptionsStep({ account: createUser() });
+    await screen.findByText('Cartoon · 4 panels · English');
+
+    await setOnline(false);
+
+    expect(await findButton('Render')).toBeDisabled();
+  });
+});

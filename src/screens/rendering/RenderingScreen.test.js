@@ -1,0 +1,177 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { findButton, renderCreateApp } from '@test/create-flow';
+import { createErrorReply } from '@test/fakes/api';
+import { COMIC_ID, createComic } from '@test/fixtures/comic';
+import { createUser } from '@test/fixtures/user';
+import { navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
+
+import { TimeLeft } from './components/TimeLeft';
+
+const COMIC_ROUTE = 'GET /comics/:id';
+const CANCEL_ROUTE = 'POST /comics/:id/cancel';
+
+function createRender(finishedStatuses, overrides) {
+  const panelStatuses = Array.from(
+    { length: 4 },
+    (_, index) => finishedStatuses[index] ?? 'pending',
+  );
+  return createComic({ status: 'rendering', panelStatuses, ...overrides });
+}
+
+const removeScript = (comic) => ({
+  ...comic,
+  panels: comic.panels.map((panel) => ({ ...panel, captionText: '' })),
+});
+
+async function openRendering(reply) {
+  const app = await renderCreateApp({ account: createUser(), handlers: { [COMIC_ROUTE]: reply } });
+  await navigateTo('Rendering', { comicId: COMIC_ID });
+  return app;
+}
+
+describe('progress', () => {
+  test.each([
+    ['Waiting to start', removeScript(createRender([], { status: 'queued' }))],
+    ['Writing the story', removeScript(createRender([]))],
+    ['Panel 3 of 4', createRender(['done', 'failed'])],
+    ['Putting the page together', createRender(Array(4).fill('done'))],
+    ["Didn't work out", createRender(['failed'])],
+  ])('the matching comic shows "%s"', async (text, comic) => {
+    await openRendering(comic);
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test('a poll adds the finished panel', async () => {
+    const { api } = await openRendering(createRender([]));
+    await screen.findByText('Panel 1 of 4');
+
+    api.setHandler(COMIC_ROUTE, createRender(['done']));
+
+    expect(await screen.findByLabelText('Panel 1')).toBeOnTheScreen();
+  });
+
+  test('a poll does not render an unchanged panel again', async () => {
+    const { api } = await openRendering(createRender(['done']));
+    const captionProps = (await screen.findByText('Caption 1')).props;
+
+    api.setHandler(COMIC_ROUTE, createRender(['done', 'done']));
+    await screen.findByText('Panel 3 of 4');
+
+    expect(screen.getByText('Caption 1').props).toBe(captionProps);
+  });
+
+  test('the stage is announced to screen readers', async () => {
+    await openRendering(createRender(['done']));
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Panel 2 of 4'),
+    );
+  });
+
+  test('Arabic captions run from right to left', async () => {
+    await openRendering(createRender(['done'], { captionLang: 'ar' }));
+
+    await waitFor(() =>
+      expect(screen.getByText('Caption 1')).toHaveStyle({ writingDirection: 'rtl' }),
+    );
+  });
+});
+
+describe('the time left', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [3, 'About 37 sec left'],
+    [60, 'About 30 sec left'],
+  ])('after %i s of one panel, a 40 s estimate for four reads "%s"', (seconds, text) => {
+    render(<TimeLeft estimatedSeconds={40} pendingCount={4} />);
+
+    act(() => jest.advanceTimersByTime(seconds * 1000));
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+});
+
+describe('ending', () => {
+  test.each(['done', 'partial', 'failed', 'canceled'])(
+    'the status %s opens the viewer',
+    async (status) => {
+      const { api } = await openRendering(createRender([]));
+      await screen.findByText('Panel 1 of 4');
+
+      api.setHandler(COMIC_ROUTE, createComic({ status }));
+
+      await waitForRoute('Viewer');
+    },
+  );
+
+  test('leaving returns to the tabs', async () => {
+    await openRendering(createRender([]));
+
+    await pressButton('Continue in the background');
+
+    await waitForRoute('Home');
+  });
+
+  test('a confirmed cancel says that the free comic was returned', async () => {
+    const { api } = await openRendering(createRender(['done']));
+    api.setHandler(CANCEL_ROUTE, () => {
+      const canceledComic = createComic({
+        status: 'canceled',
+        panelStatuses: ['done'],
+        panelCount: 4,
+      });
+      api.setHandler(COMIC_ROUTE, canceledComic);
+      return canceledComic;
+    });
+
+    await pressButton('Cancel');
+    await pressButton('Cancel comic');
+
+    expect(await screen.findByText('Canceled. Your free comic was returned.')).toBeOnTheScreen();
+  });
+
+  test('Keep drawing sends no cancel request', async () => {
+    const { api } = await openRendering(createRender(['done']));
+
+    await pressButton('Cancel');
+    await pressButton('Keep drawing');
+
+    expect(api.getRequests(CANCEL_ROUTE)).toEqual([]);
+  });
+});
+
+describe('failures', () => {
+  test('offline, Cancel is disabled', async () => {
+    await openRendering(createRender(['done']));
+    await screen.findByText('Panel 2 of 4');
+
+    await setOnline(false);
+
+    expect(await findButton('Cancel')).toBeDisabled();
+  });
+
+  test('a failed poll keeps the panels and says so', async () => {
+    const { api } = await openRendering(createRender(['done']));
+    await screen.findByText('Panel 2 of 4');
+
+    api.setHandler(COMIC_ROUTE, createErrorReply(500, 'internal_error'));
+
+    await screen.findByText(/can't get updates/);
+    expect(screen.getByText('Caption 1')).toBeOnTheScreen();
+  });
+
+  test('a failed first load can be retried', async () => {
+    const { api } = await openRendering(createErrorReply(500, 'internal_error'));
+    await findButton('Try again');
+    api.setHandler(COMIC_ROUTE, createRender([]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Panel 1 of 4')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,29 @@
+import { getLocales } from 'expo-localization';
+
+import { CAPTION_LANGUAGES } from '@test/fixtures/caption-languages';
+
+import { getDeviceCaptionCode, searchLanguages } from './caption-languages';
+
+test.each([
+  [['pt-BR'], 'pt'],
+  [['nb-NO'], 'no'],
+  [['fil-PH'], 'tl'],
+  [['sw-KE'], 'en'],
+  [['sw-KE', 'de-CH'], 'de'],
+])('the device languages %j give %s', (languageTags, expectedCode) => {
+  getLocales.mockReturnValueOnce(
+    languageTags.map((languageTag) => ({ languageTag, languageCode: languageTag.split('-')[0] })),
+  );
+
+  expect(getDeviceCaptionCode(CAPTION_LANGUAGES)).toBe(expectedCode);
+});
+
+test.each(['französisch', 'FRANZOSISCH', ' francais ', 'Fran çais', 'french'])(
+  'the search "%s" finds French',
+  (searchText) => {
+    const french = { name: 'Französisch', nativeName: 'Français', englishName: 'French' };
+    const german = { name: 'Deutsch', nativeName: 'Deutsch', englishName: 'German' };
+
+    expect(searchLanguages([german, french], searchText)).toEqual([french]);
+  },
+);

@@ -1,0 +1,96 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
+import { CATALOG_HANDLERS } from './fixtures/catalog';
+import { createComic, JPEG_BYTES } from './fixtures/comic';
+import { navigateTo, pressButton, renderApp, typeText, waitForRoute } from './render-app';
+
+export const STORY_TEXT = 'We take a shortcut and get lost';
+export const STORY_IDEA = {
+  id: 'moon',
+  label: 'Moon bakery',
+  storyText: 'We open a bakery on the moon',
+};
+
+export const createSubject = (x, kind = 'person') => ({
+  kind,
+  boundingBox: { x, y: 0.2, width: 0.1, height: 0.25 },
+});
+export const SUBJECTS = [createSubject(0.3), createSubject(0.7, 'pet')];
+
+export const QUEUED_COMIC = createComic({
+  status: 'queued',
+  panelStatuses: Array(4).fill('pending'),
+});
+
+export const createDetection = (subjects) => ({ subjectCount: subjects.length, subjects });
+
+const HANDLERS = {
+  ...CATALOG_HANDLERS,
+  'GET /caption-languages': CAPTION_LANGUAGES,
+  'GET /story-ideas': [STORY_IDEA],
+  'POST /photos/detect': createDetection(SUBJECTS),
+  'POST /photos': { id: 'photo-id', ...createDetection(SUBJECTS) },
+  'POST /comics': QUEUED_COMIC,
+  'GET /comics/:id': QUEUED_COMIC,
+  'GET /comics/:id/images/:fileName': JPEG_BYTES,
+};
+
+export const findButton = (name) => screen.findByRole('button', { name });
+
+export const pressRadio = async (name) =>
+  userEvent.press(await screen.findByRole('radio', { name }));
+
+export const pressTab = async (name) => userEvent.press(await screen.findByRole('tab', { name }));
+
+export async function pressEnabledButton(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  await pressButton(name);
+}
+
+export const renderCreateApp = (options = {}) =>
+  renderApp({ ...options, handlers: { ...HANDLERS, ...options.handlers } });
+
+export async function openPhotoStep(options) {
+  const app = await renderCreateApp(options);
+  await navigateTo('CreatePhoto');
+  return app;
+}
+
+export async function choosePhoto(options) {
+  const app = await openPhotoStep(options);
+  await pressButton('Choose a photo');
+  return app;
+}
+
+export async function continueTo(routeName) {
+  await pressEnabledButton('Next');
+  await waitForRoute(routeName);
+}
+
+export async function openStoryStep(options) {
+  const app = await choosePhoto(options);
+  await continueTo('CreateStory');
+  return app;
+}
+
+export async function openOptionsStep(options) {
+  const app = await openStoryStep(options);
+  await typeText('Your story', STORY_TEXT);
+  await continueTo('CreateOptions');
+  return app;
+}
+
+export async function submitSignIn() {
+  await typeText('Email', 'reader@example.com');
+  await typeText('Password', 'correct horse');
+  await pressButton('Sign in');
+  await waitForRoute('CreateOptions');
+}
+
+/** Presses Render, and returns the body of the last request for a comic. */
+export async function renderComic(api) {
+  await pressEnabledButton('Render');
+  await waitForRoute('Rendering');
+  return api.getRequests('POST /comics').at(-1).body;
+}
