@@ -33,7 +33,7 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
 export function PageControls({ tools, shareImage, shareLink }) {
   const { width, height, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_BUTTONS;
-  const sizeProps = isNarrow ? { isCompact: true, icon: undefined } : {};
+  const sizeProps = isNarrow ? { icon: undefined } : { style: [styles.button, styles.tallButton] };
 
   return (
     <>
@@ -45,8 +45,14 @@ export function PageControls({ tools, shareImage, shareLink }) {
         </View>
       )}
       <View style={styles.buttons}>
-        <Button variant="secondary" style={styles.button} {...shareImage} {...sizeProps} />
-        <Button style={styles.button} {...shareLink} {...sizeProps} />
+        <Button
+          isCompact
+          variant="secondary"
+          style={styles.button}
+          {...shareImage}
+          {...sizeProps}
+        />
+        <Button isCompact style={styles.button} {...shareLink} {...sizeProps} />
       </View>
     </>
   );
@@ -63,5 +69,6 @@ const styles = StyleSheet.create({
   },
   toolIcon: { height: 24, justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.md },
+  button: { flex: 1 },
+  tallButton: { minHeight: SIZES.button },
 });
