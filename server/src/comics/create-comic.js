@@ -45,7 +45,7 @@ async function claimPhoto(database, { userId, choices: { photoId, subjectNames }
 
 async function queueComic(transaction, request) {
   const { userId, idempotencyKey, choices } = request;
-  // The lock makes simultaneous requests take their turns at the key and at the credit.
+  // The lock serializes the key lookup and the credit reservation of concurrent requests.
   const user = await lockUser(transaction, userId);
   if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted.');
   const repeatedComic = await findRepeatedComic(transaction, request);
@@ -67,7 +67,7 @@ export async function createComic(context, request) {
   const { database, rateLimiter } = context;
   const { userId, choices } = request;
   assertValidChoices(choices);
-  // Read before the key's lookup: a twin request that commits in between must not cause a 402.
+  // Read before the key's lookup: a duplicate that commits in between must not cause a 402.
   const user = await findUser(database, userId);
   const repeatedComic = await findRepeatedComic(database, request);
   if (repeatedComic) return repeatedComic;

@@ -11,7 +11,7 @@ export function createRequestLogger(logger) {
     logger,
     quietReqLogger: true,
     quietResLogger: true,
-    // An unchanged poll, once a second for each render, is not worth a line.
+    // An unchanged poll, once a second for each render, is not logged.
     customLogLevel: (request, response) => (response.statusCode === 304 ? 'silent' : 'info'),
     customSuccessObject: (request, response, { responseTime }) => ({
       ...describeRequest(request, response),

@@ -33,7 +33,7 @@ export function createSemaphore({ databaseUrl, permitCount, logger }) {
     await client.query('select pg_advisory_unlock($1)', [QUEUE_LOCK_KEY]);
   }
 
-  async function runInTurn(callback, signal) {
+  async function acquireAndRun(callback, signal) {
     const client = await pool.connect();
     busyClients.add(client);
     try {
@@ -55,7 +55,7 @@ export function createSemaphore({ databaseUrl, permitCount, logger }) {
     async runWithPermit(callback, signal) {
       signal.throwIfAborted();
       const aborting = once(signal, 'abort').then(() => signal.throwIfAborted());
-      return Promise.race([runInTurn(callback, signal), aborting]);
+      return Promise.race([acquireAndRun(callback, signal), aborting]);
     },
     close: () => Promise.all([pool.end(), ...Array.from(busyClients, (client) => client.end())]),
   };

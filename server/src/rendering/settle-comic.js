@@ -4,7 +4,7 @@ import { filterPanels } from '../comics/comic-status.js';
 import { returnCredit } from '../comics/credits.js';
 import { enqueueComicNotification } from '../notifications/tasks.js';
 
-/** A comic needs half of its panels to be worth a page. */
+/** A page needs at least half of `panelCount` panels. */
 export function hasTooManyFailedPanels(comic) {
   return filterPanels(comic, 'failed').length > comic.panelCount / 2;
 }

@@ -14,7 +14,7 @@ async function renderDuringOutage(rule) {
 }
 
 test.each(['script', 'image', 'review'])(
-  'a short %s outage is waited out and uses no attempt',
+  'a short %s outage is retried and uses no attempt',
   async (task) => {
     const comic = await renderDuringOutage({ task, times: 3, action: 'unavailable' });
 
@@ -36,7 +36,7 @@ test.each([
   ['image', 'server-error'],
   ['review', 'unavailable'],
   ['review', 'truncated-json'],
-])('a lasting fault (%s: %s) fails the comic and returns the credit', async (task, action) => {
+])('a persistent fault (%s: %s) fails the comic and returns the credit', async (task, action) => {
   const comic = await renderDuringOutage({ task, action });
 
   expect(comic).toMatchObject({ status: 'failed', panelsDone: 0 });
@@ -44,7 +44,7 @@ test.each([
   expect(await listOrphanedFileNames(server, comic)).toEqual([]);
 });
 
-test('a lasting outage after half of the panels gives a partial comic', async () => {
+test('a persistent outage after half of the panels gives a partial comic', async () => {
   const comic = await renderDuringOutage({ task: 'image', skip: 2, action: 'unavailable' });
 
   expect(comic.status).toBe('partial');

@@ -30,7 +30,7 @@ async function renderUntilIdle() {
 }
 
 test.each(['panel', 'thumbnail', 'preview'])(
-  'a passing failure to store a %s is waited out',
+  'a transient failure to store a %s is retried',
   async (name) => {
     failWrites(name, 2);
 
@@ -42,7 +42,7 @@ test.each(['panel', 'thumbnail', 'preview'])(
 );
 
 test.each(['panel', 'thumbnail', 'preview'])(
-  'a lasting failure to store a %s returns the credit',
+  'a persistent failure to store a %s returns the credit',
   async (name) => {
     failWrites(name);
 
@@ -54,7 +54,7 @@ test.each(['panel', 'thumbnail', 'preview'])(
   },
 );
 
-test('a lasting storage failure after a poor likeness returns the credit', async () => {
+test('a persistent storage failure after a poor likeness returns the credit', async () => {
   server.fakeModels.addRule({ task: 'review', times: 1, action: 'poor-likeness' });
   failWrites('thumbnail');
 

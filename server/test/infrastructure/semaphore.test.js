@@ -41,14 +41,14 @@ async function abortQueuedCall() {
   return { semaphore, callback, error: await result };
 }
 
-test('an aborted call ends without waiting for its turn', async () => {
+test('an aborted call ends without waiting for the lock', async () => {
   const { semaphore, error } = await abortQueuedCall();
   onTestFinished(() => semaphore.close());
 
   expect(error.name).toBe('AbortError');
 }, 10_000);
 
-test('closing does not wait for the turn of an aborted call', async () => {
+test('closing does not wait for the lock request of an aborted call', async () => {
   const { semaphore, callback } = await abortQueuedCall();
 
   await semaphore.close();
