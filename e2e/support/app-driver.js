@@ -32,7 +32,10 @@ export function createAppDriver({ page, t, appServer }) {
       await page.goto(APP_URL + path);
     },
 
-    /** A cold start in airplane mode. Only the app's own files load, as they do on a phone. */
+    /**
+     * A cold start in airplane mode. Only the app's own files load, as they do on a phone.
+     * A route also disables the HTTP cache, so every image must come from the app's own storage.
+     */
     async relaunchOffline() {
       await context.route(`${APP_URL}/**`, async (route) => {
         const url = route.request().url().replace(APP_URL, appServer.url);
@@ -41,8 +44,6 @@ export function createAppDriver({ page, t, appServer }) {
         await route.fulfill({ body, contentType: response.headers.get('content-type') });
       });
       await page.goto('about:blank');
-      const session = await context.newCDPSession(page);
-      await session.send('Network.clearBrowserCache');
       await context.setOffline(true);
       await page.goto(APP_URL);
     },

@@ -11,10 +11,13 @@ export function monitorConsole(context) {
     messages.add(`${message.type()}: ${message.text()} (${message.location().url})`);
   });
 
+  const allowMessages = (pattern) => expectedPatterns.push(pattern);
+
   return {
+    allowMessages,
     /** Chromium logs every failed request. `reason` is an HTTP status or a network error name. */
     allowFailedRequests(reason) {
-      expectedPatterns.push(new RegExp(`^error: Failed to load resource: .*(of |::)${reason} `));
+      allowMessages(new RegExp(`^error: Failed to load resource: .*(of |::)${reason} `));
     },
     listUnexpectedMessages: () =>
       [...messages].filter((message) => !expectedPatterns.some((pattern) => pattern.test(message))),

@@ -11,6 +11,8 @@ const IMAGE_URL_PATTERN = /\.(webp|jpg|png)\b/;
 /** Runs in the browser. */
 async function waitForPaint() {
   await document.fonts.ready;
+  // `decode` never settles for a lazy image that is off screen.
+  for (const image of document.images) image.loading = 'eager';
   await Promise.allSettled([...document.images].map((image) => image.decode()));
   for (let frameCount = 0; frameCount < 3; frameCount += 1)
     await new Promise(requestAnimationFrame);

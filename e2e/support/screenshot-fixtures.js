@@ -11,7 +11,11 @@ const LANGUAGES = ['en', 'de'];
 
 export const test = base.extend({
   capture: [
-    ({ page, locale }, use) => use(createScreenCapture(page, join(SCREENSHOT_DIRECTORY, locale))),
+    async ({ page, locale, consoleMonitor }, use) => {
+      // Reanimated reports the browser setting that playwright.config.js turns on for this project.
+      consoleMonitor.allowMessages(/^warning: \[Reanimated\] Reduced motion setting is enabled/);
+      await use(createScreenCapture(page, join(SCREENSHOT_DIRECTORY, locale)));
+    },
     { auto: true },
   ],
 
