@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { RefreshControl } from 'react-native';
 
 import { createErrorReply } from '@test/fakes/api';
+import { CATALOG_HANDLERS } from '@test/fixtures/catalog';
 import { createComic, createComicPage, JPEG_BYTES } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import {
@@ -66,6 +67,17 @@ test.each([
   await renderLibrary(createComicPage([createComic(fields)]));
 
   expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test("a comic without a finished panel shows its style's art", async () => {
+  const comic = createComic({ status: 'failed', panelStatuses: Array(4).fill('failed') });
+  const handlers = { ...CATALOG_HANDLERS, 'GET /catalog/.*': JPEG_BYTES };
+
+  await renderLibrary(createComicPage([comic]), { handlers });
+
+  await waitFor(() =>
+    expect(JSON.stringify(screen.getByTestId('catalog-art').props.source)).toContain('cartoon'),
+  );
 });
 
 test('a finished comic opens in the viewer', async () => {

@@ -5,29 +5,37 @@ import { ApiImage } from '@/components/ApiImage';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useCatalog } from '@/queries/catalog';
 import { hasPage, isInProgress } from '@/utils/comic-status';
 
 export const COVER_ASPECT_RATIO = 2 / 3;
 
-function CoverArt({ comic }) {
-  if (comic.thumbnailUrl) {
-    const isAbandoned = !hasPage(comic) && !isInProgress(comic);
-    return (
-      <ApiImage
-        url={comic.thumbnailUrl}
-        recyclingKey={comic.id}
-        style={[StyleSheet.absoluteFill, isAbandoned && styles.dimmed]}
-      />
-    );
-  }
-  const topColor = isInProgress(comic) ? COLORS.backgroundGlow : COLORS.surfaceRaised;
+/** Until a panel is finished, the cover shows the art of the comic's template or style. */
+function CatalogArt({ comic }) {
+  const { templates, artStyles } = useCatalog();
+  const entry =
+    templates?.find(({ id }) => id === comic.templateId) ??
+    artStyles?.find(({ id }) => id === comic.styleId);
+
   return (
-    <LinearGradient
-      colors={[topColor, COLORS.surface]}
-      style={[StyleSheet.absoluteFill, styles.placeholder]}
-    >
-      <Icon name="brush" size={40} color={isInProgress(comic) ? 'primary' : 'borderStrong'} />
-    </LinearGradient>
+    <ApiImage
+      testID="catalog-art"
+      url={entry?.thumbUrl}
+      recyclingKey={comic.id}
+      style={[StyleSheet.absoluteFill, styles.dimmed]}
+    />
+  );
+}
+
+function CoverArt({ comic }) {
+  if (!comic.thumbnailUrl) return <CatalogArt comic={comic} />;
+  const isAbandoned = !hasPage(comic) && !isInProgress(comic);
+  return (
+    <ApiImage
+      url={comic.thumbnailUrl}
+      recyclingKey={comic.id}
+      style={[StyleSheet.absoluteFill, isAbandoned && styles.dimmed]}
+    />
   );
 }
 
@@ -68,8 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     backgroundColor: COLORS.surface,
   },
-  dimmed: { opacity: 0.45 },
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  dimmed: { opacity: 0.4 },
   marks: { gap: SPACING.sm, padding: SPACING.sm, paddingTop: SPACING.xxl },
   row: {
     flexDirection: 'row',

@@ -49,6 +49,7 @@ export function ZoomablePage({ comic, frame, onZoomChange, onTap }) {
               url={comic.previewImageUrl}
               label={t('pageLabel', { title: comic.title })}
               allowDownscaling={false}
+              transition={0}
               style={StyleSheet.absoluteFill}
             />
             {fullPage.data && (
