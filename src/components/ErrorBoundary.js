@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 
 import { ErrorState } from './ErrorState';
@@ -7,6 +8,11 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError(error) {
     return { error };
+  }
+
+  // An error in the first render precedes the navigator, which normally hides the splash screen.
+  componentDidCatch() {
+    SplashScreen.hide();
   }
 
   render() {

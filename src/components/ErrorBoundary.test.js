@@ -1,9 +1,13 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
 
-test('a render error shows a retry that mounts the content again', async () => {
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+/** Returns a function that makes the next render succeed. */
+function renderFailingContent() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let shouldThrow = true;
   function Content() {
@@ -15,7 +19,18 @@ test('a render error shows a retry that mounts the content again', async () => {
       <Content />
     </ErrorBoundary>,
   );
-  shouldThrow = false;
+  return () => (shouldThrow = false);
+}
+
+test('a render error hides the splash screen', () => {
+  renderFailingContent();
+
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+test('a render error shows a retry that mounts the content again', async () => {
+  const clearFailure = renderFailingContent();
+  clearFailure();
 
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
