@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useCaptionLanguagesQuery } from '@/queries/catalog';
@@ -9,6 +10,7 @@ import { searchLanguages } from '@/utils/caption-languages';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
 import { Input } from './Input';
+import { OfflineBannerLayout } from './OfflineBanner';
 import { QueryFallback } from './QueryFallback';
 import { RadioIndicator } from './RadioIndicator';
 import { Screen } from './Screen';
@@ -105,7 +107,12 @@ export function CaptionLanguagePicker({ isVisible, selectedCode, onSelect, onClo
       animationType="slide"
       onRequestClose={onClose}
     >
-      <PickerContent selectedCode={selectedCode} onSelect={selectLanguage} onClose={onClose} />
+      {/* The modal covers the app's offline banner, so the insets below that banner do not apply. */}
+      <SafeAreaProvider onAccessibilityEscape={onClose}>
+        <OfflineBannerLayout>
+          <PickerContent selectedCode={selectedCode} onSelect={selectLanguage} onClose={onClose} />
+        </OfflineBannerLayout>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,10 +1,14 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 
 export function Dialog({ title, message, onDismiss, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const insetStyle = { paddingTop: top + SPACING.gutter, paddingBottom: bottom + SPACING.gutter };
+
   return (
     <Modal
       transparent
@@ -14,8 +18,11 @@ export function Dialog({ title, message, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View aria-modal style={styles.card}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, insetStyle]}
+        >
+          <View aria-modal onAccessibilityEscape={onDismiss} style={styles.card}>
             <Text variant="section" align="center">
               {title}
             </Text>
@@ -34,7 +41,7 @@ export function Dialog({ title, message, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: COLORS.scrim },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.gutter },
   card: {
     gap: SPACING.sm,
     padding: SPACING.gutter,
