@@ -9,6 +9,8 @@ import { useApiClient } from '@/context/ServicesContext';
  * @typedef {import('@tanstack/react-query').UseQueryResult<Entry[]>} ListQuery
  */
 
+export const CATALOG_QUERY_KEY = ['catalog'];
+
 const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 
 function useCatalogListQuery(path) {
@@ -16,7 +18,7 @@ function useCatalogListQuery(path) {
   const { language } = useTranslation().i18n;
 
   return useQuery({
-    queryKey: ['catalog', path, language],
+    queryKey: [...CATALOG_QUERY_KEY, path, language],
     queryFn: async ({ signal }) => (await apiClient.get(path, { signal })).data,
     staleTime: CATALOG_STALE_TIME_MS,
     // After a language change, the previous translation shows until the new one arrives.
@@ -28,7 +30,7 @@ function useCatalogListQuery(path) {
 export const useTemplatesQuery = () => useCatalogListQuery('/templates');
 
 /** @returns {ListQuery<Schemas['Style']>} */
-export const useStylesQuery = () => useCatalogListQuery('/styles');
+const useStylesQuery = () => useCatalogListQuery('/styles');
 
 /** @returns {ListQuery<Schemas['CaptionLanguage']>} */
 export const useCaptionLanguagesQuery = () => useCatalogListQuery('/caption-languages');

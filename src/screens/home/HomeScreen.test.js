@@ -109,6 +109,16 @@ describe('loading', () => {
     expect(screen.getByText('Best Friends')).toBeOnTheScreen();
   });
 
+  test('a failure of the store does not fail a refresh', async () => {
+    const { services } = await renderHome({ account: createUser() });
+    await screen.findByText('Best Friends');
+    services.billing.setOutcome('failed');
+
+    await pullToRefresh();
+
+    expect(screen.queryByText(/Something went wrong/)).toBeNull();
+  });
+
   test('changing the app language loads the translated catalog', async () => {
     const { api } = await renderLoadedHome();
     api.setHandler('GET /templates', ({ headers }) =>

@@ -17,7 +17,7 @@ import { DetailHero, useHeroHeight } from './DetailHero';
 import { Section } from './Section';
 
 /** `position` is the scroll offset in hero heights. */
-function DetailHeader({ title, position }) {
+function TitleBar({ title, position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const progress = useDerivedValue(() => interpolate(position.get(), [0.5, 0.75], [0, 1]));
@@ -60,7 +60,7 @@ export function DetailLayout({ heroUrl, category, title, description, draftChang
       contentStyle={styles.content}
       footer={<Button label={t('detail.useThis')} icon="sparkles" onPress={startCreateFlow} />}
     >
-      <DetailHeader title={title} position={position} />
+      <TitleBar title={title} position={position} />
       <Animated.ScrollView
         indicatorStyle="white"
         contentContainerStyle={styles.scrollContent}

@@ -2,8 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useToast } from '@/context/ToastContext';
+import { ACCOUNT_QUERY_KEY } from '@/queries/account';
+import { CATALOG_QUERY_KEY } from '@/queries/catalog';
+import { COMIC_LIST_QUERY_KEY } from '@/queries/comic-cache';
 
-/** Returns the props of a RefreshControl that refetches every query in use. */
+const QUERY_KEYS = [CATALOG_QUERY_KEY, ACCOUNT_QUERY_KEY, COMIC_LIST_QUERY_KEY];
+
+/** Returns the props of a RefreshControl that refetches the data that Home shows. */
 export function useRefresh() {
   const queryClient = useQueryClient();
   const { showError } = useToast();
@@ -11,7 +16,10 @@ export function useRefresh() {
 
   async function refetchQueries() {
     setIsRefreshing(true);
-    await queryClient.refetchQueries({ type: 'active' }, { throwOnError: true }).catch(showError);
+    const requests = QUERY_KEYS.map((queryKey) =>
+      queryClient.refetchQueries({ queryKey, type: 'active' }, { throwOnError: true }),
+    );
+    await Promise.all(requests).catch(showError);
     setIsRefreshing(false);
   }
 
