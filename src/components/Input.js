@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { countCharacters } from '@/utils/text';
 
 import { Icon } from './Icon';
@@ -35,6 +36,7 @@ export function Input({
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -74,7 +76,7 @@ export function Input({
         {characterLimit && <CharacterCounter text={props.value} limit={characterLimit} />}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,11 +15,12 @@ export const TONE_ICONS = {
 
 /** An inline message. `tone` is primary, accent, warning or danger. */
 export function Notice({ message, tone = 'danger', icon = TONE_ICONS[tone], style }) {
+  useAnnouncement(message);
+
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: COLORS[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} color={tone} />

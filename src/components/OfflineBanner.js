@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Icon } from './Icon';
@@ -20,6 +21,7 @@ export function OfflineBannerLayout({ children }) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [bannerHeight, setBannerHeight] = useState(0);
+  useAnnouncement(!isOnline && t('offline.banner'));
 
   return (
     <View style={styles.layout}>
@@ -27,7 +29,6 @@ export function OfflineBannerLayout({ children }) {
         <View
           accessible
           role="alert"
-          aria-live="polite"
           onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
           style={[styles.banner, { paddingTop: insets.top + SPACING.sm }]}
         >

@@ -3,6 +3,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 
 export function Toast({ message, tone }) {
   const { top } = useSafeAreaInsets();
+  useAnnouncement(message);
 
   return (
     <Animated.View

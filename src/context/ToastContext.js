@@ -1,6 +1,5 @@
 import * as Haptics from 'expo-haptics';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast } from '@/components/Toast';
 import { getErrorMessage } from '@/services/api/errors';
@@ -18,7 +17,6 @@ export function ToastProvider({ children }) {
     if (!toast) return undefined;
     const { Error: errorFeedback, Success: successFeedback } = Haptics.NotificationFeedbackType;
     Haptics.notificationAsync(toast.tone === 'danger' ? errorFeedback : successFeedback);
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

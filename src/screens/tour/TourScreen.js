@@ -7,6 +7,7 @@ import { PageDots } from '@/components/PageDots';
 import { Screen } from '@/components/Screen';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAnalytics } from '@/context/ServicesContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCatalogPrefetch } from '@/hooks/useCatalogPrefetch';
 import { useTour } from '@/hooks/useTour';
 
@@ -29,6 +30,7 @@ export function TourScreen({ navigation }) {
   const { trackEvent } = useAnalytics();
   const { pageIndex, position, showPage, pagerProps } = usePager();
   const isLastSlide = pageIndex === SLIDES.length - 1;
+  useAnnouncement(t(`tour.${SLIDES[pageIndex].name}.title`));
 
   // Home then opens with its art already on the device.
   useCatalogPrefetch();
@@ -55,7 +57,6 @@ export function TourScreen({ navigation }) {
       <PageDots
         accessible
         role="img"
-        aria-live="polite"
         aria-label={t('tour.progress', { number: pageIndex + 1, total: SLIDES.length })}
         pageCount={SLIDES.length}
         position={position}
