@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
+import { createComic, createComicPage } from '@test/fixtures/comic';
 import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
 import {
   getCurrentRoute,
@@ -11,7 +12,7 @@ import {
   typeText,
   waitForRoute,
 } from '@test/render-app';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { draft$, updateDraft } from '@/state/draft';
 
@@ -23,6 +24,12 @@ const COMIC_ID = '0b9d1c52-7f0e-4d0b-8a51-3f1f0c6f7a11';
 const openSettings = () => selectTab('Settings');
 const readStoredQueries = async () =>
   String(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
+
+async function signIn() {
+  await typeText('Email', 'reader@example.com');
+  await typeText('Password', 'correct horse');
+  await pressButton('Sign in');
+}
 
 describe('launch', () => {
   test('the first launch opens the tour', async () => {
@@ -56,6 +63,44 @@ describe('launch', () => {
 
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
   });
+
+  test('a link with a malformed comic id opens Home', async () => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('panelkin://comics/..%2Faccount');
+
+    await renderApp();
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+});
+
+test('a lost connection is announced to the screen reader', async () => {
+  await renderApp();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await setOnline(false);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
+});
+
+test('a sign-in discards the comics that remain from a lost session', async () => {
+  const { api, services, restartApp } = await renderApp({
+    account: createUser(),
+    handlers: {
+      'GET /comics': createComicPage([createComic({ title: 'Private Story' })]),
+      'POST /auth/login': { token: 'next-token', user: createUser() },
+    },
+  });
+  await waitFor(async () => expect(await readStoredQueries()).toContain('Private Story'));
+  await services.tokenStorage.removeToken();
+  api.setHandler('GET /comics', createErrorReply(500, 'internal_error'));
+  await restartApp();
+
+  await selectTab('My Comics');
+  await pressButton('Sign in');
+  await signIn();
+  await waitForRoute('MyComics');
+
+  expect(screen.queryByText('Private Story')).toBeNull();
 });
 
 test('the offline banner follows the connection', async () => {
@@ -86,9 +131,7 @@ describe('expired session', () => {
   test('a 401 opens Sign in, which returns to the previous screen', async () => {
     await expireSession();
 
-    await typeText('Email', 'reader@example.com');
-    await typeText('Password', 'correct horse');
-    await pressButton('Sign in');
+    await signIn();
 
     await waitForRoute('Settings');
   });

@@ -19,7 +19,7 @@ const LINKING = {
   prefixes: [createURL('/'), 'panelkin://'],
   config: {
     initialRouteName: 'Tabs',
-    screens: { CreatePhoto: 'create', Viewer: 'comics/:comicId' },
+    screens: { CreatePhoto: 'create', Viewer: 'comics/:comicId([0-9a-f-]{36})' },
   },
 };
 

@@ -4,6 +4,7 @@ import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
 
 import { ACCOUNT_QUERY_KEY } from './account';
+import { COMIC_LIST_QUERY_KEY } from './comic-cache';
 
 export function useIdentityProvidersQuery() {
   const apiClient = useApiClient();
@@ -23,6 +24,8 @@ function useSessionMutation(createRequest) {
       const request = await createRequest(variables);
       if (!request) return false;
       const { data } = await apiClient.post(request.path, request.body);
+      // A token that was lost without a sign-out leaves the previous account's comics stored.
+      await queryClient.resetQueries({ queryKey: COMIC_LIST_QUERY_KEY });
       await session.start(data.token);
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, data.user);
       analytics.trackEvent('signed_in', { method: request.method });
