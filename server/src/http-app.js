@@ -8,6 +8,7 @@ import { createCatalogArtRouter, createCatalogRouter } from './catalog/routes.js
 import { createComicsRouter } from './comics/routes.js';
 import { OPENAPI_PATH, PHOTO_LIMITS } from './infrastructure/api-contract.js';
 import { ApiError } from './infrastructure/api-error.js';
+import { getClientAddress } from './infrastructure/client-address.js';
 import { correctValidatorError, createErrorHandler } from './infrastructure/error-handler.js';
 import { normalizeTextFields } from './infrastructure/normalize-text.js';
 import { createRequestLogger } from './infrastructure/request-logger.js';
@@ -45,7 +46,7 @@ export function createHttpApp(context, { middleware = [], validateResponses = fa
 
   // The validator buffers an upload, so its rate limit comes first.
   app.post(['/photos', '/photos/detect'], async (request, response, next) => {
-    await rateLimiter.consume('photoByAddress', request.ip);
+    await rateLimiter.consume('photoByAddress', getClientAddress(request));
     next();
   });
   app.use(express.json({ limit: '64kb' }), express.urlencoded({ limit: '16kb' }));

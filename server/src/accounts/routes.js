@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
+import { getClientAddress } from '../infrastructure/client-address.js';
 import { deleteAccount } from './delete-account.js';
 import { logInWithIdentity } from './identity-login.js';
 import { logIn, signUp } from './password-login.js';
@@ -23,28 +24,28 @@ function addPasswordRoutes(router, context) {
   const { rateLimiter } = context;
 
   router.post('/auth/signup', async (request, response) => {
-    await rateLimiter.consume('signUpByAddress', request.ip);
+    await rateLimiter.consume('signUpByAddress', getClientAddress(request));
     const fields = { ...request.body, email: getEmail(request), locale: getLocale(request) };
     sendSession(response.status(201), await signUp(context, fields));
   });
 
   router.post('/auth/login', async (request, response) => {
     const email = getEmail(request);
-    await rateLimiter.consume('logInByAddress', request.ip);
+    await rateLimiter.consume('logInByAddress', getClientAddress(request));
     await rateLimiter.consume('logInByEmail', email);
     sendSession(response, await logIn(context, { ...request.body, email }));
   });
 
   router.post('/auth/password-reset', async (request, response) => {
     const email = getEmail(request);
-    await rateLimiter.consume('passwordResetByAddress', request.ip);
+    await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
     await rateLimiter.consume('passwordResetByEmail', email);
     await requestPasswordReset(context, email);
     response.status(204).end();
   });
 
   router.post('/auth/password-reset/confirm', async (request, response) => {
-    await rateLimiter.consume('passwordResetByAddress', request.ip);
+    await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
     const confirmation = { ...request.body, email: getEmail(request) };
     sendSession(response, await confirmPasswordReset(context, confirmation));
   });
@@ -66,7 +67,7 @@ function addIdentityRoutes(router, context) {
 
   for (const provider of ['apple', 'google']) {
     router.post(`/auth/${provider}`, async (request, response) => {
-      await rateLimiter.consume('logInByAddress', request.ip);
+      await rateLimiter.consume('logInByAddress', getClientAddress(request));
       const credentials = { ...request.body, provider, locale: getLocale(request) };
       sendSession(response, await logInWithIdentity(context, credentials));
     });

@@ -1,9 +1,10 @@
 import { Router } from 'express';
+import { getClientAddress } from '../infrastructure/client-address.js';
 import { recordEvents } from './record-events.js';
 
 export function createAnalyticsRouter(context) {
   return Router().post('/analytics/events', async (request, response) => {
-    await context.rateLimiter.consume('analyticsByAddress', request.ip);
+    await context.rateLimiter.consume('analyticsByAddress', getClientAddress(request));
     await recordEvents(context, request.body.events);
     response.status(204).end();
   });
