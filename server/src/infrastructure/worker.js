@@ -6,7 +6,7 @@ import { startHeartbeat } from './worker-heartbeat.js';
 
 const RESTART_DELAY_MS = 1000;
 
-async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
+async function runWorkerPool(context, { concurrency, taskList, cronItems }, stopSignal) {
   const { configuration, logger } = context;
   let stopHeartbeat;
   const events = new EventEmitter().on('pool:create', ({ workerPool }) => {
@@ -14,9 +14,9 @@ async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
   });
   const runner = await run({
     connectionString: configuration.databaseUrl,
-    concurrency: configuration.workerConcurrency,
+    concurrency,
     // Only for taking and ending jobs; tasks query through their own pool.
-    maxPoolSize: 5,
+    maxPoolSize: 3,
     pollInterval: 1000,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 1,
@@ -30,8 +30,10 @@ async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
 
   let stopping;
   const stopRunner = () => {
-    stopping = runner.stop().catch((error) => logger.warn({ error }, 'Worker pool had stopped'));
+    stopping ??= runner.stop().catch((error) => logger.warn({ error }, 'Worker pool had stopped'));
   };
+  // The failed query may have locked a job, which only the end of this pool's heartbeat unlocks.
+  events.on('worker:getJob:error', stopRunner);
   if (stopSignal.aborted) stopRunner();
   stopSignal.addEventListener('abort', stopRunner);
   try {
@@ -44,19 +46,19 @@ async function runWorkerPool(context, { taskList, cronItems }, stopSignal) {
 }
 
 /** Runs jobs until `stop`. A pool that a database outage ends is replaced by a new one. */
-export function startWorker(context, jobDefinitions) {
+export function startWorker(context, poolDefinitions) {
   const stopController = new AbortController();
 
-  async function runUntilStopped() {
+  async function runUntilStopped(poolDefinition) {
     while (!stopController.signal.aborted) {
-      await runWorkerPool(context, jobDefinitions, stopController.signal).catch((error) =>
+      await runWorkerPool(context, poolDefinition, stopController.signal).catch((error) =>
         context.logger.error({ error }, 'Worker pool failed'),
       );
       if (!stopController.signal.aborted) await sleep(RESTART_DELAY_MS);
     }
   }
 
-  const running = runUntilStopped();
+  const running = Promise.all(poolDefinitions.map(runUntilStopped));
   return {
     async stop() {
       stopController.abort();

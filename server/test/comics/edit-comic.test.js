@@ -70,6 +70,12 @@ test('simultaneous edits are all kept, with one page in storage', async () => {
   expect(await listOrphanedFileNames(server, comic)).toEqual([]);
 });
 
+test('a title of invisible characters is refused', async () => {
+  const response = await renameComic(await user.renderComic(), '\u200b \u2060');
+
+  expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
+});
+
 test('a caption index beyond the last panel is not found', async () => {
   expect(await editCaption(await user.renderComic(), 4, 'Hi')).toMatchObject(
     createErrorResponse(404, 'not_found'),
