@@ -175,3 +175,17 @@ test('createThumbnail returns a 2:3 JPEG', async () => {
     height: 600,
   });
 });
+
+test('createThumbnail keeps the sides of a wide panel', async () => {
+  const panelImage = await sharp(await createPlainImage('red'))
+    .resize(1200, 1000)
+    .extend({ left: 300, background: 'blue' })
+    .toBuffer();
+
+  const [red, , blue] = await sharp(await createThumbnail(panelImage))
+    .extract({ left: 20, top: 300, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+
+  expect(blue).toBeGreaterThan(red);
+});
