@@ -15,13 +15,14 @@ export function StyleDetailScreen({ navigation, route }) {
   const { t } = useTranslation('catalog');
   const { trackEvent } = useAnalytics();
   const { templates, artStyles, fallbackQuery } = useCatalog();
+  const artStyle = artStyles?.find(({ id }) => id === styleId);
+  const isFound = Boolean(artStyle);
 
   useEffect(() => {
-    trackEvent('style_viewed', { styleId });
-  }, [trackEvent, styleId]);
+    if (isFound) trackEvent('style_viewed', { styleId });
+  }, [trackEvent, isFound, styleId]);
 
   if (fallbackQuery) return <DetailFallback query={fallbackQuery} />;
-  const artStyle = artStyles.find(({ id }) => id === styleId);
   if (!artStyle) return <DetailFallback />;
 
   // A look is valid only with its own template, so it starts that template too.

@@ -16,13 +16,14 @@ export function TemplateDetailScreen({ route }) {
   const { t } = useTranslation('catalog');
   const { trackEvent } = useAnalytics();
   const { templates, artStyles, fallbackQuery } = useCatalog();
+  const template = templates?.find(({ id }) => id === templateId);
+  const isFound = Boolean(template);
 
   useEffect(() => {
-    trackEvent('template_viewed', { templateId });
-  }, [trackEvent, templateId]);
+    if (isFound) trackEvent('template_viewed', { templateId });
+  }, [trackEvent, isFound, templateId]);
 
   if (fallbackQuery) return <DetailFallback query={fallbackQuery} />;
-  const template = templates.find(({ id }) => id === templateId);
   if (!template) return <DetailFallback />;
 
   const defaultStyle = artStyles.find(({ id }) => id === template.defaultStyleId);

@@ -55,6 +55,13 @@ test('opening a template records one view', async () => {
   ]);
 });
 
+test('an unknown template records no view', async () => {
+  const { api } = await openTemplate('retired-template');
+  await screen.findByText('Go to Home');
+
+  expect(api.getRequests('POST /analytics/events')).toEqual([]);
+});
+
 test('an unknown template leads back to Home', async () => {
   await openTemplate('retired-template');
 
