@@ -61,12 +61,11 @@ export function CreatePhotoScreen({ navigation }) {
       {picker.deniedMethod && <PermissionExplainer method={picker.deniedMethod} />}
       {photo && <PhotoReview photo={photo} subjects={subjects} detection={detection} />}
       {!photo && !picker.deniedMethod && <PhotoIntro />}
-      <Footnote icon="lock-closed-outline" text={t('photo.privacy')} style={styles.privacy} />
+      <Footnote icon="lock-closed-outline" text={t('photo.privacy')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
-  privacy: { marginTop: 'auto' },
 });

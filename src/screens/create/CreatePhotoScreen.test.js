@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/services/api/errors';
 import {
@@ -197,7 +197,7 @@ describe('corrections', () => {
     await screen.findByText('2 characters found');
 
     tapPhoto({ locationX: 0, locationY: 0 });
-    await userEvent.press(await screen.findByText('Add a pet here'));
+    fireEvent.press(await screen.findByText('Add a pet here'));
 
     await screen.findByText('3 characters found');
     const addedSubject = { kind: 'pet', boundingBox: expect.objectContaining({ x: 0, y: 0 }) };
@@ -222,7 +222,7 @@ describe('corrections', () => {
     await screen.findByText('6 characters found');
 
     tapPhoto({ locationX: 0, locationY: 0 });
-    await userEvent.press(await screen.findByText('Add a person here'));
+    fireEvent.press(await screen.findByText('Add a person here'));
 
     expect(await screen.findByText(/has room for 6/)).toBeOnTheScreen();
     expect(screen.getByText('6 characters found')).toBeOnTheScreen();

@@ -71,13 +71,16 @@ export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
 }
 
 const styles = StyleSheet.create({
+  // The blurred backdrop fills the height that a landscape photo leaves.
   card: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     overflow: 'hidden',
     borderRadius: RADII.xl,
     backgroundColor: COLORS.surface,
   },
-  backdrop: { opacity: 0.45 },
+  backdrop: { opacity: 0.55 },
   // A touch's location is relative to the view that it hits, which must be the Pressable.
   photo: { pointerEvents: 'none' },
   scanOverlay: { backgroundColor: `${COLORS.background}55` },

@@ -9,7 +9,8 @@ import { COLORS, RADII } from '@/constants/theme';
 const OUTLINE_OFFSET = 6;
 const TAG_SIZE = 20;
 
-// A box that reaches below this fraction of the photo has its tag inside, where it is not clipped.
+// Outside these fractions of the photo the outline or its tag would be clipped, so both go inside.
+const MIN_EDGE = 0.02;
 const MAX_BOTTOM_EDGE = 0.88;
 
 const toPercent = (fraction) => `${fraction * 100}%`;
@@ -22,7 +23,7 @@ export function SubjectBox({ subject, number }) {
     width: toPercent(width),
     height: toPercent(height),
   };
-  const isAtEdge = y + height > MAX_BOTTOM_EDGE;
+  const isAtEdge = Math.min(x, y, 1 - x - width) < MIN_EDGE || y + height > MAX_BOTTOM_EDGE;
 
   return (
     <Animated.View entering={FadeIn} style={[styles.box, frame]}>
