@@ -4,7 +4,7 @@ import { createDatabase, migrateDatabase } from './infrastructure/database.js';
 import { createRateLimiter } from './infrastructure/rate-limiter.js';
 import { createSemaphore } from './infrastructure/semaphore.js';
 import { startWorker } from './infrastructure/worker.js';
-import { createJobDefinitions } from './job-definitions.js';
+import { createPoolDefinitions } from './worker-pools.js';
 
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -46,7 +46,7 @@ export async function startApplication({ configuration, services, httpOptions = 
 
   const server = configuration.runsApi ? await startHttpServer(context, httpOptions) : null;
   const worker = configuration.runsWorker
-    ? startWorker(context, createJobDefinitions({ ...context, database: jobDatabase }))
+    ? startWorker(context, createPoolDefinitions({ ...context, database: jobDatabase }))
     : null;
   const port = server?.address().port;
   services.logger.info({ port, runsWorker: configuration.runsWorker }, 'Started');

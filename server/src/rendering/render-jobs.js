@@ -1,6 +1,6 @@
 import { enqueueJob } from '../infrastructure/queue.js';
 
-// Panels are slow, so every other job goes ahead of a waiting one.
+// Panels are slow, so a script or a translation goes ahead of a waiting one.
 const PANEL_PRIORITY = 1;
 
 export function enqueueScript(transaction, comicId) {
