@@ -25,15 +25,15 @@ export function Button({
   style,
   ...props
 }) {
-  const color = CONTENT_COLORS[variant];
+  const color = isDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
+  const variantStyle = isDisabled && variant !== 'plain' ? styles.disabled : styles[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled}
       disabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      style={[styles.button, variantStyle, isCompact && styles.compact, style]}
       {...props}
     >
       {isLoading && <ActivityIndicator color={COLORS[color]} />}
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
   outline: { borderWidth: 1.5, borderColor: COLORS.borderStrong },
   danger: { backgroundColor: COLORS.danger },
   light: { backgroundColor: COLORS.text },
+  disabled: { borderWidth: 1.5, borderColor: COLORS.border, backgroundColor: COLORS.surface },
 });
