@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
@@ -16,6 +17,22 @@ import { PlanOffer } from './components/PlanOffer';
 import { PlanPickerSkeleton } from './components/PlanPicker';
 import { sortPlans } from './plans';
 import { useCheckout } from './useCheckout';
+
+function ActiveSubscription({ onContinue }) {
+  const { t } = useTranslation('paywall');
+
+  return (
+    <Screen header={<Header backIcon="close" backLabel={t('common:close')} />}>
+      <EmptyState
+        icon="sparkles"
+        tone="accent"
+        title={t('active.title')}
+        message={t('active.message')}
+        action={{ label: t('common:continue'), onPress: onContinue }}
+      />
+    </Screen>
+  );
+}
 
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation('paywall');
@@ -33,19 +50,9 @@ export function PaywallScreen({ navigation }) {
     trackEvent('paywall_viewed');
   }, [trackEvent]);
 
+  if (isPro) return <ActiveSubscription onContinue={checkout.returnToOpener} />;
+
   function renderContent() {
-    if (isPro) {
-      const action = { label: t('common:continue'), onPress: checkout.returnToOpener };
-      return (
-        <EmptyState
-          icon="sparkles"
-          tone="accent"
-          title={t('active.title')}
-          message={t('active.message')}
-          action={action}
-        />
-      );
-    }
     if (!plansQuery.data)
       return <QueryFallback query={plansQuery} skeleton={<PlanPickerSkeleton />} />;
     if (!selectedPlan) {
@@ -77,7 +84,7 @@ export function PaywallScreen({ navigation }) {
   return (
     <Screen
       contentStyle={styles.content}
-      footer={!isPro && selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
+      footer={selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
     >
       <PaywallHero onClose={handleClose} />
       {renderContent()}
