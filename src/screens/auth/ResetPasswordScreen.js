@@ -14,7 +14,10 @@ export function ResetPasswordScreen({ route }) {
   const { t } = useTranslation('auth');
   const form = useForm({ defaultValues: { email: route.params?.email ?? '' } });
   const mutation = useRequestResetMutation();
-  const handleSubmit = form.handleSubmit(({ email }) => mutation.mutate(normalizeEmail(email)));
+  const handleSubmit = form.handleSubmit(({ email }) => {
+    // The return key stays active, and a second request would replace the first code.
+    if (!mutation.isPending) mutation.mutate(normalizeEmail(email));
+  });
 
   if (mutation.isSuccess) {
     const email = mutation.variables;

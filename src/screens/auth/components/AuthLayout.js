@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
@@ -11,9 +11,13 @@ import { AuthBackdrop } from './AuthBackdrop';
 
 const MARK = require('@/assets/mark.png');
 
+// In a lower window the mark would push the main button out of view.
+const MIN_HEIGHT_FOR_MARK = 640;
+
 export function AuthLayout({ title, subtitle, hasCloseButton = false, children }) {
   const { t } = useTranslation();
   const closeProps = hasCloseButton && { backIcon: 'close', backLabel: t('close') };
+  const hasMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
 
   return (
     <Screen background={<AuthBackdrop />} contentStyle={styles.content}>
@@ -21,7 +25,9 @@ export function AuthLayout({ title, subtitle, hasCloseButton = false, children }
         <Header {...closeProps} />
       </View>
       <View style={styles.introduction}>
-        <Image source={MARK} contentFit="contain" accessible={false} style={styles.mark} />
+        {hasMark && (
+          <Image source={MARK} contentFit="contain" accessible={false} style={styles.mark} />
+        )}
         <Text variant="title" align="center">
           {title}
         </Text>
@@ -40,9 +46,9 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: SPACING.xs,
-    marginTop: -SPACING.xl,
+    marginTop: -SPACING.md,
     marginBottom: SPACING.sm,
     pointerEvents: 'none',
   },
-  mark: { width: 72, height: 72, marginBottom: SPACING.sm },
+  mark: { width: 72, height: 72, marginTop: -SPACING.md, marginBottom: SPACING.sm },
 });
