@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   art: { flex: 1, backgroundColor: COLORS.surfaceRaised },
   plate: {
     flexGrow: 1,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md + 2,
     paddingBottom: SPACING.md,

@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.accent,
   },
   story: {
-    top: 304,
-    left: 26,
-    right: 26,
+    top: 298,
+    left: 22,
+    right: 14,
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
