@@ -49,6 +49,7 @@ test('11. Offline', async ({ app, page, user, consoleMonitor }) => {
   const comic = await user.renderComic();
   const card = page.getByRole('button', { name: comic.title });
   await app.launch({ user });
+  await expectLoadedImage(app.getButton('Cartoon'));
   await app.openTab('myComics');
   await expectLoadedImage(card);
   await waitForCachedComic(page, comic);

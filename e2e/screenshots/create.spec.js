@@ -96,6 +96,10 @@ testInEachLanguage('story and options', async ({ app, t, capture, network }) => 
   await capture('story-invalid');
   await typeStory(app);
   await capture('story-own');
+  await app.pressItem(/Mondbäckerei|Moon bakery/i);
+  await app.waitForText(t('create:story.replaceTitle'));
+  await capture('story-replace-dialog');
+  await pressDialogButton(app, t('cancel'));
 
   await app.getByRole('tab', t('create:story.templateTab')).click();
   await app.getByRole('radio', /Tok[iy]o/).click();
@@ -134,3 +138,15 @@ testInEachLanguage(
     await capture('options-unsafe');
   },
 );
+
+testInEachLanguage('options without languages', async ({ app, t, capture, network }) => {
+  const failRequests = await network.holdRequests('/caption-languages');
+  await app.launch();
+  await openOptions(app);
+  await app.waitForLoadingState();
+  await capture('options-loading');
+
+  failRequests();
+  await app.waitForText(t('errorTitle'));
+  await capture('options-load-error');
+});

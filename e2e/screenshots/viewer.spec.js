@@ -32,6 +32,11 @@ testInEachLanguage(
     await capture('viewer-delete-dialog');
     await pressDialogButton(app, t('cancel'));
 
+    await chooseComicAction(app, t('library:actions.copyLink'));
+    await app.waitForText(t('library:linkCopied'));
+    await capture('viewer-toast');
+    await app.getText(t('library:linkCopied')).waitFor({ state: 'hidden' });
+
     await app.getByRole('tab', t('library:modes.panels')).click();
     await capture('viewer-panels');
     await app.pressButton(t('library:actions.editCaption'));
