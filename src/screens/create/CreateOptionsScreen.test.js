@@ -73,6 +73,17 @@ describe('choices', () => {
     expect(await screen.findByRole('radio', { name: 'Manga Ink' })).toBeChecked();
   });
 
+  test("a template's look and default style come first", async () => {
+    await openStoryStep();
+
+    await chooseTemplate('Tokyo Detective');
+
+    await screen.findByRole('radio', { name: 'Neon Noir' });
+    const [first, second] = screen.getAllByRole('radio', { name: /Noir|Ink|Cartoon/ });
+    expect(first).toHaveAccessibleName('Neon Noir');
+    expect(second).toHaveAccessibleName('Manga Ink');
+  });
+
   test('a look is dropped when the template changes', async () => {
     const { api } = await openStoryStep({ account: createUser() });
     await chooseTemplate('Tokyo Detective');

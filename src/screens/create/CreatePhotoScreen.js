@@ -59,7 +59,14 @@ export function CreatePhotoScreen({ navigation }) {
       contentStyle={styles.content}
     >
       {picker.deniedMethod && <PermissionExplainer method={picker.deniedMethod} />}
-      {photo && <PhotoReview photo={photo} subjects={subjects} detection={detection} />}
+      {photo && (
+        <PhotoReview
+          photo={photo}
+          subjects={subjects}
+          detection={detection}
+          onChangePhoto={() => picker.pickPhoto('library')}
+        />
+      )}
       {!photo && !picker.deniedMethod && <PhotoIntro />}
       <Footnote icon="lock-closed-outline" text={t('photo.privacy')} />
     </Screen>

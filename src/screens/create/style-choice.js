@@ -1,9 +1,9 @@
-/** The template's own look, if it has one, then the global styles. */
+/** The template's own look and its default style, then the other global styles. */
 export function listStyleChoices(artStyles, template) {
-  return [
-    ...artStyles.filter(({ id }) => id === template?.lookStyleId),
-    ...artStyles.filter(({ kind }) => kind === 'global'),
-  ];
+  const templateStyles = [template?.lookStyleId, template?.defaultStyleId].flatMap((styleId) =>
+    artStyles.filter(({ id }) => id === styleId),
+  );
+  return [...new Set([...templateStyles, ...artStyles.filter(({ kind }) => kind === 'global')])];
 }
 
 /** Returns the style `styleId` when it is among `choices`, and otherwise the default. */

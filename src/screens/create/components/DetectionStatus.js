@@ -8,10 +8,12 @@ import { Text } from '@/components/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { getErrorMessage } from '@/services/api/errors';
 
+import { METHOD_ICONS } from '../photo-methods';
 import { isPhotoRefusal } from '../render-problem';
+import { CHIP_SIZE } from './SubjectList';
 
 /** Shown while the photo has no list of subjects. */
-export function DetectionStatus({ detection: { isPaused, error, retry } }) {
+export function DetectionStatus({ detection: { isPaused, error, retry }, onChangePhoto }) {
   const { t } = useTranslation('create');
 
   if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('photo.offline')} />;
@@ -19,7 +21,14 @@ export function DetectionStatus({ detection: { isPaused, error, retry } }) {
     return (
       <>
         <Notice message={getErrorMessage(error)} />
-        {!isPhotoRefusal(error) && (
+        {isPhotoRefusal(error) ? (
+          <Button
+            variant="secondary"
+            icon={METHOD_ICONS.library}
+            label={t('photo.change')}
+            onPress={onChangePhoto}
+          />
+        ) : (
           <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={retry} />
         )}
       </>
@@ -32,7 +41,7 @@ export function DetectionStatus({ detection: { isPaused, error, retry } }) {
       </Text>
       <View style={styles.faces}>
         {[0, 1, 2].map((index) => (
-          <Skeleton key={index} width={58} height={58} radius={RADII.pill} />
+          <Skeleton key={index} width={CHIP_SIZE} height={CHIP_SIZE} radius={RADII.pill} />
         ))}
       </View>
     </>

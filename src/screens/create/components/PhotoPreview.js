@@ -11,14 +11,20 @@ import { SubjectBox } from './SubjectBox';
 import { ViewfinderCorners } from './ViewfinderCorners';
 
 const MAX_HEIGHT_FRACTION = 0.44;
+// The header, the footer and a message with its button need this much on a small phone.
+const MESSAGE_LAYOUT_HEIGHT = 410;
+const MIN_HEIGHT = 120;
 const BACKDROP_BLUR_RADIUS = 30;
 const SCAN_COLORS = [`${COLORS.accent}00`, `${COLORS.accent}66`, COLORS.accent];
 const SCAN_LOCATIONS = [0, 0.96, 1];
 
-function usePreviewSize(photo) {
+function usePreviewSize(photo, hasMessage) {
   const window = useWindowDimensions();
   const maxWidth = window.width - 2 * SPACING.gutter;
-  const maxHeight = window.height * MAX_HEIGHT_FRACTION;
+  const maxHeight = Math.min(
+    window.height * MAX_HEIGHT_FRACTION,
+    hasMessage ? Math.max(window.height - MESSAGE_LAYOUT_HEIGHT, MIN_HEIGHT) : Infinity,
+  );
   const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
   return { width: photo.width * scale, height: photo.height * scale };
 }
@@ -26,7 +32,7 @@ function usePreviewSize(photo) {
 /** The whole photo with its subjects. `onPressPoint` gets a point in fractions of the photo. */
 export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
   const { t } = useTranslation('create');
-  const size = usePreviewSize(photo);
+  const size = usePreviewSize(photo, !subjects && !isScanning);
   const touchPoint = useRef(null);
   const keptSubjects = listKeptSubjects(subjects);
 

@@ -12,7 +12,7 @@ import { PhotoPreview } from './PhotoPreview';
 import { SubjectList } from './SubjectList';
 import { SubjectSummary } from './SubjectSummary';
 
-export function PhotoReview({ photo, subjects, detection }) {
+export function PhotoReview({ photo, subjects, detection, onChangePhoto }) {
   const { t } = useTranslation('create');
   const [isAdding, setIsAdding] = useState(false);
   const { addSubjectAt, getToggleAction, showPointMenu } = useSubjectEditing({ photo, subjects });
@@ -40,7 +40,7 @@ export function PhotoReview({ photo, subjects, detection }) {
           )}
         </>
       ) : (
-        <DetectionStatus detection={detection} />
+        <DetectionStatus detection={detection} onChangePhoto={onChangePhoto} />
       )}
       {isAdding && (
         <AddSubjectDialog photo={photo} onAdd={addSubjectAt} onClose={() => setIsAdding(false)} />

@@ -9,7 +9,7 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useSubjectLabel } from '../hooks/useSubjectLabel';
 import { FaceChip } from './FaceChip';
 
-const CHIP_SIZE = 58;
+export const CHIP_SIZE = 52;
 
 function Tile({ caption, children, ...props }) {
   return (
@@ -61,7 +61,14 @@ const styles = StyleSheet.create({
     rowGap: SPACING.md,
     marginHorizontal: -SPACING.xs,
   },
-  tile: { minWidth: 70, alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    minWidth: 58,
+    maxWidth: 80,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 2,
+  },
   action: {
     position: 'absolute',
     top: -3,
