@@ -7,12 +7,12 @@ export async function insertSession(database, { tokenHash, userId }) {
   await database('sessions').insert({ tokenHash, userId, expiresAt: getNewExpiry(database) });
 }
 
-export function findActiveSession(database, tokenHash) {
+export function findActiveSessions(database, tokenHashes) {
   const isRenewalDue = `expires_at < now() + ${SESSION_LIFETIME} - ${RENEWAL_INTERVAL}`;
   return database('sessions')
-    .where({ tokenHash })
+    .whereIn('tokenHash', tokenHashes)
     .where('expiresAt', '>', database.fn.now())
-    .first('userId', database.raw(`${isRenewalDue} as is_renewal_due`));
+    .select('tokenHash', 'userId', database.raw(`${isRenewalDue} as is_renewal_due`));
 }
 
 export async function renewSession(database, tokenHash) {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { createBatchLoader } from '../infrastructure/batch-loader.js';
 import { hashToken } from './secret-hashing.js';
-import { findActiveSession, insertSession, renewSession } from './session-repository.js';
+import { findActiveSessions, insertSession, renewSession } from './session-repository.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -11,23 +12,28 @@ export async function createSession(database, userId) {
   return token;
 }
 
-async function resumeSession(database, tokenHash) {
-  const session = await findActiveSession(database, tokenHash);
-  if (session?.isRenewalDue) await renewSession(database, tokenHash);
-  return session;
-}
-
 export function getBearerToken(request) {
   return request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
 }
 
 /** The validator's security handler. Sets `request.userId` and `request.sessionTokenHash`. */
 export function createBearerTokenHandler({ database }) {
+  const loadSession = createBatchLoader(
+    (hashes) => findActiveSessions(database, hashes),
+    'tokenHash',
+  );
+
+  async function resumeSession(tokenHash) {
+    const session = await loadSession(tokenHash);
+    if (session?.isRenewalDue) await renewSession(database, tokenHash);
+    return session;
+  }
+
   return async function authenticateRequest(request) {
     const token = getBearerToken(request);
     if (!token) return false;
     const tokenHash = hashToken(token);
-    const session = await resumeSession(database, tokenHash).catch((error) => {
+    const session = await resumeSession(tokenHash).catch((error) => {
       // The validator replaces a thrown error with 401, which would sign the user out.
       request.sessionLookupError = error;
     });

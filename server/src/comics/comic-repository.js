@@ -18,6 +18,10 @@ export function findComic(database, columnValues) {
   return selectComics(database).where(columnValues).first();
 }
 
+export function findComicsByIds(database, comicIds) {
+  return selectComics(database).whereIn('id', comicIds);
+}
+
 export function listComics(database, { userId, cursor, limit }) {
   const query = selectComics(database).where({ userId });
   if (cursor) query.where('sequenceNumber', '<', cursor);

@@ -5,7 +5,7 @@ import { listComics } from './comic-repository.js';
 import { createComic } from './create-comic.js';
 import { deleteComic } from './delete-comic.js';
 import { editCaption, renameComic, requestTranslation } from './edit-comic.js';
-import { getOwnedComic } from './owned-comic.js';
+import { createOwnedComicLoader } from './owned-comic.js';
 import { redoPanel } from './redo-panel.js';
 import { serializeComic } from './serialize-comic.js';
 
@@ -26,11 +26,12 @@ function respondWithComic(status, getComic) {
 
 export function createComicsRouter(context) {
   const { database } = context;
+  const loadOwnedComic = createOwnedComicLoader(database);
   const router = Router();
 
   router.get(
     '/comics/:id',
-    respondWithComic(200, (request) => getOwnedComic(database, getComicReference(request))),
+    respondWithComic(200, (request) => loadOwnedComic(getComicReference(request))),
   );
 
   router.get('/comics', async ({ userId, query: { cursor, limit } }, response) => {
