@@ -42,7 +42,8 @@ export async function startApplication({ configuration, services, httpOptions = 
     }),
     ...services,
   };
-  await migrateDatabase(context);
+  // An upload that arrived before the detector had loaded would miss its deadline.
+  await Promise.all([migrateDatabase(context), services.subjectDetector?.waitUntilReady()]);
 
   const server = configuration.runsApi ? await startHttpServer(context, httpOptions) : null;
   const worker = configuration.runsWorker

@@ -17,6 +17,7 @@ const singlePersonDetector = {
   detectSubjects: async () => [
     { kind: 'person', boundingBox: { x: 0.35, y: 0.12, width: 0.18, height: 0.22 } },
   ],
+  waitUntilReady: async () => {},
   close: async () => {},
 };
 

@@ -42,6 +42,7 @@ export function createNetworkPool({ workerFile, exportName, inputSize }, threadC
         }))
         .filter(({ box }) => getArea(box) > 0);
     },
+    waitUntilReady: () => pool.run(Buffer.alloc(inputSize * inputSize * 3)),
     close: () => pool.destroy(),
   };
 }

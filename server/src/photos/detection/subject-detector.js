@@ -43,6 +43,7 @@ export function createSubjectDetector({ threadCount }) {
         pendingCount -= 1;
       }
     },
+    waitUntilReady: () => Promise.all([facePool.waitUntilReady(), objectPool.waitUntilReady()]),
     close: () => Promise.all([facePool.close(), objectPool.close()]),
   };
 }

@@ -140,9 +140,9 @@ body {
   display: grid;
   grid-template: 1fr 1fr / 1fr 1fr;
   gap: 8px;
-  width: 148px;
-  height: 196px;
-  margin-bottom: 32px;
+  height: min(196px, 24vh);
+  aspect-ratio: 3 / 4;
+  margin-bottom: min(32px, 3vh);
   padding: 12px;
   border-radius: 8px;
   background: var(--paper);
