@@ -14,10 +14,13 @@ import { createPhotoStore } from './photo-store';
 // Quality 1 makes the picker copy the original, so that the photo is encoded only once.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 
+// The iOS camera has no original to copy, and at quality 1 its JPEG can exceed the size limit.
+const CAMERA_OPTIONS = { ...PICKER_OPTIONS, quality: 0.9 };
+
 const PICKERS = {
   camera: {
     requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
-    launch: () => ImagePicker.launchCameraAsync(PICKER_OPTIONS),
+    launch: () => ImagePicker.launchCameraAsync(CAMERA_OPTIONS),
   },
   library: {
     requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),

@@ -81,7 +81,13 @@ export function AddSubjectDialog({ photo, onAdd, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { width: '100%', alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.sm },
+  grid: {
+    maxHeight: MAX_GRID_HEIGHT,
+    width: '100%',
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.sm,
+  },
   row: { flex: 1, flexDirection: 'row' },
   cell: {
     flex: 1,

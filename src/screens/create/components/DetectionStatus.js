@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { METHOD_ICONS } from '../photo-methods';
@@ -15,6 +16,7 @@ import { CHIP_SIZE } from './SubjectList';
 /** Shown while the photo has no list of subjects. */
 export function DetectionStatus({ detection: { isPaused, error, retry }, onChangePhoto }) {
   const { t } = useTranslation('create');
+  useAnnouncement(isPaused || error ? null : t('photo.scanning'));
 
   if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('photo.offline')} />;
   if (error) {
@@ -36,9 +38,7 @@ export function DetectionStatus({ detection: { isPaused, error, retry }, onChang
   }
   return (
     <>
-      <Text variant="heading" aria-live="polite">
-        {t('photo.scanning')}
-      </Text>
+      <Text variant="heading">{t('photo.scanning')}</Text>
       <View style={styles.faces}>
         {[0, 1, 2].map((index) => (
           <Skeleton key={index} width={CHIP_SIZE} height={CHIP_SIZE} radius={RADII.pill} />

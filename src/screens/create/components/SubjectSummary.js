@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { listKeptSubjects } from '../subjects';
 
@@ -13,9 +13,8 @@ export function SubjectSummary({ subjects, canAdd }) {
   const emptyMessage = t(subjects.length === 0 ? 'errors:no_subject' : 'photo.allRemoved');
   const message = count === 0 ? emptyMessage : t('photo.subjectCount', { count });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  // A Notice announces itself.
+  useAnnouncement(count > 0 ? message : null);
 
   if (count === 0) {
     return (

@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { GridGlyph } from '@/components/GridGlyph';
 import { Text } from '@/components/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { filterPanels, getCurrentPanelNumber } from '@/utils/comic-status';
 
 import { getActivePanelIndex, getProgress, getRenderStage } from '../render-stage';
@@ -31,9 +31,7 @@ export function RenderProgress({ comic, isRightToLeft, isLive }) {
   );
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, FILL_TIMING) }));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(stageText);
-  }, [stageText]);
+  useAnnouncement(stageText);
 
   return (
     <View style={styles.container}>
