@@ -4,11 +4,6 @@ export const MAX_SCALE = 6;
 /** A hit slop that leaves the screen's left edge to the system's swipe back. */
 export const SWIPE_BACK_EXCLUSION = { left: -24 };
 
-export function clampValue(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** The largest page that fits in `frame`. */
 export function fitPage(frame) {
   const width = Math.min(frame.width, frame.height * PAGE_ASPECT_RATIO);

@@ -5,19 +5,22 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { filterPanels } from '@/utils/comic-status';
 
 /** A running translation or redo, or else the offer to redo the failed panels. */
 export function UpdateStatus({ comic, redo }) {
   const { t } = useTranslation('library');
   const failedPanels = filterPanels(comic, 'failed');
+  const pendingText = t(comic.pendingCaptionLang ? 'translation.pending' : 'redo.pending');
+  useAnnouncement(comic.isUpdating && pendingText);
 
   if (comic.isUpdating) {
     return (
-      <View aria-live="polite" style={styles.bar}>
+      <View style={styles.bar}>
         <ActivityIndicator color={COLORS.primary} />
         <Text variant="label" style={styles.message}>
-          {t(comic.pendingCaptionLang ? 'translation.pending' : 'redo.pending')}
+          {pendingText}
         </Text>
       </View>
     );

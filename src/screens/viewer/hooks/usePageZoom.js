@@ -1,14 +1,14 @@
 import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
+import {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  clampValue,
-  getMaxOffset,
-  getZoomedOffset,
-  MAX_SCALE,
-  SWIPE_BACK_EXCLUSION,
-} from '../zoom-geometry';
+import { getMaxOffset, getZoomedOffset, MAX_SCALE, SWIPE_BACK_EXCLUSION } from '../zoom-geometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 12;
@@ -32,13 +32,13 @@ export function usePageZoom({ frame, pageSize, onZoomChange, onTap }) {
 
   function zoomTo(requestedScale, point, animate) {
     'worklet';
-    const targetScale = clampValue(requestedScale, 1, MAX_SCALE);
+    const targetScale = clamp(requestedScale, 1, MAX_SCALE);
     const factor = targetScale / scale.get();
     const limits = getLimits(targetScale);
     const x = getZoomedOffset(offsetX.get(), point.x - frame.x - frame.width / 2, factor);
     const y = getZoomedOffset(offsetY.get(), point.y - frame.y - frame.height / 2, factor);
-    offsetX.set(animate(clampValue(x, -limits.x, limits.x)));
-    offsetY.set(animate(clampValue(y, -limits.y, limits.y)));
+    offsetX.set(animate(clamp(x, -limits.x, limits.x)));
+    offsetY.set(animate(clamp(y, -limits.y, limits.y)));
     scale.set(animate(targetScale));
   }
 
@@ -54,8 +54,8 @@ export function usePageZoom({ frame, pageSize, onZoomChange, onTap }) {
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const limits = getLimits(scale.get());
-      offsetX.set(clampValue(offsetX.get() + changeX, -limits.x, limits.x));
-      offsetY.set(clampValue(offsetY.get() + changeY, -limits.y, limits.y));
+      offsetX.set(clamp(offsetX.get() + changeX, -limits.x, limits.x));
+      offsetY.set(clamp(offsetY.get() + changeY, -limits.y, limits.y));
     })
     .onEnd(({ velocityX, velocityY }) => {
       const limits = getLimits(scale.get());

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampValue, SWIPE_BACK_EXCLUSION } from '../zoom-geometry';
+import { SWIPE_BACK_EXCLUSION } from '../zoom-geometry';
 
 const SPRING = { duration: 250, dampingRatio: 1 };
 const ACTIVATION_DISTANCE = 12;
@@ -27,12 +27,12 @@ export function usePanelSwipe({ slideIndex, slideCount, slideWidth, onSelect, on
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {
       const draggedPosition = position.get() - changeX / slideWidth;
-      position.set(clampValue(draggedPosition, -MAX_OVERSCROLL, lastIndex + MAX_OVERSCROLL));
+      position.set(clamp(draggedPosition, -MAX_OVERSCROLL, lastIndex + MAX_OVERSCROLL));
     })
     .onEnd(({ translationX, velocityX }) => {
       const distance = -(translationX + velocityX * MOMENTUM_SECONDS) / slideWidth;
-      const step = clampValue(Math.round(distance), -1, 1);
-      const targetIndex = clampValue(slideIndex + step, 0, lastIndex);
+      const step = clamp(Math.round(distance), -1, 1);
+      const targetIndex = clamp(slideIndex + step, 0, lastIndex);
       position.set(withSpring(targetIndex, SPRING));
       scheduleOnRN(onSelect, targetIndex);
     });
