@@ -12,7 +12,7 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlansQuery } from '@/queries/subscription';
 
 import { CheckoutFooter } from './components/CheckoutFooter';
-import { PaywallHero } from './components/PaywallHero';
+import { PaywallCloseButton, PaywallHero } from './components/PaywallHero';
 import { PlanOffer } from './components/PlanOffer';
 import { PlanPickerSkeleton } from './components/PlanPicker';
 import { sortPlans } from './plans';
@@ -82,13 +82,16 @@ export function PaywallScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      footer={selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
-    >
-      <PaywallHero onClose={handleClose} />
-      {renderContent()}
-    </Screen>
+    <>
+      <Screen
+        contentStyle={styles.content}
+        footer={selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
+      >
+        <PaywallHero />
+        {renderContent()}
+      </Screen>
+      <PaywallCloseButton onPress={handleClose} />
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -13,9 +14,27 @@ const BENEFIT_KEYS = ['unlimited', 'keep', 'cancel'];
 // Below this window height the large artwork would push the plans out of view.
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
-export function PaywallHero({ onClose }) {
+const useIsWindowTall = () => useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+
+/** Lies over the hero's corner, and stays there when the content scrolls. */
+export function PaywallCloseButton({ onPress }) {
+  const { t } = useTranslation();
+  const top = useSafeAreaInsets().top + SPACING.lg;
+  const right = SPACING.gutter + (useIsWindowTall() ? SPACING.sm : 0);
+
+  return (
+    <IconButton
+      icon="close"
+      label={t('close')}
+      onPress={onPress}
+      style={[styles.closeButton, { top, right }]}
+    />
+  );
+}
+
+export function PaywallHero() {
   const { t } = useTranslation('paywall');
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsWindowTall();
 
   return (
     <View style={styles.hero}>
@@ -38,13 +57,6 @@ export function PaywallHero({ onClose }) {
           </Text>
         </View>
       ))}
-      <IconButton
-        variant={isTall ? 'scrim' : 'surface'}
-        icon="close"
-        label={t('common:close')}
-        onPress={onClose}
-        style={[styles.closeButton, isTall && styles.closeButtonOnArtwork]}
-      />
     </View>
   );
 }
@@ -61,8 +73,7 @@ const styles = StyleSheet.create({
   },
   artwork: { width: '100%', aspectRatio: 1.5, borderRadius: RADII.xl },
   thumbnail: { width: 64, height: 64, borderRadius: RADII.lg },
-  closeButton: { position: 'absolute', top: SPACING.sm, right: 0 },
-  closeButtonOnArtwork: { right: SPACING.sm },
+  closeButton: { position: 'absolute' },
   benefit: { flexDirection: 'row', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });
