@@ -17,9 +17,9 @@ function MissingArt({ isPending, style }) {
       {isPending ? (
         <ActivityIndicator color={COLORS.ink} />
       ) : (
-        <Icon name="brush-outline" size={28} color="ink" />
+        <Icon name="brush-outline" size={44} color="ink" />
       )}
-      <Text variant="label" color="ink" style={styles.shrinkable}>
+      <Text variant="label" color="ink" align="center">
         {t(isPending ? 'redo.panelPending' : 'redo.panelFailed')}
       </Text>
     </View>
@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
   },
   shrinkable: { flexShrink: 1 },
   missingArt: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,

@@ -80,6 +80,7 @@ export function UnfinishedComic({ comic }) {
     <Screen
       header={<ComicHeader title={comic.title} menuActions={[rename, deleteComic]} />}
       footer={<RetryControls comic={comic} />}
+      contentStyle={styles.content}
     >
       <EmptyState
         {...OUTCOME_MARKS[outcome]}
@@ -98,6 +99,7 @@ export function UnfinishedComic({ comic }) {
 }
 
 const styles = StyleSheet.create({
-  outcome: { paddingHorizontal: 0, paddingTop: SPACING.sm },
+  content: { justifyContent: 'center' },
+  outcome: { flexGrow: 0, paddingHorizontal: 0, paddingTop: SPACING.sm },
   credit: { alignSelf: 'center', marginTop: SPACING.sm },
 });

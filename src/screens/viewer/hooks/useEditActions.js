@@ -67,7 +67,7 @@ export function useEditActions(comic) {
   return {
     rename: {
       label: t('actions.rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       isDisabled: isEditingDisabled,
       onPress: promptForTitle,
     },
