@@ -21,11 +21,11 @@ x-photo-limits:
   maxStoredLongSide: 2048
   maxSubjectCount: 6
 x-page-grids:
-  4: { columnCount: 2, rowCount: 2 }
-  6: { columnCount: 2, rowCount: 3 }
-  9: { columnCount: 3, rowCount: 3 }
-  12: { columnCount: 3, rowCount: 4 }
-  16: { columnCount: 4, rowCount: 4 }
+  4: { columnCount: 2, rowCount: 2, artAspectRatio: 0.92 }
+  6: { columnCount: 2, rowCount: 3, artAspectRatio: 1.48 }
+  9: { columnCount: 3, rowCount: 3, artAspectRatio: 1 }
+  12: { columnCount: 3, rowCount: 4, artAspectRatio: 1.37 }
+  16: { columnCount: 4, rowCount: 4, artAspectRatio: 1.05 }
 x-initial-free-credits: 2
 
 paths:

@@ -16,9 +16,6 @@ const CELL_GAP = 6;
 const MIN_CELL_WIDTH = 100;
 const REFLOWED_COLUMN_COUNT = 2;
 
-// Width / height of the art on the printed page, by panel count.
-const ART_ASPECT_RATIOS = { 4: 0.92, 6: 1.48, 9: 1, 12: 1.37, 16: 1.05 };
-
 const SWEEP_COLORS = [
   `${COLORS.captionBand}00`,
   `${COLORS.captionBand}66`,
@@ -76,7 +73,7 @@ export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
               key={panel.index}
               panel={panel}
               isActive={panel.index === activeIndex}
-              aspectRatio={ART_ASPECT_RATIOS[panelCount]}
+              aspectRatio={limits.pageGrids[panelCount].artAspectRatio}
               isRightToLeft={isRightToLeft}
             />
           ))}
