@@ -23,7 +23,7 @@ x-photo-limits:
 x-page-grids:
   4: { columnCount: 2, rowCount: 2, artAspectRatio: 0.92 }
   6: { columnCount: 2, rowCount: 3, artAspectRatio: 1.48 }
-  9: { columnCount: 3, rowCount: 3, artAspectRatio: 1 }
+  9: { columnCount: 3, rowCount: 3, artAspectRatio: 0.99 }
   12: { columnCount: 3, rowCount: 4, artAspectRatio: 1.37 }
   16: { columnCount: 4, rowCount: 4, artAspectRatio: 1.05 }
 x-initial-free-credits: 2
