@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '@/App';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -37,14 +37,19 @@ const createFakeServices = (account) => ({
   sharing: createFakeSharing(),
 });
 
-// The tab navigator updates its state from a timer, 32 ms after it mounts or switches tabs.
-const finishTabTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+const waitForTimers = () => act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+
+// A mocked animation ends after 16 ms, and the tab navigator then starts a timer of 32 ms.
+async function finishTransition() {
+  await waitForTimers();
+  await waitForTimers();
+}
 
 async function mountApp(services) {
   const App = createApp(services);
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await finishTabTransition();
+  await finishTransition();
 }
 
 export const getCurrentRoute = () => navigationRef.getCurrentRoute();
@@ -55,13 +60,22 @@ export const navigateTo = (name, params) => act(async () => navigationRef.naviga
 
 export async function selectTab(name) {
   await userEvent.press(screen.getByRole('tab', { name }));
-  await finishTabTransition();
+  await finishTransition();
 }
 
 export const setOnline = (isConnected) => act(async () => setNetworkState({ isConnected }));
 
 export const pressButton = async (name) =>
   userEvent.press(await screen.findByRole('button', { name }));
+
+/** The open menu comes after the screen, which can have a button of the same name. */
+export async function pressMenuItem(name) {
+  await screen.findAllByRole('button', { name });
+  // The sheet ignores a press while it opens.
+  await finishTransition();
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await finishTransition();
+}
 
 export const typeText = async (label, text) =>
   userEvent.paste(await screen.findByLabelText(label), text);

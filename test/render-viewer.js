@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createComicPage, JPEG_BYTES } from './fixtures/comic';
 import { createUser } from './fixtures/user';
-import { navigateTo, pressButton, renderApp } from './render-app';
+import { navigateTo, pressButton, pressMenuItem, renderApp } from './render-app';
 
 /** Opens the viewer on `comic`. `setComic` changes what the server returns from then on. */
 export async function renderViewer(comic, handlers) {
@@ -28,11 +28,6 @@ export async function renderViewer(comic, handlers) {
 
 export async function showPanels() {
   await userEvent.press(await screen.findByRole('tab', { name: 'Panels' }));
-}
-
-/** The open menu comes after the screen, which can have a button of the same name. */
-export async function pressMenuItem(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 export async function chooseMoreAction(name) {

@@ -15,7 +15,7 @@ import {
 import { createErrorReply } from '@test/fakes/api';
 import { createFakePhotoSource } from '@test/fakes/photo-source';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
+import { navigateTo, pressButton, pressMenuItem, setOnline, waitForRoute } from '@test/render-app';
 
 const DETECT_ROUTE = 'POST /photos/detect';
 
@@ -197,7 +197,7 @@ describe('corrections', () => {
     await screen.findByText('2 characters found');
 
     tapPhoto({ locationX: 0, locationY: 0 });
-    fireEvent.press(await screen.findByText('Add a pet here'));
+    await pressMenuItem('Add a pet here');
 
     await screen.findByText('3 characters found');
     const addedSubject = { kind: 'pet', boundingBox: expect.objectContaining({ x: 0, y: 0 }) };
@@ -222,7 +222,7 @@ describe('corrections', () => {
     await screen.findByText('6 characters found');
 
     tapPhoto({ locationX: 0, locationY: 0 });
-    fireEvent.press(await screen.findByText('Add a person here'));
+    await pressMenuItem('Add a person here');
 
     expect(await screen.findByText(/has room for 6/)).toBeOnTheScreen();
     expect(screen.getByText('6 characters found')).toBeOnTheScreen();

@@ -7,9 +7,9 @@ import { createComic, createComicPage, JPEG_BYTES } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import {
   getCurrentRoute,
-  navigateTo,
   pressButton,
   renderApp,
+  selectTab,
   setOnline,
   waitForRoute,
 } from '@test/render-app';
@@ -34,7 +34,7 @@ async function renderLibrary(listReply, options) {
       ...options?.handlers,
     },
   });
-  await navigateTo('Tabs', { screen: 'MyComics' });
+  await selectTab('My Comics');
   return app;
 }
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createComic, createComicPage, JPEG_BYTES } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, renderApp, setOnline } from '@test/render-app';
+import { pressButton, renderApp, selectTab, setOnline } from '@test/render-app';
 import { listStoredFiles, showPanels } from '@test/render-viewer';
 
 const getSourceText = (label) => JSON.stringify(screen.getByLabelText(label).props.source);
@@ -17,7 +17,7 @@ async function openComicAfterOfflineStart() {
       'GET /comics/:id/images/:fileName': JPEG_BYTES,
     },
   });
-  await navigateTo('Tabs', { screen: 'MyComics' });
+  await selectTab('My Comics');
   await waitFor(() =>
     expect(listStoredFiles(services)).toContainEqual(expect.stringContaining('panel-3')),
   );
@@ -26,7 +26,7 @@ async function openComicAfterOfflineStart() {
   );
   await setOnline(false);
   await restartApp();
-  await navigateTo('Tabs', { screen: 'MyComics' });
+  await selectTab('My Comics');
   await pressButton(/^The Shortcut, Done/);
 }
 

@@ -2,14 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '@test/fakes/api';
 import { createComic } from '@test/fixtures/comic';
-import { navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
-import {
-  chooseMoreAction,
-  listStoredFiles,
-  pressMenuItem,
-  renderViewer,
-  showPanels,
-} from '@test/render-viewer';
+import { navigateTo, pressButton, pressMenuItem, typeText, waitForRoute } from '@test/render-app';
+import { chooseMoreAction, listStoredFiles, renderViewer, showPanels } from '@test/render-viewer';
 
 const RENAME_ROUTE = 'PATCH /comics/:id';
 const TRANSLATING_COMIC = createComic({ isUpdating: true, pendingCaptionLang: 'de' });

@@ -3,8 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { createErrorReply } from '@test/fakes/api';
 import { createComic, JPEG_BYTES } from '@test/fixtures/comic';
-import { pressButton, setOnline } from '@test/render-app';
-import { chooseMoreAction, pressMenuItem, renderViewer } from '@test/render-viewer';
+import { pressButton, pressMenuItem, setOnline } from '@test/render-app';
+import { chooseMoreAction, renderViewer } from '@test/render-viewer';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
