@@ -9,7 +9,7 @@ import {
   renderApp,
   selectTab,
   setOnline,
-  typeText,
+  submitCredentials,
   waitForRoute,
 } from '@test/render-app';
 import { AccessibilityInfo, Linking } from 'react-native';
@@ -24,12 +24,6 @@ const COMIC_ID = '0b9d1c52-7f0e-4d0b-8a51-3f1f0c6f7a11';
 const openSettings = () => selectTab('Settings');
 const readStoredQueries = async () =>
   String(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE'));
-
-async function signIn() {
-  await typeText('Email', 'reader@example.com');
-  await typeText('Password', 'correct horse');
-  await pressButton('Sign in');
-}
 
 describe('launch', () => {
   test('the first launch opens the tour', async () => {
@@ -97,7 +91,7 @@ test('a sign-in discards the comics that remain from a lost session', async () =
 
   await selectTab('My Comics');
   await pressButton('Sign in');
-  await signIn();
+  await submitCredentials();
   await waitForRoute('MyComics');
 
   expect(screen.queryByText('Private Story')).toBeNull();
@@ -131,7 +125,7 @@ describe('expired session', () => {
   test('a 401 opens Sign in, which returns to the previous screen', async () => {
     await expireSession();
 
-    await signIn();
+    await submitCredentials();
 
     await waitForRoute('Settings');
   });

@@ -3,7 +3,14 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
 import { CATALOG_HANDLERS } from './fixtures/catalog';
 import { createComic, JPEG_BYTES } from './fixtures/comic';
-import { navigateTo, pressButton, renderApp, typeText, waitForRoute } from './render-app';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from './render-app';
 
 export const STORY_TEXT = 'We take a shortcut and get lost';
 export const STORY_IDEA = {
@@ -63,28 +70,26 @@ export async function choosePhoto(options) {
   return app;
 }
 
-export async function continueTo(routeName) {
+export async function continueToStep(routeName) {
   await pressEnabledButton('Next');
   await waitForRoute(routeName);
 }
 
 export async function openStoryStep(options) {
   const app = await choosePhoto(options);
-  await continueTo('CreateStory');
+  await continueToStep('CreateStory');
   return app;
 }
 
 export async function openOptionsStep(options) {
   const app = await openStoryStep(options);
   await typeText('Your story', STORY_TEXT);
-  await continueTo('CreateOptions');
+  await continueToStep('CreateOptions');
   return app;
 }
 
 export async function submitSignIn() {
-  await typeText('Email', 'reader@example.com');
-  await typeText('Password', 'correct horse');
-  await pressButton('Sign in');
+  await submitCredentials();
   await waitForRoute('CreateOptions');
 }
 

@@ -80,6 +80,12 @@ export async function pressMenuItem(name) {
 export const typeText = async (label, text) =>
   userEvent.paste(await screen.findByLabelText(label), text);
 
+export async function submitCredentials() {
+  await typeText('Email', 'reader@example.com');
+  await typeText('Password', 'correct horse');
+  await pressButton('Sign in');
+}
+
 /** Mounts the whole app, signed in when `account` is given. `restartApp` is a cold start. */
 export async function renderApp(options = {}) {
   const { account, handlers, isOnline = true, isTourSeen = true, language = null } = options;

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
+import { discardForeignDraft } from '@/state/draft';
 
 import { ACCOUNT_QUERY_KEY } from './account';
 import { COMIC_LIST_QUERY_KEY } from './comic-cache';
@@ -15,21 +16,26 @@ export function useIdentityProvidersQuery() {
   });
 }
 
-/** `createRequest` gives `{ path, body, method }`, or null to cancel. Resolves to true once signed in. */
+/**
+ * `createRequest` gives `{ path, body, method }`, or null to cancel. The mutation resolves to
+ * `{ isSignedIn, isDraftDiscarded }`.
+ */
 function useSessionMutation(createRequest) {
   const { apiClient, queryClient, session, analytics } = useServices();
 
   return useMutation({
     async mutationFn(variables) {
       const request = await createRequest(variables);
-      if (!request) return false;
+      if (!request) return { isSignedIn: false, isDraftDiscarded: false };
       const { data } = await apiClient.post(request.path, request.body);
       // A token that was lost without a sign-out leaves the previous account's comics stored.
       await queryClient.resetQueries({ queryKey: COMIC_LIST_QUERY_KEY });
+      // Before the session starts, since the draft's photo is uploaded as soon as there is a token.
+      const isDraftDiscarded = discardForeignDraft(data.user.id);
       await session.start(data.token);
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, data.user);
       analytics.trackEvent('signed_in', { method: request.method });
-      return true;
+      return { isSignedIn: true, isDraftDiscarded };
     },
   });
 }

@@ -1,4 +1,5 @@
 import { navigationRef } from '@/navigation/navigation-ref';
+import { ACCOUNT_QUERY_KEY } from '@/queries/account';
 
 import { createAnalytics } from './analytics';
 import { createApiClient } from './api/client';
@@ -20,7 +21,7 @@ export function createAppServices(platformServices) {
     getToken: () => session.token$.peek(),
     getLanguage: () => i18n.language,
     async onSessionExpired() {
-      await session.expire();
+      await session.expire(queryClient.getQueryData(ACCOUNT_QUERY_KEY)?.id);
       navigationRef.navigate('SignIn', { isSessionExpired: true });
     },
   });

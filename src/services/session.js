@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
 
-import { resetDraft } from '@/state/draft';
+import { resetDraft, updateDraft } from '@/state/draft';
 
 export function createSession({ tokenStorage, clearAccountData }) {
   const token$ = observable(null);
@@ -14,16 +14,21 @@ export function createSession({ tokenStorage, clearAccountData }) {
     token$.set(token);
   }
 
-  /** Removes the account's data from the device and keeps the draft. */
-  async function expire() {
+  async function clearSession() {
     token$.set(null);
     // Meanwhile the screens disable their private queries, so the reset does not refetch those.
     await tokenStorage.removeToken().finally(clearAccountData);
   }
 
+  /** Removes the account's data from the device, and keeps the draft for `accountId` alone. */
+  async function expire(accountId) {
+    updateDraft({ ownerId: accountId });
+    await clearSession();
+  }
+
   async function end() {
     resetDraft();
-    await expire();
+    await clearSession();
   }
 
   return { token$, restore, start, expire, end };

@@ -21,6 +21,8 @@ const createEmptyDraft = () => ({
   captionLang: null,
   panelCount: limits.panelCounts[0],
   lastRequest: null,
+  // The account whose session expired with this draft open. Null lets any account continue it.
+  ownerId: null,
   revision: 0,
 });
 
@@ -42,11 +44,19 @@ export function updateDraft(changes) {
 }
 
 export function setDraftPhoto(photo) {
-  updateDraft({ photo, subjects: null });
+  updateDraft({ photo, subjects: null, ownerId: null });
 }
 
 export function resetDraft() {
   saveDraft(createEmptyDraft());
+}
+
+/** Discards a draft that an account other than `accountId` owns, and returns whether it did. */
+export function discardForeignDraft(accountId) {
+  const { ownerId } = draft$.peek();
+  const isForeign = Boolean(ownerId) && ownerId !== accountId;
+  if (isForeign) resetDraft();
+  return isForeign;
 }
 
 /** Runs once at startup, before the first screen. */

@@ -12,9 +12,15 @@ export function useSubmitSession(mutation) {
     navigation.pop(routes.filter((route) => AUTH_ROUTE_NAMES.includes(route.name)).length);
   }
 
+  function handleSuccess({ isSignedIn, isDraftDiscarded }) {
+    // The screens in the stack still hold the previous account's story and names.
+    if (isDraftDiscarded) navigation.popTo('Tabs', { screen: 'Home' });
+    else if (isSignedIn) closeAuthScreens();
+  }
+
   return function submitSession(variables) {
     if (mutation.isPending) return;
     Keyboard.dismiss();
-    mutation.mutate(variables, { onSuccess: (isSignedIn) => isSignedIn && closeAuthScreens() });
+    mutation.mutate(variables, { onSuccess: handleSuccess });
   };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  continueTo,
+  continueToStep,
   findButton,
   openOptionsStep,
   openStoryStep,
@@ -19,7 +19,7 @@ import { pressButton, setOnline, typeText, waitForRoute } from '@test/render-app
 async function chooseTemplate(title) {
   await pressTab('Template');
   await pressRadio(title);
-  await continueTo('CreateOptions');
+  await continueToStep('CreateOptions');
 }
 
 describe('choices', () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '@/services/api/errors';
 import {
   choosePhoto,
-  continueTo,
+  continueToStep,
   createDetection,
   createSubject,
   findButton,
@@ -35,7 +35,7 @@ function tapPhoto(location) {
 }
 
 async function getUploadedSubjects(api) {
-  await continueTo('CreateStory');
+  await continueToStep('CreateStory');
   await waitFor(() => expect(api.getRequests('POST /photos')).toHaveLength(1));
   return JSON.parse(api.getRequests('POST /photos')[0].body.getAll('subjects')[0]);
 }

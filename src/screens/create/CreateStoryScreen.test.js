@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
-  continueTo,
+  continueToStep,
   openStoryStep,
   pressRadio,
   pressTab,
@@ -60,7 +60,7 @@ describe('validation', () => {
     await typeText('Your story', 'Hi');
     await pressTab('Template');
     await pressRadio('Best Friends');
-    await continueTo('CreateOptions');
+    await continueToStep('CreateOptions');
 
     const request = await renderComic(api);
 
@@ -105,7 +105,7 @@ describe('typed text', () => {
 
     await restartApp();
     await navigateTo('CreatePhoto');
-    await continueTo('CreateStory');
+    await continueToStep('CreateStory');
 
     expect(getStoryText()).toBe(STORY_TEXT);
     expect(screen.getByLabelText('Name of Pet 2')).toHaveDisplayValue('Rex');
@@ -119,8 +119,8 @@ describe('typed text', () => {
     await pressButton('Back');
 
     await pressButton('Remove Person 1');
-    await continueTo('CreateStory');
-    await continueTo('CreateOptions');
+    await continueToStep('CreateStory');
+    await continueToStep('CreateOptions');
 
     expect((await renderComic(api)).subjectNames).toEqual(['Rex']);
   });
