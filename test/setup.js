@@ -22,9 +22,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-network', () => require('./fakes/network'));
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ languageTag: 'en-US', languageCode: 'en' }]),
-}));
+jest.mock('expo-localization', () => require('./fakes/localization'));
 jest.mock('expo-linking', () => ({ createURL: (path) => `panelkin://${path}` }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({

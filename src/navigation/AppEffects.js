@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { useDeviceLanguageSync } from '@/hooks/useDeviceLanguageSync';
 import { useDraftPhotoLifecycle } from '@/hooks/useDraftPhotoLifecycle';
 import { usePreferenceSync } from '@/hooks/usePreferenceSync';
 import { useSession } from '@/hooks/useSession';
@@ -14,6 +15,7 @@ export function AppEffects() {
   const { push } = useServices();
   const { isSignedIn } = useSession();
 
+  useDeviceLanguageSync();
   usePreferenceSync();
   useDraftPhotoLifecycle();
   useEntitlementRefresh(isSignedIn);

@@ -10,9 +10,14 @@ const DEFAULT_PREFERENCES = { tourSeen: false, language: null };
 
 export const preferences$ = observable({ ...DEFAULT_PREFERENCES });
 
+export async function applyLanguage() {
+  const language = preferences$.language.peek() ?? getDeviceLanguage();
+  if (language !== i18n.language) await i18n.changeLanguage(language);
+}
+
 async function applyPreferences(preferences) {
   preferences$.set(preferences);
-  await i18n.changeLanguage(preferences.language ?? getDeviceLanguage());
+  await applyLanguage();
 }
 
 export async function restorePreferences() {

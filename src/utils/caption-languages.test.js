@@ -1,5 +1,4 @@
-import { getLocales } from 'expo-localization';
-
+import { setDeviceLanguages } from '@test/fakes/localization';
 import { CAPTION_LANGUAGES } from '@test/fixtures/caption-languages';
 
 import { getDeviceCaptionCode, searchLanguages } from './caption-languages';
@@ -11,9 +10,7 @@ test.each([
   [['sw-KE'], 'en'],
   [['sw-KE', 'de-CH'], 'de'],
 ])('the device languages %j give %s', (languageTags, expectedCode) => {
-  getLocales.mockReturnValueOnce(
-    languageTags.map((languageTag) => ({ languageTag, languageCode: languageTag.split('-')[0] })),
-  );
+  setDeviceLanguages(languageTags);
 
   expect(getDeviceCaptionCode(CAPTION_LANGUAGES)).toBe(expectedCode);
 });
