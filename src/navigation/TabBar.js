@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { COLORS, RADII, SIZES, SPACING, SPRING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useInsets';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 const TAB_ICONS = { Home: 'home', MyComics: 'albums', Settings: 'settings' };
 
@@ -42,6 +43,8 @@ function TabButton({ icon, label, isFocused, onPress }) {
 
 export function TabBar({ state, descriptors, navigation }) {
   const bottom = useBottomInset();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible) return null;
 
   function selectTab(route) {
     // Lists scroll to the top on this event.
