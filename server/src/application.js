@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { answerUnchangedPolls } from './comics/unchanged-polls.js';
 import { createHttpApp } from './http-app.js';
 import { createDatabase, migrateDatabase } from './infrastructure/database.js';
 import { createRateLimiter } from './infrastructure/rate-limiter.js';
@@ -11,7 +13,8 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 12_000;
 
 async function startHttpServer(context, httpOptions) {
-  const server = createHttpApp(context, httpOptions).listen(context.configuration.port);
+  const handleRequest = answerUnchangedPolls(context, createHttpApp(context, httpOptions));
+  const server = createServer(handleRequest).listen(context.configuration.port);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   return server;

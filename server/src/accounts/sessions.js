@@ -13,15 +13,15 @@ export async function createSession(database, userId) {
 }
 
 export function getBearerToken(request) {
-  return request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }
 
 /** The validator's security handler. Sets `request.userId` and `request.sessionTokenHash`. */
-export function createBearerTokenHandler({ database }) {
-  const loadSession = createBatchLoader(
-    (hashes) => findActiveSessions(database, hashes),
-    'tokenHash',
-  );
+export function createBearerTokenHandler({ database }, batchDelayMs = 0) {
+  const loadSession = createBatchLoader((hashes) => findActiveSessions(database, hashes), {
+    keyColumn: 'tokenHash',
+    delayMs: batchDelayMs,
+  });
 
   async function resumeSession(tokenHash) {
     const session = await loadSession(tokenHash);

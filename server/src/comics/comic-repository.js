@@ -5,12 +5,20 @@ const PANELS_COLUMN = `(
   ) order by index), '[]') from panels where comic_id = comics.id
 ) as panels`;
 
-const SHARE_SLUG_COLUMN =
-  '(select slug from share_links where comic_id = comics.id and not revoked) as share_slug';
+const SHARE_SLUG = '(select slug from share_links where comic_id = comics.id and not revoked)';
+
+// PostgreSQL gives a row a new xmin whenever it is written, so no change can be missed.
+const VERSION_COLUMN = `md5(concat(
+  xmin, ':',
+  (select string_agg(xmin::text, ',' order by index) from panels where comic_id = comics.id), ':',
+  ${SHARE_SLUG}
+)) as version`;
 
 // One statement, so that a comic and its panels come from the same snapshot.
 function selectComics(database) {
-  return database('comics').select(database.raw(`*, ${PANELS_COLUMN}, ${SHARE_SLUG_COLUMN}`));
+  return database('comics').select(
+    database.raw(`*, ${PANELS_COLUMN}, ${SHARE_SLUG} as share_slug`),
+  );
 }
 
 /** Returns the comic with its `panels` and `shareSlug` that has these column values. */
@@ -19,7 +27,13 @@ export function findComic(database, columnValues) {
 }
 
 export function findComicsByIds(database, comicIds) {
-  return selectComics(database).whereIn('id', comicIds);
+  return selectComics(database).select(database.raw(VERSION_COLUMN)).whereIn('id', comicIds);
+}
+
+export function findComicVersions(database, comicIds) {
+  return database('comics')
+    .select('id', 'userId', database.raw(VERSION_COLUMN))
+    .whereIn('id', comicIds);
 }
 
 export function listComics(database, { userId, cursor, limit }) {

@@ -16,7 +16,9 @@ export async function getOwnedComic(database, reference) {
 
 /** Returns a `getOwnedComic(reference)` for polls, which reads many comics in one query. */
 export function createOwnedComicLoader(database) {
-  const loadComic = createBatchLoader((comicIds) => findComicsByIds(database, comicIds), 'id');
+  const loadComic = createBatchLoader((comicIds) => findComicsByIds(database, comicIds), {
+    keyColumn: 'id',
+  });
   return async (reference) =>
     assertOwner(await loadComic(reference.comicId.toLowerCase()), reference);
 }

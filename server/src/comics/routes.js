@@ -7,7 +7,7 @@ import { deleteComic } from './delete-comic.js';
 import { editCaption, renameComic, requestTranslation } from './edit-comic.js';
 import { createOwnedComicLoader } from './owned-comic.js';
 import { redoPanel } from './redo-panel.js';
-import { serializeComic } from './serialize-comic.js';
+import { getComicEtag, serializeComic } from './serialize-comic.js';
 
 export const getComicReference = ({ userId, params }) => ({ userId, comicId: params.id });
 
@@ -20,7 +20,7 @@ const getPanelReference = (request) => ({
 function respondWithComic(status, getComic) {
   return async (request, response) => {
     const comic = serializeComic(await getComic(request));
-    response.status(status).set('Cache-Control', 'private, no-cache').json(comic);
+    response.status(status).json(comic);
   };
 }
 
@@ -29,10 +29,11 @@ export function createComicsRouter(context) {
   const loadOwnedComic = createOwnedComicLoader(database);
   const router = Router();
 
-  router.get(
-    '/comics/:id',
-    respondWithComic(200, (request) => loadOwnedComic(getComicReference(request))),
-  );
+  router.get('/comics/:id', async (request, response) => {
+    const comic = await loadOwnedComic(getComicReference(request));
+    response.set({ ETag: getComicEtag(comic), 'Cache-Control': 'private, no-cache' });
+    response.json(serializeComic(comic));
+  });
 
   router.get('/comics', async ({ userId, query: { cursor, limit } }, response) => {
     const rows = await listComics(database, { userId, cursor, limit: limit + 1 });

@@ -23,7 +23,7 @@ const PUBLIC_COLUMNS = [
   'updatedAt',
 ];
 
-// Uses only stored times, so that the ETag changes only when a panel does.
+// Uses only stored times, so that the same rows always give the same response.
 function estimateSecondsLeft(comic) {
   const finishedPanels = comic.panels.filter((panel) => panel.status !== 'pending');
   if (comic.status !== 'rendering' || finishedPanels.length === 0) return null;
@@ -31,6 +31,8 @@ function estimateSecondsLeft(comic) {
   const pendingCount = comic.panelCount - finishedPanels.length;
   return Math.ceil((elapsedMs / finishedPanels.length / 1000) * pendingCount);
 }
+
+export const getComicEtag = (comic) => `W/"${comic.version}"`;
 
 export function serializeComic(comic) {
   const getImageUrl = (key) => key && `/comics/${comic.id}/images/${basename(key)}`;

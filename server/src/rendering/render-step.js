@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { findComic, lockComic } from '../comics/comic-repository.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 
@@ -54,6 +55,8 @@ export function createStepTask(context, step) {
     if (!comic) return;
     const { controller, stop: stopWatching } = watchCancellation(findDueComic);
     const abortStep = () => controller.abort();
+    // Every running job listens to the same signal.
+    setMaxListeners(Infinity, shutdownSignal);
     shutdownSignal.addEventListener('abort', abortStep);
     if (shutdownSignal.aborted) abortStep();
     const stepJob = {
