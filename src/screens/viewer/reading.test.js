@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -12,7 +12,7 @@ const FULL_PAGE_ROUTE = 'GET /comics/:id/images/page-1.jpg';
 const fireGesture = (testId, events) =>
   act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 
-const swipe = (translationX, velocityX = 0) =>
+const swipePanel = (translationX, velocityX = 0) =>
   fireGesture('panel-swipe', [{ translationX: 0 }, { translationX, velocityX }]);
 
 test('the page opens as its preview, without the print-size image', async () => {
@@ -21,6 +21,16 @@ test('the page opens as its preview, without the print-size image', async () => 
 
   await waitFor(() => expect(JSON.stringify(page.props.source)).toMatch(/file:.*preview-1\.jpg/));
   expect(api.getRequests(FULL_PAGE_ROUTE)).toHaveLength(0);
+});
+
+test('in a low frame the caption is no wider than the art that fits under it', async () => {
+  await renderViewer(createComic());
+  await showPanels();
+  const layout = { x: 0, y: 120, width: 320, height: 324 };
+
+  fireEvent(screen.getByTestId('reader-frame'), 'layout', { nativeEvent: { layout } });
+
+  expect(screen.getByTestId('panel-card')).toHaveStyle({ width: 230 });
 });
 
 test("a private image stays out of the image library's disk cache", async () => {
@@ -74,7 +84,7 @@ test.each([
   await renderViewer(createComic());
   await showPanels();
 
-  await swipe(...swipeArguments);
+  await swipePanel(...swipeArguments);
 
   expect(await screen.findByText(expectedPosition)).toBeOnTheScreen();
 });

@@ -93,7 +93,7 @@ export function FinishedComic({ comic }) {
       />
     ) : (
       <PanelPager
-        captionLang={comic.captionLang}
+        comic={comic}
         frame={frame}
         onTap={reader.toggleControls}
         {...reader.slideProps}

@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+
+import limits from '@/services/api/limits.json';
 
 import { usePanelSwipe } from '../hooks/usePanelSwipe';
 import { PanelSlide } from './PanelSlide';
 
 /** One panel at a time, centred in `frame`. Only the current slide and its neighbours are mounted. */
-export function PanelPager({ panels, captionLang, slideIndex, frame, onSelect, onTap }) {
-  // All panels of a comic have one aspect ratio, which only the images state.
-  const [aspectRatio, setAspectRatio] = useState(1);
+export function PanelPager({ comic, panels, slideIndex, frame, onSelect, onTap }) {
   const { gesture, rowStyle } = usePanelSwipe({
     slideIndex,
     slideCount: panels.length,
@@ -29,10 +28,9 @@ export function PanelPager({ panels, captionLang, slideIndex, frame, onSelect, o
       >
         <PanelSlide
           panel={panel}
-          captionLang={captionLang}
+          captionLang={comic.captionLang}
           frame={frame}
-          aspectRatio={aspectRatio}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          aspectRatio={limits.pageGrids[comic.panelCount].artAspectRatio}
         />
       </View>
     );

@@ -25,7 +25,7 @@ export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
       areControlsVisible={reader.areControlsVisible}
       renderContent={(frame) => (
         <PanelPager
-          captionLang={comic.captionLang}
+          comic={comic}
           frame={frame}
           onTap={reader.toggleControls}
           {...reader.slideProps}

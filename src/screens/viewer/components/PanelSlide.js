@@ -8,6 +8,27 @@ import { COLORS, SPACING } from '@/constants/theme';
 
 const BORDER_WIDTH = 3;
 const MIN_HEIGHT_FOR_LARGE_CAPTION = 480;
+const RESERVED_LINE_COUNT = 3;
+const SMALL_CAPTION = {
+  paddingHorizontal: SPACING.sm,
+  paddingVertical: SPACING.xs,
+  fontSize: 14,
+  lineHeight: 19,
+};
+const LARGE_CAPTION = {
+  paddingHorizontal: SPACING.gutter,
+  paddingVertical: SPACING.md,
+  fontSize: 18,
+  lineHeight: 25,
+};
+
+/** The widest card whose art and caption both fit the height of `frame`. */
+function getCardWidth(frame, captionStyle, aspectRatio) {
+  const { lineHeight, paddingVertical } = captionStyle;
+  const captionHeight = RESERVED_LINE_COUNT * lineHeight + 2 * paddingVertical;
+  const artHeight = frame.height - captionHeight - 3 * BORDER_WIDTH;
+  return Math.min(frame.width, artHeight * aspectRatio);
+}
 
 function MissingArt({ isPending, style }) {
   const { t } = useTranslation('library');
@@ -26,22 +47,21 @@ function MissingArt({ isPending, style }) {
   );
 }
 
-/** A panel under its caption as real text. In a low frame the art shrinks and is never cropped. */
-export function PanelSlide({ panel, captionLang, frame, aspectRatio, onLoad }) {
+/** A panel under its caption as real text. A longer caption shrinks the art and never crops it. */
+export function PanelSlide({ panel, captionLang, frame, aspectRatio }) {
   const { t } = useTranslation('library');
-  const artStyle = [styles.shrinkable, { height: frame.width / aspectRatio }];
+  const captionStyle = frame.height >= MIN_HEIGHT_FOR_LARGE_CAPTION ? LARGE_CAPTION : SMALL_CAPTION;
+  const width = getCardWidth(frame, captionStyle, aspectRatio);
+  const artStyle = [styles.shrinkable, { height: width / aspectRatio }];
 
   return (
-    <View style={styles.card}>
+    <View testID="panel-card" style={[styles.card, { width }]}>
       <Text
         variant="comicCaption"
         color="ink"
         align="center"
         accessibilityLanguage={captionLang}
-        style={[
-          styles.caption,
-          frame.height >= MIN_HEIGHT_FOR_LARGE_CAPTION && styles.largeCaption,
-        ]}
+        style={[styles.caption, captionStyle]}
       >
         {panel.captionText}
       </Text>
@@ -50,7 +70,6 @@ export function PanelSlide({ panel, captionLang, frame, aspectRatio, onLoad }) {
           url={panel.imageUrl}
           label={t('panelLabel', { number: panel.index + 1 })}
           contentFit="contain"
-          onLoad={onLoad}
           style={artStyle}
         />
       ) : (
@@ -62,22 +81,13 @@ export function PanelSlide({ panel, captionLang, frame, aspectRatio, onLoad }) {
 
 const styles = StyleSheet.create({
   card: {
+    alignSelf: 'center',
     maxHeight: '100%',
     gap: BORDER_WIDTH,
     paddingVertical: BORDER_WIDTH,
     backgroundColor: COLORS.ink,
   },
-  caption: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: COLORS.captionBand,
-  },
-  largeCaption: {
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-    fontSize: 18,
-    lineHeight: 25,
-  },
+  caption: { backgroundColor: COLORS.captionBand },
   shrinkable: { flexShrink: 1 },
   missingArt: {
     alignItems: 'center',

@@ -59,7 +59,11 @@ export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, 
       >
         {header}
       </ControlBar>
-      <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} />
+      <View
+        testID="reader-frame"
+        style={styles.frame}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      />
       <View style={StyleSheet.absoluteFill}>{renderContent(frame)}</View>
       <ControlBar
         isVisible={areControlsVisible}
