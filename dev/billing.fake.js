@@ -18,7 +18,7 @@ export function createFakeBilling({ delayMs = 600 } = {}) {
   let entitlement = null;
 
   async function simulateRequest() {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     if (outcome === 'failed') throw new Error('The fake store has the outcome "failed".');
   }
 

@@ -37,13 +37,11 @@ const createFakeServices = (account) => ({
   sharing: createFakeSharing(),
 });
 
-const waitForTimers = () => act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 40));
 
 // A mocked animation ends after 16 ms, and the tab navigator then starts a timer of 32 ms.
-async function finishTransition() {
-  await waitForTimers();
-  await waitForTimers();
-}
+// Both waits share one act() scope, since that timer can fire between two scopes.
+export const finishTransition = () => act(() => waitForTimers().then(waitForTimers));
 
 async function mountApp(services) {
   const App = createApp(services);

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CATALOG_HANDLERS } from '@test/fixtures/catalog';
 import {
+  finishTransition,
   getCurrentRoute,
   navigateTo,
   pressButton,
   renderApp,
-  waitForRoute,
 } from '@test/render-app';
 import { Dimensions } from 'react-native';
 
@@ -16,6 +16,7 @@ async function completeTour() {
   await pressButton('Next');
   await pressButton('Next');
   await pressButton('Get started');
+  await finishTransition();
 }
 
 test('Next moves from the photo slide to the book slide', async () => {
@@ -49,7 +50,7 @@ test('Get started opens Home with the templates and the free comics', async () =
 test('a skipped tour does not return at the next launch', async () => {
   const { restartApp } = await renderFirstLaunch();
   await pressButton('Skip');
-  await waitForRoute('Home');
+  await finishTransition();
 
   await restartApp();
 

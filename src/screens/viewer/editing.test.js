@@ -2,7 +2,14 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '@test/fakes/api';
 import { createComic } from '@test/fixtures/comic';
-import { navigateTo, pressButton, pressMenuItem, typeText, waitForRoute } from '@test/render-app';
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  pressMenuItem,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 import { chooseMoreAction, listStoredFiles, renderViewer, showPanels } from '@test/render-viewer';
 
 const RENAME_ROUTE = 'PATCH /comics/:id';
@@ -29,6 +36,7 @@ test('a new title shows in the viewer and in My Comics', async () => {
 
   await screen.findByRole('heading', { name: 'Lost Again' });
   await navigateTo('Tabs', { screen: 'MyComics' });
+  await finishTransition();
   expect(await screen.findByRole('button', { name: /^Lost Again, Done/ })).toBeOnTheScreen();
 });
 
@@ -141,6 +149,7 @@ describe('deleting', () => {
     await pressMenuItem('Delete');
 
     await waitForRoute('MyComics');
+    await finishTransition();
     expect(await screen.findByText('No comics yet – create your first')).toBeOnTheScreen();
   });
 
@@ -151,6 +160,7 @@ describe('deleting', () => {
     await pressMenuItem('Delete');
 
     await waitFor(() => expect(listStoredFiles(services)).toEqual([]));
+    await finishTransition();
   });
 
   test('a declined confirmation deletes nothing', async () => {
