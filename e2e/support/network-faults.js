@@ -2,7 +2,7 @@ import { API_URL } from './locations.js';
 
 /** Changes the API's replies for one page. `path` is exact, and may have a query string. */
 export function createNetworkFaults(page, consoleMonitor) {
-  const routePath = (path, handler) =>
+  const interceptPath = (path, handler) =>
     page.route((url) => url.origin === API_URL && url.pathname === path, handler);
 
   return {
@@ -10,7 +10,7 @@ export function createNetworkFaults(page, consoleMonitor) {
     async holdRequests(path) {
       let release;
       const released = new Promise((resolve) => (release = resolve));
-      await routePath(path, (route) => released.then(() => fulfillWithError(route)));
+      await interceptPath(path, (route) => released.then(() => fulfillWithError(route)));
       consoleMonitor.allowFailedRequests(500);
       return release;
     },

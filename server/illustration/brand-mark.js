@@ -14,10 +14,10 @@ const drawFace = (placement, eyes) =>
 
 /** The faces are holes, so the mark works on any background and in a single `color`. */
 export function drawBrandMark({ scale = 1, color } = {}) {
-  const openEye = (x) => drawEllipse([x, -32, 19, 28], '#000');
+  const drawOpenEye = (x) => drawEllipse([x, -32, 19, 28], '#000');
   const faces = joinMarkup([
-    drawFace([342, 366, 1.1, -4], [openEye(-44), openEye(44)]),
-    drawFace([662, 386, 0.98, 8], [openEye(-44), drawLine('M22-22Q46-56 70-22', '#000', 20)]),
+    drawFace([342, 366, 1.1, -4], [drawOpenEye(-44), drawOpenEye(44)]),
+    drawFace([662, 386, 0.98, 8], [drawOpenEye(-44), drawLine('M22-22Q46-56 70-22', '#000', 20)]),
   ]);
   const panels = joinMarkup([
     drawPath(LEFT_PANEL, color ?? PRIMARY),

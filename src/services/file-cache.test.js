@@ -12,16 +12,16 @@ function createJpegResponse(size = FILE_SIZE) {
 }
 
 function setUpCache({ fileStore = createFakeFileStore(), maxBytes = 3 * FILE_SIZE } = {}) {
-  const get = jest.fn(async () => createJpegResponse());
-  const fileCache = createFileCache({ apiClient: { get }, fileStore, maxBytes });
+  const requestImage = jest.fn(async () => createJpegResponse());
+  const fileCache = createFileCache({ apiClient: { get: requestImage }, fileStore, maxBytes });
   const listNames = () => [...fileStore.files.keys()].sort();
-  return { fileCache, fileStore, get, listNames };
+  return { fileCache, fileStore, requestImage, listNames };
 }
 
 /** Holds the next response until `respond` is called. */
-function holdResponse(get) {
+function holdResponse(requestImage) {
   return new Promise((resolveRequest) => {
-    get.mockImplementationOnce(
+    requestImage.mockImplementationOnce(
       () => new Promise((resolve) => resolveRequest(() => resolve(createJpegResponse()))),
     );
   });
@@ -40,15 +40,15 @@ test('an image stored before a restart opens without a request', async () => {
   const restarted = setUpCache({ fileStore });
 
   expect(await restarted.fileCache.getUri('/comics/1/images/page.jpg')).toBe(uri);
-  expect(restarted.get).not.toHaveBeenCalled();
+  expect(restarted.requestImage).not.toHaveBeenCalled();
 });
 
 test('simultaneous requests for one image share a download', async () => {
-  const { fileCache, get } = setUpCache();
+  const { fileCache, requestImage } = setUpCache();
 
   await Promise.all([fileCache.getUri('a'), fileCache.getUri('a')]);
 
-  expect(get).toHaveBeenCalledTimes(1);
+  expect(requestImage).toHaveBeenCalledTimes(1);
 });
 
 test('a full cache evicts the least recently used file', async () => {
@@ -73,8 +73,8 @@ test('the order of use survives a restart', async () => {
 test('stored bytes stay within the limit for any sizes, requested all at once', async () => {
   const sizeLists = fc.array(fc.integer({ min: 4, max: 300 }), { minLength: 1, maxLength: 20 });
   const property = fc.asyncProperty(sizeLists, async (sizes) => {
-    const { fileCache, fileStore, get } = setUpCache({ maxBytes: 300 });
-    get.mockImplementation(async (url) => createJpegResponse(sizes[url]));
+    const { fileCache, fileStore, requestImage } = setUpCache({ maxBytes: 300 });
+    requestImage.mockImplementation(async (url) => createJpegResponse(sizes[url]));
 
     await Promise.all(sizes.map((_, index) => fileCache.getUri(String(index))));
 
@@ -85,8 +85,8 @@ test('stored bytes stay within the limit for any sizes, requested all at once', 
 });
 
 test('a failed download is not stored, and is tried again on the next request', async () => {
-  const { fileCache, get, listNames } = setUpCache();
-  get.mockRejectedValueOnce(new Error('Request failed with status code 500'));
+  const { fileCache, requestImage, listNames } = setUpCache();
+  requestImage.mockRejectedValueOnce(new Error('Request failed with status code 500'));
 
   await expect(fileCache.getUri('a')).rejects.toThrow('500');
   expect(listNames()).toEqual([]);
@@ -94,8 +94,10 @@ test('a failed download is not stored, and is tried again on the next request', 
 });
 
 test('an HTML page with status 200 is not stored', async () => {
-  const { fileCache, get, listNames } = setUpCache();
-  get.mockResolvedValueOnce({ data: Uint8Array.from(Buffer.from('<html>Wi-Fi login')).buffer });
+  const { fileCache, requestImage, listNames } = setUpCache();
+  requestImage.mockResolvedValueOnce({
+    data: Uint8Array.from(Buffer.from('<html>Wi-Fi login')).buffer,
+  });
 
   await expect(fileCache.getUri('a')).rejects.toThrow('neither JPEG nor WebP');
   expect(listNames()).toEqual([]);
@@ -112,8 +114,8 @@ test('a file that the system removed is downloaded again', async () => {
 });
 
 test('a failed prefetch does not stop another', async () => {
-  const { fileCache, get, listNames } = setUpCache();
-  get.mockRejectedValueOnce(new Error('Network Error'));
+  const { fileCache, requestImage, listNames } = setUpCache();
+  requestImage.mockRejectedValueOnce(new Error('Network Error'));
 
   await Promise.all([fileCache.prefetch(['a']), fileCache.prefetch(['b'])]);
 
@@ -130,9 +132,9 @@ test('pruning deletes the files under the prefix that are not kept', async () =>
 });
 
 test('clearing deletes stored files and discards running and queued downloads', async () => {
-  const { fileCache, get, listNames } = setUpCache();
+  const { fileCache, requestImage, listNames } = setUpCache();
   await fileCache.getUri('stored');
-  const request = holdResponse(get);
+  const request = holdResponse(requestImage);
   const prefetch = fileCache.prefetch(['running', 'queued']);
   const respond = await request;
 
@@ -144,8 +146,8 @@ test('clearing deletes stored files and discards running and queued downloads', 
 });
 
 test('a pruned image that waits in a prefetch is not requested', async () => {
-  const { fileCache, get, listNames } = setUpCache();
-  const request = holdResponse(get);
+  const { fileCache, requestImage, listNames } = setUpCache();
+  const request = holdResponse(requestImage);
   const prefetch = fileCache.prefetch(['first', 'obsolete', 'last']);
   const respond = await request;
 

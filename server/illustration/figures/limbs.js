@@ -42,10 +42,10 @@ function createLimbPath([start, middle, end], [startRadius, endRadius], [from, t
   const control = middle.map((value, axis) => value * 1.6 - (start[axis] + end[axis]) * 0.3);
   const edges = range(13).map((index) => {
     const ratio = from + ((to - from) * index) / 12;
-    const interpolate = (first, second) =>
+    const interpolatePoint = (first, second) =>
       first.map((value, axis) => value + (second[axis] - value) * ratio);
-    const [before, after] = [interpolate(start, control), interpolate(control, end)];
-    const [x, y] = interpolate(before, after);
+    const [before, after] = [interpolatePoint(start, control), interpolatePoint(control, end)];
+    const [x, y] = interpolatePoint(before, after);
     const angle = Math.atan2(after[1] - before[1], after[0] - before[0]);
     const radius = startRadius + (endRadius - startRadius) * ratio;
     const [offsetX, offsetY] = [Math.sin(angle) * radius, -Math.cos(angle) * radius];

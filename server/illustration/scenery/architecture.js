@@ -43,7 +43,7 @@ export const drawSkyline = (y, color, windowColor) =>
     ),
   );
 
-export const drawAwning = ([x, y, width], color) =>
+const drawAwning = ([x, y, width], color) =>
   drawRepeated(7, (index) =>
     drawPath(
       `M${x + (index * width) / 7} ${y}h${width / 7}v52a${width / 14} ${width / 16} 0 0 1 ${-width / 7} 0Z`,

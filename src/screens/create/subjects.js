@@ -12,7 +12,7 @@ const MANUAL_BOX_SIZE = 0.28;
 const BODY_BOX_RATIO = 2;
 const FACE_CROP_SCALE = 1.45;
 
-const clamp = (value, max) => Math.min(Math.max(value, 0), max);
+const clampOffset = (value, max) => Math.min(Math.max(value, 0), max);
 
 const getCenterX = ({ boundingBox }) => boundingBox.x + boundingBox.width / 2;
 
@@ -42,8 +42,8 @@ export function addSubject(subjects, photo, { id, kind, point }) {
   const width = side / photo.width;
   const height = side / photo.height;
   const boundingBox = {
-    x: clamp(point.x - width / 2, 1 - width),
-    y: clamp(point.y - height / 2, 1 - height),
+    x: clampOffset(point.x - width / 2, 1 - width),
+    y: clampOffset(point.y - height / 2, 1 - height),
     width,
     height,
   };
@@ -75,5 +75,9 @@ export function getFaceCrop({ kind, boundingBox, isManual }, photo) {
   // In a tall body box the head is at the top.
   const topOffset = (height - size) / 2;
   const top = boundingBox.y * photo.height + (isFaceBox ? topOffset : Math.min(topOffset, 0));
-  return { left: clamp(left, photo.width - size), top: clamp(top, photo.height - size), size };
+  return {
+    left: clampOffset(left, photo.width - size),
+    top: clampOffset(top, photo.height - size),
+    size,
+  };
 }

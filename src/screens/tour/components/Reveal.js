@@ -22,14 +22,14 @@ export function Reveal({ isActive, delayMs = 0, from = {}, angle = 0, style, chi
   }, [progress, isActive, delayMs]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const mix = (start, end) => start + (end - start) * progress.get();
+    const interpolateValue = (start, end) => start + (end - start) * progress.get();
     return {
-      opacity: Math.min(1, mix(opacity, 1)),
+      opacity: Math.min(1, interpolateValue(opacity, 1)),
       transform: [
-        { translateX: mix(x, 0) },
-        { translateY: mix(y, 0) },
-        { rotate: `${mix(startAngle, angle)}deg` },
-        { scale: mix(scale, 1) },
+        { translateX: interpolateValue(x, 0) },
+        { translateY: interpolateValue(y, 0) },
+        { rotate: `${interpolateValue(startAngle, angle)}deg` },
+        { scale: interpolateValue(scale, 1) },
       ],
     };
   });

@@ -30,7 +30,7 @@ export function usePageZoom({ frame, pageSize, onZoomChange, onTap }) {
     };
   }
 
-  function zoomTo(requestedScale, point, animate) {
+  function zoomToScale(requestedScale, point, animate) {
     'worklet';
     const targetScale = clamp(requestedScale, 1, MAX_SCALE);
     const factor = targetScale / scale.get();
@@ -45,7 +45,7 @@ export function usePageZoom({ frame, pageSize, onZoomChange, onTap }) {
   const pinch = Gesture.Pinch()
     .withTestId('page-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
-      zoomTo(scale.get() * scaleChange, { x: focalX, y: focalY }, (value) => value);
+      zoomToScale(scale.get() * scaleChange, { x: focalX, y: focalY }, (value) => value);
     })
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
 
@@ -69,7 +69,7 @@ export function usePageZoom({ frame, pageSize, onZoomChange, onTap }) {
     .maxDelay(250)
     .onStart(({ x, y }) => {
       const isZoomingIn = scale.get() === 1;
-      zoomTo(isZoomingIn ? DOUBLE_TAP_SCALE : 1, { x, y }, (value) => withTiming(value));
+      zoomToScale(isZoomingIn ? DOUBLE_TAP_SCALE : 1, { x, y }, (value) => withTiming(value));
       scheduleOnRN(onZoomChange, isZoomingIn);
     });
 
