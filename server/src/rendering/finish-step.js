@@ -15,12 +15,12 @@ export const finishStep = {
   isDue: (comic) =>
     (isInProgress(comic) || comic.isRedoing) && filterPanels(comic, 'pending').length === 0,
 
-  run: (context, { commit }) =>
-    commit((transaction, comic) => finishComic(context, transaction, comic)),
+  run: (context, { commitChange }) =>
+    commitChange((transaction, comic) => finishComic(context, transaction, comic)),
 
   // A redone comic keeps its earlier page and its spent credit, so its job goes on retrying.
-  abandon: (context, { commit }) =>
-    commit((transaction, comic) =>
+  abandon: (context, { commitChange }) =>
+    commitChange((transaction, comic) =>
       comic.isRedoing ? finishComic(context, transaction, comic) : failComic(transaction, comic),
     ),
 };

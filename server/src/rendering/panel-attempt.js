@@ -49,7 +49,7 @@ async function reviewImage(context, { comic, signal, attemptNumber }, { image, p
 }
 
 function storeUnreviewedImage({ storage }, job, image) {
-  return job.commit(async (transaction, comic) => {
+  return job.commitChange(async (transaction, comic) => {
     const name = `panel-${job.payload.index}`;
     const unreviewedImageKey = await writeComicImage(storage, comic, { name, content: image });
     await updatePanel(transaction, job.payload, { unreviewedImageKey });

@@ -49,7 +49,7 @@ function recordAttempt(context, job, { panel, imageKey, review }) {
   };
   const isFinal = (review?.isSafe && review.isAcceptable) || changes.attempts >= MAX_PANEL_ATTEMPTS;
 
-  return job.commit(async (transaction, comic) => {
+  return job.commitChange(async (transaction, comic) => {
     // A duplicate of this job recorded the attempt first, and carries on from there.
     if (comic.panels[index].attempts !== panel.attempts) return false;
     await updatePanel(transaction, job.payload, changes);
@@ -82,8 +82,8 @@ export const panelStep = {
 
   // The outage would hold up each later panel just as long, so they all end here.
   // It can be an outage of the storage, so this touches no file.
-  abandon: (context, { commit }) =>
-    commit(async (transaction, comic) => {
+  abandon: (context, { commitChange }) =>
+    commitChange(async (transaction, comic) => {
       for (const { index, imageKey } of filterPanels(comic, 'pending')) {
         await settlePanel(transaction, { comic, index, imageKey });
       }

@@ -21,7 +21,7 @@ const CANCELLATION_POLL_INTERVAL_MS = 1000;
  * @property {object} payload
  * @property {number} attemptNumber
  * @property {AbortSignal} signal Aborts on shutdown, and when the step is no longer due.
- * @property {(change: Function) => Promise<unknown>} commit Runs `change(transaction, comic)` under
+ * @property {(change: Function) => Promise<unknown>} commitChange Runs `change(transaction, comic)` under
  *   the comic's row lock, if the step is still due.
  */
 
@@ -45,7 +45,7 @@ export function createStepTask(context, step) {
   return async (payload, { job, abortSignal: shutdownSignal }) => {
     const keepIfDue = (comic) => (comic && step.isDue(comic, payload) ? comic : undefined);
     const findDueComic = async () => keepIfDue(await findComic(database, { id: payload.comicId }));
-    const commit = (change) =>
+    const commitChange = (change) =>
       database.transaction(async (transaction) => {
         const lockedComic = keepIfDue(await lockComic(transaction, payload.comicId));
         return lockedComic && change(transaction, lockedComic);
@@ -62,7 +62,7 @@ export function createStepTask(context, step) {
     const stepJob = {
       comic,
       payload,
-      commit,
+      commitChange,
       attemptNumber: job.attempts,
       signal: controller.signal,
     };

@@ -27,19 +27,23 @@ export const scriptStep = {
   isDue: (comic) => isInProgress(comic) && !comic.scriptWrittenAt,
 
   async run(context, job) {
-    const { comic, commit } = job;
-    await commit((transaction) => updateComic(transaction, comic.id, { status: 'rendering' }));
+    const { comic, commitChange } = job;
+    await commitChange((transaction) =>
+      updateComic(transaction, comic.id, { status: 'rendering' }),
+    );
     try {
       const script = await requestScript(context, job);
-      await commit((transaction) => saveScript(transaction, comic.id, script));
+      await commitChange((transaction) => saveScript(transaction, comic.id, script));
     } catch (error) {
       const isRefusal = error instanceof ModelRefusalError;
       if (!isRefusal && !(error instanceof ModelResponseError)) throw error;
       context.logger.warn({ error, comicId: comic.id }, 'The story model gave no valid script');
       const failureCode = isRefusal ? 'unsafe' : 'render_failed';
-      await commit((transaction, lockedComic) => failComic(transaction, lockedComic, failureCode));
+      await commitChange((transaction, lockedComic) =>
+        failComic(transaction, lockedComic, failureCode),
+      );
     }
   },
 
-  abandon: (context, { commit }) => commit(failComic),
+  abandon: (context, { commitChange }) => commitChange(failComic),
 };

@@ -21,7 +21,7 @@ async function dropTranslation(transaction, comic) {
 export const translationStep = {
   isDue: (comic, { captionLang }) => comic.pendingCaptionLang === captionLang,
 
-  async run(context, { comic, commit, signal }) {
+  async run(context, { comic, commitChange, signal }) {
     try {
       const translation = await translateComic(context.storyModel, {
         title: comic.title,
@@ -30,7 +30,7 @@ export const translationStep = {
         captionLang: comic.pendingCaptionLang,
         signal,
       });
-      await commit(async (transaction) => {
+      await commitChange(async (transaction) => {
         await saveTranslation(transaction, comic, translation);
         await publishPage(context, transaction, comic.id);
       });
@@ -40,9 +40,9 @@ export const translationStep = {
         { error, comicId: comic.id },
         'The story model gave no valid translation',
       );
-      await commit(dropTranslation);
+      await commitChange(dropTranslation);
     }
   },
 
-  abandon: (context, { commit }) => commit(dropTranslation),
+  abandon: (context, { commitChange }) => commitChange(dropTranslation),
 };

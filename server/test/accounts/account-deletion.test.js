@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, test, onTestFinished, vi } from 'vitest';
 import { createUserClient, TEST_PASSWORD } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 import { waitUntil } from '../support/wait-until.js';
@@ -38,7 +38,7 @@ const deleteAccount = (user) => user.request.delete('/account').expect(204);
 const shareComic = async (user, { id }) =>
   (await user.request.post(`/comics/${id}/share`).expect(200)).body;
 
-it('removes every row and file before it answers', async () => {
+test('removes every row and file before it answers', async () => {
   const user = await server.signUp();
   await shareComic(user, await user.renderComic());
   const receipt = { store: 'fake', token: `fake:monthly:${randomUUID()}` };
@@ -52,7 +52,7 @@ it('removes every row and file before it answers', async () => {
   await expectNoUserData();
 });
 
-it('removes the identity of an account without a password', async () => {
+test('removes the identity of an account without a password', async () => {
   const credentials = { idToken: 'fake:google:1', nonce: randomUUID() };
   const { body } = await server.request.post('/auth/google').send(credentials);
 
@@ -61,7 +61,7 @@ it('removes the identity of an account without a password', async () => {
   await expectNoUserData();
 });
 
-it('revokes the links', async () => {
+test('revokes the links', async () => {
   const user = await server.signUp();
   const { slug } = await shareComic(user, await user.renderComic());
 
@@ -70,7 +70,7 @@ it('revokes the links', async () => {
   expect((await server.request.get(`/s/${slug}`)).status).toBe(410);
 });
 
-it('refuses the old token and password', async () => {
+test('refuses the old token and password', async () => {
   const user = await server.signUp();
 
   await deleteAccount(user);
@@ -80,7 +80,7 @@ it('refuses the old token and password', async () => {
   expect((await server.request.post('/auth/login').send(credentials)).status).toBe(401);
 });
 
-it("keeps another user's comic and files", async () => {
+test("keeps another user's comic and files", async () => {
   const [user, otherUser] = [await server.signUp(), await server.signUp()];
   const comic = await otherUser.renderComic();
 
@@ -89,7 +89,7 @@ it("keeps another user's comic and files", async () => {
   expect((await otherUser.request.get(comic.pageImageUrl)).status).toBe(200);
 });
 
-it('leaves nothing when a render is waiting for the image model', async () => {
+test('leaves nothing when a render is waiting for the image model', async () => {
   server.fakeModels.addRule({ task: 'image', skip: 2, action: 'hang' });
   const user = await server.signUp();
   await user.waitForComic((await user.startComic()).id, (comic) => comic.panelsDone === 2);
@@ -100,7 +100,7 @@ it('leaves nothing when a render is waiting for the image model', async () => {
   await expectNoUserData();
 });
 
-it('leaves nothing when a render is writing a file', async () => {
+test('leaves nothing when a render is writing a file', async () => {
   const { database, storage } = server.context;
   const user = await server.signUp();
   const photo = await user.uploadPhoto();
@@ -124,7 +124,7 @@ it('leaves nothing when a render is writing a file', async () => {
   await expectNoUserData();
 });
 
-it('removes the files later when storage fails at first', async () => {
+test('removes the files later when storage fails at first', async () => {
   const user = await server.signUp();
   await user.uploadPhoto();
   const outage = new Error('Storage is down');

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { UnsecuredJWT } from 'jose';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createIdentityProvider } from '../../src/vendor-clients/identity-provider.js';
 import { APPLE_AUTHORIZATION } from '../../src/vendor-clients/vendor-endpoints.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -44,14 +44,14 @@ const logIn = async (provider, claims, header) =>
   postCredentials(provider, await createCredentials(provider, claims, header));
 
 describe('a valid ID token', () => {
-  it.each(['apple', 'google'])('from %s starts a session with two credits', async (provider) => {
+  test.each(['apple', 'google'])('from %s starts a session with two credits', async (provider) => {
     const { body } = await logIn(provider);
 
     const response = await server.request.get('/account').auth(body.token, { type: 'bearer' });
     expect(response.body.freeCreditsLeft).toBe(2);
   });
 
-  it('gives one account to simultaneous first sign-ins of one subject', async () => {
+  test('gives one account to simultaneous first sign-ins of one subject', async () => {
     const sub = randomUUID();
 
     const responses = await Promise.all([1, 2, 3].map(() => logIn('apple', { sub })));
@@ -59,7 +59,7 @@ describe('a valid ID token', () => {
     expect(new Set(responses.map(({ body }) => body.user.id)).size).toBe(1);
   });
 
-  it('gives separate accounts to equal subjects of two providers', async () => {
+  test('gives separate accounts to equal subjects of two providers', async () => {
     const sub = randomUUID();
 
     const [apple, google] = [await logIn('apple', { sub }), await logIn('google', { sub })];
@@ -67,7 +67,7 @@ describe('a valid ID token', () => {
     expect(apple.body.user.id).not.toBe(google.body.user.id);
   });
 
-  it('does not open the password account that has the same email', async () => {
+  test('does not open the password account that has the same email', async () => {
     const { id, email } = await server.signUp();
 
     const { body } = await logIn('google', { email, email_verified: true });
@@ -75,7 +75,7 @@ describe('a valid ID token', () => {
     expect(body.user.id).not.toBe(id);
   });
 
-  it.each([
+  test.each([
     [true, 'kim@panelkin.test'],
     ['true', 'kim@panelkin.test'],
     ['false', null],
@@ -86,7 +86,7 @@ describe('a valid ID token', () => {
     expect((await logIn('apple', claims)).body.user.email).toBe(expectedEmail);
   });
 
-  it('works only once', async () => {
+  test('works only once', async () => {
     const credentials = await createCredentials('apple');
 
     const responses = await Promise.all([1, 2].map(() => postCredentials('apple', credentials)));
@@ -94,7 +94,7 @@ describe('a valid ID token', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
 
-  it('is useless with the hash of its nonce in place of the nonce', async () => {
+  test('is useless with the hash of its nonce in place of the nonce', async () => {
     const { idToken, nonce } = await createCredentials('apple');
     const nonceHash = createClaims('apple', nonce).nonce;
 
@@ -103,7 +103,7 @@ describe('a valid ID token', () => {
     expect(response).toMatchObject(INVALID_TOKEN);
   });
 
-  it('gives 503 when the key set cannot be read', async () => {
+  test('gives 503 when the key set cannot be read', async () => {
     const provider = createProvider('apple', { keySetUrl: `${mock.url}/missing` });
     const { idToken } = await createCredentials('apple');
 
@@ -112,7 +112,7 @@ describe('a valid ID token', () => {
 });
 
 describe('an ID token is refused', () => {
-  it.each([
+  test.each([
     ['another issuer', { iss: 'https://google.test' }],
     ['another audience', { aud: 'other-app' }],
     ['a past expiry', { exp: NOW_SECONDS - 120 }],
@@ -124,7 +124,7 @@ describe('an ID token is refused', () => {
     expect(await logIn('apple', claims)).toMatchObject(INVALID_TOKEN);
   });
 
-  it.each([
+  test.each([
     ['another key', { key: createRsaKeyPair().privateKey }],
     ['an unknown key id', { kid: 'unknown' }],
     ['HS256', { alg: 'HS256', key: randomBytes(32) }],
@@ -132,7 +132,7 @@ describe('an ID token is refused', () => {
     expect(await logIn('apple', {}, header)).toMatchObject(INVALID_TOKEN);
   });
 
-  it('when it is unsigned', async () => {
+  test('when it is unsigned', async () => {
     const nonce = randomUUID();
     const token = new UnsecuredJWT(createClaims('apple', nonce)).setIssuedAt();
     const idToken = token.setExpirationTime('10m').encode();
@@ -142,7 +142,7 @@ describe('an ID token is refused', () => {
 });
 
 describe('the browser flow', () => {
-  it('lists each provider with the callback as its redirect URI', async () => {
+  test('lists each provider with the callback as its redirect URI', async () => {
     const { body } = await server.request.get('/auth/providers').expect(200);
 
     const redirectUri = 'https://panelkin.test/auth/callback';
@@ -152,7 +152,7 @@ describe('the browser flow', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [{ id_token: 'a.b.c', state: 's', code: 'unused', user: '{}' }, 'id_token=a.b.c&state=s'],
     [{ error: 'access_denied', state: 's' }, 'error=access_denied&state=s'],
     [{ state: 's&id_token=x\r\n' }, 'state=s%26id_token%3Dx%0D%0A'],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { TEST_PASSWORD } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -44,14 +44,21 @@ beforeAll(async () => {
   await server.drainJobs();
 });
 
-it('logs the requests and the failure', () => {
+test('logs the requests and the failure', () => {
   expect(server.logLines.join()).toContain('/auth/signup');
   expect(server.logLines.join()).toContain('Request failed');
 });
 
-it.each(['token', 'password', 'email', 'deviceToken', 'receipt', 'story', 'name', 'slug', 'image'])(
-  'logs no %s',
-  (name) => {
-    expect(server.logLines.filter((line) => line.includes(secrets[name]))).toEqual([]);
-  },
-);
+test.each([
+  'token',
+  'password',
+  'email',
+  'deviceToken',
+  'receipt',
+  'story',
+  'name',
+  'slug',
+  'image',
+])('logs no %s', (name) => {
+  expect(server.logLines.filter((line) => line.includes(secrets[name]))).toEqual([]);
+});

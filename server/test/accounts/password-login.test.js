@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { seedTestLogins, TEST_PASSWORD as DEV_PASSWORD } from '../../dev/test-logins.js';
 import { TEST_PASSWORD } from '../support/api-client.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -14,7 +14,7 @@ const postLogIn = (email, password = TEST_PASSWORD) =>
   server.request.post('/auth/login').send({ email, password });
 
 describe('sign-up', () => {
-  it('gives a new account two free credits and no Pro', async () => {
+  test('gives a new account two free credits and no Pro', async () => {
     const user = await server.signUp('new@panelkin.test');
 
     expect(await user.getAccount()).toMatchObject({
@@ -26,7 +26,7 @@ describe('sign-up', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['pt-BR,en;q=0.5', 'pt'],
     ['nl', 'en'],
   ])('takes Accept-Language %s as locale %s', async (acceptLanguage, locale) => {
@@ -35,14 +35,14 @@ describe('sign-up', () => {
     expect(response.body.user.locale).toBe(locale);
   });
 
-  it('stores the password as an argon2id hash', async () => {
+  test('stores the password as an argon2id hash', async () => {
     const { id } = await server.signUp();
 
     const user = await server.context.database('users').where({ id }).first();
     expect(user.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
-  it('refuses an address that is taken in another letter case', async () => {
+  test('refuses an address that is taken in another letter case', async () => {
     await server.signUp('taken@panelkin.test');
 
     const response = await postSignUp(' Taken@Panelkin.test ');
@@ -50,7 +50,7 @@ describe('sign-up', () => {
     expect(response).toMatchObject(createErrorResponse(409, 'email_taken'));
   });
 
-  it('creates one account from simultaneous requests with one address', async () => {
+  test('creates one account from simultaneous requests with one address', async () => {
     const email = createEmail();
 
     const responses = await Promise.all([1, 2, 3].map(() => postSignUp(email)));
@@ -58,7 +58,7 @@ describe('sign-up', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
   });
 
-  it.each([
+  test.each([
     ['a malformed address', 'nobody', TEST_PASSWORD],
     ['a 7-character password', 'short@panelkin.test', '1234567'],
   ])('refuses %s', async (description, email, password) => {
@@ -69,7 +69,7 @@ describe('sign-up', () => {
 });
 
 describe('login', () => {
-  it('ignores letter case and outer spaces in the address', async () => {
+  test('ignores letter case and outer spaces in the address', async () => {
     const user = await server.signUp();
 
     const response = await postLogIn(` ${user.email.toUpperCase()} `);
@@ -77,7 +77,7 @@ describe('login', () => {
     expect(response.body.user.id).toBe(user.id);
   });
 
-  it('accepts the password in another Unicode normalization form', async () => {
+  test('accepts the password in another Unicode normalization form', async () => {
     const email = createEmail();
     await postSignUp(email, 'Grüße aus Köln'.normalize('NFC'));
 
@@ -86,7 +86,7 @@ describe('login', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers a wrong password and an unknown address alike', async () => {
+  test('answers a wrong password and an unknown address alike', async () => {
     const user = await server.signUp();
 
     const wrongPassword = await postLogIn(user.email, 'wrong password');
@@ -98,7 +98,7 @@ describe('login', () => {
 });
 
 describe('development test logins', () => {
-  it.each([
+  test.each([
     ['free@panelkin.test', { freeCreditsLeft: 2, isPro: false }],
     ['empty@panelkin.test', { freeCreditsLeft: 0, isPro: false }],
     ['pro@panelkin.test', { isPro: true }],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { RESET_MAIL_TEXTS } from '../../src/accounts/reset-mail.js';
 import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
 import { createVendorServices } from '../../src/vendor-services.js';
@@ -33,29 +33,29 @@ const sendWrongCodes = (user, code, count) =>
   Promise.all(Array.from({ length: count }, () => confirmReset(user, getWrongCode(code))));
 
 describe('requesting a reset', () => {
-  it("sends the mail from the public URL's host when MAIL_FROM is unset", async () => {
+  test("sends the mail from the public URL's host when MAIL_FROM is unset", async () => {
     expect((await requestMail(await server.signUp())).from).toBe('no-reply@comics.test');
   });
 
-  it.each(APP_LANGUAGES)('writes to a user with locale %s in that language', async (locale) => {
+  test.each(APP_LANGUAGES)('writes to a user with locale %s in that language', async (locale) => {
     const user = await server.signUp();
     await user.request.patch('/account').send({ locale });
 
     expect((await requestMail(user)).text).toContain(RESET_MAIL_TEXTS[locale].instruction);
   });
 
-  it('gives an unknown address the usual reply and no mail', async () => {
+  test('gives an unknown address the usual reply and no mail', async () => {
     expect(await requestMail({ email: 'unknown@panelkin.test' })).toBeUndefined();
   });
 
-  it('sends nothing to the address of an account that has no password', async () => {
+  test('sends nothing to the address of an account that has no password', async () => {
     const credentials = { idToken: 'fake:apple:1', nonce: randomUUID() };
     const { body } = await server.request.post('/auth/apple').send(credentials).expect(200);
 
     expect(await requestMail(body.user)).toBeUndefined();
   });
 
-  it('stores the code as an argon2id hash', async () => {
+  test('stores the code as an argon2id hash', async () => {
     const user = await server.signUp();
     await requestMail(user);
 
@@ -66,14 +66,14 @@ describe('requesting a reset', () => {
     expect(reset.codeHash).toMatch(/^\$argon2id\$/);
   });
 
-  it('delivers a working code after the SMTP server refused once', async () => {
+  test('delivers a working code after the SMTP server refused once', async () => {
     const user = await server.signUp();
     inbox.refusalCount = 1;
 
     expect((await confirmReset(user, await requestCode(user))).status).toBe(200);
   });
 
-  it("keeps the address in the SMTP server's refusal out of the logs", async () => {
+  test("keeps the address in the SMTP server's refusal out of the logs", async () => {
     const user = await server.signUp();
     inbox.refusalCount = 1;
 
@@ -85,7 +85,7 @@ describe('requesting a reset', () => {
 });
 
 describe('confirming a reset', () => {
-  it('replaces the password', async () => {
+  test('replaces the password', async () => {
     const user = await server.signUp();
 
     await confirmReset(user, await requestCode(user)).expect(200);
@@ -94,7 +94,7 @@ describe('confirming a reset', () => {
     expect((await postLogIn(user.email, NEW_PASSWORD)).status).toBe(200);
   });
 
-  it('ends every session but the new one', async () => {
+  test('ends every session but the new one', async () => {
     const user = await server.signUp();
 
     const { body } = await confirmReset(user, await requestCode(user));
@@ -104,7 +104,7 @@ describe('confirming a reset', () => {
     expect((await user.request.get('/account')).status).toBe(401);
   });
 
-  it('accepts a code once, even from simultaneous requests', async () => {
+  test('accepts a code once, even from simultaneous requests', async () => {
     const user = await server.signUp();
     const code = await requestCode(user);
 
@@ -113,7 +113,7 @@ describe('confirming a reset', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   });
 
-  it('accepts the right code after four wrong ones', async () => {
+  test('accepts the right code after four wrong ones', async () => {
     const user = await server.signUp();
     const code = await requestCode(user);
     await sendWrongCodes(user, code, 4);
@@ -121,7 +121,7 @@ describe('confirming a reset', () => {
     expect((await confirmReset(user, code)).status).toBe(200);
   });
 
-  it('refuses the right code after five simultaneous wrong ones', async () => {
+  test('refuses the right code after five simultaneous wrong ones', async () => {
     const user = await server.signUp();
     const code = await requestCode(user);
     await sendWrongCodes(user, code, 5);
@@ -129,7 +129,7 @@ describe('confirming a reset', () => {
     expect(await confirmReset(user, code)).toMatchObject(INVALID_CODE);
   });
 
-  it('refuses an expired code', async () => {
+  test('refuses an expired code', async () => {
     const user = await server.signUp();
     const code = await requestCode(user);
     await server.context.database('passwordResets').update({ expiresAt: new Date(0) });
@@ -137,7 +137,7 @@ describe('confirming a reset', () => {
     expect(await confirmReset(user, code)).toMatchObject(INVALID_CODE);
   });
 
-  it('refuses a code that a newer one replaced', async () => {
+  test('refuses a code that a newer one replaced', async () => {
     const user = await server.signUp();
     const firstCode = await requestCode(user);
     await requestCode(user);
@@ -145,14 +145,14 @@ describe('confirming a reset', () => {
     expect(await confirmReset(user, firstCode)).toMatchObject(INVALID_CODE);
   });
 
-  it("refuses another user's code", async () => {
+  test("refuses another user's code", async () => {
     const [user, otherUser] = [await server.signUp(), await server.signUp()];
     await requestCode(user);
 
     expect(await confirmReset(user, await requestCode(otherUser))).toMatchObject(INVALID_CODE);
   });
 
-  it('answers an unknown address like a wrong code', async () => {
+  test('answers an unknown address like a wrong code', async () => {
     const user = await server.signUp();
     const [wrongCode] = await sendWrongCodes(user, await requestCode(user), 1);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/test-logins.js';
 import { signUp } from '../support/api-client.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -27,7 +27,7 @@ afterAll(async () => {
   await environment.remove();
 });
 
-it.each(TEST_LOGINS)('refuses the test login $email', async ({ email }) => {
+test.each(TEST_LOGINS)('refuses the test login $email', async ({ email }) => {
   const credentials = { email, password: TEST_PASSWORD };
 
   const response = await supertest(server.url).post('/auth/login').send(credentials);
@@ -35,7 +35,7 @@ it.each(TEST_LOGINS)('refuses the test login $email', async ({ email }) => {
   expect(response).toMatchObject(createErrorResponse(401, 'invalid_credentials'));
 });
 
-it.each(['apple', 'google'])(
+test.each(['apple', 'google'])(
   'has no fake in place of the unconfigured provider %s',
   async (provider) => {
     const credentials = { idToken: `fake:${provider}:1`, nonce: randomUUID() };
@@ -46,7 +46,7 @@ it.each(['apple', 'google'])(
   },
 );
 
-it.each([
+test.each([
   ['fake', 422, 'invalid_receipt'],
   ['app-store', 503, 'store_unavailable'],
 ])('answers a fake receipt for the store %s with %i %s', async (store, status, code) => {

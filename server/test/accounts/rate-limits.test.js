@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { RATE_LIMITS } from '../../src/infrastructure/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
   await server.context.database('rateLimits').delete();
 });
 
-it.each([
+test.each([
   ['/auth/signup', 'signUpByAddress', () => ({ email: createEmail(), password })],
   ['/auth/login', 'logInByEmail', (index) => ({ email: varyCase(index), password })],
   ['/auth/login', 'logInByAddress', () => ({ email: createEmail(), password })],

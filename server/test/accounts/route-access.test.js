@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
 import { OPENAPI_PATH } from '../../src/infrastructure/api-contract.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -37,7 +37,7 @@ function callOperation(request, { method, path, operationId }) {
   return request[method](url).send(VALID_BODIES[operationId]);
 }
 
-it('declares no route under /comics, /account or /device-token as public', () => {
+test('declares no route under /comics, /account or /device-token as public', () => {
   const publicPaths = operations.filter(isPublic).map(({ path }) => path);
 
   expect(publicPaths.filter((path) => /^\/(comics|account|device-token)/.test(path))).toEqual([]);
@@ -46,11 +46,11 @@ it('declares no route under /comics, /account or /device-token as public', () =>
 describe.each(privateOperations)('$method $path', (operation) => {
   const UNAUTHENTICATED = createErrorResponse(401, 'unauthenticated');
 
-  it('refuses a guest', async () => {
+  test('refuses a guest', async () => {
     expect(await callOperation(server.request, operation)).toMatchObject(UNAUTHENTICATED);
   });
 
-  it('refuses an unknown token', async () => {
+  test('refuses an unknown token', async () => {
     const request = callOperation(server.request, operation).auth('unknown', { type: 'bearer' });
 
     expect(await request).toMatchObject(UNAUTHENTICATED);
@@ -58,7 +58,7 @@ describe.each(privateOperations)('$method $path', (operation) => {
 });
 
 describe('another user', () => {
-  it.each(resourceOperations)(
+  test.each(resourceOperations)(
     'gets 404 from $method $path and changes nothing',
     async (operation) => {
       const response = await callOperation(otherUser.request, operation);
@@ -68,20 +68,20 @@ describe('another user', () => {
     },
   );
 
-  it("does not see the owner's comic in the list", async () => {
+  test("does not see the owner's comic in the list", async () => {
     const response = await otherUser.request.get('/comics').expect(200);
 
     expect(response.text).not.toContain(comic.id);
   });
 
-  it("cannot render the owner's photo", async () => {
+  test("cannot render the owner's photo", async () => {
     const response = await otherUser.postComic({ photoId: (await owner.uploadPhoto()).id });
 
     expect(response).toMatchObject(createErrorResponse(404, 'photo_not_found'));
   });
 });
 
-it.each(['/ACCOUNT', '/account/', '//account', '/%61ccount'])(
+test.each(['/ACCOUNT', '/account/', '//account', '/%61ccount'])(
   'gives a guest no account at the path variant %s',
   async (path) => {
     expect([401, 404]).toContain((await server.request.get(path)).status);

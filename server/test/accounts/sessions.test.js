@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 import { createSession } from '../../src/accounts/sessions.js';
 import { enqueueJob } from '../../src/infrastructure/queue.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -15,7 +15,7 @@ const getAccountWithToken = (token) =>
   server.request.get('/account').auth(token, { type: 'bearer' });
 
 describe('a session', () => {
-  it('is stored without its token', async () => {
+  test('is stored without its token', async () => {
     const user = await server.signUp();
 
     const sessions = await selectSessions(user);
@@ -24,7 +24,7 @@ describe('a session', () => {
     expect(JSON.stringify(sessions)).not.toContain(user.token);
   });
 
-  it('ends at logout', async () => {
+  test('ends at logout', async () => {
     const user = await server.signUp();
 
     await user.request.post('/auth/logout').expect(204);
@@ -33,7 +33,7 @@ describe('a session', () => {
     expect(response).toMatchObject(createErrorResponse(401, 'unauthenticated'));
   });
 
-  it('outlasts the logout of another device', async () => {
+  test('outlasts the logout of another device', async () => {
     const user = await server.signUp();
     const otherToken = await createSession(server.context.database, user.id);
 
@@ -42,14 +42,14 @@ describe('a session', () => {
     expect((await getAccountWithToken(otherToken)).status).toBe(200);
   });
 
-  it('is refused after its expiry', async () => {
+  test('is refused after its expiry', async () => {
     const user = await server.signUp();
     await setExpiry(user, -1);
 
     expect((await user.request.get('/account')).status).toBe(401);
   });
 
-  it('is extended to 90 days when it is used near its expiry', async () => {
+  test('is extended to 90 days when it is used near its expiry', async () => {
     const user = await server.signUp();
     await setExpiry(user, 1);
 
@@ -59,7 +59,7 @@ describe('a session', () => {
     expect((expiresAt - Date.now()) / DAY_MS).toBeCloseTo(90, 0);
   });
 
-  it('is not written again when it was extended within the last day', async () => {
+  test('is not written again when it was extended within the last day', async () => {
     const user = await server.signUp();
     await setExpiry(user, 89.5);
     const sessionsBefore = await selectSessions(user);
@@ -69,7 +69,7 @@ describe('a session', () => {
     expect(await selectSessions(user)).toEqual(sessionsBefore);
   });
 
-  it.each([
+  test.each([
     ['a JSON request', (request) => request.get('/account')],
     ['an upload', (request) => request.post('/photos').attach('photo', Buffer.alloc(1), 'a.jpg')],
   ])('gives %s a 500 when the database query fails', async (_, sendRequest) => {
@@ -83,7 +83,7 @@ describe('a session', () => {
     expect(response).toMatchObject(createErrorResponse(500, 'internal_error'));
   });
 
-  it('is deleted by the scheduled job only once it has expired', async () => {
+  test('is deleted by the scheduled job only once it has expired', async () => {
     const [expiredUser, activeUser] = [await server.signUp(), await server.signUp()];
     await setExpiry(expiredUser, -1);
 
@@ -96,7 +96,7 @@ describe('a session', () => {
 });
 
 describe('PATCH /account', () => {
-  it('stores the locale and tourSeen', async () => {
+  test('stores the locale and tourSeen', async () => {
     const user = await server.signUp();
 
     await user.request.patch('/account').send({ locale: 'ja', tourSeen: true }).expect(200);
@@ -104,7 +104,7 @@ describe('PATCH /account', () => {
     expect(await user.getAccount()).toMatchObject({ locale: 'ja', tourSeen: true });
   });
 
-  it.each([
+  test.each([
     { freeCreditsLeft: 99 },
     { proExpiresAt: '2099-01-01T00:00:00Z' },
     { locale: 'xx' },

@@ -1,5 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createVendorServices } from '../../src/vendor-services.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
@@ -37,13 +37,13 @@ vi.stubGlobal('fetch', () => Promise.reject(new Error('Outbound request in a tes
 afterAll(() => vi.unstubAllGlobals());
 
 describe('vendor settings', () => {
-  it('need only SMTP_URL, and then configure no vendor', () => {
+  test('need only SMTP_URL, and then configure no vendor', () => {
     const { identityProviders, stores, pushSenders } = createVendorServices(REQUIRED_SETTINGS);
 
     expect([identityProviders, stores, pushSenders]).toEqual([{}, {}, {}]);
   });
 
-  it('configure every vendor when all are set', () => {
+  test('configure every vendor when all are set', () => {
     const { identityProviders, stores, pushSenders } = createVendorServices(ALL_SETTINGS);
 
     expect(Object.keys({ ...identityProviders, ...stores, ...pushSenders })).toEqual([
@@ -56,7 +56,7 @@ describe('vendor settings', () => {
     ]);
   });
 
-  it.each(['SMTP_URL', 'APP_STORE_APP_ID', 'GOOGLE_PLAY_SERVICE_ACCOUNT', 'APNS_KEY_ID'])(
+  test.each(['SMTP_URL', 'APP_STORE_APP_ID', 'GOOGLE_PLAY_SERVICE_ACCOUNT', 'APNS_KEY_ID'])(
     'name %s when it alone is missing',
     (name) => {
       const { [name]: omitted, ...settings } = ALL_SETTINGS;
@@ -65,7 +65,7 @@ describe('vendor settings', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['APNS_PRIVATE_KEY', RSA_KEY],
     ['FCM_SERVICE_ACCOUNT', SERVICE_ACCOUNT.slice(0, -1)],
   ])('name an invalid %s without quoting it', (name, value) => {
@@ -78,7 +78,7 @@ describe('vendor settings', () => {
 describe('the production services', () => {
   const server = useTestServer(() => ({ services: createVendorServices(ALL_SETTINGS) }));
 
-  it.each(['apple', 'google'])('refuse the fake ID token of %s', async (provider) => {
+  test.each(['apple', 'google'])('refuse the fake ID token of %s', async (provider) => {
     const credentials = { idToken: `fake:${provider}:1`, nonce: randomUUID() };
 
     const response = await server.request.post(`/auth/${provider}`).send(credentials);
@@ -86,7 +86,7 @@ describe('the production services', () => {
     expect(response).toMatchObject(createErrorResponse(401, 'invalid_identity_token'));
   });
 
-  it.each(['fake', 'app-store', 'google-play', 'constructor'])(
+  test.each(['fake', 'app-store', 'google-play', 'constructor'])(
     'refuse a fake receipt for the store %s',
     async (store) => {
       const user = await server.signUp();

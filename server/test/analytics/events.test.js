@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -17,19 +17,19 @@ describe('in the EU region', () => {
     await selectEvents(server).delete();
   });
 
-  it("stores a signed-in user's event with its date and nothing about the user", async () => {
+  test("stores a signed-in user's event with its date and nothing about the user", async () => {
     await postEvents(await server.signUp(), [EVENT]).expect(204);
 
     expect(await selectEvents(server)).toEqual([{ ...EVENT, recordedOn: expect.any(Date) }]);
   });
 
-  it("stores a guest's event that has no properties", async () => {
+  test("stores a guest's event that has no properties", async () => {
     await postEvents(server, [{ name: 'tour_completed' }]).expect(204);
 
     expect(await selectEvents(server)).toMatchObject([{ name: 'tour_completed', properties: {} }]);
   });
 
-  it.each([
+  test.each([
     { name: 'story_typed' },
     { name: 'render_started', userId: 'someone' },
     { name: 'render_started', properties: { storyText: 'We got lost' } },
@@ -47,7 +47,7 @@ describe('in the EU region', () => {
 describe.each(['us', undefined])('with DATA_REGION %s', (region) => {
   const server = useTestServer(() => ({ settings: { DATA_REGION: region } }));
 
-  it('accepts an event and stores nothing', async () => {
+  test('accepts an event and stores nothing', async () => {
     await postEvents(server, [EVENT]).expect(204);
 
     expect(await selectEvents(server)).toEqual([]);

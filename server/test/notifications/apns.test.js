@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, test, onTestFinished } from 'vitest';
 import { createApnsSender } from '../../src/vendor-clients/apns.js';
 
 const MESSAGE = { deviceToken: 'a1b2', title: 'Title', body: 'Body', data: { comicId: '7' } };
@@ -41,7 +41,7 @@ async function startApnsMock(...responders) {
   return { sendPush, requests, sessions, server };
 }
 
-it('sends an alert to the device, with the data where expo-notifications reads it', async () => {
+test('sends an alert to the device, with the data where expo-notifications reads it', async () => {
   const { sendPush, requests } = await startApnsMock();
 
   await sendPush(MESSAGE);
@@ -59,7 +59,7 @@ it('sends an alert to the device, with the data where expo-notifications reads i
   ]);
 });
 
-it("authorizes with a token that the team's key signed", async () => {
+test("authorizes with a token that the team's key signed", async () => {
   const { sendPush, requests } = await startApnsMock();
 
   await sendPush(MESSAGE);
@@ -71,7 +71,7 @@ it("authorizes with a token that the team's key signed", async () => {
   });
 });
 
-it('uses one connection and one provider token for several pushes', async () => {
+test('uses one connection and one provider token for several pushes', async () => {
   const { sendPush, requests, sessions } = await startApnsMock();
 
   await Promise.all([sendPush(MESSAGE), sendPush(MESSAGE)]);
@@ -81,19 +81,19 @@ it('uses one connection and one provider token for several pushes', async () => 
   expect(new Set(requests.map(({ headers }) => headers.authorization)).size).toBe(1);
 });
 
-it('reports a token as expired on 410', async () => {
+test('reports a token as expired on 410', async () => {
   const { sendPush } = await startApnsMock(respondWith(410, 'Unregistered'));
 
   expect(await sendPush(MESSAGE)).toEqual({ isTokenExpired: true });
 });
 
-it('throws on BadDeviceToken, which a wrong environment also causes', async () => {
+test('throws on BadDeviceToken, which a wrong environment also causes', async () => {
   const { sendPush } = await startApnsMock(respondWith(400, 'BadDeviceToken'));
 
   await expect(sendPush(MESSAGE)).rejects.toThrow('BadDeviceToken');
 });
 
-it('connects again after the connection was lost during a push', async () => {
+test('connects again after the connection was lost during a push', async () => {
   const { sendPush } = await startApnsMock((stream) => stream.session.destroy());
 
   await expect(sendPush(MESSAGE)).rejects.toThrow();
@@ -101,7 +101,7 @@ it('connects again after the connection was lost during a push', async () => {
   expect(await sendPush(MESSAGE)).toEqual({ isTokenExpired: false });
 });
 
-it('throws when the connection is refused', async () => {
+test('throws when the connection is refused', async () => {
   const { sendPush, server } = await startApnsMock();
   await once(server.close(), 'close');
 

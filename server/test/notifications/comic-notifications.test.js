@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createSession } from '../../src/accounts/sessions.js';
 import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
 import { NOTIFICATION_TEXTS } from '../../src/notifications/notification-texts.js';
@@ -44,7 +44,7 @@ beforeEach(async () => {
 });
 
 describe('a render', () => {
-  it.each([
+  test.each([
     ['done', []],
     ['partial', [{ task: 'image', times: 2, action: 'no-image' }]],
     ['failed', [{ task: 'image', action: 'no-image' }]],
@@ -58,7 +58,7 @@ describe('a render', () => {
     ]);
   });
 
-  it('stays done when every push attempt fails', async () => {
+  test('stays done when every push attempt fails', async () => {
     sendPush.mockRejectedValue(new Error('Push service is down'));
 
     expect((await renderComic()).status).toBe('done');
@@ -67,13 +67,13 @@ describe('a render', () => {
 });
 
 describe('a push', () => {
-  it.each(APP_LANGUAGES)('has a title and a body for every status in %s', (locale) => {
+  test.each(APP_LANGUAGES)('has a title and a body for every status in %s', (locale) => {
     const text = { title: expect.any(String), body: expect.any(String) };
 
     expect(NOTIFICATION_TEXTS[locale]).toEqual({ done: text, partial: text, failed: text });
   });
 
-  it("is in the user's language", async () => {
+  test("is in the user's language", async () => {
     await user.request.patch('/account').send({ locale: 'de' });
 
     await notifyUser(user);
@@ -81,7 +81,7 @@ describe('a push', () => {
     expect(listMessages()).toMatchObject([{ title: 'Dein Comic ist fertig!' }]);
   });
 
-  it('goes to each signed-in device', async () => {
+  test('goes to each signed-in device', async () => {
     const secondToken = await registerDevice(await startSecondSession());
 
     await notifyUser(user);
@@ -89,7 +89,7 @@ describe('a push', () => {
     expect(listNotifiedTokens().sort()).toEqual([deviceToken, secondToken].sort());
   });
 
-  it('is repeated only for the device whose attempt failed', async () => {
+  test('is repeated only for the device whose attempt failed', async () => {
     await registerDevice(await startSecondSession());
     sendPush.mockRejectedValueOnce(new Error('Push service is busy'));
 
@@ -99,7 +99,7 @@ describe('a push', () => {
     expect(listNotifiedTokens()).toEqual([failedToken, otherToken, failedToken]);
   });
 
-  it('is skipped for a platform that has no sender', async () => {
+  test('is skipped for a platform that has no sender', async () => {
     await registerDevice(await startSecondSession(), { platform: 'android' });
 
     await notifyUser(user);
@@ -109,7 +109,7 @@ describe('a push', () => {
 });
 
 describe('a device token', () => {
-  it("replaces the session's earlier token", async () => {
+  test("replaces the session's earlier token", async () => {
     const newToken = await registerDevice(user);
 
     await notifyUser(user);
@@ -117,13 +117,13 @@ describe('a device token', () => {
     expect(listNotifiedTokens()).toEqual([newToken]);
   });
 
-  it('is removed at sign-out', async () => {
+  test('is removed at sign-out', async () => {
     await user.request.post('/auth/logout').expect(204);
 
     expect(await server.context.database('deviceTokens').where({ token: deviceToken })).toEqual([]);
   });
 
-  it('moves to the account that signs in on the device next', async () => {
+  test('moves to the account that signs in on the device next', async () => {
     const nextUser = await server.signUp();
     await registerDevice(nextUser, { token: deviceToken });
 
@@ -133,7 +133,7 @@ describe('a device token', () => {
     expect(listNotifiedTokens()).toEqual([deviceToken]);
   });
 
-  it('is not used again once the push service reports it expired', async () => {
+  test('is not used again once the push service reports it expired', async () => {
     sendPush.mockResolvedValueOnce({ isTokenExpired: true });
 
     await notifyUser(user);

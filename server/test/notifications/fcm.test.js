@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createFcmSender } from '../../src/vendor-clients/fcm.js';
 import { addServiceAccount, startVendorMock } from '../support/vendor-mock.js';
 
@@ -21,7 +21,7 @@ mock.app.post('/v1/projects/comics/messages\\:send', ({ body: { message } }, res
   response.status(error?.code ?? 200).json({ error });
 });
 
-it("sends a notification with its data to the service account's project", async () => {
+test("sends a notification with its data to the service account's project", async () => {
   expect(await sendPush(MESSAGE)).toEqual({ isTokenExpired: false });
 
   expect(receivedMessages.at(-1)).toMatchObject({
@@ -31,13 +31,13 @@ it("sends a notification with its data to the service account's project", async 
   });
 });
 
-it('reports a token as expired on UNREGISTERED', async () => {
+test('reports a token as expired on UNREGISTERED', async () => {
   const result = await sendPush({ ...MESSAGE, deviceToken: 'unregistered' });
 
   expect(result).toEqual({ isTokenExpired: true });
 });
 
-it.each(['other-sender', 'unknown-project', 'overloaded'])(
+test.each(['other-sender', 'unknown-project', 'overloaded'])(
   'throws on the failure %s',
   async (name) => {
     const sending = sendPush({ ...MESSAGE, deviceToken: name });

@@ -15,7 +15,7 @@ import {
   createPlainImage,
   getMeanDifference,
   readPixels,
-} from './image-helpers.js';
+} from './test-images.js';
 
 const GRAY_STEP = 15;
 

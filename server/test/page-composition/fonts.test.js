@@ -107,9 +107,9 @@ async function canUseSystemFont(setupScript) {
     const { default: sharp } = await import('sharp');
     await sharp(Buffer.from('<svg width="9" height="9"><circle r="4"/></svg>')).toBuffer();
     ${setupScript}
-    const draw = (font) => sharp({ text: { text: 'Panelkin', font } }).raw().toBuffer();
-    const preferred = await draw('Poppins,Comic Relief, Bold 40');
-    console.log(!preferred.equals(await draw('Comic Relief, Bold 40')));`;
+    const renderText = (font) => sharp({ text: { text: 'Panelkin', font } }).raw().toBuffer();
+    const preferred = await renderText('Poppins,Comic Relief, Bold 40');
+    console.log(!preferred.equals(await renderText('Comic Relief, Bold 40')));`;
   const env = { ...process.env, FONTCONFIG_FILE: configurationPath };
   const options = { env, cwd: import.meta.dirname };
   const { stdout } = await promisify(execFile)(

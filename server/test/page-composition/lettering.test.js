@@ -8,7 +8,7 @@ import { renderTitle } from '../../src/page-composition/render-title.js';
 import { insertLineBreakHints } from '../../src/page-composition/typography/line-breaks.js';
 import { renderText } from '../../src/page-composition/typography/render-text.js';
 import { getTitleTypeface } from '../../src/page-composition/typography/typefaces.js';
-import { getInkArea, hashRaster } from './image-helpers.js';
+import { getInkArea, hashRaster } from './test-images.js';
 
 const SINGLE_LINE = { fontSize: 40, width: 8000 };
 const SMALLEST_BOX = getPageLayout(16).cell.captionBox;

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
-import { parsePdf } from './pdf-helpers.js';
+import { parsePdf } from './parse-pdf.js';
 
 const A4_SIZE = '595.28 841.89';
 

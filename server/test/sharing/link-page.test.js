@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
 import { encodePanelImage } from '../../src/sharing/panel-images.js';
-import { createNoiseImage } from '../page-composition/image-helpers.js';
+import { createNoiseImage } from '../page-composition/test-images.js';
 import { renderWithFailedPanels } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
 

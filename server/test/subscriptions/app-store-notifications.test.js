@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import {
   APP,
   createTransaction,
@@ -42,13 +42,13 @@ async function startGracePeriod() {
 
 const isPro = async () => (await user.getAccount()).isPro;
 
-it('gives Pro for a purchase that the app never reported', async () => {
+test('gives Pro for a purchase that the app never reported', async () => {
   await sendNotification();
 
   expect(await isPro()).toBe(true);
 });
 
-it('extends Pro on a renewal', async () => {
+test('extends Pro on a renewal', async () => {
   await postTransaction(user);
 
   await sendNotification(RENEWAL);
@@ -56,7 +56,7 @@ it('extends Pro on a renewal', async () => {
   expect((await user.getAccount()).proExpiresAt).toBe(getIsoTime(50));
 });
 
-it('ends Pro on a refund', async () => {
+test('ends Pro on a refund', async () => {
   await postTransaction(user);
 
   await sendNotification(REFUND);
@@ -64,13 +64,13 @@ it('ends Pro on a refund', async () => {
   expect(await isPro()).toBe(false);
 });
 
-it('gives nothing for the old receipt after a refund', async () => {
+test('gives nothing for the old receipt after a refund', async () => {
   await sendNotification(REFUND);
 
   expect((await postTransaction(user)).body.isPro).toBe(false);
 });
 
-it('restores Pro when a refund is reversed', async () => {
+test('restores Pro when a refund is reversed', async () => {
   await sendNotification(REFUND);
 
   await sendNotification({ signedDate: getTime(-1) });
@@ -78,7 +78,7 @@ it('restores Pro when a refund is reversed', async () => {
   expect(await isPro()).toBe(true);
 });
 
-it('keeps the current period when an earlier one is refunded', async () => {
+test('keeps the current period when an earlier one is refunded', async () => {
   await sendNotification(RENEWAL);
 
   await sendNotification(REFUND);
@@ -86,7 +86,7 @@ it('keeps the current period when an earlier one is refunded', async () => {
   expect(await isPro()).toBe(true);
 });
 
-it("keeps Pro from the user's other subscription when one is refunded", async () => {
+test("keeps Pro from the user's other subscription when one is refunded", async () => {
   await postTransaction(user, { originalTransactionId: '2000000002' });
 
   await sendNotification(REFUND);
@@ -94,19 +94,19 @@ it("keeps Pro from the user's other subscription when one is refunded", async ()
   expect(await isPro()).toBe(true);
 });
 
-it('keeps Pro until the end of a grace period', async () => {
+test('keeps Pro until the end of a grace period', async () => {
   await startGracePeriod();
 
   expect(await user.getAccount()).toMatchObject({ isPro: true, proExpiresAt: getIsoTime(15) });
 });
 
-it('keeps a grace period when the app restores the lapsed transaction', async () => {
+test('keeps a grace period when the app restores the lapsed transaction', async () => {
   await startGracePeriod();
 
   expect((await postTransaction(user, { ...LAPSE, signedDate: getTime(0) })).body.isPro).toBe(true);
 });
 
-it('ends a grace period when the subscription expires', async () => {
+test('ends a grace period when the subscription expires', async () => {
   await startGracePeriod();
 
   await sendNotification({ ...LAPSE, signedDate: getTime(0) }, { status: 2 });
@@ -114,7 +114,7 @@ it('ends a grace period when the subscription expires', async () => {
   expect(await isPro()).toBe(false);
 });
 
-it('reaches the same state for any order and repetition of notifications', async () => {
+test('reaches the same state for any order and repetition of notifications', async () => {
   const downgrade = { purchaseDate: getTime(-3), signedDate: getTime(-3), expiresDate: getTime(4) };
   const history = [{}, RENEWAL, downgrade, { ...RENEWAL, ...REFUND }];
   const orders = fc.shuffledSubarray([...history, ...history], { minLength: 2 * history.length });
@@ -129,7 +129,7 @@ it('reaches the same state for any order and repetition of notifications', async
   await fc.assert(property, { seed: 1, numRuns: 8 });
 });
 
-it.each([{ bundleId: 'test.other' }, { appAppleId: 456 }, { environment: 'Sandbox' }])(
+test.each([{ bundleId: 'test.other' }, { appAppleId: 456 }, { environment: 'Sandbox' }])(
   'ignores a notification for %j',
   async (data) => {
     await sendNotification({}, data);
@@ -138,7 +138,7 @@ it.each([{ bundleId: 'test.other' }, { appAppleId: 456 }, { environment: 'Sandbo
   },
 );
 
-it('stores nothing for a deleted account', async () => {
+test('stores nothing for a deleted account', async () => {
   const userId = randomUUID();
 
   await sendNotification({ appAccountToken: userId });
@@ -146,13 +146,13 @@ it('stores nothing for a deleted account', async () => {
   expect(await server.context.database('purchases').where({ userId })).toEqual([]);
 });
 
-it("accepts Apple's test notification", async () => {
+test("accepts Apple's test notification", async () => {
   const response = await postPayload(await signPayload({ notificationType: 'TEST', data: APP }));
 
   expect(response.status).toBe(204);
 });
 
-it.each([
+test.each([
   ['notification', signForgery, signPayload],
   ['transaction in a genuine notification', signPayload, signForgery],
 ])('refuses a forged %s', async (description, signNotification, signTransaction) => {

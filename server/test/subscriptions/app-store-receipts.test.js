@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createErrorResponse } from '../support/error-response.js';
 import {
   createStore,
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 describe('a genuine transaction', () => {
-  it.each(['weekly', 'monthly', 'annual'])(
+  test.each(['weekly', 'monthly', 'annual'])(
     'for the %s plan gives Pro until its expiry',
     async (plan) => {
       await postTransaction(user, { productId: `panelkin_pro_${plan}` });
@@ -38,19 +38,19 @@ describe('a genuine transaction', () => {
     },
   );
 
-  it('matches an appAccountToken in upper case', async () => {
+  test('matches an appAccountToken in upper case', async () => {
     const response = await postTransaction(user, { appAccountToken: user.id.toUpperCase() });
 
     expect(response.body.isPro).toBe(true);
   });
 
-  it('can be restored by its account', async () => {
+  test('can be restored by its account', async () => {
     await postTransaction(user);
 
     expect(await postTransaction(user)).toMatchObject({ status: 200, body: { isPro: true } });
   });
 
-  it('gives another account nothing, even before its own account presents it', async () => {
+  test('gives another account nothing, even before its own account presents it', async () => {
     const otherUser = await server.signUp();
 
     const response = await postTransaction(otherUser, { appAccountToken: user.id });
@@ -59,13 +59,13 @@ describe('a genuine transaction', () => {
     expect((await otherUser.getAccount()).isPro).toBe(false);
   });
 
-  it('serves a second account for which the same Apple account subscribes again', async () => {
+  test('serves a second account for which the same Apple account subscribes again', async () => {
     await postTransaction(user, { purchaseDate: getTime(-90), expiresDate: getTime(-60) });
 
     expect((await postTransaction(await server.signUp())).body.isPro).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['expired', { expiresDate: getTime(-1) }],
     ['refunded', { revocationDate: getTime(-1) }],
     ['replaced by an upgrade', { isUpgraded: true }],
@@ -75,7 +75,7 @@ describe('a genuine transaction', () => {
     expect(response).toMatchObject({ status: 200, body: { isPro: false, proPlan: null } });
   });
 
-  it.each([
+  test.each([
     ['another app', { bundleId: 'test.other' }],
     ['another product', { productId: 'stickers' }],
     ['the sandbox', { environment: 'Sandbox' }],
@@ -84,7 +84,7 @@ describe('a genuine transaction', () => {
     expect(await postTransaction(user, overrides)).toMatchObject(INVALID_RECEIPT);
   });
 
-  it.each([
+  test.each([
     ['Sandbox', 1],
     ['Xcode', 0],
   ])('from %s gives %i purchases when test purchases are accepted', async (environment, count) => {
@@ -97,7 +97,7 @@ describe('a genuine transaction', () => {
 });
 
 describe('a forged transaction is refused', () => {
-  it('when its chain ends in another root', async () => {
+  test('when its chain ends in another root', async () => {
     const sign = await createSigner(otherRoot);
 
     expect(await postReceipt(user, await sign(createTransaction(user)))).toMatchObject(
@@ -105,7 +105,7 @@ describe('a forged transaction is refused', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['the intermediate is not signed by the root', { intermediate: { issuer: otherRoot } }],
     ['the intermediate is no authority', { intermediate: { isAuthority: false } }],
     ['the intermediate lacks its extension', { intermediate: { oid: undefined } }],
@@ -123,7 +123,7 @@ describe('a forged transaction is refused', () => {
     );
   });
 
-  it('when its payload was changed', async () => {
+  test('when its payload was changed', async () => {
     const [header, , signature] = (await signPayload(createTransaction(user))).split('.');
     const extended = createTransaction(user, { expiresDate: getTime(999) });
     const payload = Buffer.from(JSON.stringify(extended)).toString('base64url');
@@ -133,7 +133,7 @@ describe('a forged transaction is refused', () => {
     expect(response).toMatchObject(INVALID_RECEIPT);
   });
 
-  it('whatever its x5c header holds', async () => {
+  test('whatever its x5c header holds', async () => {
     const chains = fc.oneof(
       fc.jsonValue(),
       fc.array(fc.jsonValue(), { minLength: 3, maxLength: 3 }),

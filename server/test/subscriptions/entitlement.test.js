@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { updateUser } from '../../src/accounts/user-repository.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
@@ -16,20 +16,20 @@ async function createProUserWithoutCredits() {
   return user;
 }
 
-it('lets a user without credits render after a purchase', async () => {
+test('lets a user without credits render after a purchase', async () => {
   const user = await createProUserWithoutCredits();
 
   expect((await user.startComic()).creditUsed).toBe('pro');
 });
 
-it('stops renders at the expiry, without a notification from the store', async () => {
+test('stops renders at the expiry, without a notification from the store', async () => {
   const user = await createProUserWithoutCredits();
   await updateUser(server.context.database, user.id, { proExpiresAt: new Date(Date.now() - 1000) });
 
   expect(await user.postComic()).toMatchObject(createErrorResponse(402, 'no_credit'));
 });
 
-it('binds a purchase to one of two accounts that present it simultaneously', async () => {
+test('binds a purchase to one of two accounts that present it simultaneously', async () => {
   const users = [await server.signUp(), await server.signUp()];
   const purchaseId = randomUUID();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createGooglePlay } from '../../src/vendor-clients/google-play.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
@@ -53,13 +53,13 @@ const postRenewal = (purchaseToken, claims) =>
   postNotification({ subscriptionNotification: { notificationType: 2, purchaseToken } }, claims);
 
 describe('a purchase token', () => {
-  it('gives Pro with the plan and expiry that Google reports', async () => {
+  test('gives Pro with the plan and expiry that Google reports', async () => {
     const { body } = await postReceipt(setSubscription());
 
     expect(body).toMatchObject({ isPro: true, proPlan: 'monthly', proExpiresAt: EXPIRY });
   });
 
-  it.each([
+  test.each([
     ['IN_GRACE_PERIOD', true],
     ['CANCELED', true],
     ['PENDING', false],
@@ -72,7 +72,7 @@ describe('a purchase token', () => {
     expect((await postReceipt(token)).body.isPro).toBe(isPro);
   });
 
-  it('is acknowledged once', async () => {
+  test('is acknowledged once', async () => {
     const token = await buySubscription();
 
     await postReceipt(token).expect(200);
@@ -80,19 +80,19 @@ describe('a purchase token', () => {
     expect(googlePlay.acknowledgements).toEqual([{ productId: 'panelkin_pro_monthly', token }]);
   });
 
-  it('is not acknowledged while its payment is pending', async () => {
+  test('is not acknowledged while its payment is pending', async () => {
     await buySubscription({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
 
     expect(googlePlay.acknowledgements).toEqual([]);
   });
 
-  it('gives another account nothing', async () => {
+  test('gives another account nothing', async () => {
     const response = await postReceipt(setSubscription(), await server.signUp());
 
     expect(response).toMatchObject(createErrorResponse(409, 'receipt_in_use'));
   });
 
-  it('ends the purchase that it replaces', async () => {
+  test('ends the purchase that it replaces', async () => {
     const lineItems = createItems(LATER_EXPIRY, 'panelkin_pro_annual');
     const linkedPurchaseToken = await buySubscription({ lineItems });
 
@@ -101,14 +101,14 @@ describe('a purchase token', () => {
     expect(body).toMatchObject({ proPlan: 'monthly', proExpiresAt: EXPIRY });
   });
 
-  it("is accepted when it replaces another account's purchase", async () => {
+  test("is accepted when it replaces another account's purchase", async () => {
     const linkedPurchaseToken = await buySubscription();
     user = await server.signUp();
 
     expect((await postReceipt(setSubscription({ linkedPurchaseToken }))).body.isPro).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['another product', { lineItems: createItems(EXPIRY, 'stickers') }],
     ['no account', { externalAccountIdentifiers: undefined }],
     ['a test purchase', { testPurchase: {} }],
@@ -116,15 +116,15 @@ describe('a purchase token', () => {
     expect(await postReceipt(setSubscription(overrides))).toMatchObject(INVALID_RECEIPT);
   });
 
-  it('is refused when Google does not know it', async () => {
+  test('is refused when Google does not know it', async () => {
     expect(await postReceipt('unknown')).toMatchObject(INVALID_RECEIPT);
   });
 
-  it("cannot change the request's path", async () => {
+  test("cannot change the request's path", async () => {
     expect(await postReceipt(`x/../${setSubscription()}`)).toMatchObject(INVALID_RECEIPT);
   });
 
-  it.each([401, 500])('gives 503 and keeps Pro when Google answers %i', async (status) => {
+  test.each([401, 500])('gives 503 and keeps Pro when Google answers %i', async (status) => {
     const token = await buySubscription();
     googlePlay.failureStatus = status;
 
@@ -134,7 +134,7 @@ describe('a purchase token', () => {
 });
 
 describe('a notification', () => {
-  it('extends Pro after a renewal', async () => {
+  test('extends Pro after a renewal', async () => {
     const token = await buySubscription();
 
     await postRenewal(setSubscription({ lineItems: createItems(LATER_EXPIRY) }, token));
@@ -142,7 +142,7 @@ describe('a notification', () => {
     expect((await user.getAccount()).proExpiresAt).toBe(LATER_EXPIRY);
   });
 
-  it('ends Pro after a refund', async () => {
+  test('ends Pro after a refund', async () => {
     const purchaseToken = await buySubscription();
     setSubscription({ subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' }, purchaseToken);
 
@@ -151,14 +151,14 @@ describe('a notification', () => {
     expect((await user.getAccount()).isPro).toBe(false);
   });
 
-  it('that claims a renewal gives nothing when Google reports an expiry', async () => {
+  test('that claims a renewal gives nothing when Google reports an expiry', async () => {
     const token = setSubscription({ subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' });
 
     expect((await postRenewal(token)).status).toBe(204);
     expect((await user.getAccount()).isPro).toBe(false);
   });
 
-  it('for a deleted account is not acknowledged, so that Google refunds it', async () => {
+  test('for a deleted account is not acknowledged, so that Google refunds it', async () => {
     const token = setSubscription();
     await user.request.delete('/account').expect(204);
 
@@ -166,17 +166,17 @@ describe('a notification', () => {
     expect(googlePlay.acknowledgements).toEqual([]);
   });
 
-  it('gives 503 when Google is down, so that Pub/Sub repeats it', async () => {
+  test('gives 503 when Google is down, so that Pub/Sub repeats it', async () => {
     googlePlay.failureStatus = 500;
 
     expect((await postRenewal(setSubscription())).status).toBe(503);
   });
 
-  it('without a purchase token is accepted', async () => {
+  test('without a purchase token is accepted', async () => {
     expect((await postNotification({ testNotification: {} })).status).toBe(204);
   });
 
-  it.each([{ email: 'other@comics.test' }, { aud: 'https://other.test' }])(
+  test.each([{ email: 'other@comics.test' }, { aud: 'https://other.test' }])(
     'is refused when its ID token has %j',
     async (claims) => {
       expect((await postRenewal(setSubscription(), claims)).status).toBe(401);
