@@ -15,7 +15,8 @@ module.exports = defineConfig([
       'max-params': ['error', 3],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's SCC pass would walk node_modules, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // These rules parse dependencies, which is slow and misreads CommonJS packages.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
