@@ -33,7 +33,7 @@ module.exports = defineConfig([
           basePath: __dirname,
           zones: [
             { target: ['./index.js', './src'], from: ['./dev', './server', './test'] },
-            { target: './server/src', from: ['./server/dev', './server/illustration'] },
+            { target: './server/src', from: ['./server/dev'] },
           ],
         },
       ],

@@ -5,7 +5,7 @@ import openapiTS, { astToString } from 'openapi-typescript';
 import { parse } from 'yaml';
 
 const OPENAPI_URL = new URL('../server/openapi.yaml', import.meta.url);
-const OUTPUT_DIRECTORY = new URL('../src/services/api/', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('../src/services/api', import.meta.url);
 const HEADER = '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.\n';
 
 function extractLimits(document) {

@@ -20,12 +20,14 @@ x-photo-limits:
   minShortSide: 512
   maxStoredLongSide: 2048
   maxSubjectCount: 6
+# artAspectRatio is width / height of a cell, and so of the art and of a lettered panel.
+# A script puts at most maxBalloonCount balloons and dialogueLength Latin characters in a panel.
 x-page-grids:
-  4: { columnCount: 2, rowCount: 2, artAspectRatio: 0.92 }
-  6: { columnCount: 2, rowCount: 3, artAspectRatio: 1.48 }
-  9: { columnCount: 3, rowCount: 3, artAspectRatio: 0.99 }
-  12: { columnCount: 3, rowCount: 4, artAspectRatio: 1.37 }
-  16: { columnCount: 4, rowCount: 4, artAspectRatio: 1.05 }
+  4: { columnCount: 2, rowCount: 2, artAspectRatio: 0.76, maxBalloonCount: 2, dialogueLength: 70 }
+  6: { columnCount: 2, rowCount: 3, artAspectRatio: 1.17, maxBalloonCount: 2, dialogueLength: 60 }
+  9: { columnCount: 3, rowCount: 3, artAspectRatio: 0.76, maxBalloonCount: 2, dialogueLength: 50 }
+  12: { columnCount: 3, rowCount: 4, artAspectRatio: 1.03, maxBalloonCount: 1, dialogueLength: 40 }
+  16: { columnCount: 4, rowCount: 4, artAspectRatio: 0.76, maxBalloonCount: 1, dialogueLength: 32 }
 x-initial-free-credits: 2
 
 paths:
@@ -343,6 +345,21 @@ paths:
           content:
             application/json:
               schema: { type: array, items: { $ref: '#/components/schemas/CaptionLanguage' } }
+        default:
+          $ref: '#/components/responses/Error'
+  /printable-characters:
+    get:
+      operationId: getPrintableCharacters
+      summary: Lists the characters that a page can print. Other text is refused with unprintable_text.
+      security: []
+      responses:
+        '200':
+          description: The characters.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PrintableCharacters' }
+        '304':
+          description: Unchanged.
         default:
           $ref: '#/components/responses/Error'
   /story-ideas:
@@ -678,10 +695,14 @@ components:
     StoryText: { type: string, minLength: 5, maxLength: 200 }
     SubjectName: { type: string, maxLength: 20, description: Empty for an unnamed subject. }
     Title: { type: string, minLength: 1, maxLength: 60 }
-    CaptionText: { type: string, minLength: 1, maxLength: 90 }
+    CaptionText: { type: string, maxLength: 90, description: Empty for no caption. }
+    BalloonText: { type: string, minLength: 1, maxLength: 90 }
+    BalloonKind: { type: string, enum: [speech, thought, shout] }
+    SoundEffect: { type: [string, 'null'], maxLength: 12 }
     PanelCount: { type: integer, enum: [4, 6, 9, 12, 16] }
     AppLanguage: { type: string, enum: [en, de, fr, es, it, pt, ja, ko] }
-    LanguageCode: { type: string, pattern: '^[a-z]{2}$', description: One of /caption-languages. }
+    LanguageCode:
+      { type: string, pattern: '^([a-z]{2}|zh-Hant)$', description: One of /caption-languages. }
     CatalogId: { type: string, pattern: '^[a-z0-9-]{1,40}$' }
     Fraction: { type: number, minimum: 0, maximum: 1 }
     Error:
@@ -723,6 +744,9 @@ components:
                 no_subject,
                 too_many_subjects,
                 unsafe,
+                unprintable_text,
+                text_does_not_fit,
+                daily_limit_reached,
                 no_credit,
                 photo_not_found,
                 photo_expired,
@@ -735,6 +759,7 @@ components:
               ],
           }
         message: { type: string }
+        character: { type: string, description: 'With unprintable_text, the first such character.' }
     Health:
       type: object
       additionalProperties: false
@@ -958,6 +983,15 @@ components:
         nativeName: { type: string }
         englishName: { type: string }
         isRightToLeft: { type: boolean }
+    PrintableCharacters:
+      type: object
+      additionalProperties: false
+      required: [ranges]
+      properties:
+        ranges:
+          type: array
+          description: The first and last code point of each range, in ascending order.
+          items: { type: array, minItems: 2, maxItems: 2, items: { type: integer } }
     StoryIdea:
       type: object
       additionalProperties: false
@@ -983,6 +1017,9 @@ components:
       properties:
         kind: { type: string, enum: [person, pet] }
         boundingBox: { $ref: '#/components/schemas/BoundingBox' }
+        isFace:
+          { type: boolean, description: 'In responses: the box holds a face, not a whole body.' }
+        id: { $ref: '#/components/schemas/Id', description: Only for a stored photo. }
     DetectionRequest:
       type: object
       additionalProperties: false
@@ -1064,6 +1101,21 @@ components:
       required: [captionLang]
       properties:
         captionLang: { $ref: '#/components/schemas/LanguageCode' }
+    Balloon:
+      type: object
+      additionalProperties: false
+      required: [speakerIndex, kind, text]
+      properties:
+        speakerIndex:
+          type: [integer, 'null']
+          minimum: 0
+          maximum: 5
+          description: An index of subjectNames; null for anyone who is not a subject.
+        kind: { $ref: '#/components/schemas/BalloonKind' }
+        text: { $ref: '#/components/schemas/BalloonText' }
+        box:
+          description: In fractions of the lettered panel; null until the panel is drawn.
+          oneOf: [{ $ref: '#/components/schemas/BoundingBox' }, { type: 'null' }]
     Panel:
       type: object
       additionalProperties: false
@@ -1072,7 +1124,10 @@ components:
         index: { type: integer }
         status: { type: string, enum: [pending, done, failed] }
         captionText: { type: string, description: Empty until the script is written. }
-        imageUrl: { type: [string, 'null'] }
+        balloons: { type: array, items: { $ref: '#/components/schemas/Balloon' } }
+        soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+        imageUrl: { type: [string, 'null'], description: The bare art. }
+        letteredImageUrl: { type: [string, 'null'], description: The panel as it is on the page. }
         attempts: { type: integer }
     Comic:
       type: object
@@ -1124,6 +1179,10 @@ components:
             type: [integer, 'null'],
             description: As of the last finished panel; null before the first.,
           }
+        waitReason:
+          type: [string, 'null']
+          enum: [queue, outage, null]
+          description: Why a render, redo or translation is not advancing; null while it advances.
         isUpdating: { type: boolean, description: A redo or a translation is running. }
         pendingCaptionLang: { type: [string, 'null'] }
         pageImageKey: { type: [string, 'null'] }

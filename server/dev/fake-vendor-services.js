@@ -1,4 +1,4 @@
-import { ApiError } from '../src/infrastructure/api-error.js';
+import { ApiError } from '../src/http/api-error.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PLAN_DAYS = { weekly: 7, monthly: 30, annual: 365 };

@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import cors from 'cors';
-import { startApplication } from '../src/application.js';
-import { createCoreServices } from '../src/core-services.js';
-import { loadConfiguration, readEnvironment } from '../src/infrastructure/configuration.js';
+import { loadConfiguration, startApplication } from '../src/application.js';
+import { readEnvironment } from '../src/infrastructure/configuration.js';
 import { runProcess } from '../src/infrastructure/process-lifecycle.js';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './create-database.js';
 import { startFakeModelServer } from './fake-models/fake-model-server.js';
@@ -38,7 +37,7 @@ await runProcess(async () => {
   await createDatabaseIfMissing(configuration.databaseUrl);
   const application = await startApplication({
     configuration,
-    services: { ...createCoreServices(configuration), ...createFakeVendorServices() },
+    services: createFakeVendorServices(),
     httpOptions: { middleware: BROWSER_PREVIEW_MIDDLEWARE },
   });
   await seedTestLogins(application.context);

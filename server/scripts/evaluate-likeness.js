@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import { parseSettings, readEnvironment } from '../src/infrastructure/configuration.js';
 import { StartupError } from '../src/infrastructure/startup-error.js';
-import { createImageModel } from '../src/model-clients/image-model.js';
-import { getModelConfiguration, modelSettingsShape } from '../src/model-clients/model-settings.js';
-import { createStoryModel } from '../src/model-clients/story-model.js';
+import { createImageModel } from '../src/models/clients/image-model.js';
+import { getModelConfiguration, modelSettingsShape } from '../src/models/clients/model-settings.js';
+import { createStoryModel } from '../src/models/clients/story-model.js';
 import { createSubjectDetector } from '../src/photos/detection/subject-detector.js';
 import { evaluatePhoto } from './evaluation/evaluate-photo.js';
 import { parseOptions } from './evaluation/parse-options.js';

@@ -3,11 +3,11 @@
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { BRAND_IMAGES, renderBrandImage } from '../illustration/brand-images.js';
-import { CATALOG_DIRECTORY, listCatalogImages } from '../illustration/catalog-images.js';
-import { replaceFile, writeWebpFiles } from '../illustration/image-files.js';
-import { renderScene } from '../illustration/render-scene.js';
-import { APP_SCENES } from '../illustration/scenes/app-scenes.js';
+import { BRAND_IMAGES, renderBrandImage } from '../dev/illustration/brand-images.js';
+import { CATALOG_DIRECTORY, listCatalogImages } from '../dev/illustration/catalog-images.js';
+import { replaceFile, writeWebpFiles } from '../dev/illustration/image-files.js';
+import { renderScene } from '../dev/illustration/render-scene.js';
+import { APP_SCENES } from '../dev/illustration/scenes/app-scenes.js';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const APP_IMAGE_MAX_BYTE_COUNT = 80_000;

@@ -5,11 +5,11 @@ import { parseArgs } from 'node:util';
 
 import { omit } from 'es-toolkit';
 
-import { CATALOG_DIRECTORY } from '../illustration/catalog-images.js';
-import { redrawSamples } from '../illustration/redraw-samples.js';
+import { CATALOG_DIRECTORY } from '../dev/illustration/catalog-images.js';
+import { redrawSamples } from '../dev/illustration/redraw-samples.js';
 import { parseSettings, readEnvironment } from '../src/infrastructure/configuration.js';
-import { createImageModel } from '../src/model-clients/image-model.js';
-import { getModelConfiguration, modelSettingsShape } from '../src/model-clients/model-settings.js';
+import { createImageModel } from '../src/models/clients/image-model.js';
+import { getModelConfiguration, modelSettingsShape } from '../src/models/clients/model-settings.js';
 
 async function redrawArt() {
   const { values, positionals: ids } = parseArgs({

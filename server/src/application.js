@@ -1,70 +1,133 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { answerUnchangedPolls } from './comics/unchanged-polls.js';
-import { createHttpApp } from './http-app.js';
+import { createAccountsRouter } from './accounts/routes.js';
+import { createBearerTokenHandler } from './accounts/sessions.js';
+import { ACCOUNT_CRON_ITEMS, createAccountTasks } from './accounts/tasks.js';
+import { createAnalyticsRouter } from './analytics/routes.js';
+import { createCatalogArtRouter, createCatalogRouter } from './catalog/routes.js';
+import { createComicWorkerPools } from './comics/jobs/tasks.js';
+import { createComicsRouter } from './comics/routes.js';
+import { createHttpApp } from './http/http-app.js';
+import { startHttpServer } from './http/http-server.js';
+import {
+  createRateLimiter,
+  createRateLimitTasks,
+  RATE_LIMIT_CRON_ITEMS,
+} from './http/rate-limiter.js';
+import {
+  getServerConfiguration,
+  getServerSettingsShape,
+  parseSettings,
+} from './infrastructure/configuration.js';
 import { createDatabase, migrateDatabase } from './infrastructure/database.js';
-import { createRateLimiter } from './infrastructure/rate-limiter.js';
+import { createFileDeletionTasks } from './infrastructure/file-deletion.js';
+import { createLogger } from './infrastructure/logger.js';
 import { createSemaphore } from './infrastructure/semaphore.js';
+import { createStorage } from './infrastructure/storage.js';
 import { startWorker } from './infrastructure/worker.js';
-import { createPoolDefinitions } from './worker-pools.js';
+import { createImageModel } from './models/clients/image-model.js';
+import { convertModelError } from './models/clients/model-errors.js';
+import { getModelConfiguration, modelSettingsShape } from './models/clients/model-settings.js';
+import { createStoryModel } from './models/clients/story-model.js';
+import { createNotificationsRouter } from './notifications/routes.js';
+import { createNotificationTasks } from './notifications/tasks.js';
+import { createSubjectDetector } from './photos/detection/subject-detector.js';
+import { createPhotosRouter } from './photos/routes.js';
+import { createPhotoTasks, PHOTO_CRON_ITEMS } from './photos/tasks.js';
+import { createExportRouter } from './sharing/export-routes.js';
+import { createLinkPageRouter, createSharingRouter } from './sharing/routes.js';
+import { createSubscriptionsRouter } from './subscriptions/routes.js';
 
-// Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const SHUTDOWN_TIMEOUT_MS = 12_000;
+const MAINTENANCE_JOB_CONCURRENCY = 4;
 
-async function startHttpServer(context, httpOptions) {
-  const handleRequest = answerUnchangedPolls(context, createHttpApp(context, httpOptions));
-  const server = createServer(handleRequest).listen(context.configuration.port);
-  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, 'listening');
-  return server;
+export function loadConfiguration(environment) {
+  const shape = { ...getServerSettingsShape(environment), ...modelSettingsShape };
+  const settings = parseSettings(shape, environment);
+  return { ...getServerConfiguration(settings), ...getModelConfiguration(settings) };
 }
 
-async function stopHttpServer(server) {
-  // close() alone would keep a connection whose request ends later open until its keep-alive timeout.
-  const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
-  const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(server.close(), 'close');
-  clearInterval(idleTimer);
-  clearTimeout(deadlineTimer);
-}
-
-/** The composition root: migrates the database, then starts the API, the worker or both. */
-export async function startApplication({ configuration, services, httpOptions = {} }) {
-  const database = createDatabase(configuration, services.logger);
-  // A job holds a connection while it stores files, which must not stall requests or heartbeats.
-  const jobDatabase = createDatabase(configuration, services.logger);
-  const context = {
+function createContext(configuration, services) {
+  const {
+    logger = createLogger(configuration.logLevel),
+    subjectDetector = createSubjectDetector({ threadCount: configuration.detectionThreadCount }),
+  } = services;
+  const database = createDatabase(configuration, logger);
+  return {
     configuration,
+    logger,
     database,
+    subjectDetector,
+    storage: createStorage(configuration.storage),
+    storyModel: createStoryModel(configuration.storyModel),
+    imageModel: createImageModel(configuration.imageModel),
     rateLimiter: createRateLimiter(database, configuration.rateLimitMultiplier),
     imageModelSemaphore: createSemaphore({
       databaseUrl: configuration.databaseUrl,
       permitCount: configuration.imageModelConcurrency,
-      logger: services.logger,
+      logger,
     }),
     ...services,
   };
-  // An upload that arrived before the detector had loaded would miss its deadline.
-  await Promise.all([migrateDatabase(context), services.subjectDetector?.waitUntilReady()]);
+}
 
-  const server = configuration.runsApi ? await startHttpServer(context, httpOptions) : null;
-  const worker = configuration.runsWorker
-    ? startWorker(context, createPoolDefinitions({ ...context, database: jobDatabase }))
+function createApi(context, httpOptions) {
+  return createHttpApp(context, {
+    ...httpOptions,
+    authenticateRequest: createBearerTokenHandler(context),
+    webRouters: [createCatalogArtRouter(), createLinkPageRouter(context)],
+    apiRouters: [
+      createComicsRouter(context),
+      createAccountsRouter(context),
+      createCatalogRouter(),
+      createPhotosRouter(context),
+      createExportRouter(context),
+      createSharingRouter(context),
+      createSubscriptionsRouter(context),
+      createNotificationsRouter(context),
+      createAnalyticsRouter(context),
+    ],
+    convertError: convertModelError,
+  });
+}
+
+/** Mail, push and cleanup have a pool of their own, so that no render can delay them. */
+function createWorkerPools(context) {
+  const maintenancePool = {
+    concurrency: MAINTENANCE_JOB_CONCURRENCY,
+    taskList: {
+      ...createAccountTasks(context),
+      ...createFileDeletionTasks(context),
+      ...createNotificationTasks(context),
+      ...createPhotoTasks(context),
+      ...createRateLimitTasks(context),
+    },
+    cronItems: [...ACCOUNT_CRON_ITEMS, ...PHOTO_CRON_ITEMS, ...RATE_LIMIT_CRON_ITEMS],
+  };
+  return [...createComicWorkerPools(context), maintenancePool];
+}
+
+/**
+ * The composition root: migrates the database, then starts the API, the worker or both.
+ * `services` holds the vendor services, and may replace any other service of the context.
+ */
+export async function startApplication({ configuration, services, httpOptions }) {
+  const context = createContext(configuration, services);
+  // An upload that arrived before the detector had loaded would miss its deadline.
+  await Promise.all([migrateDatabase(context), context.subjectDetector.waitUntilReady()]);
+
+  const server = configuration.runsApi
+    ? await startHttpServer(createApi(context, httpOptions), configuration)
     : null;
-  const port = server?.address().port;
-  services.logger.info({ port, runsWorker: configuration.runsWorker }, 'Started');
+  const worker = configuration.runsWorker ? startWorker(context, createWorkerPools(context)) : null;
+  context.logger.info({ port: server?.port, runsWorker: configuration.runsWorker }, 'Started');
 
   return {
     context,
-    port,
+    port: server?.port,
     async stop() {
-      await Promise.all([server && stopHttpServer(server), worker?.stop()]);
+      await Promise.all([server?.stop(), worker?.stop()]);
       await Promise.all([
-        services.subjectDetector?.close(),
+        context.subjectDetector.close(),
         context.imageModelSemaphore.close(),
-        database.destroy(),
-        jobDatabase.destroy(),
+        context.database.destroy(),
       ]);
     },
   };

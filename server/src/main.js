@@ -1,12 +1,10 @@
-import { startApplication } from './application.js';
-import { createCoreServices } from './core-services.js';
-import { loadConfiguration, readEnvironment } from './infrastructure/configuration.js';
+import { loadConfiguration, startApplication } from './application.js';
+import { readEnvironment } from './infrastructure/configuration.js';
 import { runProcess } from './infrastructure/process-lifecycle.js';
-import { createVendorServices } from './vendor-services.js';
+import { createVendorServices } from './vendors/vendor-services.js';
 
 await runProcess(() => {
   const environment = readEnvironment();
   const configuration = loadConfiguration(environment);
-  const services = { ...createVendorServices(environment), ...createCoreServices(configuration) };
-  return startApplication({ configuration, services });
+  return startApplication({ configuration, services: createVendorServices(environment) });
 });

@@ -1,21 +1,21 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { ApiError } from '../../src/infrastructure/api-error.js';
+import { ApiError } from '../../src/http/api-error.js';
 import {
   ModelRefusalError,
   ModelResponseError,
   ModelUnavailableError,
-} from '../../src/model-clients/model-errors.js';
-import { getPanelAspectRatio } from '../../src/page-composition/page-layout.js';
+} from '../../src/models/clients/model-errors.js';
+import { getPanelAspectRatio } from '../../src/pages/page-layout.js';
 import { applyCorrections } from '../../src/photos/corrections.js';
 import { detectPhotoSubjects } from '../../src/photos/detect-photo-subjects.js';
 import { assertAnySubject } from '../../src/photos/photo-errors.js';
 import { prepareImages } from '../../src/photos/prepare-images.js';
-import { drawPanel } from '../../src/prompts/draw-panel.js';
-import { inspectPhoto } from '../../src/prompts/inspect-photo.js';
-import { reviewPanel } from '../../src/prompts/review-panel.js';
-import { writeScript } from '../../src/prompts/write-script.js';
-import { MAX_PANEL_ATTEMPTS } from '../../src/rendering/panel-step.js';
+import { drawPanel } from '../../src/models/draw-panel.js';
+import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
+import { reviewPanel } from '../../src/models/prompts/review-panel.js';
+import { writeScript } from '../../src/models/prompts/write-script.js';
+import { MAX_PANEL_ATTEMPTS } from '../../src/comics/jobs/panel-step.js';
 
 const EXPECTED_ERRORS = [ApiError, ModelRefusalError, ModelResponseError, ModelUnavailableError];
 

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { findStyle } from '../../src/catalog/styles.js';
 import { findTemplate } from '../../src/catalog/templates.js';
-import { PAGE_GRIDS } from '../../src/infrastructure/api-contract.js';
+import { PAGE_GRIDS } from '../../src/http/api-contract.js';
 import { StartupError } from '../../src/infrastructure/startup-error.js';
 
 const USAGE =

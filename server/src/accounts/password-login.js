@@ -1,4 +1,4 @@
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { hashSecret, verifySecret } from './secret-hashing.js';
 import { createSession } from './sessions.js';
 import { findPasswordUser, insertUser, lockUser } from './user-repository.js';

@@ -1,6 +1,6 @@
 import { customAlphabet } from 'nanoid';
-import { API_SCHEMAS } from '../infrastructure/api-contract.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { API_SCHEMAS } from '../http/api-contract.js';
+import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { MAX_DELIVERY_ATTEMPTS } from '../notifications/delivery-task.js';
 import { claimResetAttempt, consumeResetCode, saveResetCode } from './password-reset-repository.js';

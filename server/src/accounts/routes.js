@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
-import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
-import { getClientAddress } from '../infrastructure/client-address.js';
+import { APP_LANGUAGES } from '../http/api-contract.js';
+import { getClientAddress } from '../http/client-address.js';
 import { deleteAccount } from './delete-account.js';
 import { logInWithIdentity } from './identity-login.js';
 import { logIn, signUp } from './password-login.js';

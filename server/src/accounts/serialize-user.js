@@ -1,5 +1,5 @@
-import { ApiError } from '../infrastructure/api-error.js';
-import { hasActivePro } from '../subscriptions/entitlement.js';
+import { ApiError } from '../http/api-error.js';
+import { hasActivePro } from './entitlement.js';
 
 /** Returns the API's User. `user` is undefined when the account was deleted during the request. */
 export function serializeUser(user) {

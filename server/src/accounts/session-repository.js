@@ -7,12 +7,12 @@ export async function insertSession(database, { tokenHash, userId }) {
   await database('sessions').insert({ tokenHash, userId, expiresAt: getNewExpiry(database) });
 }
 
-export function findActiveSessions(database, tokenHashes) {
+export function findActiveSession(database, tokenHash) {
   const isRenewalDue = `expires_at < now() + ${SESSION_LIFETIME} - ${RENEWAL_INTERVAL}`;
   return database('sessions')
-    .whereIn('tokenHash', tokenHashes)
+    .where({ tokenHash })
     .where('expiresAt', '>', database.fn.now())
-    .select('tokenHash', 'userId', database.raw(`${isRenewalDue} as is_renewal_due`));
+    .first('userId', database.raw(`${isRenewalDue} as is_renewal_due`));
 }
 
 export async function renewSession(database, tokenHash) {

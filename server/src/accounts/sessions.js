@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { createBatchLoader } from '../infrastructure/batch-loader.js';
 import { hashToken } from './secret-hashing.js';
-import { findActiveSessions, insertSession, renewSession } from './session-repository.js';
+import { findActiveSession, insertSession, renewSession } from './session-repository.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -17,14 +16,9 @@ export function getBearerToken(request) {
 }
 
 /** The validator's security handler. Sets `request.userId` and `request.sessionTokenHash`. */
-export function createBearerTokenHandler({ database }, batchDelayMs = 0) {
-  const loadSession = createBatchLoader((hashes) => findActiveSessions(database, hashes), {
-    keyColumn: 'tokenHash',
-    delayMs: batchDelayMs,
-  });
-
+export function createBearerTokenHandler({ database }) {
   async function resumeSession(tokenHash) {
-    const session = await loadSession(tokenHash);
+    const session = await findActiveSession(database, tokenHash);
     if (session?.isRenewalDue) await renewSession(database, tokenHash);
     return session;
   }

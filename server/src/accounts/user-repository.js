@@ -1,4 +1,4 @@
-import { INITIAL_FREE_CREDITS } from '../infrastructure/api-contract.js';
+import { INITIAL_FREE_CREDITS } from '../http/api-contract.js';
 
 /** Returns the new row, or undefined when another account logs in with `fields.email`. */
 export async function insertUser(database, fields) {

@@ -1,7 +1,7 @@
 import { findCaptionLanguage } from '../catalog/caption-languages.js';
 import { findStyle } from '../catalog/styles.js';
 import { findTemplate } from '../catalog/templates.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { insertEvents } from './event-repository.js';
 
 // openapi.yaml restricts every other property to a number or an enumeration.

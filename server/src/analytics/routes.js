@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getClientAddress } from '../infrastructure/client-address.js';
+import { getClientAddress } from '../http/client-address.js';
 import { recordEvents } from './record-events.js';
 
 export function createAnalyticsRouter(context) {

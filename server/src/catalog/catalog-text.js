@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../http/api-contract.js';
 
 const DEFAULT_LANGUAGE = 'en';
 

@@ -1,5 +1,5 @@
 import express, { Router } from 'express';
-import { APP_LANGUAGES } from '../infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../http/api-contract.js';
 import { ART_DIRECTORY, ART_ROUTE, computeArtVersion } from './catalog-art.js';
 import { negotiateLanguage } from './catalog-text.js';
 import { listCaptionLanguages, listStoryIdeas, listStyles, listTemplates } from './list-catalog.js';

@@ -1,4 +1,4 @@
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { recordCancellation } from './cancellation-repository.js';
 import { enqueueFilePruning } from './comic-files.js';
 import { deletePendingPanels, updateComic } from './comic-repository.js';

@@ -1,6 +1,6 @@
 import { basename } from 'node:path/posix';
 import { nanoid } from 'nanoid';
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { getComicPrefix } from '../infrastructure/storage.js';
 import { lockComic } from './comic-repository.js';

@@ -7,13 +7,6 @@ const PANELS_COLUMN = `(
 
 const SHARE_SLUG = '(select slug from share_links where comic_id = comics.id and not revoked)';
 
-// PostgreSQL gives a row a new xmin whenever it is written, so no change can be missed.
-const VERSION_COLUMN = `md5(concat(
-  xmin, ':',
-  (select string_agg(xmin::text, ',' order by index) from panels where comic_id = comics.id), ':',
-  ${SHARE_SLUG}
-)) as version`;
-
 // One statement, so that a comic and its panels come from the same snapshot.
 function selectComics(database) {
   return database('comics').select(
@@ -24,16 +17,6 @@ function selectComics(database) {
 /** Returns the comic with its `panels` and `shareSlug` that has these column values. */
 export function findComic(database, columnValues) {
   return selectComics(database).where(columnValues).first();
-}
-
-export function findComicsByIds(database, comicIds) {
-  return selectComics(database).select(database.raw(VERSION_COLUMN)).whereIn('id', comicIds);
-}
-
-export function findComicVersions(database, comicIds) {
-  return database('comics')
-    .select('id', 'userId', database.raw(VERSION_COLUMN))
-    .whereIn('id', comicIds);
 }
 
 export function listComics(database, { userId, cursor, limit }) {

@@ -1,4 +1,4 @@
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 
 export const isInProgress = (comic) => comic.status === 'queued' || comic.status === 'rendering';
 

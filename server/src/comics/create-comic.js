@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { findUser, lockUser } from '../accounts/user-repository.js';
 import { getTemplateTitle } from '../catalog/catalog-text.js';
-import { API_SCHEMAS } from '../infrastructure/api-contract.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { API_SCHEMAS } from '../http/api-contract.js';
+import { ApiError } from '../http/api-error.js';
 import { markPhotoUsed } from '../photos/photo-repository.js';
-import { enqueueScript } from '../rendering/render-jobs.js';
+import { enqueueScript } from './jobs/render-jobs.js';
 import { assertValidChoices } from './catalog-choices.js';
 import { findComic, insertComic } from './comic-repository.js';
 import { chooseCredit, reserveCredit } from './credits.js';

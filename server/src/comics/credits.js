@@ -1,6 +1,6 @@
 import { changeFreeCredits } from '../accounts/user-repository.js';
-import { ApiError } from '../infrastructure/api-error.js';
-import { hasActivePro } from '../subscriptions/entitlement.js';
+import { ApiError } from '../http/api-error.js';
+import { hasActivePro } from '../accounts/entitlement.js';
 import { countCancellationsInLastDay } from './cancellation-repository.js';
 
 // A canceled render returns its credit but keeps its finished panels.

@@ -1,5 +1,5 @@
-import { enqueueTranslation } from '../rendering/render-jobs.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { enqueueTranslation } from './jobs/render-jobs.js';
+import { ApiError } from '../http/api-error.js';
 import { assertCaptionLanguageExists } from './catalog-choices.js';
 import { enqueueFilePruning } from './comic-files.js';
 import { updateComic, updatePanel } from './comic-repository.js';

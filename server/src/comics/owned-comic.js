@@ -1,6 +1,5 @@
-import { ApiError } from '../infrastructure/api-error.js';
-import { createBatchLoader } from '../infrastructure/batch-loader.js';
-import { findComic, findComicsByIds, lockComic } from './comic-repository.js';
+import { ApiError } from '../http/api-error.js';
+import { findComic, lockComic } from './comic-repository.js';
 
 function assertOwner(comic, { userId, comicId }) {
   if (comic?.userId !== userId) {
@@ -12,15 +11,6 @@ function assertOwner(comic, { userId, comicId }) {
 /** Returns the user's comic. A missing comic and another user's comic both give 404. */
 export async function getOwnedComic(database, reference) {
   return assertOwner(await findComic(database, { id: reference.comicId }), reference);
-}
-
-/** Returns a `getOwnedComic(reference)` for polls, which reads many comics in one query. */
-export function createOwnedComicLoader(database) {
-  const loadComic = createBatchLoader((comicIds) => findComicsByIds(database, comicIds), {
-    keyColumn: 'id',
-  });
-  return async (reference) =>
-    assertOwner(await loadComic(reference.comicId.toLowerCase()), reference);
 }
 
 export async function lockOwnedComic(transaction, reference) {

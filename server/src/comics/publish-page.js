@@ -1,4 +1,4 @@
-import { composePage } from '../page-composition/compose-page.js';
+import { composePage } from '../pages/compose-page.js';
 import { enqueueFilePruning, readPanelImages, writeComicImage } from './comic-files.js';
 import { findComic, updateComic } from './comic-repository.js';
 

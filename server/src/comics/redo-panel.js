@@ -1,6 +1,6 @@
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { markPhotoUsed } from '../photos/photo-repository.js';
-import { enqueuePanel } from '../rendering/render-jobs.js';
+import { enqueuePanel } from './jobs/render-jobs.js';
 import { updateComic, updatePanel } from './comic-repository.js';
 import { filterPanels } from './comic-status.js';
 import { changeOwnedComic, getPanel } from './owned-comic.js';

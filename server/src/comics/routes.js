@@ -5,9 +5,9 @@ import { listComics } from './comic-repository.js';
 import { createComic } from './create-comic.js';
 import { deleteComic } from './delete-comic.js';
 import { editCaption, renameComic, requestTranslation } from './edit-comic.js';
-import { createOwnedComicLoader } from './owned-comic.js';
+import { getOwnedComic } from './owned-comic.js';
 import { redoPanel } from './redo-panel.js';
-import { getComicEtag, serializeComic } from './serialize-comic.js';
+import { serializeComic } from './serialize-comic.js';
 
 export const getComicReference = ({ userId, params }) => ({ userId, comicId: params.id });
 
@@ -26,12 +26,11 @@ function respondWithComic(status, getComic) {
 
 export function createComicsRouter(context) {
   const { database } = context;
-  const loadOwnedComic = createOwnedComicLoader(database);
   const router = Router();
 
   router.get('/comics/:id', async (request, response) => {
-    const comic = await loadOwnedComic(getComicReference(request));
-    response.set({ ETag: getComicEtag(comic), 'Cache-Control': 'private, no-cache' });
+    const comic = await getOwnedComic(database, getComicReference(request));
+    response.set('Cache-Control', 'private, no-cache');
     response.json(serializeComic(comic));
   });
 

@@ -32,8 +32,6 @@ function estimateSecondsLeft(comic) {
   return Math.ceil((elapsedMs / finishedPanels.length / 1000) * pendingCount);
 }
 
-export const getComicEtag = (comic) => `W/"${comic.version}"`;
-
 export function serializeComic(comic) {
   const getImageUrl = (key) => key && `/comics/${comic.id}/images/${basename(key)}`;
   return {

@@ -1,6 +1,6 @@
-import { ApiError } from '../infrastructure/api-error.js';
-import { createModelDeadline } from '../infrastructure/model-deadline.js';
-import { checkTextSafety } from '../prompts/check-text-safety.js';
+import { ApiError } from '../http/api-error.js';
+import { createModelDeadline } from '../models/clients/model-deadline.js';
+import { checkTextSafety } from '../models/prompts/check-text-safety.js';
 
 /** Throws 422 for unsafe text, and a model error when the check cannot run. */
 export async function assertTextIsSafe({ storyModel }, candidates) {

@@ -2,7 +2,6 @@ import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
-import { getModelConfiguration, modelSettingsShape } from '../model-clients/model-settings.js';
 import { StartupError } from './startup-error.js';
 
 const ENVIRONMENT_FILE = fileURLToPath(new URL('../../.env', import.meta.url));
@@ -22,7 +21,6 @@ const serverSettingsShape = {
   RATE_LIMIT_MULTIPLIER: positiveInteger.default(1),
   DATA_REGION: z.string().toLowerCase().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  ...modelSettingsShape,
 };
 
 const directorySettingsShape = { STORAGE_DIRECTORY: z.string() };
@@ -66,9 +64,13 @@ function getStorageConfiguration(settings) {
   };
 }
 
-export function loadConfiguration(environment) {
+export function getServerSettingsShape(environment) {
   const storageShape = environment.S3_BUCKET ? bucketSettingsShape : directorySettingsShape;
-  const settings = parseSettings({ ...serverSettingsShape, ...storageShape }, environment);
+  return { ...serverSettingsShape, ...storageShape };
+}
+
+/** @param settings the environment, parsed with the shape of getServerSettingsShape */
+export function getServerConfiguration(settings) {
   return {
     port: settings.PORT,
     publicUrl: new URL(settings.PUBLIC_URL).origin,
@@ -84,6 +86,5 @@ export function loadConfiguration(environment) {
     dataRegion: settings.DATA_REGION,
     logLevel: settings.LOG_LEVEL,
     storage: getStorageConfiguration(settings),
-    ...getModelConfiguration(settings),
   };
 }

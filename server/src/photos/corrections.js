@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { API_SCHEMAS } from '../infrastructure/api-contract.js';
-import { ApiError } from '../infrastructure/api-error.js';
-import { parseJson } from '../model-clients/parse-json.js';
+import { API_SCHEMAS } from '../http/api-contract.js';
+import { ApiError } from '../http/api-error.js';
+import { parseJson } from '../infrastructure/parse-json.js';
 import {
   containsPoint,
   getCenter,

@@ -1,5 +1,5 @@
-import { PHOTO_LIMITS } from '../infrastructure/api-contract.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { PHOTO_LIMITS } from '../http/api-contract.js';
+import { ApiError } from '../http/api-error.js';
 
 export function throwServerBusyError() {
   const error = new ApiError(503, 'server_busy', 'Subject detection is overloaded. Retry.');

@@ -1,5 +1,5 @@
 import { without } from 'es-toolkit';
-import { PHOTO_LIMITS } from '../infrastructure/api-contract.js';
+import { PHOTO_LIMITS } from '../http/api-contract.js';
 import { decodeImage, limitLongSide, openBitmap } from './bitmap.js';
 import { blurRemovedSubjects } from './blur-subjects.js';
 import { convertToPixelRegion } from './box-geometry.js';

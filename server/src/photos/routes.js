@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { parseCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
 import { assertAnySubject } from './photo-errors.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { getPhotoPrefix } from '../infrastructure/storage.js';
 import { getCropKey, getPhotoKey, getReferenceKey } from './photo-keys.js';

@@ -1,8 +1,8 @@
 import { subtle } from 'node:crypto';
 import { once } from 'node:events';
-import { ApiError } from '../infrastructure/api-error.js';
-import { createModelDeadline } from '../infrastructure/model-deadline.js';
-import { inspectPhoto } from '../prompts/inspect-photo.js';
+import { ApiError } from '../http/api-error.js';
+import { createModelDeadline } from '../models/clients/model-deadline.js';
+import { inspectPhoto } from '../models/prompts/inspect-photo.js';
 import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
 import { assertAnySubject, throwServerBusyError } from './photo-errors.js';

@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
-import { PHOTO_LIMITS } from '../infrastructure/api-contract.js';
-import { ApiError } from '../infrastructure/api-error.js';
+import { PHOTO_LIMITS } from '../http/api-contract.js';
+import { ApiError } from '../http/api-error.js';
 import { throwCorruptImageError } from './photo-errors.js';
 
 const SUPPORTED_EXTENSIONS = ['jpg', 'png', 'apng'];

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { getPageLayout } from '../page-composition/page-layout.js';
-import { openPanelArt } from '../page-composition/render-art.js';
+import { getPageLayout } from '../pages/page-layout.js';
+import { openPanelArt } from '../pages/render-art.js';
 
 /** For all panels together. With the fonts, the link page stays under 600 kB. */
 const TOTAL_BYTE_LIMIT = 470_000;

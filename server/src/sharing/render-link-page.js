@@ -2,15 +2,15 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path/posix';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
-import { APP_LANGUAGES, PAGE_GRIDS } from '../infrastructure/api-contract.js';
-import { LINK_PREVIEW } from '../page-composition/create-link-preview.js';
-import { formatNames } from '../page-composition/format-names.js';
-import { hyphenateLongWords } from '../page-composition/typography/line-breaks.js';
+import { APP_LANGUAGES, PAGE_GRIDS } from '../http/api-contract.js';
+import { LINK_PREVIEW } from '../pages/create-link-preview.js';
+import { formatNames } from '../pages/format-names.js';
+import { hyphenateLongWords } from '../lettering/typography/line-breaks.js';
 import {
   getCaptionTypeface,
   hasAllLetters,
   isRightToLeft,
-} from '../page-composition/typography/typefaces.js';
+} from '../lettering/typography/typefaces.js';
 import { getPanelImageSize } from './panel-images.js';
 import { getLinkPath } from './share-links.js';
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../infrastructure/api-error.js';
+import { ApiError } from '../http/api-error.js';
 
 export const createInvalidReceiptError = (message) => new ApiError(422, 'invalid_receipt', message);
 

@@ -1,8 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
-import { createIdentityProvider } from '../../src/vendor-clients/identity-provider.js';
-import { APPLE_AUTHORIZATION } from '../../src/vendor-clients/vendor-endpoints.js';
+import { createIdentityProvider } from '../../src/vendors/identity-provider.js';
+import { APPLE_AUTHORIZATION } from '../../src/vendors/vendor-endpoints.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
 import { addKeySet, createRsaKeyPair, startVendorMock } from '../support/vendor-mock.js';

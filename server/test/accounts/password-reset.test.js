@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { RESET_MAIL_TEXTS } from '../../src/accounts/reset-mail.js';
-import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
-import { createVendorServices } from '../../src/vendor-services.js';
+import { APP_LANGUAGES } from '../../src/http/api-contract.js';
+import { createVendorServices } from '../../src/vendors/vendor-services.js';
 import { TEST_PASSWORD } from '../support/api-client.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { startSmtpInbox } from '../support/smtp-inbox.js';

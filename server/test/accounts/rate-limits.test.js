@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { RATE_LIMITS } from '../../src/infrastructure/rate-limiter.js';
+import { RATE_LIMITS } from '../../src/http/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer(() => ({ settings: { RATE_LIMIT_MULTIPLIER: '1' } }));

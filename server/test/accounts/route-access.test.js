@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
-import { OPENAPI_PATH } from '../../src/infrastructure/api-contract.js';
+import { OPENAPI_PATH } from '../../src/http/api-contract.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
 

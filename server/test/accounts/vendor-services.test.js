@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { createVendorServices } from '../../src/vendor-services.js';
+import { createVendorServices } from '../../src/vendors/vendor-services.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
 import { createRsaKeyPair } from '../support/vendor-mock.js';

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { getCatalogText, getTemplateTitle } from '../../src/catalog/catalog-text.js';
 import { findStyle, STYLES } from '../../src/catalog/styles.js';
 import { TEMPLATES } from '../../src/catalog/templates.js';
-import { API_SCHEMAS, APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
+import { API_SCHEMAS, APP_LANGUAGES } from '../../src/http/api-contract.js';
 
 /** Returns `[keyPath, text]` for every string in `value`. */
 function flattenText(value, keyPath = '') {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../../src/http/api-contract.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();

@@ -4,13 +4,13 @@ import { afterAll, expect, test } from 'vitest';
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
 import { parseScene } from '../../dev/fake-models/stories/scene-format.js';
 import { PAGE_STRUCTURE, STORYBOARDS, THEMES } from '../../dev/fake-models/stories/story-data.js';
-import { SETTINGS } from '../../illustration/settings/index.js';
-import { createPropDefinitions, drawProp } from '../../illustration/svg/props.js';
+import { SETTINGS } from '../../dev/illustration/backdrops/index.js';
+import { createPropDefinitions, drawProp } from '../../dev/illustration/svg/props.js';
 import { getTemplateTitle } from '../../src/catalog/catalog-text.js';
 import { findTemplate, TEMPLATES } from '../../src/catalog/templates.js';
-import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
-import { translateComic } from '../../src/prompts/translate-comic.js';
-import { writeScript } from '../../src/prompts/write-script.js';
+import { APP_LANGUAGES } from '../../src/http/api-contract.js';
+import { translateComic } from '../../src/models/prompts/translate-comic.js';
+import { writeScript } from '../../src/models/prompts/write-script.js';
 import { createModelClients } from '../support/model-clients.js';
 
 const fake = await startFakeModelServer();

@@ -1,7 +1,7 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
-import { checkTextSafety } from '../../src/prompts/check-text-safety.js';
-import { writeScript } from '../../src/prompts/write-script.js';
+import { checkTextSafety } from '../../src/models/prompts/check-text-safety.js';
+import { writeScript } from '../../src/models/prompts/write-script.js';
 import { createModelClients } from '../support/model-clients.js';
 
 const fake = await startFakeModelServer();

@@ -4,8 +4,8 @@ import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js
 import { interpretPanelRequest } from '../../dev/fake-models/painting/panel-request.js';
 import { formatScene } from '../../dev/fake-models/stories/scene-format.js';
 import { findStyle } from '../../src/catalog/styles.js';
-import { drawPanel } from '../../src/prompts/draw-panel.js';
-import { createImage, PHOTO, SUBJECTS } from '../prompts/prompt-fixtures.js';
+import { drawPanel } from '../../src/models/draw-panel.js';
+import { createImage, PHOTO, SUBJECTS } from '../models/prompt-fixtures.js';
 import { createModelClients } from '../support/model-clients.js';
 import { readFixture } from '../support/photo-fixtures.js';
 

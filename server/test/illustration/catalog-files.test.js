@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { CATALOG_DIRECTORY, listCatalogImages } from '../../illustration/catalog-images.js';
+import { CATALOG_DIRECTORY, listCatalogImages } from '../../dev/illustration/catalog-images.js';
 import { STYLES } from '../../src/catalog/styles.js';
 import { TEMPLATES } from '../../src/catalog/templates.js';
 

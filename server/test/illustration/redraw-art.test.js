@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
-import { replaceFile } from '../../illustration/image-files.js';
+import { replaceFile } from '../../dev/illustration/image-files.js';
 import { findStyle } from '../../src/catalog/styles.js';
 import { findTemplate } from '../../src/catalog/templates.js';
 

@@ -2,12 +2,12 @@ import { mean } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { listCatalogImages } from '../../illustration/catalog-images.js';
-import { applyEffects, getLuminance, readImage } from '../../illustration/raster/image.js';
-import { renderScene } from '../../illustration/render-scene.js';
-import { renderSetting } from '../../illustration/render-setting.js';
-import { SETTINGS } from '../../illustration/settings/index.js';
-import { getArtStyle } from '../../illustration/styles/art-styles.js';
+import { listCatalogImages } from '../../dev/illustration/catalog-images.js';
+import { applyEffects, getLuminance, readImage } from '../../dev/illustration/raster/image.js';
+import { renderScene } from '../../dev/illustration/render-scene.js';
+import { renderSetting } from '../../dev/illustration/render-backdrop.js';
+import { SETTINGS } from '../../dev/illustration/backdrops/index.js';
+import { getArtStyle } from '../../dev/illustration/styles/art-styles.js';
 import { STYLES } from '../../src/catalog/styles.js';
 
 // From light to dark.

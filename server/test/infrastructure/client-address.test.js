@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { RATE_LIMITS } from '../../src/infrastructure/rate-limiter.js';
+import { RATE_LIMITS } from '../../src/http/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer(() => ({

@@ -4,7 +4,7 @@ import { createServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { expect, test, onTestFinished } from 'vitest';
-import { createApnsSender } from '../../src/vendor-clients/apns.js';
+import { createApnsSender } from '../../src/vendors/apns.js';
 
 const MESSAGE = { deviceToken: 'a1b2', title: 'Title', body: 'Body', data: { comicId: '7' } };
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createSession } from '../../src/accounts/sessions.js';
-import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../../src/http/api-contract.js';
 import { NOTIFICATION_TEXTS } from '../../src/notifications/notification-texts.js';
 import { enqueueComicNotification } from '../../src/notifications/tasks.js';
 import { createUserClient } from '../support/api-client.js';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createFcmSender } from '../../src/vendor-clients/fcm.js';
+import { createFcmSender } from '../../src/vendors/fcm.js';
 import { addServiceAccount, startVendorMock } from '../support/vendor-mock.js';
 
 const MESSAGE = { deviceToken: 'a1:b2', title: 'Title', body: 'Body', data: { comicId: '7' } };

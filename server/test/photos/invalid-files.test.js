@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { PHOTO_LIMITS } from '../../src/infrastructure/api-contract.js';
+import { PHOTO_LIMITS } from '../../src/http/api-contract.js';
 import { readFixture } from '../support/photo-fixtures.js';
 import { getStoredState, useDetectingServer } from './photo-requests.js';
 

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { RATE_LIMITS } from '../../src/infrastructure/rate-limiter.js';
+import { RATE_LIMITS } from '../../src/http/rate-limiter.js';
 import { readFixture } from '../support/photo-fixtures.js';
 import { startTestServer, useTestServer } from '../support/test-server.js';
 import { getStoredState, postPhoto } from './photo-requests.js';

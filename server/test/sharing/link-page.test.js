@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { mapValues, uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { APP_LANGUAGES } from '../../src/infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../../src/http/api-contract.js';
 import { encodePanelImage } from '../../src/sharing/panel-images.js';
-import { createNoiseImage } from '../page-composition/test-images.js';
+import { createNoiseImage } from '../pages/test-images.js';
 import { renderWithFailedPanels } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
 

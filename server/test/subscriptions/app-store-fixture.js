@@ -1,4 +1,4 @@
-import { createAppStore } from '../../src/vendor-clients/app-store.js';
+import { createAppStore } from '../../src/vendors/app-store.js';
 import { useTestServer } from '../support/test-server.js';
 import { createRoot, createSigner } from './app-store-signer.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createGooglePlay } from '../../src/vendor-clients/google-play.js';
+import { createGooglePlay } from '../../src/vendors/google-play.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useTestServer } from '../support/test-server.js';
 import { startGooglePlayMock } from './google-play-mock.js';

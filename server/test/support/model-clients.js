@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createImageModel } from '../../src/model-clients/image-model.js';
+import { createImageModel } from '../../src/models/clients/image-model.js';
 import {
   getModelConfiguration,
   modelSettingsShape,
-} from '../../src/model-clients/model-settings.js';
-import { createStoryModel } from '../../src/model-clients/story-model.js';
+} from '../../src/models/clients/model-settings.js';
+import { createStoryModel } from '../../src/models/clients/story-model.js';
 
 /** Creates both clients for the server at `url`, from environment variables as an operator sets them. */
 export function createModelClients(url, environment = {}) {

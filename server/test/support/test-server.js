@@ -2,12 +2,8 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
 import { createFakeVendorServices } from '../../dev/fake-vendor-services.js';
-import { startApplication } from '../../src/application.js';
-import { loadConfiguration } from '../../src/infrastructure/configuration.js';
+import { loadConfiguration, startApplication } from '../../src/application.js';
 import { createLogger } from '../../src/infrastructure/logger.js';
-import { createStorage } from '../../src/infrastructure/storage.js';
-import { createImageModel } from '../../src/model-clients/image-model.js';
-import { createStoryModel } from '../../src/model-clients/story-model.js';
 import { signUp } from './api-client.js';
 import { createTestEnvironment } from './test-environment.js';
 import { waitUntil } from './wait-until.js';
@@ -47,9 +43,6 @@ export async function startTestServer({ settings, services } = {}) {
     httpOptions: { validateResponses: true },
     services: {
       logger: createLogger('debug', { write: (line) => logLines.push(line) }),
-      storage: createStorage(configuration.storage),
-      storyModel: createStoryModel(configuration.storyModel),
-      imageModel: createImageModel(configuration.imageModel),
       subjectDetector: singlePersonDetector,
       ...createFakeVendorServices(),
       ...services,

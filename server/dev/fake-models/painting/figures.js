@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
-import { applyEffects, openImage, readImage } from '../../../illustration/raster/image.js';
-import { getArtStyle } from '../../../illustration/styles/art-styles.js';
+import { applyEffects, openImage, readImage } from '../../illustration/raster/image.js';
+import { getArtStyle } from '../../illustration/styles/art-styles.js';
 import { createSubjectMask } from './subject-mask.js';
 
 const FIGURE_SIZE = 720;

@@ -1,16 +1,11 @@
 import { sortBy } from 'es-toolkit';
-import { createOutline } from '../../../illustration/raster/figure-effects.js';
-import {
-  applyEffects,
-  encodePng,
-  openImage,
-  readImage,
-} from '../../../illustration/raster/image.js';
-import { renderSetting } from '../../../illustration/render-setting.js';
-import { getArtStyle } from '../../../illustration/styles/art-styles.js';
-import { WHITE } from '../../../illustration/svg/color.js';
-import { renderLayer } from '../../../illustration/svg/render-layer.js';
-import { CANVAS_SIZE } from '../../../illustration/svg/shapes.js';
+import { createOutline } from '../../illustration/raster/figure-effects.js';
+import { applyEffects, encodePng, openImage, readImage } from '../../illustration/raster/image.js';
+import { renderSetting } from '../../illustration/render-backdrop.js';
+import { getArtStyle } from '../../illustration/styles/art-styles.js';
+import { WHITE } from '../../illustration/svg/color.js';
+import { renderLayer } from '../../illustration/svg/render-layer.js';
+import { CANVAS_SIZE } from '../../illustration/svg/shapes.js';
 import { getFigureSlots, getFraming } from './figure-layout.js';
 import { getFigure } from './figures.js';
 import { drawBurst, drawEffect, drawProps } from './panel-decoration.js';

@@ -6,9 +6,9 @@ import {
   drawSparkle,
   drawSpeedLines,
   getCyclicItem,
-} from '../../../illustration/scenery/atmosphere.js';
-import { WHITE } from '../../../illustration/svg/color.js';
-import { drawProp } from '../../../illustration/svg/props.js';
+} from '../../illustration/scenery/atmosphere.js';
+import { WHITE } from '../../illustration/svg/color.js';
+import { drawProp } from '../../illustration/svg/props.js';
 import {
   CANVAS_SIZE,
   createStarPath,
@@ -16,7 +16,7 @@ import {
   drawRect,
   drawRepeated,
   drawUnlined,
-} from '../../../illustration/svg/shapes.js';
+} from '../../illustration/svg/shapes.js';
 
 function drawTint(color, opacity) {
   return drawUnlined(drawRect([0, 0, CANVAS_SIZE, CANVAS_SIZE], color), opacity);

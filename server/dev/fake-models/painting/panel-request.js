@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { STYLES } from '../../../src/catalog/styles.js';
-import { getSheetColumnCount } from '../../../src/prompts/reference-sheet.js';
-import { SHOT_DIRECTIONS } from '../../../src/prompts/shot-types.js';
+import { getSheetColumnCount } from '../../../src/models/references/reference-sheet.js';
+import { SHOT_DIRECTIONS } from '../../../src/models/prompts/shot-types.js';
 import { parseScene } from '../stories/scene-format.js';
 
 /** Reads from an image prompt and its references what a real model would understand. */

@@ -1,4 +1,4 @@
-import { openImage, readImage } from '../../../illustration/raster/image.js';
+import { openImage, readImage } from '../../illustration/raster/image.js';
 
 // A tilted figure sinks this far, so that its lower corners stay out of view.
 const SINK_FRACTION = 0.03;

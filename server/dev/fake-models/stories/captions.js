@@ -1,6 +1,6 @@
 import { getCatalogText } from '../../../src/catalog/catalog-text.js';
-import { API_SCHEMAS } from '../../../src/infrastructure/api-contract.js';
-import { truncateText } from '../../../src/prompts/prompt-text.js';
+import { API_SCHEMAS } from '../../../src/http/api-contract.js';
+import { truncateText } from '../../../src/models/prompts/prompt-text.js';
 import { CAPTIONS } from './story-data.js';
 
 /** Languages without canned captions get English ones. */

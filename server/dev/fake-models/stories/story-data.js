@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { zip } from 'es-toolkit';
 import { parse } from 'yaml';
-import { APP_LANGUAGES } from '../../../src/infrastructure/api-contract.js';
+import { APP_LANGUAGES } from '../../../src/http/api-contract.js';
 
 function readYaml(path) {
   return parse(readFileSync(new URL(path, import.meta.url), 'utf8'));

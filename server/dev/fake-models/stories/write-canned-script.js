@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { getTemplateTitle } from '../../../src/catalog/catalog-text.js';
 import { TEMPLATES } from '../../../src/catalog/templates.js';
-import { API_SCHEMAS } from '../../../src/infrastructure/api-contract.js';
+import { API_SCHEMAS } from '../../../src/http/api-contract.js';
 import {
   addIntroduction,
   ellipsizeText,

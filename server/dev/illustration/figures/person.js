@@ -1,0 +1,57 @@
+import { drawProp } from '../svg/props.js';
+import { drawAt, drawFlipped } from '../svg/shapes.js';
+import { PEOPLE } from './character-presets.js';
+import { drawBackHair } from './hair.js';
+import { drawHead } from './head.js';
+import { ARM_POSES, drawArm, drawLeg } from './limbs.js';
+import { drawCape, drawTorso } from './torso.js';
+
+const NECK_Y = 120;
+const ELBOW_RATIO = 0.5;
+
+const drawPair = (poseNames, drawLimb) => [
+  drawFlipped(drawLimb(poseNames[0])),
+  drawLimb(poseNames[1]),
+];
+
+// Each held item is `[propName, size]`, listed left hand first.
+function drawHeldProps(heldProps, arms) {
+  return heldProps.map((heldProp, index) => {
+    if (!heldProp) return '';
+    const [name, size] = heldProp;
+    const [x, y] = ARM_POSES[arms[index]].wrist;
+    return drawProp(name, [(index ? 1 : -1) * (x + 8), y - 24 - size * 0.34, size]);
+  });
+}
+
+function drawPerson(person, figureStyle) {
+  const { arms = ['rest', 'rest'], legs = ['stand', 'stand'], held = [], tilt = 0 } = person;
+  const placeOnNeck = (parts) =>
+    drawAt([0, NECK_Y, figureStyle.headScale, tilt], drawAt([0, -NECK_Y], parts));
+  const drawForearm = (name) =>
+    ARM_POSES[name].isInFront && drawArm(ARM_POSES[name], person, ELBOW_RATIO);
+  return [
+    person.capeColor && drawCape(person.capeColor),
+    placeOnNeck(drawBackHair(person, figureStyle)),
+    !person.isInVehicle && drawPair(legs, (name) => drawLeg(name, person)),
+    drawPair(arms, (name) => drawArm(ARM_POSES[name], person, 0)),
+    drawTorso(person),
+    placeOnNeck(drawHead(person, figureStyle)),
+    person.carried,
+    drawPair(arms, drawForearm),
+    drawHeldProps(held, arms),
+  ];
+}
+
+/**
+ * Returns a figure for a scene. `placement` is `[x, y, scale, rotation]` of the center of the head,
+ * and the soles are 740 units below it.
+ */
+export function placePerson(name, placement, traits) {
+  const person = { ...PEOPLE[name], ...traits };
+  return {
+    subject: { kind: 'person', description: person.description },
+    placement,
+    draw: (figureStyle) => drawPerson(person, figureStyle),
+  };
+}

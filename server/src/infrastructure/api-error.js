@@ -1,9 +1,0 @@
-/** An error that the client may see. `code` is one of ErrorDetail's codes in openapi.yaml. */
-export class ApiError extends Error {
-  constructor(status, code, message) {
-    super(message);
-    this.name = 'ApiError';
-    this.status = status;
-    this.code = code;
-  }
-}

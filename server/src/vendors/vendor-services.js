@@ -1,0 +1,99 @@
+import { mapValues, pickBy } from 'es-toolkit';
+import { parseSettings } from '../infrastructure/configuration.js';
+import { createMailer } from '../infrastructure/mailer.js';
+import { GOOGLE_PLAY_NOTIFICATION_PATH } from '../subscriptions/routes.js';
+import { createApnsSender } from './apns.js';
+import { createAppStore } from './app-store.js';
+import { createFcmSender } from './fcm.js';
+import { createGooglePlay } from './google-play.js';
+import { createIdentityProvider } from './identity-provider.js';
+import * as endpoints from './vendor-endpoints.js';
+import * as shapes from './vendor-settings.js';
+
+const IDENTITY_PROVIDERS = {
+  apple: {
+    shape: shapes.appleSignInShape,
+    createService: (settings) =>
+      createIdentityProvider({
+        ...endpoints.APPLE_IDENTITY,
+        ...endpoints.APPLE_AUTHORIZATION,
+        clientId: settings.APPLE_CLIENT_ID,
+      }),
+  },
+  google: {
+    shape: shapes.googleSignInShape,
+    createService: (settings) =>
+      createIdentityProvider({
+        ...endpoints.GOOGLE_IDENTITY,
+        ...endpoints.GOOGLE_AUTHORIZATION,
+        clientId: settings.GOOGLE_CLIENT_ID,
+      }),
+  },
+};
+
+const STORES = {
+  'app-store': {
+    shape: shapes.appStoreShape,
+    createService: (settings) =>
+      createAppStore({
+        bundleId: settings.APP_STORE_BUNDLE_ID,
+        appAppleId: settings.APP_STORE_APP_ID,
+        rootFingerprint: endpoints.APPLE_ROOT_FINGERPRINT,
+        acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
+      }),
+  },
+  'google-play': {
+    shape: shapes.googlePlayShape,
+    createService: (settings) =>
+      createGooglePlay({
+        apiUrl: endpoints.GOOGLE_PLAY_URL,
+        packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
+        serviceAccount: settings.GOOGLE_PLAY_SERVICE_ACCOUNT,
+        acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
+        pushIdentity: {
+          ...endpoints.GOOGLE_IDENTITY,
+          audience: new URL(GOOGLE_PLAY_NOTIFICATION_PATH, settings.PUBLIC_URL).href,
+        },
+      }),
+  },
+};
+
+const PUSH_SENDERS = {
+  ios: {
+    shape: shapes.apnsShape,
+    createService: (settings) =>
+      createApnsSender({
+        apiUrl: endpoints.APNS_URLS[settings.APNS_ENVIRONMENT],
+        bundleId: settings.APNS_BUNDLE_ID,
+        teamId: settings.APNS_TEAM_ID,
+        keyId: settings.APNS_KEY_ID,
+        privateKey: settings.APNS_PRIVATE_KEY,
+      }),
+  },
+  android: {
+    shape: shapes.fcmShape,
+    createService: (settings) =>
+      createFcmSender({ apiUrl: endpoints.FCM_URL, serviceAccount: settings.FCM_SERVICE_ACCOUNT }),
+  },
+};
+
+/** A vendor with none of its settings is left out. With any of them, all are required. */
+function createConfiguredServices(vendors, environment) {
+  const configuredVendors = pickBy(vendors, ({ shape }) =>
+    Object.keys(shape).some((name) => name in environment),
+  );
+  return mapValues(configuredVendors, ({ shape, createService }) =>
+    createService(parseSettings({ ...shapes.baseSettingsShape, ...shape }, environment)),
+  );
+}
+
+export function createVendorServices(environment) {
+  const { PUBLIC_URL, SMTP_URL, MAIL_FROM } = parseSettings(shapes.baseSettingsShape, environment);
+  const from = MAIL_FROM ?? `Panelkin <no-reply@${new URL(PUBLIC_URL).hostname}>`;
+  return {
+    mailer: createMailer({ smtpUrl: SMTP_URL, from }),
+    identityProviders: createConfiguredServices(IDENTITY_PROVIDERS, environment),
+    stores: createConfiguredServices(STORES, environment),
+    pushSenders: createConfiguredServices(PUSH_SENDERS, environment),
+  };
+}

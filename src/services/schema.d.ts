@@ -1,0 +1,1880 @@
+// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Reports whether the database is reachable. */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/signup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Creates an account with two free credits. */
+        post: operations["signUp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Starts a session. */
+        post: operations["logIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ends the session and removes its device token. */
+        post: operations["logOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/providers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the configured identity providers. */
+        get: operations["listIdentityProviders"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Starts a session from an ID token issued by Apple. */
+        post: operations["logInWithApple"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/google": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Starts a session from an ID token issued by Google. */
+        post: operations["logInWithGoogle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/callback": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Receives a provider's form post and forwards it to the app.
+         * @description Redirects to panelkin://auth with id_token and state, or error and state, in the fragment.
+         */
+        post: operations["forwardIdentityToken"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/password-reset": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mails a reset code. The reply is the same for an unknown address. */
+        post: operations["requestPasswordReset"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/password-reset/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sets a new password, ends every session and starts a new one. */
+        post: operations["confirmPasswordReset"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the signed-in user. */
+        get: operations["getAccount"];
+        put?: never;
+        post?: never;
+        /** Deletes the account with all its photos, comics and links. */
+        delete: operations["deleteAccount"];
+        options?: never;
+        head?: never;
+        /** Changes preferences. */
+        patch: operations["updateAccount"];
+        trace?: never;
+    };
+    "/device-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Registers the session's device for push notifications. */
+        put: operations["setDeviceToken"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/subscription": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verifies a store purchase and binds it to the account.
+         * @description The purchase must carry the user's id as appAccountToken or obfuscatedExternalAccountId.
+         */
+        post: operations["verifyPurchase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/subscription/notifications/app-store": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Receives an App Store Server Notification, version 2. */
+        post: operations["receiveAppStoreNotification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/subscription/notifications/google-play": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Receives a Google Play developer notification through a Pub/Sub push. */
+        post: operations["receiveGooglePlayNotification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/analytics/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Records anonymous events, only when the server runs in the EU region. */
+        post: operations["recordAnalyticsEvents"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/templates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists story templates, translated by Accept-Language. */
+        get: operations["listTemplates"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/styles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists global styles, then template looks, translated by Accept-Language. */
+        get: operations["listStyles"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/caption-languages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists caption languages, translated by Accept-Language. */
+        get: operations["listCaptionLanguages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/printable-characters": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the characters that a page can print. Other text is refused with unprintable_text. */
+        get: operations["getPrintableCharacters"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/story-ideas": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists one-line stories, translated by Accept-Language. */
+        get: operations["listStoryIdeas"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/detect": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Finds people and pets in a photo. Stores nothing and calls no model server. */
+        post: operations["detectSubjects"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Checks and stores a photo. A repeated upload returns the same photo. */
+        post: operations["uploadPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Lists the user's comics, newest first. */
+        get: operations["listComics"];
+        put?: never;
+        /** Reserves a credit and queues a render. */
+        post: operations["createComic"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns a comic. Polled during a render. */
+        get: operations["getComic"];
+        put?: never;
+        post?: never;
+        /** Deletes a comic, its images and its link. A running render is canceled first. */
+        delete: operations["deleteComic"];
+        options?: never;
+        head?: never;
+        /** Changes the title and recomposes the page. */
+        patch: operations["renameComic"];
+        trace?: never;
+    };
+    "/comics/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancels a render and returns its free credit. */
+        post: operations["cancelComic"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}/translate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Queues a translation of the title and captions.
+         * @description pendingCaptionLang is set until it ends. If captionLang has not changed by then, it failed.
+         */
+        post: operations["translateComic"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}/panels/{index}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Changes a caption and recomposes the page. */
+        patch: operations["editCaption"];
+        trace?: never;
+    };
+    "/comics/{id}/panels/{index}/redo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Redraws a failed panel of a partial comic, at no cost. */
+        post: operations["redoPanel"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}/images/{fileName}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns an image. Its content never changes; an edit gives a new file name. */
+        get: operations["getComicImage"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}/pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the A4 page, or a book with a cover and one panel a page. */
+        get: operations["getComicPdf"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/comics/{id}/share": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Returns the active link, creating one if there is none. */
+        post: operations["shareComic"];
+        /** Revokes the active link. */
+        delete: operations["stopSharingComic"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/s/{slug}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Returns the read-only web page of a shared comic. */
+        get: operations["getSharedPage"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** Format: uuid */
+        Id: string;
+        /** Format: email */
+        Email: string;
+        Password: string;
+        ResetCode: string;
+        StoryText: string;
+        /** @description Empty for an unnamed subject. */
+        SubjectName: string;
+        Title: string;
+        /** @description Empty for no caption. */
+        CaptionText: string;
+        BalloonText: string;
+        /** @enum {string} */
+        BalloonKind: "speech" | "thought" | "shout";
+        SoundEffect: string | null;
+        /** @enum {integer} */
+        PanelCount: 4 | 6 | 9 | 12 | 16;
+        /** @enum {string} */
+        AppLanguage: "en" | "de" | "fr" | "es" | "it" | "pt" | "ja" | "ko";
+        /** @description One of /caption-languages. */
+        LanguageCode: string;
+        CatalogId: string;
+        Fraction: number;
+        Error: {
+            error: components["schemas"]["ErrorDetail"];
+        };
+        ErrorDetail: {
+            /** @enum {string} */
+            code: "invalid_request" | "unauthenticated" | "not_found" | "payload_too_large" | "rate_limited" | "internal_error" | "server_busy" | "model_unavailable" | "email_taken" | "invalid_credentials" | "invalid_identity_token" | "provider_unavailable" | "invalid_reset_code" | "invalid_receipt" | "receipt_in_use" | "store_unavailable" | "unsupported_format" | "corrupt_image" | "photo_too_small" | "too_many_pixels" | "no_subject" | "too_many_subjects" | "unsafe" | "unprintable_text" | "text_does_not_fit" | "daily_limit_reached" | "no_credit" | "photo_not_found" | "photo_expired" | "idempotency_key_reused" | "too_many_cancellations" | "comic_not_finished" | "comic_already_finished" | "comic_busy" | "panel_not_redoable";
+            message: string;
+            /** @description With unprintable_text, the first such character. */
+            character?: string;
+        };
+        Health: {
+            /** @enum {string} */
+            status: "ok";
+        };
+        User: {
+            id: components["schemas"]["Id"];
+            email: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            freeCreditsLeft: number;
+            isPro: boolean;
+            /** @enum {string|null} */
+            proPlan: "weekly" | "monthly" | "annual" | null;
+            /** Format: date-time */
+            proExpiresAt: string | null;
+            locale: components["schemas"]["AppLanguage"];
+            tourSeen: boolean;
+        };
+        Session: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        SignUpRequest: {
+            email: components["schemas"]["Email"];
+            password: components["schemas"]["Password"];
+        };
+        LogInRequest: {
+            email: components["schemas"]["Email"];
+            password: string;
+        };
+        IdentityProvider: {
+            /** @enum {string} */
+            id: "apple" | "google";
+            clientId: string;
+            authorizationEndpoint: string;
+            redirectUri: string;
+            responseType: string;
+            scopes: string[];
+        };
+        IdentityTokenRequest: {
+            idToken: string;
+            /** @description Single use. The token's nonce claim is its SHA-256 hash in hex. */
+            nonce: string;
+        };
+        IdentityCallbackRequest: {
+            id_token?: string;
+            state?: string;
+            error?: string;
+        };
+        PasswordResetRequest: {
+            email: components["schemas"]["Email"];
+        };
+        PasswordResetConfirmation: {
+            email: components["schemas"]["Email"];
+            code: components["schemas"]["ResetCode"];
+            password: components["schemas"]["Password"];
+        };
+        AccountChanges: {
+            locale?: components["schemas"]["AppLanguage"];
+            tourSeen?: boolean;
+        };
+        DeviceToken: {
+            /** @enum {string} */
+            platform: "ios" | "android";
+            token: string;
+        };
+        Purchase: {
+            /** @description app-store or google-play. */
+            store: string;
+            /** @description A signed transaction or a purchase token. */
+            token: string;
+        };
+        AppStoreNotification: {
+            signedPayload: string;
+        };
+        GooglePlayNotification: {
+            message: {
+                data: string;
+            };
+        };
+        AnalyticsBatch: {
+            events: components["schemas"]["AnalyticsEvent"][];
+        };
+        AnalyticsEvent: {
+            /** @enum {string} */
+            name: "tour_completed" | "template_viewed" | "style_viewed" | "signed_in" | "photo_selected" | "render_started" | "render_canceled" | "comic_shared" | "comic_exported" | "paywall_viewed" | "purchase_completed";
+            properties?: components["schemas"]["AnalyticsProperties"];
+        };
+        /** @description No property takes free text. Ids must exist in the catalog. */
+        AnalyticsProperties: {
+            templateId?: components["schemas"]["CatalogId"];
+            styleId?: components["schemas"]["CatalogId"];
+            panelCount?: components["schemas"]["PanelCount"];
+            captionLang?: components["schemas"]["LanguageCode"];
+            subjectCount?: number;
+            /** @enum {string} */
+            plan?: "weekly" | "monthly" | "annual";
+            /** @enum {string} */
+            method?: "email" | "apple" | "google" | "camera" | "library" | "image" | "link" | "page" | "book";
+        };
+        Template: {
+            id: components["schemas"]["CatalogId"];
+            title: string;
+            genre: string;
+            tagline: string;
+            outline: string[];
+            defaultStyleId: components["schemas"]["CatalogId"];
+            lookStyleId: string | null;
+            thumbUrl: string;
+            coverUrl: string;
+            sampleUrls: string[];
+            order: number;
+        };
+        Style: {
+            id: components["schemas"]["CatalogId"];
+            name: string;
+            description: string;
+            /** @enum {string} */
+            kind: "global" | "template";
+            promptKey: string;
+            thumbUrl: string;
+            sampleUrls: string[];
+        };
+        CaptionLanguage: {
+            code: components["schemas"]["LanguageCode"];
+            name: string;
+            nativeName: string;
+            englishName: string;
+            isRightToLeft: boolean;
+        };
+        PrintableCharacters: {
+            /** @description The first and last code point of each range, in ascending order. */
+            ranges: number[][];
+        };
+        StoryIdea: {
+            id: string;
+            label: string;
+            storyText: components["schemas"]["StoryText"];
+        };
+        /** @description Fractions of the upright photo's width and height. */
+        BoundingBox: {
+            x: components["schemas"]["Fraction"];
+            y: components["schemas"]["Fraction"];
+            width: components["schemas"]["Fraction"];
+            height: components["schemas"]["Fraction"];
+        };
+        Subject: {
+            /** @enum {string} */
+            kind: "person" | "pet";
+            boundingBox: components["schemas"]["BoundingBox"];
+            /** @description In responses: the box holds a face, not a whole body. */
+            isFace?: boolean;
+            /** @description Only for a stored photo. */
+            id?: components["schemas"]["Id"];
+        };
+        DetectionRequest: {
+            /**
+             * Format: binary
+             * @description A JPEG or PNG file.
+             */
+            photo: string;
+        };
+        PhotoUpload: {
+            /**
+             * Format: binary
+             * @description A JPEG or PNG file.
+             */
+            photo: string;
+            /** @description A JSON array of Subject that replaces the detected list. Detected subjects that it omits are blurred. */
+            subjects?: string;
+        };
+        Detection: {
+            subjectCount: number;
+            /** @description Left to right, by the centre of the box. */
+            subjects: components["schemas"]["Subject"][];
+        };
+        Photo: {
+            id: components["schemas"]["Id"];
+            subjectCount: number;
+            /** @description Left to right, by the centre of the box. */
+            subjects: components["schemas"]["Subject"][];
+        };
+        /** @description Takes exactly one of templateId and storyText. A look needs its own template. */
+        ComicRequest: {
+            photoId: components["schemas"]["Id"];
+            templateId?: components["schemas"]["CatalogId"];
+            storyText?: components["schemas"]["StoryText"];
+            /**
+             * @description In the order of the photo's subjects.
+             * @default []
+             */
+            subjectNames: components["schemas"]["SubjectName"][];
+            styleId: components["schemas"]["CatalogId"];
+            panelCount: components["schemas"]["PanelCount"];
+            captionLang: components["schemas"]["LanguageCode"];
+        };
+        ComicChanges: {
+            title: components["schemas"]["Title"];
+        };
+        PanelChanges: {
+            captionText: components["schemas"]["CaptionText"];
+        };
+        TranslationRequest: {
+            captionLang: components["schemas"]["LanguageCode"];
+        };
+        Balloon: {
+            /** @description An index of subjectNames; null for anyone who is not a subject. */
+            speakerIndex: number | null;
+            kind: components["schemas"]["BalloonKind"];
+            text: components["schemas"]["BalloonText"];
+            /** @description In fractions of the lettered panel; null until the panel is drawn. */
+            box?: components["schemas"]["BoundingBox"] | null;
+        };
+        Panel: {
+            index: number;
+            /** @enum {string} */
+            status: "pending" | "done" | "failed";
+            /** @description Empty until the script is written. */
+            captionText: string;
+            balloons?: components["schemas"]["Balloon"][];
+            soundEffect?: components["schemas"]["SoundEffect"];
+            /** @description The bare art. */
+            imageUrl: string | null;
+            /** @description The panel as it is on the page. */
+            letteredImageUrl?: string | null;
+            attempts: number;
+        };
+        Comic: {
+            id: components["schemas"]["Id"];
+            userId: components["schemas"]["Id"];
+            title: components["schemas"]["Title"];
+            photoId: components["schemas"]["Id"];
+            templateId: string | null;
+            storyText: string | null;
+            subjectNames: string[];
+            styleId: string;
+            panelCount: components["schemas"]["PanelCount"];
+            captionLang: components["schemas"]["LanguageCode"];
+            /** @enum {string} */
+            status: "queued" | "rendering" | "done" | "partial" | "failed" | "canceled";
+            /** @enum {string|null} */
+            failureCode: "unsafe" | "render_failed" | null;
+            panelsDone: number;
+            /** @description As of the last finished panel; null before the first. */
+            estimatedSecondsLeft: number | null;
+            /**
+             * @description Why a render, redo or translation is not advancing; null while it advances.
+             * @enum {string|null}
+             */
+            waitReason?: "queue" | "outage" | null;
+            /** @description A redo or a translation is running. */
+            isUpdating: boolean;
+            pendingCaptionLang: string | null;
+            pageImageKey: string | null;
+            /** @description 2480 x 3508 pixels. */
+            pageImageUrl: string | null;
+            /** @description The page at screen size. */
+            previewImageUrl: string | null;
+            thumbnailUrl: string | null;
+            shareSlug: string | null;
+            /** @enum {string} */
+            creditUsed: "free" | "pro";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /** @description A canceled comic keeps only the panels that had finished. */
+            panels: components["schemas"]["Panel"][];
+        };
+        ComicList: {
+            comics: components["schemas"]["Comic"][];
+            nextCursor: string | null;
+        };
+        ShareLink: {
+            slug: string;
+            url: string;
+        };
+    };
+    responses: {
+        /** @description An error with a stable code. */
+        Error: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/json": components["schemas"]["Error"];
+            };
+        };
+    };
+    parameters: {
+        ComicId: components["schemas"]["Id"];
+        PanelIndex: number;
+    };
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Healthy. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    signUp: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignUpRequest"];
+            };
+        };
+        responses: {
+            /** @description The new session. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description 409 email_taken. */
+            default: components["responses"]["Error"];
+        };
+    };
+    logIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LogInRequest"];
+            };
+        };
+        responses: {
+            /** @description The new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description 401 invalid_credentials. */
+            default: components["responses"]["Error"];
+        };
+    };
+    logOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Signed out. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listIdentityProviders: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Providers. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IdentityProvider"][];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    logInWithApple: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IdentityTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description The new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description 401 invalid_identity_token; 503 provider_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    logInWithGoogle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IdentityTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description The new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description 401 invalid_identity_token; 503 provider_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    forwardIdentityToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/x-www-form-urlencoded": components["schemas"]["IdentityCallbackRequest"];
+            };
+        };
+        responses: {
+            /** @description Redirect to the app. */
+            303: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    requestPasswordReset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordResetRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    confirmPasswordReset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordResetConfirmation"];
+            };
+        };
+        responses: {
+            /** @description The new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description 400 invalid_reset_code. */
+            default: components["responses"]["Error"];
+        };
+    };
+    getAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AccountChanges"];
+            };
+        };
+        responses: {
+            /** @description The user. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    setDeviceToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceToken"];
+            };
+        };
+        responses: {
+            /** @description Registered. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    verifyPurchase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Purchase"];
+            };
+        };
+        responses: {
+            /** @description The user. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description 422 invalid_receipt; 409 receipt_in_use; 503 store_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    receiveAppStoreNotification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppStoreNotification"];
+            };
+        };
+        responses: {
+            /** @description Processed. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    receiveGooglePlayNotification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GooglePlayNotification"];
+            };
+        };
+        responses: {
+            /** @description Processed. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    recordAnalyticsEvents: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnalyticsBatch"];
+            };
+        };
+        responses: {
+            /** @description Accepted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listTemplates: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Templates in display order. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Template"][];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listStyles: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Styles in display order. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Style"][];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listCaptionLanguages: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Languages. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CaptionLanguage"][];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getPrintableCharacters: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The characters. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PrintableCharacters"];
+                };
+            };
+            /** @description Unchanged. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listStoryIdeas: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Ideas. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StoryIdea"][];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    detectSubjects: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["DetectionRequest"];
+            };
+        };
+        responses: {
+            /** @description The subjects. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Detection"];
+                };
+            };
+            /** @description 413 payload_too_large; 415 unsupported_format; 422 corrupt_image, photo_too_small, too_many_pixels, no_subject, too_many_subjects; 503 server_busy. */
+            default: components["responses"]["Error"];
+        };
+    };
+    uploadPhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["PhotoUpload"];
+            };
+        };
+        responses: {
+            /** @description The photo. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"];
+                };
+            };
+            /** @description The errors of /photos/detect; 422 unsafe; 503 model_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    listComics: {
+        parameters: {
+            query?: {
+                /** @description The nextCursor of the previous page. */
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ComicList"];
+                };
+            };
+            /** @description Unchanged. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createComic: {
+        parameters: {
+            query?: never;
+            header: {
+                /** @description A repeated key returns the first request's comic. */
+                "Idempotency-Key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ComicRequest"];
+            };
+        };
+        responses: {
+            /** @description The comic. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 402 no_credit; 404 photo_not_found; 409 idempotency_key_reused; 422 unsafe; 429 too_many_cancellations; 503 model_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    getComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The comic. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description Unchanged. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    renameComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ComicChanges"];
+            };
+        };
+        responses: {
+            /** @description The comic. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    cancelComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The comic. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 409 comic_already_finished. */
+            default: components["responses"]["Error"];
+        };
+    };
+    translateComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TranslationRequest"];
+            };
+        };
+        responses: {
+            /** @description The comic. */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 409 comic_not_finished, comic_busy. */
+            default: components["responses"]["Error"];
+        };
+    };
+    editCaption: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+                index: components["parameters"]["PanelIndex"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PanelChanges"];
+            };
+        };
+        responses: {
+            /** @description The comic. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable. */
+            default: components["responses"]["Error"];
+        };
+    };
+    redoPanel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+                index: components["parameters"]["PanelIndex"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The comic. */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Comic"];
+                };
+            };
+            /** @description 409 panel_not_redoable; 410 photo_expired. */
+            default: components["responses"]["Error"];
+        };
+    };
+    getComicImage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+                fileName: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The image. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
+                };
+            };
+            /** @description Unchanged. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getComicPdf: {
+        parameters: {
+            query?: {
+                layout?: "page" | "book";
+            };
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The document. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description 409 comic_not_finished. */
+            default: components["responses"]["Error"];
+        };
+    };
+    shareComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The link. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShareLink"];
+                };
+            };
+            /** @description 409 comic_not_finished. */
+            default: components["responses"]["Error"];
+        };
+    };
+    stopSharingComic: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["ComicId"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Revoked. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getSharedPage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                slug: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The page. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/html": string;
+                };
+            };
+            /** @description The comic is no longer shared. */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/html": string;
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+}
