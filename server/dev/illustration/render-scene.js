@@ -1,13 +1,13 @@
 import { applyEffects, compositeImages, encodePng } from './raster/image.js';
-import { renderSetting } from './render-backdrop.js';
+import { renderBackdrop } from './render-backdrop.js';
 import { getArtStyle } from './styles/art-styles.js';
 import { renderLayer } from './svg/render-layer.js';
 import { drawAt } from './svg/shapes.js';
 
 /**
- * Returns a PNG of a square `scene`: `{ setting, elements, effects, viewBox }`. An element is markup
+ * Returns a PNG of a square `scene`: `{ backdrop, elements, effects, viewBox }`. An element is markup
  * or a placed figure. `effects` are lights and weather, which get no outline, and `viewBox` zooms
- * the setting for a closer shot.
+ * the backdrop for a closer shot.
  */
 export async function renderScene(scene, styleId, size) {
   const artStyle = getArtStyle(styleId);
@@ -16,7 +16,7 @@ export async function renderScene(scene, styleId, size) {
     element.draw ? drawAt(element.placement, element.draw(artStyle.figure)) : element,
   );
   const [backdrop, figures, effects] = await Promise.all([
-    renderSetting(scene.setting, artStyle, { ...frame, viewBox: scene.viewBox }),
+    renderBackdrop(scene.backdrop, artStyle, { ...frame, viewBox: scene.viewBox }),
     renderLayer(parts, artStyle.figure, frame),
     renderLayer(scene.effects, {}, frame),
   ]);

@@ -5,8 +5,8 @@ import { describe, expect, test } from 'vitest';
 import { listCatalogImages } from '../../dev/illustration/catalog-images.js';
 import { applyEffects, getLuminance, readImage } from '../../dev/illustration/raster/image.js';
 import { renderScene } from '../../dev/illustration/render-scene.js';
-import { renderSetting } from '../../dev/illustration/render-backdrop.js';
-import { SETTINGS } from '../../dev/illustration/backdrops/index.js';
+import { renderBackdrop } from '../../dev/illustration/render-backdrop.js';
+import { BACKDROPS } from '../../dev/illustration/backdrops/index.js';
 import { getArtStyle } from '../../dev/illustration/styles/art-styles.js';
 import { STYLES } from '../../src/catalog/styles.js';
 
@@ -39,9 +39,9 @@ describe.each(STYLES)('the $id treatment', ({ id }) => {
   });
 });
 
-test('every setting fills a frame that is not square', async () => {
-  for (const name of Object.keys(SETTINGS)) {
-    const { data } = await renderSetting(name, getArtStyle('cartoon'), { width: 60, height: 90 });
+test('every backdrop fills a frame that is not square', async () => {
+  for (const name of Object.keys(BACKDROPS)) {
+    const { data } = await renderBackdrop(name, getArtStyle('cartoon'), { width: 60, height: 90 });
     expect(
       data.every((value, index) => index % 4 !== 3 || value === 255),
       name,

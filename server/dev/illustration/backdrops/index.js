@@ -5,8 +5,8 @@ import * as home from './home.js';
 import * as sky from './sky.js';
 import * as workplace from './workplace.js';
 
-/** Each setting returns SVG parts for the square canvas and leaves its lower center free. */
-export const SETTINGS = {
+/** Each backdrop returns SVG parts for the square canvas and leaves its lower center free. */
+export const BACKDROPS = {
   park: countryside.drawPark,
   mountains: countryside.drawMountains,
   forest: countryside.drawForest,

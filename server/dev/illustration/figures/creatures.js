@@ -14,7 +14,7 @@ import { drawEyes } from './eyes.js';
 const DRAGON_RED = '#f0503f';
 const DRAGON_GOLD = '#ffd56b';
 
-function drawDragon(expressionName, figureStyle) {
+export function drawDragon(expressionName, figureStyle) {
   const expression = EXPRESSIONS[expressionName];
   const features = { ...figureStyle, eyeColor: '#2fd08a', browColor: '#8f1f2f', gaze: [0, 0] };
   const belly = [

@@ -14,7 +14,7 @@ export const APP_SCENES = {
   'paywall-hero': {
     styleId: 'cartoon',
     size: 900,
-    setting: 'burst',
+    backdrop: 'burst',
     elements: [
       placePerson('omar', [370, 215, 0.8, -4], { expression: 'laugh', arms: ['cheer', 'rest'] }),
       placePerson('amina', [635, 220, 0.8, 4], { expression: 'grin', arms: ['rest', 'reach'] }),
@@ -38,7 +38,7 @@ export const APP_SCENES = {
   'tour/photo': {
     styleId: 'realistic',
     size: 640,
-    setting: 'mountains',
+    backdrop: 'mountains',
     elements: [
       placePerson('maya', [300, 370, 1.55, 4], {
         expression: 'grin',
@@ -52,7 +52,7 @@ export const APP_SCENES = {
   'tour/panel-1': {
     styleId: 'cartoon',
     size: 560,
-    setting: 'mountains',
+    backdrop: 'mountains',
     elements: [
       placePerson('maya', [260, 390, 1.25, -3], {
         expression: 'grin',
@@ -70,7 +70,7 @@ export const APP_SCENES = {
   'tour/panel-2': {
     styleId: 'cartoon',
     size: 560,
-    setting: 'forest',
+    backdrop: 'forest',
     elements: [
       placePerson('maya', [300, 380, 0.76], {
         ...HIKER,
@@ -94,7 +94,7 @@ export const APP_SCENES = {
   'tour/panel-3': {
     styleId: 'cartoon',
     size: 560,
-    setting: 'burst',
+    backdrop: 'burst',
     elements: [
       placePerson('maya', [230, 400, 1.7, -8], { expression: 'panicked', gaze: [1, 1], turn: 1 }),
       placePerson('erin', [640, 370, 1.7, -6], {
@@ -114,7 +114,7 @@ export const APP_SCENES = {
   'tour/panel-4': {
     styleId: 'cartoon',
     size: 560,
-    setting: 'campsite',
+    backdrop: 'campsite',
     elements: [
       placePerson('maya', [270, 450, 1.1, 3], { expression: 'laugh', arms: ['cheer', 'hug'] }),
       placePerson('erin', [740, 460, 1.1, -3], {

@@ -1,4 +1,4 @@
-// Marks that a style adds over any setting, behind the subjects.
+// Marks that a style adds over any backdrop, behind the subjects.
 import { drawBricks, drawSprayPaint } from '../scenery/architecture.js';
 import { drawRain, drawSparkle, drawSpeedLines } from '../scenery/atmosphere.js';
 import { INK, WHITE } from '../svg/color.js';

@@ -5,6 +5,8 @@ import { uniq } from 'es-toolkit';
 const { icons } = createRequire(import.meta.url)('@iconify-json/fluent-emoji-flat/icons.json');
 const ICON_SIZE = 32;
 
+export const isEmojiName = (name) => Object.hasOwn(icons, name);
+
 /** Places the Fluent Emoji `name`, centered on x and y. A negative `size` flips it. */
 export function drawProp(name, [x, y, size, rotation = 0]) {
   const scale = size / ICON_SIZE;

@@ -6,7 +6,7 @@ import { drawProp } from '../../svg/props.js';
 export const ANIMATION_3D = [
   {
     description: 'A girl and her cat cheer at a party',
-    setting: 'party',
+    backdrop: 'party',
     viewBox: [0, 100, 700, 700],
     elements: [
       placePerson('zuri', [400, 460, 1.85, -4], {
@@ -19,7 +19,7 @@ export const ANIMATION_3D = [
   },
   {
     description: 'A boy finds a small green alien in his bedroom',
-    setting: 'bedroom',
+    backdrop: 'bedroom',
     elements: [
       placePerson('finn', [340, 420, 1.3], {
         expression: 'surprised',
@@ -31,7 +31,7 @@ export const ANIMATION_3D = [
   },
   {
     description: 'A grandfather and a girl with a camera explore a jungle',
-    setting: 'jungle',
+    backdrop: 'jungle',
     elements: [
       placePerson('walter', [330, 400, 1.2], {
         expression: 'laugh',

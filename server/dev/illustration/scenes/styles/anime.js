@@ -4,7 +4,7 @@ import { placePet } from '../../figures/pet.js';
 export const ANIME = [
   {
     description: 'A student waves under cherry blossoms',
-    setting: 'school',
+    backdrop: 'school',
     viewBox: [0, 0, 800, 800],
     elements: [
       placePerson('yuna', [500, 450, 2.2, 3], {
@@ -22,7 +22,7 @@ export const ANIME = [
   },
   {
     description: 'Two friends share a letter on a school roof at dusk',
-    setting: 'school-roof',
+    backdrop: 'school-roof',
     elements: [
       placePerson('kenji', [320, 430, 1.25], {
         expression: 'smile',
@@ -40,7 +40,7 @@ export const ANIME = [
   },
   {
     description: 'A young woman points at festival fireworks, and her cat stares',
-    setting: 'festival',
+    backdrop: 'festival',
     elements: [
       placePerson('maya', [400, 430, 1.3, -4], {
         expression: 'cheer',

@@ -5,7 +5,7 @@ import { drawProp } from '../../svg/props.js';
 export const CARTOON = [
   {
     description: 'A boy waves beside his laughing dog in a sunny park',
-    setting: 'park',
+    backdrop: 'park',
     viewBox: [150, 0, 850, 850],
     elements: [
       placePerson('finn', [370, 400, 1.85, -5], {
@@ -18,7 +18,7 @@ export const CARTOON = [
   },
   {
     description: 'A grandmother flips pancakes while a girl gasps',
-    setting: 'kitchen',
+    backdrop: 'kitchen',
     elements: [
       placePerson('rosa', [270, 400, 1.15], {
         expression: 'laugh',
@@ -35,7 +35,7 @@ export const CARTOON = [
   },
   {
     description: 'A young man leaps for a ball on a beach at sunset, and his dog watches',
-    setting: 'beach',
+    backdrop: 'beach',
     elements: [
       placePerson('malik', [330, 380, 0.72, -8], {
         expression: 'laugh',

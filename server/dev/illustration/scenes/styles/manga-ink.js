@@ -5,7 +5,7 @@ import { drawProp } from '../../svg/props.js';
 export const MANGA_INK = [
   {
     description: 'A determined young man raises his fist',
-    setting: 'burst',
+    backdrop: 'burst',
     elements: [
       placePerson('kenji', [500, 470, 2.15, 5], {
         expression: 'determined',
@@ -18,7 +18,7 @@ export const MANGA_INK = [
   },
   {
     description: 'A woman gasps at a cat that has stolen a fish',
-    setting: 'town',
+    backdrop: 'town',
     elements: [
       placePerson('priya', [380, 400, 1.45, -4], {
         expression: 'panicked',
@@ -31,7 +31,7 @@ export const MANGA_INK = [
   },
   {
     description: 'Two rivals face each other on a school roof',
-    setting: 'school-roof',
+    backdrop: 'school-roof',
     elements: [
       placePerson('yuna', [280, 430, 1.3, 8], {
         expression: 'fierce',

@@ -4,7 +4,7 @@ import { placePet } from '../../figures/pet.js';
 export const REALISTIC = [
   {
     description: 'A man smiles on a sunlit forest path',
-    setting: 'forest',
+    backdrop: 'forest',
     viewBox: [100, 0, 800, 800],
     elements: [
       placePerson('omar', [500, 400, 2.3, 2], {
@@ -18,7 +18,7 @@ export const REALISTIC = [
   },
   {
     description: 'Two friends pose under string lights at sunset',
-    setting: 'forecourt',
+    backdrop: 'forecourt',
     elements: [
       placePerson('amina', [320, 440, 1.75, 3], {
         expression: 'smile',
@@ -34,7 +34,7 @@ export const REALISTIC = [
   },
   {
     description: 'An older man rests at home with his sleeping cat',
-    setting: 'living-room',
+    backdrop: 'living-room',
     elements: [
       placePerson('walter', [380, 390, 1.9], { expression: 'content', tilt: 7, turn: 0.6 }),
       placePet('ginger', [700, 690, 1.5], { expression: 'asleep', tilt: -12 }),

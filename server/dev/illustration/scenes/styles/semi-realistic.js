@@ -5,7 +5,7 @@ import { drawProp } from '../../svg/props.js';
 export const SEMI_REALISTIC = [
   {
     description: 'A girl in a straw hat stands among sunflowers',
-    setting: 'country-road',
+    backdrop: 'country-road',
     viewBox: [0, 0, 800, 800],
     elements: [
       placePerson('lucia', [500, 460, 2.3, -2], {
@@ -23,7 +23,7 @@ export const SEMI_REALISTIC = [
   },
   {
     description: 'An older couple lean together on a sea cliff at dusk',
-    setting: 'sea-cliff',
+    backdrop: 'sea-cliff',
     elements: [
       placePerson('walter', [300, 470, 1.3, 3], {
         expression: 'content',
@@ -35,7 +35,7 @@ export const SEMI_REALISTIC = [
   },
   {
     description: 'A hiker points along a mountain trail for his dog',
-    setting: 'mountains',
+    backdrop: 'mountains',
     elements: [
       placePerson('malik', [370, 400, 1.15], {
         expression: 'grin',

@@ -5,7 +5,7 @@ import { drawProp } from '../../svg/props.js';
 export const STREETS = [
   {
     description: 'A young man in a cap winks in front of a painted wall',
-    setting: 'street-wall',
+    backdrop: 'street-wall',
     elements: [
       placePerson('malik', [500, 450, 2, -5], {
         expression: 'wink',
@@ -18,7 +18,7 @@ export const STREETS = [
   },
   {
     description: 'A girl jumps a skateboard high over the city',
-    setting: 'city-sky',
+    backdrop: 'city-sky',
     elements: [
       drawProp('skateboard', [440, 830, 480, 25]),
       placePerson('lucia', [540, 250, 0.8, 10], {
@@ -33,7 +33,7 @@ export const STREETS = [
   },
   {
     description: 'A young woman in headphones dances on a rooftop beside her dog',
-    setting: 'night-rooftop',
+    backdrop: 'night-rooftop',
     elements: [
       placePerson('yuna', [340, 410, 1.35, -6], {
         expression: 'wink',

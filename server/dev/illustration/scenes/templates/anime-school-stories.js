@@ -19,7 +19,7 @@ const BLAZER = {
 
 export const ANIME_SCHOOL_STORIES = {
   cover: {
-    setting: 'school',
+    backdrop: 'school',
     elements: [
       placePerson('kenji', [250, 440, 1.05, -6], {
         ...BLAZER,
@@ -43,7 +43,7 @@ export const ANIME_SCHOOL_STORIES = {
   },
   samples: [
     {
-      setting: 'school',
+      backdrop: 'school',
       elements: [
         placePerson('yuna', [560, 330, 1.05, 15], {
           ...SAILOR,
@@ -60,7 +60,7 @@ export const ANIME_SCHOOL_STORIES = {
       effects: drawSpeedLines(WHITE, 430),
     },
     {
-      setting: 'school-roof',
+      backdrop: 'school-roof',
       elements: [
         placePerson('zuri', [190, 500, 0.6], {
           ...SAILOR,
@@ -77,7 +77,7 @@ export const ANIME_SCHOOL_STORIES = {
       ],
     },
     {
-      setting: 'festival',
+      backdrop: 'festival',
       elements: [
         placePerson('kenji', [220, 470, 0.66, -6], {
           ...BLAZER,

@@ -15,7 +15,7 @@ const FINN = { ...ZURI, topColor: '#5cc4b0', headwear: 'nightcap' };
 
 export const BEDTIME_STORY = {
   cover: {
-    setting: 'cloudscape',
+    backdrop: 'cloudscape',
     elements: [
       drawHeadboard([470, 700, 0.95, -5]),
       placePerson('finn', [310, 490, 0.95, -8], {
@@ -38,7 +38,7 @@ export const BEDTIME_STORY = {
   },
   samples: [
     {
-      setting: 'bedroom',
+      backdrop: 'bedroom',
       elements: [
         placePerson('finn', [340, 560, 0.85], {
           ...FINN,
@@ -59,7 +59,7 @@ export const BEDTIME_STORY = {
       effects: drawGlow([740, 290, 200], '#ffe9a0', 0.4),
     },
     {
-      setting: 'cloudscape',
+      backdrop: 'cloudscape',
       viewBox: [400, 0, 600, 600],
       elements: [
         placePerson('zuri', [230, 560, 1.15, 6], {
@@ -75,7 +75,7 @@ export const BEDTIME_STORY = {
       effects: drawGlow([460, 730, 220], '#ffe9a0', 0.6),
     },
     {
-      setting: 'bedroom',
+      backdrop: 'bedroom',
       viewBox: [130, 60, 800, 800],
       elements: [
         drawHeadboard([500, 760, 1.3]),

@@ -4,7 +4,7 @@ import { drawProp } from '../../svg/props.js';
 
 export const BEST_FRIENDS = {
   cover: {
-    setting: 'park',
+    backdrop: 'park',
     elements: [
       placePerson('maya', [320, 380, 1.2, 2], {
         expression: 'laugh',
@@ -24,7 +24,7 @@ export const BEST_FRIENDS = {
   },
   samples: [
     {
-      setting: 'park',
+      backdrop: 'park',
       elements: [
         drawPicnicBlanket(800),
         placePerson('maya', [320, 400, 0.68], {
@@ -44,7 +44,7 @@ export const BEST_FRIENDS = {
       ],
     },
     {
-      setting: 'town',
+      backdrop: 'town',
       elements: [
         placePerson('erin', [190, 400, 0.66, 14], {
           expression: 'panicked',
@@ -63,7 +63,7 @@ export const BEST_FRIENDS = {
       ],
     },
     {
-      setting: 'park',
+      backdrop: 'park',
       viewBox: [200, 60, 760, 760],
       elements: [
         placePerson('maya', [230, 400, 1.4, 4], {

@@ -18,7 +18,7 @@ const LUCIA = { ...EXPLORER, topColor: '#ff9a4d', accentColor: '#00a6fb' };
 
 export const BIG_ADVENTURE = {
   cover: {
-    setting: 'temple',
+    backdrop: 'temple',
     elements: [
       placePerson('finn', [320, 420, 1.2, -5], {
         ...FINN,
@@ -38,7 +38,7 @@ export const BIG_ADVENTURE = {
   },
   samples: [
     {
-      setting: 'living-room',
+      backdrop: 'living-room',
       viewBox: [150, 40, 700, 700],
       elements: [
         placePerson('finn', [290, 350, 1.35, 5], {
@@ -59,7 +59,7 @@ export const BIG_ADVENTURE = {
       effects: drawSparkle([700, 690, 56], WHITE),
     },
     {
-      setting: 'jungle',
+      backdrop: 'jungle',
       elements: [
         placePerson('finn', [330, 450, 0.62, -8], {
           ...FINN,
@@ -82,7 +82,7 @@ export const BIG_ADVENTURE = {
       ],
     },
     {
-      setting: 'temple',
+      backdrop: 'temple',
       viewBox: [200, 40, 600, 600],
       elements: [
         placePerson('finn', [250, 400, 1.15, 4], {

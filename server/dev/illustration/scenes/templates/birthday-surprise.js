@@ -7,7 +7,7 @@ const PARTY = { headwear: 'party-hat' };
 
 export const BIRTHDAY_SURPRISE = {
   cover: {
-    setting: 'party',
+    backdrop: 'party',
     elements: [
       placePerson('omar', [220, 430, 0.95, -7], {
         ...PARTY,
@@ -31,7 +31,7 @@ export const BIRTHDAY_SURPRISE = {
   },
   samples: [
     {
-      setting: 'living-room',
+      backdrop: 'living-room',
       elements: [
         placePerson('rosa', [400, 400, 1.25], {
           expression: 'sad',
@@ -44,7 +44,7 @@ export const BIRTHDAY_SURPRISE = {
       ],
     },
     {
-      setting: 'town',
+      backdrop: 'town',
       elements: [
         drawBalloon([790, 250, 1.6, 12], '#f0384f'),
         placePerson('rosa', [420, 400, 0.76, 12], {
@@ -58,7 +58,7 @@ export const BIRTHDAY_SURPRISE = {
       ],
     },
     {
-      setting: 'party',
+      backdrop: 'party',
       elements: [
         placePerson('omar', [340, 330, 0.72], {
           ...PARTY,

@@ -21,7 +21,7 @@ const RANGER = {
 
 export const DRAGON_KEEPERS = {
   cover: {
-    setting: 'cottage',
+    backdrop: 'cottage',
     elements: [
       placeDragon([500, 270, 1.2], 'cheer'),
       placePerson('erin', [240, 610, 0.98, -4], {
@@ -38,7 +38,7 @@ export const DRAGON_KEEPERS = {
   },
   samples: [
     {
-      setting: 'forest',
+      backdrop: 'forest',
       elements: [
         placePerson('erin', [250, 430, 1.2, 8], {
           ...WIZARD,
@@ -59,7 +59,7 @@ export const DRAGON_KEEPERS = {
       effects: drawSparkle([500, 520, 56]),
     },
     {
-      setting: 'kitchen',
+      backdrop: 'kitchen',
       elements: [
         placePerson('theo', [770, 400, 1.25, 8], {
           ...RANGER,
@@ -74,7 +74,7 @@ export const DRAGON_KEEPERS = {
       ],
     },
     {
-      setting: 'storm-peak',
+      backdrop: 'storm-peak',
       elements: [
         placePerson('erin', [290, 250, 0.66, -20], {
           ...WIZARD,

@@ -13,7 +13,7 @@ const MOM = { topColor: '#f2b134', headwear: 'sun-hat' };
 
 export const FAMILY_TRIP = {
   cover: {
-    setting: 'beach',
+    backdrop: 'beach',
     elements: [
       drawProp('flamingo', [730, 150, 230]),
       drawCamperInterior([500, 600, 0.92]),
@@ -30,7 +30,7 @@ export const FAMILY_TRIP = {
   },
   samples: [
     {
-      setting: 'mountains',
+      backdrop: 'mountains',
       elements: [
         placePerson('omar', [230, 440, 0.7], { ...DAD, expression: 'grin', arms: ['wave', 'hug'] }),
         placePerson('priya', [450, 455, 0.68], { ...MOM, expression: 'surprised', turn: 1 }),
@@ -39,7 +39,7 @@ export const FAMILY_TRIP = {
       ],
     },
     {
-      setting: 'beach',
+      backdrop: 'beach',
       viewBox: [100, 100, 800, 800],
       elements: [
         drawWave([520, 470]),
@@ -61,7 +61,7 @@ export const FAMILY_TRIP = {
       ],
     },
     {
-      setting: 'beach',
+      backdrop: 'beach',
       elements: [
         drawProp('sweat-droplets', [880, 170, -190, -20]),
         drawProp('tropical-fish', [540, 170, 190, 20]),

@@ -6,7 +6,7 @@ import { drawGlow } from '../../svg/shapes.js';
 
 export const MR_AND_MRS_LOST = {
   cover: {
-    setting: 'country-road',
+    backdrop: 'country-road',
     elements: [
       placePerson('omar', [340, 380, 1.15], {
         expression: 'grin',
@@ -29,7 +29,7 @@ export const MR_AND_MRS_LOST = {
   },
   samples: [
     {
-      setting: 'town',
+      backdrop: 'town',
       elements: [
         placePerson('omar', [390, 450, 0.76], {
           isInVehicle: true,
@@ -47,7 +47,7 @@ export const MR_AND_MRS_LOST = {
       ],
     },
     {
-      setting: 'country-road',
+      backdrop: 'country-road',
       viewBox: [250, 60, 750, 750],
       elements: [
         placePerson('omar', [430, 340, 1.35], {
@@ -67,7 +67,7 @@ export const MR_AND_MRS_LOST = {
       ],
     },
     {
-      setting: 'sea-cliff',
+      backdrop: 'sea-cliff',
       elements: [
         placePerson('omar', [380, 510, 0.8, 4], {
           expression: 'content',

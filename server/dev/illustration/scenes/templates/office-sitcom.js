@@ -14,7 +14,7 @@ const CLIENT = { outfit: 'suit', topColor: '#5a6485', accentColor: '#f2b134' };
 
 export const OFFICE_SITCOM = {
   cover: {
-    setting: 'office',
+    backdrop: 'office',
     elements: [
       placePerson('finn', [240, 430, 1.02, -3], {
         ...SHIRT,
@@ -44,7 +44,7 @@ export const OFFICE_SITCOM = {
   },
   samples: [
     {
-      setting: 'break-room',
+      backdrop: 'break-room',
       elements: [
         placePerson('finn', [220, 460, 1], {
           ...SHIRT,
@@ -62,7 +62,7 @@ export const OFFICE_SITCOM = {
       ],
     },
     {
-      setting: 'break-room',
+      backdrop: 'break-room',
       viewBox: [250, 40, 750, 750],
       elements: [
         drawSplash([800, 270, 0.85], '#b5733f'),
@@ -85,7 +85,7 @@ export const OFFICE_SITCOM = {
       ],
     },
     {
-      setting: 'evening-office',
+      backdrop: 'evening-office',
       elements: [
         placePerson('finn', [170, 480, 0.85], {
           ...SHIRT,

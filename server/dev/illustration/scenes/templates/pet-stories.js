@@ -6,7 +6,7 @@ import { drawProp } from '../../svg/props.js';
 
 export const PET_STORIES = {
   cover: {
-    setting: 'kitchen',
+    backdrop: 'kitchen',
     elements: [
       placePet('biscuit', [330, 410, 1.5], { expression: 'cheer', tilt: -8, gaze: [0.6, 0] }),
       placePet('smokey', [700, 490, 1.3], { expression: 'sly', tilt: 7, gaze: [-1, 0] }),
@@ -16,7 +16,7 @@ export const PET_STORIES = {
   },
   samples: [
     {
-      setting: 'kitchen',
+      backdrop: 'kitchen',
       elements: [
         drawTreatJar([880, 145, 0.85]),
         placePet('biscuit', [250, 620, 1.05], {
@@ -29,7 +29,7 @@ export const PET_STORIES = {
       effects: [drawSparkle([770, 80, 44], WHITE), drawSparkle([975, 200, 30], WHITE)],
     },
     {
-      setting: 'kitchen',
+      backdrop: 'kitchen',
       viewBox: [300, 0, 700, 700],
       elements: [
         drawTreatJar([850, 215, 1.1, 14]),
@@ -41,7 +41,7 @@ export const PET_STORIES = {
       ],
     },
     {
-      setting: 'kitchen',
+      backdrop: 'kitchen',
       viewBox: [100, 0, 680, 680],
       elements: [
         placePet('biscuit', [310, 440, 1.45], { expression: 'laugh', tilt: 8 }),

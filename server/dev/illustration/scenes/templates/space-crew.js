@@ -18,7 +18,7 @@ const ASTRONAUT = { ...SUIT, headwear: 'helmet' };
 
 export const SPACE_CREW = {
   cover: {
-    setting: 'space',
+    backdrop: 'space',
     elements: [
       drawRocket([560, 130, 0.36, 62]),
       placePerson('malik', [310, 430, 1.05, -10], {
@@ -39,7 +39,7 @@ export const SPACE_CREW = {
   },
   samples: [
     {
-      setting: 'cockpit',
+      backdrop: 'cockpit',
       elements: [
         placePerson('yuna', [740, 400, 1.15, 4], {
           ...SUIT,
@@ -61,7 +61,7 @@ export const SPACE_CREW = {
       effects: drawGlow([500, 820, 200], '#ff3f4f', 0.45),
     },
     {
-      setting: 'alien-planet',
+      backdrop: 'alien-planet',
       elements: [
         drawRocket([720, 430, 0.8, 165]),
         placePerson('malik', [370, 430, 0.62], {
@@ -82,7 +82,7 @@ export const SPACE_CREW = {
       ],
     },
     {
-      setting: 'space',
+      backdrop: 'space',
       elements: [
         placePerson('yuna', [560, 130, 0.52, -12], {
           ...ASTRONAUT,

@@ -18,7 +18,7 @@ const HERO = {
 
 export const SUPERHERO_ORIGIN = {
   cover: {
-    setting: 'city',
+    backdrop: 'city',
     elements: [
       placePet('pepper', [800, 640, 0.8], { expression: 'determined', gaze: [-1, 0] }),
       placePerson('priya', [490, 340, 1.38, 4], {
@@ -32,7 +32,7 @@ export const SUPERHERO_ORIGIN = {
   },
   samples: [
     {
-      setting: 'park',
+      backdrop: 'park',
       viewBox: [200, 0, 800, 800],
       elements: [
         placePerson('priya', [370, 400, 1.6, -5], {
@@ -47,7 +47,7 @@ export const SUPERHERO_ORIGIN = {
       ],
     },
     {
-      setting: 'city-sky',
+      backdrop: 'city-sky',
       elements: [
         placePerson('priya', [620, 290, 0.88, 42], {
           ...HERO,
@@ -63,7 +63,7 @@ export const SUPERHERO_ORIGIN = {
       effects: drawSpeedLines(WHITE, 440),
     },
     {
-      setting: 'city',
+      backdrop: 'city',
       elements: [
         drawRobot([660, 270, 1.12, 3]),
         placePerson('priya', [260, 510, 0.95, -4], {

@@ -8,7 +8,7 @@ const WITH_BOX = { ...LEAVER, arms: ['hip', 'hip'], carried: drawMovingBox([0, 3
 
 export const TEAM_FAREWELL = {
   cover: {
-    setting: 'evening-office',
+    backdrop: 'evening-office',
     elements: [
       placePerson('amina', [220, 430, 0.98, -5], { expression: 'laugh', arms: ['wave', 'rest'] }),
       placePerson('kenji', [785, 440, 0.98, 5], {
@@ -22,7 +22,7 @@ export const TEAM_FAREWELL = {
   },
   samples: [
     {
-      setting: 'office',
+      backdrop: 'office',
       viewBox: [0, 60, 800, 800],
       elements: [
         placePerson('malik', [370, 370, 1.5], {
@@ -38,7 +38,7 @@ export const TEAM_FAREWELL = {
       ],
     },
     {
-      setting: 'office',
+      backdrop: 'office',
       elements: [
         placePerson('malik', [520, 390, 0.74], { ...WITH_BOX, expression: 'worried', turn: -1 }),
         drawProp('red-question-mark', [690, 260, 150, 14]),
@@ -47,7 +47,7 @@ export const TEAM_FAREWELL = {
       ],
     },
     {
-      setting: 'forecourt',
+      backdrop: 'forecourt',
       elements: [
         placePerson('erin', [130, 490, 0.62], { expression: 'laugh', arms: ['cheer', 'cheer'] }),
         placePerson('walter', [880, 490, 0.62], { expression: 'laugh', arms: ['rest', 'wave'] }),

@@ -29,7 +29,7 @@ const LUCKY_CAT = {
 
 export const TOKYO_DETECTIVE = {
   cover: {
-    setting: 'neon-alley',
+    backdrop: 'neon-alley',
     elements: [
       placePerson('yuna', [720, 470, 1.05, 3], {
         ...PARTNER,
@@ -51,7 +51,7 @@ export const TOKYO_DETECTIVE = {
   },
   samples: [
     {
-      setting: 'ramen-shop',
+      backdrop: 'ramen-shop',
       elements: [
         placePerson('rosa', [690, 440, 0.92], {
           expression: 'panicked',
@@ -71,7 +71,7 @@ export const TOKYO_DETECTIVE = {
       ],
     },
     {
-      setting: 'neon-alley',
+      backdrop: 'neon-alley',
       viewBox: [0, 200, 800, 800],
       elements: [
         placePerson('kenji', [360, 380, 2.05, 10], {
@@ -86,7 +86,7 @@ export const TOKYO_DETECTIVE = {
       effects: drawRain(),
     },
     {
-      setting: 'night-rooftop',
+      backdrop: 'night-rooftop',
       elements: [
         placePerson('kenji', [230, 480, 1.1], {
           ...DETECTIVE,
