@@ -1,53 +1,53 @@
-import { X509Certificate } from 'node:crypto';
-import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
-import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
+import { createHash } from 'node:crypto';
+import { SignedDataVerifier, VerificationStatus } from '@apple/app-store-server-library';
+import { decodeJwt, decodeProtectedHeader } from 'jose';
 import { createInvalidReceiptError } from '../subscriptions/purchase-errors.js';
 
-// Apple's root also certifies developers' own keys. These extensions mark the App Store's.
-const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+// The library raises these only after the signature has passed.
+const OTHER_APP_STATUSES = [
+  VerificationStatus.INVALID_APP_IDENTIFIER,
+  VerificationStatus.INVALID_ENVIRONMENT,
+];
 
-const CHAIN_LENGTH = 3;
-const CLOCK_TOLERANCE_MS = 60_000;
-
-const hasExtension = (certificate, oid) =>
-  new ParsedCertificate(certificate.raw).getExtension(oid) !== null;
-
-const isIssuedBy = (certificate, issuer) =>
-  issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
-
-const isValidAt = ({ validFrom, validTo }, time) =>
-  Date.parse(validFrom) - CLOCK_TOLERANCE_MS <= time &&
-  time <= Date.parse(validTo) + CLOCK_TOLERANCE_MS;
-
-function getTrustedKey(signedData, rootFingerprint) {
-  const { x5c } = decodeProtectedHeader(signedData);
-  if (x5c?.length !== CHAIN_LENGTH) throw new Error(`x5c must hold ${CHAIN_LENGTH} certificates`);
-  const chain = x5c.map((encoded) => new X509Certificate(Buffer.from(String(encoded), 'base64')));
-  const [leaf, intermediate, root] = chain;
-  if (root.fingerprint256.replaceAll(':', '') !== rootFingerprint) {
+/** Signed data carries Apple's root certificate, which is trusted by its SHA-256 alone. */
+function getPinnedRoot(signedData, rootFingerprint) {
+  const root = Buffer.from(decodeProtectedHeader(signedData).x5c.at(-1), 'base64');
+  const fingerprint = createHash('sha256').update(root).digest('hex').toUpperCase();
+  if (fingerprint !== rootFingerprint)
     throw new Error('the root certificate is not the pinned one');
-  }
-  if (!isIssuedBy(intermediate, root) || !isIssuedBy(leaf, intermediate)) {
-    throw new Error('a certificate is not signed by the next one');
-  }
-  if (!hasExtension(leaf, RECEIPT_SIGNER_OID) || !hasExtension(intermediate, INTERMEDIATE_OID)) {
-    throw new Error('a certificate lacks its App Store extension');
-  }
-  const { signedDate } = decodeJwt(signedData);
-  if (!chain.every((certificate) => isValidAt(certificate, signedDate))) {
-    throw new Error('a certificate is not valid at signedDate');
-  }
-  return leaf.publicKey;
+  return root;
 }
 
-/** Verifies a JWS against the root whose SHA-256 is `rootFingerprint`, and returns its payload. */
-export async function verifySignedData(signedData, rootFingerprint) {
-  try {
-    const publicKey = getTrustedKey(signedData, rootFingerprint);
-    await compactVerify(signedData, publicKey, { algorithms: ['ES256'] });
-    return decodeJwt(signedData);
-  } catch (error) {
-    throw createInvalidReceiptError(`The App Store signature is invalid: ${error.message}.`);
+/** One verifier serves one environment. It never gets `Xcode`, for which it skips the signature. */
+function getEnvironment(signedData, acceptsTestPurchases) {
+  const payload = decodeJwt(signedData);
+  const { environment } = payload.data ?? payload;
+  return environment === 'Sandbox' && acceptsTestPurchases ? 'Sandbox' : 'Production';
+}
+
+/**
+ * Verifies the App Store's signed data without contacting Apple. Each function resolves to the
+ * payload, or to undefined for genuine data of another app or environment.
+ */
+export function createSignatureVerifier(options) {
+  const { bundleId, appAppleId, rootFingerprint, acceptsTestPurchases } = options;
+
+  async function verifySignedData(methodName, signedData) {
+    try {
+      const roots = [getPinnedRoot(signedData, rootFingerprint)];
+      const environment = getEnvironment(signedData, acceptsTestPurchases);
+      const verifier = new SignedDataVerifier(roots, false, environment, bundleId, appAppleId);
+      return await verifier[methodName](signedData);
+    } catch (error) {
+      if (OTHER_APP_STATUSES.includes(error.status)) return undefined;
+      const reason = VerificationStatus[error.status] ?? error.message;
+      throw createInvalidReceiptError(`The App Store signature is invalid: ${reason}.`);
+    }
   }
+
+  return {
+    verifyTransaction: (signedData) => verifySignedData('verifyAndDecodeTransaction', signedData),
+    verifyRenewalInfo: (signedData) => verifySignedData('verifyAndDecodeRenewalInfo', signedData),
+    verifyNotification: (signedData) => verifySignedData('verifyAndDecodeNotification', signedData),
+  };
 }

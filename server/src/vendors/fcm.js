@@ -6,9 +6,9 @@ const SCOPE = 'https://www.googleapis.com/auth/cloud-platform';
 const isUnregistered = ({ error }) =>
   error?.details?.some(({ errorCode }) => errorCode === 'UNREGISTERED');
 
-export function createFcmSender({ apiUrl, serviceAccount }) {
-  const callGoogleApi = createGoogleApiClient({ apiUrl, serviceAccount, scope: SCOPE });
-  const path = `/v1/projects/${serviceAccount.projectId}/messages:send`;
+export function createFcmSender(clientOptions) {
+  const callGoogleApi = createGoogleApiClient({ ...clientOptions, scope: SCOPE });
+  const path = `/v1/projects/${clientOptions.serviceAccount.projectId}/messages:send`;
   return {
     async sendPush({ deviceToken, title, body, data }) {
       const response = await callGoogleApi(path, {
@@ -20,7 +20,7 @@ export function createFcmSender({ apiUrl, serviceAccount }) {
         },
       });
       if (response.ok) return { isTokenExpired: false };
-      if (isUnregistered(response.body)) return { isTokenExpired: true };
+      if (isUnregistered(response.data)) return { isTokenExpired: true };
       throw new Error(`FCM answered with status ${response.status}.`);
     },
   };

@@ -1,43 +1,22 @@
-import { SignJWT } from 'jose';
-import { createTokenCache } from './token-cache.js';
-import { requestJson } from './vendor-request.js';
+import { JWT } from 'google-auth-library';
+import { VENDOR_TIMEOUT_MS } from './vendor-endpoints.js';
 
-// An access token is valid for an hour.
-const TOKEN_REUSE_MS = 45 * 60 * 1000;
-
-async function requestAccessToken({ email, privateKey, tokenUrl }, scope) {
-  const assertion = await new SignJWT({ scope })
-    .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-    .setIssuer(email)
-    .setAudience(tokenUrl)
-    .setIssuedAt()
-    .setExpirationTime('10m')
-    .sign(privateKey);
-  const { ok, status, body } = await requestJson(tokenUrl, {
-    method: 'POST',
-    body: new URLSearchParams({
-      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
-      assertion,
-    }),
+/**
+ * Returns a function that calls a Google API as `serviceAccount`: POST with `data`, else GET. It
+ * resolves to `{ ok, status, data }` for any status. `fetchImplementation` replaces the transport.
+ */
+export function createGoogleApiClient({ apiUrl, serviceAccount, scope, fetchImplementation }) {
+  const client = new JWT({
+    email: serviceAccount.email,
+    key: serviceAccount.privateKey,
+    scopes: [scope],
+    transporterOptions: { timeout: VENDOR_TIMEOUT_MS, fetchImplementation },
   });
-  if (!ok) throw new Error(`Google refused the service account with status ${status}.`);
-  return body.access_token;
-}
-
-/** Returns a function that calls a Google API as `serviceAccount`: POST with a body, else GET. */
-export function createGoogleApiClient({ apiUrl, serviceAccount, scope }) {
-  const getAccessToken = createTokenCache(
-    () => requestAccessToken(serviceAccount, scope),
-    TOKEN_REUSE_MS,
-  );
-  return async function callGoogleApi(path, body) {
-    return requestJson(apiUrl + path, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        Authorization: `Bearer ${await getAccessToken()}`,
-        'Content-Type': 'application/json',
-      },
-      body: JSON.stringify(body),
+  return (path, data) =>
+    client.request({
+      url: apiUrl + path,
+      method: data ? 'POST' : 'GET',
+      data,
+      validateStatus: () => true,
     });
-  };
 }

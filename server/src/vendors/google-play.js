@@ -28,15 +28,17 @@ function findProItem({ lineItems = [] }) {
   return maxBy(proItems, ({ expiryTime }) => Date.parse(expiryTime) || 0);
 }
 
-function createPurchasesClient({ apiUrl, packageName, serviceAccount }) {
-  const callGoogleApi = createGoogleApiClient({ apiUrl, serviceAccount, scope: SCOPE });
+function createPurchasesClient({ packageName, ...clientOptions }) {
+  const callGoogleApi = createGoogleApiClient({ ...clientOptions, scope: SCOPE });
 
   async function callPurchasesApi(path, { body, toleratedStatuses = [] }) {
     const fullPath = `/androidpublisher/v3/applications/${packageName}/purchases/${path}`;
     const response = await callGoogleApi(fullPath, body).catch((error) => {
-      throw createStoreUnavailableError(`The Google Play request failed: ${error.message}`);
+      throw createStoreUnavailableError(
+        `The Google Play request failed with ${error.code ?? error.name}.`,
+      );
     });
-    if (response.ok) return response.body;
+    if (response.ok) return response.data;
     if (toleratedStatuses.includes(response.status)) return undefined;
     throw createStoreUnavailableError(`Google Play answered with status ${response.status}.`);
   }

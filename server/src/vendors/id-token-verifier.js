@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { ApiError } from '../http/api-error.js';
-import { VENDOR_TIMEOUT_MS } from './vendor-request.js';
+import { VENDOR_TIMEOUT_MS } from './vendor-endpoints.js';
 
 export const createIdTokenError = (message) => new ApiError(401, 'invalid_identity_token', message);
 

@@ -28,7 +28,10 @@ export const APPLE_ROOT_FINGERPRINT =
 export const GOOGLE_PLAY_URL = 'https://androidpublisher.googleapis.com';
 export const FCM_URL = 'https://fcm.googleapis.com';
 
-export const APNS_URLS = {
-  production: 'https://api.push.apple.com',
-  sandbox: 'https://api.sandbox.push.apple.com',
+export const APNS_ENDPOINTS = {
+  production: { address: 'api.push.apple.com', port: 443 },
+  sandbox: { address: 'api.sandbox.push.apple.com', port: 443 },
 };
+
+/** A purchase makes up to three requests in a row, inside the app's 15 s timeout. */
+export const VENDOR_TIMEOUT_MS = 4000;

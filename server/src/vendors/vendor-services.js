@@ -63,7 +63,7 @@ const PUSH_SENDERS = {
     shape: shapes.apnsShape,
     createService: (settings) =>
       createApnsSender({
-        apiUrl: endpoints.APNS_URLS[settings.APNS_ENVIRONMENT],
+        endpoint: endpoints.APNS_ENDPOINTS[settings.APNS_ENVIRONMENT],
         bundleId: settings.APNS_BUNDLE_ID,
         teamId: settings.APNS_TEAM_ID,
         keyId: settings.APNS_KEY_ID,

@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
-import { APNS_URLS } from './vendor-endpoints.js';
+import { APNS_ENDPOINTS } from './vendor-endpoints.js';
 
 /** The issue holds `message` and not the parser's own error, which can quote the secret. */
 function createSecretSchema(parseSecret, message) {
@@ -16,7 +16,7 @@ function createKeySchema(keyType) {
   return createSecretSchema((pem) => {
     const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
     z.literal(keyType).parse(key.asymmetricKeyType);
-    return key;
+    return key.export({ type: 'pkcs8', format: 'pem' });
   }, `Expected an ${keyType.toUpperCase()} private key in PEM format`);
 }
 
@@ -24,7 +24,6 @@ const keyFileSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
   private_key: createKeySchema('rsa'),
-  token_uri: z.url(),
 });
 
 const serviceAccountSchema = createSecretSchema((json) => {
@@ -33,7 +32,6 @@ const serviceAccountSchema = createSecretSchema((json) => {
     projectId: keyFile.project_id,
     email: keyFile.client_email,
     privateKey: keyFile.private_key,
-    tokenUrl: keyFile.token_uri,
   };
 }, "Expected the content of a service account's JSON key file");
 
@@ -63,7 +61,7 @@ export const apnsShape = {
   APNS_TEAM_ID: z.string(),
   APNS_KEY_ID: z.string(),
   APNS_PRIVATE_KEY: createKeySchema('ec'),
-  APNS_ENVIRONMENT: z.enum(Object.keys(APNS_URLS)).default('production'),
+  APNS_ENVIRONMENT: z.enum(Object.keys(APNS_ENDPOINTS)).default('production'),
 };
 
 export const fcmShape = { FCM_SERVICE_ACCOUNT: serviceAccountSchema };

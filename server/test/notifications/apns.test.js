@@ -1,13 +1,24 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, KeyObject } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http2';
+import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
+import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@peculiar/x509';
 import { jwtVerify } from 'jose';
 import { expect, test, onTestFinished } from 'vitest';
 import { createApnsSender } from '../../src/vendors/apns.js';
 
 const MESSAGE = { deviceToken: 'a1b2', title: 'Title', body: 'Body', data: { comicId: '7' } };
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+
+const PEM_FORMAT = { type: 'pkcs8', format: 'pem' };
+const TLS_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+const tlsKeys = await crypto.subtle.generateKey(TLS_ALGORITHM, true, ['sign', 'verify']);
+const certificate = await X509CertificateGenerator.createSelfSigned({
+  name: 'CN=APNs mock',
+  keys: tlsKeys,
+  signingAlgorithm: TLS_ALGORITHM,
+  extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: '127.0.0.1' }])],
+}).then((generated) => generated.toString('pem'));
 
 const respondWith = (status, reason) => (stream) => {
   stream.respond({ ':status': status });
@@ -18,7 +29,10 @@ const respondWith = (status, reason) => (stream) => {
 async function startApnsMock(...responders) {
   const requests = [];
   const sessions = [];
-  const server = createServer()
+  const server = createSecureServer({
+    key: KeyObject.from(tlsKeys.privateKey).export(PEM_FORMAT),
+    cert: certificate,
+  })
     .on('session', (session) => sessions.push(session))
     .on('request', async (request) => {
       const { headers, stream } = request;
@@ -32,11 +46,11 @@ async function startApnsMock(...responders) {
     sessions.forEach((session) => session.destroy());
   });
   const { sendPush } = createApnsSender({
-    apiUrl: `http://127.0.0.1:${server.address().port}`,
+    endpoint: { address: '127.0.0.1', port: server.address().port, ca: certificate },
     bundleId: 'test.panelkin',
     teamId: 'TEAM',
     keyId: 'KEY',
-    privateKey,
+    privateKey: privateKey.export(PEM_FORMAT),
   });
   return { sendPush, requests, sessions, server };
 }
@@ -103,7 +117,8 @@ test('connects again after the connection was lost during a push', async () => {
 
 test('throws when the connection is refused', async () => {
   const { sendPush, server } = await startApnsMock();
-  await once(server.close(), 'close');
+  server.close();
+  await once(server, 'close');
 
   await expect(sendPush(MESSAGE)).rejects.toThrow('ECONNREFUSED');
 });

@@ -11,8 +11,8 @@ const FAILURES = {
 };
 
 const mock = await startVendorMock();
-const serviceAccount = addServiceAccount(mock, 'https://www.googleapis.com/auth/cloud-platform');
-const { sendPush } = createFcmSender({ apiUrl: mock.url, serviceAccount });
+const clientOptions = addServiceAccount(mock, 'https://www.googleapis.com/auth/cloud-platform');
+const { sendPush } = createFcmSender(clientOptions);
 const receivedMessages = [];
 
 mock.app.post('/v1/projects/comics/messages\\:send', ({ body: { message } }, response) => {

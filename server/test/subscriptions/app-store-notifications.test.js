@@ -36,7 +36,10 @@ async function sendNotification(overrides, data) {
 }
 
 async function startGracePeriod() {
-  const signedRenewalInfo = await signPayload({ gracePeriodExpiresDate: getTime(15) });
+  const signedRenewalInfo = await signPayload({
+    environment: APP.environment,
+    gracePeriodExpiresDate: getTime(15),
+  });
   await sendNotification(LAPSE, { status: 4, signedRenewalInfo });
 }
 

@@ -8,20 +8,16 @@ const PUSH_CLAIMS = { iss: 'https://google.test', aud: 'https://panelkin.test/pu
 export async function startGooglePlayMock() {
   const mock = await startVendorMock();
   const { keySetUrl, signIdToken } = addKeySet(mock);
-  const serviceAccount = addServiceAccount(
-    mock,
-    'https://www.googleapis.com/auth/androidpublisher',
-  );
+  const clientOptions = addServiceAccount(mock, 'https://www.googleapis.com/auth/androidpublisher');
   const googlePlay = {
     subscriptions: new Map(),
     acknowledgements: [],
     failureStatus: undefined,
     signPushToken: (claims) =>
-      signIdToken({ ...PUSH_CLAIMS, email: serviceAccount.email, ...claims }),
+      signIdToken({ ...PUSH_CLAIMS, email: clientOptions.serviceAccount.email, ...claims }),
     storeOptions: {
-      apiUrl: mock.url,
+      ...clientOptions,
       packageName: PACKAGE_NAME,
-      serviceAccount,
       pushIdentity: { keySetUrl, issuer: PUSH_CLAIMS.iss, audience: PUSH_CLAIMS.aud },
     },
   };

@@ -5,6 +5,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { afterAll } from 'vitest';
 
 const ACCESS_TOKEN = 'mock-access-token';
+const TOKEN_URL = 'https://oauth2.googleapis.com/token';
 const KEY_ID = 'mock-key';
 
 export const createRsaKeyPair = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
@@ -37,13 +38,16 @@ export function addKeySet({ app, url }) {
   };
 }
 
-/** Serves Google's token endpoint. Routes added afterwards need the access token that it issues. */
+/**
+ * Serves Google's token endpoint, and returns the options of a client of this mock. Routes added
+ * afterwards need the access token that it issues.
+ */
 export function addServiceAccount({ app, url }, expectedScope) {
   const { publicKey, privateKey } = createRsaKeyPair();
-  const account = { projectId: 'comics', email: 'server@comics.test', tokenUrl: `${url}/token` };
+  const account = { projectId: 'comics', email: 'server@comics.test' };
 
   app.post('/token', async ({ body }, response) => {
-    const expectedClaims = { issuer: account.email, audience: account.tokenUrl };
+    const expectedClaims = { issuer: account.email, audience: TOKEN_URL };
     const { payload } = await jwtVerify(body.assertion, publicKey, expectedClaims);
     const isGranted =
       payload.scope === expectedScope &&
@@ -53,5 +57,10 @@ export function addServiceAccount({ app, url }, expectedScope) {
   app.use((request, response, next) =>
     request.get('Authorization') === `Bearer ${ACCESS_TOKEN}` ? next() : response.sendStatus(401),
   );
-  return { ...account, privateKey };
+  return {
+    apiUrl: url,
+    serviceAccount: { ...account, privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }) },
+    // The library's token URL is fixed, so every request is sent to this mock by its path.
+    fetchImplementation: (target, options) => fetch(url + new URL(target).pathname, options),
+  };
 }
