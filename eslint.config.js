@@ -4,6 +4,33 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.js', '**/*.spec.js', 'test/**', 'server/test/**', 'e2e/**'];
 
+// A directory may import only the directories before it.
+const SERVER_LAYERS = [
+  'infrastructure',
+  'http',
+  'lettering',
+  'catalog',
+  'models',
+  'pages',
+  'notifications',
+  'accounts',
+  'subscriptions',
+  'analytics',
+  'photos',
+  'comics',
+  'sharing',
+  'vendors',
+];
+
+function createLayerZones(rootDirectory, layers) {
+  const paths = layers.map((layer) => `${rootDirectory}/${layer}`);
+  return paths.slice(0, -1).map((target, index) => ({
+    target,
+    from: paths.slice(index + 1),
+    message: 'Imports between directories run one way; the order is in eslint.config.js.',
+  }));
+}
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'e2e/output/', 'server/storage/', '**/*.d.ts']),
   expoConfig,
@@ -34,6 +61,7 @@ module.exports = defineConfig([
           zones: [
             { target: ['./index.js', './src'], from: ['./dev', './server', './test'] },
             { target: './server/src', from: ['./server/dev'] },
+            ...createLayerZones('./server/src', SERVER_LAYERS),
           ],
         },
       ],
