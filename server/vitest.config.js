@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.js'],
+    globalSetup: 'test/support/template-database.js',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Each test file runs a whole server with its own database connections.

@@ -17,12 +17,12 @@ async function useMaintenanceDatabase(databaseUrl, callback) {
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl) {
+export function createDatabaseIfMissing(databaseUrl, templateName = 'template0') {
   return useMaintenanceDatabase(databaseUrl, async (client, name) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount > 0) return;
-    const identifier = pg.escapeIdentifier(name);
-    await client.query(`create database ${identifier} encoding 'UTF8' template template0`);
+    const [identifier, template] = [name, templateName].map(pg.escapeIdentifier);
+    await client.query(`create database ${identifier} encoding 'UTF8' template ${template}`);
   });
 }
 

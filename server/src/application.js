@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { createAccountsRouter } from './accounts/routes.js';
 import { createBearerTokenHandler } from './accounts/sessions.js';
 import { ACCOUNT_CRON_ITEMS, createAccountTasks } from './accounts/tasks.js';
@@ -21,7 +22,7 @@ import { createDatabase, migrateDatabase } from './infrastructure/database.js';
 import { createFileDeletionTasks } from './infrastructure/file-deletion.js';
 import { createLogger } from './infrastructure/logger.js';
 import { createSemaphore } from './infrastructure/semaphore.js';
-import { createStorage } from './infrastructure/storage.js';
+import { assertStorageIsWritable, createStorage } from './infrastructure/storage.js';
 import { startWorker } from './infrastructure/worker.js';
 import { createImageModel } from './models/clients/image-model.js';
 import { convertModelError } from './models/clients/model-errors.js';
@@ -37,6 +38,10 @@ import { createLinkPageRouter, createSharingRouter } from './sharing/routes.js';
 import { createSubscriptionsRouter } from './subscriptions/routes.js';
 
 const MAINTENANCE_JOB_CONCURRENCY = 4;
+
+// libvips's operation cache keeps a progressive JPEG's decoder alive without counting its memory:
+// about 150 MB for each large upload, up to 100 of them.
+sharp.cache(false);
 
 export function loadConfiguration(environment) {
   const shape = { ...getServerSettingsShape(environment), ...modelSettingsShape };
@@ -112,6 +117,7 @@ export async function startApplication({ configuration, services, httpOptions })
   const context = createContext(configuration, services);
   // An upload that arrived before the detector had loaded would miss its deadline.
   await Promise.all([migrateDatabase(context), context.subjectDetector.waitUntilReady()]);
+  await assertStorageIsWritable(context);
 
   const server = configuration.runsApi
     ? await startHttpServer(createApi(context, httpOptions), configuration)

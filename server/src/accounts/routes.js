@@ -23,6 +23,16 @@ function sendSession(response, { token, user }) {
 function addPasswordRoutes(router, context) {
   const { rateLimiter } = context;
 
+  // In this order, a call that one address's limit refuses does not count against the owner.
+  async function consumeEmailLimits(action, request) {
+    const email = getEmail(request);
+    await rateLimiter.consume(
+      `${action}ByEmailAndAddress`,
+      `${email} ${getClientAddress(request)}`,
+    );
+    await rateLimiter.consume(`${action}ByEmail`, email);
+  }
+
   router.post('/auth/signup', async (request, response) => {
     await rateLimiter.consume('signUpByAddress', getClientAddress(request));
     const fields = { ...request.body, email: getEmail(request), locale: getLocale(request) };
@@ -32,20 +42,21 @@ function addPasswordRoutes(router, context) {
   router.post('/auth/login', async (request, response) => {
     const email = getEmail(request);
     await rateLimiter.consume('logInByAddress', getClientAddress(request));
-    await rateLimiter.consume('logInByEmail', email);
+    await consumeEmailLimits('logIn', request);
     sendSession(response, await logIn(context, { ...request.body, email }));
   });
 
   router.post('/auth/password-reset', async (request, response) => {
     const email = getEmail(request);
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
-    await rateLimiter.consume('passwordResetByEmail', email);
+    await consumeEmailLimits('resetRequest', request);
     await requestPasswordReset(context, email);
     response.status(204).end();
   });
 
   router.post('/auth/password-reset/confirm', async (request, response) => {
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
+    await consumeEmailLimits('resetAttempt', request);
     const confirmation = { ...request.body, email: getEmail(request) };
     sendSession(response, await confirmPasswordReset(context, confirmation));
   });

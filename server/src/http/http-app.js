@@ -8,6 +8,8 @@ import { correctValidatorError, createErrorHandler } from './error-handler.js';
 import { normalizeTextFields } from '../infrastructure/normalize-text.js';
 import { createRequestLogger } from './request-logger.js';
 
+const PRIVATE_PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
 function createValidator({ authenticateRequest, validateResponses = false }) {
   return createOpenApiValidator({
     apiSpec: OPENAPI_PATH,
@@ -27,7 +29,7 @@ export function createHttpApp(context, options) {
   const { middleware = [], webRouters, apiRouters, convertError } = options;
   const { configuration, database, logger, rateLimiter } = context;
   const app = express();
-  app.set('trust proxy', configuration.trustedProxyCount);
+  app.set('trust proxy', configuration.trustedProxyCount ?? PRIVATE_PROXY_RANGES);
   app.use(createRequestLogger(logger), helmet(), ...middleware);
 
   // Monitors send HEAD and query parameters, which the validator would refuse.
@@ -40,7 +42,8 @@ export function createHttpApp(context, options) {
 
   // The validator buffers an upload, so its rate limit comes first.
   app.post(['/photos', '/photos/detect'], async (request, response, next) => {
-    await rateLimiter.consume('photoByAddress', getClientAddress(request));
+    const refundCall = await rateLimiter.consume('photoByAddress', getClientAddress(request));
+    response.on('finish', () => response.statusCode >= 500 && refundCall());
     next();
   });
   app.use(express.json({ limit: '64kb' }), express.urlencoded({ limit: '16kb' }));

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { StartupError } from '../infrastructure/startup-error.js';
 
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -14,9 +15,11 @@ async function closeServer(server) {
   clearTimeout(deadlineTimer);
 }
 
-export async function startHttpServer(app, { port }) {
-  const server = createServer(app).listen(port);
+export async function startHttpServer(app, { host, port }) {
+  const server = createServer(app).listen(port, host);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, 'listening');
+  await once(server, 'listening').catch(({ code }) => {
+    throw new StartupError(`Cannot listen on port ${port} (${code}). Check HOST and PORT.`);
+  });
   return { port: server.address().port, stop: () => closeServer(server) };
 }

@@ -6,19 +6,26 @@ import { ApiError } from './api-error.js';
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
+// A limit by address fits a party or an office behind one address. A limit by email is a multiple
+// of the limit by email and address, so that one stranger cannot lock the owner out.
 export const RATE_LIMITS = {
-  signUpByAddress: { points: 10, duration: HOUR },
-  logInByAddress: { points: 50, duration: 15 * MINUTE },
-  logInByEmail: { points: 10, duration: 15 * MINUTE },
-  passwordResetByAddress: { points: 20, duration: HOUR },
-  // With 5 attempts for each code, this keeps a year of guessing under a 1% chance.
-  passwordResetByEmail: { points: 5, duration: 24 * HOUR },
-  analyticsByAddress: { points: 120, duration: MINUTE },
-  photoByAddress: { points: 30, duration: MINUTE },
+  signUpByAddress: { points: 60, duration: HOUR },
+  logInByAddress: { points: 150, duration: 15 * MINUTE },
+  logInByEmailAndAddress: { points: 10, duration: 15 * MINUTE },
+  logInByEmail: { points: 50, duration: 15 * MINUTE },
+  passwordResetByAddress: { points: 60, duration: HOUR },
+  resetRequestByEmailAndAddress: { points: 5, duration: 24 * HOUR },
+  resetRequestByEmail: { points: 20, duration: 24 * HOUR },
+  resetAttemptByEmailAndAddress: { points: 10, duration: 24 * HOUR },
+  // Keeps a year of guessing six digits under a 1% chance.
+  resetAttemptByEmail: { points: 25, duration: 24 * HOUR },
+  analyticsByAddress: { points: 300, duration: MINUTE },
+  photoByAddress: { points: 120, duration: MINUTE },
   photoUploadByUser: { points: 60, duration: HOUR },
   renderByUser: { points: 30, duration: HOUR },
   editByUser: { points: 120, duration: HOUR },
   exportByUser: { points: 60, duration: HOUR },
+  previewByUser: { points: 600, duration: HOUR },
   purchaseByUser: { points: 30, duration: HOUR },
 };
 
@@ -39,19 +46,33 @@ export function createRateLimiter(database, multiplier) {
       }),
   );
 
-  return {
-    /** Counts one call, and throws 429 past the limit. `key` is stored only as a hash. */
-    async consume(limitName, key) {
-      try {
-        await limiters[limitName].consume(createHash('sha256').update(key).digest('base64url'));
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        const message = `Limit ${limitName} exceeded. Retry in ${retryAfterSeconds} s.`;
-        throw Object.assign(new ApiError(429, 'rate_limited', message), { retryAfterSeconds });
-      }
-    },
-  };
+  /** Counts one call, and throws 429 past the limit. Resolves to a function that refunds the call. */
+  async function consume(limitName, key) {
+    const limiter = limiters[limitName];
+    const keyHash = createHash('sha256').update(key).digest('base64url');
+    await limiter.consume(keyHash).catch((rejection) => {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
+      const message = `Limit ${limitName} exceeded. Retry in ${retryAfterSeconds} s.`;
+      throw Object.assign(new ApiError(429, 'rate_limited', message), { retryAfterSeconds });
+    });
+    // The failure that causes a refund may be the database's, and then the refund is lost too.
+    return () => limiter.reward(keyHash).catch(() => {});
+  }
+
+  /** Counts one call and runs `callback`. A failure on the server's side is not counted. */
+  async function runWithinLimit(limitName, key, callback) {
+    const refundCall = await consume(limitName, key);
+    try {
+      return await callback();
+    } catch (error) {
+      const isClientError = error instanceof ApiError && error.status < 500;
+      if (!isClientError) await refundCall();
+      throw error;
+    }
+  }
+
+  return { consume, runWithinLimit };
 }
 
 export function createRateLimitTasks({ database }) {

@@ -1,17 +1,18 @@
-/** Logs the route pattern and not the URL or headers, which can hold a link's slug or a token. */
+import { pinoHttp } from 'pino-http';
+
+// The URL and the headers can hold a link's slug or a token, so only the route pattern is logged.
+function describeRequest({ method, route }, { statusCode }, { responseTime }) {
+  return { method, route: route?.path, status: statusCode, durationMs: responseTime };
+}
+
 export function createRequestLogger(logger) {
-  return (request, response, next) => {
-    const startTime = performance.now();
-    response.on('finish', () => {
-      const status = response.statusCode;
-      // An unchanged poll, once a second for each render, is not worth a line.
-      if (status === 304) return;
-      const durationMs = Math.round(performance.now() - startTime);
-      logger.info(
-        { method: request.method, route: request.route?.path, status, durationMs },
-        'Request',
-      );
-    });
-    next();
-  };
+  return pinoHttp({
+    logger,
+    quietReqLogger: true,
+    quietResLogger: true,
+    // An unchanged poll, once a second for each render, is not worth a line.
+    customLogLevel: (request, response) => (response.statusCode === 304 ? 'silent' : 'info'),
+    customSuccessObject: describeRequest,
+    customErrorObject: (request, response) => describeRequest(request, response, {}),
+  });
 }

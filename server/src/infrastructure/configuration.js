@@ -9,16 +9,20 @@ const ENVIRONMENT_FILE = fileURLToPath(new URL('../../.env', import.meta.url));
 const positiveInteger = z.coerce.number().int().positive();
 
 const serverSettingsShape = {
+  HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: positiveInteger.default(10),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   WORKER_CONCURRENCY: positiveInteger.default(20),
+  WORKER_HEARTBEAT_TIMEOUT_SECONDS: positiveInteger.default(15),
   IMAGE_MODEL_CONCURRENCY: positiveInteger.default(4),
   DETECTION_THREAD_COUNT: positiveInteger.default(2),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   RATE_LIMIT_MULTIPLIER: positiveInteger.default(1),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   DATA_REGION: z.string().toLowerCase().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };
@@ -72,6 +76,7 @@ export function getServerSettingsShape(environment) {
 /** @param settings the environment, parsed with the shape of getServerSettingsShape */
 export function getServerConfiguration(settings) {
   return {
+    host: settings.HOST,
     port: settings.PORT,
     publicUrl: new URL(settings.PUBLIC_URL).origin,
     databaseUrl: settings.DATABASE_URL,
@@ -79,10 +84,12 @@ export function getServerConfiguration(settings) {
     runsApi: settings.PROCESS_ROLE !== 'worker',
     runsWorker: settings.PROCESS_ROLE !== 'api',
     workerConcurrency: settings.WORKER_CONCURRENCY,
+    workerHeartbeatTimeoutSeconds: settings.WORKER_HEARTBEAT_TIMEOUT_SECONDS,
     imageModelConcurrency: settings.IMAGE_MODEL_CONCURRENCY,
     detectionThreadCount: settings.DETECTION_THREAD_COUNT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
+    storeUrls: { appStore: settings.APP_STORE_URL, playStore: settings.PLAY_STORE_URL },
     dataRegion: settings.DATA_REGION,
     logLevel: settings.LOG_LEVEL,
     storage: getStorageConfiguration(settings),

@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { S3Driver } from 'flydrive/drivers/s3';
+import { StartupError } from './startup-error.js';
+
+const DELETION_CONCURRENCY = 16;
 
 function createDriver({ directory, ...bucketOptions }) {
   if (directory) return new FSDriver({ location: directory, visibility: 'private' });
@@ -9,6 +14,8 @@ function createDriver({ directory, ...bucketOptions }) {
     forcePathStyle: true,
     supportsACL: false,
     visibility: 'private',
+    // Many S3-compatible stores refuse the checksums that the SDK adds by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: 3000, socketTimeout: 10_000 },
   });
 }
@@ -17,26 +24,49 @@ function createDriver({ directory, ...bucketOptions }) {
 export function createStorage(storageConfiguration) {
   const disk = new Disk(createDriver(storageConfiguration));
 
-  /** Returns at most 1,000 keys from a bucket. */
-  async function listKeys(prefix) {
-    const { objects } = await disk.listAll(prefix, { recursive: true });
-    return Array.from(objects, (file) => file.key);
+  async function listKeys(prefix, paginationToken) {
+    const page = await disk.listAll(prefix, { recursive: true, paginationToken });
+    const keys = Array.from(page.objects, (file) => file.key);
+    if (!page.paginationToken) return keys;
+    return [...keys, ...(await listKeys(prefix, page.paginationToken))];
+  }
+
+  // S3's batch deletion needs a checksum header on which stores disagree, and it reports a key
+  // that it failed to delete inside a 200 response.
+  async function deleteBucketFiles(prefix) {
+    for (const keys of chunk(await listKeys(prefix), DELETION_CONCURRENCY)) {
+      await Promise.all(keys.map((key) => disk.delete(key)));
+    }
   }
 
   return {
     listKeys,
+    hasFile: (key) => disk.exists(key),
     writeFile: (key, content) => disk.put(key, content),
     deleteFile: (key) => disk.delete(key),
-    async deleteFiles(prefix) {
-      await disk.deleteAll(prefix);
-      // S3 reports a key that it failed to delete inside a 200 response, which the driver ignores.
-      const { length: fileCount } = await listKeys(prefix);
-      if (fileCount > 0) throw new Error(`${fileCount} files remain under prefix ${prefix}.`);
-    },
+    deleteFiles: (prefix) =>
+      storageConfiguration.directory ? disk.deleteAll(prefix) : deleteBucketFiles(prefix),
     async readFile(key) {
       return Buffer.from(await disk.getBytes(key));
     },
   };
+}
+
+/** Writes and deletes one file, or explains which settings to fix. */
+export async function assertStorageIsWritable({ configuration, storage }) {
+  const key = `write-check-${randomUUID()}`;
+  try {
+    await storage.writeFile(key, Buffer.from(key));
+    await storage.deleteFile(key);
+  } catch (error) {
+    const { code, name } = error.cause ?? error;
+    const settingNames = configuration.storage.directory
+      ? 'STORAGE_DIRECTORY'
+      : 'S3_BUCKET, S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY';
+    throw new StartupError(
+      `Cannot write and delete a file in the storage (${code ?? name}). Check ${settingNames}.`,
+    );
+  }
 }
 
 export const getUserPrefix = (userId) => `users/${userId}`;

@@ -1,5 +1,4 @@
-const HEARTBEAT_INTERVAL_MS = 3000;
-const HEARTBEAT_TIMEOUT_SECONDS = 15;
+const HEARTBEATS_PER_TIMEOUT = 5;
 
 async function recordHeartbeat(database, poolId) {
   await database('workerHeartbeats')
@@ -8,14 +7,17 @@ async function recordHeartbeat(database, poolId) {
     .merge();
 }
 
-async function unlockJobsOfExpiredPools(database) {
+// Starts from the locks and not from the heartbeats: an abandoned pool can still take a job after
+// its last heartbeat has been deleted.
+async function unlockJobsOfExpiredPools(database, timeoutSeconds) {
+  const cutoffTime = database.raw('now() - make_interval(secs => ?)', [timeoutSeconds]);
+  await database('workerHeartbeats').where('recordedAt', '<', cutoffTime).delete();
   await database.raw(
-    `with expired as (
-       delete from worker_heartbeats
-       where recorded_at < now() - make_interval(secs => ?) returning pool_id
-     )
-     select graphile_worker.force_unlock_workers(array_agg(pool_id)) from expired having count(*) > 0`,
-    [HEARTBEAT_TIMEOUT_SECONDS],
+    `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+     from graphile_worker.jobs
+     where locked_at < ? and locked_by not in (select pool_id from worker_heartbeats)
+     having count(*) > 0`,
+    [cutoffTime],
   );
 }
 
@@ -24,16 +26,18 @@ async function unlockJobsOfExpiredPools(database) {
  * records that it is alive, and unlocks the jobs of pools that stopped doing so.
  * Returns a function that stops the heartbeat.
  */
-export function startHeartbeat({ database, logger }, poolId) {
+export function startHeartbeat({ configuration, database, logger }, poolId) {
+  const timeoutSeconds = configuration.workerHeartbeatTimeoutSeconds;
   const runHeartbeat = () =>
     recordHeartbeat(database, poolId)
-      .then(() => unlockJobsOfExpiredPools(database))
+      .then(() => unlockJobsOfExpiredPools(database, timeoutSeconds))
       .catch((error) => logger.warn({ error }, 'Worker heartbeat failed'));
 
   let lastHeartbeat = runHeartbeat();
+  const intervalMs = (timeoutSeconds * 1000) / HEARTBEATS_PER_TIMEOUT;
   const timer = setInterval(() => {
     lastHeartbeat = runHeartbeat();
-  }, HEARTBEAT_INTERVAL_MS);
+  }, intervalMs);
 
   return async function stopHeartbeat() {
     clearInterval(timer);

@@ -9,8 +9,10 @@ export function createSubscriptionsRouter(context) {
   const router = Router();
 
   router.post('/subscription', async ({ body, userId }, response) => {
-    await context.rateLimiter.consume('purchaseByUser', userId);
-    response.json(serializeUser(await verifyPurchase(context, { ...body, userId })));
+    const user = await context.rateLimiter.runWithinLimit('purchaseByUser', userId, () =>
+      verifyPurchase(context, { ...body, userId }),
+    );
+    response.json(serializeUser(user));
   });
 
   router.post('/subscription/notifications/app-store', async (request, response) => {

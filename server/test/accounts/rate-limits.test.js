@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { RATE_LIMITS } from '../../src/http/rate-limiter.js';
+import { TEST_PASSWORD } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
-const server = useTestServer(() => ({ settings: { RATE_LIMIT_MULTIPLIER: '1' } }));
+const mails = [];
+const server = useTestServer(() => ({
+  settings: { RATE_LIMIT_MULTIPLIER: '1' },
+  services: { mailer: { sendMail: async (mail) => mails.push(mail) } },
+}));
 
 const password = 'wrong password';
 const createEmail = () => `${randomUUID()}@panelkin.test`;
@@ -15,15 +21,24 @@ beforeEach(async () => {
 
 test.each([
   ['/auth/signup', 'signUpByAddress', () => ({ email: createEmail(), password })],
-  ['/auth/login', 'logInByEmail', (index) => ({ email: varyCase(index), password })],
+  ['/auth/login', 'logInByEmailAndAddress', (index) => ({ email: varyCase(index), password })],
   ['/auth/login', 'logInByAddress', () => ({ email: createEmail(), password })],
   ['/auth/apple', 'logInByAddress', () => ({ idToken: 'invalid', nonce: randomUUID() })],
-  ['/auth/password-reset', 'passwordResetByEmail', (index) => ({ email: varyCase(index) })],
+  [
+    '/auth/password-reset',
+    'resetRequestByEmailAndAddress',
+    (index) => ({ email: varyCase(index) }),
+  ],
   ['/auth/password-reset', 'passwordResetByAddress', () => ({ email: createEmail() })],
   [
     '/auth/password-reset/confirm',
     'passwordResetByAddress',
     () => ({ email: createEmail(), code: '000000', password }),
+  ],
+  [
+    '/auth/password-reset/confirm',
+    'resetAttemptByEmailAndAddress',
+    (index) => ({ email: varyCase(index), code: '000000', password }),
   ],
   ['/analytics/events', 'analyticsByAddress', () => ({ events: [{ name: 'signed_in' }] })],
 ])('%s refuses exactly the request that exceeds %s', async (path, limitName, createBody) => {
@@ -34,4 +49,57 @@ test.each([
   );
 
   expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+// Documentation addresses, which appear only in a header that the loopback client sets as a proxy would.
+const postFrom = (hostNumber, path, body) =>
+  server.request.post(path).set('X-Forwarded-For', `203.0.113.${hostNumber}`).send(body);
+
+const repeatRequest = (count, sendRequest) => Promise.all(range(count).map(sendRequest));
+
+test.each([
+  ['/auth/login', 'logInByEmail', { password }],
+  ['/auth/password-reset', 'resetRequestByEmail', {}],
+  ['/auth/password-reset/confirm', 'resetAttemptByEmail', { code: '000000', password }],
+])('%s from many addresses is limited by %s', async (path, limitName, fields) => {
+  const email = createEmail();
+
+  const responses = await repeatRequest(RATE_LIMITS[limitName].points + 1, (index) =>
+    postFrom(index, path, { email, ...fields }),
+  );
+
+  expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+test("a stranger's wrong passwords do not lock the owner out", async () => {
+  const { email } = await server.signUp();
+  await repeatRequest(60, () => postFrom(1, '/auth/login', { email, password }));
+
+  const response = await postFrom(2, '/auth/login', { email, password: TEST_PASSWORD });
+
+  expect(response.status).toBe(200);
+});
+
+test("a stranger's reset requests and guesses leave the owner a reset", async () => {
+  const { email } = await server.signUp();
+  const confirmation = { email, code: '000000', password };
+  await repeatRequest(30, () => postFrom(1, '/auth/password-reset', { email }));
+  await repeatRequest(30, () => postFrom(1, '/auth/password-reset/confirm', confirmation));
+  await server.drainJobs();
+
+  await postFrom(2, '/auth/password-reset', { email }).expect(204);
+  await server.drainJobs();
+  const [code] = mails.at(-1).text.match(/\d{6}/);
+  const response = await postFrom(2, '/auth/password-reset/confirm', { ...confirmation, code });
+
+  expect(response.status).toBe(200);
+});
+
+test('a purchase that fails on the server uses no rate limit', async () => {
+  const user = await server.signUp();
+  const postPurchase = () =>
+    user.request.post('/subscription').send({ store: 'app-store', token: 'x' });
+  await repeatRequest(RATE_LIMITS.purchaseByUser.points, postPurchase);
+
+  expect((await postPurchase()).status).toBe(503);
 });

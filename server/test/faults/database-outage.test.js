@@ -1,39 +1,10 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
 import { signUp } from '../support/api-client.js';
+import { startDatabaseProxy } from '../support/database-proxy.js';
 import { startServerProcess } from '../support/server-process.js';
 import { createTestEnvironment } from '../support/test-environment.js';
-
-/** A TCP proxy to the test database that can drop every connection, as a restart does. */
-async function startDatabaseProxy(databaseUrl) {
-  const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set();
-  let isDown = false;
-  const proxy = createServer((client) => {
-    if (isDown) return client.destroy();
-    const upstream = connect(Number(port || 5432), hostname);
-    for (const socket of [client, upstream]) {
-      sockets.add(socket.on('error', () => socket.destroy()));
-    }
-    client.pipe(upstream).pipe(client);
-  }).listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
-
-  return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxy.address().port}` }).href,
-    interrupt() {
-      isDown = true;
-      sockets.forEach((socket) => socket.destroy());
-    },
-    restore() {
-      isDown = false;
-    },
-    close: () => proxy.close(),
-  };
-}
 
 let environment, fakeModels, proxy, server;
 
@@ -56,17 +27,19 @@ afterAll(async () => {
   await environment.remove();
 });
 
-test('a render outlives a database outage and uses one credit', async () => {
-  const user = await signUp(server.url);
-  const { id } = await user.startComic();
-  await user.waitForComic(id, (comic) => comic.panelsDone >= 1);
+test('four renders outlive a database outage and use one credit each', async () => {
+  const users = await Promise.all([1, 2, 3, 4].map(() => signUp(server.url)));
+  const comics = await Promise.all(users.map((user) => user.startComic()));
+  await users[0].waitForComic(comics[0].id, (comic) => comic.panelsDone >= 1);
 
   proxy.interrupt();
   await sleep(2000);
   proxy.restore();
 
-  expect((await user.waitForComic(id)).status).toBe('done');
-  expect(await user.getCreditCount()).toBe(1);
+  for (const [index, user] of users.entries()) {
+    expect((await user.waitForComic(comics[index].id)).status).toBe('done');
+    expect(await user.getCreditCount()).toBe(1);
+  }
 }, 90_000);
 
 test('a request during an outage gets a 500 and keeps its session', async () => {

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { PRODUCTION_ENTRY, startServerProcess } from '../support/server-process.js';
 import { createTestEnvironment } from '../support/test-environment.js';
@@ -49,8 +50,30 @@ test('an unreachable database says to set DATABASE_URL, without printing its pas
   expect(stderr).not.toContain('secret-password');
 });
 
-test('processes that start together on an empty database all migrate and run', async () => {
+test.each([
+  ['STORAGE_DIRECTORY', { STORAGE_DIRECTORY: join(PRODUCTION_ENTRY, 'storage') }],
+  [
+    'S3_ENDPOINT',
+    {
+      S3_BUCKET: 'comics',
+      S3_REGION: 'eu',
+      S3_ENDPOINT: `http://${unusedAddress}`,
+      S3_ACCESS_KEY_ID: 'test',
+      S3_SECRET_ACCESS_KEY: 'test',
+    },
+  ],
+])('unwritable storage stops the start and names %s', async (name, settings) => {
   const environment = await createTestEnvironment();
+  onTestFinished(environment.remove);
+
+  const { status, stderr } = runProductionEntry({ ...environment.settings, ...settings });
+
+  expect(status).toBe(1);
+  expect(stderr).toMatch(new RegExp(`Cannot write.*${name}`));
+});
+
+test('processes that start together on an empty database all migrate and run', async () => {
+  const environment = await createTestEnvironment({ isMigrated: false });
   const settings = { ...REQUIRED_SETTINGS, ...environment.settings, PROCESS_ROLE: 'worker' };
   onTestFinished(environment.remove);
 

@@ -9,22 +9,32 @@ function createBucketStorage(bucket) {
   return createStorage({ bucket, region: 'eu', endpoint: url, credentials });
 }
 
-/** Serves a bucket with one file. S3 answers a batch deletion with 200, even for a failed key. */
+/** Serves a bucket that lists one key a page, and refuses batch deletions without Content-MD5. */
 function addBucket(bucket, { canDelete }) {
-  const key = '<Key>users/1/photo.jpg</Key>';
-  let contents = `<Contents>${key}</Contents>`;
-  app.get(`/${bucket}`, (request, response) => {
-    response.type('xml').send(`<ListBucketResult>${contents}</ListBucketResult>`);
+  const keys = new Set(['users/1/a.jpg', 'users/1/b.jpg']);
+  app.get(`/${bucket}`, ({ query }, response) => {
+    const [key, nextKey] = [...keys].filter((name) => name >= (query['continuation-token'] ?? ''));
+    const contents = key ? `<Contents><Key>${key}</Key></Contents>` : '';
+    const token = nextKey ? `<NextContinuationToken>${nextKey}</NextContinuationToken>` : '';
+    response.type('xml').send(`<ListBucketResult>${contents}${token}</ListBucketResult>`);
   });
   app.post(`/${bucket}`, (request, response) => {
-    if (canDelete) contents = '';
-    const errors = canDelete ? '' : `<Error>${key}<Code>InternalError</Code></Error>`;
-    response.type('xml').send(`<DeleteResult>${errors}</DeleteResult>`);
+    response.status(400).type('xml').send('<Error><Code>MissingContentMD5</Code></Error>');
+  });
+  app.delete(`/${bucket}/*key`, ({ params }, response) => {
+    if (canDelete) keys.delete(params.key.join('/'));
+    response.status(canDelete ? 204 : 403).end();
   });
   return createBucketStorage(bucket);
 }
 
-test('deleteFiles empties a prefix of a bucket', async () => {
+test('listKeys reads every page of a bucket', async () => {
+  const storage = addBucket('paged', { canDelete: true });
+
+  expect(await storage.listKeys('users/1')).toEqual(['users/1/a.jpg', 'users/1/b.jpg']);
+});
+
+test('deleteFiles empties a prefix of a bucket that requires Content-MD5', async () => {
   const storage = addBucket('healthy', { canDelete: true });
 
   await storage.deleteFiles('users/1');

@@ -10,21 +10,29 @@ import {
 } from '../../dev/create-database.js';
 import { readEnvironment } from '../../src/infrastructure/configuration.js';
 
-/** Creates an empty database on the server at DATABASE_URL and an empty storage directory. */
-export async function createTestEnvironment() {
+/**
+ * Creates a database without rows on the server at DATABASE_URL, and an empty storage directory.
+ * Under Vitest it is a copy of the migrated template, unless `isMigrated` is false.
+ */
+export async function createTestEnvironment({ isMigrated = true } = {}) {
   const databaseUrl = replaceDatabaseName(
     readEnvironment().DATABASE_URL ?? DEFAULT_DATABASE_URL,
     `panelkin_test_${randomUUID().replaceAll('-', '')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(
+    databaseUrl,
+    isMigrated ? process.env.TEST_TEMPLATE_DATABASE : undefined,
+  );
   const storageDirectory = await mkdtemp(join(tmpdir(), 'panelkin-test-'));
 
   return {
     settings: {
+      HOST: '127.0.0.1',
       PORT: '0',
       PUBLIC_URL: 'https://panelkin.test',
       DATABASE_URL: databaseUrl,
       STORAGE_DIRECTORY: storageDirectory,
+      WORKER_HEARTBEAT_TIMEOUT_SECONDS: '3',
       RATE_LIMIT_MULTIPLIER: '100000',
     },
     async listStoredKeys() {

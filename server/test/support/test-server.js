@@ -13,16 +13,18 @@ const singlePersonDetector = {
   detectSubjects: async () => [
     { kind: 'person', boundingBox: { x: 0.35, y: 0.12, width: 0.18, height: 0.22 } },
   ],
+  detectDrawnFaces: async () => [],
   waitUntilReady: async () => {},
   close: async () => {},
 };
 
 /**
  * Starts the API and a worker on a new database, with response validation on.
- * `settings` overrides environment variables, and `services` overrides services.
+ * `settings` overrides environment variables, `services` overrides services, and `environment`
+ * replaces the new database and storage directory.
  */
-export async function startTestServer({ settings, services } = {}) {
-  const environment = await createTestEnvironment();
+export async function startTestServer({ settings, services, environment: givenEnvironment } = {}) {
+  const environment = givenEnvironment ?? (await createTestEnvironment());
   const fakeModels = await startFakeModelServer({
     port: 0,
     storyDelayMs: 0,
@@ -43,6 +45,8 @@ export async function startTestServer({ settings, services } = {}) {
     httpOptions: { validateResponses: true },
     services: {
       logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+      // A test whose subject is the page passes 1.
+      pageScale: 0.125,
       subjectDetector: singlePersonDetector,
       ...createFakeVendorServices(),
       ...services,
