@@ -1,3 +1,4 @@
+import { BrowserActionSheetProvider } from './action-sheet.browser';
 import { createBrowserFileStore } from './file-store.browser';
 import { createBrowserPhotoSource } from './photo-source.browser';
 import { browserSharing } from './sharing.browser';
@@ -10,6 +11,6 @@ export function createBrowserServices() {
     photoSource: createBrowserPhotoSource(),
     fileStore: createBrowserFileStore(),
     sharing: browserSharing,
-    hasNativeDriver: false,
+    ActionSheetProvider: BrowserActionSheetProvider,
   };
 }

@@ -7,6 +7,7 @@ import { navigationRef } from '@/navigation/navigation-ref';
 
 import { createFakeBilling } from './billing.fake';
 import { createBrowserServices } from './browser-services';
+import { disableBrowserDefaults } from './document.browser';
 import { createFakeIdentity } from './identity.fake';
 import { createFakePush } from './push.fake';
 
@@ -30,6 +31,8 @@ const fakes = {
 const platformServices = isBrowser
   ? createBrowserServices()
   : require('@/services/native-services').createNativeServices();
+
+if (isBrowser) disableBrowserDefaults();
 
 // Controls the fakes from the debugger console and from end-to-end tests.
 globalThis.panelkin = {

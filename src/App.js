@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -6,22 +5,23 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { OfflineBannerLayout } from '@/components/OfflineBanner';
-import { DialogProvider } from '@/context/DialogContext';
+import { DialogProvider } from '@/components/feedback/DialogProvider';
+import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { OfflineBannerLayout } from '@/components/feedback/OfflineBanner';
+import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { ServicesContext, useServices } from '@/context/ServicesContext';
-import { ToastProvider } from '@/context/ToastContext';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { createAppServices } from '@/services/app-services';
+
+import { createAppServices } from './app-services';
 
 function FeedbackProviders({ children }) {
-  const { hasNativeDriver = true } = useServices();
+  const { ActionSheetProvider } = useServices();
 
   return (
     <ToastProvider>
       <DialogProvider>
-        <ActionSheetProvider useCustomActionSheet useNativeDriver={hasNativeDriver}>
+        <ActionSheetProvider useCustomActionSheet>
           <OfflineBannerLayout>{children}</OfflineBannerLayout>
         </ActionSheetProvider>
       </DialogProvider>

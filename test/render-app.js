@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '@/App';
@@ -35,6 +36,7 @@ const createFakeServices = (account) => ({
   photoSource: createFakePhotoSource(),
   fileStore: createFakeFileStore(),
   sharing: createFakeSharing(),
+  ActionSheetProvider,
 });
 
 const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 40));

@@ -1,38 +1,5 @@
-import * as Haptics from 'expo-haptics';
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { createContext, use } from 'react';
 
-import { Toast } from '@/components/Toast';
-import { getErrorMessage } from '@/services/api/errors';
-
-const TOAST_DURATION_MS = 4000;
-
-const ToastContext = createContext(null);
+export const ToastContext = createContext(null);
 
 export const useToast = () => use(ToastContext);
-
-export function ToastProvider({ children }) {
-  const [toast, setToast] = useState(null);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    const { Error: errorFeedback, Success: successFeedback } = Haptics.NotificationFeedbackType;
-    Haptics.notificationAsync(toast.tone === 'danger' ? errorFeedback : successFeedback);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  const actions = useMemo(
-    () => ({
-      showToast: (message, tone = 'accent') => setToast({ message, tone }),
-      showError: (error) => setToast({ message: getErrorMessage(error), tone: 'danger' }),
-    }),
-    [],
-  );
-
-  return (
-    <ToastContext value={actions}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} />}
-    </ToastContext>
-  );
-}

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { COLORS } from '@/constants/theme';
 
-import { AppEffects } from './AppEffects';
+import { AppEffects } from './effects/AppEffects';
 import { navigationRef } from './navigation-ref';
 import { RootNavigator } from './RootNavigator';
 

@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { TabBar } from '@/components/navigation/TabBar';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MyComicsScreen } from '@/screens/library/MyComicsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-
-import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 

@@ -3,8 +3,8 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
+import { createAppServices } from '@/app-services';
 import { ServicesContext } from '@/context/ServicesContext';
-import { createAppServices } from '@/services/app-services';
 import { createErrorReply, createFakeApi } from '@test/fakes/api';
 import { createFakeFileStore } from '@test/fakes/file-store';
 import { createFakeTokenStorage } from '@test/fakes/token-storage';

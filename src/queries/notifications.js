@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 
-export const NOTIFICATION_PERMISSION_QUERY_KEY = ['notification-permission'];
+const NOTIFICATION_PERMISSION_QUERY_KEY = ['notification-permission'];
 
 /** Refetches when the app returns from the system settings. */
 export function useNotificationPermissionQuery() {
@@ -33,4 +34,16 @@ export function useDeviceTokenRegistration(isSignedIn) {
     staleTime: Infinity,
     meta: { isPersisted: false },
   });
+}
+
+/** Returns a function that asks for the permission and resolves to whether it is granted. */
+export function useEnableNotifications() {
+  const { push, queryClient } = useServices();
+
+  return useCallback(async () => {
+    // A render does not depend on notifications, so a failed prompt counts as a refusal.
+    const status = await push.requestPermission().catch(() => 'denied');
+    queryClient.setQueryData(NOTIFICATION_PERMISSION_QUERY_KEY, status);
+    return status === 'granted';
+  }, [push, queryClient]);
 }

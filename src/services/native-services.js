@@ -1,3 +1,5 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+
 import { createBilling } from './billing';
 import { createFileStore } from './file-store';
 import { identity } from './identity';
@@ -15,5 +17,6 @@ export function createNativeServices() {
     photoSource: createPhotoSource(),
     fileStore: createFileStore(),
     sharing,
+    ActionSheetProvider,
   };
 }

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useRequestResetMutation } from '@/queries/auth';
 
 import { AuthLayout } from './components/AuthLayout';

@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useSignInMutation } from '@/queries/auth';
 

@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LegalLinks } from '@/components/LegalLinks';
-import { Text } from '@/components/Text';
+import { LegalLinks } from '@/components/navigation/LegalLinks';
+import { Text } from '@/components/ui/Text';
 import { useSignUpMutation } from '@/queries/auth';
 import limits from '@/services/api/limits.json';
 

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/navigation/Screen';
+import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
-import { useEntitlement } from '@/hooks/useEntitlement';
 import { useSession } from '@/hooks/useSession';
+import { useEntitlement } from '@/queries/entitlement';
 import { useDraft } from '@/state/draft';
 import { normalizeText } from '@/utils/text';
 

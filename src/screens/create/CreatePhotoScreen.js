@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Footnote } from '@/components/Footnote';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/navigation/Screen';
+import { Footnote } from '@/components/ui/Footnote';
 import { SPACING } from '@/constants/theme';
 import { usePhotoUriQuery } from '@/queries/photos';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';

@@ -4,13 +4,13 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Screen } from '@/components/navigation/Screen';
 import { COLORS, SIZES } from '@/constants/theme';
-import { useCatalogPrefetch } from '@/hooks/useCatalogPrefetch';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 import { useCatalog } from '@/queries/catalog';
+import { useCatalogPrefetch } from '@/queries/catalog-prefetch';
 
 import { ActiveComicCard } from './components/ActiveComicCard';
 import { CatalogSections } from './components/CatalogSections';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LargeHeader } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { LargeHeader } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useComicsQuery } from '@/queries/comics';

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
 import { SPACING } from '@/constants/theme';
 import { useAnalytics } from '@/context/ServicesContext';
-import { useEntitlement } from '@/hooks/useEntitlement';
+import { useEntitlement } from '@/queries/entitlement';
 import { usePlansQuery } from '@/queries/subscription';
 
 import { CheckoutFooter } from './components/CheckoutFooter';

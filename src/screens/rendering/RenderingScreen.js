@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';

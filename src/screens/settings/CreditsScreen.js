@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { Icon } from '@/components/Icon';
-import { Screen } from '@/components/Screen';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
-import { Text } from '@/components/Text';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Icon } from '@/components/ui/Icon';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useToast } from '@/context/ToastContext';
 

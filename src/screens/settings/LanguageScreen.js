@@ -2,11 +2,11 @@ import { useSelector } from '@legendapp/state/react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { RadioIndicator } from '@/components/RadioIndicator';
-import { Screen } from '@/components/Screen';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
-import { Text } from '@/components/Text';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
 import { APP_LANGUAGE_NAMES } from '@/constants/app-languages';
 import { SPACING } from '@/constants/theme';
 import { useToast } from '@/context/ToastContext';

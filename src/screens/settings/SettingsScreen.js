@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LargeHeader } from '@/components/Header';
-import { Screen } from '@/components/Screen';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
-import { Text } from '@/components/Text';
+import { LargeHeader } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
 import { APP_LANGUAGE_NAMES } from '@/constants/app-languages';
 import { SPACING } from '@/constants/theme';
 

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Button } from '@/components/Button';
-import { PageDots } from '@/components/PageDots';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { PageDots } from '@/components/ui/PageDots';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAnalytics } from '@/context/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCatalogPrefetch } from '@/hooks/useCatalogPrefetch';
 import { useTour } from '@/hooks/useTour';
+import { useCatalogPrefetch } from '@/queries/catalog-prefetch';
 
 import { BookScene } from './components/BookScene';
 import { PhotoScene } from './components/PhotoScene';

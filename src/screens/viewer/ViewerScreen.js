@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
 import { useSession } from '@/hooks/useSession';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
 import { hasPage, isInProgress } from '@/utils/comic-status';

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 
 import { AuthBackdrop } from './AuthBackdrop';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormInput } from '@/components/FormInput';
-import { IconButton } from '@/components/IconButton';
+import { FormInput } from '@/components/ui/FormInput';
+import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
 import limits from '@/services/api/limits.json';
 

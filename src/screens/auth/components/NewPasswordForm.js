@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormInput } from '@/components/FormInput';
+import { FormInput } from '@/components/ui/FormInput';
 import { useToast } from '@/context/ToastContext';
 import { useConfirmResetMutation, useRequestResetMutation } from '@/queries/auth';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { getErrorMessage } from '@/services/api/errors';
 

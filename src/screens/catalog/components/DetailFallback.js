@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
 import { RADII, SPACING } from '@/constants/theme';
 
 function DetailSkeleton() {

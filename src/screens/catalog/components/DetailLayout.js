@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Screen } from '@/components/navigation/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 import { updateDraft } from '@/state/draft';

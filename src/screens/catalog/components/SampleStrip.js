@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
+import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { Section } from './Section';

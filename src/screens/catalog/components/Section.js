@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 
 const ENTRY_DURATION_MS = 380;

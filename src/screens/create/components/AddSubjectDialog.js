@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Dialog } from '@/components/feedback/Dialog';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII } from '@/constants/theme';
 
 import { DraftPhoto } from './DraftPhoto';

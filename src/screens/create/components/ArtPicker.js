@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { HorizontalList } from './HorizontalList';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaptionLanguagePicker } from '@/components/CaptionLanguagePicker';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { CaptionLanguagePicker } from '@/components/comic/CaptionLanguagePicker';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 
 export function CaptionLanguageRow({ language, onChange, style }) {
   const { t } = useTranslation('create');

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/feedback/Notice';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/services/api/errors';

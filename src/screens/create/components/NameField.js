@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Input } from '@/components/Input';
+import { Input } from '@/components/ui/Input';
 import { SPACING } from '@/constants/theme';
 import limits from '@/services/api/limits.json';
 import { validateLength } from '@/utils/validation';

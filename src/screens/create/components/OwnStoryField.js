@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { Input } from '@/components/Input';
+import { Chip } from '@/components/ui/Chip';
+import { Input } from '@/components/ui/Input';
 import { useDialogs } from '@/context/DialogContext';
 import { useStoryIdeasQuery } from '@/queries/catalog';
 import limits from '@/services/api/limits.json';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GridGlyph } from '@/components/GridGlyph';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { GridGlyph } from '@/components/comic/GridGlyph';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import limits from '@/services/api/limits.json';
 

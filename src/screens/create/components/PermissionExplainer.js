@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LightSweep } from '@/components/LightSweep';
+import { LightSweep } from '@/components/ui/LightSweep';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { listKeptSubjects } from '../subjects';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from '@/components/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import limits from '@/services/api/limits.json';
 
 import { useSubjectEditing } from '../hooks/useSubjectEditing';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useEntitlement } from '@/hooks/useEntitlement';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
+import { useEntitlement } from '@/queries/entitlement';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 
 const STEP_ACTIONS = {

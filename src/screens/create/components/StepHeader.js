@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Header } from '@/components/Header';
+import { Header } from '@/components/navigation/Header';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 const STEPS = ['photo', 'story', 'options'];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/feedback/Notice';
+import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { listKeptSubjects } from '../subjects';

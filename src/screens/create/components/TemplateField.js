@@ -2,10 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { QueryFallback } from '@/components/QueryFallback';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/feedback/Notice';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useTemplatesQuery } from '@/queries/catalog';
 import { draft$, updateDraft } from '@/state/draft';

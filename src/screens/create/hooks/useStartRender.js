@@ -4,10 +4,9 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 as createUuid } from 'uuid';
 
 import { useAnalytics } from '@/context/ServicesContext';
-import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 import { ACCOUNT_QUERY_KEY } from '@/queries/account';
 import { useCreateComicMutation } from '@/queries/comics';
-import { useNotificationPermissionQuery } from '@/queries/notifications';
+import { useEnableNotifications, useNotificationPermissionQuery } from '@/queries/notifications';
 import { usePhotoUpload } from '@/queries/photos';
 import { AppError, getErrorCode } from '@/services/api/errors';
 import { draft$, resetDraft, updateDraft } from '@/state/draft';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
+import { useActionMenu } from '@/components/feedback/useActionMenu';
 import { useToast } from '@/context/ToastContext';
-import { useActionMenu } from '@/hooks/useActionMenu';
 import limits from '@/services/api/limits.json';
 import { updateDraft } from '@/state/draft';
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
-import { useEntitlement } from '@/hooks/useEntitlement';
 import { useSession } from '@/hooks/useSession';
+import { useEntitlement } from '@/queries/entitlement';
 
 function Pill({ icon, label, color, backgroundColor }) {
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { FONTS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { BlurredBar } from '@/screens/catalog/components/BlurredBar';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 
 import { CARD_GAP, useCardSize } from '../hooks/useCardSize';

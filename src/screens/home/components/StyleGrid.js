@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { StyleRow } from '@/screens/catalog/components/StyleRow';
 

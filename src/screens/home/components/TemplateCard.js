@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { useCardSize } from '../hooks/useCardSize';

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { PageDots } from '@/components/PageDots';
+import { PageDots } from '@/components/ui/PageDots';
 import { SPACING } from '@/constants/theme';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 

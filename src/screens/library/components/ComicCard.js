@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useComicQuery } from '@/queries/comics';
 import { isInProgress } from '@/utils/comic-status';

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useCatalog } from '@/queries/catalog';
 import { hasPage, isInProgress } from '@/utils/comic-status';

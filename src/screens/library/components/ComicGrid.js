@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useToast } from '@/context/ToastContext';
 import { useTabBarInset } from '@/hooks/useInsets';

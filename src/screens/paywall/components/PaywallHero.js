@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 
 const HERO_IMAGE = require('@/assets/paywall-hero.webp');

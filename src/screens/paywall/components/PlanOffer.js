@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { LegalLinks } from '@/components/LegalLinks';
-import { Text } from '@/components/Text';
+import { LegalLinks } from '@/components/navigation/LegalLinks';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PlanPicker } from './PlanPicker';

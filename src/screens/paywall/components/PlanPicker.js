@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
-import { RadioIndicator } from '@/components/RadioIndicator';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Badge } from '@/components/ui/Badge';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { PLAN_IDS } from '@/services/billing';
 

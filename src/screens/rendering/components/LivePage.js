@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LightSweep } from '@/components/LightSweep';
-import { Text } from '@/components/Text';
+import { LightSweep } from '@/components/ui/LightSweep';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import limits from '@/services/api/limits.json';
 

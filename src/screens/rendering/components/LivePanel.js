@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Icon } from '@/components/Icon';
-import { LightSweep } from '@/components/LightSweep';
-import { Text } from '@/components/Text';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Icon } from '@/components/ui/Icon';
+import { LightSweep } from '@/components/ui/LightSweep';
+import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 
 const BORDER_WIDTH = 2;

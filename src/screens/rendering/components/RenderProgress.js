@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { GridGlyph } from '@/components/GridGlyph';
-import { Text } from '@/components/Text';
+import { GridGlyph } from '@/components/comic/GridGlyph';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { filterPanels, getCurrentPanelNumber } from '@/utils/comic-status';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Footnote } from '@/components/Footnote';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNotificationPermissionQuery } from '@/queries/notifications';
 

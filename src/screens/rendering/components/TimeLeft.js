@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 
 const TICK_MS = 1000;
 const MAX_SECONDS_SHOWN = 90;

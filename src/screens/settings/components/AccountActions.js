@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { useDialogs } from '@/context/DialogContext';
 import { useToast } from '@/context/ToastContext';
-import { useEntitlement } from '@/hooks/useEntitlement';
 import { useSession } from '@/hooks/useSession';
 import { useDeleteAccountMutation, useSignOutMutation } from '@/queries/auth';
+import { useEntitlement } from '@/queries/entitlement';
 
 export function AccountActions() {
   const { t } = useTranslation('settings');

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { Icon } from '@/components/Icon';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 /** `sectionIcons` maps each section's key under `name` in the translations to its icon. */

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useServices } from '@/context/ServicesContext';
-import { useEnableNotifications } from '@/hooks/useEnableNotifications';
-import { useNotificationPermissionQuery } from '@/queries/notifications';
+import { useEnableNotifications, useNotificationPermissionQuery } from '@/queries/notifications';
 
 export function NotificationsRow() {
   const { t } = useTranslation('settings');

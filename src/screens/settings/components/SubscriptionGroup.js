@@ -3,11 +3,11 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { Icon } from '@/components/ui/Icon';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { useToast } from '@/context/ToastContext';
-import { useEntitlement } from '@/hooks/useEntitlement';
 import { useAccountQuery } from '@/queries/account';
+import { useEntitlement } from '@/queries/entitlement';
 import { MANAGE_SUBSCRIPTION_URL } from '@/services/billing';
 
 export function SubscriptionGroup() {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { SAMPLE_PHOTO } from '../sample-comic';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
-import { useActionMenu } from '@/hooks/useActionMenu';
+import { useActionMenu } from '@/components/feedback/useActionMenu';
+import { Header } from '@/components/navigation/Header';
+import { IconButton } from '@/components/ui/IconButton';
 
 export function ComicHeader({ title, menuActions }) {
   const { t } = useTranslation('library');

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { CaptionLanguagePicker } from '@/components/CaptionLanguagePicker';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { CaptionLanguagePicker } from '@/components/comic/CaptionLanguagePicker';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/context/ServicesContext';
 import { listReadingUrls } from '@/queries/comic-cache';
 

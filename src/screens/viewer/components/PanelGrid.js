@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 const BORDER_WIDTH = 2;

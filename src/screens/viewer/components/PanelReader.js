@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/Header';
+import { Header } from '@/components/navigation/Header';
 
 import { useReaderState } from '../hooks/useReaderState';
 import { PanelControls } from './PanelControls';

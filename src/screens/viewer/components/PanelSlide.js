@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ApiImage';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { ApiImage } from '@/components/ui/ApiImage';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 
 const BORDER_WIDTH = 3;

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ApiImage } from '@/components/ApiImage';
+import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useInsets';
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/navigation/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
+import { useActionMenu } from '@/components/feedback/useActionMenu';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { useActionMenu } from '@/hooks/useActionMenu';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCreateShareLinkMutation, useStopSharingMutation } from '@/queries/comic-edits';
 import { downloadBytes } from '@/services/download-bytes';

@@ -1,8 +1,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { Text } from '@/components/ui/Text';
+
 import { ErrorBoundary } from './ErrorBoundary';
-import { Text } from './Text';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useCatalog } from '@/queries/catalog';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { useIsOnline } from './useIsOnline';
+import { useCatalog } from './catalog';
 
 /** Stores the catalog's art for offline use, starting with the images that Home shows. */
 export function useCatalogPrefetch() {

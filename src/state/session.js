@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
 
-import { resetDraft, updateDraft } from '@/state/draft';
+import { resetDraft, updateDraft } from './draft';
 
 export function createSession({ tokenStorage, clearAccountData }) {
   const token$ = observable(null);

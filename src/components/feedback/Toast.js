@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
-import { Text } from './Text';
 
 export function Toast({ message, tone }) {
   const { top } = useSafeAreaInsets();

@@ -1,12 +1,11 @@
 import { navigationRef } from '@/navigation/navigation-ref';
 import { ACCOUNT_QUERY_KEY } from '@/queries/account';
-
-import { createAnalytics } from './analytics';
-import { createApiClient } from './api/client';
-import { createFileCache } from './file-cache';
-import { i18n } from './i18n';
-import { createPersistOptions, createQueryClient } from './query-client';
-import { createSession } from './session';
+import { createAnalytics } from '@/services/analytics';
+import { createApiClient } from '@/services/api/client';
+import { createFileCache } from '@/services/file-cache';
+import { i18n } from '@/services/i18n';
+import { createPersistOptions, createQueryClient } from '@/services/query-client';
+import { createSession } from '@/state/session';
 
 /** Adds the platform-independent services to those that the entry point passes in. */
 export function createAppServices(platformServices) {

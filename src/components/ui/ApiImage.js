@@ -26,7 +26,6 @@ export function ApiImage({ url, label, style, ...props }) {
       accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit="cover"
-      draggable={false}
       transition={150}
       style={style}
       {...props}

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-
-import { Button } from './Button';
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 /** `action` holds the props of a Button. `illustration` replaces the icon. */
 export function EmptyState({

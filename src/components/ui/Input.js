@@ -110,8 +110,6 @@ const styles = StyleSheet.create({
     color: COLORS.text,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 104, paddingTop: 14, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end', marginRight: SPACING.md, marginBottom: SPACING.sm },

@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { FormInput } from '@/components/ui/FormInput';
 import { getErrorMessage } from '@/services/api/errors';
 import { normalizeText } from '@/utils/text';
 import { validateLength } from '@/utils/validation';
 
-import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { FormInput } from './FormInput';
 
 /** Stays open with the typed text and the error when `onSubmit` rejects. */
 export function PromptDialog({

@@ -1,11 +1,10 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBannerHeight } from '@/components/feedback/OfflineBanner';
+import { BottomFade } from '@/components/ui/BottomFade';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useBottomInset, useTabBarInset } from '@/hooks/useInsets';
-
-import { BottomFade } from './BottomFade';
-import { useBannerHeight } from './OfflineBanner';
 
 /**
  * Handles the safe areas and the keyboard. Scrollable content gets the gutter; other content fills

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
-import { useAccountQuery } from '@/queries/account';
+import { useSession } from '@/hooks/useSession';
 import limits from '@/services/api/limits.json';
 
-import { useSession } from './useSession';
+import { useAccountQuery } from './account';
 
 /** Derives Pro from the expiry date, so that a cached account stays right when a refresh fails. */
 export function getEntitlement(user) {

@@ -1,9 +1,8 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-
-import { Text } from './Text';
 
 export function Dialog({ title, message, onDismiss, children }) {
   const { top, bottom } = useSafeAreaInsets();

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
-
-import { Button } from './Button';
 
 export function LegalLinks() {
   const { t } = useTranslation('settings');

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTour } from '@/hooks/useTour';
 import { useAccountQuery, useUpdateAccountMutation } from '@/queries/account';
-
-import { useIsOnline } from './useIsOnline';
-import { useTour } from './useTour';
 
 /** Copies the device's preferences to the account, whose locale selects the language of pushes and mail. */
 export function usePreferenceSync() {

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 export const TONE_ICONS = {
   primary: 'information-circle',

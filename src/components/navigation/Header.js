@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
-
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 export function Header({ title, backIcon = 'chevron-back', backLabel, onBack, right }) {
   const { t } = useTranslation();

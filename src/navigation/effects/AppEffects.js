@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useDeviceLanguageSync } from '@/hooks/useDeviceLanguageSync';
-import { useDraftPhotoLifecycle } from '@/hooks/useDraftPhotoLifecycle';
-import { usePreferenceSync } from '@/hooks/usePreferenceSync';
 import { useSession } from '@/hooks/useSession';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
 import { useEntitlementRefresh } from '@/queries/subscription';
 
-import { navigationRef } from './navigation-ref';
+import { navigationRef } from '../navigation-ref';
+import { useDeviceLanguageSync } from './useDeviceLanguageSync';
+import { useDraftPhotoLifecycle } from './useDraftPhotoLifecycle';
+import { usePreferenceSync } from './usePreferenceSync';
 
 /** Runs the work that belongs to no screen. Mount it once the navigator is ready. */
 export function AppEffects() {

@@ -3,10 +3,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActionSheetIOS, Platform, StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { COLORS, FONTS, RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
-
-import { useBottomInset } from './useInsets';
+import { useBottomInset } from '@/hooks/useInsets';
 
 const findIndexes = (actions, flagName) =>
   actions.flatMap((action, index) => (action[flagName] ? [index] : []));

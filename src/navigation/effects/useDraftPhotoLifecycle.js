@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { navigationRef } from '@/navigation/navigation-ref';
 import { setDraftPhoto, useDraft } from '@/state/draft';
+
+import { navigationRef } from '../navigation-ref';
 
 /** Deletes a photo when it leaves the draft, and recovers one that Android interrupted. */
 export function useDraftPhotoLifecycle() {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { BottomFade } from '@/components/BottomFade';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { BottomFade } from '@/components/ui/BottomFade';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SIZES, SPACING, SPRING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useInsets';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';

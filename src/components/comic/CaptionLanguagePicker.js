@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { OfflineBannerLayout } from '@/components/feedback/OfflineBanner';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Input } from '@/components/ui/Input';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { RADII, SPACING } from '@/constants/theme';
 import { useCaptionLanguagesQuery } from '@/queries/catalog';
 import { searchLanguages } from '@/utils/caption-languages';
-
-import { EmptyState } from './EmptyState';
-import { Header } from './Header';
-import { Input } from './Input';
-import { OfflineBannerLayout } from './OfflineBanner';
-import { QueryFallback } from './QueryFallback';
-import { RadioIndicator } from './RadioIndicator';
-import { Screen } from './Screen';
-import { SettingsGroup, SettingsRow } from './SettingsRow';
-import { Skeleton } from './Skeleton';
 
 function LanguageList({ searchText, selectedCode, onSelect }) {
   const { t } = useTranslation('create');
