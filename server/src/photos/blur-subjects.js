@@ -21,21 +21,33 @@ async function createOverlay(bitmap, { box, isBlurred }) {
   return { input: data, raw: { width, height, channels: info.channels }, left, top };
 }
 
-/** Where two regions overlap, the smaller one is on top, except that a kept face always is. */
-function listLayers(subjects, removedSubjects) {
-  const [faces, bodies] = partition(subjects, ({ boxType }) => boxType === 'face');
-  const createSharpLayer = ({ boundingBox }) => ({ box: boundingBox, isBlurred: false });
-  const layers = [
-    ...removedSubjects.map((subject) => ({ box: getCoreBox(subject), isBlurred: true })),
-    ...bodies.map(createSharpLayer),
+const createBlurredLayer = (box) => ({ box, isBlurred: true });
+const createSharpLayer = (box) => ({ box, isBlurred: false });
+const listBoxes = (subjects) => subjects.map(({ boundingBox }) => boundingBox);
+
+/**
+ * Lists the regions from bottom to top. Heads and bodies lie in order of size, the smallest on top;
+ * then come kept faces, and removed faces last. Every box is the detector's, so no box that a user
+ * draws can uncover anyone.
+ */
+function listLayers({ keptDetections, removedDetections }) {
+  const [keptFaces, keptBodies] = partition(keptDetections, ({ isFace }) => isFace);
+  const removedFaces = removedDetections.filter(({ isFace }) => isFace);
+  const headsAndBodies = [
+    ...listBoxes(keptBodies).map(createSharpLayer),
+    ...removedDetections.map(getCoreBox).map(createBlurredLayer),
   ];
-  return [...sortBy(layers, [({ box }) => -getArea(box)]), ...faces.map(createSharpLayer)];
+  return [
+    ...sortBy(headsAndBodies, [({ box }) => -getArea(box)]),
+    ...listBoxes(keptFaces).map(createSharpLayer),
+    ...listBoxes(removedFaces).map(createBlurredLayer),
+  ];
 }
 
-export async function blurRemovedSubjects(bitmap, { subjects, removedSubjects }) {
-  if (removedSubjects.length === 0) return bitmap;
+export async function blurRemovedSubjects(bitmap, detections) {
+  if (detections.removedDetections.length === 0) return bitmap;
   const overlays = await Promise.all(
-    listLayers(subjects, removedSubjects).map((layer) => createOverlay(bitmap, layer)),
+    listLayers(detections).map((layer) => createOverlay(bitmap, layer)),
   );
   return renderBitmap(openBitmap(bitmap).composite(overlays).removeAlpha());
 }

@@ -1,16 +1,16 @@
+import { isEqual, maxBy, without } from 'es-toolkit';
 import { z } from 'zod';
-import { API_SCHEMAS } from '../http/api-contract.js';
+import { API_SCHEMAS, PHOTO_LIMITS } from '../http/api-contract.js';
 import { ApiError } from '../http/api-error.js';
 import { parseJson } from '../infrastructure/parse-json.js';
-import {
-  containsPoint,
-  getCenter,
-  getIntersectionOverUnion,
-  sortLeftToRight,
-} from './box-geometry.js';
+import { getIntersectionOverUnion, sortLeftToRight } from './box-geometry.js';
 import { assertAnySubject, assertSubjectLimit } from './photo-errors.js';
+import { getCoreBox, getCropBox } from './subject-regions.js';
 
-const MIN_MATCH_IOU = 0.7;
+// Low enough for a draft whose boxes came from an earlier release's detector.
+const MIN_MATCH_IOU = 0.5;
+// Switching a subject's kind repeats its box, whereas a box added over it only comes close.
+const MIN_SWITCHED_KIND_IOU = 0.98;
 // Allows for a client's rounding of x + width and y + height.
 const MAX_EDGE = 1.001;
 
@@ -22,52 +22,81 @@ const boxSchema = z
     ({ x, y, width, height }) => x + width <= MAX_EDGE && y + height <= MAX_EDGE,
     'The box extends beyond the photo',
   );
+// Not strict, so that a client can send a response's subjects back with their other fields.
 const correctionsSchema = z.array(
-  z.strictObject({
+  z.object({
     kind: z.enum(API_SCHEMAS.Subject.properties.kind.enum),
     boundingBox: boxSchema,
+    detectedBox: boxSchema.nullish(),
   }),
   'Expected a JSON array of subjects',
 );
 
+function throwInvalidCorrection(path, message) {
+  throw new ApiError(400, 'invalid_request', `${['subjects', ...path].join('/')}: ${message}`);
+}
+
+function isDuplicate(first, second) {
+  const iou = getIntersectionOverUnion(first.boundingBox, second.boundingBox);
+  return first.kind === second.kind && iou > PHOTO_LIMITS.maxSubjectOverlap;
+}
+
+// Merging duplicates instead would shift the names that the client sends by position.
+function assertNoDuplicate(subjects) {
+  for (const [index, subject] of subjects.entries()) {
+    const earlierIndex = subjects.slice(0, index).findIndex((other) => isDuplicate(other, subject));
+    if (earlierIndex === -1) continue;
+    throwInvalidCorrection([index], `Repeats the kind and position of subjects/${earlierIndex}`);
+  }
+}
+
 /** Validates the `subjects` field of an upload and returns its subjects, left to right. */
 export function parseCorrections(subjectsJson) {
   const { data: subjects, error } = correctionsSchema.safeParse(parseJson(subjectsJson));
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new ApiError(400, 'invalid_request', `${['subjects', ...path].join('/')}: ${message}`);
-  }
+  if (error) throwInvalidCorrection(error.issues[0].path, error.issues[0].message);
   assertAnySubject(subjects);
   assertSubjectLimit(subjects);
+  assertNoDuplicate(subjects);
   return sortLeftToRight(subjects);
 }
 
-function isSameSubject(first, second) {
-  return getIntersectionOverUnion(first.boundingBox, second.boundingBox) > MIN_MATCH_IOU;
-}
-
-// A user may remove a subject and tap it again, for example a dog that was detected as a person.
-function isAddedAgain(detectedSubject, subject) {
-  return (
-    subject.boxType === 'manual' &&
-    containsPoint(detectedSubject.boundingBox, getCenter(subject.boundingBox))
+/** Returns the detected subject that `correction` keeps, or undefined for an added subject. */
+function findDetectedSubject(detectedSubjects, { kind, boundingBox, detectedBox }) {
+  if (detectedBox === null) return undefined;
+  const getIou = (detected) =>
+    getIntersectionOverUnion(detected.boundingBox, detectedBox ?? boundingBox);
+  const getMinIou = (detected) =>
+    detectedBox || detected.kind === kind ? MIN_MATCH_IOU : MIN_SWITCHED_KIND_IOU;
+  return maxBy(
+    detectedSubjects.filter((detected) => getIou(detected) >= getMinIou(detected)),
+    getIou,
   );
 }
 
-function getBoxType(detectedSubject) {
-  if (!detectedSubject) return 'manual';
-  return detectedSubject.isFace ? 'face' : 'body';
+function createSubject({ kind, boundingBox, detectedBox }, match, detectedSubjects) {
+  const isFramedByUser = detectedBox !== undefined && !isEqual(detectedBox, boundingBox);
+  const isFace = !isFramedByUser && Boolean(match?.isFace);
+  // The neighbors are the detected ones, so that one correction never changes another's crop.
+  const cropBox = isFramedByUser
+    ? boundingBox
+    : getCropBox({ boundingBox, isFace, isApproximate: !match }, without(detectedSubjects, match));
+  const headBox = match?.isFace ? getCoreBox(match) : null;
+  return { kind, boundingBox, isFace, headBox, cropBox };
 }
 
-/** Returns the user's subjects and the detected ones that they omit, each with a `boxType`. */
-export function applyCorrections(detectedSubjects, corrections) {
-  const addBoxType = ({ kind, boundingBox }) => {
-    const match = detectedSubjects.find((detected) => isSameSubject(detected, { boundingBox }));
-    return { kind, boundingBox, boxType: getBoxType(match) };
+/**
+ * Returns the photo's final `subjects`, each with its `cropBox`, and divides the detected subjects
+ * into `keptDetections` and `removedDetections`. openapi.yaml states the rules at SubjectCorrection.
+ */
+export function applyCorrections(detectedSubjects, corrections = detectedSubjects) {
+  const matches = corrections.map((correction) =>
+    findDetectedSubject(detectedSubjects, correction),
+  );
+  return {
+    subjects: corrections.map((correction, index) =>
+      createSubject(correction, matches[index], detectedSubjects),
+    ),
+    keptDetections: detectedSubjects.filter((detected) => matches.includes(detected)),
+    removedDetections: without(detectedSubjects, ...matches),
   };
-  const subjects = corrections.map(addBoxType);
-  const isKept = (detected) =>
-    subjects.some((subject) => isSameSubject(detected, subject) || isAddedAgain(detected, subject));
-  const removedSubjects = detectedSubjects.filter((detected) => !isKept(detected)).map(addBoxType);
-  return { subjects, removedSubjects };
 }

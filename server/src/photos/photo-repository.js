@@ -1,43 +1,41 @@
-function markUsed(database, conditions) {
-  return database('photos')
-    .where(conditions)
-    .update({ lastUsedAt: database.fn.now() }, '*')
-    .then(([photo]) => photo);
-}
+export const RETENTION_DAYS = 30;
 
 export function findPhoto(database, { userId, photoId }) {
   return database('photos').where({ userId, id: photoId }).first();
 }
 
 /** Restarts the photo's retention period. Resolves to undefined when the photo does not exist. */
-export function markPhotoUsed(database, { userId, photoId }) {
-  return markUsed(database, { userId, id: photoId });
-}
-
-export function markPhotoUsedByHash(database, { userId, contentHash }) {
-  return markUsed(database, { userId, contentHash });
+export async function markPhotoUsedByHash(database, { userId, contentHash }) {
+  const [photo] = await database('photos')
+    .where({ userId, contentHash })
+    .update({ lastUsedAt: database.fn.now() }, '*');
+  return photo;
 }
 
 /** Resolves to the new row, or to the user's existing row with the same `contentHash`. */
 export async function upsertPhoto(database, photo) {
   const [storedPhoto] = await database('photos')
-    .insert({ ...photo, subjects: JSON.stringify(photo.subjects) }, '*')
+    .insert(photo, '*')
     .onConflict(['userId', 'contentHash'])
     .merge({ lastUsedAt: database.fn.now() });
   return storedPhoto;
 }
 
+export async function deletePhotoRow(database, photoId) {
+  await database('photos').where({ id: photoId }).delete();
+}
+
 /**
- * Deletes up to `limit` photos that were last used over `retentionDays` ago and that no render
- * needs. A photo that a concurrent transaction is marking as used is locked, and so skipped.
+ * Deletes up to `limit` photos whose retention period has ended and that no render needs.
+ * A photo that a concurrent transaction is marking as used is locked, and so skipped.
  */
-export function deleteExpiredPhotos(database, { retentionDays, limit }) {
+export function deleteExpiredPhotos(database, { limit }) {
   const activeComics = database('comics')
     .whereRaw('comics.photo_id = photos.id')
-    .where((query) => query.whereIn('status', ['queued', 'rendering']).orWhere('isRedoing', true));
+    .whereIn('status', ['queued', 'rendering']);
   const expiredIds = database('photos')
     .select('id')
-    .whereRaw('last_used_at < now() - make_interval(days => ?)', [retentionDays])
+    .whereRaw('last_used_at < now() - make_interval(days => ?)', [RETENTION_DAYS])
     .whereNotExists(activeComics)
     .limit(limit)
     .forUpdate()

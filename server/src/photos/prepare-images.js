@@ -1,9 +1,7 @@
-import { without } from 'es-toolkit';
 import { PHOTO_LIMITS } from '../http/api-contract.js';
 import { decodeImage, limitLongSide, openBitmap } from './bitmap.js';
 import { blurRemovedSubjects } from './blur-subjects.js';
 import { convertToPixelRegion } from './box-geometry.js';
-import { getCropBox } from './subject-regions.js';
 
 const REFERENCE_LONG_SIDE = 1024;
 const CROP_LONG_SIDE = 512;
@@ -21,18 +19,15 @@ function createCrop(bitmap, cropBox) {
 }
 
 /**
- * Returns JPEGs without metadata: the photo, a smaller `reference` for the models, and a crop of
- * each subject. `removedSubjects` are blurred in all of them.
+ * Takes the result of `applyCorrections`. Returns JPEGs without metadata: the whole photo as the
+ * models' `reference`, and a crop of each subject. Removed subjects are blurred in all of them.
  */
-export async function prepareImages(imageBuffer, { subjects, removedSubjects }) {
+export async function prepareImages(imageBuffer, { subjects, ...detections }) {
   const decoded = await decodeImage(imageBuffer, PHOTO_LIMITS.maxStoredLongSide);
-  const bitmap = await blurRemovedSubjects(decoded, { subjects, removedSubjects });
-  const [photo, reference, ...crops] = await Promise.all([
-    encodeJpeg(openBitmap(bitmap)),
+  const bitmap = await blurRemovedSubjects(decoded, detections);
+  const [reference, ...crops] = await Promise.all([
     encodeJpeg(limitLongSide(openBitmap(bitmap), REFERENCE_LONG_SIDE)),
-    ...subjects.map((subject) =>
-      createCrop(bitmap, getCropBox(subject, without(subjects, subject))),
-    ),
+    ...subjects.map(({ cropBox }) => createCrop(bitmap, cropBox)),
   ]);
-  return { width: bitmap.info.width, height: bitmap.info.height, photo, reference, crops };
+  return { width: bitmap.info.width, height: bitmap.info.height, reference, crops };
 }

@@ -1,8 +1,13 @@
+import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { ApiError } from '../http/api-error.js';
-import { parseCorrections } from './corrections.js';
+import { roundBox } from './box-geometry.js';
+import { applyCorrections, parseCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
 import { assertAnySubject } from './photo-errors.js';
+import { deleteSubject, readSubjectImage, renameSubject } from './saved-subjects.js';
+import { getCoreBox } from './subject-regions.js';
+import { listSavedSubjects } from './subject-repository.js';
 import { uploadPhoto } from './upload-photo.js';
 
 // The validator accepts a text part where the contract declares a file.
@@ -12,12 +17,31 @@ function getImageBuffer({ files = [] }) {
   return file.buffer;
 }
 
-function serializeSubjects(subjects) {
-  return {
-    subjectCount: subjects.length,
-    subjects: subjects.map(({ kind, boundingBox }) => ({ kind, boundingBox })),
-  };
+function serializeDetection(detectedSubjects) {
+  const subjects = applyCorrections(detectedSubjects).subjects.map((subject) => ({
+    ...pick(subject, ['kind', 'boundingBox', 'isFace']),
+    cropBox: roundBox(subject.cropBox),
+    blurBox: roundBox(getCoreBox(subject)),
+  }));
+  return { subjectCount: subjects.length, subjects };
 }
+
+function serializePhoto(photo) {
+  const subjects = photo.subjects.map(({ id, kind, box, isFace }) => ({
+    id,
+    kind,
+    boundingBox: box,
+    isFace,
+  }));
+  return { id: photo.id, subjectCount: subjects.length, subjects };
+}
+
+function serializeSavedSubject({ id, photoId, kind, name, expiresAt }) {
+  const imageUrl = `/subjects/${id}/image`;
+  return { id, photoId, kind, name, imageUrl, expiresAt: expiresAt.toISOString() };
+}
+
+const getSubjectReference = ({ userId, params }) => ({ userId, subjectId: params.id });
 
 export function createPhotosRouter(context) {
   const router = Router();
@@ -25,7 +49,7 @@ export function createPhotosRouter(context) {
   router.post('/photos/detect', async (request, response) => {
     const subjects = await detectPhotoSubjects(context, getImageBuffer(request));
     assertAnySubject(subjects);
-    response.json(serializeSubjects(subjects));
+    response.json(serializeDetection(subjects));
   });
 
   router.post('/photos', async (request, response) => {
@@ -35,7 +59,33 @@ export function createPhotosRouter(context) {
       imageBuffer: getImageBuffer(request),
       corrections: subjectsJson === undefined ? undefined : parseCorrections(subjectsJson),
     });
-    response.status(201).json({ id: photo.id, ...serializeSubjects(photo.subjects) });
+    response.status(201).json(serializePhoto(photo));
+  });
+
+  // Names and faces would outlive a sign-out in the system's HTTP cache.
+  router.use('/subjects', (request, response, next) => {
+    response.set('Cache-Control', 'private, no-store');
+    next();
+  });
+
+  router.get('/subjects', async ({ userId }, response) => {
+    const subjects = await listSavedSubjects(context.database, userId);
+    response.json({ subjects: subjects.map(serializeSavedSubject) });
+  });
+
+  router.patch('/subjects/:id', async (request, response) => {
+    const subject = await renameSubject(context, getSubjectReference(request), request.body.name);
+    response.json(serializeSavedSubject(subject));
+  });
+
+  router.delete('/subjects/:id', async (request, response) => {
+    await deleteSubject(context, getSubjectReference(request));
+    response.status(204).end();
+  });
+
+  router.get('/subjects/:id/image', async (request, response) => {
+    const image = await readSubjectImage(context, getSubjectReference(request));
+    response.type('jpeg').send(image);
   });
 
   return router;

@@ -2,26 +2,46 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { getPhotoPrefix } from '../infrastructure/storage.js';
-import { getCropKey, getPhotoKey, getReferenceKey } from './photo-keys.js';
+import { getCropKey, getReferenceKey } from './photo-files.js';
 import { findPhoto, removeCleanupJob, upsertPhoto } from './photo-repository.js';
+import { insertSubjects, listPhotoSubjects } from './subject-repository.js';
 
 const CLEANUP_DELAY_SECONDS = 15 * 60;
 const FOREIGN_KEY_VIOLATION = '23503';
 
+const getCleanupJobKey = (photo) => `photo_cleanup:${photo.id}`;
+
+function createSubjectRows({ userId, id: photoId }, subjects) {
+  return subjects.map(({ kind, boundingBox, isFace, headBox, noun, description }, index) => ({
+    userId,
+    photoId,
+    index,
+    kind,
+    box: boundingBox,
+    isFace,
+    headBox,
+    noun,
+    description,
+    cropKey: getCropKey({ userId, photoId }, index),
+  }));
+}
+
 // Sequential, so that no write is still in flight when a failure starts the cleanup.
-async function writeFiles(storage, photo, images) {
-  await storage.writeFile(getPhotoKey(photo), images.photo);
-  await storage.writeFile(getReferenceKey(photo), images.reference);
-  for (const [index, crop] of images.crops.entries()) {
-    await storage.writeFile(getCropKey(photo, index), crop);
+async function writeFiles(storage, subjectRows, images) {
+  await storage.writeFile(getReferenceKey(subjectRows[0]), images.reference);
+  for (const { cropKey, index } of subjectRows) {
+    await storage.writeFile(cropKey, images.crops[index]);
   }
 }
 
-function commitPhoto(database, photo, cleanupJobKey) {
+function commitRows(database, photo, subjectRows) {
   return database.transaction(async (transaction) => {
-    const storedPhoto = await upsertPhoto(transaction, photo);
-    if (storedPhoto.id === photo.id) await removeCleanupJob(transaction, cleanupJobKey);
-    return storedPhoto;
+    const { id, userId } = await upsertPhoto(transaction, photo);
+    if (id === photo.id) {
+      await insertSubjects(transaction, subjectRows);
+      await removeCleanupJob(transaction, getCleanupJobKey(photo));
+    }
+    return { id, subjects: await listPhotoSubjects(transaction, { userId, photoId: id }) };
   });
 }
 
@@ -36,22 +56,23 @@ async function deleteOrphanedFiles({ database, storage, logger }, photo) {
 }
 
 /**
- * Writes the files, then the row. A delayed job deletes the files unless the row's transaction
- * removes that job, so not even a crash orphans them. When a concurrent retry stored the same
- * content first, resolves to that photo.
+ * Writes the files, then the rows. A delayed job deletes the files unless the rows' transaction
+ * removes that job, so not even a crash orphans them. The `id` of an existing photo replaces its
+ * files and keeps its rows. Resolves to { id, subjects }, which are those of a concurrent retry if
+ * that stored the same content first.
  */
-export async function storePhoto(context, { images, ...fields }) {
-  const photo = { ...fields, id: randomUUID(), width: images.width, height: images.height };
-  const cleanupJobKey = `photo_cleanup:${photo.id}`;
+export async function storePhoto(context, { id = randomUUID(), subjects, images, ...fields }) {
+  const photo = { ...fields, id, width: images.width, height: images.height };
+  const subjectRows = createSubjectRows(photo, subjects);
   await enqueueJob(context.database, {
     task: 'delete_files',
     payload: { prefix: getPhotoPrefix(photo) },
     delaySeconds: CLEANUP_DELAY_SECONDS,
-    jobKey: cleanupJobKey,
+    jobKey: getCleanupJobKey(photo),
   });
   try {
-    await writeFiles(context.storage, photo, images);
-    return await commitPhoto(context.database, photo, cleanupJobKey);
+    await writeFiles(context.storage, subjectRows, images);
+    return await commitRows(context.database, photo, subjectRows);
   } catch (error) {
     if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
     throw new ApiError(401, 'unauthenticated', 'The account was deleted during the upload.');

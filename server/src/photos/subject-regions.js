@@ -8,23 +8,20 @@ import {
   getIntersectionArea,
 } from './box-geometry.js';
 
-const NO_MARGINS = { horizontal: 0, top: 0, bottom: 0 };
-
-// By box type. A face box ends at the hairline and the cheeks; a manual box is only approximate.
-const CORE_MARGINS = {
-  face: { horizontal: 0.2, top: 0.35, bottom: 0.1 },
-  body: NO_MARGINS,
-  manual: NO_MARGINS,
-};
-const CROP_MARGINS = {
-  face: { horizontal: 1, top: 0.6, bottom: 1.2 },
-  body: { horizontal: 0.08, top: 0.08, bottom: 0.08 },
-  manual: { horizontal: 0.3, top: 0.25, bottom: 0.5 },
-};
+// A face box ends at the brow, the cheeks and the chin.
+const HEAD_MARGINS = { horizontal: 0.2, top: 0.55, bottom: 0.1 };
+const FACE_CROP_MARGINS = { horizontal: 0.9, top: 0.85, bottom: 1.25 };
+const BODY_CROP_MARGINS = { horizontal: 0.08, top: 0.08, bottom: 0.08 };
+const APPROXIMATE_CROP_MARGINS = { horizontal: 0.3, top: 0.25, bottom: 0.5 };
 
 /** Returns the region that identifies a subject: the whole head, or else the subject's own box. */
-export function getCoreBox({ boundingBox, boxType }) {
-  return expandBox(boundingBox, CORE_MARGINS[boxType]);
+export function getCoreBox({ boundingBox, isFace }) {
+  return isFace ? expandBox(boundingBox, HEAD_MARGINS) : boundingBox;
+}
+
+function getCropMargins({ isFace, isApproximate }) {
+  if (isApproximate) return APPROXIMATE_CROP_MARGINS;
+  return isFace ? FACE_CROP_MARGINS : BODY_CROP_MARGINS;
 }
 
 /** Lists the ways to move one edge of `cropBox` past the neighbor, stopping at `coreBox`. */
@@ -56,6 +53,6 @@ export function getCropBox(subject, neighbors) {
   const coreBox = getCoreBox(subject);
   return neighbors.reduce(
     (cropBox, neighbor) => excludeNeighbor(cropBox, coreBox, getCoreBox(neighbor)),
-    expandBox(subject.boundingBox, CROP_MARGINS[subject.boxType]),
+    expandBox(subject.boundingBox, getCropMargins(subject)),
   );
 }

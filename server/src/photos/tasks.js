@@ -2,16 +2,12 @@ import { enqueueJob } from '../infrastructure/queue.js';
 import { getPhotoPrefix } from '../infrastructure/storage.js';
 import { deleteExpiredPhotos } from './photo-repository.js';
 
-const RETENTION_DAYS = 30;
 const BATCH_SIZE = 200;
 
 // The file deletions commit with the row deletions, so a storage outage only delays them.
 function deleteExpiredBatch(database) {
   return database.transaction(async (transaction) => {
-    const photos = await deleteExpiredPhotos(transaction, {
-      retentionDays: RETENTION_DAYS,
-      limit: BATCH_SIZE,
-    });
+    const photos = await deleteExpiredPhotos(transaction, { limit: BATCH_SIZE });
     for (const photo of photos) {
       const payload = { prefix: getPhotoPrefix(photo) };
       await enqueueJob(transaction, { task: 'delete_files', payload });
@@ -20,8 +16,10 @@ function deleteExpiredBatch(database) {
   });
 }
 
-export function createPhotoTasks({ database }) {
+export function createPhotoTasks({ database, storage }) {
   return {
+    // Migration 008 queues one for each photo that was stored before it.
+    delete_photo_file: ({ key }) => storage.deleteFile(key),
     async delete_expired_photos() {
       let deletedCount;
       do {

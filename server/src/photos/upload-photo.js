@@ -1,57 +1,70 @@
 import { subtle } from 'node:crypto';
-import { once } from 'node:events';
 import { ApiError } from '../http/api-error.js';
-import { createModelDeadline } from '../models/clients/model-deadline.js';
+import { tryCheckInRequest } from '../models/clients/model-deadline.js';
 import { inspectPhoto } from '../models/prompts/inspect-photo.js';
 import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
-import { assertAnySubject, throwServerBusyError } from './photo-errors.js';
+import { assertAnySubject } from './photo-errors.js';
+import { hasAllFiles } from './photo-files.js';
 import { markPhotoUsedByHash } from './photo-repository.js';
 import { prepareImages } from './prepare-images.js';
 import { storePhoto } from './store-photo.js';
+import { listPhotoSubjects } from './subject-repository.js';
+
+// Changes with the rules of blurring, so that a retry never returns files made by earlier rules.
+const CORRECTION_RULES_VERSION = 2;
 
 // The asynchronous digest keeps up to 15 MB of hashing off the event loop.
 async function hashContent(imageBuffer, corrections) {
-  const content = Buffer.concat([Buffer.from(JSON.stringify(corrections ?? null)), imageBuffer]);
+  const prefix = JSON.stringify(corrections ? [CORRECTION_RULES_VERSION, corrections] : null);
+  const content = Buffer.concat([Buffer.from(prefix), imageBuffer]);
   return Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
 }
 
-async function describeSubjects(storyModel, { subjects, images, signal }) {
-  const { isSafe, descriptions } = await inspectPhoto(storyModel, {
-    photo: images.reference,
-    subjects: subjects.map(({ kind }, index) => ({ kind, crop: images.crops[index] })),
-    signal,
-  });
-  if (!isSafe) throw new ApiError(422, 'unsafe', "This story can't be drawn");
-  return subjects.map(({ kind, boundingBox }, index) => ({
-    kind,
-    boundingBox,
-    description: descriptions[index],
-  }));
+async function findRepeatedPhoto(database, { userId, contentHash }) {
+  const photo = await markPhotoUsedByHash(database, { userId, contentHash });
+  if (!photo) return undefined;
+  const subjects = await listPhotoSubjects(database, { userId, photoId: photo.id });
+  return subjects.length > 0 ? { id: photo.id, subjects } : undefined;
 }
 
-/** `corrections`, when given, replaces the detected subjects. Resolves to the photo's row. */
-export async function uploadPhoto(context, { userId, imageBuffer, corrections }) {
-  const signal = createModelDeadline();
-  const contentHash = await hashContent(imageBuffer, corrections);
-  const existingPhoto = await markPhotoUsedByHash(context.database, { userId, contentHash });
-  if (existingPhoto) return existingPhoto;
-
-  await context.rateLimiter.consume('photoUploadByUser', userId);
-  const detectedSubjects = await Promise.race([
-    detectPhotoSubjects(context, imageBuffer),
-    once(signal, 'abort').then(throwServerBusyError),
-  ]);
-  const { subjects, removedSubjects } = applyCorrections(
-    detectedSubjects,
-    corrections ?? detectedSubjects,
+/** Adds each subject's noun and description, unless the check is left to the first render. */
+async function describeSubjects(storyModel, subjects, { reference, crops }) {
+  const inspection = await tryCheckInRequest((signal) =>
+    inspectPhoto(storyModel, {
+      photo: reference,
+      subjects: subjects.map(({ kind }, index) => ({ kind, crop: crops[index] })),
+      signal,
+    }),
   );
-  assertAnySubject(subjects);
-  const images = await prepareImages(imageBuffer, { subjects, removedSubjects });
-  const describedSubjects = await describeSubjects(context.storyModel, {
-    subjects,
-    images,
-    signal,
+  if (!inspection) return subjects;
+  if (!inspection.isSafe) throw new ApiError(422, 'unsafe', "This story can't be drawn");
+  return subjects.map((subject, index) => ({ ...subject, ...inspection.subjects[index] }));
+}
+
+async function preparePhoto(context, imageBuffer, corrections) {
+  const selection = applyCorrections(await detectPhotoSubjects(context, imageBuffer), corrections);
+  assertAnySubject(selection.subjects);
+  const images = await prepareImages(imageBuffer, selection);
+  const subjects = await describeSubjects(context.storyModel, selection.subjects, images);
+  return { images, subjects };
+}
+
+/** `corrections`, when given, replaces the detected subjects. Resolves to { id, subjects }. */
+export async function uploadPhoto(context, { userId, imageBuffer, corrections }) {
+  const contentHash = await hashContent(imageBuffer, corrections);
+  const repeatedPhoto = await findRepeatedPhoto(context.database, { userId, contentHash });
+  if (repeatedPhoto && (await hasAllFiles(context.storage, repeatedPhoto.subjects))) {
+    return repeatedPhoto;
+  }
+
+  // Files that are stored again must match the rows, whatever the detector finds now.
+  const storedSubjects = repeatedPhoto?.subjects.map(({ kind, box }) => ({
+    kind,
+    boundingBox: box,
+  }));
+  return context.rateLimiter.runWithinLimit('photoUploadByUser', userId, async () => {
+    const photo = await preparePhoto(context, imageBuffer, corrections ?? storedSubjects);
+    return storePhoto(context, { ...photo, id: repeatedPhoto?.id, userId, contentHash });
   });
-  return storePhoto(context, { userId, contentHash, subjects: describedSubjects, images });
 }

@@ -1,0 +1,30 @@
+import { ApiError } from '../http/api-error.js';
+import { deleteSubjectPhoto } from './photo-files.js';
+import { findSubject, updateSubject } from './subject-repository.js';
+
+/** Another user's subject gives the same error as a missing one. */
+async function getOwnedSubject(database, { userId, subjectId }) {
+  const subject = await findSubject(database, { userId, subjectId });
+  if (!subject) throw new ApiError(404, 'not_found', `Subject ${subjectId} does not exist.`);
+  return subject;
+}
+
+/** Only the owner sees the name until a comic uses it, and creating that comic checks it. */
+export async function renameSubject({ database }, subjectReference, name) {
+  const subject = await getOwnedSubject(database, subjectReference);
+  await updateSubject(database, subject.id, { name });
+  return { ...subject, name };
+}
+
+/** Deletes the photo too, since it shows the subject, and with it that photo's other subjects. */
+export async function deleteSubject(context, subjectReference) {
+  await deleteSubjectPhoto(context, await getOwnedSubject(context.database, subjectReference));
+}
+
+export async function readSubjectImage({ database, storage }, subjectReference) {
+  const { id, cropKey } = await getOwnedSubject(database, subjectReference);
+  if (!(await storage.hasFile(cropKey))) {
+    throw new ApiError(404, 'not_found', `The image of subject ${id} is no longer stored.`);
+  }
+  return storage.readFile(cropKey);
+}

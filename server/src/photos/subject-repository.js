@@ -1,0 +1,86 @@
+import { RETENTION_DAYS } from './photo-repository.js';
+
+function selectWithExpiry(database, userId) {
+  return database('subjects')
+    .join('photos', 'photos.id', 'subjects.photoId')
+    .where('subjects.userId', userId)
+    .select(
+      'subjects.*',
+      database.raw('photos.last_used_at + make_interval(days => ?) as expires_at', RETENTION_DAYS),
+    );
+}
+
+export function findSubject(database, { userId, subjectId }) {
+  return selectWithExpiry(database, userId).where('subjects.id', subjectId).first();
+}
+
+/** Resolves to the rows in the order of `subjectIds`, or to undefined if one does not exist. */
+export async function findSubjects(database, subjectIds) {
+  const rows = await database('subjects').whereIn('id', subjectIds);
+  // PostgreSQL accepts a UUID in either letter case, and returns it in lower case.
+  const subjects = subjectIds.map((id) => rows.find((row) => row.id === id?.toLowerCase()));
+  return subjects.every(Boolean) ? subjects : undefined;
+}
+
+/** Resolves to the photo's subjects, left to right; to none if `userId` has no such photo. */
+export function listPhotoSubjects(database, { userId, photoId }) {
+  return database('subjects').where({ userId, photoId }).orderBy('index');
+}
+
+/** Resolves to every subject of the photos that a comic has used, last used first. */
+export function listSavedSubjects(database, userId) {
+  const usedPhotoIds = database('subjects')
+    .select('photoId')
+    .where({ userId })
+    .whereNotNull('lastUsedAt');
+  return selectWithExpiry(database, userId)
+    .whereIn('subjects.photoId', usedPhotoIds)
+    .orderByRaw('subjects.last_used_at desc nulls last, photos.uploaded_at desc, subjects.index');
+}
+
+/** Keeps the rows that the photo already has. */
+export async function insertSubjects(database, subjects) {
+  await database('subjects').insert(subjects).onConflict(['photoId', 'index']).ignore();
+}
+
+export async function updateSubject(database, subjectId, fields) {
+  await database('subjects').where({ id: subjectId }).update(fields);
+}
+
+/** Stores the story model's [{ noun, description }] for the photo's subjects, all or none. */
+export function saveDescriptions(database, photoId, descriptions) {
+  return database.transaction(async (transaction) => {
+    await transaction('photos').where({ id: photoId }).forUpdate();
+    for (const [index, { noun, description }] of descriptions.entries()) {
+      await transaction('subjects')
+        .where({ photoId, index, description: null })
+        .update({ noun, description });
+    }
+  });
+}
+
+/**
+ * Restarts the retention period of the subjects' photos, and remembers each non-empty name of
+ * `names`. Resolves to the rows in the order of `subjectIds`, or to undefined, with nothing
+ * changed, if one is not a subject of `userId`.
+ */
+export function markSubjectsUsed(database, { userId, subjectIds, names = [] }) {
+  return database.transaction(async (transaction) => {
+    // Photos are locked first and in one order, as a deletion does, so that no two calls deadlock.
+    const photoIds = await transaction('photos')
+      .where({ userId })
+      .whereIn('id', transaction('subjects').select('photoId').whereIn('id', subjectIds))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .pluck('id');
+    const subjects = await findSubjects(transaction, subjectIds);
+    if (!subjects?.every((subject) => subject.userId === userId)) return undefined;
+
+    const lastUsedAt = transaction.fn.now();
+    await transaction('photos').whereIn('id', photoIds).update({ lastUsedAt });
+    for (const [index, { id }] of subjects.entries()) {
+      await updateSubject(transaction, id, { lastUsedAt, name: names[index] || undefined });
+    }
+    return findSubjects(transaction, subjectIds);
+  });
+}
