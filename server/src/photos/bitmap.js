@@ -1,10 +1,6 @@
 import sharp from 'sharp';
 import { throwCorruptImageError } from './photo-errors.js';
 
-// libvips's operation cache keeps a progressive JPEG's decoder alive without counting its memory:
-// about 150 MB for each large upload, up to 100 of them. The setting is process-wide.
-sharp.cache(false);
-
 // A bitmap is sharp's raw output, { data, info }. It carries no metadata.
 
 export function openBitmap({ data, info: { width, height, channels } }) {

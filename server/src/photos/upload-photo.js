@@ -29,14 +29,14 @@ async function findRepeatedPhoto(database, { userId, contentHash }) {
 }
 
 /** Adds each subject's noun and description, unless the check is left to the first render. */
-async function describeSubjects(storyModel, subjects, { reference, crops }) {
-  const inspection = await tryCheckInRequest((signal) =>
+async function describeSubjects({ storyModel, logger }, subjects, { reference, crops }) {
+  const runCheck = (signal) =>
     inspectPhoto(storyModel, {
       photo: reference,
       subjects: subjects.map(({ kind }, index) => ({ kind, crop: crops[index] })),
       signal,
-    }),
-  );
+    });
+  const inspection = await tryCheckInRequest(runCheck, logger);
   if (!inspection) return subjects;
   if (!inspection.isSafe) throw new ApiError(422, 'unsafe', "This story can't be drawn");
   return subjects.map((subject, index) => ({ ...subject, ...inspection.subjects[index] }));
@@ -46,7 +46,7 @@ async function preparePhoto(context, imageBuffer, corrections) {
   const selection = applyCorrections(await detectPhotoSubjects(context, imageBuffer), corrections);
   assertAnySubject(selection.subjects);
   const images = await prepareImages(imageBuffer, selection);
-  const subjects = await describeSubjects(context.storyModel, selection.subjects, images);
+  const subjects = await describeSubjects(context, selection.subjects, images);
   return { images, subjects };
 }
 
