@@ -46,3 +46,10 @@ export function deleteExpiredPhotos(database, { limit }) {
 export async function removeCleanupJob(database, jobKey) {
   await database.raw('select graphile_worker.remove_job(?)', [jobKey]);
 }
+
+export async function markPhotoUsed(database, { userId, photoId }) {
+  const [photo] = await database('photos')
+    .where({ userId, id: photoId })
+    .update({ lastUsedAt: database.fn.now() }, '*');
+  return photo && { ...photo, subjects: await database('subjects').where({ photoId }) };
+}
