@@ -22,6 +22,36 @@ const SERVER_LAYERS = [
   'vendors',
 ];
 
+const APP_LAYERS = [
+  'assets',
+  'constants',
+  'locales',
+  'services',
+  'utils',
+  'state',
+  'context',
+  'hooks',
+  'queries',
+  'components/ui',
+  'components/feedback',
+  'components/navigation',
+  'components/comic',
+  'screens',
+  'navigation',
+];
+const SCREEN_LAYERS = [
+  'catalog',
+  'auth',
+  'create',
+  'library',
+  'paywall',
+  'rendering',
+  'settings',
+  'tour',
+  'viewer',
+  'home',
+];
+
 function createLayerZones(rootDirectory, layers) {
   const paths = layers.map((layer) => `${rootDirectory}/${layer}`);
   return paths.slice(0, -1).map((target, index) => ({
@@ -61,6 +91,8 @@ module.exports = defineConfig([
           zones: [
             { target: ['./index.js', './src'], from: ['./dev', './server', './test'] },
             { target: './server/src', from: ['./server/dev'] },
+            ...createLayerZones('./src', APP_LAYERS),
+            ...createLayerZones('./src/screens', SCREEN_LAYERS),
             ...createLayerZones('./server/src', SERVER_LAYERS),
           ],
         },

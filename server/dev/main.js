@@ -21,7 +21,8 @@ await runProcess(async () => {
   const environment = readEnvironment();
   const fakeModels = await startFakeModelServer({
     port: Number(environment.FAKE_MODEL_PORT ?? 0),
-    isIllustrated: true,
+    // The plain painter answers at once, and the story model then does too.
+    isIllustrated: environment.FAKE_PAINTER !== 'plain',
   });
   const configuration = loadConfiguration({
     DATABASE_URL: DEFAULT_DATABASE_URL,
