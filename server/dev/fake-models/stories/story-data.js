@@ -1,26 +1,48 @@
+// storyboards/<id>.yaml stages a story, and lettering/<id>.yaml has its words. README.md describes
+// both. The files are read on first use, because most processes need few of them.
 import { readFileSync } from 'node:fs';
-import { zip } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { parse } from 'yaml';
+import { getCatalogText } from '../../../src/catalog/catalog-text.js';
+import { TEMPLATES } from '../../../src/catalog/templates.js';
 import { APP_LANGUAGES } from '../../../src/http/api-contract.js';
 
-function readYaml(path) {
-  return parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
+export const CANNED_LANGUAGES = [...APP_LANGUAGES, 'ar'];
+export const PLOT_IDS = ['master-plan'];
+export const GAG_IDS = ['snail-race'];
+export const STORY_IDS = [...PLOT_IDS, ...GAG_IDS];
+
+export const readData = memoize((name) =>
+  parse(readFileSync(new URL(`${name}.yaml`, import.meta.url), 'utf8')),
+);
+
+/** Languages without canned lettering get English. */
+export function getCannedLanguage({ code }) {
+  return CANNED_LANGUAGES.includes(code) ? code : 'en';
 }
 
-export const PAGE_STRUCTURE = readYaml('page-structure.yaml');
-export const STORYBOARDS = readYaml('storyboards.yaml');
-export const OWN_STORY_IDS = ['big-idea', 'lucky-key'];
-export const CAPTIONS = Object.fromEntries(
-  APP_LANGUAGES.map((language) => [language, readYaml(`captions/${language}.yaml`)]),
-);
-export const THEMES = readYaml('themes.yaml');
+function getCatalogTemplate(storyId, language) {
+  return APP_LANGUAGES.includes(language) ? getCatalogText(language).templates[storyId] : undefined;
+}
 
-/** Returns the four `settings` and the `props` that suit the words of `text`. */
-export function findTheme(text) {
-  const themes = THEMES.filter(({ words }) => new RegExp(words, 'iu').test(text));
-  const specificThemes = themes.length > 1 ? themes.slice(0, -1) : themes;
-  return {
-    settings: themes[0].settings,
-    props: zip(...specificThemes.map(({ props }) => props)).flat(),
-  };
+export function getTemplateTitle(templateId, language) {
+  return (getCatalogTemplate(templateId, language) ?? readData(`lettering/${templateId}`)).title;
+}
+
+/** The storyboard's panels, each with its `caption`, `lines` and `summary` patterns. */
+export function listPanels(storyId, language) {
+  const rows = readData(`lettering/${storyId}`)[language].trim().split('\n');
+  const { panels } = readData(`storyboards/${storyId}`);
+  // A template's 6-panel page has one panel for each beat of its outline in the catalog.
+  const beatPanels = panels.filter(({ minPanelCount }) => minPanelCount <= 6);
+  const beats = getCatalogTemplate(storyId, language)?.beats ?? [];
+  return panels.map((panel, index) => {
+    const [caption, line, reply, summary] = rows[index].split(' | ');
+    return {
+      ...panel,
+      caption,
+      lines: reply ? [line, reply] : [line],
+      summary: summary ?? beats[beatPanels.indexOf(panel)] ?? caption,
+    };
+  });
 }

@@ -1,0 +1,78 @@
+import { sumBy } from 'es-toolkit';
+import { API_SCHEMAS } from '../../../src/http/api-contract.js';
+import { readData } from './story-data.js';
+import { countCharacters, ellipsizeText, formatPattern } from './text-patterns.js';
+
+function isFitting(balloons, { maxBalloonCount, dialogueLength }) {
+  const length = sumBy(balloons, ({ text }) => countCharacters(text));
+  return balloons.length <= maxBalloonCount && length <= dialogueLength;
+}
+
+function createBalloon(subject, kind, text) {
+  return { speaker: subject?.id ?? 'other', kind: subject?.kind === 'pet' ? 'thought' : kind, text };
+}
+
+function writeBalloons(panel, values, limits) {
+  const [line, reply] = panel.balloons.map((balloon, index) => {
+    const [role, kind = 'speech'] = balloon.split(' ');
+    const text = formatPattern(panel.lines[index], values);
+    return createBalloon(panel.subjectsByRole[role], kind, text);
+  });
+  if (!reply || !isFitting([line, reply], limits)) return [line];
+  // A lone subject has both lines, so the reply becomes a second thought.
+  const isMonologue = reply.speaker === line.speaker && reply.speaker !== 'other';
+  return [line, isMonologue ? { ...reply, kind: 'thought' } : reply];
+}
+
+function writeQuotation({ figures }, text) {
+  const { subject } = figures.find((figure) => figure.subject.kind === 'person') ?? figures[0];
+  return [createBalloon(subject, 'speech', text)];
+}
+
+/** Makes the first speaker call a listener by name: once for each name, and only where it fits. */
+function addListenerName(balloons, { panel, phrases, limits, usedNames }) {
+  const [line] = balloons;
+  const name = panel.figures[1]?.subject.name;
+  const isSpokenBySubject = line.speaker !== 'other' && line.kind !== 'thought';
+  if (!name || usedNames.has(name) || !isSpokenBySubject) return balloons;
+  const text = formatPattern(phrases[`${line.kind}ToListener`], { name, text: line.text });
+  const namedBalloons = balloons.with(0, { ...line, text });
+  if (!isFitting(namedBalloons, limits)) return balloons;
+  usedNames.add(name);
+  return namedBalloons;
+}
+
+/** The captions that carry the user's words and the previous episode. They open the page. */
+function listOpeningCaptions({ previousEpisode, detail, note }, phrases) {
+  return [
+    previousEpisode &&
+      formatPattern(phrases.recap, {
+        text: previousEpisode.summaries.findLast(Boolean) ?? previousEpisode.title,
+      }),
+    detail,
+    note && formatPattern(phrases.retake, { text: note }),
+  ]
+    .filter(Boolean)
+    .map((caption) => ellipsizeText(caption, API_SCHEMAS.CaptionText.maxLength));
+}
+
+/** The { summary, caption, balloons, soundEffect } of each of the cast `panels`. */
+export function writeLettering(panels, { input, language, topic, limits }) {
+  const phrases = readData('phrases')[language];
+  const values = { hero: panels[0].subjectsByRole.hero.name, topic };
+  const openingCaptions = listOpeningCaptions(input, phrases);
+  const usedNames = new Set([values.hero]);
+
+  return panels.map((panel, index) => {
+    const quotation = input.quotations?.[index];
+    const context = { panel, phrases, limits, usedNames };
+    return {
+      summary: formatPattern(panel.summary, values),
+      caption: openingCaptions[index] ?? formatPattern(panel.caption, values),
+      balloons: quotation
+        ? writeQuotation(panel, quotation)
+        : addListenerName(writeBalloons(panel, values, limits), context),
+      soundEffect: panel.sound ? readData('sound-effects')[panel.sound][language] : '',
+    };
+  });
+}
