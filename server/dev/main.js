@@ -30,6 +30,7 @@ await runProcess(async () => {
     STORAGE_DIRECTORY: fileURLToPath(new URL('../storage', import.meta.url)),
     STORY_MODEL_URL: fakeModels.url,
     IMAGE_MODEL_URL: fakeModels.url,
+    DAILY_IMAGE_REQUEST_LIMIT: '100000',
     RATE_LIMIT_MULTIPLIER: '100000',
     LOG_LEVEL: 'warn',
     ...environment,

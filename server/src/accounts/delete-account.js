@@ -2,10 +2,7 @@ import { deleteRowsAndFiles } from '../infrastructure/file-deletion.js';
 import { getUserPrefix } from '../infrastructure/storage.js';
 import { deleteUser } from './user-repository.js';
 
-/**
- * A render writes files under a key-share lock on the user row, so deleting the row waits for a
- * running write and stops later ones. An upload whose user is gone deletes its own files.
- */
+/** An upload or a render that writes a file after this deletion finds its rows gone, and deletes it. */
 export function deleteAccount(context, userId) {
   return deleteRowsAndFiles(context, getUserPrefix(userId), (transaction) =>
     deleteUser(transaction, userId),

@@ -7,6 +7,8 @@ import { StartupError } from './startup-error.js';
 
 const DELETION_CONCURRENCY = 16;
 
+const isMissingFileError = ({ cause }) => cause?.code === 'ENOENT' || cause?.name === 'NoSuchKey';
+
 function createDriver({ directory, ...bucketOptions }) {
   if (directory) return new FSDriver({ location: directory, visibility: 'private' });
   return new S3Driver({
@@ -23,6 +25,8 @@ function createDriver({ directory, ...bucketOptions }) {
 /** Private files in a directory or an S3-compatible bucket. A prefix has no trailing slash. */
 export function createStorage(storageConfiguration) {
   const disk = new Disk(createDriver(storageConfiguration));
+
+  const readFile = async (key) => Buffer.from(await disk.getBytes(key));
 
   async function listKeys(prefix, paginationToken) {
     const page = await disk.listAll(prefix, { recursive: true, paginationToken });
@@ -46,9 +50,11 @@ export function createStorage(storageConfiguration) {
     deleteFile: (key) => disk.delete(key),
     deleteFiles: (prefix) =>
       storageConfiguration.directory ? disk.deleteAll(prefix) : deleteBucketFiles(prefix),
-    async readFile(key) {
-      return Buffer.from(await disk.getBytes(key));
-    },
+    readFile,
+    readFileIfExists: (key) =>
+      readFile(key).catch((error) => {
+        if (!isMissingFileError(error)) throw error;
+      }),
   };
 }
 

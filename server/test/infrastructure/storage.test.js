@@ -28,6 +28,20 @@ function addBucket(bucket, { canDelete }) {
   return createBucketStorage(bucket);
 }
 
+test('readFileIfExists gives undefined for a key that a bucket does not have', async () => {
+  app.get('/empty/a.jpg', (request, response) => {
+    response.status(404).type('xml').send('<Error><Code>NoSuchKey</Code></Error>');
+  });
+
+  expect(await createBucketStorage('empty').readFileIfExists('a.jpg')).toBeUndefined();
+});
+
+test('readFileIfExists rejects when a bucket refuses the request', async () => {
+  app.get('/refusing/a.jpg', (request, response) => response.status(403).end());
+
+  await expect(createBucketStorage('refusing').readFileIfExists('a.jpg')).rejects.toThrow('a.jpg');
+});
+
 test('listKeys reads every page of a bucket', async () => {
   const storage = addBucket('paged', { canDelete: true });
 

@@ -33,6 +33,7 @@ export async function createTestEnvironment({ isMigrated = true } = {}) {
       DATABASE_URL: databaseUrl,
       STORAGE_DIRECTORY: storageDirectory,
       WORKER_HEARTBEAT_TIMEOUT_SECONDS: '3',
+      DAILY_IMAGE_REQUEST_LIMIT: '100000',
       RATE_LIMIT_MULTIPLIER: '100000',
     },
     async listStoredKeys() {
