@@ -5,7 +5,7 @@ import openapiTS, { astToString } from 'openapi-typescript';
 import { parse } from 'yaml';
 
 const OPENAPI_URL = new URL('../server/openapi.yaml', import.meta.url);
-const OUTPUT_DIRECTORY = new URL('../src/services/api', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('../src/services/api/', import.meta.url);
 const HEADER = '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.\n';
 
 function extractLimits(document) {
@@ -19,6 +19,11 @@ function extractLimits(document) {
     subjectName: getLengthRange(schemas.SubjectName),
     title: getLengthRange(schemas.Title),
     captionText: getLengthRange(schemas.CaptionText),
+    balloonText: getLengthRange(schemas.BalloonText),
+    soundEffect: getLengthRange(schemas.SoundEffect),
+    dedication: getLengthRange(schemas.Dedication),
+    balloonKinds: schemas.BalloonKind.enum,
+    maxBalloonCount: schemas.PanelChanges.properties.balloons.maxItems,
     photo: document['x-photo-limits'],
     panelCounts: schemas.PanelCount.enum,
     pageGrids: document['x-page-grids'],

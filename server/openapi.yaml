@@ -14,12 +14,15 @@ security:
 
 x-photo-limits:
   maxBytes: 15728640
-  maxPixels: 64000000
+  # A 64 MP phone camera gives 9248 x 6936 px, which is 64.1 million.
+  maxPixels: 65000000
   # Progressive JPEGs and interlaced PNGs cannot be streamed: decoding takes up to 8 bytes a pixel.
   maxProgressivePixels: 25000000
   minShortSide: 512
   maxStoredLongSide: 2048
   maxSubjectCount: 6
+  # Two subjects of one kind whose boxes have a higher intersection over union are duplicates.
+  maxSubjectOverlap: 0.8
 # artAspectRatio is width / height of a cell, and so of the art and of a lettered panel.
 # A script puts at most maxBalloonCount balloons and dialogueLength Latin characters in a panel.
 x-page-grids:
@@ -398,6 +401,7 @@ paths:
     post:
       operationId: uploadPhoto
       summary: Checks and stores a photo. A repeated upload returns the same photo.
+      description: When the story model is slow, the first render checks the photo.
       requestBody:
         required: true
         content:
@@ -411,7 +415,65 @@ paths:
               schema: { $ref: '#/components/schemas/Photo' }
         default:
           $ref: '#/components/responses/Error'
-          description: The errors of /photos/detect; 422 unsafe; 503 model_unavailable.
+          description: The errors of /photos/detect; 400 invalid_request for duplicate subjects; 422 unsafe.
+  /subjects:
+    get:
+      operationId: listSubjects
+      summary: Lists the people and pets of earlier comics, last used first.
+      responses:
+        '200':
+          description: The subjects.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedSubjectList' }
+        default:
+          $ref: '#/components/responses/Error'
+  /subjects/{id}:
+    patch:
+      operationId: updateSubject
+      summary: Renames a subject. Existing comics keep their names.
+      parameters:
+        - $ref: '#/components/parameters/SubjectId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SubjectUpdate' }
+      responses:
+        '200':
+          description: The subject.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedSubject' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 422 unprintable_text.
+    delete:
+      operationId: deleteSubject
+      summary: Deletes a subject, its photo and every subject with the same photoId. Finished comics stay.
+      parameters:
+        - $ref: '#/components/parameters/SubjectId'
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /subjects/{id}/image:
+    get:
+      operationId: getSubjectImage
+      summary: Returns the crop that the models get.
+      parameters:
+        - $ref: '#/components/parameters/SubjectId'
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        '304':
+          description: Unchanged.
+        default:
+          $ref: '#/components/responses/Error'
   /comics:
     get:
       operationId: listComics
@@ -437,6 +499,9 @@ paths:
     post:
       operationId: createComic
       summary: Reserves a credit and queues a render.
+      description: >-
+        When the story model is slow, the render checks the story and the names, and a refusal
+        fails the comic with failureCode unsafe.
       parameters:
         - name: Idempotency-Key
           in: header
@@ -456,11 +521,11 @@ paths:
               schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 402 no_credit; 404 photo_not_found; 409 idempotency_key_reused; 422 unsafe; 429 too_many_cancellations; 503 model_unavailable.
+          description: 402 no_credit; 404 photo_not_found; 409 idempotency_key_reused; 422 unsafe, unprintable_text; 429 daily_limit_reached.
   /comics/{id}:
     get:
       operationId: getComic
-      summary: Returns a comic. Polled during a render.
+      summary: Returns a comic. Polled during a render, with its last ETag in If-None-Match.
       parameters:
         - $ref: '#/components/parameters/ComicId'
       responses:
@@ -474,8 +539,8 @@ paths:
         default:
           $ref: '#/components/responses/Error'
     patch:
-      operationId: renameComic
-      summary: Changes the title and recomposes the page.
+      operationId: editComic
+      summary: Changes the title, the dedication or the cover panel, and recomposes the page.
       parameters:
         - $ref: '#/components/parameters/ComicId'
       requestBody:
@@ -489,9 +554,14 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Comic' }
+        '202':
+          description: The comic, unchanged. The safety check is slow or an earlier edit is pending, so a job applies the edit.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable.
+          description: 409 comic_not_finished, comic_busy; 422 unsafe, unprintable_text.
     delete:
       operationId: deleteComic
       summary: Deletes a comic, its images and its link. A running render is canceled first.
@@ -520,9 +590,8 @@ paths:
   /comics/{id}/translate:
     post:
       operationId: translateComic
-      summary: Queues a translation of the title and captions.
-      description: >-
-        pendingCaptionLang is set until it ends. If captionLang has not changed by then, it failed.
+      summary: Queues a translation of the title and the lettering.
+      description: pendingCaptionLang is set until it ends, and updateFailureCode if it fails.
       parameters:
         - $ref: '#/components/parameters/ComicId'
       requestBody:
@@ -541,8 +610,8 @@ paths:
           description: 409 comic_not_finished, comic_busy.
   /comics/{id}/panels/{index}:
     patch:
-      operationId: editCaption
-      summary: Changes a caption and recomposes the page.
+      operationId: editPanel
+      summary: Changes a panel's lettering and recomposes the page.
       parameters:
         - $ref: '#/components/parameters/ComicId'
         - $ref: '#/components/parameters/PanelIndex'
@@ -557,9 +626,14 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Comic' }
+        '202':
+          description: The comic, unchanged. The safety check is slow or an earlier edit is pending, so a job applies the edit.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished, comic_busy; 422 unsafe; 503 model_unavailable.
+          description: 409 comic_not_finished, comic_busy; 422 unsafe, unprintable_text, text_does_not_fit.
   /comics/{id}/panels/{index}/redo:
     post:
       operationId: redoPanel
@@ -575,7 +649,7 @@ paths:
               schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 panel_not_redoable; 410 photo_expired.
+          description: 409 panel_not_redoable; 410 photo_expired; 429 daily_limit_reached.
   /comics/{id}/images/{fileName}:
     get:
       operationId: getComicImage
@@ -599,12 +673,13 @@ paths:
   /comics/{id}/pdf:
     get:
       operationId: getComicPdf
-      summary: Returns the A4 page, or a book with a cover and one panel a page.
+      summary: Returns the page, or a book with a cover, a dedication, the characters and large panels.
       parameters:
         - $ref: '#/components/parameters/ComicId'
         - name: layout
           in: query
           schema: { type: string, enum: [page, book], default: page }
+        - $ref: '#/components/parameters/PaperSize'
       responses:
         '200':
           description: The document.
@@ -613,7 +688,44 @@ paths:
               schema: { type: string, format: binary }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished.
+          description: 409 comic_not_finished; 503 server_busy.
+  /comics/{id}/cover:
+    get:
+      operationId: getComicCover
+      summary: Returns a preview of the book's cover, made from `panelIndex` or from the comic's cover panel.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - $ref: '#/components/parameters/PaperSize'
+        - $ref: '#/components/parameters/SelectedPanelIndex'
+      responses:
+        '200':
+          description: The cover, 900 pixels wide.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
+  /comics/{id}/social-image:
+    get:
+      operationId: getComicSocialImage
+      summary: Returns the page, or the panel at `panelIndex`, composed for a post or a story.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - name: format
+          in: query
+          description: '`portrait` is 1080 x 1350, and `story` is 1080 x 1920.'
+          schema: { type: string, enum: [portrait, story], default: portrait }
+        - $ref: '#/components/parameters/SelectedPanelIndex'
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
   /comics/{id}/share:
     post:
       operationId: shareComic
@@ -673,6 +785,19 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    SubjectId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    PaperSize:
+      name: paperSize
+      in: query
+      schema: { type: string, enum: [a4, letter], default: a4 }
+    SelectedPanelIndex:
+      name: panelIndex
+      in: query
+      schema: { type: integer, minimum: 0, maximum: 15 }
     PanelIndex:
       name: index
       in: path
@@ -698,7 +823,12 @@ components:
     CaptionText: { type: string, maxLength: 90, description: Empty for no caption. }
     BalloonText: { type: string, minLength: 1, maxLength: 90 }
     BalloonKind: { type: string, enum: [speech, thought, shout] }
-    SoundEffect: { type: [string, 'null'], maxLength: 12 }
+    SoundEffect: { type: [string, 'null'], maxLength: 12, description: Null or empty for none. }
+    Dedication:
+      type: [string, 'null']
+      maxLength: 200
+      pattern: '^[^\n]*(\n[^\n]*){0,5}$'
+      description: Up to six lines. Null or empty for none.
     PanelCount: { type: integer, enum: [4, 6, 9, 12, 16] }
     AppLanguage: { type: string, enum: [en, de, fr, es, it, pt, ja, ko] }
     LanguageCode:
@@ -751,7 +881,6 @@ components:
                 photo_not_found,
                 photo_expired,
                 idempotency_key_reused,
-                too_many_cancellations,
                 comic_not_finished,
                 comic_already_finished,
                 comic_busy,
@@ -1020,6 +1149,51 @@ components:
         isFace:
           { type: boolean, description: 'In responses: the box holds a face, not a whole body.' }
         id: { $ref: '#/components/schemas/Id', description: Only for a stored photo. }
+        cropBox:
+          $ref: '#/components/schemas/BoundingBox'
+          description: 'From detection: the crop that the models get, unless the box is edited.'
+        blurBox:
+          $ref: '#/components/schemas/BoundingBox'
+          description: 'From detection: the region that is blurred if the subject is removed.'
+    SubjectCorrection:
+      type: object
+      description: >-
+        A subject whose boundingBox equals its detectedBox gets the cropBox of the detection.
+        Any other subject with a detectedBox, null included, is cropped to exactly its boundingBox.
+        Without detectedBox, the item keeps the detected subject that has nearly the same box and
+        the same kind, or exactly the same box, and its crop gets margins.
+      required: [kind, boundingBox]
+      properties:
+        kind: { type: string, enum: [person, pet] }
+        boundingBox: { $ref: '#/components/schemas/BoundingBox' }
+        detectedBox:
+          description: The boundingBox of the detected subject that this item keeps; null for an added subject.
+          oneOf: [{ $ref: '#/components/schemas/BoundingBox' }, { type: 'null' }]
+    SavedSubject:
+      type: object
+      additionalProperties: false
+      required: [id, photoId, kind, name, imageUrl, expiresAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        photoId:
+          $ref: '#/components/schemas/Id'
+          description: The subjects of one photo are listed and deleted together.
+        kind: { type: string, enum: [person, pet] }
+        name: { type: string, description: Empty for an unnamed subject. }
+        imageUrl: { type: string }
+        expiresAt: { type: string, format: date-time }
+    SavedSubjectList:
+      type: object
+      additionalProperties: false
+      required: [subjects]
+      properties:
+        subjects: { type: array, items: { $ref: '#/components/schemas/SavedSubject' } }
+    SubjectUpdate:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/SubjectName' }
     DetectionRequest:
       type: object
       additionalProperties: false
@@ -1036,7 +1210,7 @@ components:
           {
             type: string,
             maxLength: 4000,
-            description: 'A JSON array of Subject that replaces the detected list. Detected subjects that it omits are blurred.',
+            description: 'A JSON array of SubjectCorrection that replaces the detected list. Detected subjects that no item keeps are blurred, whatever other boxes cover them.',
           }
     Detection:
       type: object
@@ -1086,15 +1260,27 @@ components:
     ComicChanges:
       type: object
       additionalProperties: false
-      required: [title]
+      minProperties: 1
       properties:
         title: { $ref: '#/components/schemas/Title' }
+        dedication: { $ref: '#/components/schemas/Dedication' }
+        coverPanelIndex:
+          type: [integer, 'null']
+          description: The index of a done panel; null lets the server choose.
     PanelChanges:
       type: object
       additionalProperties: false
-      required: [captionText]
+      minProperties: 1
       properties:
         captionText: { $ref: '#/components/schemas/CaptionText' }
+        balloons:
+          type: array
+          maxItems: 4
+          description: >-
+            Replaces the panel's balloons. One with a box stays there, or as near as the heads
+            allow. One without is positioned by the server.
+          items: { $ref: '#/components/schemas/Balloon' }
+        soundEffect: { $ref: '#/components/schemas/SoundEffect' }
     TranslationRequest:
       type: object
       additionalProperties: false
@@ -1110,7 +1296,7 @@ components:
           type: [integer, 'null']
           minimum: 0
           maximum: 5
-          description: An index of subjectNames; null for anyone who is not a subject.
+          description: An index of the photo's subjects, and so of subjectNames; null for anyone else.
         kind: { $ref: '#/components/schemas/BalloonKind' }
         text: { $ref: '#/components/schemas/BalloonText' }
         box:
@@ -1119,14 +1305,17 @@ components:
     Panel:
       type: object
       additionalProperties: false
-      required: [index, status, captionText, imageUrl, attempts]
+      required:
+        [index, status, captionText, imageUrl, attempts]
       properties:
         index: { type: integer }
         status: { type: string, enum: [pending, done, failed] }
-        captionText: { type: string, description: Empty until the script is written. }
+        captionText: { type: string, description: Empty until the script is written and checked. }
         balloons: { type: array, items: { $ref: '#/components/schemas/Balloon' } }
         soundEffect: { $ref: '#/components/schemas/SoundEffect' }
-        imageUrl: { type: [string, 'null'], description: The bare art. }
+        imageUrl:
+          type: [string, 'null']
+          description: The bare art; at preview size in a canceled comic.
         letteredImageUrl: { type: [string, 'null'], description: The panel as it is on the page. }
         attempts: { type: integer }
     Comic:
@@ -1164,6 +1353,10 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/Title' }
+        dedication: { $ref: '#/components/schemas/Dedication' }
+        coverPanelIndex:
+          type: [integer, 'null']
+          description: The chosen panel, or else the server's choice; null while no panel is done.
         photoId: { $ref: '#/components/schemas/Id' }
         templateId: { type: [string, 'null'] }
         storyText: { type: [string, 'null'] }
@@ -1172,18 +1365,26 @@ components:
         panelCount: { $ref: '#/components/schemas/PanelCount' }
         captionLang: { $ref: '#/components/schemas/LanguageCode' }
         status: { type: string, enum: [queued, rendering, done, partial, failed, canceled] }
-        failureCode: { type: [string, 'null'], enum: [unsafe, render_failed, null] }
+        failureCode: { type: [string, 'null'], enum: [unsafe, render_failed, photo_expired, null] }
         panelsDone: { type: integer }
         estimatedSecondsLeft:
           {
             type: [integer, 'null'],
-            description: As of the last finished panel; null before the first.,
+            description: As of updatedAt; null before the first image and during an outage.,
           }
         waitReason:
           type: [string, 'null']
           enum: [queue, outage, null]
-          description: Why a render, redo or translation is not advancing; null while it advances.
-        isUpdating: { type: boolean, description: A redo or a translation is running. }
+          description: >-
+            Why a render or an update is not advancing: it waits for its turn at a model, or a
+            service is down or overdue. Null while it advances.
+        isUpdating:
+          type: boolean
+          description: A redo, a translation or an edit that was answered with 202 is running.
+        updateFailureCode:
+          type: [string, 'null']
+          enum: [unsafe, update_failed, null]
+          description: Why the last such update changed nothing. The next update clears it.
         pendingCaptionLang: { type: [string, 'null'] }
         pageImageKey: { type: [string, 'null'] }
         pageImageUrl: { type: [string, 'null'], description: 2480 x 3508 pixels. }
