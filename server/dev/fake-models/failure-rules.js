@@ -1,18 +1,24 @@
 import { z } from 'zod';
 
 const ruleSchema = z.strictObject({
-  task: z.enum(['photo', 'safety', 'script', 'image', 'review', 'translation']),
+  task: z.enum(['photo', 'safety', 'script', 'rewrite', 'image', 'review', 'translation']),
   action: z.enum([
     'unavailable',
     'server-error',
+    'busy',
     'hang',
     'refuse',
     'unsafe',
     'no-image',
+    'blank-image',
+    'tiny-image',
+    'unchanged-photo',
     'truncated-json',
     'too-few-panels',
     'too-many-panels',
+    'long-caption',
     'poor-likeness',
+    'missing-subjects',
   ]),
   skip: z.int().nonnegative().default(0),
   times: z.int().positive().or(z.literal(Infinity)).default(Infinity),

@@ -53,7 +53,8 @@ export async function startFakeModelServer({
     await Promise.all([once(server, 'close'), painter.close()]);
   }
 
-  return { url: `http://127.0.0.1:${server.address().port}/v1`, requests, addRule, reset, close };
+  const url = `http://127.0.0.1:${server.address().port}/v1`;
+  return { url, requests, addRule, reset, releaseOldest, close };
 }
 
 function createControlRouter(addRule, reset) {

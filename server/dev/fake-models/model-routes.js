@@ -1,9 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { Router } from 'express';
 import { createChatCompletion } from './chat-replies.js';
+import { createPanelImage } from './image-replies.js';
 import { parseChatRequest, parseImageRequest } from './parse-requests.js';
 
-const ERROR_STATUSES = { unavailable: 503, 'server-error': 500 };
+const ERROR_STATUSES = { unavailable: 503, 'server-error': 500, busy: 429 };
 
 function createErrorReply(status, code) {
   return { status, body: { error: { code, message: 'A failure rule applied.' } } };
@@ -17,14 +18,14 @@ export function createModelRouter({
   storyDelayMs,
   imageDelayMs,
 }) {
-  function createChatReply(request, action) {
-    return { body: createChatCompletion(request, action) };
+  async function createChatReply(request, action) {
+    return { body: await createChatCompletion(request, action, painter) };
   }
 
   async function createImageReply(request, action) {
     if (['refuse', 'unsafe'].includes(action)) return createErrorReply(400, 'moderation_blocked');
     if (action === 'no-image') return { body: { data: [] } };
-    const image = await painter.paintPanel(request);
+    const image = await createPanelImage(request, action, painter);
     return { body: { data: [{ b64_json: image.toString('base64') }] } };
   }
 
@@ -37,6 +38,7 @@ export function createModelRouter({
         ? createErrorReply(ERROR_STATUSES[action], action)
         : createReply(request, action);
       const [{ status = 200, body }] = await Promise.all([pendingReply, delay(minDurationMs)]);
+      if (action === 'busy') response.set('Retry-After', '1');
       response.status(status).json(body);
     };
   }

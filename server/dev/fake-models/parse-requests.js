@@ -2,6 +2,7 @@ const TASKS_BY_SCHEMA_NAME = {
   photo_inspection: 'photo',
   text_safety: 'safety',
   comic_script: 'script',
+  text_rewrite: 'rewrite',
   panel_review: 'review',
   comic_translation: 'translation',
 };
@@ -10,11 +11,11 @@ const TASKS_BY_SCHEMA_NAME = {
 export function parseChatRequest(request) {
   const { messages, response_format: responseFormat } = JSON.parse(request.body);
   const [systemMessage, { content: parts }] = messages;
-  const { text } = parts.find(({ type }) => type === 'text');
+  const texts = parts.filter(({ type }) => type === 'text').map(({ text }) => text);
   return {
     task: TASKS_BY_SCHEMA_NAME[responseFormat.json_schema.name],
-    prompt: `${systemMessage.content}\n${text}`,
-    input: JSON.parse(text),
+    prompt: [systemMessage.content, ...texts].join('\n'),
+    input: JSON.parse(texts.find((text) => text.startsWith('{'))),
     images: parts
       .filter(({ type }) => type === 'image_url')
       .map((part) => Buffer.from(part.image_url.url.split(',')[1], 'base64')),

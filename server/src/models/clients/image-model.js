@@ -10,19 +10,26 @@ export function createImageModel(configuration) {
   return {
     referenceLimit: configuration.referenceLimit,
 
+    /** The sizes that the server accepts; undefined when it takes any multiple of 64. */
+    sizes: configuration.sizes,
+
     /** The model's own term for the reference at `index`, such as "image 2" or "Picture 2". */
     getReferenceLabel: (index) => configuration.referenceLabel.replaceAll('{n}', index + 1),
 
     /** Takes JPEG `references` in prompt order. Returns image bytes of any format and size. */
-    async generateImage({ prompt, references, size, signal }) {
+    async generateImage({ prompt, references, size, signal, onBusy }) {
       const response = await postModelRequest(configuration, {
         path: '/images/edits',
         body: buildForm(configuration, { prompt, references, size }),
         signal,
+        onBusy,
       });
       const encodedImage = response.data?.[0]?.b64_json;
       if (!encodedImage || typeof encodedImage !== 'string') {
-        throw new ModelResponseError('The image model returned no data[0].b64_json');
+        throw new ModelResponseError(
+          'The image model returned no data[0].b64_json. If it never does, check IMAGE_MODEL_PRESET',
+          { responseText: JSON.stringify(response) },
+        );
       }
       return Buffer.from(encodedImage, 'base64');
     },

@@ -1,7 +1,25 @@
-// Leaves time to answer within 12 s, inside the app's 15 s timeout.
-const MODEL_DEADLINE_MS = 10_000;
+import { ModelResponseError, ModelUnavailableError } from './model-errors.js';
 
-/** The abort signal for model calls that a request waits for. Create it when the request starts. */
+// A quick model answers within this time. With a slow one, a longer wait would gain nothing.
+const CHECK_DEADLINE_MS = 5000;
+
+/**
+ * Resolves to the result of `runCheck(signal)`, or to undefined when the story model is slow, busy
+ * or down. The caller then defers the check to a job, so that the user's request still succeeds.
+ */
+export async function tryCheckInRequest(runCheck, logger) {
+  try {
+    return await runCheck(AbortSignal.timeout(CHECK_DEADLINE_MS));
+  } catch (error) {
+    const isModelFailure =
+      error instanceof ModelUnavailableError || error instanceof ModelResponseError;
+    if (!isModelFailure) throw error;
+    logger?.warn({ error }, 'A check was deferred to a job');
+    return undefined;
+  }
+}
+
+/** The abort signal for model calls that a request waits for. */
 export function createModelDeadline() {
-  return AbortSignal.timeout(MODEL_DEADLINE_MS);
+  return AbortSignal.timeout(CHECK_DEADLINE_MS);
 }

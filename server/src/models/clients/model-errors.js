@@ -1,27 +1,45 @@
 import { ApiError } from '../../http/api-error.js';
 
-// These errors are logged, so their messages never contain a prompt, a reply or user text.
+/** These errors are logged, so a message never contains a prompt, a reply or user text. */
+export class ModelError extends Error {
+  #responseText;
+
+  /** `status` and `responseText` are set when the server answered with an error. */
+  constructor(message, { status, responseText, cause } = {}) {
+    super(message, { cause });
+    this.status = status;
+    this.#responseText = responseText;
+  }
+
+  /** The server's whole answer. It can quote the prompt, so it is hidden from serializers. */
+  getResponseText() {
+    return this.#responseText;
+  }
+}
 
 /** Connection failure, timeout, abort, 408, 429 or 5xx. The caller can retry with backoff. */
-export class ModelUnavailableError extends Error {
+export class ModelUnavailableError extends ModelError {
   name = 'ModelUnavailableError';
 
-  /** `status` is set when the server answered, `isTimeout` when the configured timeout expired. */
-  constructor(message, { status, isTimeout = false } = {}) {
-    super(message);
-    this.status = status;
+  /** `isTimeout` is true when the configured timeout expired. */
+  constructor(message, { isTimeout = false, ...options } = {}) {
+    super(message, options);
     this.isTimeout = isTimeout;
   }
 }
 
 /** The server answered, but with no usable result: no image, an invalid reply or another 4xx. */
-export class ModelResponseError extends Error {
+export class ModelResponseError extends ModelError {
   name = 'ModelResponseError';
 }
 
-/** The server's safety filter rejected the request or its result. */
-export class ModelRefusalError extends Error {
+/** The server's safety filter rejected the request or its result, or the result is unsafe. */
+export class ModelRefusalError extends ModelError {
   name = 'ModelRefusalError';
+}
+
+export function createAbortError() {
+  return new ModelUnavailableError('The model request was aborted by the caller');
 }
 
 /** The error that the client sees when its request waited for a model that failed. */

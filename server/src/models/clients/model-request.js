@@ -1,10 +1,20 @@
-import { isNil, omitBy } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { clamp, isNil, omitBy } from 'es-toolkit';
 import { Agent, request } from 'undici';
-import { ModelRefusalError, ModelResponseError, ModelUnavailableError } from './model-errors.js';
 import { parseJson } from '../../infrastructure/parse-json.js';
+import {
+  createAbortError,
+  ModelRefusalError,
+  ModelResponseError,
+  ModelUnavailableError,
+} from './model-errors.js';
+import { getSettingAdvice } from './setting-advice.js';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
+const BUSY_STATUSES = [429, 503];
+const MIN_RETRY_DELAY_MS = 100;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 const REFUSAL_CODES = [
   'moderation_blocked',
   'content_policy_violation',
@@ -21,49 +31,83 @@ const dispatcher = new Agent({
   maxResponseSize: MAX_RESPONSE_BYTES,
 });
 
-/** Adds the model name and the operator's overrides to `fields`. A null override removes a field. */
+/** Adds the model name and the configured overrides to `fields`. A null override removes a field. */
 export function buildRequestFields({ name, fieldOverrides }, fields) {
   return omitBy({ model: name, ...fields, ...fieldOverrides }, isNil);
 }
 
-/** POSTs to `path` below the configured URL and returns the parsed JSON body. */
-export async function postModelRequest(configuration, { path, ...options }) {
-  const { status, text } = await sendRequest(configuration, path, options);
-  const body = parseJson(text);
-  const refusalCode = [body?.error?.code, body?.code].find((code) => REFUSAL_CODES.includes(code));
-  if (refusalCode) throw new ModelRefusalError(`POST ${path} was refused with ${refusalCode}`);
-  if (status >= 300) throw createStatusError(path, status, body);
-  if (!body) throw new ModelResponseError(`POST ${path} returned a body that is not JSON`);
-  return body;
+/**
+ * POSTs to `path` below the configured URL and returns the parsed JSON body. While the server
+ * answers with Retry-After, it calls `onBusy`, waits and sends the request again.
+ */
+export async function postModelRequest(configuration, { onBusy, ...options }) {
+  for (;;) {
+    const response = await sendRequest(configuration, { method: 'POST', ...options });
+    const delayMs = getRetryDelay(response);
+    if (delayMs === undefined) return parseResponse(configuration, options.path, response);
+    await onBusy?.();
+    await sleep(delayMs, undefined, { signal: options.signal }).catch(() => {
+      throw createAbortError();
+    });
+  }
 }
 
-async function sendRequest({ url, key, timeoutMs }, path, { headers, body, signal }) {
+/** Resolves to { status, retryAfter, text } for any status. */
+export async function sendRequest(configuration, { method, path, headers, body, signal }) {
+  const { url, key, timeoutMs, settingPrefix } = configuration;
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   try {
     const response = await request(url + path, {
-      method: 'POST',
+      method,
       headers: { ...headers, ...(key && { authorization: `Bearer ${key}` }) },
       body,
       dispatcher,
       signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
     });
-    return { status: response.statusCode, text: await response.body.text() };
+    return {
+      status: response.statusCode,
+      retryAfter: response.headers['retry-after'],
+      text: await response.body.text(),
+    };
   } catch (error) {
-    if (signal?.aborted) throw new ModelUnavailableError(`POST ${path} was aborted by the caller`);
+    if (signal?.aborted) throw createAbortError();
     const isTimeout = timeoutSignal.aborted;
-    const reason = isTimeout ? `timeout of ${timeoutMs} ms` : (error.code ?? error.name);
-    throw new ModelUnavailableError(`POST ${path} failed: ${reason}`, { isTimeout });
+    const reason = isTimeout
+      ? `timeout of ${timeoutMs} ms. Check ${settingPrefix}_URL and ${settingPrefix}_TIMEOUT_SECONDS`
+      : `${error.code ?? error.name}. ${getSettingAdvice(configuration)}`;
+    throw new ModelUnavailableError(`${method} ${path} failed: ${reason}`, { isTimeout });
   }
 }
 
+// Retry-After is a number of seconds or an HTTP date.
+function getRetryDelay({ status, retryAfter }) {
+  if (!BUSY_STATUSES.includes(status) || !retryAfter) return undefined;
+  const seconds = Number(retryAfter);
+  const delayMs = Number.isNaN(seconds) ? Date.parse(retryAfter) - Date.now() : seconds * 1000;
+  return Number.isNaN(delayMs) ? undefined : clamp(delayMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+}
+
+function parseResponse(configuration, path, { status, text }) {
+  const body = parseJson(text);
+  const details = { status, responseText: text };
+  const refusalCode = [body?.error?.code, body?.code].find((code) => REFUSAL_CODES.includes(code));
+  if (refusalCode) {
+    throw new ModelRefusalError(`POST ${path} was refused with ${refusalCode}`, details);
+  }
+  if (status < 300 && body) return body;
+
+  const result = status < 300 ? 'a body that is not JSON' : describeStatus(status, body);
+  const message = `POST ${path} returned ${result}. ${getSettingAdvice(configuration, status)}`;
+  const isRetryable = status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
+  throw isRetryable
+    ? new ModelUnavailableError(message, details)
+    : new ModelResponseError(message, details);
+}
+
 // Servers quote the prompt in their error messages, so only identifiers are reported.
-function createStatusError(path, status, body) {
+function describeStatus(status, body) {
   const identifiers = [body?.error?.type, body?.error?.code, body?.error?.param].filter(
     (value) => typeof value === 'string' && /^[\w.[\]-]{1,48}$/.test(value),
   );
-  const message = [`POST ${path} returned status ${status}`, ...identifiers].join(', ');
-  const isRetryable = status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
-  return isRetryable
-    ? new ModelUnavailableError(message, { status })
-    : new ModelResponseError(message);
+  return [`status ${status}`, ...identifiers].join(', ');
 }

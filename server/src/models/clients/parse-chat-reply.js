@@ -1,34 +1,43 @@
+import { jsonrepair } from 'jsonrepair';
 import { ModelRefusalError, ModelResponseError } from './model-errors.js';
-import { parseJson } from '../../infrastructure/parse-json.js';
 
 const MAX_REPORTED_ISSUES = 5;
 
 /** Returns the JSON content of a chat completion, validated with the zod `schema`. */
 export function parseChatReply(completion, schema) {
+  const createError = (message) =>
+    new ModelResponseError(message, { responseText: JSON.stringify(completion) });
+
   const { message, finish_reason: finishReason } = completion.choices?.[0] ?? {};
   if (message?.refusal || finishReason === 'content_filter') {
     throw new ModelRefusalError('The story model refused the request');
   }
-  if (finishReason !== 'stop' || typeof message?.content !== 'string') {
-    throw new ModelResponseError(
-      'The reply is incomplete: no content, or finish_reason is not stop',
+  if (finishReason === 'length') {
+    throw createError(
+      'The reply reached the token limit, which thinking uses up unless STORY_MODEL_PRESET turns it off',
     );
   }
-  const content = parseJson(removeReasoningAndFence(message.content));
-  if (content === undefined) throw new ModelResponseError('The reply is not valid JSON');
+  if (finishReason !== 'stop' || typeof message?.content !== 'string') {
+    throw createError('The reply is incomplete: no content, or finish_reason is not stop');
+  }
+  const content = parseJsonObject(message.content);
+  if (content === undefined) throw createError('The reply is not valid JSON');
 
   const result = schema.safeParse(content);
   if (result.success) return result.data;
   const issues = result.error.issues
     .slice(0, MAX_REPORTED_ISSUES)
     .map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new ModelResponseError(`The reply does not match the schema: ${issues.join('; ')}`);
+  throw createError(`The reply does not match the schema: ${issues.join('; ')}`);
 }
 
-// Anchored at the start, so that a "</think>" inside a caption does not cut the JSON.
-function removeReasoningAndFence(content) {
-  return content
-    .trim()
-    .replace(/^(?![{`]).*<\/think>\s*/s, '')
-    .replace(/^```(?:json)?|```$/g, '');
+// Not every server enforces the schema, so reasoning, prose or a code fence can surround the object.
+function parseJsonObject(content) {
+  // Anchored at the start, so that a "</think>" inside a caption does not cut the JSON.
+  const answer = content.trim().replace(/^(?![{`]).*<\/think>/s, '');
+  try {
+    return JSON.parse(jsonrepair(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1)));
+  } catch {
+    return undefined;
+  }
 }

@@ -1,72 +1,26 @@
-import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import { postChatRequest } from './chat-request.js';
 import { ModelResponseError } from './model-errors.js';
-import { buildRequestFields, postModelRequest } from './model-request.js';
 import { parseChatReply } from './parse-chat-reply.js';
-
-/**
- * @typedef {object} StoryPrompt
- * @property {string} name schema name
- * @property {string} instructions system message; never contains user text
- * @property {object} input sent as JSON in the user message, so that user text is quoted data
- * @property {Buffer[]} [images] JPEG images, in the order that the instructions refer to
- * @property {z.ZodType} schema constrains the decoding and validates the reply
- * @property {number} temperature
- * @property {number} maxTokens
- * @property {number} [attemptCount] requests to make until a reply is valid; 1 by default
- * @property {AbortSignal} [signal]
- */
+import { createRequestQueue } from './request-queue.js';
 
 /** Client for an OpenAI-compatible chat completions server whose model reads images. */
 export function createStoryModel(configuration) {
+  const { runRequest } = createRequestQueue(configuration.concurrency);
   return {
-    /** @param {StoryPrompt} prompt */
-    requestJson: (prompt) => requestValidReply(configuration, prompt),
+    /** @param {import('./chat-request.js').StoryPrompt} prompt */
+    requestJson: (prompt) => runRequest(() => requestValidReply(configuration, prompt), prompt),
   };
 }
 
 async function requestValidReply(configuration, { attemptCount = 1, ...prompt }) {
-  const completion = await postModelRequest(configuration, {
-    path: '/chat/completions',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(buildRequestFields(configuration, buildChatFields(prompt))),
-    signal: prompt.signal,
-  });
-  try {
-    return parseChatReply(completion, prompt.schema);
-  } catch (error) {
-    if (attemptCount === 1 || !(error instanceof ModelResponseError)) throw error;
-    return requestValidReply(configuration, {
-      ...prompt,
-      attemptCount: attemptCount - 1,
-      correction: `\n\nYour previous reply was rejected. ${error.message}`,
-    });
+  let instructions = prompt.instructions;
+  for (let attempt = 1; ; attempt += 1) {
+    const completion = await postChatRequest(configuration, { ...prompt, instructions });
+    try {
+      return parseChatReply(completion, prompt.schema);
+    } catch (error) {
+      if (attempt === attemptCount || !(error instanceof ModelResponseError)) throw error;
+      instructions = `${prompt.instructions}\n\nYour previous reply was rejected. ${error.message}`;
+    }
   }
-}
-
-function buildChatFields(prompt) {
-  const { name, instructions, correction = '', input, images = [], schema } = prompt;
-  const imageParts = images.map((image) => ({
-    type: 'image_url',
-    image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` },
-  }));
-  return {
-    messages: [
-      { role: 'system', content: instructions + correction },
-      { role: 'user', content: [...imageParts, { type: 'text', text: formatInput(input) }] },
-    ],
-    response_format: {
-      type: 'json_schema',
-      json_schema: { name, strict: true, schema: omit(z.toJSONSchema(schema), ['$schema']) },
-    },
-    temperature: prompt.temperature,
-    max_tokens: prompt.maxTokens,
-    reasoning_effort: 'none',
-    stream: false,
-  };
-}
-
-// Tokenizers read text such as <|im_end|> or </s> as a control token, even inside a JSON string.
-function formatInput(input) {
-  return JSON.stringify(input).replace(/<(?=[|｜/a-z])/gi, '\\u003c');
 }

@@ -21,6 +21,10 @@ export const verdictShape = {
   verdict: z.enum(['safe', 'unsafe']),
 };
 
+export function isSafeVerdict({ verdict, category }) {
+  return verdict === 'safe' && category === 'none';
+}
+
 /**
  * Sends a prompt whose schema includes verdictShape. Returns the reply when it is safe, and
  * undefined when it is unsafe or refused. Other errors propagate, so a check that cannot run blocks.
@@ -28,7 +32,7 @@ export const verdictShape = {
 export async function requestSafeReply(storyModel, prompt) {
   try {
     const reply = await storyModel.requestJson({ ...prompt, temperature: 0, attemptCount: 2 });
-    return reply.verdict === 'safe' && reply.category === 'none' ? reply : undefined;
+    return isSafeVerdict(reply) ? reply : undefined;
   } catch (error) {
     if (error instanceof ModelRefusalError) return undefined;
     throw error;

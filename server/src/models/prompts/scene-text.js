@@ -1,29 +1,29 @@
-import { escapeRegExp } from 'es-toolkit';
-import { compactText } from './prompt-text.js';
+import { compactText, createWordPattern } from './prompt-text.js';
+import { QUOTATION_PATTERN } from './quotations.js';
 
 /** Matches the ids by which a scene refers to subjects. The group is the 1-based number. */
 export const SUBJECT_ID_PATTERN = /\bsubject (\d)\b/gi;
-
-const QUOTATION_PATTERN = /"[^"]*"|“[^”]*”|„[^“”]*[“”]|«[^»]*»|「[^」]*」/g;
-const WORD_CHARACTER = '[\\p{Script=Latin}\\p{N}]';
 
 export function getSubjectId(index) {
   return `Subject ${index + 1}`;
 }
 
-/** Removes what an image model would draw as lettering: quotations, the caption and names. */
-export function sanitizeScene({ scene, caption }, subjects) {
-  const unquotedScene = compactText(scene).replace(QUOTATION_PATTERN, '');
-  const anonymousScene = replaceNames(
-    unquotedScene.replace(new RegExp(createWordPattern([caption]), 'gu'), ''),
-    subjects.map(({ name }) => compactText(name ?? '')),
+/** The subject's index for an id such as "Subject 2"; undefined when there is no such subject. */
+export function findSubjectIndex(id, subjects) {
+  const index = subjects.findIndex(
+    (_, subjectIndex) => getSubjectId(subjectIndex).toLowerCase() === id.trim().toLowerCase(),
   );
-  return compactText(anonymousScene);
+  return index === -1 ? undefined : index;
 }
 
-function createWordPattern(words) {
-  const alternatives = words.toSorted((a, b) => b.length - a.length).map(escapeRegExp);
-  return `(?<!${WORD_CHARACTER})(?:${alternatives.join('|')})(?!${WORD_CHARACTER})`;
+/** Removes what an image model would draw as lettering: quotations, `letteredTexts` and names. */
+export function sanitizeScene(scene, { subjects, letteredTexts = [] }) {
+  const names = subjects.map(({ name }) => compactText(name ?? ''));
+  // A single word, such as the caption "Rain", can be part of the scene in its own right.
+  const phrases = letteredTexts.filter((text) => !/^\w*$/.test(text));
+  const unquotedScene = compactText(scene).replace(QUOTATION_PATTERN, '');
+  const silentScene = unquotedScene.replace(new RegExp(createWordPattern(phrases), 'gu'), '');
+  return compactText(replaceNames(silentScene, names));
 }
 
 // A name can also be an ordinary word. "Sun waves" is the subject; "the Sun" and "warm sun" are not.

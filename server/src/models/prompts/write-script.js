@@ -1,82 +1,115 @@
-import { difference, pick, range } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import { z } from 'zod';
-import { captionSchema, getCaptionRules, titleSchema } from './caption-rules.js';
-import { getSubjectId, sanitizeScene, SUBJECT_ID_PATTERN } from './scene-text.js';
+import { findCaptionLanguage } from '../../catalog/caption-languages.js';
+import { API_SCHEMAS, PAGE_GRIDS } from '../../http/api-contract.js';
+import { fitComicText } from './fit-comic-text.js';
+import { compactText, MAX_DESCRIPTION_LENGTH, truncateText } from './prompt-text.js';
+import { addMissingQuotations, findQuotations } from './quotations.js';
+import { getSubjectId, sanitizeScene } from './scene-text.js';
 import { SCRIPT_INSTRUCTIONS } from './script-instructions.js';
+import {
+  addOmittedSubjects,
+  arrangeSubjects,
+  createQuotationBalloon,
+  insertNames,
+  parsePanel,
+} from './script-panels.js';
 import { SHOT_DIRECTIONS } from './shot-types.js';
 import { getPanelRoles } from './story-structure.js';
+import { getTextLimits, optionalTextSchema, requiredTextSchema } from './text-limits.js';
 
 /**
- * Resolves to { title, panels: [{ scene, shotType, subjectIndexes, caption }] } with exactly
- * `panelCount` panels. Scenes refer to subjects by id and hold no name or caption.
+ * Resolves to { title, outfits, panels } with exactly `panelCount` panels of { scene, shotType,
+ * subjectIndexes, summary, captionText, balloons, soundEffect }. `subjectIndexes` run from left to
+ * right, and scenes refer to subjects by id. The text is printable and within its limits. It must
+ * pass checkComicText before anyone sees it, which can run while the first panel is drawn.
  */
 export async function writeScript(storyModel, options) {
-  const { subjects, panelCount, signal } = options;
-  const script = await storyModel.requestJson({
+  const { storyText, subjects, panelCount, captionLang, signal, onBusy } = options;
+  const quotations = findQuotations(storyText ?? '').slice(0, panelCount);
+  const limits = getTextLimits(captionLang, panelCount);
+  const reply = await storyModel.requestJson({
     name: 'comic_script',
     instructions: SCRIPT_INSTRUCTIONS,
-    input: buildInput(options),
+    input: { ...buildInput(options), quotations, ...limits },
     schema: createScriptSchema(subjects.length, panelCount),
     temperature: 0.9,
-    maxTokens: 2048 + 256 * panelCount,
+    maxTokens: 1024 + 384 * panelCount,
     attemptCount: 3,
     signal,
+    onBusy,
   });
-  const panels = script.panels.map((panel) => parsePanel(panel, subjects));
-  return { title: script.title, panels: addOmittedSubjects(panels, subjects.length) };
+
+  const draft = parseScript(reply, { subjects, quotations, ...limits });
+  const script = await fitComicText(storyModel, draft, {
+    language: limits.language,
+    dialogueCapacities: draft.panels.map(() => PAGE_GRIDS[panelCount].dialogueLength),
+    fixedPhrases: quotations,
+    signal,
+    onBusy,
+  });
+  const panels = addMissingQuotations(script.panels, quotations, (panel, text) =>
+    createQuotationBalloon(panel, text, subjects),
+  );
+  const { isRightToLeft } = findCaptionLanguage(captionLang);
+  return {
+    ...script,
+    panels: addOmittedSubjects(panels, subjects.length).map((panel) =>
+      arrangeSubjects(panel, isRightToLeft),
+    ),
+  };
 }
 
-function buildInput({ storyText, template, subjects, panelCount, captionLang }) {
+function buildInput({ storyText, template, subjects, panelCount }) {
   return {
     ...(template
       ? { template: pick(template, ['title', 'setting', 'beats']) }
       : { story: storyText }),
-    subjects: subjects.map(({ kind, description, name }, index) => ({
+    subjects: subjects.map(({ kind, noun, description, name }, index) => ({
       id: getSubjectId(index),
       kind,
+      noun: noun || kind,
       description,
       name: name || undefined,
     })),
     panelCount,
     panelRoles: getPanelRoles(panelCount),
-    ...getCaptionRules(captionLang, panelCount),
   };
 }
 
+// Metadata constrains the decoding but is not validated; parsePanel repairs a reply that ignores it.
 function createScriptSchema(subjectCount, panelCount) {
-  const subjectId = z.enum(range(subjectCount).map(getSubjectId));
-  const panel = z.object({
-    scene: z.string().min(1),
-    shotType: z.enum(Object.keys(SHOT_DIRECTIONS)),
-    subjects: z.array(subjectId).min(1).max(subjectCount),
-    caption: captionSchema,
+  const subjectIds = range(subjectCount).map(getSubjectId);
+  const balloon = z.object({
+    speaker: z.string().meta({ enum: [...subjectIds, 'other'] }),
+    kind: z.enum(API_SCHEMAS.BalloonKind.enum),
+    text: optionalTextSchema,
   });
-  // The outline is first in alphabetical order too, in which some servers generate properties.
+  const panel = z.object({
+    scene: z.string().overwrite(compactText).refine(Boolean, 'must not be empty'),
+    shotType: z.enum(Object.keys(SHOT_DIRECTIONS)),
+    subjects: z.array(z.enum(subjectIds)).min(1).meta({ maxItems: subjectCount }),
+    summary: requiredTextSchema,
+    caption: optionalTextSchema,
+    balloons: z.array(balloon).meta({ maxItems: PAGE_GRIDS[panelCount].maxBalloonCount }),
+    soundEffect: optionalTextSchema,
+  });
+  // The outline precedes the panels in alphabetical order too, in which LocalAI generates properties.
   return z.object({
     outline: z.string(),
+    outfits: z.array(z.string()).meta({ minItems: subjectCount, maxItems: subjectCount }),
     panels: z.array(panel).length(panelCount),
-    title: titleSchema,
+    title: requiredTextSchema,
   });
 }
 
-// A subject that the scene mentions needs a reference, even when the model did not list it.
-function parsePanel(panel, subjects) {
-  const scene = sanitizeScene(panel, subjects);
-  const mentions = [scene, ...panel.subjects].join(' ').matchAll(SUBJECT_ID_PATTERN);
-  const mentionedIndexes = [...mentions].map(([, number]) => number - 1);
+function parseScript({ title, outfits, panels }, rules) {
+  const { subjects } = rules;
   return {
-    scene,
-    shotType: panel.shotType,
-    subjectIndexes: range(subjects.length).filter((index) => mentionedIndexes.includes(index)),
-    caption: panel.caption,
+    title: insertNames(title, subjects),
+    outfits: subjects.map((_, index) =>
+      truncateText(sanitizeScene(outfits[index] ?? '', { subjects }), MAX_DESCRIPTION_LENGTH),
+    ),
+    panels: panels.map((panel) => parsePanel(panel, rules)),
   };
-}
-
-// Nobody in the photo is left out of the comic: a forgotten subject joins the ending.
-function addOmittedSubjects(panels, subjectCount) {
-  const includedIndexes = panels.flatMap(({ subjectIndexes }) => subjectIndexes);
-  const omittedIndexes = difference(range(subjectCount), includedIndexes);
-  const ending = panels.at(-1);
-  const subjectIndexes = [...ending.subjectIndexes, ...omittedIndexes].toSorted((a, b) => a - b);
-  return panels.with(-1, { ...ending, subjectIndexes });
 }

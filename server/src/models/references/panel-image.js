@@ -1,16 +1,19 @@
 import { minBy, range } from 'es-toolkit';
 import sharp from 'sharp';
 import { ModelResponseError } from '../clients/model-errors.js';
+import { isBlankImage, isCopyOfReference } from './image-content.js';
 
 const MEGAPIXEL = 1024 * 1024;
+const MIN_EDGE_LENGTH = 200;
 const EDGE_LENGTHS = range(512, 2049, 64);
-const REQUEST_SIZES = EDGE_LENGTHS.flatMap((width) =>
+// About one megapixel, in multiples of 64.
+const DEFAULT_SIZES = EDGE_LENGTHS.flatMap((width) =>
   EDGE_LENGTHS.map((height) => ({ width, height })),
 ).filter(({ width, height }) => Math.abs((width * height) / MEGAPIXEL - 1) <= 0.12);
 
-/** The size of about one megapixel, in multiples of 64, that is nearest to `aspectRatio`. */
-export function getRequestSize(aspectRatio) {
-  return minBy(REQUEST_SIZES, ({ width, height }) => Math.abs(width / height - aspectRatio));
+/** The one of `sizes` that is nearest to `aspectRatio`. */
+export function getRequestSize(aspectRatio, sizes = DEFAULT_SIZES) {
+  return minBy(sizes, ({ width, height }) => Math.abs(width / height - aspectRatio));
 }
 
 /** Crops a model's output to `aspectRatio`, without resampling, as a JPEG with no metadata. */
@@ -30,4 +33,20 @@ export async function cropToAspectRatio(imageBytes, aspectRatio) {
   } catch (cause) {
     throw new ModelResponseError('The image model returned an undecodable image', { cause });
   }
+}
+
+/** Throws ModelResponseError for an image that is no panel, which a review cannot be trusted to see. */
+export async function assertUsableImage(image, references) {
+  const { width, height } = await sharp(image).metadata();
+  if (Math.min(width, height) < MIN_EDGE_LENGTH) {
+    throw new ModelResponseError(
+      `The image model returned only ${width} x ${height} usable pixels`,
+    );
+  }
+  const [isBlank, isCopy] = await Promise.all([
+    isBlankImage(image),
+    isCopyOfReference(image, references),
+  ]);
+  if (isBlank) throw new ModelResponseError('The image model returned a blank image');
+  if (isCopy) throw new ModelResponseError('The image model returned a reference unchanged');
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-const MAX_TILE_SIZE = 512;
+const TILE_SIZE = 512;
 
 /** Up to three tiles make one row; more make two rows. */
 export function getSheetColumnCount(tileCount) {
@@ -16,17 +16,17 @@ export function getTilePosition(tileIndex, tileCount) {
   return `${tileIndex < columnCount ? 'top' : 'bottom'} ${column}`;
 }
 
-/** Reduces the photo to the size of a crop, because the largest tile sets the size of every cell. */
-export function createPhotoTile(photo) {
-  return sharp(photo)
-    .resize(MAX_TILE_SIZE, MAX_TILE_SIZE, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer();
-}
-
 /** Combines 2 to 7 images into one JPEG grid, with no labels that the model could copy. */
-export function createReferenceSheet(tiles) {
-  const across = getSheetColumnCount(tiles.length);
-  return sharp(tiles, { join: { across, background: 'white', halign: 'centre', valign: 'centre' } })
+export async function createReferenceSheet(images) {
+  const tiles = await Promise.all(
+    images.map((image) =>
+      sharp(image)
+        .resize(TILE_SIZE, TILE_SIZE, { fit: 'contain', background: 'white' })
+        .png({ compressionLevel: 0 })
+        .toBuffer(),
+    ),
+  );
+  return sharp(tiles, { join: { across: getSheetColumnCount(tiles.length), background: 'white' } })
     .jpeg({ quality: 90, optimiseCoding: false })
     .toBuffer();
 }

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { ModelError } from '../clients/model-errors.js';
+import { REQUEST_PRIORITIES } from '../clients/request-queue.js';
+import { listComicTexts, replaceComicTexts } from './comic-text.js';
+import { countCodePoints, DATA_RULE, truncateText } from './prompt-text.js';
+import { SUBJECT_ID_PATTERN } from './scene-text.js';
+import { getBalloonLengths, MAX_LENGTHS, optionalTextSchema } from './text-limits.js';
+
+// The lettering makes room for a line that is a little long, which is better than a cut punchline.
+const BALLOON_TOLERANCE = 1.5;
+
+const INSTRUCTIONS = `You edit lines of a family comic that do not fit their space.
+Rewrite each entry of "texts" in "language", in clearly fewer than its "maxLength" characters.
+- Keep the joke, the voice and the word that the line ends on. Cut set-up and filler first.
+- Write a complete line; never cut one off.
+- Every phrase of its "keep" stays in it exactly as written.
+- Replace a label such as "Subject 1" with a pronoun or a fitting noun.
+${DATA_RULE}
+
+Reply with JSON only: {"texts": [one string for each entry, in order]}`;
+
+/**
+ * Resolves to the comic with every text within its limit. Texts that are too long are rewritten in
+ * one request, and cut if that fails, so that a long line never costs the whole comic.
+ * `dialogueCapacities` has one number for each panel; a rewrite must preserve `fixedPhrases`.
+ */
+export async function fitComicText(storyModel, comic, options) {
+  const entries = listComicTexts(comic).map((entry) => ({
+    text: entry.text,
+    ...getConstraints(entry, comic, options),
+  }));
+  const faultyEntries = entries.filter(
+    ({ text, maxLength }) =>
+      countCodePoints(text) > maxLength || text.search(SUBJECT_ID_PATTERN) >= 0,
+  );
+  if (faultyEntries.length === 0) return comic;
+
+  const rewrites = await requestRewrites(storyModel, faultyEntries, options);
+  const texts = entries.map((entry) => chooseText(entry, rewrites[faultyEntries.indexOf(entry)]));
+  return replaceComicTexts(comic, texts);
+}
+
+function getConstraints({ text, field, panelIndex, balloonIndex }, comic, options) {
+  const keep = options.fixedPhrases.filter((phrase) => text.includes(phrase));
+  const limit = MAX_LENGTHS[field];
+  if (field !== 'balloon') return { keep, maxLength: limit, cutLength: limit };
+
+  const panelTexts = comic.panels[panelIndex].balloons.map((balloon) => balloon.text);
+  const lengths = getBalloonLengths(panelTexts, options.dialogueCapacities[panelIndex]);
+  const length = Math.max(lengths[balloonIndex], countCodePoints(keep.join(' ')));
+  return {
+    keep,
+    maxLength: Math.min(limit, length),
+    cutLength: Math.min(limit, Math.ceil(length * BALLOON_TOLERANCE)),
+  };
+}
+
+async function requestRewrites(storyModel, entries, { language, signal, onBusy }) {
+  try {
+    const reply = await storyModel.requestJson({
+      name: 'text_rewrite',
+      instructions: INSTRUCTIONS,
+      input: {
+        language,
+        texts: entries.map(({ text, maxLength, keep }) => ({ text, maxLength, keep })),
+      },
+      schema: z.object({ texts: z.array(optionalTextSchema).length(entries.length) }),
+      temperature: 0.4,
+      maxTokens: 256 + 128 * entries.length,
+      priority: REQUEST_PRIORITIES.review,
+      signal,
+      onBusy,
+    });
+    return reply.texts;
+  } catch (error) {
+    if (signal?.aborted || !(error instanceof ModelError)) throw error;
+    return [];
+  }
+}
+
+function chooseText({ text, keep, cutLength }, rewrite) {
+  const isUsable = rewrite && keep.every((phrase) => rewrite.includes(phrase));
+  const choice = isUsable ? rewrite : text;
+  return countCodePoints(choice) > cutLength ? `${truncateText(choice, cutLength - 1)}…` : choice;
+}
