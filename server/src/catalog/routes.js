@@ -1,5 +1,6 @@
 import express, { Router } from 'express';
 import { APP_LANGUAGES } from '../http/api-contract.js';
+import { listPrintableRanges } from '../lettering/typography/printable-text.js';
 import { ART_DIRECTORY, ART_ROUTE, computeArtVersion } from './catalog-art.js';
 import { negotiateLanguage } from './catalog-text.js';
 import { listCaptionLanguages, listStoryIdeas, listStyles, listTemplates } from './list-catalog.js';
@@ -25,11 +26,16 @@ function createListHandler(listEntries, artVersion) {
   };
 }
 
+function getPrintableCharacters(request, response) {
+  response.set('Cache-Control', 'public, max-age=86400').json({ ranges: listPrintableRanges() });
+}
+
 export function createCatalogRouter() {
   const artVersion = computeArtVersion(ART_DIRECTORY);
   return Router()
     .get('/templates', createListHandler(listTemplates, artVersion))
     .get('/styles', createListHandler(listStyles, artVersion))
     .get('/caption-languages', createListHandler(listCaptionLanguages))
+    .get('/printable-characters', getPrintableCharacters)
     .get('/story-ideas', createListHandler(listStoryIdeas));
 }

@@ -1,46 +1,48 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
-import { once } from 'es-toolkit';
-import sharp from 'sharp';
-
-// Fontconfig and Pango read these variables when the process first draws text, not when sharp is
-// imported. They exclude the system's fonts, and CoreText on macOS. Import this module on the main
-// thread: the process.env of a worker thread is a copy that native code does not see.
-process.env.FONTCONFIG_FILE = fileURLToPath(new URL('fonts.conf', import.meta.url));
-process.env.PANGOCAIRO_BACKEND = 'fontconfig';
+import { memoize } from 'es-toolkit';
+import { Blob, Face, Font } from 'harfbuzzjs';
 
 const require = createRequire(import.meta.url);
 
-const NOTO_VARIANTS = ['700Bold', '900Black'];
+/** Every font is scaled to this em, so that glyphs of different fonts share one coordinate space. */
+export const UNITS_PER_EM = 1024;
+export const EMOJI_FAMILY = 'Noto Color Emoji';
 
-/** The bundled variants of each font family, in fallback order. */
-export const FONT_VARIANTS = {
-  Bangers: ['400Regular'],
-  'Comic Relief': ['700Bold'],
-  'Noto Sans': [...NOTO_VARIANTS, '900Black_Italic'],
-  'Noto Sans JP': NOTO_VARIANTS,
-  'Noto Sans SC': NOTO_VARIANTS,
-  'Noto Sans KR': NOTO_VARIANTS,
-  'Noto Sans Arabic': NOTO_VARIANTS,
-  'Noto Sans Hebrew': NOTO_VARIANTS,
-  'Noto Sans Devanagari': NOTO_VARIANTS,
-  'Noto Sans Bengali': NOTO_VARIANTS,
-  'Noto Sans Thai': NOTO_VARIANTS,
-  'Noto Color Emoji': ['400Regular'],
+const NOTO_SCRIPTS = `Arabic Hebrew Devanagari Bengali Gujarati Gurmukhi Kannada Malayalam Oriya
+  Sinhala Tamil Telugu Thai Lao Khmer Myanmar Armenian Georgian Ethiopic JP SC TC KR`.split(/\s+/);
+
+/** In fallback order. The large CJK fonts come last, so that only CJK text loads them. */
+export const NOTO_FAMILIES = ['Noto Sans', ...NOTO_SCRIPTS.map((script) => `Noto Sans ${script}`)];
+
+/** Corrections in em: outlined Bangers needs air, and the space of Comic Relief is wide. */
+const SPACINGS = {
+  Bangers: { letter: 0.03, word: 0.05 },
+  'Comic Relief': { letter: 0, word: -0.09 },
 };
+const REGULAR_FAMILIES = ['Bangers', EMOJI_FAMILY];
 
-export function getFontPath(family, variant = FONT_VARIANTS[family][0]) {
+export function getFontPath(family, variant) {
+  const name = variant ?? (REGULAR_FAMILIES.includes(family) ? '400Regular' : '700Bold');
   const packageName = family.toLowerCase().replaceAll(' ', '-');
-  const fileName = `${family.replaceAll(' ', '')}_${variant}.ttf`;
-  return require.resolve(`@expo-google-fonts/${packageName}/${variant}/${fileName}`);
+  const fileName = `${family.replaceAll(' ', '')}_${name}.ttf`;
+  return require.resolve(`@expo-google-fonts/${packageName}/${name}/${fileName}`);
 }
 
-/** sharp keeps a `fontfile` available for the rest of the process once it has drawn with it. */
-export const registerFonts = once(async () => {
-  for (const [family, variants] of Object.entries(FONT_VARIANTS)) {
-    for (const variant of variants) {
-      const text = { text: 'A', font: 'Bangers 12', fontfile: getFontPath(family, variant) };
-      await sharp({ text }).metadata();
-    }
-  }
+/**
+ * Loads a font on first use. `name` is a family, or a family and a variant: "Noto Sans/900Black".
+ * Outlines and extents are cached for each glyph.
+ */
+export const loadFont = memoize((name) => {
+  const [family, variant] = name.split('/');
+  const shaper = new Font(new Face(new Blob(readFileSync(getFontPath(family, variant)))));
+  shaper.setScale(UNITS_PER_EM, UNITS_PER_EM);
+  return {
+    shaper,
+    spacing: SPACINGS[family] ?? { letter: 0, word: 0 },
+    isColored: name === EMOJI_FAMILY,
+    hasCharacter: (character) => Boolean(shaper.nominalGlyph(character.codePointAt(0))),
+    getExtents: memoize((glyphId) => shaper.glyphExtents(glyphId)),
+    getPath: memoize((glyphId) => shaper.glyphToPath(glyphId).replace(/(\.\d)\d+/g, '$1')),
+  };
 });

@@ -1,77 +1,102 @@
-import danish from 'hyphen/da/index.js';
-import german from 'hyphen/de/index.js';
-import finnish from 'hyphen/fi/index.js';
-import hungarian from 'hyphen/hu/index.js';
-import dutch from 'hyphen/nl/index.js';
-import norwegian from 'hyphen/no/index.js';
-import swedish from 'hyphen/sv/index.js';
+import { createRequire } from 'node:module';
+import { memoize } from 'es-toolkit';
+import { LineBreaker } from 'linebreak';
 
 export const SOFT_HYPHEN = '\u00ad';
 export const NO_BREAK_SPACE = '\u00a0';
-const WORD_JOINER = '\u2060';
-const ZERO_WIDTH_SPACE = '\u200b';
 
-/** Languages whose compound words can be wider than a caption. */
-const HYPHENATORS = {
-  da: danish,
-  de: german,
-  fi: finnish,
-  hu: hungarian,
-  nl: dutch,
-  no: norwegian,
-  sv: swedish,
+/** How far a line break may go against the language's rules. Each level includes the earlier ones. */
+export const BREAK_LEVELS = { betweenWords: 0, insideWords: 1, anywhere: 2 };
+
+/** `penalty` is compared with the square of a line's deviation from its ideal width, in em. */
+const BREAK_KINDS = {
+  afterSentence: { level: BREAK_LEVELS.betweenWords, penalty: -3 },
+  afterClause: { level: BREAK_LEVELS.betweenWords, penalty: -1.5 },
+  afterWord: { level: BREAK_LEVELS.betweenWords, penalty: 0 },
+  insidePhrase: { level: BREAK_LEVELS.insideWords, penalty: 10 },
+  hyphenated: { level: BREAK_LEVELS.insideWords, penalty: 12, suffix: '-' },
+  insideWord: { level: BREAK_LEVELS.insideWords, penalty: 30 },
+  forced: { level: BREAK_LEVELS.anywhere, penalty: 100 },
 };
-const LONG_WORD_PATTERN = /\p{Letter}{18,}/gu;
-/** A kanji or katakana word with its hiragana ending or particle, short enough for any line. */
-const JAPANESE_PHRASE_PATTERN =
-  /(?:\p{Script=Han}{1,3}|[\p{Script=Katakana}ー]{1,7})\p{Script=Hiragana}{0,4}/gu;
 
+/** Languages whose compound words can be wider than a balloon. */
+const HYPHENATED_LANGUAGES = ['da', 'de', 'fi', 'hu', 'nl', 'no', 'sv'];
+const MIN_HYPHENATED_PART_LENGTH = 3;
+const CJK_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー]/u;
+/** Scripts without spaces, whose words the Unicode line breaking algorithm leaves to a dictionary. */
+const DICTIONARY_SCRIPT_PATTERN = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]{2}/u;
+/** A Japanese phrase starts with a kanji, katakana or Latin word, or with an honorific prefix. */
+const JAPANESE_PHRASE_START_PATTERN =
+  /(?<=\p{sc=Hiragana})(?:(?<![おご])\P{sc=Hiragana}|[おご]\p{sc=Han})|(?<=を)|(?<=\P{sc=Hiragana}[はがにもの])(?![はもでにの])\p{sc=Hiragana}{3}/uy;
+
+const require = createRequire(import.meta.url);
+const loadHyphenator = memoize((language) => require(`hyphen/${language}/index.js`));
 const wordSegmenter = new Intl.Segmenter('und', { granularity: 'word' });
+const graphemeSegmenter = new Intl.Segmenter('und', { granularity: 'grapheme' });
 
-function splitWords(text) {
-  return Array.from(wordSegmenter.segment(text), ({ segment }) => segment);
+/** Inserts soft hyphens into the words of `text` that have `minLength` letters or more. */
+export function hyphenateLongWords(text, language, minLength = 18) {
+  if (!HYPHENATED_LANGUAGES.includes(language)) return text;
+  return text.replace(/\p{Letter}+/gu, (word) =>
+    word.length < minLength ? word : loadHyphenator(language).hyphenateSync(word),
+  );
 }
 
-function joinCharacters(text) {
-  return [...text].join(WORD_JOINER);
+function listSegmentStarts(text, segmenter) {
+  return Array.from(segmenter.segment(text), ({ index }) => index);
 }
 
-export function hyphenateLongWords(text, language) {
-  const hyphenator = HYPHENATORS[language];
-  return text.replace(LONG_WORD_PATTERN, (word) => hyphenator?.hyphenateSync(word) ?? word);
+function listUnicodeBreaks(text) {
+  const breaker = new LineBreaker(text);
+  const indexes = [];
+  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak())
+    indexes.push(next.position);
+  return indexes;
 }
 
-function separateThaiWords(text) {
-  return text.replace(/\p{Script=Thai}+/gu, (run) => splitWords(run).join(ZERO_WIDTH_SPACE));
+function listHyphenationPoints(text, language) {
+  return [...text.matchAll(/\p{Letter}+/gu)].flatMap(({ 0: word, index }) => {
+    const syllables = hyphenateLongWords(word, language, 12).split(SOFT_HYPHEN);
+    return syllables
+      .map((_, count) => syllables.slice(0, count).join('').length)
+      .filter((length) => Math.min(length, word.length - length) >= MIN_HYPHENATED_PART_LENGTH)
+      .map((length) => index + length);
+  });
 }
 
-function joinHangulWords(text) {
-  return text.replace(/(?<=[\p{Letter}\p{Number}])(?=\p{Script=Hangul})/gu, WORD_JOINER);
+function isJapanesePhraseStart(text, index) {
+  JAPANESE_PHRASE_START_PATTERN.lastIndex = index;
+  return JAPANESE_PHRASE_START_PATTERN.test(text);
 }
 
-function joinHanWords(text, language) {
-  return language === 'ja'
-    ? text.replace(JAPANESE_PHRASE_PATTERN, joinCharacters)
-    : text.replace(/\p{Script=Han}+/gu, (run) => splitWords(run).map(joinCharacters).join(''));
+/** The Unicode algorithm observes kinsoku, but breaks inside Chinese, Japanese and Korean words. */
+function classifyUnicodeBreak(text, index, { language, wordStarts }) {
+  const before = text.slice(Math.max(0, index - 3), index);
+  if (/[.!?…。！？؟।][”’»」]?\s?$/u.test(before)) return 'afterSentence';
+  if (/[,:;、，،]\s?$/u.test(before)) return 'afterClause';
+  const pair = text.slice(index - 1, index + 1);
+  if (!CJK_PATTERN.test(pair) || /[^\p{Letter}\p{Number}]/u.test(pair)) return 'afterWord';
+  if (/\p{sc=Hangul}/u.test(pair) || !wordStarts.includes(index)) return 'insideWord';
+  return language !== 'ja' || isJapanesePhraseStart(text, index) ? 'afterWord' : 'insidePhrase';
 }
 
-/** French sets a space inside guillemets and before two-part punctuation. */
-function attachSpacedPunctuation(text) {
-  return text.replace(/(?<=(?:^| )«) | (?=[!?:;]|»(?!\p{Letter}))/gu, NO_BREAK_SPACE);
-}
-
-/**
- * Adds the invisible characters that Pango needs to break lines correctly. By itself it keeps
- * Chinese and Japanese punctuation on the right line, but it has no hyphenation patterns and no
- * Thai dictionary, and it breaks inside Chinese, Japanese and Korean words.
- */
-export function insertLineBreakHints(text, language) {
-  const steps = [
-    attachSpacedPunctuation,
-    hyphenateLongWords,
-    separateThaiWords,
-    joinHangulWords,
-    joinHanWords,
-  ];
-  return steps.reduce((hintedText, step) => step(hintedText, language), text);
+/** Where a line of `text` may end: `{ index, level, penalty, suffix? }`, in ascending order. */
+export function listBreakPoints(text, language) {
+  const needsDictionary = CJK_PATTERN.test(text) || DICTIONARY_SCRIPT_PATTERN.test(text);
+  const wordStarts = needsDictionary ? listSegmentStarts(text, wordSegmenter) : [];
+  const kindsByIndex = new Map([
+    ...listSegmentStarts(text, graphemeSegmenter).map((index) => [index, 'forced']),
+    ...listHyphenationPoints(text, language).map((index) => [index, 'hyphenated']),
+    ...wordStarts
+      .filter((index) => DICTIONARY_SCRIPT_PATTERN.test(text.slice(index - 1, index + 1)))
+      .map((index) => [index, 'afterWord']),
+    ...listUnicodeBreaks(text).map((index) => [
+      index,
+      classifyUnicodeBreak(text, index, { language, wordStarts }),
+    ]),
+  ]);
+  return [...kindsByIndex]
+    .filter(([index]) => index > 0 && index < text.length && text[index] !== ' ')
+    .map(([index, kind]) => ({ index, ...BREAK_KINDS[kind] }))
+    .sort((first, second) => first.index - second.index);
 }

@@ -1,55 +1,59 @@
-import { memoize, uniq } from 'es-toolkit';
-import { openSync } from 'fontkit';
-import { FONT_VARIANTS, getFontPath } from './fonts.js';
+import { uniq } from 'es-toolkit';
+import { EMOJI_FAMILY, loadFont, NOTO_FAMILIES } from './fonts.js';
 
 /**
  * Languages that Comic Relief cannot set. A language's family leads the fallback list, so that
  * shared characters (Han ideographs, quotation marks) take that language's forms.
  */
 const LANGUAGE_TYPEFACES = {
-  ar: { family: 'Noto Sans Arabic', lineHeight: 1.5 },
-  bn: { family: 'Noto Sans Bengali', lineHeight: 1.4 },
-  fa: { family: 'Noto Sans Arabic', lineHeight: 1.5 },
-  he: { family: 'Noto Sans Hebrew', lineHeight: 1.2 },
-  hi: { family: 'Noto Sans Devanagari', lineHeight: 1.4 },
-  ja: { family: 'Noto Sans JP', lineHeight: 1.25 },
-  ko: { family: 'Noto Sans KR', lineHeight: 1.25 },
-  th: { family: 'Noto Sans Thai', lineHeight: 1.45 },
-  vi: { family: 'Noto Sans', lineHeight: 1.3 },
-  zh: { family: 'Noto Sans SC', lineHeight: 1.25 },
+  ar: { family: 'Noto Sans Arabic', lineHeight: 1.35 },
+  bn: { family: 'Noto Sans Bengali', lineHeight: 1.3 },
+  fa: { family: 'Noto Sans Arabic', lineHeight: 1.35 },
+  he: { family: 'Noto Sans Hebrew', lineHeight: 1.1 },
+  hi: { family: 'Noto Sans Devanagari', lineHeight: 1.3 },
+  ja: { family: 'Noto Sans JP', lineHeight: 1.2 },
+  ko: { family: 'Noto Sans KR', lineHeight: 1.2 },
+  th: { family: 'Noto Sans Thai', lineHeight: 1.35 },
+  vi: { family: 'Noto Sans', lineHeight: 1.25 },
+  zh: { family: 'Noto Sans SC', lineHeight: 1.2 },
+  'zh-Hant': { family: 'Noto Sans TC', lineHeight: 1.2 },
 };
-const DEFAULT_TYPEFACE = { family: 'Comic Relief', lineHeight: 1.18 };
-const NOTO_FAMILIES = Object.keys(FONT_VARIANTS).filter((family) => family.startsWith('Noto'));
-const RIGHT_TO_LEFT_LANGUAGES = ['ar', 'fa', 'he'];
+const DEFAULT_TYPEFACE = { family: 'Comic Relief', lineHeight: 1.1 };
 
-const openFont = memoize((family) => openSync(getFontPath(family)));
+/** Every typeface falls back on these, so they define what is printable. */
+export const FALLBACK_FAMILIES = [DEFAULT_TYPEFACE.family, ...NOTO_FAMILIES, EMOJI_FAMILY];
 
-export function isRightToLeft(language) {
-  return RIGHT_TO_LEFT_LANGUAGES.includes(language);
-}
-
-/** Whether `family` has a glyph for every letter and accent of `text`. */
-export function hasAllLetters(family, text) {
-  const font = openFont(family);
+/** Whether the font has a glyph for every letter and accent of `text`. */
+function hasAllLetters(fontName, text) {
   const letters = text.match(/[\u0300-\u036f\p{Letter}]/gu) ?? [];
-  return letters.every((letter) => font.hasGlyphForCodePoint(letter.codePointAt(0)));
+  return letters.every(loadFont(fontName).hasCharacter);
 }
 
-export function getCaptionTypeface(language) {
+function getBodyTypeface(language) {
   const { family, lineHeight } = LANGUAGE_TYPEFACES[language] ?? DEFAULT_TYPEFACE;
-  return { families: uniq([family, ...NOTO_FAMILIES]), style: 'Bold', lineHeight };
+  return { fontNames: uniq([family, ...FALLBACK_FAMILIES]), lineHeight, sizeRatio: 1 };
 }
 
-/** Bangers when it has every letter of `title`; otherwise the whole title is in black Noto. */
-export function getTitleTypeface(title, language) {
-  if (hasAllLetters('Bangers', title)) {
-    const lineHeight = language === 'vi' ? 1.3 : 1.05;
-    return { families: ['Bangers', ...NOTO_FAMILIES], style: '', lineHeight, sizeRatio: 1 };
+/** `font` when it has every letter of `text`; otherwise all of `text` is in black Noto. */
+function getDisplayTypeface({ language, text, font }) {
+  const displayName = font ? `${font.family}/${font.variant}` : 'Bangers';
+  const toBlack = (family) => `${family}/900Black`;
+  const fallbackNames = [...NOTO_FAMILIES.map(toBlack), ...FALLBACK_FAMILIES];
+  if (hasAllLetters(displayName, text)) {
+    return { fontNames: [displayName, ...fallbackNames], lineHeight: 0.95, sizeRatio: 1 };
   }
-  const { family, lineHeight } = LANGUAGE_TYPEFACES[language] ?? {
-    family: 'Noto Sans',
-    lineHeight: 1.15,
-  };
-  const style = family === 'Noto Sans' ? 'Heavy Italic' : 'Heavy';
-  return { families: uniq([family, ...NOTO_FAMILIES]), style, lineHeight, sizeRatio: 0.78 };
+  const { family = 'Noto Sans', lineHeight = 1.05 } = LANGUAGE_TYPEFACES[language] ?? {};
+  const fontName = family === 'Noto Sans' ? 'Noto Sans/900Black_Italic' : toBlack(family);
+  return { fontNames: uniq([fontName, ...fallbackNames]), lineHeight, sizeRatio: 0.78 };
+}
+
+/**
+ * @param {'body' | 'display'} name
+ * @returns {{ fontNames: string[], lineHeight: number, sizeRatio: number }} `sizeRatio` evens out
+ *   the apparent size of narrow Bangers and wide Noto.
+ */
+export function getTypeface(name, { language, text, font }) {
+  return name === 'display'
+    ? getDisplayTypeface({ language, text, font })
+    : getBodyTypeface(language);
 }

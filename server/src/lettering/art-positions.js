@@ -1,0 +1,62 @@
+import { range } from 'es-toolkit';
+
+/** In em: art first moves down by `first`, then in steps of `step`. */
+const SHIFT = { first: 3, step: 0.75 };
+/** Art that is less than this many em shorter than the cell is enlarged to fill it. */
+const MIN_PAPER_HEIGHT = 1.5;
+const MAX_PAPER_RATIO = 0.55;
+/** The share of the art's height that stays visible even when no head is that low. */
+const MIN_VISIBLE_RATIO = 0.7;
+
+function getArtSize({ size, artAspectRatio, fontSize }) {
+  const height = Math.round(size.width / artAspectRatio);
+  const isNearlyFilling =
+    height < size.height && size.height - height < MIN_PAPER_HEIGHT * fontSize;
+  return isNearlyFilling
+    ? { width: Math.max(size.width, Math.round(size.height * artAspectRatio)), height: size.height }
+    : { width: size.width, height };
+}
+
+/** The art with its top edge at `top`. It shrinks rather than lose a head below the cell. */
+function positionArt({ size, heads }, artSize, top) {
+  const visibleRatio = Math.max(MIN_VISIBLE_RATIO, ...heads.map(({ box }) => box.y + box.height));
+  const scale = top > 0 ? Math.min(1, (size.height - top) / (visibleRatio * artSize.height)) : 1;
+  const width = Math.round(artSize.width * scale);
+  const height = Math.max(size.height - top, Math.round(artSize.height * scale));
+  const left = Math.round((size.width - width) / 2);
+  const frameTop = Math.max(0, top);
+  const frame = {
+    left: Math.max(0, left),
+    top: frameTop,
+    width: Math.min(size.width, width),
+    height: size.height - frameTop,
+  };
+  return { art: { left, top, width, height }, frame, scale };
+}
+
+/**
+ * The positions to try for the art of `panel`, from standing on the cell's bottom edge downwards.
+ * `art` is the whole image, which may overhang the cell, and `frame` is its visible part.
+ */
+export function listArtPositions(panel, captionHeight) {
+  const { size, heads, fontSize } = panel;
+  const artSize = getArtSize(panel);
+  const highestHead = Math.min(1, ...heads.map(({ box }) => box.y)) * artSize.height;
+  // Art that is taller than the cell loses its top, but no part of a head.
+  const restingTop = Math.max(size.height - artSize.height, -Math.floor(highestHead));
+  const maxTop = MAX_PAPER_RATIO * size.height;
+  const steppedTops = range(SHIFT.first * fontSize, maxTop, Math.ceil(SHIFT.step * fontSize));
+  const lowerTops = [0, captionHeight, ...steppedTops]
+    .map(Math.ceil)
+    .filter((top) => top > restingTop && top <= maxTop && (top <= 0 || top >= captionHeight));
+
+  return [restingTop, ...new Set(lowerTops)].map((top) => {
+    const { art, frame, scale } = positionArt(panel, artSize, top);
+    const shift = (frame.top - Math.max(0, restingTop)) / fontSize;
+    return {
+      art,
+      frame,
+      cost: (shift > 0 ? 3 + 1.2 * shift : 0) + (scale < 1 ? 4 + 20 * (1 - scale) : 0),
+    };
+  });
+}

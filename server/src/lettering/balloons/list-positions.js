@@ -1,0 +1,83 @@
+import { clamp } from 'es-toolkit';
+import { getCenter, getDistance, isCrossingBox } from '../geometry.js';
+import { getCoveringCost, isClear, listClearBoxes } from '../panel-space.js';
+import { aimTail, TAIL } from './aim-tail.js';
+
+// A position is { shape, box, tail?, cost }. Costs have no unit; the lowest total wins.
+
+const IDEAL_TAIL_LENGTH = 1.7;
+const MISSING_TAIL_COST = 40;
+const PIN_COST_PER_EM = 25;
+
+function getTailCost({ start, end, gap }) {
+  const downwardRatio = (end.y - start.y) / getDistance(start, end);
+  return 0.45 * Math.abs(gap - IDEAL_TAIL_LENGTH) ** 1.5 + 2.2 * (1 - downwardRatio) ** 2;
+}
+
+function getFreeCost({ shape, box, tail }, space) {
+  const heightCost = (3 * getCenter(box).y) / space.size.height;
+  // Without a tail to draw it anywhere, a balloon starts where reading starts.
+  const startDistance = space.isMirrored ? space.size.width - box.x - box.width : box.x;
+  const attachmentCost = tail ? getTailCost(tail) : startDistance / space.size.width;
+  return shape.cost + heightCost + attachmentCost + getCoveringCost(box, space);
+}
+
+function getPinnedCost({ box }, pinnedBox, space) {
+  const distance = getDistance(getCenter(box), getCenter(pinnedBox));
+  const resizing = Math.abs(box.width - pinnedBox.width) + Math.abs(box.height - pinnedBox.height);
+  return (PIN_COST_PER_EM * distance + 0.5 * resizing) / space.fontSize;
+}
+
+/** The box of `shape` around the centre of `pinnedBox`, moved inside the bounds. */
+function listPinnedBoxes({ width, height }, pinnedBox, space) {
+  const { bounds } = space;
+  const center = getCenter(pinnedBox);
+  const x = clamp(center.x - width / 2, bounds.x, bounds.x + bounds.width - width);
+  const y = clamp(center.y - height / 2, bounds.y, bounds.y + bounds.height - height);
+  const box = { x, y, width, height };
+  return height <= bounds.height && isClear(box, space) ? [box] : [];
+}
+
+function listShapePositions(balloon, shapes, space) {
+  const { pinnedBox } = balloon;
+  return shapes.flatMap((shape) =>
+    [
+      ...(pinnedBox ? listPinnedBoxes(shape, pinnedBox, space) : []),
+      ...listClearBoxes(shape, space),
+    ].map((box) => ({ shape, box, tail: undefined, cost: 0 })),
+  );
+}
+
+function listTailedPositions(balloon, speaker, space) {
+  const { fontSize, captionBox, heads } = space;
+  const otherHeadBoxes = heads.filter((head) => head !== speaker).map((head) => head.box);
+  const targets = { speakerBox: speaker.box, otherHeadBoxes, fontSize };
+  const positions = listShapePositions(balloon, balloon.shapes, space);
+  for (const position of positions) position.tail = aimTail(position, targets);
+  return positions.filter(
+    ({ tail }) =>
+      tail && !(captionBox && isCrossingBox(tail.sightLine, captionBox, TAIL.clearance * fontSize)),
+  );
+}
+
+/**
+ * Every clear position of `balloon` when it is alone in `space`, cheapest first. When its speaker
+ * is visible, positions without a tail are listed only if `isTailOptional`.
+ */
+export function listPositions(balloon, space, { isTailOptional }) {
+  const { speakerIndex, pinnedBox } = balloon;
+  const speaker = space.heads.find(
+    (head) => head.subjectIndex !== null && head.subjectIndex === speakerIndex,
+  );
+  const positions = [
+    ...(speaker ? listTailedPositions(balloon, speaker, space) : []),
+    ...(!speaker || isTailOptional ? listShapePositions(balloon, balloon.namedShapes, space) : []),
+  ];
+  for (const position of positions) {
+    position.cost = pinnedBox
+      ? getPinnedCost(position, pinnedBox, space)
+      : getFreeCost(position, space);
+    if (speaker && !position.tail) position.cost += MISSING_TAIL_COST;
+  }
+  return positions.sort((first, second) => first.cost - second.cost);
+}

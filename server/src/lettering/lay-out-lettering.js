@@ -1,0 +1,143 @@
+import { listArtPositions } from './art-positions.js';
+import { attachNameTag, createNameTag, listBalloonShapes } from './balloons/balloon-shapes.js';
+import { placeBalloons } from './balloons/place-balloons.js';
+import { listCaptions, stretchCaption } from './caption-box.js';
+import { areOverlapping, expandBox } from './geometry.js';
+import { addCaptionBox, createPanelSpace } from './panel-space.js';
+import { listSoundEffectShapes, placeSoundEffect } from './sound-effect.js';
+import { isRightToLeft } from './typography/languages.js';
+
+/** In em. */
+const DEFAULT_BORDER_WIDTH = 0.18;
+/** From a balloon's outline to the cell's edge, in em. */
+const BORDER_MARGIN = 0.6;
+const SHRINK_RATIO = 0.82;
+
+function scaleBox({ x, y, width, height }, scaleX, scaleY) {
+  return { x: x * scaleX, y: y * scaleY, width: width * scaleX, height: height * scaleY };
+}
+
+function createBalloonOptions(balloon, panel) {
+  const { size, language, fontSize, bounds, subjectNames } = panel;
+  const options = { language, fontSize, maxWidth: bounds.width };
+  const shapes = listBalloonShapes(balloon, options);
+  const tag = createNameTag(subjectNames[balloon.speakerIndex] ?? '', options);
+  return {
+    speakerIndex: balloon.speakerIndex,
+    pinnedBox: balloon.box && scaleBox(balloon.box, size.width, size.height),
+    shapes,
+    namedShapes: shapes.map((shape) => attachNameTag(shape, tag, fontSize)),
+  };
+}
+
+/** Places every item with the art at `artPosition`. Undefined when one has no clear position. */
+function arrangeItems(panel, items, { artPosition, isTailOptional }) {
+  const artSpace = createPanelSpace(panel, artPosition);
+  const caption = items.captions.find(
+    ({ bounds }) =>
+      bounds.height <= panel.size.height / 2 &&
+      !artSpace.occupiedBoxes.some((box) => areOverlapping(box, bounds)),
+  );
+  if (items.captions.length > 0 && !caption) return undefined;
+
+  const space = caption ? addCaptionBox(artSpace, caption.bounds) : artSpace;
+  const balloons = placeBalloons(items.balloons, space, { isTailOptional });
+  if (!balloons) return undefined;
+
+  const soundEffect = placeSoundEffect(items.soundEffects, space, balloons.positions);
+  if (items.soundEffects.length > 0 && !soundEffect) return undefined;
+
+  const cost = artPosition.cost + balloons.cost;
+  return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost };
+}
+
+/** The cheapest arrangement over all positions of the art. A tail is given up last. */
+function findArrangement(panel) {
+  const items = {
+    captions: listCaptions(panel.captionText ?? '', panel),
+    balloons: panel.balloons.map((balloon) => createBalloonOptions(balloon, panel)),
+    soundEffects: listSoundEffectShapes(panel.soundEffect ?? '', panel),
+  };
+  const artPositions = listArtPositions(panel, items.captions[0]?.bounds.height ?? 0);
+  const search = (isTailOptional) => {
+    let best;
+    for (const artPosition of artPositions) {
+      if (artPosition.cost >= best?.cost) break;
+      const arrangement = arrangeItems(panel, items, { artPosition, isTailOptional });
+      if (arrangement && (!best || arrangement.cost < best.cost)) best = arrangement;
+    }
+    return best;
+  };
+  const hasPinnedBalloon = panel.balloons.some((balloon) => balloon.box);
+  return hasPinnedBalloon ? search(true) : (search(false) ?? search(true));
+}
+
+function createLayout(panel, { art, frame, caption, positions, soundEffect }) {
+  const { size, fontSize, borderWidth } = panel;
+  const otherBoxes = [
+    ...positions.map(({ box }) => box),
+    ...(soundEffect ? [soundEffect.bounds] : []),
+  ];
+  const hasPaperToItself =
+    caption?.bounds.height <= frame.top &&
+    frame.width === size.width &&
+    otherBoxes.every((box) => box.y >= frame.top + borderWidth);
+  const addBox = (item) =>
+    item && { ...item, box: scaleBox(item.bounds, 1 / size.width, 1 / size.height) };
+  return {
+    size,
+    fontSize,
+    borderWidth,
+    art,
+    frame,
+    caption: addBox(hasPaperToItself ? stretchCaption(caption, panel, frame) : caption),
+    balloons: positions.map(({ shape, box, tail }, index) =>
+      addBox({
+        ...panel.balloons[index],
+        bounds: box,
+        shape,
+        tail: tail && { start: tail.start, end: tail.end },
+      }),
+    ),
+    soundEffect: addBox(soundEffect),
+  };
+}
+
+/**
+ * Positions the art and the lettering of one panel. Nothing covers a head, another item or the
+ * border, and no character is dropped: text that has no room at `fontSize` is set smaller, and the
+ * layout then has `isFitting: false`.
+ *
+ * @param {object} panel
+ * @param {{ width: number, height: number }} panel.size The cell with its border, in page pixels.
+ * @param {{ subjectIndex: number | null, box: Box }[]} panel.heads In fractions of the art.
+ * @param {{ speakerIndex: number | null, kind: string, text: string, box?: Box }[]} panel.balloons
+ *   In reading order. A `box`, in fractions of the cell, pins the balloon's centre.
+ * @returns The input of drawLettering. `art`, `frame` and each item's `bounds` are in pixels, and
+ *   each item's `box` is in fractions of the cell.
+ */
+export function layOutLettering({ heads = [], balloons = [], subjectNames = [], ...panel }) {
+  const { size, language } = panel;
+  const borderWidth = panel.borderWidth ?? Math.round(DEFAULT_BORDER_WIDTH * panel.fontSize);
+  const margin = Math.max(BORDER_MARGIN * panel.fontSize, 2 * borderWidth);
+  const settings = {
+    ...panel,
+    heads,
+    balloons,
+    subjectNames,
+    borderWidth,
+    artAspectRatio: panel.artAspectRatio ?? size.width / size.height,
+    isMirrored: isRightToLeft(language),
+    bounds: expandBox({ x: 0, y: 0, ...size }, -margin),
+  };
+  for (let { fontSize } = panel; fontSize >= 1; fontSize *= SHRINK_RATIO) {
+    const arrangement = findArrangement({ ...settings, fontSize });
+    if (arrangement) {
+      const layout = createLayout({ ...settings, fontSize }, arrangement);
+      return { ...layout, isFitting: fontSize === panel.fontSize };
+    }
+  }
+  throw new RangeError(
+    `A cell of ${size.width} x ${size.height} px is too small for its lettering`,
+  );
+}

@@ -1,0 +1,74 @@
+import { minBy } from 'es-toolkit';
+import { isTailBlocked } from './balloons/place-balloons.js';
+import { areOverlapping, getCenter } from './geometry.js';
+import { getCoveringCost, ITEM_GAP, listClearBoxes } from './panel-space.js';
+import { drawText } from './typography/draw-text.js';
+import { typesetText } from './typography/typeset-text.js';
+
+/** Relative to the balloons' font size, in order of preference. */
+const FONT_SCALES = [3.2, 2.5, 1.9, 1.4];
+const MAX_WIDTH_RATIO = 0.62;
+const TILT_DEGREES = 8;
+/** In em of the sound effect. The halo of paper keeps it legible on any art. */
+const EDGE = { outline: 0.075, shadow: 0.06, halo: 0.125 };
+
+/** The sizes in which `text` can be set, with the bounding box of the tilted letters. */
+export function listSoundEffectShapes(text, { language, fontSize, bounds }) {
+  const angle = (TILT_DEGREES * Math.PI) / 180;
+  return FONT_SCALES.map((scale, index) => {
+    const block = typesetText(text, {
+      language,
+      typeface: 'display',
+      align: 'center',
+      fontSize: scale * fontSize,
+      maxWidth: MAX_WIDTH_RATIO * bounds.width,
+      maxHeight: scale * fontSize,
+    });
+    const margin = 2 * (EDGE.halo + EDGE.shadow) * block.fontSize;
+    return {
+      block,
+      width: block.width * Math.cos(angle) + block.height * Math.sin(angle) + margin,
+      height: block.width * Math.sin(angle) + block.height * Math.cos(angle) + margin,
+      cost: 1.1 * index,
+    };
+  }).filter(({ block }) => block.width > 0);
+}
+
+/** The position that covers least, low in the panel and clear of `balloonPositions`, if any. */
+export function placeSoundEffect(shapes, space, balloonPositions) {
+  const { size, fontSize } = space;
+  const isClearOfBalloons = (box) =>
+    balloonPositions.every(
+      (position) =>
+        !areOverlapping(box, position.box, ITEM_GAP * fontSize) &&
+        !isTailBlocked(position, box, fontSize),
+    );
+  const positions = shapes.flatMap((shape) =>
+    listClearBoxes(shape, space)
+      .filter(isClearOfBalloons)
+      .map((box) => {
+        const heightCost = 3 * (1 - getCenter(box).y / size.height);
+        return { shape, box, cost: shape.cost + heightCost + getCoveringCost(box, space) / 2 };
+      }),
+  );
+  const best = minBy(positions, (position) => position.cost);
+  if (!best) return undefined;
+  const angle = getCenter(best.box).x <= size.width / 2 ? -TILT_DEGREES : TILT_DEGREES;
+  return { block: best.shape.block, bounds: best.box, angle };
+}
+
+export function drawSoundEffect({ block, bounds, angle }, { palette }) {
+  const center = getCenter(bounds);
+  const drawLayer = (fill, color, width) =>
+    drawText(block, {
+      x: -block.width / 2,
+      y: -block.height / 2,
+      fill,
+      outline: { color, width },
+      shadow: { color, offset: EDGE.shadow },
+    });
+  return `<g transform="translate(${center.x} ${center.y}) rotate(${angle})">
+    ${drawLayer(palette.balloonFill, palette.balloonFill, EDGE.halo)}
+    ${drawLayer(palette.soundEffectFill, palette.balloonInk, EDGE.outline)}
+  </g>`;
+}
