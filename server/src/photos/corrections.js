@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { API_SCHEMAS, PHOTO_LIMITS } from '../http/api-contract.js';
 import { ApiError } from '../http/api-error.js';
 import { parseJson } from '../infrastructure/parse-json.js';
-import { getIntersectionOverUnion, sortLeftToRight } from './box-geometry.js';
+import { getArea, getIntersectionOverUnion, sortLeftToRight } from './box-geometry.js';
 import { assertAnySubject, assertSubjectLimit } from './photo-errors.js';
 import { getCoreBox, getCropBox } from './subject-regions.js';
 
-// Low enough for a draft whose boxes came from an earlier release's detector.
-const MIN_MATCH_IOU = 0.5;
+// Both allow for a draft whose boxes came from an earlier release's detector.
+const MIN_MATCH_IOU = 0.45;
+const MIN_MATCH_AREA_RATIO = 0.65;
 // Switching a subject's kind repeats its box, whereas a box added over it only comes close.
 const MIN_SWITCHED_KIND_IOU = 0.98;
 // Allows for a client's rounding of x + width and y + height.
@@ -60,17 +61,24 @@ export function parseCorrections(subjectsJson) {
   return sortLeftToRight(subjects);
 }
 
-/** Returns the detected subject that `correction` keeps, or undefined for an added subject. */
+function areBoxesSimilar(firstBox, secondBox) {
+  const areas = [firstBox, secondBox].map(getArea);
+  return (
+    getIntersectionOverUnion(firstBox, secondBox) >= MIN_MATCH_IOU &&
+    Math.min(...areas) / Math.max(...areas) >= MIN_MATCH_AREA_RATIO
+  );
+}
+
+/** Returns the detected subject that a correction keeps, or undefined for an added subject. */
 function findDetectedSubject(detectedSubjects, { kind, boundingBox, detectedBox }) {
   if (detectedBox === null) return undefined;
-  const getIou = (detected) =>
-    getIntersectionOverUnion(detected.boundingBox, detectedBox ?? boundingBox);
-  const getMinIou = (detected) =>
-    detectedBox || detected.kind === kind ? MIN_MATCH_IOU : MIN_SWITCHED_KIND_IOU;
-  return maxBy(
-    detectedSubjects.filter((detected) => getIou(detected) >= getMinIou(detected)),
-    getIou,
-  );
+  const box = detectedBox ?? boundingBox;
+  const getIou = (detected) => getIntersectionOverUnion(detected.boundingBox, box);
+  const isMatch = (detected) =>
+    detectedBox || detected.kind === kind
+      ? areBoxesSimilar(detected.boundingBox, box)
+      : getIou(detected) >= MIN_SWITCHED_KIND_IOU;
+  return maxBy(detectedSubjects.filter(isMatch), getIou);
 }
 
 function createSubject({ kind, boundingBox, detectedBox }, match, detectedSubjects) {

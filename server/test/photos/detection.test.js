@@ -1,7 +1,10 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { containsPoint } from '../../src/photos/box-geometry.js';
-import { MAX_PENDING_PHOTOS_PER_THREAD_PAIR } from '../../src/photos/detection/subject-detector.js';
+import { containsPoint, getContainment } from '../../src/photos/box-geometry.js';
+import {
+  createSubjectDetector,
+  MAX_PENDING_PHOTOS_PER_THREAD_PAIR,
+} from '../../src/photos/detection/subject-detector.js';
 import {
   createGroupPhoto,
   createPersonAndPetPhoto,
@@ -10,9 +13,15 @@ import {
 import { postDetection, useDetectingServer } from './photo-requests.js';
 
 const ASTRONAUT_NOSE = { x: 0.44, y: 0.25 };
+// The heads of drawn-couple.jpg, from the eyebrows to the chin and with part of the hair.
+const DRAWN_HEAD_BOXES = [
+  { x: 0.13, y: 0.18, width: 0.24, height: 0.31 },
+  { x: 0.6, y: 0.2, width: 0.24, height: 0.3 },
+];
 
 const server = useDetectingServer();
 const astronaut = await readFixture('astronaut.jpg');
+const drawing = await readFixture('drawn-couple.jpg');
 
 const listKinds = ({ subjects }) => subjects.map(({ kind }) => kind);
 
@@ -22,12 +31,13 @@ test('a portrait gives one person, with a box on the face', async () => {
   expect(listKinds(body)).toEqual(['person']);
   expect(containsPoint(body.subjects[0].boundingBox, ASTRONAUT_NOSE)).toBe(true);
   expect(body.subjects[0].boundingBox.height).toBeLessThan(0.3);
+  expect(body.subjects[0].isFace).toBe(true);
 });
 
 test('a photo of one pet gives one pet and no person', async () => {
   const { body } = await postDetection(server, await readFixture('cat.jpg')).expect(200);
 
-  expect(body).toMatchObject({ subjectCount: 1, subjects: [{ kind: 'pet' }] });
+  expect(body).toMatchObject({ subjectCount: 1, subjects: [{ kind: 'pet', isFace: false }] });
 });
 
 test('subjects are listed from left to right', async () => {
@@ -86,13 +96,29 @@ test('detection stores nothing and calls no model', async () => {
   expect(server.fakeModels.requests).toEqual([]);
 });
 
-test('a full queue refuses one more photo and finishes the queued ones', async () => {
+test('a full queue refuses one more photo, but finishes the queued ones and a panel', async () => {
+  const { subjectDetector } = server.context;
   const queuedDetections = Array.from({ length: MAX_PENDING_PHOTOS_PER_THREAD_PAIR }, () =>
-    server.context.subjectDetector.detectSubjects(astronaut),
+    subjectDetector.detectSubjects(astronaut),
   );
 
-  const overflow = server.context.subjectDetector.detectSubjects(astronaut);
+  const overflow = subjectDetector.detectSubjects(astronaut);
+  const drawnFaces = subjectDetector.detectDrawnFaces(drawing);
 
   await expect(overflow).rejects.toMatchObject({ status: 503, code: 'server_busy' });
+  expect(await drawnFaces).toHaveLength(2);
   expect((await Promise.all(queuedDetections)).flat()).toHaveLength(queuedDetections.length);
+});
+
+test("a worker's detector finds whole heads in a drawing", async ({ onTestFinished }) => {
+  const detector = createSubjectDetector({ threadCount: 2, acceptsPhotos: false });
+  onTestFinished(() => detector.close());
+  await detector.waitUntilReady();
+
+  const boxes = await detector.detectDrawnFaces(drawing);
+
+  const containments = boxes
+    .toSorted((first, second) => first.x - second.x)
+    .map((box, index) => getContainment(DRAWN_HEAD_BOXES[index], box));
+  expect(containments).toEqual([expect.closeTo(1), expect.closeTo(1)]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { markPhotoUsed } from '../../src/photos/photo-repository.js';
+import { markSubjectsUsed } from '../../src/photos/subject-repository.js';
 import { createPhotoTasks } from '../../src/photos/tasks.js';
 import { useTestServer } from '../support/test-server.js';
 import { waitUntil } from '../support/wait-until.js';
@@ -18,19 +18,20 @@ async function createUserWithPhoto(daysSinceLastUse) {
   const user = await server.signUp();
   const photo = await user.uploadPhoto();
   await setDaysSinceLastUse(user, daysSinceLastUse);
-  return { user, photoId: photo.id };
+  return { user, photoId: photo.id, subjectIds: photo.subjects.map(({ id }) => id) };
 }
 
 const runExpiryTask = () => createPhotoTasks(server.context).delete_expired_photos();
 const countPhotos = async (user) => (await getStoredState(server, user)).rows.length;
 
-test('30 days after its last use, a photo loses its row and every file', async () => {
+test('30 days after its last use, a photo loses its row, its subjects and every file', async () => {
   const { user } = await createUserWithPhoto(30);
 
   await runExpiryTask();
   await server.drainJobs();
 
   expect(await getStoredState(server, user)).toEqual({ rows: [], keys: [] });
+  expect(await server.context.database('subjects').where({ userId: user.id })).toEqual([]);
 });
 
 test('29 days after its last use, a photo is kept', async () => {
@@ -85,10 +86,10 @@ test('the photo of a comic that is still rendering is kept', async () => {
 });
 
 test('a photo that an open transaction has marked as used is kept', async () => {
-  const { user, photoId } = await createUserWithPhoto(30);
+  const { user, subjectIds } = await createUserWithPhoto(30);
 
   await server.context.database.transaction(async (transaction) => {
-    await markPhotoUsed(transaction, { userId: user.id, photoId });
+    await markSubjectsUsed(transaction, { userId: user.id, subjectIds });
     await runExpiryTask();
   });
 

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 const TILE_SIZE = 512;
 const MAX_COLUMN_COUNT = 4;
 
-/** @param {'astronaut.jpg' | 'cat.jpg' | 'coffee.jpg'} name */
+/** @param {'astronaut.jpg' | 'cat.jpg' | 'coffee.jpg' | 'drawn-couple.jpg'} name */
 export function readFixture(name) {
   return readFile(new URL(`../fixtures/${name}`, import.meta.url));
 }

@@ -1,6 +1,9 @@
+import { range } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { openBitmap, renderBitmap } from '../bitmap.js';
-import { createBox, getArea } from '../box-geometry.js';
+import { createBox, getArea, getEdges } from '../box-geometry.js';
+
+const BLACK_PIXEL = { data: Buffer.alloc(3), info: { width: 1, height: 1, channels: 3 } };
 
 /** Returns the RGB bytes of a black square of `size` px, with the bitmap in its top left corner. */
 async function createLetterbox(bitmap, size) {
@@ -9,8 +12,9 @@ async function createLetterbox(bitmap, size) {
   return data;
 }
 
-/** Converts edges in fractions of the letterbox to a box in fractions of the photo. */
-function convertLetterboxEdges({ left, top, right, bottom }, { width, height }) {
+/** Converts a box in fractions of the letterbox to fractions of the photo, clipped to it. */
+function convertLetterboxBox(box, { width, height }) {
+  const { left, top, right, bottom } = getEdges(box);
   const longSide = Math.max(width, height);
   const [scaleX, scaleY] = [longSide / width, longSide / height];
   return createBox({
@@ -21,8 +25,8 @@ function convertLetterboxEdges({ left, top, right, bottom }, { width, height }) 
   });
 }
 
-/** Starts `threadCount` threads that each load one network, and warm it in the background. */
-export function createNetworkPool({ workerFile, exportName, inputSize }, threadCount) {
+/** Starts `threadCount` threads that each load one network. */
+export function createNetworkPool({ workerFile, exportName }, threadCount) {
   const pool = new Piscina({
     filename: new URL(workerFile, import.meta.url).href,
     name: exportName,
@@ -32,17 +36,28 @@ export function createNetworkPool({ workerFile, exportName, inputSize }, threadC
     resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 },
   });
 
-  return {
-    async detectCandidates(bitmap) {
-      const candidates = await pool.run(await createLetterbox(bitmap, inputSize));
-      return candidates
-        .map(({ edges, ...fields }) => ({
-          ...fields,
-          box: convertLetterboxEdges(edges, bitmap.info),
-        }))
-        .filter(({ box }) => getArea(box) > 0);
-    },
-    waitUntilReady: () => pool.run(Buffer.alloc(inputSize * inputSize * 3)),
-    close: () => pool.destroy(),
-  };
+  async function runNetwork(bitmap, inputSize, minScore) {
+    const pixels = await createLetterbox(bitmap, inputSize);
+    return pool.run({ pixels, inputSize, minScore });
+  }
+
+  /** Runs the network at each input size. Resolves to [{ score, box }], with an object's `label`. */
+  async function detectCandidates(bitmap, { inputSizes, minScore }) {
+    const results = await Promise.all(inputSizes.map((size) => runNetwork(bitmap, size, minScore)));
+    return results
+      .flat()
+      .map(({ label, score, box }) => ({
+        label,
+        score,
+        box: convertLetterboxBox(box, bitmap.info),
+      }))
+      .filter(({ box }) => getArea(box) > 0);
+  }
+
+  // A thread's first run compiles the kernels and packs the weights.
+  function warmUp(options) {
+    return Promise.all(range(threadCount).map(() => detectCandidates(BLACK_PIXEL, options)));
+  }
+
+  return { detectCandidates, warmUp, close: () => pool.destroy() };
 }

@@ -6,6 +6,7 @@ import {
   roundBox,
   sortLeftToRight,
 } from '../box-geometry.js';
+import { getCoreBox } from '../subject-regions.js';
 import { suppressOverlaps } from './suppress-overlaps.js';
 
 // The thresholds were tuned together on 45 photos. Re-measure accuracy after changing one.
@@ -13,11 +14,11 @@ import { suppressOverlaps } from './suppress-overlaps.js';
 // NanoDet confuses species (a rabbit is a cat, a big dog a bear), so these all count as pets.
 const PET_LABELS = ['cat', 'dog', 'bird', 'horse', 'sheep', 'cow', 'bear'];
 const MAX_OBJECT_IOU = 0.6;
-const MAX_FACE_IOU = 0.5;
+const MAX_FACE_IOU = 0.3;
 const SAME_BODY = { minIou: 0.5, minContainment: 0.85 };
 const MIN_FACE_CONTAINMENT = 0.7;
 const PET = { minScore: 0.3, minArea: 0.02, minRelativeArea: 0.15, maxNonPetIou: 0.7 };
-const FACE = { minScore: 0.8, minScoreOnPet: 0.9, minHeight: 0.03, minRelativeHeight: 0.4 };
+const FACE = { minScore: 0.8, minScoreOnPerson: 0.55, minHeight: 0.03, minRelativeHeight: 0.4 };
 const FACELESS_PERSON = { minScore: 0.6, minArea: 0.02, minRelativeArea: 0.25 };
 
 function suppressByIou(detections, maxIou) {
@@ -66,8 +67,8 @@ function selectPets(objects) {
 function isHumanFace(face, { people, pets }) {
   const isOnPerson = people.some((person) => containsFace(person, face));
   const isOnPet = pets.some((pet) => containsFace(pet, face));
-  if (isOnPet) return isOnPerson && face.score >= FACE.minScoreOnPet;
-  return isOnPerson || face.score >= FACE.minScore;
+  if (isOnPet) return isOnPerson && face.score >= FACE.minScore;
+  return face.score >= (isOnPerson ? FACE.minScoreOnPerson : FACE.minScore);
 }
 
 function dropBystanders(faces) {
@@ -104,4 +105,11 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
     ...createSubjects(facelessPeople, { kind: 'person', isFace: false }),
     ...createSubjects(pets, { kind: 'pet', isFace: false }),
   ]);
+}
+
+/** Returns one box for each face of a drawing, padded to the whole head. */
+export function selectDrawnHeads(faceCandidates) {
+  return suppressByIou(faceCandidates, MAX_FACE_IOU).map(({ box }) =>
+    roundBox(getCoreBox({ boundingBox: box, isFace: true })),
+  );
 }

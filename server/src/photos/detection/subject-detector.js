@@ -2,30 +2,38 @@ import { Semaphore } from 'es-toolkit';
 import { decodeImage } from '../bitmap.js';
 import { throwServerBusyError } from '../photo-errors.js';
 import { createNetworkPool } from './network-pool.js';
-import { FACE_NETWORK, OBJECT_NETWORK } from './networks.js';
-import { selectSubjects } from './select-subjects.js';
+import { selectDrawnHeads, selectSubjects } from './select-subjects.js';
 
-const DECODED_LONG_SIDE = 1024;
+const FACE_NETWORK = { workerFile: 'face-network.js', exportName: 'detectFaces' };
+const OBJECT_NETWORK = { workerFile: 'object-network.js', exportName: 'detectObjects' };
+// BlazeFace was trained at 192 px. The larger size finds the small faces of a group.
+const PHOTO_FACE_OPTIONS = { inputSizes: [192, 384], minScore: 0.5 };
+// One size in between finds nearly as many drawn faces, for 40% of the time.
+const DRAWN_FACE_OPTIONS = { inputSizes: [256], minScore: 0.4 };
+const OBJECT_OPTIONS = { inputSizes: [416], minScore: 0.25 };
+// No larger than the networks need, so that a large JPEG is decoded at a fraction of its size.
+const DECODED_LONG_SIDE = Math.max(...PHOTO_FACE_OPTIONS.inputSizes, ...OBJECT_OPTIONS.inputSizes);
 // About 4 s of work, which leaves an upload time for its model call.
 export const MAX_PENDING_PHOTOS_PER_THREAD_PAIR = 8;
 
 /**
  * Runs the face network and the object network at the same time, in one thread each, so
- * `threadCount` is rounded up to whole pairs.
+ * `threadCount` is rounded up to whole pairs. With `acceptsPhotos` false, the object network is not
+ * loaded and only `detectDrawnFaces` works.
  */
-export function createSubjectDetector({ threadCount }) {
+export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
   const pairCount = Math.ceil(threadCount / 2);
   const facePool = createNetworkPool(FACE_NETWORK, pairCount);
-  const objectPool = createNetworkPool(OBJECT_NETWORK, pairCount);
+  const objectPool = acceptsPhotos ? createNetworkPool(OBJECT_NETWORK, pairCount) : null;
   // Decoding waits for a permit too: a large progressive JPEG takes hundreds of megabytes.
-  const semaphore = new Semaphore(pairCount);
-  let pendingCount = 0;
+  const photoSemaphore = new Semaphore(pairCount);
+  let pendingPhotoCount = 0;
 
   async function runNetworks(imageBuffer) {
     const bitmap = await decodeImage(imageBuffer, DECODED_LONG_SIDE);
     const [faceCandidates, objectCandidates] = await Promise.all([
-      facePool.detectCandidates(bitmap),
-      objectPool.detectCandidates(bitmap),
+      facePool.detectCandidates(bitmap, PHOTO_FACE_OPTIONS),
+      objectPool.detectCandidates(bitmap, OBJECT_OPTIONS),
     ]);
     return { faceCandidates, objectCandidates };
   }
@@ -33,17 +41,25 @@ export function createSubjectDetector({ threadCount }) {
   return {
     /** Resolves to [{ kind, boundingBox, isFace }], left to right. Other boxes hold a body. */
     async detectSubjects(imageBuffer) {
-      if (pendingCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) throwServerBusyError();
-      pendingCount += 1;
-      await semaphore.acquire();
+      if (pendingPhotoCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) {
+        throwServerBusyError();
+      }
+      pendingPhotoCount += 1;
+      await photoSemaphore.acquire();
       try {
         return selectSubjects(await runNetworks(imageBuffer));
       } finally {
-        semaphore.release();
-        pendingCount -= 1;
+        photoSemaphore.release();
+        pendingPhotoCount -= 1;
       }
     },
-    waitUntilReady: () => Promise.all([facePool.waitUntilReady(), objectPool.waitUntilReady()]),
-    close: () => Promise.all([facePool.close(), objectPool.close()]),
+    /** Resolves to the head boxes of a panel's art. It bypasses the photos' queue and its limit. */
+    async detectDrawnFaces(imageBuffer) {
+      const bitmap = await decodeImage(imageBuffer, DECODED_LONG_SIDE);
+      return selectDrawnHeads(await facePool.detectCandidates(bitmap, DRAWN_FACE_OPTIONS));
+    },
+    waitUntilReady: () =>
+      Promise.all([facePool.warmUp(DRAWN_FACE_OPTIONS), objectPool?.warmUp(OBJECT_OPTIONS)]),
+    close: () => Promise.all([facePool.close(), objectPool?.close()]),
   };
 }

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
+import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
+import * as tf from '@tensorflow/tfjs-core';
 import { mapValues } from 'es-toolkit';
 
 // Import this module in worker threads only: WASM inference blocks its thread, and the backend
@@ -20,14 +21,7 @@ async function readWeightData(manifest, baseUrl) {
 export async function loadGraphModel(modelUrl) {
   const modelJson = JSON.parse(await readFile(modelUrl, 'utf8'));
   const weightData = await readWeightData(modelJson.weightsManifest, modelUrl);
-  return tf.loadGraphModelSync([modelJson, weightData]);
-}
-
-/** Loads tensors by name from the file URL of a weights manifest. */
-export async function loadWeights(manifestUrl) {
-  const manifest = JSON.parse(await readFile(manifestUrl, 'utf8'));
-  const weightSpecs = manifest.flatMap((group) => group.weights);
-  return tf.io.decodeWeights(await readWeightData(manifest, manifestUrl), weightSpecs);
+  return loadGraphModelSync([modelJson, weightData]);
 }
 
 /** Runs `computeTensors`, frees every tensor, and returns its named results as typed arrays. */
