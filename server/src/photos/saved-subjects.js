@@ -23,8 +23,7 @@ export async function deleteSubject(context, subjectReference) {
 
 export async function readSubjectImage({ database, storage }, subjectReference) {
   const { id, cropKey } = await getOwnedSubject(database, subjectReference);
-  if (!(await storage.hasFile(cropKey))) {
-    throw new ApiError(404, 'not_found', `The image of subject ${id} is no longer stored.`);
-  }
-  return storage.readFile(cropKey);
+  const image = await storage.readFileIfExists(cropKey);
+  if (!image) throw new ApiError(404, 'not_found', `The image of subject ${id} is missing.`);
+  return image;
 }

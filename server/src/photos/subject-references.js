@@ -1,24 +1,24 @@
 import { memoize, uniqBy } from 'es-toolkit';
 import { inspectPhoto } from '../models/prompts/inspect-photo.js';
-import { deleteSubjectPhoto, getReferenceKey, hasAllFiles } from './photo-files.js';
+import { deleteSubjectPhoto, getReferenceKey } from './photo-files.js';
 import { findSubjects, listPhotoSubjects, saveDescriptions } from './subject-repository.js';
 
 const isUnchecked = ({ description }) => description === null;
 
-/** Resolves to undefined when a file is missing, and rejects when the storage is failing. */
+/** Resolves to undefined when a file is missing. */
 async function readReferences(storage, subjects) {
-  const readFile = memoize((key) => storage.readFile(key));
-  const readReference = async (subject) => {
-    const { kind, noun, description, cropKey } = subject;
-    const [crop, photo] = await Promise.all([cropKey, getReferenceKey(subject)].map(readFile));
-    return { kind, noun, description, crop, photo };
-  };
-  try {
-    return await Promise.all(subjects.map(readReference));
-  } catch (error) {
-    if (await hasAllFiles(storage, subjects)) throw error;
-    return undefined;
-  }
+  const readFile = memoize((key) => storage.readFileIfExists(key));
+  const references = await Promise.all(
+    subjects.map(async (subject) => {
+      const { kind, noun, description, cropKey } = subject;
+      const [crop, photo] = await Promise.all([
+        readFile(cropKey),
+        readFile(getReferenceKey(subject)),
+      ]);
+      return { kind, noun, description, crop, photo };
+    }),
+  );
+  return references.every(({ crop, photo }) => crop && photo) ? references : undefined;
 }
 
 /**

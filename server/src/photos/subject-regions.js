@@ -20,8 +20,8 @@ export function getCoreBox({ boundingBox, isFace }) {
 }
 
 function getCropMargins({ isFace, isApproximate }) {
-  if (isApproximate) return APPROXIMATE_CROP_MARGINS;
-  return isFace ? FACE_CROP_MARGINS : BODY_CROP_MARGINS;
+  if (isFace) return FACE_CROP_MARGINS;
+  return isApproximate ? APPROXIMATE_CROP_MARGINS : BODY_CROP_MARGINS;
 }
 
 /** Lists the ways to move one edge of `cropBox` past the neighbor, stopping at `coreBox`. */

@@ -1,6 +1,6 @@
 import { subtle } from 'node:crypto';
 import { ApiError } from '../http/api-error.js';
-import * as modelDeadline from '../models/clients/model-deadline.js';
+import { tryCheckInRequest } from '../models/clients/model-deadline.js';
 import { inspectPhoto } from '../models/prompts/inspect-photo.js';
 import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
@@ -10,8 +10,6 @@ import { markPhotoUsedByHash } from './photo-repository.js';
 import { prepareImages } from './prepare-images.js';
 import { storePhoto } from './store-photo.js';
 import { listPhotoSubjects } from './subject-repository.js';
-
-const { tryCheckInRequest = (runCheck) => runCheck(AbortSignal.timeout(5000)) } = modelDeadline;
 
 // Changes with the rules of blurring, so that a retry never returns files made by earlier rules.
 const CORRECTION_RULES_VERSION = 2;
@@ -41,11 +39,7 @@ async function describeSubjects({ storyModel, logger }, subjects, { reference, c
   const inspection = await tryCheckInRequest(runCheck, logger);
   if (!inspection) return subjects;
   if (!inspection.isSafe) throw new ApiError(422, 'unsafe', "This story can't be drawn");
-  return subjects.map((subject, index) => ({
-    ...subject,
-    description: inspection.descriptions?.[index],
-    ...inspection.subjects?.[index],
-  }));
+  return subjects.map((subject, index) => ({ ...subject, ...inspection.subjects[index] }));
 }
 
 async function preparePhoto(context, imageBuffer, corrections) {

@@ -67,7 +67,7 @@ test('a subject whose files are missing has no references', async () => {
 test('a storage failure is not mistaken for an expired subject', async () => {
   const user = await server.signUp();
   const { subjects } = await user.uploadPhoto();
-  vi.spyOn(server.context.storage, 'readFile').mockImplementation(throwStorageError);
+  vi.spyOn(server.context.storage, 'readFileIfExists').mockImplementation(throwStorageError);
 
   await expect(loadSubjectReferences(server.context, [subjects[0].id])).rejects.toThrow('No space');
 });
