@@ -1,5 +1,6 @@
 import { ApiError } from '../http/api-error.js';
 import { deleteSubjectPhoto } from './photo-files.js';
+import { assertPrintableText } from './printable-text.js';
 import { findSubject, updateSubject } from './subject-repository.js';
 
 /** Another user's subject gives the same error as a missing one. */
@@ -9,9 +10,10 @@ async function getOwnedSubject(database, { userId, subjectId }) {
   return subject;
 }
 
-/** Only the owner sees the name until a comic uses it, and creating that comic checks it. */
+/** Only the owner sees the name until a comic uses it, and that comic's safety check covers it. */
 export async function renameSubject({ database }, subjectReference, name) {
   const subject = await getOwnedSubject(database, subjectReference);
+  assertPrintableText([name]);
   await updateSubject(database, subject.id, { name });
   return { ...subject, name };
 }
