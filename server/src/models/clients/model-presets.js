@@ -48,7 +48,7 @@ const IMAGE_MODELS = {
     references: { referenceLimit: 10, referenceLabel: '<image{n}>' },
     stepCount: 40,
     diffusersFields: {},
-    tagArguments: {},
+    tagArguments: { sample_params: { guidance: { txt_cfg: 6 } } },
   },
 };
 

@@ -1,4 +1,6 @@
+import { attempt } from 'es-toolkit';
 import { jsonrepair } from 'jsonrepair';
+import { parseJson } from '../../infrastructure/parse-json.js';
 import { ModelRefusalError, ModelResponseError } from './model-errors.js';
 
 const MAX_REPORTED_ISSUES = 5;
@@ -21,7 +23,7 @@ export function parseChatReply(completion, schema) {
     throw createError('The reply is incomplete: no content, or finish_reason is not stop');
   }
   const content = parseJsonObject(message.content);
-  if (content === undefined) throw createError('The reply is not valid JSON');
+  if (!content) throw createError('The reply is not valid JSON');
 
   const result = schema.safeParse(content);
   if (result.success) return result.data;
@@ -35,9 +37,7 @@ export function parseChatReply(completion, schema) {
 function parseJsonObject(content) {
   // Anchored at the start, so that a "</think>" inside a caption does not cut the JSON.
   const answer = content.trim().replace(/^(?![{`]).*<\/think>/s, '');
-  try {
-    return JSON.parse(jsonrepair(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1)));
-  } catch {
-    return undefined;
-  }
+  const json = answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
+  // jsonrepair can reject valid JSON that has an unmatched bracket inside a string.
+  return parseJson(json) ?? attempt(() => JSON.parse(jsonrepair(json)))[1];
 }
