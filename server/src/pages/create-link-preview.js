@@ -1,49 +1,36 @@
-import { once } from 'es-toolkit';
-import sharp from 'sharp';
-import { createBackdropSvg } from './ornaments.js';
-import { PALETTE } from './palette.js';
-import {
-  addBorder,
-  openRaster,
-  rotateRaster,
-  toCenteredOverlay,
-  toRaster,
-} from '../lettering/raster.js';
+import { isRightToLeft } from '../lettering/typography/languages.js';
+import { drawCard } from './card.js';
+import { encodeForDrawing, openDrawing, openRaster } from './raster.js';
+import { fitRectangle } from './rectangles.js';
+import { getTheme } from './themes/themes.js';
+import { drawTitle } from './title.js';
 
 export const LINK_PREVIEW = { width: 1200, height: 630 };
 
-const TITLE_BOX = { width: 1080, height: 124, centerY: 92 };
-const CARD = { width: 350, height: 396, border: 9, centerY: 392, pitch: 376 };
-const CARD_ANGLES = [-3, 1, 3];
+const TITLE_BOX = { left: 50, top: 16, width: 1100, height: 146 };
+const CARD_AREA = { top: 180, width: 352, height: 416 };
+const CARD_PITCH = 378;
+const CARD_ANGLES = [-2.5, 1, 2.5];
 
-const renderBackdrop = once(() => toRaster(sharp(createBackdropSvg(LINK_PREVIEW))));
-
-async function renderCard(cell, angle) {
-  const resized = await toRaster(
-    openRaster(cell).resize(CARD.width, CARD.height, { fit: 'inside' }),
-  );
-  return rotateRaster(addBorder(resized, { size: CARD.border, color: PALETTE.paper }), angle);
-}
-
-/** The image that chat apps show for a link: the title above the first three of `cells`. */
-export async function createLinkPreview({ lettering, cells, isMirrored }) {
-  const centerX = LINK_PREVIEW.width / 2;
-  const [backdrop, title, ...cards] = await Promise.all([
-    renderBackdrop(),
-    toRaster(openRaster(lettering).resize(TITLE_BOX.width, TITLE_BOX.height, { fit: 'inside' })),
-    ...cells
-      .slice(0, CARD_ANGLES.length)
-      .map((cell, index) => renderCard(cell, CARD_ANGLES[index])),
-  ]);
-  const pitch = isMirrored ? -CARD.pitch : CARD.pitch;
-  const cardOverlays = cards.map((card, index) =>
-    toCenteredOverlay(card, {
-      x: centerX + (index - (cards.length - 1) / 2) * pitch,
-      y: CARD.centerY,
+/** The image that chat apps show for a link: the title above the first three Rasters of `cells`. */
+export async function createLinkPreview(comic, cells, scale) {
+  const theme = getTheme(comic);
+  const shownCells = cells.slice(0, CARD_ANGLES.length);
+  const pitch = isRightToLeft(comic.captionLang) ? -CARD_PITCH : CARD_PITCH;
+  const cards = await Promise.all(
+    shownCells.map(async (cell, index) => {
+      const offset = (index - (shownCells.length - 1) / 2) * pitch;
+      const left = (LINK_PREVIEW.width - CARD_AREA.width) / 2 + offset;
+      const rectangle = fitRectangle(cell.raw, { ...CARD_AREA, left });
+      const jpeg = await encodeForDrawing(openRaster(cell), rectangle.width * scale);
+      return drawCard(jpeg, { rectangle, palette: theme.palette, angle: CARD_ANGLES[index] });
     }),
   );
-  return openRaster(backdrop)
-    .composite([...cardOverlays, toCenteredOverlay(title, { x: centerX, y: TITLE_BOX.centerY })])
+  const content =
+    theme.drawBackdrop(LINK_PREVIEW) +
+    cards.join('') +
+    drawTitle(comic, { box: TITLE_BOX, fontSize: 124 });
+  return openDrawing(comic, content, { size: LINK_PREVIEW, scale })
     .jpeg({ quality: 80 })
     .toBuffer();
 }

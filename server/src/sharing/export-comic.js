@@ -1,18 +1,63 @@
-import { readPanelImages } from '../comics/comic-files.js';
-import { assertHasPage } from '../comics/comic-status.js';
-import { getOwnedComic } from '../comics/owned-comic.js';
-import { createBookPdf } from '../pages/pdf/book-pdf.js';
-import { createFileName } from './file-name.js';
+import { loadComicArt, loadPanelArt, readPageImage } from '../comics/comic-art.js';
+import { ApiError } from '../http/api-error.js';
+import { createBookPdf } from '../pages/book/book-pdf.js';
+import { findCoverPanel } from '../pages/cover-panel.js';
+import { createCoverImage } from '../pages/cover.js';
+import { createSocialPageImage, createSocialPanelImage } from '../pages/create-social-image.js';
+import { PAPER_SIZES } from '../pages/page-layout.js';
 import { createPagePdf } from '../pages/pdf/page-pdf.js';
+import { getPrintedStrings } from '../pages/printed-strings.js';
+import { createFileName } from './file-name.js';
 
-/** Returns `{ fileName, content }` of the comic as a PDF in `layout`, 'page' or 'book'. */
-export async function exportComic({ database, storage, rateLimiter }, { layout, ...reference }) {
-  const comic = await getOwnedComic(database, reference);
-  assertHasPage(comic);
-  await rateLimiter.consume('exportByUser', reference.userId);
-  const content =
-    layout === 'book'
-      ? await createBookPdf(comic, await readPanelImages(storage, comic))
-      : await createPagePdf(comic, await storage.readFile(comic.pageImageKey));
-  return { fileName: createFileName(comic.title, 'pdf'), content };
+// Each export takes a comic that has a page, and returns `{ fileName, content }`.
+
+const COVER_PREVIEW_WIDTH = 900;
+const SOCIAL_FORMAT_LABELS = { portrait: '4x5', story: '9x16' };
+
+function loadDrawnPanel(context, comic, panelIndex) {
+  const panel = comic.panels[panelIndex];
+  if (!panel?.imageKey) {
+    throw new ApiError(404, 'not_found', `The comic has no art at panelIndex ${panelIndex}.`);
+  }
+  return loadPanelArt(context, panel);
+}
+
+export async function exportPage(context, comic, { paperSize }) {
+  const pageImage = await readPageImage(context, comic, 'page');
+  return {
+    fileName: createFileName(comic.title, 'pdf'),
+    content: await createPagePdf(comic, pageImage, paperSize),
+  };
+}
+
+export async function exportBook(context, comic, { paperSize }) {
+  return {
+    fileName: createFileName(comic.title, 'pdf', getPrintedStrings(comic.captionLang).book),
+    content: await createBookPdf(await loadComicArt(context, comic), paperSize),
+  };
+}
+
+export async function exportCover(context, comic, { paperSize, panelIndex }) {
+  const panel = await loadDrawnPanel(context, comic, panelIndex ?? findCoverPanel(comic).index);
+  const options = { size: PAPER_SIZES[paperSize], width: COVER_PREVIEW_WIDTH };
+  return {
+    fileName: createFileName(comic.title, 'jpg', getPrintedStrings(comic.captionLang).book),
+    content: await createCoverImage(comic, panel, options),
+  };
+}
+
+export async function exportSocialImage(context, comic, { format, panelIndex }) {
+  const label = SOCIAL_FORMAT_LABELS[format];
+  if (panelIndex === undefined) {
+    const pageImage = await readPageImage(context, comic, 'preview');
+    return {
+      fileName: createFileName(comic.title, 'jpg', label),
+      content: await createSocialPageImage(comic, pageImage, format),
+    };
+  }
+  const panel = await loadDrawnPanel(context, comic, panelIndex);
+  return {
+    fileName: createFileName(comic.title, 'jpg', `${panelIndex + 1}, ${label}`),
+    content: await createSocialPanelImage(comic, panel, format),
+  };
 }

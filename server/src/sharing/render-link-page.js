@@ -3,18 +3,12 @@ import { basename } from 'node:path/posix';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import { APP_LANGUAGES, PAGE_GRIDS } from '../http/api-contract.js';
+import { isRightToLeft } from '../lettering/typography/languages.js';
 import { LINK_PREVIEW } from '../pages/create-link-preview.js';
-import { formatNames } from '../pages/format-names.js';
-import { hyphenateLongWords } from '../lettering/typography/line-breaks.js';
-import {
-  getCaptionTypeface,
-  hasAllLetters,
-  isRightToLeft,
-} from '../lettering/typography/typefaces.js';
-import { getPanelImageSize } from './panel-images.js';
+import { formatCredits } from '../pages/credits.js';
+import { listPanelTexts } from '../pages/panel-transcript.js';
+import { getPanelImageSize, MASTHEAD_SIZES } from './link-images.js';
 import { getLinkPath } from './share-links.js';
-
-const LONG_TITLE_LENGTH = 28;
 
 const eta = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
 
@@ -31,40 +25,48 @@ function createTranslator(language) {
 }
 
 /** Lists what the page may show, so that the template cannot reach the owner or the photo. */
-function createComicView(comic, { language, publicUrl }) {
-  const { title, captionLang, panelCount } = comic;
+function createComicView(comic, publicUrl) {
+  const { title, dedication, styleId, captionLang, panelCount } = comic;
   const path = getLinkPath(comic.shareSlug);
   // Chat apps cache a preview by its URL, so the URL changes with each edit.
   const previewVersion = basename(comic.linkPreviewImageKey, '.jpg');
+  const panels = comic.panels.map((panel) => ({
+    index: panel.index,
+    texts: listPanelTexts(comic, panel).filter(Boolean),
+    isDrawn: panel.status === 'done',
+  }));
+  const credits = formatCredits(comic);
   return {
     title,
-    hyphenatedTitle: hyphenateLongWords(title, captionLang),
-    hasLongTitle: title.length > LONG_TITLE_LENGTH,
+    dedication,
+    styleId,
     captionLang,
     panelCount,
     path,
+    panels,
+    credits,
+    description: credits || panels[0].texts.join(' '),
     url: publicUrl + path,
-    names: formatNames(comic.subjectNames, language),
     direction: isRightToLeft(captionLang) ? 'rtl' : 'ltr',
-    hasComicTitleFont: hasAllLetters('Bangers', title),
-    hasComicCaptionFont: getCaptionTypeface(captionLang).families[0] === 'Comic Relief',
     columnCount: PAGE_GRIDS[panelCount].columnCount,
     imageSize: getPanelImageSize(panelCount),
+    mastheadSizes: MASTHEAD_SIZES,
     preview: { ...LINK_PREVIEW, url: `${publicUrl}${path}/preview.jpg?version=${previewVersion}` },
-    panels: comic.panels.map(({ index, status, captionText }) => ({
-      index,
-      captionText,
-      hyphenatedCaption: hyphenateLongWords(captionText, captionLang),
-      isDrawn: status === 'done',
-    })),
   };
 }
 
-export function renderComicPage(comic, { language, publicUrl }) {
-  const view = createComicView(comic, { language, publicUrl });
-  return eta.render('comic', { language, translate: createTranslator(language), comic: view });
+function renderView(viewName, { language, storeUrls, comic }) {
+  const translate = createTranslator(language);
+  const stores = Object.entries(storeUrls)
+    .filter(([, url]) => url)
+    .map(([storeName, url]) => ({ label: translate(storeName), url }));
+  return eta.render(viewName, { language, translate, stores, comic });
 }
 
-export function renderRevokedPage(language) {
-  return eta.render('revoked', { language, translate: createTranslator(language) });
+export function renderComicPage(comic, language, { publicUrl, storeUrls }) {
+  return renderView('comic', { language, storeUrls, comic: createComicView(comic, publicUrl) });
+}
+
+export function renderRevokedPage(language, { storeUrls }) {
+  return renderView('revoked', { language, storeUrls });
 }

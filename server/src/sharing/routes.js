@@ -1,10 +1,11 @@
 import { Router } from 'express';
 import helmet from 'helmet';
 import { negotiateLanguage } from '../catalog/catalog-text.js';
+import { readPageImage } from '../comics/comic-art.js';
 import { getComicReference } from '../comics/routes.js';
 import { ApiError } from '../http/api-error.js';
 import { createFileName } from './file-name.js';
-import { createPanelImageReader } from './panel-images.js';
+import { createLinkImageReader, MASTHEAD_SIZES } from './link-images.js';
 import { renderComicPage, renderRevokedPage } from './render-link-page.js';
 import { findSharedComic, shareComic, stopSharingComic } from './share-links.js';
 import { createStaticFileRouter } from './static-files.js';
@@ -34,38 +35,38 @@ export function createSharingRouter(context) {
 }
 
 /** Puts the shared comic in `response.locals.comic`, or answers with the revoked page. */
-function createLinkGuard(database) {
+function createLinkGuard({ configuration, database }) {
   return async (request, response, next) => {
     const language = negotiateLanguage(request);
     // No cache may keep a page or an image past the link's revocation.
     response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' });
     const comic = await findSharedComic(database, request.params.slug);
-    if (!comic) return response.status(410).send(renderRevokedPage(language));
+    if (!comic) return response.status(410).send(renderRevokedPage(language, configuration));
     Object.assign(response.locals, { comic, language });
     next();
   };
 }
 
-export function createLinkPageRouter({ configuration, database, storage }) {
-  const readPanelImage = createPanelImageReader(storage);
-  const guards = [setContentSecurityPolicy, createLinkGuard(database)];
+export function createLinkPageRouter(context) {
+  const { readPanelImage, readMastheadImage } = createLinkImageReader(context);
+  const guards = [setContentSecurityPolicy, createLinkGuard(context)];
   const router = Router().use('/s/static', createStaticFileRouter());
 
   router.get('/s/:slug', guards, (request, response) => {
     const { comic, language } = response.locals;
-    response.send(renderComicPage(comic, { language, publicUrl: configuration.publicUrl }));
+    response.send(renderComicPage(comic, language, context.configuration));
   });
 
   router.get('/s/:slug/preview.jpg', guards, async (request, response) => {
-    const image = await storage.readFile(response.locals.comic.linkPreviewImageKey);
+    const image = await readPageImage(context, response.locals.comic, 'linkPreview');
     // Chat apps that run in a browser embed the preview from their own origin.
     response.set('Cross-Origin-Resource-Policy', 'cross-origin').type('jpeg').send(image);
   });
 
   router.get('/s/:slug/page.jpg', guards, async (request, response) => {
-    const { pageImageKey, title } = response.locals.comic;
-    const image = await storage.readFile(pageImageKey);
-    response.attachment(createFileName(title, 'jpg')).send(image);
+    const { comic } = response.locals;
+    const image = await readPageImage(context, comic, 'page');
+    response.attachment(createFileName(comic.title, 'jpg')).send(image);
   });
 
   router.get('/s/:slug/panels/:index.webp', guards, async (request, response) => {
@@ -75,6 +76,13 @@ export function createLinkPageRouter({ configuration, database, storage }) {
     const image = await readPanelImage(comic, panel);
     response.type('webp').send(image);
   });
+
+  for (const sizeName of Object.keys(MASTHEAD_SIZES)) {
+    router.get(`/s/:slug/masthead-${sizeName}.webp`, guards, async (request, response) => {
+      const image = await readMastheadImage(response.locals.comic, sizeName);
+      response.type('webp').send(image);
+    });
+  }
 
   return router;
 }

@@ -1,5 +1,5 @@
 import { customAlphabet } from 'nanoid';
-import { findComic } from '../comics/comic-repository.js';
+import { findComic, incrementRevision } from '../comics/comic-repository.js';
 import { assertHasPage } from '../comics/comic-status.js';
 import { changeOwnedComic } from '../comics/owned-comic.js';
 import { findActiveShareLink, insertShareLink, revokeShareLink } from './share-link-repository.js';
@@ -12,22 +12,26 @@ const createSlug = customAlphabet(SLUG_ALPHABET, 10);
 
 export const getLinkPath = (slug) => `/s/${slug}`;
 
+async function ensureShareLink(transaction, comic) {
+  assertHasPage(comic);
+  if (comic.shareSlug) return;
+  await insertShareLink(transaction, { slug: createSlug(), comicId: comic.id });
+  await incrementRevision(transaction, comic.id);
+}
+
 /** Returns the comic's active link. The comic's row lock makes concurrent calls share one. */
 export async function shareComic({ configuration, database, rateLimiter }, reference) {
-  await rateLimiter.consume('editByUser', reference.userId);
-  const { shareSlug } = await changeOwnedComic(database, reference, async (transaction, comic) => {
-    assertHasPage(comic);
-    if (!comic.shareSlug) {
-      await insertShareLink(transaction, { slug: createSlug(), comicId: comic.id });
-    }
-  });
+  const { shareSlug } = await rateLimiter.runWithinLimit('editByUser', reference.userId, () =>
+    changeOwnedComic(database, reference, ensureShareLink),
+  );
   return { slug: shareSlug, url: configuration.publicUrl + getLinkPath(shareSlug) };
 }
 
 export async function stopSharingComic({ database }, reference) {
-  await changeOwnedComic(database, reference, (transaction, comic) =>
-    revokeShareLink(transaction, comic.id),
-  );
+  await changeOwnedComic(database, reference, async (transaction, comic) => {
+    await revokeShareLink(transaction, comic.id);
+    await incrementRevision(transaction, comic.id);
+  });
 }
 
 /** Returns the comic that `slug` shares, or undefined for a revoked, deleted or unknown link. */

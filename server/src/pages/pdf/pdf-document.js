@@ -1,48 +1,46 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
-import { PAGE } from '../page-layout.js';
-import { getFontPath } from '../../lettering/typography/fonts.js';
+import drawSvg from 'svg-to-pdfkit';
+import { createSvg } from '../../lettering/svg.js';
+import { PAPER_SIZES } from '../page-layout.js';
+import { addInvisibleText } from './text-layer.js';
 
-const TEXT_LAYER_FONT_SIZE = 80;
+/**
+ * @typedef {{ content: string, texts: { text?: string, box: object }[] }} PdfPage
+ *   SVG elements in the pixels of the paper size, and the words that they show.
+ */
 
-export function createDocument({ title, captionLang }) {
-  return new PDFDocument({
+function addPage(document, { content, texts }, paperSize) {
+  const size = PAPER_SIZES[paperSize];
+  document.addPage({ size: paperSize.toUpperCase(), margin: 0 });
+  document.scale(document.page.width / size.width, document.page.height / size.height);
+  document.markContent('Artifact');
+  drawSvg(document, String(createSvg(size, content)), 0, 0, {
+    width: size.width,
+    height: size.height,
+    assumePt: true,
+    imageCallback: (href) => href,
+  });
+  document.endMarkedContent();
+  texts.filter(({ text }) => text).forEach((text) => addInvisibleText(document, text));
+}
+
+/** Writes a tagged PDF. `pages` is an iterable of PdfPage; the event loop runs between pages. */
+export async function createPdf({ title, captionLang }, pages, paperSize) {
+  const document = new PDFDocument({
     autoFirstPage: false,
     displayTitle: true,
-    font: getFontPath('Bangers'),
+    font: null,
     info: { Title: title, Creator: 'Panelkin' },
     lang: captionLang,
     pdfVersion: '1.7',
+    tagged: true,
   });
-}
-
-/** Starts an A4 page whose coordinates are the pixels of PAGE. */
-export function addPage(document) {
-  document.addPage({ size: 'A4', margin: 0 });
-  document.scale(document.page.width / PAGE.width, document.page.height / PAGE.height);
-}
-
-export function drawFullPageImage(document, image) {
-  document.image(image, 0, 0, { width: PAGE.width, height: PAGE.height });
-}
-
-/**
- * Makes `text`, which an image shows at `left`, `top`, available to search and screen readers.
- * PDFKit has no font fallback or bidirectional layout, so `text` is the replacement text of an
- * invisible placeholder.
- */
-export function addTextLayer(document, text, { left, top }) {
-  if (!text) return;
-  document.save().fillOpacity(0).markContent('Span', { actual: text });
-  document.fontSize(TEXT_LAYER_FONT_SIZE).text('Panelkin', left, top, { lineBreak: false });
-  // Poppler measures replacement text by the graphics state at the end of its span, so this
-  // repeats the transformation and the font (the document's only one) that `text` has restored.
-  document.transform(1, 0, 0, -1, 0, document.page.height);
-  document.addContent(`/F1 ${TEXT_LAYER_FONT_SIZE} Tf`);
-  document.endMarkedContent().restore();
-}
-
-export function finishDocument(document) {
+  for (const page of pages) {
+    addPage(document, page, paperSize);
+    await setImmediate();
+  }
   document.end();
   return buffer(document);
 }

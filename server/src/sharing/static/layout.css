@@ -4,9 +4,6 @@
   --primary: #00a6fb;
   --accent: #05f4b7;
   --secondary-text: #a9a9aa;
-  --paper: #fffdf6;
-  --ink: #16101f;
-  --caption: #ffe97a;
 }
 
 * {
@@ -17,7 +14,7 @@
 body {
   min-height: 100vh;
   padding: 0 10px;
-  background: radial-gradient(70% 520px at 50% 0, #00a6fb38, transparent) no-repeat
+  background: radial-gradient(70% 520px at 50% 0, var(--glow, #00a6fb38), transparent) no-repeat
     var(--background);
   color: #fff;
   font:
@@ -118,7 +115,7 @@ body {
   line-height: 1.2;
 }
 
-.message :is(p, small) {
+.message p {
   color: var(--secondary-text);
 }
 
@@ -136,6 +133,11 @@ body {
   max-width: 360px;
 }
 
+.text-link {
+  padding: 10px;
+  color: var(--accent);
+}
+
 .empty-page {
   display: grid;
   grid-template: 1fr 1fr / 1fr 1fr;
@@ -145,7 +147,7 @@ body {
   margin-bottom: min(32px, 3vh);
   padding: 12px;
   border-radius: 8px;
-  background: var(--paper);
+  background: #fffdf6;
   box-shadow: 10px 10px 0 var(--primary);
   rotate: -6deg;
 }

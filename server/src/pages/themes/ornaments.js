@@ -1,0 +1,97 @@
+import { range } from 'es-toolkit';
+import { fillCircle, fillPath } from '../shapes.js';
+
+/** Steps of the R3 low-discrepancy sequence: points look random, never cluster and never change. */
+const SCATTER_STEPS = [0.8191725, 0.6710436, 0.5497005];
+
+const formatPoint = (x, y) => `${x.toFixed(1)},${y.toFixed(1)}`;
+
+function formatPolarPoint({ x, y }, angle, radius) {
+  return formatPoint(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+}
+
+/** Joins `drawItem({ x, y, weight, index })` for `count` points of `area`. `weight` is 0 to 1. */
+export function scatterItems({ left = 0, top = 0, width, height }, count, drawItem) {
+  return range(count)
+    .map((index) => {
+      const [x, y, weight] = SCATTER_STEPS.map((step) => (0.3 + step * (index + 1)) % 1);
+      return drawItem({ x: left + x * width, y: top + y * height, weight, index });
+    })
+    .join('');
+}
+
+export function repeatItems(count, drawItem) {
+  return range(Math.ceil(count)).map(drawItem).join('');
+}
+
+export function createPolygonPath(points) {
+  return `M${points.map(([x, y]) => formatPoint(x, y)).join('L')}Z`;
+}
+
+/** Rays that leave `center`, by default the middle of `size`, and cover half of the area. */
+export function createRaysPath({ width, height }, { center, count = 20 } = {}) {
+  const origin = center ?? { x: width / 2, y: height / 2 };
+  const step = Math.PI / count;
+  return repeatItems(count, (index) => {
+    const ends = [0.5, 1.5].map((edge) =>
+      formatPolarPoint(origin, (2 * index + edge) * step, width + height),
+    );
+    return `M${formatPoint(origin.x, origin.y)}L${ends.join('L')}Z`;
+  });
+}
+
+/** A star whose corners lie at `radius` times each of `radiusRatios`, `repeatCount` times over. */
+export function createStarPath({ radius, ...center }, repeatCount = 5, radiusRatios = [1, 0.46]) {
+  const cornerCount = repeatCount * radiusRatios.length;
+  const corners = range(cornerCount).map((index) =>
+    formatPolarPoint(
+      center,
+      2 * Math.PI * (index / cornerCount - 0.25),
+      radius * radiusRatios[index % radiusRatios.length],
+    ),
+  );
+  return `M${corners.join('L')}Z`;
+}
+
+export function createSparklePath({ x, y, radius }) {
+  const center = formatPoint(x, y);
+  const tips = range(5).map((index) => formatPolarPoint({ x, y }, (index * Math.PI) / 2, radius));
+  return `M${tips.join(`Q${center} `)}Z`;
+}
+
+/**
+ * A halftone screen. `getCoverage(x, y)` takes fractions of `width` and `height` and returns the
+ * dot size there, from 0 (no dot) to 1 (dots touch).
+ */
+export function createHalftonePath({ width, height, pitch }, getCoverage) {
+  const createDot = (column, row) => {
+    const x = (column + (row % 2) / 2 + 0.5) * pitch;
+    const y = ((row + 1) * pitch) / 2;
+    const radius = Math.round(getCoverage(x / width, y / height) * pitch * 3.5) / 10;
+    const arc = `a${radius},${radius} 0 1 0`;
+    return radius < pitch / 30
+      ? ''
+      : `M${formatPoint(x - radius, y)}${arc} ${2 * radius},0${arc} ${-2 * radius},0`;
+  };
+  return repeatItems(Math.floor((2 * height) / pitch) - 1, (row) =>
+    repeatItems(Math.floor(width / pitch - (row % 2) / 2), (column) => createDot(column, row)),
+  );
+}
+
+/** Dots that grow towards the corners of `size`. */
+export function drawHalftoneVignette(size, color, opacity) {
+  const getCoverage = (x, y) => 2.6 * Math.hypot(x - 0.5, y - 0.5) - 1;
+  return fillPath(
+    createHalftonePath({ ...size, pitch: size.width / 34 }, getCoverage),
+    color,
+    opacity,
+  );
+}
+
+/** A bank of round clouds along the bottom edge of `size`. */
+export function drawClouds({ width, height }, { radius, color }) {
+  return repeatItems(width / radius / 1.3 + 1, (index) => {
+    const puffRadius = radius * (1 + 0.3 * Math.sin(index * 2.4 + radius));
+    return fillCircle({ x: index * radius * 1.3, y: height, radius: puffRadius }, color);
+  });
+}
