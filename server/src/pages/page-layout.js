@@ -36,3 +36,7 @@ export function getPageLayout(panelCount, { isMirrored = false } = {}) {
 export function getPanelAspectRatio(panelCount) {
   return PAGE_GRIDS[panelCount].artAspectRatio;
 }
+
+export function hasWideCells(panelCount) {
+  return getPanelAspectRatio(panelCount) > 1;
+}

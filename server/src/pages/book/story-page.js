@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { isRightToLeft } from '../../lettering/typography/languages.js';
 import { drawPanel } from '../letter-panel.js';
-import { getPageLayout, MARGIN } from '../page-layout.js';
+import { getPageLayout, hasWideCells, MARGIN } from '../page-layout.js';
 import { locatePanelTexts } from '../panel-transcript.js';
 import { fitRectangle, insetRectangle } from '../rectangles.js';
 import { fillRectangle } from '../shapes.js';
@@ -13,8 +13,7 @@ const PAGE_NUMBER_HEIGHT = 100;
 
 /** The panels of each story page: one tall panel, or two wide ones. */
 export function groupPanelsByPage({ panels, panelCount }) {
-  const { width, height } = getPageLayout(panelCount).cellSize;
-  return chunk(panels, width > height ? 2 : 1);
+  return chunk(panels, hasWideCells(panelCount) ? 2 : 1);
 }
 
 function layOutStoryPage(comic, { panelCount, area }) {

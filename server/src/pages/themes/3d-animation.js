@@ -37,7 +37,7 @@ export const threeDimensionalTheme = {
     bandAccent: '#5BF0C8',
   },
   title: {
-    font: { family: 'Lilita One', variant: '400Regular' },
+    font: { family: 'Lilita One', variant: '400Regular', lineHeight: 1.1 },
     isUppercase: false,
     align: 'center',
     insets: [0.45, 0.45],

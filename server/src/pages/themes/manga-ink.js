@@ -1,5 +1,5 @@
 import { fillPath, fillRectangle } from '../shapes.js';
-import { createPolygonPath, repeatItems, scatterItems } from './ornaments.js';
+import { createPolygonPath, getNoise, repeatItems } from './ornaments.js';
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
@@ -23,12 +23,12 @@ function createFocusLinesPath({ width, height }) {
     width * (0.5 + distance * Math.cos(angle)),
     height * (0.5 + distance * Math.sin(angle)),
   ];
-  return scatterItems({ width: 1, height: 1 }, FOCUS_LINE_COUNT, ({ x, y, index }) => {
-    const angle = (2 * Math.PI * (index + x)) / FOCUS_LINE_COUNT;
+  return repeatItems(FOCUS_LINE_COUNT, (index) => {
+    const angle = (2 * Math.PI * (index + getNoise(3 * index))) / FOCUS_LINE_COUNT;
     return createPolygonPath([
-      getPoint(angle, 0.3 + 0.2 * y),
+      getPoint(angle, 0.3 + 0.2 * getNoise(3 * index + 1)),
       getPoint(angle, 0.8),
-      getPoint(angle + 0.004 + 0.014 * x, 0.8),
+      getPoint(angle + 0.004 + 0.014 * getNoise(3 * index + 2), 0.8),
     ]);
   });
 }

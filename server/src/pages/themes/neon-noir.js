@@ -47,12 +47,13 @@ function drawNeonTube(size) {
 export const neonNoirTheme = {
   palette: {
     paper: NIGHT,
-    ink: '#05030F',
+    ink: '#6A4CE8',
+    balloonInk: NIGHT,
     text: '#E9E4FF',
     captionFill: CYAN,
     captionInk: NIGHT,
     balloonFill: '#F6F2FF',
-    soundEffectFill: MAGENTA,
+    soundEffectFill: '#FFE9F8',
     accent: '#FF6BC6',
     tint: '#2A1F5C',
     band: '#05030F',

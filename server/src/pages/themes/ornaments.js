@@ -1,23 +1,32 @@
 import { range } from 'es-toolkit';
 import { fillCircle, fillPath } from '../shapes.js';
 
-/** Steps of the R3 low-discrepancy sequence: points look random, never cluster and never change. */
-const SCATTER_STEPS = [0.8191725, 0.6710436, 0.5497005];
-
 const formatPoint = (x, y) => `${x.toFixed(1)},${y.toFixed(1)}`;
 
 function formatPolarPoint({ x, y }, angle, radius) {
   return formatPoint(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
 }
 
-/** Joins `drawItem({ x, y, weight, index })` for `count` points of `area`. `weight` is 0 to 1. */
+/** A number from 0 to 1 that looks random, and is the same for the same `seed`. */
+export function getNoise(seed) {
+  return Math.abs(Math.sin(12.9898 * (seed + 1)) * 43758.5453) % 1;
+}
+
+/**
+ * Joins `drawItem({ x, y, weight, index })` for about `count` points, one in each cell of a grid
+ * over `area`. `weight` is from 0 to 1.
+ */
 export function scatterItems({ left = 0, top = 0, width, height }, count, drawItem) {
-  return range(count)
-    .map((index) => {
-      const [x, y, weight] = SCATTER_STEPS.map((step) => (0.3 + step * (index + 1)) % 1);
-      return drawItem({ x: left + x * width, y: top + y * height, weight, index });
-    })
-    .join('');
+  const rowCount = Math.max(1, Math.round(Math.sqrt((count * height) / width)));
+  const columnCount = Math.ceil(count / rowCount);
+  return repeatItems(rowCount * columnCount, (index) =>
+    drawItem({
+      x: left + (((index % columnCount) + getNoise(3 * index)) * width) / columnCount,
+      y: top + ((Math.floor(index / columnCount) + getNoise(3 * index + 1)) * height) / rowCount,
+      weight: getNoise(3 * index + 2),
+      index,
+    }),
+  );
 }
 
 export function repeatItems(count, drawItem) {

@@ -54,11 +54,11 @@ export const pixelQuestTheme = {
     bandAccent: GOLD,
   },
   title: {
-    font: { family: 'Press Start 2P', variant: '400Regular' },
+    font: { family: 'Press Start 2P', variant: '400Regular', lineHeight: 1.35 },
     align: 'start',
     insets: [0.22, 0.7],
     heightRatio: 0.7,
-    sizeRatio: 0.5,
+    sizeRatio: 0.64,
     needsBackdrop: true,
     layers: [{ fill: '#C2283C', offset: [0.09, 0.09] }, { fill: GOLD }],
   },

@@ -33,7 +33,7 @@ export const semiRealisticTheme = {
     bandAccent: '#F0B24A',
   },
   title: {
-    font: { family: 'Playfair Display', variant: '800ExtraBold_Italic' },
+    font: { family: 'Playfair Display', variant: '800ExtraBold_Italic', lineHeight: 1.1 },
     isUppercase: false,
     align: 'start',
     insets: [0.5, 0.9],

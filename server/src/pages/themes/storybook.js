@@ -35,7 +35,7 @@ export const storybookTheme = {
     bandAccent: HONEY,
   },
   title: {
-    font: { family: 'Pacifico', variant: '400Regular' },
+    font: { family: 'Pacifico', variant: '400Regular', lineHeight: 1.3 },
     isUppercase: false,
     align: 'center',
     insets: [0.9, 0.4],

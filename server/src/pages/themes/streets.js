@@ -59,7 +59,7 @@ export const streetsTheme = {
     bandAccent: ACID_YELLOW,
   },
   title: {
-    font: { family: 'Permanent Marker', variant: '400Regular' },
+    font: { family: 'Permanent Marker', variant: '400Regular', lineHeight: 1.1 },
     align: 'center',
     insets: [0.2, 0.2],
     heightRatio: 0.9,
