@@ -1306,7 +1306,7 @@ components:
       type: object
       additionalProperties: false
       required:
-        [index, status, captionText, imageUrl, attempts]
+        [index, status, captionText, balloons, soundEffect, imageUrl, letteredImageUrl, attempts]
       properties:
         index: { type: integer }
         status: { type: string, enum: [pending, done, failed] }
@@ -1326,6 +1326,8 @@ components:
           id,
           userId,
           title,
+          dedication,
+          coverPanelIndex,
           photoId,
           templateId,
           storyText,
@@ -1337,7 +1339,9 @@ components:
           failureCode,
           panelsDone,
           estimatedSecondsLeft,
+          waitReason,
           isUpdating,
+          updateFailureCode,
           pendingCaptionLang,
           pageImageKey,
           pageImageUrl,

@@ -21,9 +21,9 @@ import {
 import { createDatabase, migrateDatabase } from './infrastructure/database.js';
 import { createFileDeletionTasks } from './infrastructure/file-deletion.js';
 import { createLogger } from './infrastructure/logger.js';
-import { createSemaphore } from './infrastructure/semaphore.js';
 import { assertStorageIsWritable, createStorage } from './infrastructure/storage.js';
 import { startWorker } from './infrastructure/worker.js';
+import { checkModelServers } from './models/clients/check-model-servers.js';
 import { createImageModel } from './models/clients/image-model.js';
 import { convertModelError } from './models/clients/model-errors.js';
 import { getModelConfiguration, modelSettingsShape } from './models/clients/model-settings.js';
@@ -52,7 +52,10 @@ export function loadConfiguration(environment) {
 function createContext(configuration, services) {
   const {
     logger = createLogger(configuration.logLevel),
-    subjectDetector = createSubjectDetector({ threadCount: configuration.detectionThreadCount }),
+    subjectDetector = createSubjectDetector({
+      threadCount: configuration.detectionThreadCount,
+      acceptsPhotos: configuration.runsApi,
+    }),
   } = services;
   const database = createDatabase(configuration, logger);
   return {
@@ -64,11 +67,6 @@ function createContext(configuration, services) {
     storyModel: createStoryModel(configuration.storyModel),
     imageModel: createImageModel(configuration.imageModel),
     rateLimiter: createRateLimiter(database, configuration.rateLimitMultiplier),
-    imageModelSemaphore: createSemaphore({
-      databaseUrl: configuration.databaseUrl,
-      permitCount: configuration.imageModelConcurrency,
-      logger,
-    }),
     ...services,
   };
 }
@@ -118,6 +116,8 @@ export async function startApplication({ configuration, services, httpOptions })
   // An upload that arrived before the detector had loaded would miss its deadline.
   await Promise.all([migrateDatabase(context), context.subjectDetector.waitUntilReady()]);
   await assertStorageIsWritable(context);
+  // Not awaited: it only logs, and a model server may start later than this one.
+  checkModelServers(context);
 
   const server = configuration.runsApi
     ? await startHttpServer(createApi(context, httpOptions), configuration)
@@ -130,11 +130,7 @@ export async function startApplication({ configuration, services, httpOptions })
     port: server?.port,
     async stop() {
       await Promise.all([server?.stop(), worker?.stop()]);
-      await Promise.all([
-        context.subjectDetector.close(),
-        context.imageModelSemaphore.close(),
-        context.database.destroy(),
-      ]);
+      await Promise.all([context.subjectDetector.close(), context.database.destroy()]);
     },
   };
 }

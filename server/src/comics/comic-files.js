@@ -1,66 +1,94 @@
-import { basename } from 'node:path/posix';
+// A file is recorded as pending before it is written, and stays so until a row refers to it. A
+// stored file that is neither pending nor referred to is therefore unused, and no lock is needed.
+import { difference } from 'es-toolkit';
 import { nanoid } from 'nanoid';
-import { ApiError } from '../http/api-error.js';
-import { enqueueJob } from '../infrastructure/queue.js';
 import { getComicPrefix } from '../infrastructure/storage.js';
 import { lockComic } from './comic-repository.js';
-import { filterPanels } from './comic-status.js';
-import { getOwnedComic } from './owned-comic.js';
+import { enqueueFilePruning } from './enqueue-jobs.js';
+import {
+  deleteExpiredPendingFiles,
+  deletePendingFiles,
+  insertPendingFiles,
+  listLiveKeys,
+} from './file-repository.js';
 
-// Lets a request that has just read a replaced page's key finish reading the file.
-const PRUNE_DELAY_SECONDS = 3;
+// Far longer than a write can take, so an older row was left by a process that died.
+const MAX_PENDING_MINUTES = 10;
+
+export function createFileKey(comic, name, extension = 'jpg') {
+  return `${getComicPrefix(comic)}/${name}-${nanoid(10)}.${extension}`;
+}
+
+async function writeFiles(storage, files) {
+  const writes = Object.entries(files).map(([key, content]) => storage.writeFile(key, content));
+  // A write that outlived a failed one could end after the pruning.
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
+async function claimFiles(transaction, keys) {
+  if (keys.length > 0 && (await deletePendingFiles(transaction, keys)) < keys.length) {
+    throw new Error(`Files ${keys.join(', ')} are no longer pending, and may have been pruned.`);
+  }
+}
+
+function discardFiles(database, comic, keys) {
+  return database.transaction(async (transaction) => {
+    await deletePendingFiles(transaction, keys);
+    await enqueueFilePruning(transaction, comic);
+  });
+}
 
 /**
- * Stores a JPEG under a new key and returns the key. The caller must hold the comic's row lock:
- * deletion and pruning take it too, so neither can miss the file or remove it too early.
+ * Writes `files` ({ [key]: content }), and then runs `change(transaction, lockedComic)` if
+ * `isCurrent(lockedComic)`. Returns whether it ran. The files are pruned if it did not.
  */
-export async function writeComicImage(storage, comic, { name, content }) {
-  const key = `${getComicPrefix(comic)}/${name}-${nanoid(10)}.jpg`;
-  await storage.writeFile(key, content);
-  return key;
+export async function commitChange(
+  { database, storage },
+  comic,
+  { files = {}, isCurrent, change },
+) {
+  const keys = Object.keys(files);
+  let isCommitted = false;
+  await insertPendingFiles(database, comic, keys);
+  try {
+    await writeFiles(storage, files);
+    isCommitted = await database.transaction(async (transaction) => {
+      const lockedComic = await lockComic(transaction, comic.id);
+      if (!lockedComic || !isCurrent(lockedComic)) return false;
+      await claimFiles(transaction, keys);
+      await change(transaction, lockedComic);
+      return true;
+    });
+    return isCommitted;
+  } finally {
+    if (!isCommitted && keys.length > 0) await discardFiles(database, comic, keys);
+  }
 }
 
-/** The image of each panel, or null for a panel that is not done. */
-export function readPanelImages(storage, comic) {
-  return Promise.all(
-    comic.panels.map((panel) =>
-      panel.status === 'done' ? storage.readFile(panel.imageKey) : null,
-    ),
-  );
+/** Writes a lost file again. The pruning deletes it if its row has changed meanwhile. */
+export async function restoreFile({ database, storage }, comic, { key, content }) {
+  await insertPendingFiles(database, comic, [key]);
+  try {
+    await storage.writeFile(key, content);
+  } finally {
+    await discardFiles(database, comic, [key]);
+  }
 }
 
-function listPublishedKeys(comic) {
-  return [
-    comic.pageImageKey,
-    comic.previewImageKey,
-    comic.linkPreviewImageKey,
-    comic.thumbnailImageKey,
-    ...filterPanels(comic, 'done').map((panel) => panel.imageKey),
-  ].filter(Boolean);
+/** Deletes replaced pages, rejected images and interrupted writes, also of a deleted comic. */
+export async function pruneComicFiles({ database, storage }, { comicId, userId }) {
+  // In this order: a listed file was already pending when the rows are read.
+  const storedKeys = await storage.listKeys(getComicPrefix({ userId, id: comicId }));
+  const liveKeys = await listLiveKeys(database, comicId);
+  await Promise.all(difference(storedKeys, liveKeys).map((key) => storage.deleteFile(key)));
 }
 
-export async function readPublishedImage({ database, storage }, { fileName, ...reference }) {
-  const comic = await getOwnedComic(database, reference);
-  const key = listPublishedKeys(comic).find((candidate) => basename(candidate) === fileName);
-  if (!key) throw new ApiError(404, 'not_found', `Comic ${comic.id} has no such image.`);
-  return storage.readFile(key);
-}
-
-export function enqueueFilePruning(database, comicId, delaySeconds = PRUNE_DELAY_SECONDS) {
-  return enqueueJob(database, { task: 'prune_comic_files', payload: { comicId }, delaySeconds });
-}
-
-/** Deletes files that no row refers to: replaced pages, rejected panels and interrupted writes. */
-export function pruneComicFiles({ database, storage }, { comicId }) {
+export function pruneInterruptedWrites({ database }) {
   return database.transaction(async (transaction) => {
-    const comic = await lockComic(transaction, comicId);
-    if (!comic) return;
-    const referencedKeys = new Set([
-      ...listPublishedKeys(comic),
-      ...comic.panels.flatMap((panel) => [panel.imageKey, panel.unreviewedImageKey]),
-    ]);
-    const storedKeys = await storage.listKeys(getComicPrefix(comic));
-    const unusedKeys = storedKeys.filter((key) => !referencedKeys.has(key));
-    await Promise.all(unusedKeys.map((key) => storage.deleteFile(key)));
+    const files = await deleteExpiredPendingFiles(transaction, MAX_PENDING_MINUTES);
+    for (const { comicId, userId } of files) {
+      await enqueueFilePruning(transaction, { id: comicId, userId });
+    }
   });
 }

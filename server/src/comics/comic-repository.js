@@ -1,22 +1,47 @@
-const PANELS_COLUMN = `(
+import { stringifyColumns } from './json-columns.js';
+
+const PANELS = `(
   select coalesce(json_agg(json_build_object(
-    'index', index, 'status', status, 'attempts', attempts, 'captionText', caption_text,
-    'imageKey', image_key, 'unreviewedImageKey', unreviewed_image_key, 'finishedAt', finished_at
-  ) order by index), '[]') from panels where comic_id = comics.id
-) as panels`;
+    'index', index, 'status', panels.status, 'attempts', attempts, 'failureCode', panels.failure_code,
+    'script', script, 'captionText', caption_text, 'balloons', balloons,
+    'balloonBoxes', balloon_boxes, 'soundEffect', sound_effect,
+    'unreviewedImageKey', unreviewed_image_key, 'imageKey', image_key,
+    'artAspectRatio', art_aspect_ratio, 'heads', coalesce(heads, '[]')
+  ) order by index), '[]')
+  from panels left join panel_versions on panel_versions.id = version_id
+  where panels.comic_id = comics.id
+)`;
+
+const SUBJECTS = `(
+  select coalesce(json_agg(json_build_object(
+    'subjectId', subject_id, 'kind', kind, 'name', name, 'outfit', outfit
+  ) order by index), '[]') from comic_subjects where comic_id = comics.id
+)`;
+
+const SUBJECT_NAMES = `array(
+  select name from comic_subjects where comic_id = comics.id and name is not null order by index
+)`;
 
 const SHARE_SLUG = '(select slug from share_links where comic_id = comics.id and not revoked)';
 
 // One statement, so that a comic and its panels come from the same snapshot.
 function selectComics(database) {
   return database('comics').select(
-    database.raw(`*, ${PANELS_COLUMN}, ${SHARE_SLUG} as share_slug`),
+    database.raw(
+      `*, ${PANELS} as panels, ${SUBJECTS} as subjects, ${SUBJECT_NAMES} as subject_names,
+       ${SHARE_SLUG} as share_slug`,
+    ),
   );
 }
 
-/** Returns the comic with its `panels` and `shareSlug` that has these column values. */
+/** Returns the comic that has these column values, with its panels, subjects and share slug. */
 export function findComic(database, columnValues) {
   return selectComics(database).where(columnValues).first();
+}
+
+export async function findRevision(database, { userId, comicId }) {
+  const comic = await database('comics').where({ id: comicId, userId }).first('revision');
+  return comic?.revision;
 }
 
 export function listComics(database, { userId, cursor, limit }) {
@@ -38,31 +63,36 @@ export async function lockComic(transaction, comicId) {
   return findComic(transaction, { id: comicId });
 }
 
-export async function insertComic(transaction, fields) {
-  const [{ id }] = await transaction('comics').insert(fields).returning('id');
-  const panels = Array.from({ length: fields.panelCount }, (_, index) => ({ comicId: id, index }));
-  await transaction('panels').insert(panels);
-  return id;
+/** `subjects` is [{ subjectId, kind, name }]. Returns the comic's id. */
+export async function insertComic(transaction, { subjects, ...columns }) {
+  const [{ id: comicId }] = await transaction('comics').insert(columns).returning('id');
+  await transaction('comicSubjects').insert(
+    subjects.map((subject, index) => ({ ...subject, comicId, index })),
+  );
+  await transaction('panels').insert(
+    Array.from({ length: columns.panelCount }, (_, index) => ({ comicId, index })),
+  );
+  return comicId;
 }
 
-export async function updateComic(transaction, comicId, changes = {}) {
+export async function updateComic(transaction, comicId, changes) {
   await transaction('comics')
     .where({ id: comicId })
-    .update({ ...changes, updatedAt: transaction.fn.now() });
+    .update({ ...stringifyColumns(changes), updatedAt: transaction.fn.now() })
+    .increment('revision');
+}
+
+/** For a change that shows in the comic's JSON but is stored elsewhere, such as its share link. */
+export async function incrementRevision(transaction, comicId) {
+  await transaction('comics').where({ id: comicId }).increment('revision');
+}
+
+export async function updateOutfits(transaction, comicId, outfits) {
+  for (const [index, outfit] of outfits.entries()) {
+    await transaction('comicSubjects').where({ comicId, index }).update({ outfit });
+  }
 }
 
 export async function deleteComicRow(transaction, comicId) {
   await transaction('comics').where({ id: comicId }).delete();
-}
-
-export function findPanel(database, { comicId, index }) {
-  return database('panels').where({ comicId, index }).first();
-}
-
-export async function updatePanel(transaction, { comicId, index }, changes) {
-  await transaction('panels').where({ comicId, index }).update(changes);
-}
-
-export async function deletePendingPanels(transaction, comicId) {
-  await transaction('panels').where({ comicId, status: 'pending' }).delete();
 }

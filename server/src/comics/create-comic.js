@@ -3,12 +3,17 @@ import { findUser, lockUser } from '../accounts/user-repository.js';
 import { getTemplateTitle } from '../catalog/catalog-text.js';
 import { API_SCHEMAS } from '../http/api-contract.js';
 import { ApiError } from '../http/api-error.js';
-import { markPhotoUsed } from '../photos/photo-repository.js';
-import { enqueueScript } from './jobs/render-jobs.js';
+import { assertPrintableText } from '../photos/printable-text.js';
+import { listPhotoSubjects, markSubjectsUsed } from '../photos/subject-repository.js';
 import { assertValidChoices } from './catalog-choices.js';
-import { findComic, insertComic } from './comic-repository.js';
+import { findComic } from './comic-repository.js';
 import { chooseCredit, reserveCredit } from './credits.js';
-import { assertTextIsSafe } from './text-safety.js';
+import { assertWithinDailyLimit } from './daily-limit.js';
+import { queueRender } from './state/render-state.js';
+import { listStoryTexts, tryCheckTexts } from './text-safety.js';
+
+const createPhotoNotFoundError = (photoId) =>
+  new ApiError(404, 'photo_not_found', `photoId ${photoId} does not exist.`);
 
 function hashChoices(choices) {
   const canonicalJson = JSON.stringify(choices, Object.keys(choices).sort());
@@ -34,37 +39,53 @@ async function findRepeatedComic(database, { userId, idempotencyKey, choices }) 
   return comic;
 }
 
-async function claimPhoto(database, { userId, choices: { photoId, subjectNames } }) {
-  const photo = await markPhotoUsed(database, { userId, photoId });
-  if (!photo) throw new ApiError(404, 'photo_not_found', `photoId ${photoId} does not exist.`);
-  if (subjectNames.length > photo.subjects.length) {
-    const message = `subjectNames has ${subjectNames.length} items, but subjectCount is ${photo.subjects.length}.`;
+async function listSubjectIds(database, { userId, choices: { photoId, subjectNames } }) {
+  const subjects = await listPhotoSubjects(database, { userId, photoId });
+  if (subjects.length === 0) throw createPhotoNotFoundError(photoId);
+  if (subjectNames.length > subjects.length) {
+    const message = `subjectNames has ${subjectNames.length} items, but subjectCount is ${subjects.length}.`;
     throw new ApiError(400, 'invalid_request', message);
   }
+  return subjects.map(({ id }) => id);
+}
+
+async function claimSubjects(transaction, { userId, subjectIds, choices }) {
+  const names = choices.subjectNames;
+  const subjects = await markSubjectsUsed(transaction, { userId, subjectIds, names });
+  if (!subjects) throw createPhotoNotFoundError(choices.photoId);
+  return subjects.map(({ id, kind }, index) => ({ subjectId: id, kind, name: names[index] }));
 }
 
 async function queueComic(transaction, request) {
-  const { userId, idempotencyKey, choices } = request;
-  // The lock serializes the key lookup and the credit reservation of concurrent requests.
+  const { userId, idempotencyKey, choices, isStoryChecked, dailyLimit } = request;
+  // The lock serializes the key lookup, the daily limit and the credit of concurrent requests.
   const user = await lockUser(transaction, userId);
   if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted.');
   const repeatedComic = await findRepeatedComic(transaction, request);
   if (repeatedComic) return repeatedComic;
 
-  const comicId = await insertComic(transaction, {
-    ...choices,
+  const creditUsed = await reserveCredit(transaction, user);
+  const { subjectNames, ...columns } = choices;
+  await assertWithinDailyLimit(transaction, {
+    user,
+    panelCount: choices.panelCount,
+    limit: dailyLimit,
+  });
+  const comicId = await queueRender(transaction, {
+    ...columns,
     userId,
     idempotencyKey,
+    isStoryChecked,
+    creditUsed,
     requestHash: hashChoices(choices),
     title: getInitialTitle(choices),
-    creditUsed: await reserveCredit(transaction, user),
+    subjects: await claimSubjects(transaction, request),
   });
-  await enqueueScript(transaction, comicId);
   return findComic(transaction, { id: comicId });
 }
 
 export async function createComic(context, request) {
-  const { database, rateLimiter } = context;
+  const { configuration, database, rateLimiter } = context;
   const { userId, choices } = request;
   assertValidChoices(choices);
   // Read before the key's lookup: a duplicate that commits in between must not cause a 402.
@@ -72,10 +93,17 @@ export async function createComic(context, request) {
   const repeatedComic = await findRepeatedComic(database, request);
   if (repeatedComic) return repeatedComic;
 
-  // Every refusal that needs no model comes before the safety check.
-  await claimPhoto(database, request);
-  await chooseCredit(database, user);
-  await rateLimiter.consume('renderByUser', userId);
-  await assertTextIsSafe(context, [choices.storyText, ...choices.subjectNames]);
-  return database.transaction((transaction) => queueComic(transaction, request));
+  // These refusals need no model, so they come before the safety check.
+  const texts = listStoryTexts(choices);
+  assertPrintableText(texts);
+  const subjectIds = await listSubjectIds(database, request);
+  chooseCredit(user);
+
+  return rateLimiter.runWithinLimit('renderByUser', userId, async () => {
+    const isStoryChecked = await tryCheckTexts(context, texts);
+    const dailyLimit = configuration.dailyImageRequestLimit;
+    return database.transaction((transaction) =>
+      queueComic(transaction, { ...request, subjectIds, isStoryChecked, dailyLimit }),
+    );
+  });
 }

@@ -1,9 +1,9 @@
 import { deleteRowsAndFiles } from '../infrastructure/file-deletion.js';
 import { getComicPrefix } from '../infrastructure/storage.js';
-import { cancelRender } from './cancel-comic.js';
 import { deleteComicRow } from './comic-repository.js';
 import { isInProgress } from './comic-status.js';
 import { getOwnedComic, lockOwnedComic } from './owned-comic.js';
+import { cancelRender } from './state/render-state.js';
 
 export async function deleteComic(context, reference) {
   const prefix = getComicPrefix(await getOwnedComic(context.database, reference));

@@ -1,73 +1,76 @@
-import { enqueueTranslation } from './jobs/render-jobs.js';
+import { isEqual } from 'es-toolkit';
 import { ApiError } from '../http/api-error.js';
+import { assertPrintableText } from '../photos/printable-text.js';
 import { assertCaptionLanguageExists } from './catalog-choices.js';
-import { enqueueFilePruning } from './comic-files.js';
-import { updateComic, updatePanel } from './comic-repository.js';
-import { assertHasPage, hasPage, isInProgress } from './comic-status.js';
-import { changeOwnedComic, getOwnedComic, getPanel } from './owned-comic.js';
-import { publishPage } from './publish-page.js';
-import { assertTextIsSafe } from './text-safety.js';
-
-const INTERRUPTED_EDIT_PRUNE_DELAY_SECONDS = 60;
+import { assertHasPage, getPendingCaptionLang, isInProgress } from './comic-status.js';
+import { runInEditQueue } from './edit-queue.js';
+import { changeOwnedComic, getOwnedComic } from './owned-comic.js';
+import { publishComic } from './publish-comic.js';
+import { applyEdit, listNewTexts } from './revise-comic.js';
+import { clearUpdateFailure, queueTextUpdate } from './state/text-state.js';
+import { tryCheckTexts } from './text-safety.js';
 
 // A running script or translation would overwrite the edit.
 function assertEditable(comic) {
   if (isInProgress(comic)) {
     throw new ApiError(409, 'comic_not_finished', `The comic's status is ${comic.status}.`);
   }
-  if (comic.pendingCaptionLang) {
-    throw new ApiError(
-      409,
-      'comic_busy',
-      `A translation to ${comic.pendingCaptionLang} is running.`,
-    );
+  const captionLang = getPendingCaptionLang(comic);
+  if (captionLang) {
+    throw new ApiError(409, 'comic_busy', `A translation to ${captionLang} is running.`);
   }
+  return comic;
 }
 
-async function editText(context, comic, { text, saveText }) {
-  const { database, rateLimiter } = context;
-  assertEditable(comic);
-  await rateLimiter.consume('editByUser', comic.userId);
-  await assertTextIsSafe(context, [text]);
-  // Outside the transaction, so that the files of an edit that is rolled back are pruned too.
-  await enqueueFilePruning(database, comic.id, INTERRUPTED_EDIT_PRUNE_DELAY_SECONDS);
-
-  const reference = { userId: comic.userId, comicId: comic.id };
-  return changeOwnedComic(database, reference, async (transaction, lockedComic) => {
-    assertEditable(lockedComic);
-    await saveText(transaction);
-    if (hasPage(lockedComic)) await publishPage(context, transaction, comic.id);
-  });
+async function publishEdit(context, reference, edit) {
+  await runInEditQueue(reference.comicId, () =>
+    publishComic(context, {
+      loadComic: async () => assertEditable(await getOwnedComic(context.database, reference)),
+      reviseComic: (comic) => applyEdit(comic, edit),
+      change: clearUpdateFailure,
+    }),
+  );
+  return getOwnedComic(context.database, reference);
 }
 
-export async function renameComic(context, { title, ...reference }) {
-  const comic = await getOwnedComic(context.database, reference);
-  if (comic.title === title) return comic;
-  return editText(context, comic, {
-    text: title,
-    saveText: (transaction) => updateComic(transaction, comic.id, { title }),
-  });
-}
-
-export async function editCaption(context, { index, captionText, ...reference }) {
-  const comic = await getOwnedComic(context.database, reference);
-  assertHasPage(comic);
-  if (getPanel(comic, index).captionText === captionText) return comic;
-  return editText(context, comic, {
-    text: captionText,
-    saveText: (transaction) =>
-      updatePanel(transaction, { comicId: comic.id, index }, { captionText }),
-  });
-}
-
-export async function requestTranslation({ database, rateLimiter }, { captionLang, ...reference }) {
-  assertCaptionLanguageExists(captionLang);
-  await rateLimiter.consume('editByUser', reference.userId);
+function deferEdit(database, reference, edit) {
   return changeOwnedComic(database, reference, async (transaction, comic) => {
-    assertHasPage(comic);
-    if (captionLang === (comic.pendingCaptionLang ?? comic.captionLang)) return;
     assertEditable(comic);
-    await updateComic(transaction, comic.id, { pendingCaptionLang: captionLang });
-    await enqueueTranslation(transaction, { comicId: comic.id, captionLang });
+    const isRepeated = isEqual(comic.pendingUpdates.at(-1)?.edit, edit);
+    if (!isRepeated) await queueTextUpdate(transaction, comic, { edit });
   });
+}
+
+/**
+ * `edit` is { changes } for the comic, or { index, changes } for a panel.
+ * Returns { comic, isDeferred }. A deferred edit is valid, and a job checks and applies it.
+ */
+export async function editComic(context, reference, edit) {
+  const { database, rateLimiter } = context;
+  const comic = assertEditable(await getOwnedComic(database, reference));
+  if ('index' in edit) assertHasPage(comic);
+
+  return rateLimiter.runWithinLimit('editByUser', reference.userId, async () => {
+    const revisedComic = applyEdit(comic, edit);
+    const texts = listNewTexts(comic, revisedComic);
+    assertPrintableText(texts.flatMap((text) => text.split('\n')));
+    // An edit never overtakes an earlier one.
+    if (comic.pendingUpdates.length > 0 || !(await tryCheckTexts(context, texts))) {
+      return { comic: await deferEdit(database, reference, edit), isDeferred: true };
+    }
+    if (isEqual(revisedComic, comic)) return { comic, isDeferred: false };
+    return { comic: await publishEdit(context, reference, edit), isDeferred: false };
+  });
+}
+
+export function requestTranslation({ database, rateLimiter }, reference, captionLang) {
+  assertCaptionLanguageExists(captionLang);
+  return rateLimiter.runWithinLimit('editByUser', reference.userId, () =>
+    changeOwnedComic(database, reference, async (transaction, comic) => {
+      assertHasPage(comic);
+      if (captionLang === (getPendingCaptionLang(comic) ?? comic.captionLang)) return;
+      assertEditable(comic);
+      await queueTextUpdate(transaction, comic, { captionLang });
+    }),
+  );
 }

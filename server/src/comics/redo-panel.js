@@ -1,28 +1,33 @@
+import { lockUser } from '../accounts/user-repository.js';
 import { ApiError } from '../http/api-error.js';
-import { markPhotoUsed } from '../photos/photo-repository.js';
-import { enqueuePanel } from './jobs/render-jobs.js';
-import { updateComic, updatePanel } from './comic-repository.js';
-import { filterPanels } from './comic-status.js';
+import { markSubjectsUsed } from '../photos/subject-repository.js';
+import { assertWithinDailyLimit } from './daily-limit.js';
 import { changeOwnedComic, getPanel } from './owned-comic.js';
+import { startRedo } from './state/panel-state.js';
 
-export async function redoPanel({ database, rateLimiter }, { index, ...reference }) {
-  await rateLimiter.consume('editByUser', reference.userId);
-  return changeOwnedComic(database, reference, async (transaction, comic) => {
-    const panel = getPanel(comic, index);
-    if (comic.status !== 'partial' || panel.status === 'done') {
-      const message = `Only a failed panel of a partial comic can be redone; the comic is ${comic.status} and panel ${index} is ${panel.status}.`;
-      throw new ApiError(409, 'panel_not_redoable', message);
-    }
-    if (panel.status === 'pending') return;
-    if (!(await markPhotoUsed(transaction, comic))) {
-      throw new ApiError(410, 'photo_expired', `Photo ${comic.photoId} has been deleted.`);
-    }
+async function queueRedo(transaction, comic, { index, dailyLimit }) {
+  const panel = getPanel(comic, index);
+  if (comic.status !== 'partial' || panel.status === 'done') {
+    const message = `Only a failed panel of a partial comic can be redone; the comic is ${comic.status} and panel ${index} is ${panel.status}.`;
+    throw new ApiError(409, 'panel_not_redoable', message);
+  }
+  if (panel.status === 'pending') return;
 
-    const panelReference = { comicId: comic.id, index };
-    await updatePanel(transaction, panelReference, { status: 'pending', attempts: 0 });
-    await updateComic(transaction, comic.id, { isRedoing: true });
-    // The job of a panel that is already being redone queues the next one when it ends.
-    if (filterPanels(comic, 'pending').length === 0)
-      await enqueuePanel(transaction, panelReference);
-  });
+  const user = await lockUser(transaction, comic.userId);
+  const subjectIds = comic.subjects.map(({ subjectId }) => subjectId);
+  const subjects = await markSubjectsUsed(transaction, { userId: user.id, subjectIds });
+  if (!subjects?.length) {
+    throw new ApiError(410, 'photo_expired', `Photo ${comic.photoId} has been deleted.`);
+  }
+  await assertWithinDailyLimit(transaction, { user, panelCount: 1, limit: dailyLimit });
+  await startRedo(transaction, comic, index);
+}
+
+export function redoPanel({ configuration, database, rateLimiter }, { index, ...reference }) {
+  const dailyLimit = configuration.dailyImageRequestLimit;
+  return rateLimiter.runWithinLimit('editByUser', reference.userId, () =>
+    changeOwnedComic(database, reference, (transaction, comic) =>
+      queueRedo(transaction, comic, { index, dailyLimit }),
+    ),
+  );
 }

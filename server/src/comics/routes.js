@@ -1,27 +1,38 @@
 import { Router } from 'express';
 import { cancelComic } from './cancel-comic.js';
-import { readPublishedImage } from './comic-files.js';
-import { listComics } from './comic-repository.js';
+import { readComicImage } from './comic-images.js';
+import { findRevision, listComics } from './comic-repository.js';
 import { createComic } from './create-comic.js';
 import { deleteComic } from './delete-comic.js';
-import { editCaption, renameComic, requestTranslation } from './edit-comic.js';
+import { editComic, requestTranslation } from './edit-comic.js';
 import { getOwnedComic } from './owned-comic.js';
 import { redoPanel } from './redo-panel.js';
 import { serializeComic } from './serialize-comic.js';
 
 export const getComicReference = ({ userId, params }) => ({ userId, comicId: params.id });
 
-const getPanelReference = (request) => ({
-  ...getComicReference(request),
-  index: Number(request.params.index),
-});
+const getPanelIndex = (request) => Number(request.params.index);
 
-/** Makes a handler that answers with the comic that `getComic(request)` returns. */
-function respondWithComic(status, getComic) {
-  return async (request, response) => {
-    const comic = serializeComic(await getComic(request));
-    response.status(status).json(comic);
-  };
+const formatEtag = (revision) => `"${revision}"`;
+
+// The app keeps its own copy, which sign-out clears; the system's HTTP cache would outlive it.
+const NO_STORE = { 'Cache-Control': 'no-store' };
+
+function sendComic(response, status, comic) {
+  response.set({ ...NO_STORE, ETag: formatEtag(comic.revision) });
+  response.status(status).json(serializeComic(comic));
+}
+
+function sendEditResult(response, { comic, isDeferred }) {
+  sendComic(response, isDeferred ? 202 : 200, comic);
+}
+
+// Not request.fresh, which is false with the Cache-Control: no-cache that fetch adds to the header.
+async function isUnchanged(database, request) {
+  // A proxy that compresses the response weakens its ETag.
+  const etag = request.get('If-None-Match')?.replace(/^W\//, '');
+  const revision = etag && (await findRevision(database, getComicReference(request)));
+  return Boolean(revision) && etag === formatEtag(revision);
 }
 
 export function createComicsRouter(context) {
@@ -29,72 +40,69 @@ export function createComicsRouter(context) {
   const router = Router();
 
   router.get('/comics/:id', async (request, response) => {
-    const comic = await getOwnedComic(database, getComicReference(request));
-    response.set('Cache-Control', 'private, no-cache');
-    response.json(serializeComic(comic));
+    if (await isUnchanged(database, request)) {
+      response.set({ ...NO_STORE, ETag: request.get('If-None-Match') });
+      response.status(304).end();
+    } else {
+      sendComic(response, 200, await getOwnedComic(database, getComicReference(request)));
+    }
   });
 
   router.get('/comics', async ({ userId, query: { cursor, limit } }, response) => {
     const rows = await listComics(database, { userId, cursor, limit: limit + 1 });
     const comics = rows.slice(0, limit);
-    response.set('Cache-Control', 'private, no-cache').json({
+    response.set(NO_STORE).json({
       comics: comics.map(serializeComic),
       nextCursor: rows.length > limit ? comics.at(-1).sequenceNumber : null,
     });
   });
 
-  router.post(
-    '/comics',
-    respondWithComic(201, (request) =>
-      createComic(context, {
-        userId: request.userId,
-        idempotencyKey: request.get('Idempotency-Key'),
-        choices: request.body,
-      }),
-    ),
-  );
+  router.post('/comics', async (request, response) => {
+    const comic = await createComic(context, {
+      userId: request.userId,
+      idempotencyKey: request.get('Idempotency-Key'),
+      choices: request.body,
+    });
+    sendComic(response, 201, comic);
+  });
 
-  router.patch(
-    '/comics/:id',
-    respondWithComic(200, (request) =>
-      renameComic(context, { ...request.body, ...getComicReference(request) }),
-    ),
-  );
+  router.patch('/comics/:id', async (request, response) => {
+    const edit = { changes: request.body };
+    sendEditResult(response, await editComic(context, getComicReference(request), edit));
+  });
 
   router.delete('/comics/:id', async (request, response) => {
     await deleteComic(context, getComicReference(request));
     response.sendStatus(204);
   });
 
-  router.post(
-    '/comics/:id/cancel',
-    respondWithComic(200, (request) => cancelComic(context, getComicReference(request))),
-  );
+  router.post('/comics/:id/cancel', async (request, response) => {
+    sendComic(response, 200, await cancelComic(context, getComicReference(request)));
+  });
 
-  router.post(
-    '/comics/:id/translate',
-    respondWithComic(202, (request) =>
-      requestTranslation(context, { ...request.body, ...getComicReference(request) }),
-    ),
-  );
+  router.post('/comics/:id/translate', async (request, response) => {
+    const reference = getComicReference(request);
+    sendComic(
+      response,
+      202,
+      await requestTranslation(context, reference, request.body.captionLang),
+    );
+  });
 
-  router.patch(
-    '/comics/:id/panels/:index',
-    respondWithComic(200, (request) =>
-      editCaption(context, { ...request.body, ...getPanelReference(request) }),
-    ),
-  );
+  router.patch('/comics/:id/panels/:index', async (request, response) => {
+    const edit = { index: getPanelIndex(request), changes: request.body };
+    sendEditResult(response, await editComic(context, getComicReference(request), edit));
+  });
 
-  router.post(
-    '/comics/:id/panels/:index/redo',
-    respondWithComic(202, (request) => redoPanel(context, getPanelReference(request))),
-  );
+  router.post('/comics/:id/panels/:index/redo', async (request, response) => {
+    const reference = { ...getComicReference(request), index: getPanelIndex(request) };
+    sendComic(response, 202, await redoPanel(context, reference));
+  });
 
   router.get('/comics/:id/images/:fileName', async (request, response) => {
     const { fileName } = request.params;
-    const image = await readPublishedImage(context, { fileName, ...getComicReference(request) });
-    // The app keeps its own copy, which sign-out clears; the system's HTTP cache would outlive it.
-    response.set({ 'Cache-Control': 'private, no-store', ETag: `"${fileName}"` });
+    const image = await readComicImage(context, { fileName, ...getComicReference(request) });
+    response.set({ ...NO_STORE, ETag: `"${fileName}"` });
     response.type('jpeg').send(image);
   });
 

@@ -1,11 +1,14 @@
 import { basename } from 'node:path/posix';
 import { pick } from 'es-toolkit';
-import { filterPanels } from './comic-status.js';
+import { findCoverPanel } from '../pages/cover-panel.js';
+import { getLetteredFileName, getThumbnailFileName } from './comic-art.js';
+import { filterPanels, getPendingCaptionLang, isUpdating, needsImage } from './comic-status.js';
 
 const PUBLIC_COLUMNS = [
   'id',
   'userId',
   'title',
+  'dedication',
   'photoId',
   'templateId',
   'storyText',
@@ -13,9 +16,10 @@ const PUBLIC_COLUMNS = [
   'styleId',
   'panelCount',
   'captionLang',
-  'pendingCaptionLang',
   'status',
   'failureCode',
+  'waitReason',
+  'updateFailureCode',
   'pageImageKey',
   'shareSlug',
   'creditUsed',
@@ -23,31 +27,51 @@ const PUBLIC_COLUMNS = [
   'updatedAt',
 ];
 
-// Uses only stored times, so that the same rows always give the same response.
+const getImageUrl = (comic, keyOrFileName) =>
+  keyOrFileName ? `/comics/${comic.id}/images/${basename(keyOrFileName)}` : null;
+
+// Uses only stored values, so that one revision always gives the same response.
 function estimateSecondsLeft(comic) {
-  const finishedPanels = comic.panels.filter((panel) => panel.status !== 'pending');
-  if (comic.status !== 'rendering' || finishedPanels.length === 0) return null;
-  const elapsedMs = new Date(finishedPanels.at(-1).finishedAt) - comic.scriptWrittenAt;
-  const pendingCount = comic.panelCount - finishedPanels.length;
-  return Math.ceil((elapsedMs / finishedPanels.length / 1000) * pendingCount);
+  const { stage, waitReason, secondsPerImage, secondsPerReview, panels } = comic;
+  if (!stage || waitReason === 'outage' || !secondsPerImage || !secondsPerReview) return null;
+  // Every review but the last runs while the next panel is drawn.
+  const reviewSeconds = stage === 'page' ? 0 : secondsPerReview;
+  return Math.ceil(panels.filter(needsImage).length * secondsPerImage + reviewSeconds);
+}
+
+function getThumbnailUrl(comic) {
+  const [panel] = filterPanels(comic, 'done');
+  return getImageUrl(
+    comic,
+    comic.thumbnailImageKey ?? (panel && getThumbnailFileName(comic, panel)),
+  );
+}
+
+function serializePanel(comic, panel) {
+  const isDone = panel.status === 'done';
+  return {
+    ...pick(panel, ['index', 'status', 'attempts', 'captionText', 'soundEffect']),
+    balloons: panel.balloons.map((balloon, index) => ({
+      ...balloon,
+      box: isDone ? panel.balloonBoxes[index] : null,
+    })),
+    imageUrl: getImageUrl(comic, panel.imageKey),
+    letteredImageUrl: getImageUrl(comic, isDone && getLetteredFileName(comic, panel)),
+  };
 }
 
 export function serializeComic(comic) {
-  const getImageUrl = (key) => key && `/comics/${comic.id}/images/${basename(key)}`;
+  const donePanels = filterPanels(comic, 'done');
   return {
     ...pick(comic, PUBLIC_COLUMNS),
-    panelsDone: filterPanels(comic, 'done').length,
+    panelsDone: donePanels.length,
     estimatedSecondsLeft: estimateSecondsLeft(comic),
-    isUpdating: comic.isRedoing || comic.pendingCaptionLang !== null,
-    pageImageUrl: getImageUrl(comic.pageImageKey),
-    previewImageUrl: getImageUrl(comic.previewImageKey),
-    thumbnailUrl: getImageUrl(comic.thumbnailImageKey),
-    panels: comic.panels.map(({ index, status, attempts, captionText, imageKey }) => ({
-      index,
-      status,
-      attempts,
-      captionText,
-      imageUrl: status === 'done' ? getImageUrl(imageKey) : null,
-    })),
+    isUpdating: isUpdating(comic),
+    pendingCaptionLang: getPendingCaptionLang(comic),
+    coverPanelIndex: findCoverPanel(comic)?.index ?? null,
+    pageImageUrl: getImageUrl(comic, comic.pageImageKey),
+    previewImageUrl: getImageUrl(comic, comic.previewImageKey),
+    thumbnailUrl: getThumbnailUrl(comic),
+    panels: comic.panels.map((panel) => serializePanel(comic, panel)),
   };
 }

@@ -1,14 +1,14 @@
-import { loadPhotoReferences } from '../../photos/photo-references.js';
+import { loadSubjectReferences } from '../../photos/subject-references.js';
+import { PhotoExpiredError } from './step-errors.js';
 
-/** The photo and its subjects, each with the name that the user gave. */
+export const listSubjectIds = (comic) => comic.subjects.map(({ subjectId }) => subjectId);
+
+/** The subjects as the models get them. Each job loads them, so a deleted photo is not sent again. */
 export async function loadComicReferences(context, comic) {
-  const references = await loadPhotoReferences(context, comic);
-  if (!references) throw new Error(`Photo ${comic.photoId} of comic ${comic.id} does not exist.`);
-  return {
-    photo: references.photo,
-    subjects: references.subjects.map((subject, index) => ({
-      ...subject,
-      name: comic.subjectNames[index] || undefined,
-    })),
-  };
+  const references = await loadSubjectReferences(context, listSubjectIds(comic));
+  if (!references?.length) throw new PhotoExpiredError(`A photo of comic ${comic.id} is deleted.`);
+  return references.map((reference, index) => {
+    const { name, outfit } = comic.subjects[index];
+    return { ...reference, name: name || undefined, outfit: outfit ?? undefined };
+  });
 }

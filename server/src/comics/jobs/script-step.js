@@ -1,49 +1,59 @@
 import { findTemplate } from '../../catalog/templates.js';
-import { updateComic, updatePanel } from '../comic-repository.js';
-import { isInProgress } from '../comic-status.js';
-import { ModelRefusalError, ModelResponseError } from '../../models/clients/model-errors.js';
+import { ModelRefusalError } from '../../models/clients/model-errors.js';
+import { checkComicText, checkTextSafety } from '../../models/prompts/check-text-safety.js';
 import { writeScript } from '../../models/prompts/write-script.js';
-import { loadComicReferences } from './comic-references.js';
-import { enqueuePanel } from './render-jobs.js';
-import { failComic } from './settle-comic.js';
+import { checkSubjectPhotos } from '../../photos/subject-references.js';
+import { failRender, publishScript, saveScript } from '../state/render-state.js';
+import { listStoryTexts } from '../text-safety.js';
+import { listSubjectIds, loadComicReferences } from './comic-references.js';
 
-async function requestScript(context, { comic, signal }) {
-  const { subjects } = await loadComicReferences(context, comic);
-  const { templateId, storyText, panelCount, captionLang } = comic;
-  const premise = templateId ? { template: findTemplate(templateId) } : { storyText };
-  return writeScript(context.storyModel, { ...premise, subjects, panelCount, captionLang, signal });
+/** Runs the checks that the upload and the request had no time for. */
+async function assertInputIsSafe(context, { comic, modelOptions }) {
+  const verdicts = await Promise.all([
+    checkSubjectPhotos(context, { subjectIds: listSubjectIds(comic), ...modelOptions }),
+    comic.isStoryChecked ||
+      checkTextSafety(context.storyModel, { texts: listStoryTexts(comic), ...modelOptions }),
+  ]);
+  if (verdicts.includes(false)) throw new ModelRefusalError('The photo or the story is unsafe');
 }
 
-async function saveScript(transaction, comicId, { title, panels }) {
-  for (const [index, { caption, ...script }] of panels.entries()) {
-    await updatePanel(transaction, { comicId, index }, { captionText: caption, script });
-  }
-  await updateComic(transaction, comicId, { title, scriptWrittenAt: transaction.fn.now() });
-  await enqueuePanel(transaction, { comicId, index: 0 });
-}
+const abandon = (context, job, failureCode) =>
+  job.commit((transaction, comic) => failRender(transaction, comic, failureCode));
 
-/** @type {import('./render-step.js').RenderStep} */
+/** @type {import('./step-task.js').Step} */
 export const scriptStep = {
-  isDue: (comic) => isInProgress(comic) && !comic.scriptWrittenAt,
+  isDue: (comic) => comic.stage === 'script',
 
   async run(context, job) {
-    const { comic, commitChange } = job;
-    await commitChange((transaction) =>
-      updateComic(transaction, comic.id, { status: 'rendering' }),
-    );
-    try {
-      const script = await requestScript(context, job);
-      await commitChange((transaction) => saveScript(transaction, comic.id, script));
-    } catch (error) {
-      const isRefusal = error instanceof ModelRefusalError;
-      if (!isRefusal && !(error instanceof ModelResponseError)) throw error;
-      context.logger.warn({ error, comicId: comic.id }, 'The story model gave no valid script');
-      const failureCode = isRefusal ? 'unsafe' : 'render_failed';
-      await commitChange((transaction, lockedComic) =>
-        failComic(transaction, lockedComic, failureCode),
-      );
-    }
+    const { templateId, storyText, panelCount, captionLang, waitReason } = job.comic;
+    if (waitReason === 'queue') await job.reportWait(null);
+    await assertInputIsSafe(context, job);
+    const script = await writeScript(context.storyModel, {
+      ...(templateId ? { template: findTemplate(templateId) } : { storyText }),
+      subjects: await loadComicReferences(context, job.comic),
+      panelCount,
+      captionLang,
+      ...job.modelOptions,
+    });
+    await job.commit((transaction, comic) => saveScript(transaction, comic, script));
   },
 
-  abandon: (context, { commitChange }) => commitChange(failComic),
+  abandon,
+};
+
+/**
+ * Runs while the first panel is drawn.
+ * @type {import('./step-task.js').Step}
+ */
+export const scriptCheckStep = {
+  isDue: (comic) => comic.stage === 'script_check',
+
+  async run({ storyModel }, { comic, commit, modelOptions }) {
+    if (!(await checkComicText(storyModel, { ...comic.uncheckedScript, ...modelOptions }))) {
+      throw new ModelRefusalError("The script's text is unsafe");
+    }
+    await commit(publishScript);
+  },
+
+  abandon,
 };

@@ -1,30 +1,46 @@
-import { pruneComicFiles } from '../comic-files.js';
-import { finishStep } from './finish-step.js';
-import { panelStep } from './panel-step.js';
-import { createStepTask } from './render-step.js';
-import { scriptStep } from './script-step.js';
-import { translationStep } from './translation-step.js';
+import { pruneComicFiles, pruneInterruptedWrites } from '../comic-files.js';
+import { deleteExpiredImageRequests } from '../schedule-repository.js';
+import { drawStep } from './draw-step.js';
+import { pageStep } from './page-step.js';
+import { reviewStep } from './review-step.js';
+import { scheduleRenders } from './scheduler.js';
+import { scriptCheckStep, scriptStep } from './script-step.js';
+import { createStepTask } from './step-task.js';
+import { textUpdateStep } from './text-update-step.js';
 
-const PAGE_JOB_CONCURRENCY = 2;
+const PAGE_JOB_CONCURRENCY = 4;
 
-/** Jobs that wait for a model have a pool of their own, so that they cannot delay a page. */
+/** Each model has a pool of its own, so that a slow one delays neither the other nor a page. */
 export function createComicWorkerPools(context) {
-  const modelPool = {
-    concurrency: context.configuration.workerConcurrency,
+  const { workerConcurrency, imageModelConcurrency } = context.configuration;
+  const storyPool = {
+    concurrency: workerConcurrency,
     taskList: {
       write_script: createStepTask(context, scriptStep),
-      render_panel: createStepTask(context, panelStep),
-      translate_comic: createStepTask(context, translationStep),
+      check_script: createStepTask(context, scriptCheckStep),
+      review_panel: createStepTask(context, reviewStep),
+      update_text: createStepTask(context, textUpdateStep),
     },
+    cronItems: [],
+  };
+  const imagePool = {
+    concurrency: Math.min(workerConcurrency, imageModelConcurrency),
+    taskList: { draw_panel: createStepTask(context, drawStep) },
     cronItems: [],
   };
   const pagePool = {
     concurrency: PAGE_JOB_CONCURRENCY,
     taskList: {
-      finish_comic: createStepTask(context, finishStep),
+      schedule_renders: () => scheduleRenders(context),
+      finish_comic: createStepTask(context, pageStep),
       prune_comic_files: (payload) => pruneComicFiles(context, payload),
+      prune_interrupted_writes: () => pruneInterruptedWrites(context),
+      delete_expired_image_requests: () => deleteExpiredImageRequests(context.database),
     },
-    cronItems: [],
+    cronItems: [
+      { task: 'prune_interrupted_writes', match: '*/10 * * * *' },
+      { task: 'delete_expired_image_requests', match: '41 * * * *' },
+    ],
   };
-  return [modelPool, pagePool];
+  return [storyPool, imagePool, pagePool];
 }

@@ -1,0 +1,37 @@
+import { enqueueJob } from '../infrastructure/queue.js';
+
+// Lets a request that has just read a replaced page's key finish reading the file.
+const PRUNE_DELAY_SECONDS = 3;
+
+// A script is the longest reply, so reviews and edits go ahead of a waiting one.
+const SCRIPT_PRIORITY = 1;
+const PRUNE_PRIORITY = 1;
+
+export const enqueueScheduling = (database) =>
+  enqueueJob(database, { task: 'schedule_renders', payload: {} });
+
+export const enqueueScript = (database, comicId) =>
+  enqueueJob(database, { task: 'write_script', payload: { comicId }, priority: SCRIPT_PRIORITY });
+
+export const enqueueScriptCheck = (database, comicId) =>
+  enqueueJob(database, { task: 'check_script', payload: { comicId } });
+
+export const enqueueDraw = (database, payload) =>
+  enqueueJob(database, { task: 'draw_panel', payload });
+
+export const enqueueReview = (database, payload) =>
+  enqueueJob(database, { task: 'review_panel', payload });
+
+export const enqueuePage = (database, comicId) =>
+  enqueueJob(database, { task: 'finish_comic', payload: { comicId } });
+
+export const enqueueTextUpdate = (database, payload) =>
+  enqueueJob(database, { task: 'update_text', payload });
+
+export const enqueueFilePruning = (database, { id, userId }) =>
+  enqueueJob(database, {
+    task: 'prune_comic_files',
+    payload: { comicId: id, userId },
+    priority: PRUNE_PRIORITY,
+    delaySeconds: PRUNE_DELAY_SECONDS,
+  });

@@ -1,0 +1,84 @@
+import { findStyle } from '../../catalog/styles.js';
+import { requestPanelImage } from '../../models/draw-panel.js';
+import { getPanelAspectRatio } from '../../pages/page-layout.js';
+import { createFileKey } from '../comic-files.js';
+import { needsImage } from '../comic-status.js';
+import { countDrawingUsers } from '../schedule-repository.js';
+import { abandonPanels, recordAttempt, saveUnreviewedImage } from '../state/panel-state.js';
+import { loadComicReferences } from './comic-references.js';
+import { getFailureCode, hasAmbiguousErrorLasted } from './step-errors.js';
+
+const FIRST_IMAGE_OVERDUE_SECONDS = 45;
+const MIN_OVERDUE_SECONDS = 15;
+const OVERDUE_FACTOR = 3;
+
+/** Resolves to { image }, or to { failureCode } for a failed attempt. Throws on an outage. */
+async function drawImage(context, job) {
+  const { comic, payload, modelOptions } = job;
+  const subjects = await loadComicReferences(context, comic);
+  try {
+    const image = await requestPanelImage(context.imageModel, {
+      panel: comic.panels[payload.index].script,
+      style: findStyle(comic.styleId),
+      aspectRatio: getPanelAspectRatio(comic.panelCount),
+      subjects,
+      ...modelOptions,
+    });
+    return { image };
+  } catch (error) {
+    const isLastingServerError = error.status === 500 && hasAmbiguousErrorLasted(job);
+    const failureCode = isLastingServerError ? 'render_failed' : getFailureCode(error);
+    if (!failureCode) throw error;
+    context.logger.warn({ error, comicId: comic.id, index: payload.index }, 'Panel attempt failed');
+    return { failureCode };
+  }
+}
+
+/** How many image requests' time each of a user's images takes while users take turns. */
+async function getTurnFactor({ configuration, database }) {
+  return Math.max(1, (await countDrawingUsers(database)) / configuration.imageModelConcurrency);
+}
+
+/**
+ * Holds an image slot, so it only stores the model's reply. The review step decodes it.
+ * @type {import('./step-task.js').Step}
+ */
+export const drawStep = {
+  isDue(comic, { index, attempts }) {
+    const panel = comic.panels.find((candidate) => candidate.index === index);
+    return panel?.attempts === attempts && needsImage(panel);
+  },
+
+  getOverdueSeconds: ({ secondsPerImage }) =>
+    secondsPerImage
+      ? Math.max(MIN_OVERDUE_SECONDS, OVERDUE_FACTOR * secondsPerImage)
+      : FIRST_IMAGE_OVERDUE_SECONDS,
+
+  async run(context, job) {
+    const { index } = job.payload;
+    if (job.comic.waitReason === 'queue') await job.reportWait(null);
+    const startTime = performance.now();
+    const { image, failureCode } = await drawImage(context, job);
+    if (!image) {
+      await job.commit((transaction, comic) =>
+        recordAttempt(transaction, comic, { index, failureCode }),
+      );
+      return;
+    }
+
+    const seconds = (performance.now() - startTime) / 1000;
+    const secondsPerImage = seconds * (await getTurnFactor(context));
+    const imageKey = createFileKey(job.comic, `unreviewed-${index}`, 'bin');
+    await job.commit(
+      (transaction, comic) =>
+        saveUnreviewedImage(transaction, comic, { index, imageKey, secondsPerImage }),
+      { [imageKey]: image },
+    );
+  },
+
+  // The outage would hold up each later panel just as long, so they all end here.
+  abandon: (context, job, failureCode) =>
+    job.commit((transaction, comic) =>
+      abandonPanels(transaction, comic, { panels: comic.panels.filter(needsImage), failureCode }),
+    ),
+};

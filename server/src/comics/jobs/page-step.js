@@ -1,0 +1,19 @@
+import { hasPage } from '../comic-status.js';
+import { publishComic } from '../publish-comic.js';
+import { failRender, finishRender } from '../state/render-state.js';
+
+const publishPage = (context, { loadComic }) =>
+  publishComic(context, { loadComic, change: finishRender });
+
+/** @type {import('./step-task.js').Step} */
+export const pageStep = {
+  isDue: (comic) => comic.stage === 'page',
+
+  run: publishPage,
+
+  // A redone comic keeps its earlier page and its spent credit, so the queue goes on retrying.
+  abandon: (context, job, failureCode) =>
+    hasPage(job.comic)
+      ? publishPage(context, job)
+      : job.commit((transaction, comic) => failRender(transaction, comic, failureCode)),
+};

@@ -1,0 +1,143 @@
+import { setMaxListeners } from 'node:events';
+import { enqueueJob } from '../../infrastructure/queue.js';
+import { commitChange } from '../comic-files.js';
+import { findComic } from '../comic-repository.js';
+import { setWaitReason } from '../state/transitions.js';
+import { scheduleRenders } from './scheduler.js';
+import { getFailureCode } from './step-errors.js';
+
+// The delays are 3, 6, 12 and then 15 s, which makes about four minutes.
+const MAX_RETRY_COUNT = 18;
+const FIRST_RETRY_DELAY_SECONDS = 3;
+const MAX_RETRY_DELAY_SECONDS = 15;
+// A timeout has already cost minutes.
+const MAX_TIMEOUT_RETRY_COUNT = 1;
+// The queue itself repeats a job only after its process or its database connection has died.
+const MAX_JOB_ATTEMPTS = 12;
+const CANCELLATION_POLL_INTERVAL_MS = 1000;
+const DEFAULT_OVERDUE_SECONDS = 90;
+
+/**
+ * A step of a render or an update. Its job may run twice, or after a cancel, so it acts only while
+ * it is due.
+ *
+ * @typedef {object} Step
+ * @property {(comic: object, payload: object) => boolean} isDue
+ * @property {(context: object, job: StepJob) => Promise<void>} run Throws on an outage or a failure.
+ * @property {(context: object, job: StepJob, failureCode: string) => Promise<void>} abandon Ends the
+ *   step after a failure, or when an outage has used up the retries.
+ * @property {(comic: object) => number} [getOverdueSeconds] When a silent step shows as an outage.
+ *
+ * @typedef {object} StepJob
+ * @property {object} comic The comic when the job started.
+ * @property {object} payload Has `retryCount` after an outage.
+ * @property {() => Promise<object | undefined>} loadComic The current comic, if the step is still due.
+ * @property {(change: Function, files?: object) => Promise<boolean>} commit Stores `files`, and runs
+ *   `change(transaction, comic)` under the comic's row lock if the step is still due.
+ * @property {(waitReason: string | null) => Promise<void>} reportWait
+ * @property {{ signal: AbortSignal, onBusy: Function }} modelOptions For each model call. The signal
+ *   aborts on shutdown, and when the step is no longer due.
+ */
+
+function createStepJob(context, step, { comic, payload }) {
+  const isDue = (currentComic) => step.isDue(currentComic, payload);
+  const commit = (change, files) =>
+    commitChange(context, comic, { files, isCurrent: isDue, change });
+  return {
+    comic,
+    payload,
+    commit,
+    async loadComic() {
+      const currentComic = await findComic(context.database, { id: comic.id });
+      return currentComic && isDue(currentComic) ? currentComic : undefined;
+    },
+    reportWait: (waitReason) =>
+      commit((transaction, lockedComic) => setWaitReason(transaction, lockedComic, waitReason)),
+  };
+}
+
+/** Runs the step while watching for a cancel, a shutdown and a model that does not answer. */
+async function runWatchedStep(context, step, { job, shutdownSignal }) {
+  const controller = new AbortController();
+  const abortStep = () => controller.abort();
+  const logError = (error) => context.logger.warn({ error }, 'Watching a step failed');
+  const cancellationTimer = setInterval(
+    () => job.loadComic().then((comic) => comic ?? abortStep(), logError),
+    CANCELLATION_POLL_INTERVAL_MS,
+  );
+  const overdueTimer = setTimeout(
+    () => job.reportWait('outage').catch(logError),
+    (step.getOverdueSeconds?.(job.comic) ?? DEFAULT_OVERDUE_SECONDS) * 1000,
+  );
+  function onBusy() {
+    overdueTimer.refresh();
+    job.reportWait('queue').catch(logError);
+  }
+
+  // Every running job listens to the same signal.
+  setMaxListeners(Infinity, shutdownSignal);
+  shutdownSignal.addEventListener('abort', abortStep);
+  try {
+    shutdownSignal.throwIfAborted();
+    await step.run(context, { ...job, modelOptions: { signal: controller.signal, onBusy } });
+  } finally {
+    clearInterval(cancellationTimer);
+    clearTimeout(overdueTimer);
+    shutdownSignal.removeEventListener('abort', abortStep);
+  }
+}
+
+/** Returns { payload, delaySeconds } when the step must run again. */
+async function handleStepError(context, step, { job, error }) {
+  const { retryCount = 0, comicId } = job.payload;
+  if (!(await job.loadComic())) return undefined;
+  const failureCode = getFailureCode(error);
+  if (failureCode || retryCount >= (error.isTimeout ? MAX_TIMEOUT_RETRY_COUNT : MAX_RETRY_COUNT)) {
+    context.logger[failureCode ? 'warn' : 'error']({ error, comicId }, 'Step abandoned');
+    await step.abandon(context, job, failureCode ?? 'render_failed');
+    return undefined;
+  }
+  context.logger.warn({ error, comicId, retryCount }, 'Step delayed');
+  await job.reportWait('outage');
+  return {
+    payload: { ...job.payload, retryCount: retryCount + 1 },
+    delaySeconds: Math.min(FIRST_RETRY_DELAY_SECONDS * 2 ** retryCount, MAX_RETRY_DELAY_SECONDS),
+  };
+}
+
+/** Returns { payload, delaySeconds } when the step must run again. */
+async function runStep(context, step, { payload, jobAttempts, shutdownSignal }) {
+  const comic = await findComic(context.database, { id: payload.comicId });
+  if (!comic || !step.isDue(comic, payload)) return undefined;
+  const job = createStepJob(context, step, { comic, payload });
+  if (jobAttempts > MAX_JOB_ATTEMPTS) {
+    await step.abandon(context, job, 'render_failed');
+    return undefined;
+  }
+  try {
+    await runWatchedStep(context, step, { job, shutdownSignal });
+    return undefined;
+  } catch (error) {
+    // Another worker takes over at once.
+    if (shutdownSignal.aborted) return { payload, delaySeconds: 0 };
+    return handleStepError(context, step, { job, error });
+  }
+}
+
+/** Makes a graphile-worker task from a {@link Step}. */
+export function createStepTask(context, step) {
+  return async (payload, { job, abortSignal: shutdownSignal }) => {
+    const retry = await runStep(context, step, {
+      payload,
+      jobAttempts: job.attempts,
+      shutdownSignal,
+    });
+    // A new job, because the queue's own backoff grows to minutes and cannot be changed.
+    if (retry) {
+      const { task_identifier: task, priority } = job;
+      await enqueueJob(context.database, { task, priority, ...retry });
+    } else {
+      await scheduleRenders(context, { endedImageRequestId: payload.imageRequestId });
+    }
+  };
+}

@@ -1,0 +1,82 @@
+// Pure functions that return a revised copy of a comic, for publishComic.
+import { difference, isEqual, isNil, omit, pick } from 'es-toolkit';
+import { ApiError } from '../http/api-error.js';
+import { filterPanels } from './comic-status.js';
+import { getPanel } from './owned-comic.js';
+import { layOutBalloons, LETTERING_FIELDS, listPanelTexts } from './panel-lettering.js';
+
+const getTextLength = (panel) => listPanelTexts(panel).join('').length;
+
+const listComicTexts = ({ title, dedication, panels }) =>
+  [title, dedication, ...panels.flatMap(listPanelTexts)].filter(Boolean);
+
+/** The texts of `revisedComic` that `comic` does not have, and that are therefore unchecked. */
+export function listNewTexts(comic, revisedComic) {
+  return difference(listComicTexts(revisedComic), listComicTexts(comic));
+}
+
+function reviseDetails(comic, changes) {
+  const { coverPanelIndex } = changes;
+  const doneIndexes = filterPanels(comic, 'done').map(({ index }) => index);
+  if (!isNil(coverPanelIndex) && !doneIndexes.includes(coverPanelIndex)) {
+    const message = `coverPanelIndex ${coverPanelIndex} is not the index of a done panel.`;
+    throw new ApiError(400, 'invalid_request', message);
+  }
+  const revisedComic = { ...comic, ...changes };
+  revisedComic.dedication ||= null;
+  // The dedication is not on the page.
+  revisedComic.isPageStale ||=
+    revisedComic.title !== comic.title || revisedComic.coverPanelIndex !== comic.coverPanelIndex;
+  return revisedComic;
+}
+
+function assertSpeakersExist(comic, balloons) {
+  const balloon = balloons.find(({ speakerIndex }) => speakerIndex >= comic.subjects.length);
+  if (isNil(balloon?.speakerIndex)) return;
+  const message = `speakerIndex is ${balloon.speakerIndex}, but the comic has ${comic.subjects.length} subjects.`;
+  throw new ApiError(400, 'invalid_request', message);
+}
+
+function revisePanel(comic, index, changes) {
+  const panel = getPanel(comic, index);
+  const { captionText, balloons, soundEffect } = { ...panel, ...changes };
+  const lettering = {
+    captionText,
+    balloons: balloons.map((balloon) => (balloon.box ? balloon : omit(balloon, ['box']))),
+    soundEffect: soundEffect || null,
+  };
+  if (isEqual(lettering, pick(panel, LETTERING_FIELDS))) return comic;
+  assertSpeakersExist(comic, balloons);
+
+  const { balloonBoxes, isFitting } = layOutBalloons(comic, { ...panel, ...lettering });
+  // A script or a translation can overflow a panel, which must not block a shorter text.
+  const isNoWorse = () =>
+    getTextLength(lettering) <= getTextLength(panel) && !layOutBalloons(comic, panel).isFitting;
+  if (!isFitting && !isNoWorse()) {
+    throw new ApiError(422, 'text_does_not_fit', `The lettering does not fit in panel ${index}.`);
+  }
+  const panels = comic.panels.with(index, { ...panel, ...lettering, balloonBoxes });
+  return { ...comic, panels, isPageStale: true };
+}
+
+/** Applies `changes` to panel `index`, or without one to the comic. Throws a 4xx for a bad edit. */
+export function applyEdit(comic, { index, changes }) {
+  return index === undefined ? reviseDetails(comic, changes) : revisePanel(comic, index, changes);
+}
+
+/** Translated text has other lengths, so every balloon is positioned again. */
+export function applyTranslation(comic, { captionLang, title, panels }) {
+  const translatedComic = { ...comic, captionLang, title, isPageStale: true };
+  translatedComic.panels = comic.panels.map((panel, index) => {
+    const { captionText, balloons, soundEffect } = panels[index];
+    const translatedPanel = {
+      ...panel,
+      captionText,
+      balloons: balloons.map((balloon) => omit(balloon, ['box'])),
+      soundEffect,
+    };
+    const { balloonBoxes } = layOutBalloons(translatedComic, translatedPanel);
+    return { ...translatedPanel, balloonBoxes };
+  });
+  return translatedComic;
+}

@@ -1,0 +1,95 @@
+import { countBy, maxBy } from 'es-toolkit';
+import { findComic } from '../comic-repository.js';
+import { filterPanels, hasPage, MAX_PANEL_ATTEMPTS } from '../comic-status.js';
+import { enqueuePage, enqueueReview, enqueueScheduling } from '../enqueue-jobs.js';
+import { layOutBalloons } from '../panel-lettering.js';
+import { acceptCandidate, saveBetterCandidate, updatePanel } from '../panel-repository.js';
+import { failRender } from './render-state.js';
+import { getUpdateFailureCode } from './text-state.js';
+import { applyTransition, saveProgress } from './transitions.js';
+
+function getMostFrequentFailureCode(failedPanels) {
+  const counts = countBy(failedPanels, (panel) => panel.failureCode ?? 'render_failed');
+  return maxBy(Object.keys(counts), (failureCode) => counts[failureCode]);
+}
+
+async function advanceRender(transaction, comicId) {
+  const comic = await findComic(transaction, { id: comicId });
+  const failedPanels = filterPanels(comic, 'failed');
+  // A page needs at least half of its panels.
+  if (failedPanels.length > comic.panelCount / 2) {
+    await failRender(transaction, comic, getMostFrequentFailureCode(failedPanels));
+  } else if (filterPanels(comic, 'pending').length === 0) {
+    await applyTransition(transaction, comic, { transition: 'endPanels' });
+    await enqueuePage(transaction, comicId);
+  }
+}
+
+/** A panel is done when any attempt gave a usable image, even one with a weak likeness. */
+async function settlePanel(transaction, comic, { index, failureCode }) {
+  const panelReference = { comicId: comic.id, index };
+  const version = await acceptCandidate(transaction, panelReference);
+  if (version) {
+    await updatePanel(transaction, panelReference, {
+      status: 'done',
+      versionId: version.id,
+      balloonBoxes: layOutBalloons(comic, { ...comic.panels[index], ...version }).balloonBoxes,
+      unreviewedImageKey: null,
+      failureCode: null,
+    });
+    await saveProgress(transaction, comic, { isPageStale: true });
+  } else {
+    const changes = { status: 'failed', unreviewedImageKey: null, failureCode };
+    await updatePanel(transaction, panelReference, changes);
+    const updateFailureCode = hasPage(comic) ? getUpdateFailureCode(failureCode) : null;
+    await saveProgress(transaction, comic, { updateFailureCode });
+  }
+}
+
+export async function saveUnreviewedImage(
+  transaction,
+  comic,
+  { index, imageKey, secondsPerImage },
+) {
+  const panelReference = { comicId: comic.id, index };
+  await updatePanel(transaction, panelReference, { unreviewedImageKey: imageKey });
+  await saveProgress(transaction, comic, { secondsPerImage });
+  if (comic.stage === 'panels') await enqueueReview(transaction, { ...panelReference, imageKey });
+}
+
+/**
+ * Ends one attempt at panel `index`. A usable image comes as `version`, and ends the panel if
+ * `isAcceptable`. Without one, `failureCode` says why.
+ */
+export async function recordAttempt(transaction, comic, attempt) {
+  const { index, version, isAcceptable, secondsPerReview } = attempt;
+  const panel = comic.panels[index];
+  const panelReference = { comicId: comic.id, index };
+  const attempts = panel.attempts + 1;
+  const failureCode = panel.failureCode === 'unsafe' ? 'unsafe' : (attempt.failureCode ?? null);
+
+  if (version) await saveBetterCandidate(transaction, panelReference, version);
+  await updatePanel(transaction, panelReference, {
+    attempts,
+    failureCode,
+    unreviewedImageKey: null,
+  });
+  await saveProgress(transaction, comic, { secondsPerReview });
+  if (isAcceptable || attempts >= MAX_PANEL_ATTEMPTS) {
+    await settlePanel(transaction, comic, { index, failureCode });
+    await advanceRender(transaction, comic.id);
+  }
+}
+
+/** Ends `panels` without another attempt. */
+export async function abandonPanels(transaction, comic, { panels, failureCode }) {
+  for (const { index } of panels) await settlePanel(transaction, comic, { index, failureCode });
+  await advanceRender(transaction, comic.id);
+}
+
+export async function startRedo(transaction, comic, index) {
+  const changes = { status: 'pending', attempts: 0, failureCode: null };
+  await updatePanel(transaction, { comicId: comic.id, index }, changes);
+  await applyTransition(transaction, comic, { transition: 'startRedo', updateFailureCode: null });
+  await enqueueScheduling(transaction);
+}

@@ -1,0 +1,92 @@
+import { pick } from 'es-toolkit';
+import { enqueueComicNotification } from '../../notifications/tasks.js';
+import { insertComic, updateOutfits } from '../comic-repository.js';
+import { filterPanels } from '../comic-status.js';
+import { returnCredit } from '../credits.js';
+import {
+  enqueueFilePruning,
+  enqueueReview,
+  enqueueScheduling,
+  enqueueScript,
+  enqueueScriptCheck,
+} from '../enqueue-jobs.js';
+import { LETTERING_FIELDS } from '../panel-lettering.js';
+import { deletePendingPanels, failPendingPanels, updatePanel } from '../panel-repository.js';
+import { applyTransition, INITIAL_STATE } from './transitions.js';
+
+function notifyOwner(transaction, comic, status) {
+  return enqueueComicNotification(transaction, { userId: comic.userId, comicId: comic.id, status });
+}
+
+/** Returns the new comic's id. */
+export async function queueRender(transaction, fields) {
+  const comicId = await insertComic(transaction, { ...fields, ...INITIAL_STATE });
+  await enqueueScheduling(transaction);
+  return comicId;
+}
+
+export async function startScript(transaction, comic) {
+  await applyTransition(transaction, comic, {
+    transition: 'startScript',
+    status: 'rendering',
+    // Until a worker takes the job.
+    waitReason: 'queue',
+  });
+  await enqueueScript(transaction, comic.id);
+}
+
+/** Drawing can start. The script's words stay unpublished until they are checked. */
+export async function saveScript(transaction, comic, { title, outfits, panels }) {
+  await updateOutfits(transaction, comic.id, outfits);
+  for (const [index, panel] of panels.entries()) {
+    const script = pick(panel, ['scene', 'shotType', 'subjectIndexes', 'summary']);
+    await updatePanel(transaction, { comicId: comic.id, index }, { script });
+  }
+  await applyTransition(transaction, comic, {
+    transition: 'saveScript',
+    isStoryChecked: true,
+    uncheckedScript: { title, panels },
+  });
+  await enqueueScriptCheck(transaction, comic.id);
+}
+
+/** Shows the script's words, and reviews the images that were drawn during their check. */
+export async function publishScript(transaction, comic) {
+  const { title, panels } = comic.uncheckedScript;
+  for (const { index, unreviewedImageKey: imageKey } of comic.panels) {
+    const panelReference = { comicId: comic.id, index };
+    await updatePanel(transaction, panelReference, pick(panels[index], LETTERING_FIELDS));
+    if (imageKey) await enqueueReview(transaction, { ...panelReference, imageKey });
+  }
+  await applyTransition(transaction, comic, {
+    transition: 'publishScript',
+    title,
+    uncheckedScript: null,
+  });
+}
+
+/** Ends a render or a redo whose page is stored. */
+export async function finishRender(transaction, comic) {
+  const status = filterPanels(comic, 'failed').length === 0 ? 'done' : 'partial';
+  await applyTransition(transaction, comic, { transition: 'finishRender', status });
+  await notifyOwner(transaction, comic, status);
+}
+
+async function stopRender(transaction, comic, changes) {
+  await applyTransition(transaction, comic, { ...changes, uncheckedScript: null });
+  await returnCredit(transaction, comic);
+  await enqueueFilePruning(transaction, comic);
+}
+
+export async function failRender(transaction, comic, failureCode) {
+  await failPendingPanels(transaction, comic.id);
+  await stopRender(transaction, comic, { transition: 'failRender', status: 'failed', failureCode });
+  await notifyOwner(transaction, comic, 'failed');
+}
+
+/** The comic's jobs see that they are no longer due, and end by themselves. */
+export async function cancelRender(transaction, comic) {
+  await deletePendingPanels(transaction, comic.id);
+  await stopRender(transaction, comic, { transition: 'cancelRender', status: 'canceled' });
+  await enqueueScheduling(transaction);
+}

@@ -1,0 +1,36 @@
+// This directory makes every change of a comic's state. Its functions take a transaction and the
+// comic that the transaction has locked, and queue the jobs that the new state needs.
+import { updateComic } from '../comic-repository.js';
+
+const RUNNING_STAGES = ['queue', 'script', 'script_check', 'panels', 'page'];
+
+/** `stage` is what the comic's render or redo does now, and null when none runs. */
+const TRANSITIONS = {
+  startScript: { from: ['queue'], to: 'script' },
+  saveScript: { from: ['script'], to: 'script_check' },
+  publishScript: { from: ['script_check'], to: 'panels' },
+  endPanels: { from: ['panels'], to: 'page' },
+  finishRender: { from: ['page'], to: null },
+  startRedo: { from: [null, 'panels', 'page'], to: 'panels' },
+  failRender: { from: RUNNING_STAGES, to: null },
+  cancelRender: { from: RUNNING_STAGES, to: null },
+};
+
+export const INITIAL_STATE = { status: 'queued', stage: 'queue', waitReason: 'queue' };
+
+/** Saves a change that shows the comic to be advancing, and so no longer waiting. */
+export function saveProgress(transaction, comic, changes) {
+  return updateComic(transaction, comic.id, { waitReason: null, ...changes });
+}
+
+export function applyTransition(transaction, comic, { transition, ...changes }) {
+  const { from, to } = TRANSITIONS[transition];
+  if (!from.includes(comic.stage)) {
+    throw new Error(`Transition ${transition} is invalid at stage ${comic.stage} of ${comic.id}.`);
+  }
+  return saveProgress(transaction, comic, { ...changes, stage: to });
+}
+
+export async function setWaitReason(transaction, comic, waitReason) {
+  if (comic.waitReason !== waitReason) await updateComic(transaction, comic.id, { waitReason });
+}
