@@ -30,9 +30,11 @@ export async function deletePhotoRow(database, photoId) {
  * A photo that a concurrent transaction is marking as used is locked, and so skipped.
  */
 export function deleteExpiredPhotos(database, { limit }) {
-  const activeComics = database('comics')
-    .whereRaw('comics.photo_id = photos.id')
-    .whereIn('status', ['queued', 'rendering']);
+  const activeComics = database('subjects')
+    .join('comicSubjects', 'comicSubjects.subjectId', 'subjects.id')
+    .join('comics', 'comics.id', 'comicSubjects.comicId')
+    .whereRaw('subjects.photo_id = photos.id')
+    .whereNotNull('comics.stage');
   const expiredIds = database('photos')
     .select('id')
     .whereRaw('last_used_at < now() - make_interval(days => ?)', [RETENTION_DAYS])
@@ -45,11 +47,4 @@ export function deleteExpiredPhotos(database, { limit }) {
 
 export async function removeCleanupJob(database, jobKey) {
   await database.raw('select graphile_worker.remove_job(?)', [jobKey]);
-}
-
-export async function markPhotoUsed(database, { userId, photoId }) {
-  const [photo] = await database('photos')
-    .where({ userId, id: photoId })
-    .update({ lastUsedAt: database.fn.now() }, '*');
-  return photo && { ...photo, subjects: await database('subjects').where({ photoId }) };
 }
