@@ -9,19 +9,27 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-const createProject = (platform) => ({
+const createProject = (platform, options) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/console-guard.js', '<rootDir>/test/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  ...options,
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [
+    createProject('ios'),
+    // The screens have no code for one platform. App.test.js mounts them under Android.
+    createProject('android', { testPathIgnorePatterns: ['<rootDir>/src/screens/'] }),
+  ],
+  testTimeout: 60_000,
+};

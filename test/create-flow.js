@@ -1,16 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createDetectedSubjects } from '@/screens/create/subjects';
+import { resetDraft, updateDraft } from '@/state/draft';
+
+import { createFakePhotoSource } from './fakes/photo-source';
 import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
 import { CATALOG_HANDLERS } from './fixtures/catalog';
 import { createComic, JPEG_BYTES } from './fixtures/comic';
-import {
-  navigateTo,
-  pressButton,
-  renderApp,
-  submitCredentials,
-  typeText,
-  waitForRoute,
-} from './render-app';
+import { navigateTo, pressButton, renderApp, submitCredentials, waitForRoute } from './render-app';
 
 export const STORY_TEXT = 'We take a shortcut and get lost';
 export const STORY_IDEA = {
@@ -21,6 +18,7 @@ export const STORY_IDEA = {
 
 export const createSubject = (x, kind = 'person') => ({
   kind,
+  isFace: kind === 'person',
   boundingBox: { x, y: 0.2, width: 0.1, height: 0.25 },
 });
 export const SUBJECTS = [createSubject(0.3), createSubject(0.7, 'pet')];
@@ -75,18 +73,21 @@ export async function continueToStep(routeName) {
   await waitForRoute(routeName);
 }
 
-export async function openStoryStep(options) {
-  const app = await choosePhoto(options);
-  await continueToStep('CreateStory');
+/** Opens `routeName` with the draft that the earlier steps leave, without running them. */
+async function openStep(routeName, draft, options) {
+  const photoSource = createFakePhotoSource();
+  const photo = { ...(await photoSource.pickPhoto()), method: 'library' };
+  resetDraft();
+  updateDraft({ photo, subjects: createDetectedSubjects(SUBJECTS), ...draft });
+  const app = await renderCreateApp({ ...options, services: { photoSource } });
+  await navigateTo(routeName);
   return app;
 }
 
-export async function openOptionsStep(options) {
-  const app = await openStoryStep(options);
-  await typeText('Your story', STORY_TEXT);
-  await continueToStep('CreateOptions');
-  return app;
-}
+export const openStoryStep = (options) => openStep('CreateStory', {}, options);
+
+export const openOptionsStep = (options) =>
+  openStep('CreateOptions', { storyText: STORY_TEXT }, options);
 
 export async function submitSignIn() {
   await submitCredentials();

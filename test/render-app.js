@@ -1,4 +1,5 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createApp } from '@/App';
@@ -16,6 +17,13 @@ import { createFakeSharing } from './fakes/sharing';
 import { createFakeTokenStorage } from './fakes/token-storage';
 import { SESSION_TOKEN } from './fixtures/user';
 
+const PRINTABLE_CHARACTERS = {
+  ranges: [
+    [0x20, 0xd7ff],
+    [0x1f300, 0x1faff],
+  ],
+};
+
 const createDefaultHandlers = (account) => ({
   'GET /account': account,
   'PATCH /account': account,
@@ -23,6 +31,7 @@ const createDefaultHandlers = (account) => ({
   'GET /styles': [],
   'GET /comics': { comics: [], nextCursor: null },
   'GET /auth/providers': [],
+  'GET /printable-characters': PRINTABLE_CHARACTERS,
   'PUT /device-token': null,
   'POST /analytics/events': null,
 });
@@ -39,11 +48,13 @@ const createFakeServices = (account) => ({
   ActionSheetProvider,
 });
 
-const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 40));
+// Presses, transitions and polls then take no real time, and no timer fires outside act().
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 // A mocked animation ends after 16 ms, and the tab navigator then starts a timer of 32 ms.
-// Both waits share one act() scope, since that timer can fire between two scopes.
-export const finishTransition = () => act(() => waitForTimers().then(waitForTimers));
+const TRANSITION_MS = 80;
+
+export const finishTransition = () => act(() => jest.advanceTimersByTimeAsync(TRANSITION_MS));
 
 async function mountApp(services) {
   const App = createApp(services);
@@ -86,7 +97,10 @@ export async function submitCredentials() {
   await pressButton('Sign in');
 }
 
-/** Mounts the whole app, signed in when `account` is given. `restartApp` is a cold start. */
+/**
+ * Mounts the whole app, signed in when `account` is given, on a device that holds `storage`.
+ * `restartApp` is a cold start.
+ */
 export async function renderApp(options = {}) {
   const { account, handlers, isOnline = true, isTourSeen = true, language = null } = options;
   const api = createFakeApi({ ...createDefaultHandlers(account), ...handlers });
@@ -98,6 +112,9 @@ export async function renderApp(options = {}) {
 
   setNetworkState({ isConnected: isOnline });
   await updatePreferences({ tourSeen: isTourSeen, language });
+  for (const [key, value] of Object.entries(options.storage ?? {})) {
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+  }
   await mountApp(services);
 
   async function restartApp() {

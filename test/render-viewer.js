@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { createComicPage, JPEG_BYTES } from './fixtures/comic';
 import { createUser } from './fixtures/user';
@@ -36,3 +36,7 @@ export async function chooseMoreAction(name) {
 }
 
 export const listStoredFiles = (services) => [...services.fileStore.files.keys()];
+
+/** The URI of the image inside the panel whose label matches `label`. */
+export const getPanelSource = (label) =>
+  JSON.stringify(within(screen.getByLabelText(label)).getByTestId('panel-art').props.source);

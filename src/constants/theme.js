@@ -20,7 +20,7 @@ export const COLORS = {
   dangerTint: 'rgba(255, 90, 95, 0.12)',
   paper: '#FFFDF6',
   ink: '#16101F',
-  captionBand: '#FFE97A',
+  captionFill: '#FFE97A',
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { hasPage, isInProgress } from '@/utils/comic-status';
+import { getPanelImageUrl } from '@/utils/panels';
 
 import { ACCOUNT_QUERY_KEY } from './account';
 
@@ -13,7 +14,7 @@ export const flattenComicList = (list) => list.pages.flatMap((page) => page.comi
 
 /** The images that reading needs. The print-size page loads only for zoom and export. */
 export function listReadingUrls({ thumbnailUrl, previewImageUrl, panels }) {
-  return [thumbnailUrl, previewImageUrl, ...panels.map((panel) => panel.imageUrl)].filter(Boolean);
+  return [thumbnailUrl, previewImageUrl, ...panels.map(getPanelImageUrl)].filter(Boolean);
 }
 
 /** Keeps the list, the open comics, the credit counter and the stored images consistent. */

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 
 import { useApiClient, useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/useSession';
@@ -18,18 +19,23 @@ import {
 const POLL_INTERVAL_MS = 1000;
 const PAGE_SIZE = 40;
 
-// Android reads at most 2 MB from one AsyncStorage row, and a comic can take 10 kB.
-const PERSISTED_PAGE_COUNT = 3;
+const MAX_PERSISTED_PAGE_COUNT = 3;
+
+// Android reads at most 2 MB from one AsyncStorage row, which holds the other queries too.
+const MAX_PERSISTED_BYTES = 1_700_000;
 
 // A comic has up to 5 MB of images, so these fill at most half of the file cache.
 const PREFETCHED_COMIC_COUNT = 20;
 
 export const isNotFoundError = (error) => getErrorCode(error) === 'not_found';
 
-const trimListForStorage = ({ pages, pageParams }) => ({
-  pages: pages.slice(0, PERSISTED_PAGE_COUNT),
-  pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT),
-});
+const countBytes = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
+
+function trimListForStorage({ pages, pageParams }) {
+  let pageCount = MAX_PERSISTED_PAGE_COUNT;
+  while (countBytes(pages.slice(0, pageCount)) > MAX_PERSISTED_BYTES) pageCount -= 1;
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+}
 
 function getPollInterval({ state: { data, error } }) {
   if (isNotFoundError(error)) return false;
@@ -46,11 +52,18 @@ export function useComicQuery(comicId) {
   const comicCache = useComicCache();
   const { isSignedIn } = useSession();
 
-  async function fetchComic({ signal }) {
+  // The server answers `no-store`, so no HTTP cache revalidates: the open comic keeps its ETag.
+  async function fetchComic({ client, queryKey, signal }) {
+    const openComic = client.getQueryData(queryKey);
     try {
-      const { data: comic } = await apiClient.get(`/comics/${comicId}`, { signal });
-      comicCache.updateListedComic(comic);
-      return comic;
+      const { status, headers, data } = await apiClient.get(`/comics/${comicId}`, {
+        headers: { 'If-None-Match': openComic?.etag },
+        validateStatus: (code) => code === HttpStatusCode.Ok || code === HttpStatusCode.NotModified,
+        signal,
+      });
+      if (status === HttpStatusCode.NotModified) return openComic;
+      comicCache.updateListedComic(data);
+      return { ...data, etag: headers.etag };
     } catch (error) {
       if (isNotFoundError(error)) comicCache.removeComic(comicId);
       throw error;

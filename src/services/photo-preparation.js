@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { AppError } from './api/errors';
@@ -8,15 +9,23 @@ const { maxBytes, maxPixels, minShortSide, maxStoredLongSide } = limits.photo;
 const SUPPORTED_MIME_TYPE = /^image\/(jpe?g|png|hei[cf])$/;
 const JPEG_QUALITY = 0.9;
 
-function assertAssetLimits({ mimeType, fileSize, width, height }) {
+// The manipulator decodes at full size, which takes 800 MB for 200 megapixels.
+const REDUCED_DECODE_SIZE = { maxWidth: 2 * maxStoredLongSide, maxHeight: 2 * maxStoredLongSide };
+
+const isHighResolution = ({ width, height }) => width * height > maxPixels;
+
+function rejectAsCorrupt(error) {
+  throw new AppError('corrupt_image', error.message);
+}
+
+function assertAssetLimits(asset) {
+  const { mimeType, fileSize } = asset;
   if (mimeType && !SUPPORTED_MIME_TYPE.test(mimeType)) {
     throw new AppError('unsupported_format', `mimeType ${mimeType} is not JPEG, PNG or HEIC.`);
   }
-  if (fileSize > maxBytes) {
+  // A high-resolution camera writes larger files, which are never read at full size.
+  if (fileSize > maxBytes && !isHighResolution(asset)) {
     throw new AppError('payload_too_large', `fileSize ${fileSize} exceeds ${maxBytes}.`);
-  }
-  if (width * height > maxPixels) {
-    throw new AppError('too_many_pixels', `${width} x ${height} exceeds ${maxPixels} pixels.`);
   }
 }
 
@@ -36,18 +45,20 @@ function getStoredSize({ width, height }) {
 }
 
 /** The caller releases the image, which holds a native bitmap. */
-async function renderStoredImage(uri) {
-  const context = ImageManipulator.manipulate(uri);
+async function renderStoredImage(asset) {
+  const reducedImage = isHighResolution(asset)
+    ? await Image.loadAsync(asset.uri, REDUCED_DECODE_SIZE).catch(rejectAsCorrupt)
+    : undefined;
+  const context = ImageManipulator.manipulate(reducedImage ?? asset.uri);
   let uprightImage;
   try {
     // The size comes from the decoded image, because decoding applies the EXIF orientation.
-    uprightImage = await context.renderAsync().catch((error) => {
-      throw new AppError('corrupt_image', error.message);
-    });
+    uprightImage = await context.renderAsync().catch(rejectAsCorrupt);
     return await context.resize(getStoredSize(uprightImage)).renderAsync();
   } finally {
     uprightImage?.release();
     context.release();
+    reducedImage?.release();
   }
 }
 
@@ -56,7 +67,7 @@ export async function preparePhoto(asset) {
   assertAssetLimits(asset);
   // Android's JPEG encoder makes transparent pixels black. The server flattens a PNG on white.
   const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const image = await renderStoredImage(asset.uri);
+  const image = await renderStoredImage(asset);
   try {
     const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
     return { uri, width, height, format };

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -101,11 +102,23 @@ describe('preparation', () => {
   test.each([
     ['unsupported_format', { mimeType: 'image/gif' }],
     ['payload_too_large', { fileSize: 15 * 2 ** 20 + 1 }],
-    ['too_many_pixels', { width: 10_000, height: 7000 }],
     ['photo_too_small', { width: 511, height: 900 }],
     ['photo_too_narrow', { width: 9000, height: 2000 }],
   ])('%s refuses %j', async (code, asset) => {
     await expect(pickFromLibrary(asset)).rejects.toMatchObject({ code });
+  });
+
+  test.each([
+    { width: 9248, height: 6936, fileSize: 20 * 2 ** 20 },
+    { width: 16_320, height: 12_240, fileSize: 60 * 2 ** 20 },
+  ])('the high-resolution asset %j is reduced while it is decoded', async (asset) => {
+    const reducedImage = { release() {} };
+    jest.spyOn(Image, 'loadAsync').mockResolvedValue(reducedImage);
+
+    const photo = await pickFromLibrary({ ...asset, decodedSize: { width: 4096, height: 3072 } });
+
+    expect(photo).toMatchObject({ width: 2048, height: 1536 });
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(reducedImage);
   });
 
   test('an undecodable file is refused as corrupt', async () => {

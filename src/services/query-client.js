@@ -5,7 +5,7 @@ import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
-// Increment when the shape of cached data changes.
+// A new version discards the stored queries, offline comics included, so new fields are optional.
 const CACHE_VERSION = '1';
 
 export function createQueryClient() {

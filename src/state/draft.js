@@ -6,7 +6,7 @@ import limits from '@/services/api/limits.json';
 
 const STORAGE_KEY = 'draft';
 
-// Increment when the shape of the draft changes. A draft of another version is discarded.
+// A new field only needs a default below. Any other change needs a new version and a migration.
 const DRAFT_VERSION = 1;
 
 const createEmptyDraft = () => ({
@@ -62,5 +62,5 @@ export function discardForeignDraft(accountId) {
 /** Runs once at startup, before the first screen. */
 export async function restoreDraft() {
   const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
-  draft$.set(stored?.version === DRAFT_VERSION ? stored.draft : createEmptyDraft());
+  draft$.set({ ...createEmptyDraft(), ...(stored?.version === DRAFT_VERSION && stored.draft) });
 }

@@ -7,6 +7,11 @@ test.each([
   [['pt-BR'], 'pt'],
   [['nb-NO'], 'no'],
   [['fil-PH'], 'tl'],
+  [['zh-TW'], 'zh-Hant'],
+  [['zh-HK'], 'zh-Hant'],
+  [['zh-Hant-US'], 'zh-Hant'],
+  [['zh-Hans-HK'], 'zh'],
+  [['zh-CN'], 'zh'],
   [['sw-KE'], 'en'],
   [['sw-KE', 'de-CH'], 'de'],
 ])('the device languages %j give %s', (languageTags, expectedCode) => {

@@ -1,9 +1,11 @@
+import limits from '@/services/api/limits.json';
+
 /** @typedef {import('@/services/api/schema').components['schemas']['Comic']} Comic */
 
 /** @param {Comic} comic */
 export const isInProgress = (comic) => comic.status === 'queued' || comic.status === 'rendering';
 
-/** True while the server still works on the comic: a render, a redo or a translation. */
+/** True while the server still works on the comic: a render, an edit, a redo or a translation. */
 export const isChanging = (comic) => isInProgress(comic) || comic.isUpdating;
 
 /** Only these comics have a composed page, and can be shared or exported. */
@@ -16,4 +18,14 @@ export const filterPanels = (comic, status) =>
 export function getCurrentPanelNumber(comic) {
   const pendingCount = filterPanels(comic, 'pending').length;
   return Math.min(comic.panelCount - pendingCount + 1, comic.panelCount);
+}
+
+/** Width / height of a cell of the page, and so of a lettered panel. */
+export const getPanelAspectRatio = (comic) => limits.pageGrids[comic.panelCount].artAspectRatio;
+
+/** What the server does in the background: 'translation', 'redo', 'edit' or null. */
+export function getUpdateKind(comic) {
+  if (!comic.isUpdating) return null;
+  if (comic.pendingCaptionLang) return 'translation';
+  return filterPanels(comic, 'pending').length > 0 ? 'redo' : 'edit';
 }

@@ -3,13 +3,23 @@ import { AxiosError } from 'axios';
 import { getNetworkStateAsync } from './network';
 
 class ErrorReply {
-  constructor(status, code) {
+  constructor(status, code, details) {
     this.status = status;
-    this.data = { error: { code, message: code } };
+    this.data = { error: { code, message: code, ...details } };
   }
 }
 
-export const createErrorReply = (status, code) => new ErrorReply(status, code);
+class TaggedReply {
+  constructor(etag, data) {
+    this.etag = etag;
+    this.data = data;
+  }
+}
+
+export const createErrorReply = (status, code, details) => new ErrorReply(status, code, details);
+
+/** Answers 304 without a body when the request's If-None-Match is `etag`. */
+export const createTaggedReply = (etag, data) => new TaggedReply(etag, data);
 
 export const NETWORK_FAILURE = Symbol('network failure');
 
@@ -26,8 +36,9 @@ const parseRequest = (config) => ({
 
 /**
  * An axios adapter that answers from `handlers`, keyed like 'GET /comics/:id'. A handler is a
- * reply or a function from the request to a reply. A reply is a body, createErrorReply(...) or
- * NETWORK_FAILURE. The handler added last wins, and a route without one answers 404.
+ * reply or a function from the request to a reply. A reply is a body, createErrorReply(...),
+ * createTaggedReply(...) or NETWORK_FAILURE.
+ * The handler added last wins, and a route without one answers 404.
  */
 export function createFakeApi(handlers) {
   const routes = Object.entries(handlers);
@@ -50,6 +61,12 @@ export function createFakeApi(handlers) {
         ...reply,
         config,
       });
+    }
+    if (reply instanceof TaggedReply) {
+      const isUnchanged = config.headers.get('If-None-Match') === reply.etag;
+      const content = isUnchanged ? { status: 304, data: '' } : { status: 200, data: reply.data };
+      if (!config.validateStatus(content.status)) throw new AxiosError('Request failed');
+      return { ...content, headers: { etag: reply.etag }, config };
     }
     return { status: 200, data: reply, headers: {}, config };
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FormInput } from '@/components/ui/FormInput';
+import { usePrintCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import { normalizeText } from '@/utils/text';
 import { validateLength } from '@/utils/validation';
@@ -21,6 +22,7 @@ export function PromptDialog({
   onClose,
 }) {
   const { t } = useTranslation();
+  const getPrintError = usePrintCheck();
   const form = useForm({ defaultValues: { text: initialValue }, mode: 'onChange' });
   const handleCancel = () => onClose(false);
 
@@ -38,7 +40,7 @@ export function PromptDialog({
       <FormInput
         control={form.control}
         name="text"
-        rules={{ validate: (text) => validateLength(text, limits) }}
+        rules={{ validate: (text) => getPrintError(text) ?? validateLength(text, limits) }}
         label={label}
         characterLimit={limits.maxLength}
         multiline={isMultiline}

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  choosePhoto,
   continueToStep,
   openStoryStep,
   pressRadio,
@@ -45,6 +46,20 @@ describe('validation', () => {
 
     expect(await screen.findByText('Use up to 20 characters')).toBeOnTheScreen();
   });
+
+  test.each(['Your story', 'Name of Pet 2'])(
+    'an unprintable character in "%s" is named as it is typed, and blocks Next',
+    async (label) => {
+      await openStoryStep();
+      await typeText('Your story', STORY_TEXT);
+
+      await typeText(label, 'Hello 𒀀');
+      await screen.findByText(/can't print “𒀀”/);
+      await pressButton('Next');
+
+      expect(getCurrentRoute().name).toBe('CreateStory');
+    },
+  );
 
   test('the Template tab needs a template', async () => {
     await openStoryStep();
@@ -112,7 +127,8 @@ describe('typed text', () => {
   });
 
   test('a name stays with its subject when another is removed', async () => {
-    const { api } = await openStoryStep({ account: createUser() });
+    const { api } = await choosePhoto({ account: createUser() });
+    await continueToStep('CreateStory');
     await typeText('Your story', STORY_TEXT);
     await typeText('Name of Person 1', 'Mia');
     await typeText('Name of Pet 2', ' Rex ');

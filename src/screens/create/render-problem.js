@@ -12,6 +12,8 @@ const PHOTO_REFUSAL_CODES = [
   'unsupported_format',
 ];
 
+const STORY_REFUSAL_CODES = ['unprintable_text', 'unsafe'];
+
 // These errors open another screen.
 const NAVIGATION_CODES = ['no_credit', 'unauthenticated'];
 
@@ -28,6 +30,6 @@ export function getRenderProblem({ uploadError, renderError }) {
 
   const code = getErrorCode(renderError);
   if (NAVIGATION_CODES.includes(code)) return null;
-  if (code === 'unsafe') return { error: renderError, step: 'story' };
+  if (STORY_REFUSAL_CODES.includes(code)) return { error: renderError, step: 'story' };
   return { error: renderError, step: isPhotoRefusal(renderError) ? 'photo' : null };
 }

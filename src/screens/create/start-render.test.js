@@ -6,15 +6,17 @@ import {
   continueToStep,
   findButton,
   openOptionsStep,
+  openStoryStep,
   pressEnabledButton,
   pressRadio,
   QUEUED_COMIC,
   renderComic,
+  STORY_TEXT,
   submitSignIn,
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, waitForRoute } from '@test/render-app';
+import { navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
 
 const COMICS_ROUTE = 'POST /comics';
 const UPLOAD_ROUTE = 'POST /photos';
@@ -123,7 +125,9 @@ describe('idempotency', () => {
 
 describe('the photo', () => {
   test('is uploaded once', async () => {
-    const { api } = await openSignedIn();
+    const { api } = await openStoryStep({ account: createUser() });
+    await typeText('Your story', STORY_TEXT);
+    await continueToStep('CreateOptions');
 
     await renderComic(api);
 
@@ -188,4 +192,24 @@ describe('unsafe content', () => {
 
     await waitForRoute('CreatePhoto');
   });
+});
+
+test('a character that the server cannot print is named, and leads back to the Story step', async () => {
+  await openSignedIn({
+    [COMICS_ROUTE]: createErrorReply(422, 'unprintable_text', { character: '𒀀' }),
+  });
+  await pressEnabledButton('Render');
+  await screen.findByText(/can't print “𒀀”/);
+
+  await pressButton('Change story');
+
+  await waitForRoute('CreateStory');
+});
+
+test('the daily limit is explained', async () => {
+  await openSignedIn({ [COMICS_ROUTE]: createErrorReply(429, 'daily_limit_reached') });
+
+  await pressEnabledButton('Render');
+
+  expect(await screen.findByText(/reached today's limit/)).toBeOnTheScreen();
 });

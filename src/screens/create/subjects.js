@@ -8,8 +8,6 @@ import { normalizeText } from '@/utils/text';
 // The side of an added subject's box, as a fraction of the photo's short side.
 const MANUAL_BOX_SIZE = 0.28;
 
-// A person's box that is taller than this, relative to its width, holds a body and not a face.
-const BODY_BOX_RATIO = 2;
 const FACE_CROP_SCALE = 1.45;
 
 const clampOffset = (value, max) => Math.min(Math.max(value, 0), max);
@@ -17,10 +15,11 @@ const clampOffset = (value, max) => Math.min(Math.max(value, 0), max);
 const getCenterX = ({ boundingBox }) => boundingBox.x + boundingBox.width / 2;
 
 export const createDetectedSubjects = (subjects) =>
-  subjects.map(({ kind, boundingBox }, index) => ({
+  subjects.map(({ kind, boundingBox, isFace }, index) => ({
     id: `detected${index}`,
     kind,
     boundingBox,
+    isFace,
     name: '',
     isManual: false,
     isRemoved: false,
@@ -47,7 +46,15 @@ export function addSubject(subjects, photo, { id, kind, point }) {
     width,
     height,
   };
-  const subject = { id, kind, boundingBox, name: '', isManual: true, isRemoved: false };
+  const subject = {
+    id,
+    kind,
+    boundingBox,
+    isFace: false,
+    name: '',
+    isManual: true,
+    isRemoved: false,
+  };
   return [...subjects, subject].sort((first, second) => getCenterX(first) - getCenterX(second));
 }
 
@@ -65,16 +72,15 @@ export function containsPoint({ x, y, width, height }, point) {
 }
 
 /** The square around a subject's face, in pixels and inside the photo. */
-export function getFaceCrop({ kind, boundingBox, isManual }, photo) {
+export function getFaceCrop({ boundingBox, isFace }, photo) {
   const width = boundingBox.width * photo.width;
   const height = boundingBox.height * photo.height;
-  const isFaceBox = kind === 'person' && !isManual && height / width < BODY_BOX_RATIO;
-  const idealSize = isFaceBox ? height * FACE_CROP_SCALE : width;
+  const idealSize = isFace ? height * FACE_CROP_SCALE : width;
   const size = Math.min(idealSize, photo.width, photo.height);
   const left = boundingBox.x * photo.width + (width - size) / 2;
   // In a tall body box the head is at the top.
   const topOffset = (height - size) / 2;
-  const top = boundingBox.y * photo.height + (isFaceBox ? topOffset : Math.min(topOffset, 0));
+  const top = boundingBox.y * photo.height + (isFace ? topOffset : Math.min(topOffset, 0));
   return {
     left: clampOffset(left, photo.width - size),
     top: clampOffset(top, photo.height - size),

@@ -45,7 +45,7 @@ test('added subjects are ordered left to right', () => {
 
 test('a face crop lies inside the photo', () => {
   assertForAddedSubjects(([subject], photo) => {
-    const { left, top, size } = getFaceCrop({ ...subject, isManual: false }, photo);
+    const { left, top, size } = getFaceCrop({ ...subject, isFace: true }, photo);
     expect(Math.min(left, top)).toBeGreaterThanOrEqual(0);
     expect(Math.max(left + size - photo.width, top + size - photo.height)).toBeLessThan(TOLERANCE);
   });
@@ -58,5 +58,15 @@ test('the crop of a standing body is the top of its box', () => {
     left: 250,
     top: 125,
     size: 250,
+  });
+});
+
+test('the crop of a face surrounds its box', () => {
+  const subject = { isFace: true, boundingBox: { x: 0.4, y: 0.4, width: 0.2, height: 0.2 } };
+
+  expect(getFaceCrop(subject, { width: 1000, height: 1000 })).toEqual({
+    left: 355,
+    top: 355,
+    size: 290,
   });
 });

@@ -10,10 +10,18 @@ const STATUS_TONES = {
   partial: 'warning',
   failed: 'danger',
   canceled: 'neutral',
+  queue: 'primary',
+  outage: 'warning',
 };
 
 /** Returns the props of the comic's Badge. */
 export function getStatusBadge(comic) {
+  if (comic.waitReason) {
+    return {
+      label: i18n.t(`library:status.${comic.waitReason}`),
+      tone: STATUS_TONES[comic.waitReason],
+    };
+  }
   if (comic.isUpdating) return { label: i18n.t('library:status.updating'), tone: 'primary' };
   const label = i18n.t(`library:status.${comic.status}`, {
     number: getCurrentPanelNumber(comic),

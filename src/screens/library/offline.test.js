@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createComic, createComicPage, JPEG_BYTES } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import { pressButton, renderApp, selectTab, setOnline } from '@test/render-app';
-import { listStoredFiles, showPanels } from '@test/render-viewer';
+import { getPanelSource, listStoredFiles, showPanels } from '@test/render-viewer';
 
 const getSourceText = (label) => JSON.stringify(screen.getByLabelText(label).props.source);
 
@@ -19,7 +19,7 @@ async function openComicAfterOfflineStart() {
   });
   await selectTab('My Comics');
   await waitFor(() =>
-    expect(listStoredFiles(services)).toContainEqual(expect.stringContaining('panel-3')),
+    expect(listStoredFiles(services)).toContainEqual(expect.stringContaining('lettered-3')),
   );
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).toContain('The Shortcut'),
@@ -38,10 +38,10 @@ test('after a cold start with no network a comic opens with its page', async () 
   );
 });
 
-test('after a cold start with no network a comic opens with its panels', async () => {
+test('after a cold start with no network a comic opens with its lettered panels', async () => {
   await openComicAfterOfflineStart();
 
   await showPanels();
 
-  await waitFor(() => expect(getSourceText('Panel 1')).toMatch(/file:.*panel-0/));
+  await waitFor(() => expect(getPanelSource(/^Panel 1/)).toMatch(/file:.*lettered-0/));
 });

@@ -6,6 +6,7 @@ import { createErrorReply } from '@test/fakes/api';
 import { COMIC_ID, createComic } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import { navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
+import { getPanelSource } from '@test/render-viewer';
 
 import { TimeLeft } from './components/TimeLeft';
 
@@ -50,17 +51,17 @@ describe('progress', () => {
 
     api.setHandler(COMIC_ROUTE, createRender(['done']));
 
-    expect(await screen.findByLabelText('Panel 1')).toBeOnTheScreen();
+    await waitFor(() => expect(getPanelSource(/^Panel 1\sCaption 1/)).toMatch(/lettered-0/));
   });
 
   test('a poll does not render an unchanged panel again', async () => {
     const { api } = await openRendering(createRender(['done']));
-    const captionProps = (await screen.findByText('Caption 1')).props;
+    const panelProps = (await screen.findByLabelText(/Caption 1/)).props;
 
     api.setHandler(COMIC_ROUTE, createRender(['done', 'done']));
     await screen.findByText('Panel 3 of 4');
 
-    expect(screen.getByText('Caption 1').props).toBe(captionProps);
+    expect(screen.getByLabelText(/Caption 1/).props).toBe(panelProps);
   });
 
   test('the stage is announced to screen readers', async () => {
@@ -75,14 +76,24 @@ describe('progress', () => {
     await openRendering(createRender(['done'], { captionLang: 'ar' }));
 
     await waitFor(() =>
-      expect(screen.getByText('Caption 1')).toHaveStyle({ writingDirection: 'rtl' }),
+      expect(screen.getByText('Caption 2')).toHaveStyle({ writingDirection: 'rtl' }),
     );
   });
 });
 
 describe('the time left', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+  test.each([
+    ['queue', 'Waiting in the queue'],
+    ['outage', 'Drawing is delayed'],
+  ])('gives way to the waitReason %s', async (waitReason, text) => {
+    const { api } = await openRendering(createRender(['done'], { estimatedSecondsLeft: 30 }));
+    await screen.findByText(/sec left/);
+
+    api.setHandler(COMIC_ROUTE, createRender(['done'], { estimatedSecondsLeft: 30, waitReason }));
+
+    await screen.findByText(text);
+    expect(screen.queryByText(/sec left/)).toBeNull();
+  });
 
   test.each([
     [3, 'About 37 sec left'],
@@ -162,7 +173,7 @@ describe('failures', () => {
     api.setHandler(COMIC_ROUTE, createErrorReply(500, 'internal_error'));
 
     await screen.findByText(/can't get updates/);
-    expect(screen.getByText('Caption 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Caption 1/)).toBeOnTheScreen();
   });
 
   test('a failed first load can be retried', async () => {

@@ -14,7 +14,7 @@ import { hasPage, isInProgress } from '@/utils/comic-status';
 
 import { FinishedComic } from './components/FinishedComic';
 import { UnfinishedComic } from './components/UnfinishedComic';
-import { PAGE_ASPECT_RATIO } from './zoom-geometry';
+import { PAGE_ASPECT_RATIO } from './reader-geometry';
 
 function MissingComic() {
   const { t } = useTranslation('library');

@@ -93,7 +93,7 @@ test('an edited caption shows on its panel', async () => {
   await typeText('Caption of panel 2', 'Wrong way!');
   await pressButton('Save');
 
-  expect(await screen.findByText('Wrong way!')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Panel 2\sWrong way!$/)).toBeOnTheScreen();
 });
 
 test('choosing a language starts a translation and shows its progress', async () => {

@@ -156,14 +156,14 @@ describe('a canceled comic', () => {
   test('a finished panel opens in the reader', async () => {
     await renderViewer(CANCELED_COMIC);
 
-    await pressButton('Panel 2: Caption 2');
+    await pressButton('Panel 2 Caption 2');
 
     expect(screen.getByText('Panel 2 of 4')).toBeOnTheScreen();
   });
 
   test('going back from the reader returns to the comic', async () => {
     await renderViewer(CANCELED_COMIC);
-    await pressButton('Panel 2: Caption 2');
+    await pressButton('Panel 2 Caption 2');
 
     await act(async () => navigationRef.goBack());
 

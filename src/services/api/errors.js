@@ -23,6 +23,7 @@ export function getErrorCode(error) {
 
 export function getErrorMessage(error) {
   return i18n.t([`errors:${getErrorCode(error)}`, 'errors:unknown'], {
+    character: error?.response?.data?.error?.character,
     maxSubjectCount: limits.photo.maxSubjectCount,
     minShortSide: limits.photo.minShortSide,
     maxMegabytes: limits.photo.maxBytes / 2 ** 20,

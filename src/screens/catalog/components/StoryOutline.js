@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.sm,
-    backgroundColor: COLORS.captionBand,
+    backgroundColor: COLORS.captionFill,
   },
   connector: { flex: 1, width: 2, marginVertical: SPACING.xs, backgroundColor: COLORS.border },
   text: { flex: 1, paddingTop: 2 },

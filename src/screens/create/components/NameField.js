@@ -4,21 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Input } from '@/components/ui/Input';
 import { SPACING } from '@/constants/theme';
+import { usePrintCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
 import { validateLength } from '@/utils/validation';
 
 import { FaceChip } from './FaceChip';
 
-const RULES = { validate: (name) => validateLength(name, limits.subjectName) };
-
 /** Without `onNext`, the return key closes the keyboard. */
 export function NameField({ control, photo, subject, subjectLabel, onNext, onLayout, onFocus }) {
   const { t } = useTranslation('create');
+  const getPrintError = usePrintCheck();
   const { field, fieldState } = useController({
     control,
     name: `names.${subject.id}`,
     defaultValue: subject.name,
-    rules: RULES,
+    rules: { validate: (name) => getPrintError(name) ?? validateLength(name, limits.subjectName) },
   });
   const { ref, value, onChange, onBlur } = field;
 
@@ -35,7 +35,7 @@ export function NameField({ control, photo, subject, subjectLabel, onNext, onLay
         returnKeyType={onNext ? 'next' : 'done'}
         submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
         value={value}
-        error={fieldState.error?.message}
+        error={getPrintError(value) ?? fieldState.error?.message}
         onChangeText={onChange}
         onSubmitEditing={onNext}
         onFocus={onFocus}

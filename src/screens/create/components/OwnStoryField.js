@@ -6,18 +6,20 @@ import { Chip } from '@/components/ui/Chip';
 import { Input } from '@/components/ui/Input';
 import { useDialogs } from '@/context/DialogContext';
 import { useStoryIdeasQuery } from '@/queries/catalog';
+import { usePrintCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
 import { normalizeText } from '@/utils/text';
 import { validateLength } from '@/utils/validation';
 
 import { HorizontalList } from './HorizontalList';
 
-const validateStory = (text, { mode }) => mode !== 'own' || validateLength(text, limits.storyText);
-
 export function OwnStoryField({ control, onLayout, onFocus }) {
   const { t } = useTranslation('create');
   const { showConfirmation } = useDialogs();
   const { data: ideas = [] } = useStoryIdeasQuery();
+  const getPrintError = usePrintCheck();
+  const validateStory = (text, { mode }) =>
+    mode !== 'own' || (getPrintError(text) ?? validateLength(text, limits.storyText));
   const { field, fieldState } = useController({
     control,
     name: 'storyText',
@@ -49,7 +51,7 @@ export function OwnStoryField({ control, onLayout, onFocus }) {
           submitBehavior="blurAndSubmit"
           characterLimit={limits.storyText.maxLength}
           value={value}
-          error={fieldState.error?.message}
+          error={getPrintError(value) ?? fieldState.error?.message}
           onChangeText={onChange}
           onFocus={onFocus}
           onBlur={onBlur}

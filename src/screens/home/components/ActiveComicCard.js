@@ -20,13 +20,16 @@ export function ActiveComicCard({ artStyles }) {
   const latestPanel = filterPanels(comic, 'done').at(-1);
   const artStyle = artStyles?.find(({ id }) => id === comic.styleId);
   const progress = { number: getCurrentPanelNumber(comic), total: comic.panelCount };
+  const descriptionKey = comic.waitReason
+    ? `common:waitReason.${comic.waitReason}`
+    : `home.activeComic.${comic.status}`;
 
   return (
     <Section style={styles.section}>
       <CatalogRow
         thumbUrl={latestPanel?.imageUrl ?? artStyle?.thumbUrl}
         title={comic.title}
-        description={t(`home.activeComic.${comic.status}`, progress)}
+        description={t(descriptionKey, progress)}
         onPress={() => navigation.navigate('Rendering', { comicId: comic.id })}
       >
         <View style={styles.segments}>

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderWidth: 2,
     borderColor: COLORS.ink,
-    backgroundColor: COLORS.captionBand,
+    backgroundColor: COLORS.captionFill,
     transform: [{ rotate: '-2deg' }],
   },
 });

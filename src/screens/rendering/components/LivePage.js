@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LightSweep } from '@/components/ui/LightSweep';
 import { Text } from '@/components/ui/Text';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
-import limits from '@/services/api/limits.json';
+import { COLORS, RADII } from '@/constants/theme';
+import { getPanelAspectRatio } from '@/utils/comic-status';
 
 import { getActivePanelIndex, getRenderStage } from '../render-stage';
 import { LivePanel } from './LivePanel';
@@ -12,33 +12,25 @@ import { LivePanel } from './LivePanel';
 const PAGE_PADDING = 10;
 const CELL_GAP = 6;
 
-// Captions are unreadable in a narrower cell, so such a page is shown in two columns.
-const MIN_CELL_WIDTH = 100;
-const REFLOWED_COLUMN_COUNT = 2;
+// Lettering is unreadable in a narrower cell, so every grid is shown in two columns.
+const COLUMN_COUNT = 2;
 
 const SWEEP_COLORS = [
-  `${COLORS.captionBand}00`,
-  `${COLORS.captionBand}66`,
-  `${COLORS.captionBand}00`,
+  `${COLORS.captionFill}00`,
+  `${COLORS.captionFill}66`,
+  `${COLORS.captionFill}00`,
 ];
-
-function useColumnCount(panelCount) {
-  const gridWidth = useWindowDimensions().width - 2 * (SPACING.gutter + PAGE_PADDING);
-  const { columnCount } = limits.pageGrids[panelCount];
-  return gridWidth / columnCount >= MIN_CELL_WIDTH ? columnCount : REFLOWED_COLUMN_COUNT;
-}
 
 /** Calls `onActiveRowChange` with the layout of the row that is being drawn. */
 export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
   const { panels, panelCount } = comic;
-  const columnCount = useColumnCount(panelCount);
   const [rowLayouts, setRowLayouts] = useState({});
   const stage = getRenderStage(comic);
   const hasScript = stage === 'drawing' || stage === 'composing';
   const activeIndex = getActivePanelIndex(comic);
-  const activeLayout = rowLayouts[Math.floor(activeIndex / columnCount)];
-  const rows = Array.from({ length: Math.ceil(panelCount / columnCount) }, (_, rowIndex) =>
-    panels.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  const activeLayout = rowLayouts[Math.floor(activeIndex / COLUMN_COUNT)];
+  const rows = Array.from({ length: Math.ceil(panelCount / COLUMN_COUNT) }, (_, rowIndex) =>
+    panels.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
   );
 
   const reportActiveRow = useEffectEvent(onActiveRowChange);
@@ -73,11 +65,13 @@ export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
               key={panel.index}
               panel={panel}
               isActive={panel.index === activeIndex}
-              aspectRatio={limits.pageGrids[panelCount].artAspectRatio}
+              subjectNames={comic.subjectNames}
+              captionLang={comic.captionLang}
+              aspectRatio={getPanelAspectRatio(comic)}
               isRightToLeft={isRightToLeft}
             />
           ))}
-          {row.length < columnCount && <View style={styles.emptyCell} />}
+          {row.length < COLUMN_COUNT && <View style={styles.emptyCell} />}
         </View>
       ))}
       {stage !== 'drawing' && <LightSweep colors={SWEEP_COLORS} />}

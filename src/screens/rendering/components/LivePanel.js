@@ -2,105 +2,100 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ui/ApiImage';
+import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Icon } from '@/components/ui/Icon';
 import { LightSweep } from '@/components/ui/LightSweep';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 
-const BORDER_WIDTH = 2;
-const REVEAL_DURATION_MS = 500;
 const SWEEP_COLORS = [`${COLORS.primary}00`, `${COLORS.primary}55`, `${COLORS.primary}00`];
 
-// Reserves two lines of caption, so that a waiting row has about its final height.
-const MIN_CAPTION_HEIGHT = 40;
-
-function PanelArt({ panel, aspectRatio }) {
+function FailedPanel() {
   const { t } = useTranslation('create', { keyPrefix: 'rendering' });
 
-  if (panel.status === 'done') {
-    const label = t('panel', { number: panel.index + 1 });
-    return (
-      <ApiImage
-        url={panel.imageUrl}
-        label={label}
-        transition={REVEAL_DURATION_MS}
-        style={[styles.activeArt, { aspectRatio }]}
-      />
-    );
-  }
-  if (panel.status === 'failed') {
-    return (
-      <View style={[styles.centered, styles.failedArt, { aspectRatio }]}>
-        <Icon name="alert-circle-outline" size={26} color="ink" />
-        <Text variant="badge" color="ink" align="center">
-          {t('panelFailed')}
-        </Text>
-      </View>
-    );
-  }
   return (
-    <View style={[styles.centered, styles.activeArt, { aspectRatio }]}>
+    <View style={[styles.placeholder, styles.failed]}>
+      <Icon name="alert-circle-outline" size={26} color="ink" />
+      <Text variant="badge" color="ink" align="center">
+        {t('panelFailed')}
+      </Text>
+    </View>
+  );
+}
+
+/** The caption tells what is being drawn. */
+function ActivePanel({ captionText, isRightToLeft }) {
+  return (
+    <View style={[styles.placeholder, styles.active]}>
       <LightSweep colors={SWEEP_COLORS} />
       <Icon name="brush" size={28} color="primary" />
+      <Text
+        variant="comicCaption"
+        color="ink"
+        align="center"
+        numberOfLines={3}
+        style={[styles.caption, isRightToLeft && styles.rightToLeft]}
+      >
+        {captionText}
+      </Text>
+    </View>
+  );
+}
+
+function WaitingPanel({ number }) {
+  return (
+    <View aria-hidden style={[styles.placeholder, styles.waiting]}>
+      <Text variant="comicTitle" style={styles.number}>
+        {number}
+      </Text>
     </View>
   );
 }
 
 /** A poll keeps the identity of an unchanged `panel`, so only the changed one renders again. */
-export const LivePanel = memo(function LivePanel({ panel, isActive, aspectRatio, isRightToLeft }) {
-  if (panel.status === 'pending' && !isActive) {
+export const LivePanel = memo(function LivePanel({
+  panel,
+  subjectNames,
+  captionLang,
+  isActive,
+  aspectRatio,
+  isRightToLeft,
+}) {
+  function renderContent() {
+    if (panel.status === 'failed') return <FailedPanel />;
+    if (isActive)
+      return <ActivePanel captionText={panel.captionText} isRightToLeft={isRightToLeft} />;
+    if (panel.status === 'pending') return <WaitingPanel number={panel.index + 1} />;
     return (
-      <View aria-hidden style={[styles.cell, styles.waitingCell]}>
-        <View style={[styles.centered, { aspectRatio }]}>
-          <Text variant="comicTitle" style={styles.number}>
-            {panel.index + 1}
-          </Text>
-        </View>
-      </View>
+      <LetteredPanel
+        panel={panel}
+        subjectNames={subjectNames}
+        captionLang={captionLang}
+        style={StyleSheet.absoluteFill}
+      />
     );
   }
 
-  return (
-    <View style={[styles.cell, isActive && styles.activeCell]}>
-      <View style={[styles.captionBand, isActive && styles.activeCell]}>
-        <Text
-          variant="comicCaption"
-          color="ink"
-          style={[styles.caption, isRightToLeft && styles.rightToLeft]}
-        >
-          {panel.captionText}
-        </Text>
-      </View>
-      <PanelArt panel={panel} aspectRatio={aspectRatio} />
-    </View>
-  );
+  return <View style={[styles.cell, { aspectRatio }]}>{renderContent()}</View>;
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: COLORS.ink },
-  activeCell: { borderColor: COLORS.primary },
-  waitingCell: {
+  cell: { flex: 1, overflow: 'hidden' },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: MIN_CAPTION_HEIGHT / 2,
+    gap: SPACING.xs,
+    borderWidth: 2,
+  },
+  failed: { borderColor: COLORS.ink, backgroundColor: `${COLORS.ink}14` },
+  active: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },
+  waiting: {
     borderStyle: 'dashed',
     borderColor: `${COLORS.ink}26`,
     backgroundColor: `${COLORS.ink}0A`,
   },
-  captionBand: {
-    flexGrow: 1,
-    minHeight: MIN_CAPTION_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: 5,
-    paddingVertical: SPACING.xs,
-    borderBottomWidth: BORDER_WIDTH,
-    borderColor: COLORS.ink,
-    backgroundColor: COLORS.captionBand,
-  },
-  caption: { fontSize: 11, lineHeight: 14 },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
-  centered: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
-  activeArt: { backgroundColor: COLORS.primaryTint },
-  failedArt: { backgroundColor: `${COLORS.ink}14` },
+  caption: { paddingHorizontal: SPACING.sm, fontSize: 12, lineHeight: 16 },
+  rightToLeft: { writingDirection: 'rtl' },
   number: { paddingHorizontal: SPACING.xs, color: `${COLORS.ink}80` },
 });

@@ -18,7 +18,7 @@ const FILL_TIMING = { duration: 600 };
 
 export function RenderProgress({ comic, isRightToLeft, isLive }) {
   const { t } = useTranslation('create');
-  const { estimatedSecondsLeft, panelCount, panels } = comic;
+  const { estimatedSecondsLeft, panelCount, panels, waitReason } = comic;
   const stageText = t(`rendering.stages.${getRenderStage(comic)}`, {
     number: getCurrentPanelNumber(comic),
     total: panelCount,
@@ -31,6 +31,8 @@ export function RenderProgress({ comic, isRightToLeft, isLive }) {
   );
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, FILL_TIMING) }));
 
+  const waitText = isLive && waitReason && t(`common:waitReason.${waitReason}`);
+
   useAnnouncement(stageText);
 
   return (
@@ -39,7 +41,12 @@ export function RenderProgress({ comic, isRightToLeft, isLive }) {
       <View style={styles.details}>
         <View style={styles.texts}>
           <Text variant="heading">{stageText}</Text>
-          {isLive && estimatedSecondsLeft !== null && pendingCount > 0 && (
+          {waitText && (
+            <Text variant="caption" color={waitReason === 'outage' ? 'warning' : 'textSecondary'}>
+              {waitText}
+            </Text>
+          )}
+          {isLive && !waitReason && estimatedSecondsLeft !== null && pendingCount > 0 && (
             <TimeLeft
               key={`${pendingCount}:${estimatedSecondsLeft}`}
               estimatedSeconds={estimatedSecondsLeft}

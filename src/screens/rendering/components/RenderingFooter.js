@@ -17,6 +17,9 @@ export function RenderingFooter({ comic, isLive }) {
 
   return (
     <>
+      {isLive && comic.waitReason === 'outage' && (
+        <Notice tone="warning" icon="time" message={t('rendering.delayed')} />
+      )}
       {isLive ? (
         <Footnote
           icon={willNotify ? 'notifications-outline' : 'albums-outline'}

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
 
 import { SAMPLE_PANELS } from '../sample-comic';
 import { Reveal } from './Reveal';
+import { SamplePanel } from './SamplePanel';
 import { sceneStyles } from './scene-styles';
 import { SceneText } from './SceneText';
 
@@ -14,7 +14,7 @@ const BOOK_DELAY_MS = (SAMPLE_PANELS.length + 0.5) * PANEL_STAGGER_MS;
 // The sheets that fan out behind the page once its panels are drawn, from back to front.
 const BOOK_SHEETS = [
   { angle: -13, x: -26, backgroundColor: COLORS.primary },
-  { angle: -8, x: -16, backgroundColor: COLORS.captionBand },
+  { angle: -8, x: -16, backgroundColor: COLORS.captionFill },
   { angle: -3, x: -8, backgroundColor: COLORS.paper },
 ];
 const PAGE_ANGLE = 3;
@@ -36,15 +36,15 @@ export function BookScene({ isActive }) {
       <View style={[styles.sheet, styles.page]}>
         <SceneText textKey="tour.sample.title" variant="comicTitle" numberOfLines={1} />
         <View style={styles.grid}>
-          {SAMPLE_PANELS.map(({ image, captionKey }, index) => (
-            <View key={captionKey} style={styles.cell}>
-              <Reveal isActive={isActive} delayMs={index * PANEL_STAGGER_MS} from={{ scale: 1.25 }}>
-                <View style={styles.captionBand}>
-                  <SceneText textKey={captionKey} variant="comicCaption" style={styles.caption} />
-                </View>
-                <Image source={image} style={sceneStyles.square} />
-              </Reveal>
-            </View>
+          {SAMPLE_PANELS.map((panel, index) => (
+            <Reveal
+              key={panel.textKey}
+              isActive={isActive}
+              delayMs={index * PANEL_STAGGER_MS}
+              from={{ scale: 1.25 }}
+            >
+              <SamplePanel {...panel} />
+            </Reveal>
           ))}
         </View>
       </View>
@@ -53,7 +53,7 @@ export function BookScene({ isActive }) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { ...sceneStyles.floating, ...sceneStyles.paper, top: 24, width: 256, height: 356 },
+  sheet: { ...sceneStyles.floating, ...sceneStyles.paper, top: 18, width: 256, height: 366 },
   page: {
     left: PAGE_LEFT,
     gap: SPACING.xs,
@@ -61,14 +61,4 @@ const styles = StyleSheet.create({
     transform: [{ rotate: `${PAGE_ANGLE}deg` }],
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  cell: { width: 117, overflow: 'hidden', borderWidth: 2, borderColor: COLORS.ink },
-  captionBand: {
-    height: 32,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderBottomWidth: 1.5,
-    borderBottomColor: COLORS.ink,
-    backgroundColor: COLORS.captionBand,
-  },
-  caption: { fontSize: 10, lineHeight: 13 },
 });

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -6,24 +5,23 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { SAMPLE_PANELS } from '../sample-comic';
 import { Reveal } from './Reveal';
+import { SamplePanel } from './SamplePanel';
 import { sceneStyles } from './scene-styles';
 import { SceneText } from './SceneText';
 
 const PREVIEW_PANELS = [SAMPLE_PANELS[0], SAMPLE_PANELS.at(-1)];
 
 const REPLIES = [
-  { textKey: 'tour.sample.firstReply', delayMs: 700, top: 264 },
-  { textKey: 'tour.sample.secondReply', delayMs: 1200, top: 322 },
+  { textKey: 'tour.sample.firstReply', delayMs: 700, top: 288 },
+  { textKey: 'tour.sample.secondReply', delayMs: 1200, top: 344 },
 ];
 
 function LinkPreview() {
   return (
     <>
       <View style={styles.strip}>
-        {PREVIEW_PANELS.map(({ image, captionKey }) => (
-          <View key={captionKey} style={styles.panel}>
-            <Image source={image} style={sceneStyles.square} />
-          </View>
+        {PREVIEW_PANELS.map((panel) => (
+          <SamplePanel key={panel.textKey} {...panel} />
         ))}
       </View>
       <SceneText textKey="tour.sample.title" variant="comicTitle" style={styles.title} />
@@ -75,14 +73,13 @@ const styles = StyleSheet.create({
   message: {
     top: 26,
     right: 22,
-    width: 276,
+    width: 264,
     overflow: 'hidden',
     borderRadius: RADII.lg,
     borderBottomRightRadius: 4,
     backgroundColor: COLORS.paper,
   },
   strip: { flexDirection: 'row', gap: 6, margin: SPACING.md, marginBottom: 0 },
-  panel: { flex: 1, borderWidth: 2, borderColor: COLORS.ink },
   title: { marginHorizontal: SPACING.md, marginVertical: 6 },
   link: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/context/ServicesContext';
 import { listReadingUrls } from '@/queries/comic-cache';
+import { getPanelImageUrl } from '@/utils/panels';
 
 import { useEditActions } from '../hooks/useEditActions';
 import { useLanguageChange } from '../hooks/useLanguageChange';
@@ -28,7 +29,7 @@ export function FinishedComic({ comic }) {
   const { t } = useTranslation('library');
   const { fileCache } = useServices();
   const [mode, setMode] = useState('page');
-  const reader = useReaderState(comic.panels);
+  const reader = useReaderState(comic, comic.panels);
   const { rename, deleteComic, createCaptionAction } = useEditActions(comic);
   const { shareImage, shareLink, copyLink, stopSharing, pdfActions, choosePdf } =
     useSharingActions(comic);
@@ -103,7 +104,7 @@ export function FinishedComic({ comic }) {
   return (
     <>
       <ReaderLayout
-        backdropUrl={isPageMode ? comic.thumbnailUrl : reader.currentPanel.imageUrl}
+        backdropUrl={isPageMode ? comic.thumbnailUrl : getPanelImageUrl(reader.currentPanel)}
         header={header}
         footer={footer}
         areControlsVisible={reader.areControlsVisible}

@@ -1,31 +1,29 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiImage } from '@/components/ui/ApiImage';
-import { Text } from '@/components/ui/Text';
+import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { getPanelAspectRatio } from '@/utils/comic-status';
+import { describePanel } from '@/utils/panels';
 
-const BORDER_WIDTH = 2;
-
-/** Finished panels with their captions, on a sheet of paper. */
-export function PanelGrid({ panels, onSelect }) {
-  const { t } = useTranslation('library');
-
+/** The finished `panels` of `comic`, on a sheet of paper. */
+export function PanelGrid({ comic, panels, onSelect }) {
   return (
     <View style={styles.sheet}>
       {panels.map((panel, slideIndex) => (
         <View key={panel.index} style={styles.cell}>
           <Touchable
-            aria-label={`${t('panelLabel', { number: panel.index + 1 })}: ${panel.captionText}`}
+            aria-label={describePanel(panel, comic.subjectNames)}
             pressedScale={0.97}
             onPress={() => onSelect(slideIndex)}
-            style={styles.panel}
           >
-            <Text variant="comicCaption" color="ink" style={styles.caption}>
-              {panel.captionText}
-            </Text>
-            <ApiImage url={panel.imageUrl} style={styles.art} />
+            <View aria-hidden>
+              <LetteredPanel
+                panel={panel}
+                subjectNames={comic.subjectNames}
+                style={{ aspectRatio: getPanelAspectRatio(comic) }}
+              />
+            </View>
           </Touchable>
         </View>
       ))}
@@ -42,13 +40,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.paper,
   },
   cell: { flexBasis: '50%', flexGrow: 1, padding: SPACING.xs },
-  panel: { flexGrow: 1, gap: BORDER_WIDTH, padding: BORDER_WIDTH, backgroundColor: COLORS.ink },
-  caption: {
-    flexGrow: 1,
-    padding: 6,
-    fontSize: 12,
-    lineHeight: 16,
-    backgroundColor: COLORS.captionBand,
-  },
-  art: { aspectRatio: 1 },
 });

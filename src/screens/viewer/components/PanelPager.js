@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import limits from '@/services/api/limits.json';
-
 import { usePanelSwipe } from '../hooks/usePanelSwipe';
 import { PanelSlide } from './PanelSlide';
 
@@ -26,12 +24,7 @@ export function PanelPager({ comic, panels, slideIndex, frame, onSelect, onTap }
         aria-hidden={index !== slideIndex}
         style={[styles.slide, { left: index * width, top, width, height }]}
       >
-        <PanelSlide
-          panel={panel}
-          captionLang={comic.captionLang}
-          frame={frame}
-          aspectRatio={limits.pageGrids[comic.panelCount].artAspectRatio}
-        />
+        <PanelSlide comic={comic} panel={panel} frame={frame} />
       </View>
     );
   }

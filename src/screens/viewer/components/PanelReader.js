@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/navigation/Header';
+import { getPanelImageUrl } from '@/utils/panels';
 
 import { useReaderState } from '../hooks/useReaderState';
 import { PanelControls } from './PanelControls';
@@ -11,13 +12,13 @@ import { ReaderLayout } from './ReaderLayout';
 /** Reads the finished `panels` of a comic that has no page. */
 export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
   const { t } = useTranslation();
-  const reader = useReaderState(panels, initialSlideIndex);
+  const reader = useReaderState(comic, panels, initialSlideIndex);
   // The system's back action closes the reader before it leaves the comic.
   usePreventRemove(true, onClose);
 
   return (
     <ReaderLayout
-      backdropUrl={reader.currentPanel.imageUrl}
+      backdropUrl={getPanelImageUrl(reader.currentPanel)}
       header={
         <Header title={comic.title} backIcon="close" backLabel={t('close')} onBack={onClose} />
       }

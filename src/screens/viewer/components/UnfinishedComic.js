@@ -18,6 +18,10 @@ import { useRenderRetry } from '../hooks/useRenderRetry';
 import { ComicHeader } from './ComicHeader';
 import { PanelGrid } from './PanelGrid';
 import { PanelReader } from './PanelReader';
+import { UpdateProgress } from './UpdateStatus';
+
+// The same choices cannot succeed after these.
+const FINAL_CODES = ['unsafe', 'photo_expired', 'unprintable_text'];
 
 const OUTCOME_MARKS = {
   canceled: { icon: 'stop-circle-outline', tone: 'primary' },
@@ -31,9 +35,7 @@ function RetryControls({ comic }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { retryRender, isPending, error } = useRenderRetry(comic);
-  const isFinal = ['unsafe', 'photo_expired'].includes(
-    error ? getErrorCode(error) : comic.failureCode,
-  );
+  const isFinal = FINAL_CODES.includes(error ? getErrorCode(error) : comic.failureCode);
 
   return (
     <>
@@ -79,7 +81,12 @@ export function UnfinishedComic({ comic }) {
   return (
     <Screen
       header={<ComicHeader title={comic.title} menuActions={[rename, deleteComic]} />}
-      footer={<RetryControls comic={comic} />}
+      footer={
+        <>
+          {comic.isUpdating && <UpdateProgress comic={comic} />}
+          <RetryControls comic={comic} />
+        </>
+      }
       contentStyle={styles.content}
     >
       <EmptyState
@@ -93,7 +100,9 @@ export function UnfinishedComic({ comic }) {
           <Badge icon="sparkles" label={t('creditReturned')} style={styles.credit} />
         )}
       </EmptyState>
-      {panels.length > 0 && <PanelGrid panels={panels} onSelect={setOpenSlideIndex} />}
+      {panels.length > 0 && (
+        <PanelGrid comic={comic} panels={panels} onSelect={setOpenSlideIndex} />
+      )}
     </Screen>
   );
 }

@@ -6,25 +6,35 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { filterPanels } from '@/utils/comic-status';
+import { filterPanels, getUpdateKind } from '@/utils/comic-status';
 
-/** A running translation or redo, or else the offer to redo the failed panels. */
+/** A running translation, redo or edit, and why it is not advancing. */
+export function UpdateProgress({ comic }) {
+  const { t } = useTranslation('library');
+  const pendingText = t(`${getUpdateKind(comic)}.pending`);
+  useAnnouncement(pendingText);
+
+  return (
+    <View style={styles.bar}>
+      <ActivityIndicator color={COLORS.primary} />
+      <View style={styles.message}>
+        <Text variant="label">{pendingText}</Text>
+        {comic.waitReason && (
+          <Text variant="caption" color="textSecondary">
+            {t(`updateWait.${comic.waitReason}`)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A running update, or else the offer to redo the failed panels. */
 export function UpdateStatus({ comic, redo }) {
   const { t } = useTranslation('library');
   const failedPanels = filterPanels(comic, 'failed');
-  const pendingText = t(comic.pendingCaptionLang ? 'translation.pending' : 'redo.pending');
-  useAnnouncement(comic.isUpdating && pendingText);
 
-  if (comic.isUpdating) {
-    return (
-      <View style={styles.bar}>
-        <ActivityIndicator color={COLORS.primary} />
-        <Text variant="label" style={styles.message}>
-          {pendingText}
-        </Text>
-      </View>
-    );
-  }
+  if (comic.isUpdating) return <UpdateProgress comic={comic} />;
   if (failedPanels.length === 0) return null;
   if (redo.expiryMessage)
     return <Notice tone="warning" message={redo.expiryMessage} style={styles.notice} />;

@@ -1,73 +1,82 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useImageUriQuery } from '@/queries/images';
 
-import { usePageZoom } from '../hooks/usePageZoom';
-import { fitPage } from '../zoom-geometry';
+import { fitInFrame, PAGE_ASPECT_RATIO } from '../reader-geometry';
 
 const PAGE_MARGIN = SPACING.md;
+const MAX_SCALE = 4;
+
+// A gesture can end a rounding error above the resting scale of 1.
+const MIN_ZOOMED_SCALE = 1.01;
 
 /** Shows the preview at once, and lays the print-size page over it after the first zoom. */
 export function ZoomablePage({ comic, frame, onZoomChange, onTap }) {
   const { t } = useTranslation('library');
+  const zoomRef = useRef(null);
+  const [isZoomed, setIsZoomed] = useState(false);
   const [hasZoomed, setHasZoomed] = useState(false);
   const preview = useImageUriQuery(comic.previewImageUrl);
   const fullPage = useImageUriQuery(hasZoomed ? comic.pageImageUrl : null);
-  const pageSize = fitPage({ width: frame.width - 2 * PAGE_MARGIN, height: frame.height });
+  const pageSize = fitInFrame(
+    { width: frame.width - 2 * PAGE_MARGIN, height: frame.height },
+    PAGE_ASPECT_RATIO,
+  );
   const frameStyle = [styles.frame, { top: frame.y, height: frame.height }];
 
-  function handleZoomChange(isZoomed) {
-    if (isZoomed) setHasZoomed(true);
-    onZoomChange(isZoomed);
-  }
+  const loadFullPage = () => setHasZoomed(true);
 
-  const { gesture, zoomStyle } = usePageZoom({
-    frame,
-    pageSize,
-    onZoomChange: handleZoomChange,
-    onTap,
-  });
+  function handleGestureEnd() {
+    const isZoomedIn = zoomRef.current?.getState().scale > MIN_ZOOMED_SCALE;
+    setIsZoomed(isZoomedIn);
+    onZoomChange(isZoomedIn);
+  }
 
   if (preview.isError && !preview.data) {
     return <ErrorState error={preview.error} onRetry={preview.refetch} style={frameStyle} />;
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.surface}>
-        <View style={frameStyle}>
-          <Animated.View style={[styles.page, pageSize, zoomStyle]}>
-            {preview.isPending && <ActivityIndicator color={COLORS.ink} />}
-            <ApiImage
-              url={comic.previewImageUrl}
-              label={t('pageLabel', { title: comic.title })}
-              allowDownscaling={false}
-              transition={0}
-              style={StyleSheet.absoluteFill}
-            />
-            {fullPage.data && (
-              <ApiImage
-                url={comic.pageImageUrl}
-                allowDownscaling={false}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </Animated.View>
-        </View>
+    <ResumableZoom
+      ref={zoomRef}
+      maxScale={MAX_SCALE}
+      extendGestures
+      // At rest, a drag belongs to the system's swipe back.
+      panEnabled={isZoomed}
+      onPinchStart={loadFullPage}
+      onDoubleTapStart={loadFullPage}
+      onGestureEnd={handleGestureEnd}
+      onTap={onTap}
+      style={frameStyle}
+    >
+      <View style={[styles.page, pageSize]}>
+        {preview.isPending && <ActivityIndicator color={COLORS.ink} />}
+        <ApiImage
+          url={comic.previewImageUrl}
+          label={t('pageLabel', { title: comic.title })}
+          allowDownscaling={false}
+          transition={0}
+          style={StyleSheet.absoluteFill}
+        />
+        {fullPage.data && (
+          <ApiImage
+            url={comic.pageImageUrl}
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
-    </GestureDetector>
+    </ResumableZoom>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { flex: 1 },
   frame: {
     position: 'absolute',
     left: 0,

@@ -11,11 +11,14 @@ import {
 } from '@/queries/comic-edits';
 import limits from '@/services/api/limits.json';
 
+import { useTextEdits } from './useTextEdits';
+
 /** Text edits and deletion, each as the props of a Button or a menu action. */
 export function useEditActions(comic) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
-  const { showConfirmation, showPrompt } = useDialogs();
+  const { showConfirmation } = useDialogs();
+  const promptForText = useTextEdits(comic);
   const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
   const rename = useRenameComicMutation(comic.id);
@@ -25,23 +28,23 @@ export function useEditActions(comic) {
   const isEditingDisabled = !isOnline || comic.pendingCaptionLang !== null;
 
   function promptForTitle() {
-    showPrompt({
+    promptForText('title', {
       title: t('rename.title'),
       label: t('rename.label'),
       initialValue: comic.title,
       limits: limits.title,
-      onSubmit: rename.mutateAsync,
+      save: rename.mutateAsync,
     });
   }
 
   function promptForCaption({ index, captionText: initialValue }) {
-    showPrompt({
+    promptForText(`caption${index}`, {
       title: t('actions.editCaption'),
       label: t('captionLabel', { number: index + 1 }),
       initialValue,
       limits: limits.captionText,
       isMultiline: true,
-      onSubmit: (captionText) => editCaption.mutateAsync({ index, captionText }),
+      save: (captionText) => editCaption.mutateAsync({ index, captionText }),
     });
   }
 

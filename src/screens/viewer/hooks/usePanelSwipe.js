@@ -3,7 +3,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { SWIPE_BACK_EXCLUSION } from '../zoom-geometry';
+// A hit slop that leaves the screen's left edge to the system's swipe back.
+const SWIPE_BACK_EXCLUSION = { left: -24 };
 
 const SPRING = { duration: 250, dampingRatio: 1 };
 const ACTIVATION_DISTANCE = 12;

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** The current slide among `panels`, and the visibility of the reader's controls. */
-export function useReaderState(panels, initialSlideIndex = 0) {
+import { describePanel } from '@/utils/panels';
+
+/** The current slide among `panels` of `comic`, and the visibility of the reader's controls. */
+export function useReaderState(comic, panels, initialSlideIndex = 0) {
   const [slideIndex, setSlideIndex] = useState(initialSlideIndex);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
 
   function selectSlide(index) {
     setSlideIndex(index);
-    AccessibilityInfo.announceForAccessibility(panels[index].captionText);
+    AccessibilityInfo.announceForAccessibility(describePanel(panels[index], comic.subjectNames));
   }
 
   return {
