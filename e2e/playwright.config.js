@@ -20,7 +20,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'acceptance', testDir: './acceptance' },
+    // The plain painter answers at once.
+    {
+      name: 'acceptance',
+      testDir: './acceptance',
+      use: { serverSettings: { FAKE_PAINTER: 'plain' } },
+    },
     // Reduced motion ends each animation at once, so that no picture shows a transition.
     { name: 'screenshots', testDir: './screenshots', use: { reducedMotion: 'reduce' } },
   ],

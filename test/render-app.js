@@ -54,6 +54,13 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 // A mocked animation ends after 16 ms, and the tab navigator then starts a timer of 32 ms.
 const TRANSITION_MS = 80;
 
+// A write that the previous test's app has scheduled must not reach this test's storage.
+beforeEach(async () => {
+  await jest.runOnlyPendingTimersAsync();
+  await jest.advanceTimersByTimeAsync(TRANSITION_MS);
+  await AsyncStorage.clear();
+});
+
 export const finishTransition = () => act(() => jest.advanceTimersByTimeAsync(TRANSITION_MS));
 
 async function mountApp(services) {

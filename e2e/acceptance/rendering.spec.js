@@ -3,6 +3,7 @@ import { listCannedCaptions } from '../support/canned-captions.js';
 import {
   chooseCaptionLanguage,
   getPanelCountOption,
+  launchOnOptions,
   openOptions,
   startRender,
   STORY_TEXT,
@@ -14,13 +15,10 @@ import { countPanelsByRow } from '../support/page-grid.js';
 const getPanelImages = (app) =>
   app.getByRole('img', /^Panel \d+/).locator('xpath=descendant-or-self::img');
 
-test.beforeEach(async ({ app, user }) => {
+test('4. Free render', async ({ app, page, user, fakeModels }) => {
   await app.launch({ user });
   await app.waitForText('2 free left');
   await openOptions(app);
-});
-
-test('4. Free render', async ({ app, page, user, fakeModels }) => {
   await fakeModels.holdPanels();
   await app.getByRole('radio', 'Cartoon').click();
   await getPanelCountOption(app, 4).click();
@@ -51,6 +49,7 @@ test('4. Free render', async ({ app, page, user, fakeModels }) => {
 });
 
 test('7. Caption language', async ({ app, user }) => {
+  await launchOnOptions(app, user);
   await getPanelCountOption(app, 9).click();
   await chooseCaptionLanguage(app, 'German');
   const { id } = await startRender(app);
@@ -64,14 +63,21 @@ test('7. Caption language', async ({ app, user }) => {
 
   await expectLoadedImage(getComicPage(app, comic));
   await app.getByRole('tab', 'Panels').click();
-  for (const [index, caption] of captions.entries()) {
+  for (const { index, captionText, balloons } of comic.panels) {
     if (index > 0) await app.pressButton('Next panel');
     await app.waitForText(`Panel ${index + 1} of 9`);
-    await expect(app.getText(caption)).toBeInViewport();
+    const panel = app.getByRole('img', new RegExp(`^Panel ${index + 1}\\b`));
+    await expect(panel).toBeInViewport();
+    await expectLoadedImage(panel);
+    const label = await panel.getAttribute('aria-label');
+    for (const text of [captionText, ...balloons.map((balloon) => balloon.text)]) {
+      expect(label).toContain(text);
+    }
   }
 });
 
 test('9. Cancel', async ({ app, user, fakeModels }) => {
+  await launchOnOptions(app, user);
   await fakeModels.holdPanels(1);
   const { id } = await startRender(app);
   await app.waitForText('Panel 2 of 4');

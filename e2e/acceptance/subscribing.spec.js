@@ -1,12 +1,11 @@
 import { spendFreeCredits } from '../support/accounts.js';
-import { getRenderButton, openOptions, waitForNewComic } from '../support/create-flow.js';
+import { getRenderButton, launchOnOptions, waitForNewComic } from '../support/create-flow.js';
 import { expect, test } from '../support/fixtures.js';
 
 test.beforeEach(async ({ app, user }) => {
   await spendFreeCredits(user);
-  await app.launch({ user });
-  await app.waitForText('0 free left');
-  await openOptions(app);
+  expect(await user.getCreditCount()).toBe(0);
+  await launchOnOptions(app, user);
   await getRenderButton(app).click();
 });
 

@@ -24,10 +24,10 @@ function readAddresses(child, exitPromise) {
 }
 
 /** Runs the server's dev entry on free ports, with the fake models and an empty database. */
-export async function startApiServer() {
+export async function startApiServer(settings) {
   const environment = await createTestEnvironment();
   const child = spawn(process.execPath, [resolveProjectPath('server/dev/main.js')], {
-    env: { ...createEmptyEnvironment(), ...environment.settings, PUBLIC_URL: API_URL },
+    env: { ...createEmptyEnvironment(), ...environment.settings, ...settings, PUBLIC_URL: API_URL },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitPromise = once(child, 'exit');

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { readFixture } from '../../server/test/support/photo-fixtures.js';
+import { sharp } from './server-packages.js';
 
 export const STORY_TEXT = 'We take a shortcut on a hike and get hopelessly lost';
 
@@ -30,6 +31,26 @@ export async function openOptions(app) {
   await pressNext(app);
   await typeStory(app);
   await pressNext(app);
+  await expect(getRenderButton(app)).toBeVisible();
+}
+
+/** Runs in the browser. Stores the draft that the Photo and Story steps leave. */
+async function seedDraft({ photoBase64, draft }) {
+  const bytes = Uint8Array.from(atob(photoBase64), (character) => character.charCodeAt(0));
+  const response = new Response(new Blob([bytes], { type: draft.photo.mimeType }));
+  await (await caches.open('draft')).put(`/${draft.photo.fileName}`, response);
+  localStorage.setItem('draft', JSON.stringify({ version: 1, draft }));
+}
+
+/** Launches the app on Options with a portrait and STORY_TEXT, without the earlier steps. */
+export async function launchOnOptions(app, user) {
+  const buffer = await readFixture('astronaut.jpg');
+  const { width, height } = await sharp(buffer).metadata();
+  const photo = { fileName: 'photo.jpeg', mimeType: 'image/jpeg', width, height };
+  const seed = { photoBase64: buffer.toString('base64'), draft: { photo, storyText: STORY_TEXT } };
+  await app.launch({ user, prepareDevice: () => app.page.evaluate(seedDraft, seed) });
+  await app.waitForText(app.t('freeLeft', { count: await user.getCreditCount() }));
+  await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('CreateOptions'));
   await expect(getRenderButton(app)).toBeVisible();
 }
 

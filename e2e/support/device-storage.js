@@ -11,5 +11,7 @@ async function dumpStorage() {
 export async function waitForCachedComic(page, comic) {
   const readStorage = () => page.evaluate(dumpStorage);
   await expect.poll(readStorage).toContain(`"id":"${comic.id}"`);
-  await expect.poll(readStorage).toContain(`${basename(comic.previewImageUrl)}\n`);
+  for (const url of [comic.previewImageUrl, comic.panels[0].letteredImageUrl]) {
+    await expect.poll(readStorage).toContain(`${basename(url)}\n`);
+  }
 }

@@ -12,19 +12,23 @@ import { createTranslator } from './translator.js';
 
 const SERVER_START_TIMEOUT_MS = 180_000;
 
-/* eslint no-empty-pattern: off -- Playwright reads a fixture's dependencies from this pattern. */
-function createServerFixture(startServer) {
-  async function provideServer({}, use) {
-    const server = await startServer();
-    await use(server);
-    await server.stop();
-  }
-  return [provideServer, { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS }];
+const SERVER_OPTIONS = { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS };
+
+async function provideServer(server, use) {
+  await use(server);
+  await server.stop();
 }
 
 export const test = base.extend({
-  apiServer: createServerFixture(startApiServer),
-  appServer: createServerFixture(startAppServer),
+  /** Environment variables for the server's dev entry. */
+  serverSettings: [{}, { scope: 'worker', option: true }],
+
+  apiServer: [
+    async ({ serverSettings }, use) => provideServer(await startApiServer(serverSettings), use),
+    SERVER_OPTIONS,
+  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
+  appServer: [async ({}, use) => provideServer(await startAppServer(), use), SERVER_OPTIONS],
 
   launchOptions: [
     ({ apiServer, appServer }, use) =>

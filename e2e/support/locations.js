@@ -11,3 +11,6 @@ export const SCREENSHOT_DIRECTORY = resolveProjectPath('e2e/output/screenshots')
 // A name under .localhost is a secure context, which the Cache API and the clipboard require.
 export const APP_URL = 'http://panelkin.localhost:8081';
 export const API_URL = 'http://panelkin.localhost:3000';
+
+// An empty page on the app's origin.
+export const BLANK_PATH = '/blank';

@@ -1,34 +1,34 @@
 import { sharp } from './server-packages.js';
 
-const CAPTION_COLOR = [0xff, 0xe9, 0x7a];
-const COLOR_TOLERANCE = 8;
-// A band is wider than this even in a 4 x 4 grid, and rows of bands are further apart.
-const MIN_EXTENT_RATIO = 0.15;
+// In the default palette, a pixel below this luminance is ink.
+const MAX_INK_LUMINANCE = 70;
+// A panel's border is at least this fraction of the page long, even in a 4 x 4 grid.
+const MIN_BORDER_RATIO = 0.18;
 
-function countBands(pixels, width, y) {
-  let bandCount = 0;
-  let runLength = 0;
-  for (let x = 0; x < width; x += 1) {
-    const offset = (y * width + x) * CAPTION_COLOR.length;
-    const isCaptionColor = CAPTION_COLOR.every(
-      (value, channel) => Math.abs(pixels[offset + channel] - value) <= COLOR_TOLERANCE,
-    );
-    runLength = isCaptionColor ? runLength + 1 : 0;
-    if (runLength === Math.round(width * MIN_EXTENT_RATIO)) bandCount += 1;
+/** The runs of ink among `length` pixels that are as long as a border, as `{ start, end }`. */
+function findBorders(length, getLuminance) {
+  const borders = [];
+  let start = 0;
+  for (let index = 0; index <= length; index += 1) {
+    if (index < length && getLuminance(index) < MAX_INK_LUMINANCE) continue;
+    if (index - start >= length * MIN_BORDER_RATIO) borders.push({ start, end: index });
+    start = index + 1;
   }
-  return bandCount;
+  return borders;
 }
 
-/** Reads the grid from a page image: the number of caption bands in each row of panels. */
+/** Reads the grid from the borders in a page image: the number of panels in each row. */
 export async function countPanelsByRow(pageImage) {
-  const { data, info } = await sharp(pageImage).raw().toBuffer({ resolveWithObject: true });
-  const rows = [];
-  for (let y = 0; y < info.height; y += 1) {
-    const bandCount = countBands(data, info.width, y);
-    if (bandCount === 0) continue;
-    const row = rows.find(({ top }) => y - top < info.height * MIN_EXTENT_RATIO);
-    if (row) row.bandCount = Math.max(row.bandCount, bandCount);
-    else rows.push({ top: y, bandCount });
-  }
-  return rows.map(({ bandCount }) => bandCount);
+  const { data, info } = await sharp(pageImage)
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const findInColumn = (x) => findBorders(info.height, (y) => data[y * info.width + x]);
+  const findInRow = (y) => findBorders(info.width, (x) => data[y * info.width + x]);
+
+  const leftEdge = Array.from({ length: info.width }, (_, x) => x).find(
+    (x) => findInColumn(x).length > 0,
+  );
+  // Two pixels inside a border, which is past its blurred edge.
+  return findInColumn(leftEdge + 2).map(({ start }) => findInRow(start + 2).length);
 }

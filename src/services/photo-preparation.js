@@ -4,15 +4,16 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { AppError } from './api/errors';
 import limits from './api/limits.json';
 
-const { maxBytes, maxPixels, minShortSide, maxStoredLongSide } = limits.photo;
+const { maxBytes, minShortSide, maxStoredLongSide } = limits.photo;
 
 const SUPPORTED_MIME_TYPE = /^image\/(jpe?g|png|hei[cf])$/;
 const JPEG_QUALITY = 0.9;
+const HIGH_RESOLUTION_PIXELS = 40_000_000;
 
 // The manipulator decodes at full size, which takes 800 MB for 200 megapixels.
 const REDUCED_DECODE_SIZE = { maxWidth: 2 * maxStoredLongSide, maxHeight: 2 * maxStoredLongSide };
 
-const isHighResolution = ({ width, height }) => width * height > maxPixels;
+const isHighResolution = ({ width, height }) => width * height > HIGH_RESOLUTION_PIXELS;
 
 function rejectAsCorrupt(error) {
   throw new AppError('corrupt_image', error.message);

@@ -17,6 +17,8 @@ import { createFakePhotoSource } from '@test/fakes/photo-source';
 import { createUser } from '@test/fixtures/user';
 import { navigateTo, pressButton, pressMenuItem, setOnline, waitForRoute } from '@test/render-app';
 
+const CORRECTIONS = SUBJECTS.map(({ kind, boundingBox }) => ({ kind, boundingBox }));
+
 const DETECT_ROUTE = 'POST /photos/detect';
 
 const choosePhotoWithReply = (reply) => choosePhoto({ handlers: { [DETECT_ROUTE]: reply } });
@@ -172,7 +174,7 @@ describe('corrections', () => {
 
     await pressButton('Remove Person 1');
 
-    expect(await getUploadedSubjects(api)).toEqual([SUBJECTS[1]]);
+    expect(await getUploadedSubjects(api)).toEqual([CORRECTIONS[1]]);
   });
 
   test('removing a subject says that they are blurred', async () => {
@@ -201,7 +203,7 @@ describe('corrections', () => {
 
     await screen.findByText('3 characters found');
     const addedSubject = { kind: 'pet', boundingBox: expect.objectContaining({ x: 0, y: 0 }) };
-    expect(await getUploadedSubjects(api)).toEqual([addedSubject, ...SUBJECTS]);
+    expect(await getUploadedSubjects(api)).toEqual([addedSubject, ...CORRECTIONS]);
   });
 
   test('after no subject was found, one can be added by a named position', async () => {

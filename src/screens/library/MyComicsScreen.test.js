@@ -180,3 +180,17 @@ test('a list that was never loaded appears by itself when the network returns', 
 
   await waitFor(() => expect(screen.getByText('The Shortcut')).toBeOnTheScreen());
 });
+
+test.each([
+  ['queue', 'In the queue'],
+  ['outage', 'Delayed'],
+])('a render with the waitReason %s has the badge "%s"', async (waitReason, label) => {
+  const comic = createComic({
+    status: 'rendering',
+    panelStatuses: Array(4).fill('pending'),
+    waitReason,
+  });
+  await renderLibrary(createComicPage([comic]), { handlers: { 'GET /comics/:id': comic } });
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});

@@ -5,7 +5,13 @@ import { findButton, renderCreateApp } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { COMIC_ID, createComic } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  setOnline,
+  waitForRoute,
+} from '@test/render-app';
 import { getPanelSource } from '@test/render-viewer';
 
 import { TimeLeft } from './components/TimeLeft';
@@ -56,7 +62,9 @@ describe('progress', () => {
 
   test('a poll does not render an unchanged panel again', async () => {
     const { api } = await openRendering(createRender(['done']));
-    const panelProps = (await screen.findByLabelText(/Caption 1/)).props;
+    await waitFor(() => expect(getPanelSource(/Caption 1/)).toMatch(/file:/));
+    await finishTransition();
+    const panelProps = screen.getByLabelText(/Caption 1/).props;
 
     api.setHandler(COMIC_ROUTE, createRender(['done', 'done']));
     await screen.findByText('Panel 3 of 4');
