@@ -71,6 +71,6 @@ test('the sample comic is lettered in the app language', async () => {
   await renderFirstLaunch({ language: 'de' });
 
   expect(
-    screen.getByText('Bester Umweg aller Zeiten!', { includeHiddenElements: true }),
+    screen.getByText('War das dein Magen?', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
 });
