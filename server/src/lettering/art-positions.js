@@ -1,12 +1,14 @@
 import { range } from 'es-toolkit';
 
 /** In em: art first moves down by `first`, then in steps of `step`. */
-const SHIFT = { first: 3, step: 0.75 };
+const SHIFT = { first: 3, step: 1 };
 /** Art that is less than this many em shorter than the cell is enlarged to fill it. */
 const MIN_PAPER_HEIGHT = 1.5;
 const MAX_PAPER_RATIO = 0.55;
 /** The share of the art's height that stays visible even when no head is that low. */
-const MIN_VISIBLE_RATIO = 0.7;
+const MIN_VISIBLE_RATIO = 0.6;
+/** Moving or shrinking the art costs more than any good position of a balloon. */
+const COSTS = { shift: 7, shiftPerEm: 2, shrink: 6 };
 
 function getArtSize({ size, artAspectRatio, fontSize }) {
   const height = Math.round(size.width / artAspectRatio);
@@ -20,7 +22,7 @@ function getArtSize({ size, artAspectRatio, fontSize }) {
 /** The art with its top edge at `top`. It shrinks rather than lose a head below the cell. */
 function positionArt({ size, heads }, artSize, top) {
   const visibleRatio = Math.max(MIN_VISIBLE_RATIO, ...heads.map(({ box }) => box.y + box.height));
-  const scale = top > 0 ? Math.min(1, (size.height - top) / (visibleRatio * artSize.height)) : 1;
+  const scale = top >= 0 ? Math.min(1, (size.height - top) / (visibleRatio * artSize.height)) : 1;
   const width = Math.round(artSize.width * scale);
   const height = Math.max(size.height - top, Math.round(artSize.height * scale));
   const left = Math.round((size.width - width) / 2);
@@ -39,16 +41,20 @@ function positionArt({ size, heads }, artSize, top) {
  * `art` is the whole image, which may overhang the cell, and `frame` is its visible part.
  */
 export function listArtPositions(panel, captionHeight) {
-  const { size, heads, fontSize } = panel;
+  const { size, heads, fontSize, borderWidth } = panel;
   const artSize = getArtSize(panel);
   const highestHead = Math.min(1, ...heads.map(({ box }) => box.y)) * artSize.height;
+  const lowestHead = Math.max(0, ...heads.map(({ box }) => box.y + box.height)) * artSize.height;
   // Art that is taller than the cell loses its top, but no part of a head.
-  const restingTop = Math.max(size.height - artSize.height, -Math.floor(highestHead));
+  const croppedTop = Math.max(size.height - artSize.height, -Math.floor(highestHead));
+  const restingTop = croppedTop < 0 && croppedTop + lowestHead > size.height ? 0 : croppedTop;
   const maxTop = MAX_PAPER_RATIO * size.height;
   const steppedTops = range(SHIFT.first * fontSize, maxTop, Math.ceil(SHIFT.step * fontSize));
-  const lowerTops = [0, captionHeight, ...steppedTops]
-    .map(Math.ceil)
-    .filter((top) => top > restingTop && top <= maxTop && (top <= 0 || top >= captionHeight));
+  // Directly below a caption, the two share a border.
+  const captionTop = Math.max(0, Math.ceil(captionHeight - borderWidth));
+  const lowerTops = [0, captionTop, ...steppedTops.map(Math.ceil)].filter(
+    (top) => top > restingTop && top <= maxTop && (top <= 0 || top >= captionTop),
+  );
 
   return [restingTop, ...new Set(lowerTops)].map((top) => {
     const { art, frame, scale } = positionArt(panel, artSize, top);
@@ -56,7 +62,8 @@ export function listArtPositions(panel, captionHeight) {
     return {
       art,
       frame,
-      cost: (shift > 0 ? 3 + 1.2 * shift : 0) + (scale < 1 ? 4 + 20 * (1 - scale) : 0),
+      cost:
+        (shift > 0 ? COSTS.shift + COSTS.shiftPerEm * shift : 0) + (scale < 1 ? COSTS.shrink : 0),
     };
   });
 }

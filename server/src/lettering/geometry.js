@@ -58,10 +58,6 @@ export function areOverlapping(first, second, margin = 0) {
   );
 }
 
-export function getDistanceToBox(point, { x, y, width, height }) {
-  return getDistance(point, { x: clamp(point.x, x, x + width), y: clamp(point.y, y, y + height) });
-}
-
 /** The ratio of `segment` at which it enters `box`: 0 if it starts inside, Infinity if it misses. */
 export function findEntryRatio({ start, end }, box) {
   const left = (box.x - start.x) / (end.x - start.x);

@@ -1,7 +1,7 @@
 import { listArtPositions } from './art-positions.js';
 import { attachNameTag, createNameTag, listBalloonShapes } from './balloons/balloon-shapes.js';
 import { placeBalloons } from './balloons/place-balloons.js';
-import { listCaptions, stretchCaption } from './caption-box.js';
+import { createCaption, stretchCaption } from './caption-box.js';
 import { areOverlapping, expandBox } from './geometry.js';
 import { addCaptionBox, createPanelSpace } from './panel-space.js';
 import { listSoundEffectShapes, placeSoundEffect } from './sound-effect.js';
@@ -30,15 +30,20 @@ function createBalloonOptions(balloon, panel) {
   };
 }
 
+/** A caption may share its border with the art's, and takes at most half of the cell. */
+function isCaptionClear({ bounds }, { size, borderWidth }, space) {
+  const inside = { ...bounds, height: bounds.height - borderWidth };
+  return (
+    bounds.height <= size.height / 2 &&
+    !space.occupiedBoxes.some((box) => areOverlapping(box, inside))
+  );
+}
+
 /** Places every item with the art at `artPosition`. Undefined when one has no clear position. */
 function arrangeItems(panel, items, { artPosition, isTailOptional }) {
   const artSpace = createPanelSpace(panel, artPosition);
-  const caption = items.captions.find(
-    ({ bounds }) =>
-      bounds.height <= panel.size.height / 2 &&
-      !artSpace.occupiedBoxes.some((box) => areOverlapping(box, bounds)),
-  );
-  if (items.captions.length > 0 && !caption) return undefined;
+  const { caption } = items;
+  if (caption && !isCaptionClear(caption, panel, artSpace)) return undefined;
 
   const space = caption ? addCaptionBox(artSpace, caption.bounds) : artSpace;
   const balloons = placeBalloons(items.balloons, space, { isTailOptional });
@@ -51,23 +56,31 @@ function arrangeItems(panel, items, { artPosition, isTailOptional }) {
   return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost };
 }
 
-/** The cheapest arrangement over all positions of the art. A tail is given up last. */
+/** The cheapest result of `arrange` over `artPositions`, which are in order of their cost. */
+function searchArtPositions([restingPosition, ...lowerPositions], arrange) {
+  let best = arrange(restingPosition);
+  // What does not fit above the lowest art will not fit above higher art.
+  best ??= lowerPositions.length > 0 ? arrange(lowerPositions.pop()) : undefined;
+  for (const artPosition of lowerPositions) {
+    if (!best || artPosition.cost >= best.cost) break;
+    const arrangement = arrange(artPosition);
+    if (arrangement?.cost < best.cost) best = arrangement;
+  }
+  return best;
+}
+
+/** Moving the art comes before giving up a tail, unless the user has pinned a balloon. */
 function findArrangement(panel) {
   const items = {
-    captions: listCaptions(panel.captionText ?? '', panel),
+    caption: createCaption(panel.captionText ?? '', panel),
     balloons: panel.balloons.map((balloon) => createBalloonOptions(balloon, panel)),
     soundEffects: listSoundEffectShapes(panel.soundEffect ?? '', panel),
   };
-  const artPositions = listArtPositions(panel, items.captions[0]?.bounds.height ?? 0);
-  const search = (isTailOptional) => {
-    let best;
-    for (const artPosition of artPositions) {
-      if (artPosition.cost >= best?.cost) break;
-      const arrangement = arrangeItems(panel, items, { artPosition, isTailOptional });
-      if (arrangement && (!best || arrangement.cost < best.cost)) best = arrangement;
-    }
-    return best;
-  };
+  const artPositions = listArtPositions(panel, items.caption?.bounds.height ?? 0);
+  const search = (isTailOptional) =>
+    searchArtPositions(artPositions, (artPosition) =>
+      arrangeItems(panel, items, { artPosition, isTailOptional }),
+    );
   const hasPinnedBalloon = panel.balloons.some((balloon) => balloon.box);
   return hasPinnedBalloon ? search(true) : (search(false) ?? search(true));
 }
@@ -79,7 +92,7 @@ function createLayout(panel, { art, frame, caption, positions, soundEffect }) {
     ...(soundEffect ? [soundEffect.bounds] : []),
   ];
   const hasPaperToItself =
-    caption?.bounds.height <= frame.top &&
+    caption?.bounds.height <= frame.top + borderWidth &&
     frame.width === size.width &&
     otherBoxes.every((box) => box.y >= frame.top + borderWidth);
   const addBox = (item) =>

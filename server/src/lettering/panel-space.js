@@ -2,7 +2,7 @@ import { areOverlapping, getCoveredRatio, intersectBoxes, listGridBoxes } from '
 
 /** In em: the distance between two items, and between an item and a head. */
 export const ITEM_GAP = 0.2;
-const GRID_COLUMN_COUNT = 30;
+const GRID_COLUMN_COUNT = 26;
 
 function toPixels({ x, y, width, height }, art) {
   return {
@@ -54,9 +54,9 @@ export function isClear(box, { occupiedBoxes, fontSize }) {
   return !occupiedBoxes.some((occupied) => areOverlapping(box, occupied, ITEM_GAP * fontSize));
 }
 
-/** The positions for an item of `size` that cover nothing occupied. */
-export function listClearBoxes(size, space) {
-  const boxes = listGridBoxes(size, space.bounds, space.size.width / GRID_COLUMN_COUNT);
+/** The positions inside `region` for an item of `size` that cover nothing occupied. */
+export function listClearBoxes(size, space, region = space.bounds) {
+  const boxes = listGridBoxes(size, region, space.size.width / GRID_COLUMN_COUNT);
   return boxes.filter((box) => isClear(box, space));
 }
 

@@ -6,11 +6,11 @@ import { drawText } from './typography/draw-text.js';
 import { typesetText } from './typography/typeset-text.js';
 
 /** Relative to the balloons' font size, in order of preference. */
-const FONT_SCALES = [3.2, 2.5, 1.9, 1.4];
+const FONT_SCALES = [3.2, 2.5, 1.9, 1.3];
 const MAX_WIDTH_RATIO = 0.62;
 const TILT_DEGREES = 8;
 /** In em of the sound effect. The halo of paper keeps it legible on any art. */
-const EDGE = { outline: 0.075, shadow: 0.06, halo: 0.125 };
+const EDGE = { outline: 0.06, shadow: 0.055, halo: 0.11 };
 
 /** The sizes in which `text` can be set, with the bounding box of the tilted letters. */
 export function listSoundEffectShapes(text, { language, fontSize, bounds }) {
@@ -29,7 +29,7 @@ export function listSoundEffectShapes(text, { language, fontSize, bounds }) {
       block,
       width: block.width * Math.cos(angle) + block.height * Math.sin(angle) + margin,
       height: block.width * Math.sin(angle) + block.height * Math.cos(angle) + margin,
-      cost: 1.1 * index,
+      cost: 1.5 * index + 0.5 * index ** 2,
     };
   }).filter(({ block }) => block.width > 0);
 }
@@ -47,8 +47,8 @@ export function placeSoundEffect(shapes, space, balloonPositions) {
     listClearBoxes(shape, space)
       .filter(isClearOfBalloons)
       .map((box) => {
-        const heightCost = 3 * (1 - getCenter(box).y / size.height);
-        return { shape, box, cost: shape.cost + heightCost + getCoveringCost(box, space) / 2 };
+        const heightCost = 4 * (1 - getCenter(box).y / size.height);
+        return { shape, box, cost: shape.cost + heightCost + getCoveringCost(box, space) / 4 };
       }),
   );
   const best = minBy(positions, (position) => position.cost);

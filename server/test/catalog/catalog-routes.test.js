@@ -87,3 +87,37 @@ test('caption languages are sorted by their translated name', async () => {
 
   expect(body.slice(0, 3).map(({ name }) => name)).toEqual(['Allemand', 'Anglais', 'Arabe']);
 });
+
+test('the two Chinese caption languages are named by their script', async () => {
+  const { body } = await getList('/caption-languages');
+
+  expect(body.filter(({ code }) => code.startsWith('zh'))).toMatchObject([
+    { code: 'zh', name: 'Simplified Chinese', nativeName: '简体中文' },
+    { code: 'zh-Hant', name: 'Traditional Chinese', nativeName: '繁體中文' },
+  ]);
+});
+
+describe('GET /printable-characters', () => {
+  test('lists Tamil and no hieroglyphs', async () => {
+    const { body } = await getList('/printable-characters');
+
+    const isListed = (codePoint) =>
+      body.ranges.some(([first, last]) => first <= codePoint && codePoint <= last);
+    expect([...'க𓀀'].filter((character) => isListed(character.codePointAt(0)))).toEqual(['க']);
+  });
+
+  test('can be cached for a day', async () => {
+    const { headers } = await getList('/printable-characters');
+
+    expect(headers['cache-control']).toBe('public, max-age=86400');
+  });
+
+  test('answers 304 to its own ETag', async () => {
+    const { headers } = await getList('/printable-characters');
+
+    await server.request
+      .get('/printable-characters')
+      .set('If-None-Match', headers.etag)
+      .expect(304);
+  });
+});

@@ -1,10 +1,8 @@
-import { clamp } from 'es-toolkit';
 import {
   expandBox,
   findEntryRatio,
   getCenter,
   getDistance,
-  getDistanceToBox,
   interpolatePoint,
   isCrossingBox,
 } from '../geometry.js';
@@ -20,38 +18,46 @@ export const TAIL = {
   clearance: 0.45,
 };
 
+/** A tail ends at least this many times as far from any other head as from its speaker. */
+const MIN_DISTANCE_RATIO = 1.3;
+const ORIGIN = { x: 0, y: 0 };
+
+/** A head is the oval in its box, so a tail that stops at a corner of the box ends further from it. */
+function getDistanceToOval(point, box) {
+  const center = getCenter(box);
+  const ratio = getDistance(
+    { x: (point.x - center.x) / box.width, y: (point.y - center.y) / box.height },
+    ORIGIN,
+  );
+  return getDistance(point, center) * (1 - 0.5 / ratio);
+}
+
 /**
  * The tail from a balloon of `shape` in `box` to `speakerBox`, or undefined when it would be too
  * short, touch one of `otherHeadBoxes` or seem to point at one.
  *
- * @returns {{ start: Point, end: Point, sightLine: Segment, gap: number } | undefined} `start` is
- *   on the body, `sightLine` continues to the head, and `gap` is its visible length in em.
+ * @returns {{ start: Point, end: Point, sightLine: Segment, gap: number, detour: number } | undefined}
+ *   `start` is on the body, and `sightLine` continues to the head's box. In em, `gap` is the visible
+ *   length of that line, and `detour` what is left from its end to the head.
  */
 export function aimTail({ shape, box }, { speakerBox, otherHeadBoxes, fontSize }) {
   const center = getCenter(box);
   const head = getCenter(speakerBox);
-  // Halving the sideways part moves the base from the narrow end towards the long side.
-  const offset = projectOntoOutline(
-    { x: (head.x - center.x) / 2, y: head.y - center.y },
-    shape.radii,
-  );
+  const offset = projectOntoOutline({ x: head.x - center.x, y: head.y - center.y }, shape.radii);
   const start = { x: center.x + offset.x, y: center.y + offset.y };
-  // Off centre towards the balloon, so that the tail points into the face, not along its edge.
-  const reach = speakerBox.width / 8;
-  const target = { x: clamp(start.x, head.x - reach, head.x + reach), y: head.y };
-
   const stopBox = expandBox(speakerBox, TAIL.headGap * fontSize);
-  const stop = interpolatePoint(start, target, findEntryRatio({ start, end: target }, stopBox));
+  const stop = interpolatePoint(start, head, findEntryRatio({ start, end: head }, stopBox));
   const { rim } = BALLOON_STYLES[shape.kind];
   const gap = getDistance(start, stop) / fontSize - rim;
   if (gap < TAIL.minLength) return undefined;
 
   const end = interpolatePoint(start, stop, (Math.min(gap, TAIL.maxLength) + rim) / (gap + rim));
-  const tail = { start, end, sightLine: { start, end: stop }, gap };
-  const speakerDistance = getDistanceToBox(end, speakerBox);
+  const detour = getDistanceToOval(stop, speakerBox) / fontSize - TAIL.headGap;
+  const tail = { start, end, sightLine: { start, end: stop }, gap, detour };
+  const speakerDistance = getDistanceToOval(end, speakerBox);
   const isAmbiguous = otherHeadBoxes.some(
     (headBox) =>
-      getDistanceToBox(end, headBox) < speakerDistance ||
+      getDistanceToOval(end, headBox) < MIN_DISTANCE_RATIO * speakerDistance ||
       isCrossingBox(tail.sightLine, headBox) ||
       isCrossingBox(tail, headBox, TAIL.headGap * fontSize),
   );

@@ -7,16 +7,22 @@ import { getChordRatio, getRadialRatio } from './superellipse.js';
 /** Lengths are in em. `rim` is how far scallops or spikes extend beyond the body. */
 export const BALLOON_STYLES = {
   speech: { typeface: 'body', fontScale: 1, padding: { x: 0.5, y: 0.32 }, rim: 0 },
-  thought: { typeface: 'body', fontScale: 1, padding: { x: 0.36, y: 0.22 }, rim: 0.4 },
+  thought: { typeface: 'body', fontScale: 1, padding: { x: 0.4, y: 0.26 }, rim: 0.4 },
   shout: { typeface: 'display', fontScale: 1.5, padding: { x: 0.3, y: 0.24 }, rim: 0.75 },
 };
 export const OUTLINE_WIDTH = 0.12;
 
 const IDEAL_ASPECT_RATIO = 1.7;
-const BODY_ASPECT_RATIOS = range(16).map((index) => 1.1 ** index);
+const BODY_ASPECT_RATIOS = range(11).map((index) => 1.15 ** index);
 const MIN_RADII = { x: 1.5, y: 1.15 };
 const SHAPE_COUNT = 4;
-const NAME_TAG = { fontScale: 0.68, paddingX: 0.4, paddingY: 0.2, minTextHeight: 0.55 };
+const NAME_TAG = {
+  fontScale: 0.68,
+  paddingX: 0.4,
+  paddingY: 0.2,
+  minTextHeight: 0.55,
+  textGap: 0.4,
+};
 
 /** Lines follow the outline: short at the top and bottom, long in the middle. */
 function listWidthRatios(lineCount) {
@@ -43,7 +49,7 @@ function fitBody(wrapping, { textScale, padding }) {
 
 function listWrappings(paragraph, level) {
   const idealLineCount = Math.sqrt(paragraph.width / paragraph.lineHeight / IDEAL_ASPECT_RATIO);
-  const pointCount = paragraph.breakPoints.filter((point) => point.level <= level).length;
+  const pointCount = paragraph.getBreakPoints(level).length;
   const lastCount = Math.min(pointCount + 1, Math.ceil(1.4 * idealLineCount) + 1);
   const firstCount = Math.min(lastCount, Math.max(1, Math.floor(0.7 * idealLineCount)));
   return range(firstCount, lastCount + 1).map((lineCount) =>
@@ -117,7 +123,8 @@ export function createNameTag(name, { language, fontSize, maxWidth }) {
 /** `shape` with `tag` across its top edge. `tagHeight` is what the tag adds above the body. */
 export function attachNameTag(shape, tag, fontSize) {
   if (!tag) return shape;
-  const overlap = (BALLOON_STYLES[shape.kind].rim + 0.35) * fontSize;
+  const textTop = (shape.height - shape.block.height) / 2;
+  const overlap = Math.min(0.7 * tag.height, textTop - NAME_TAG.textGap * fontSize);
   const tagHeight = Math.max(0, tag.height - overlap);
   const width = Math.max(shape.width, tag.width + OUTLINE_WIDTH * fontSize);
   return { ...shape, tag, tagHeight, width, height: shape.height + tagHeight };

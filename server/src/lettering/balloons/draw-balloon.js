@@ -1,15 +1,16 @@
+import { sum } from 'es-toolkit';
 import { getDistance, interpolatePoint } from '../geometry.js';
 import { drawText } from '../typography/draw-text.js';
 import { TAIL } from './aim-tail.js';
 import { BALLOON_STYLES, OUTLINE_WIDTH } from './balloon-shapes.js';
-import { sampleOutline } from './superellipse.js';
+import { projectOntoOutline, sampleOutline } from './superellipse.js';
 
 // Lengths are in em. Bodies and tails are drawn around the body's centre.
 
 const SCALLOP_WIDTH = 1.7;
-const SPIKE_WIDTH = 1.25;
+const SPIKE_WIDTH = 1.5;
 /** Uneven heights make scallops and spikes look drawn by hand. */
-const RIM_RATIOS = [1, 0.72, 0.94, 0.66, 0.86, 1, 0.76];
+const RIM_RATIOS = [1, 0.62, 0.94, 0.7, 1, 0.82, 0.6];
 
 function formatPoint({ x, y }) {
   return `${x.toFixed(1)},${y.toFixed(1)}`;
@@ -20,14 +21,14 @@ function movePoint(point, direction, distance) {
 }
 
 function createSpeechPath(radii, em) {
-  return `M${sampleOutline(radii, { spacing: 0.15 * em })
+  return `M${sampleOutline(radii, { spacing: 0.2 * em })
     .map(formatPoint)
     .join('L')}Z`;
 }
 
 /** Joins every second point of the outline with `drawEdge([start, middle, end], rimRatio)`. */
-function createRimPath(radii, edgeWidth, drawEdge) {
-  const points = sampleOutline(radii, { spacing: edgeWidth / 2, countMultiple: 2 });
+function createRimPath(radii, { edgeWidth, minEdgeCount }, drawEdge) {
+  const points = sampleOutline(radii, { spacing: edgeWidth / 2, minCount: 2 * minEdgeCount });
   const edges = Array.from({ length: points.length / 2 }, (_, index) =>
     drawEdge(
       [0, 1, 2].map((offset) => points[(2 * index + offset) % points.length]),
@@ -38,47 +39,63 @@ function createRimPath(radii, edgeWidth, drawEdge) {
 }
 
 function createThoughtPath(radii, em) {
-  return createRimPath(radii, SCALLOP_WIDTH * em, ([start, middle, end], rimRatio) => {
-    const sag = getDistance(middle, interpolatePoint(start, end, 0.5));
-    // A cubic curve rises three quarters as far as its control points.
-    const rise = ((0.5 + rimRatio / 2) * BALLOON_STYLES.thought.rim * em + sag) / 0.75;
-    const controls = [0.08, 0.92].map((ratio) =>
-      movePoint(interpolatePoint(start, end, ratio), middle.normal, rise),
-    );
-    return `C${[...controls, end].map(formatPoint).join(' ')}`;
-  });
+  return createRimPath(
+    radii,
+    { edgeWidth: SCALLOP_WIDTH * em, minEdgeCount: 8 },
+    ([start, middle, end], rimRatio) => {
+      const sag = getDistance(middle, interpolatePoint(start, end, 0.5));
+      // A cubic curve rises three quarters as far as its control points.
+      const rise = ((0.5 + rimRatio / 2) * BALLOON_STYLES.thought.rim * em + sag) / 0.75;
+      const controls = [0.08, 0.92].map((ratio) =>
+        movePoint(interpolatePoint(start, end, ratio), middle.normal, rise),
+      );
+      return `C${[...controls, end].map(formatPoint).join(' ')}`;
+    },
+  );
 }
 
-function createShoutPath(radii, em) {
-  return createRimPath(radii, SPIKE_WIDTH * em, ([, middle, end], rimRatio) => {
-    const tip = movePoint(middle, middle.normal, rimRatio * BALLOON_STYLES.shout.rim * em);
-    return `L${formatPoint(tip)}L${formatPoint(end)}`;
-  });
+function createShoutPath(radii, em, tail) {
+  return createRimPath(
+    radii,
+    { edgeWidth: SPIKE_WIDTH * em, minEdgeCount: 12 },
+    ([start, middle, end], rimRatio) => {
+      // The tail replaces the spike that it would run through.
+      if (tail && getDistance(middle, tail.start) < 0.55 * getDistance(start, end))
+        return `L${formatPoint(end)}`;
+      const height = rimRatio * BALLOON_STYLES.shout.rim * em;
+      const tip = movePoint(middle, middle.normal, height);
+      const [rising, falling] = [start, end].map((valley) =>
+        movePoint(interpolatePoint(valley, middle, 0.62), middle.normal, 0.3 * height),
+      );
+      return `Q${formatPoint(rising)} ${formatPoint(tip)}Q${formatPoint(falling)} ${formatPoint(end)}`;
+    },
+  );
 }
 
-/** A wedge whose base is hidden inside the body. `bend` curves it away from the body's centre. */
-function drawWedge({ start, end }, { em, bend }) {
+/** A wedge with its base on the outline. `bend` curves it, so that it leaves the body more steeply. */
+function drawWedge({ start, end }, { radii, em, bend }) {
   const length = getDistance(start, end);
   const along = { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
   const across = { x: -along.y, y: along.x };
-  const halfWidth = (TAIL.baseWidth / 2) * em;
-  const base = movePoint(start, along, -0.6 * em);
-  const bendSign = Math.sign(along.x * along.y);
-  const waist = movePoint(interpolatePoint(start, end, 0.4), across, bendSign * bend * em);
+  const halfWidth = (TAIL.baseWidth / 2 - OUTLINE_WIDTH / 2) * em;
+  const bendOffset = Math.sign(along.x * along.y) * bend * length;
+  const waist = movePoint(interpolatePoint(start, end, 0.45), across, bendOffset);
   const [left, right] = [-1, 1].map((side) => ({
-    corner: formatPoint(movePoint(base, across, side * halfWidth)),
-    control: formatPoint(movePoint(waist, across, side * 0.42 * halfWidth)),
+    corner: formatPoint(projectOntoOutline(movePoint(start, across, side * halfWidth), radii)),
+    control: formatPoint(movePoint(waist, across, side * 0.4 * halfWidth)),
   }));
   const tip = formatPoint(movePoint(end, along, -OUTLINE_WIDTH * em));
-  return `<path d="M${left.corner}Q${left.control} ${tip}Q${right.control} ${right.corner}Z"/>`;
+  return `<path d="M0,0L${left.corner}Q${left.control} ${tip}Q${right.control} ${right.corner}Z"/>`;
 }
 
-function drawTrailingCircles({ start, end }, em) {
+function drawTrailingCircles({ start, end }, { em }) {
   const length = getDistance(start, end) / em;
   const rim = BALLOON_STYLES.thought.rim + OUTLINE_WIDTH;
-  const radii = length - rim > 1.75 ? [0.3, 0.21, 0.13] : [0.22, 0.13];
+  const radii = (length - rim > 1.6 ? [0.13, 0.09, 0.05] : [0.15, 0.08]).map(
+    (ratio) => ratio * Math.min(2.4, length - rim),
+  );
   const outerRadii = radii.map((radius) => radius + OUTLINE_WIDTH);
-  const gap = (length - rim - 2 * outerRadii.reduce((sum, radius) => sum + radius)) / radii.length;
+  const gap = (length - rim - 2 * sum(outerRadii)) / radii.length;
   let distance = rim;
   return radii
     .map((radius, index) => {
@@ -90,12 +107,9 @@ function drawTrailingCircles({ start, end }, em) {
 }
 
 const PAINTERS = {
-  speech: {
-    createPath: createSpeechPath,
-    drawTail: (tail, em) => drawWedge(tail, { em, bend: 0.22 }),
-  },
+  speech: { createPath: createSpeechPath, drawTail: drawWedge, bend: 0.13 },
   thought: { createPath: createThoughtPath, drawTail: drawTrailingCircles },
-  shout: { createPath: createShoutPath, drawTail: (tail, em) => drawWedge(tail, { em, bend: 0 }) },
+  shout: { createPath: createShoutPath, drawTail: drawWedge, bend: 0 },
 };
 
 function drawNameTag({ tag, height, tagHeight }, { palette, em }) {
@@ -109,16 +123,17 @@ function drawNameTag({ tag, height, tagHeight }, { palette, em }) {
 
 /** The SVG of one balloon of a layout. */
 export function drawBalloon({ shape, bounds, tail }, { palette, fontSize: em }) {
-  const { createPath, drawTail } = PAINTERS[shape.kind];
-  const { block } = shape;
+  const { createPath, drawTail, bend } = PAINTERS[shape.kind];
+  const { block, radii } = shape;
   const center = {
     x: bounds.x + bounds.width / 2,
     y: bounds.y + (bounds.height + shape.tagHeight) / 2,
   };
   const toLocal = (point) => movePoint(point, center, -1);
+  const localTail = tail && { start: toLocal(tail.start), end: toLocal(tail.end) };
   const silhouette =
-    `<path d="${createPath(shape.radii, em)}"/>` +
-    (tail ? drawTail({ start: toLocal(tail.start), end: toLocal(tail.end) }, em) : '');
+    `<path d="${createPath(radii, em, localTail)}"/>` +
+    (tail ? drawTail(localTail, { radii, em, bend }) : '');
   // Filling over a stroke of twice the width leaves one outline around the body and its tail.
   return `<g transform="translate(${center.x} ${center.y})">
     <g fill="none" stroke="${palette.balloonInk}" stroke-width="${2 * OUTLINE_WIDTH * em}" stroke-linejoin="round">${silhouette}</g>

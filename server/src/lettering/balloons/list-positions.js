@@ -1,17 +1,19 @@
 import { clamp } from 'es-toolkit';
-import { getCenter, getDistance, isCrossingBox } from '../geometry.js';
+import { expandBox, getCenter, getDistance, intersectBoxes, isCrossingBox } from '../geometry.js';
 import { getCoveringCost, isClear, listClearBoxes } from '../panel-space.js';
 import { aimTail, TAIL } from './aim-tail.js';
 
 // A position is { shape, box, tail?, cost }. Costs have no unit; the lowest total wins.
 
-const IDEAL_TAIL_LENGTH = 1.7;
+const IDEAL_TAIL_LENGTH = 1.8;
+/** In em, from a balloon that is not pinned to its speaker's head. */
+const MAX_SPEAKER_DISTANCE = 8;
 const MISSING_TAIL_COST = 40;
 const PIN_COST_PER_EM = 25;
 
-function getTailCost({ start, end, gap }) {
+function getTailCost({ start, end, gap, detour }) {
   const downwardRatio = (end.y - start.y) / getDistance(start, end);
-  return 0.45 * Math.abs(gap - IDEAL_TAIL_LENGTH) ** 1.5 + 2.2 * (1 - downwardRatio) ** 2;
+  return 0.35 * (gap - IDEAL_TAIL_LENGTH) ** 2 + 2.2 * (1 - downwardRatio) ** 2 + 2 * detour;
 }
 
 function getFreeCost({ shape, box, tail }, space) {
@@ -38,21 +40,32 @@ function listPinnedBoxes({ width, height }, pinnedBox, space) {
   return height <= bounds.height && isClear(box, space) ? [box] : [];
 }
 
-function listShapePositions(balloon, shapes, space) {
-  const { pinnedBox } = balloon;
-  return shapes.flatMap((shape) =>
-    [
-      ...(pinnedBox ? listPinnedBoxes(shape, pinnedBox, space) : []),
-      ...listClearBoxes(shape, space),
-    ].map((box) => ({ shape, box, tail: undefined, cost: 0 })),
-  );
+/** The part of the panel from which a tail of `shape` comes close to `speakerBox`. */
+function getTailRegion({ width, height }, speakerBox, { bounds, fontSize }) {
+  const near = expandBox(speakerBox, MAX_SPEAKER_DISTANCE * fontSize);
+  const region = {
+    x: near.x - width,
+    y: near.y - height,
+    width: near.width + 2 * width,
+    height: near.height + 2 * height,
+  };
+  return intersectBoxes(region, bounds);
+}
+
+function listShapePositions({ pinnedBox }, shapes, { space, speakerBox }) {
+  return shapes.flatMap((shape) => {
+    const region = speakerBox && !pinnedBox ? getTailRegion(shape, speakerBox, space) : undefined;
+    const pinnedBoxes = pinnedBox ? listPinnedBoxes(shape, pinnedBox, space) : [];
+    const boxes = [...pinnedBoxes, ...listClearBoxes(shape, space, region)];
+    return boxes.map((box) => ({ shape, box, tail: undefined, cost: 0 }));
+  });
 }
 
 function listTailedPositions(balloon, speaker, space) {
   const { fontSize, captionBox, heads } = space;
   const otherHeadBoxes = heads.filter((head) => head !== speaker).map((head) => head.box);
   const targets = { speakerBox: speaker.box, otherHeadBoxes, fontSize };
-  const positions = listShapePositions(balloon, balloon.shapes, space);
+  const positions = listShapePositions(balloon, balloon.shapes, { space, speakerBox: speaker.box });
   for (const position of positions) position.tail = aimTail(position, targets);
   return positions.filter(
     ({ tail }) =>
@@ -71,7 +84,9 @@ export function listPositions(balloon, space, { isTailOptional }) {
   );
   const positions = [
     ...(speaker ? listTailedPositions(balloon, speaker, space) : []),
-    ...(!speaker || isTailOptional ? listShapePositions(balloon, balloon.namedShapes, space) : []),
+    ...(!speaker || isTailOptional
+      ? listShapePositions(balloon, balloon.namedShapes, { space })
+      : []),
   ];
   for (const position of positions) {
     position.cost = pinnedBox

@@ -1,4 +1,4 @@
-import { sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import { areOverlapping, getSegmentDistance, isCrossingBox } from '../geometry.js';
 import { ITEM_GAP } from '../panel-space.js';
 import { TAIL } from './aim-tail.js';
@@ -51,10 +51,15 @@ function completeArrangement(placed, entries, { fontSize, isMirrored }) {
   return arrangement;
 }
 
-function listFirstPositions({ positions }, fontSize) {
+/** The cheapest position of each neighbourhood. Lazy, because the search usually ends early. */
+function* generateFirstPositions({ positions }, fontSize) {
   const toCell = (coordinate) => Math.round(coordinate / (FIRST_POSITION_SPACING * fontSize));
-  const getKey = ({ shape, box }) => `${shape.width},${toCell(box.x)},${toCell(box.y)}`;
-  return uniqBy(positions, getKey).slice(0, MAX_FIRST_POSITION_COUNT);
+  const visitedKeys = new Set();
+  for (const position of positions) {
+    const key = [position.box.width, position.box.x, position.box.y].map(toCell).join();
+    if (!visitedKeys.has(key)) yield position;
+    if (visitedKeys.add(key).size === MAX_FIRST_POSITION_COUNT) return;
+  }
 }
 
 /**
@@ -76,7 +81,7 @@ export function placeBalloons(balloons, space, options) {
   const [first, ...others] = sortBy(entries, [(entry) => (entry.isPinned ? 0 : 1)]);
   const minOthersCost = sumBy(others, (entry) => entry.positions[0].cost);
   let best;
-  for (const position of listFirstPositions(first, space.fontSize)) {
+  for (const position of generateFirstPositions(first, space.fontSize)) {
     if (position.cost + minOthersCost >= best?.cost) break;
     const arrangement = completeArrangement([{ ...position, entry: first }], others, space);
     const cost = arrangement && sumBy(arrangement, (placed) => placed.cost);

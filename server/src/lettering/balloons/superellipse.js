@@ -19,9 +19,9 @@ export function projectOntoOutline(direction, radii) {
 
 /**
  * Points around the outline, clockwise and about `spacing` apart, each with its outward `normal`.
- * Their count is a multiple of `countMultiple`.
+ * Their count is even, and at least `minCount`.
  */
-export function sampleOutline(radii, { spacing, countMultiple = 1 }) {
+export function sampleOutline(radii, { spacing, minCount = 0 }) {
   const samples = Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / SAMPLE_COUNT - Math.PI / 2;
     return projectOntoOutline(
@@ -37,7 +37,7 @@ export function sampleOutline(radii, { spacing, countMultiple = 1 }) {
     const direction = { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
     return { end, direction, endDistance: perimeter };
   });
-  const count = countMultiple * Math.ceil(perimeter / spacing / countMultiple);
+  const count = Math.max(minCount, 2 * Math.ceil(perimeter / spacing / 2));
   return Array.from({ length: count }, (_, index) => {
     const distance = (perimeter * index) / count;
     const { end, direction, endDistance } = edges.find((edge) => edge.endDistance >= distance);

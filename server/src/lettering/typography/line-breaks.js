@@ -17,6 +17,7 @@ const BREAK_KINDS = {
   hyphenated: { level: BREAK_LEVELS.insideWords, penalty: 12, suffix: '-' },
   insideWord: { level: BREAK_LEVELS.insideWords, penalty: 30 },
   forced: { level: BREAK_LEVELS.anywhere, penalty: 100 },
+  forcedBeforePunctuation: { level: BREAK_LEVELS.anywhere, penalty: 400 },
 };
 
 /** Languages whose compound words can be wider than a balloon. */
@@ -80,13 +81,18 @@ function classifyUnicodeBreak(text, index, { language, wordStarts }) {
   return language !== 'ja' || isJapanesePhraseStart(text, index) ? 'afterWord' : 'insidePhrase';
 }
 
-/** Where a line of `text` may end: `{ index, level, penalty, suffix? }`, in ascending order. */
-export function listBreakPoints(text, language) {
+/** Where a line of `text` may end at `level`: `{ index, penalty, suffix? }`, in ascending order. */
+export function listBreakPoints(text, { language, level }) {
+  const listIfAllowed = (kind, listIndexes) =>
+    BREAK_KINDS[kind].level <= level ? listIndexes().map((index) => [index, kind]) : [];
   const needsDictionary = CJK_PATTERN.test(text) || DICTIONARY_SCRIPT_PATTERN.test(text);
   const wordStarts = needsDictionary ? listSegmentStarts(text, wordSegmenter) : [];
   const kindsByIndex = new Map([
-    ...listSegmentStarts(text, graphemeSegmenter).map((index) => [index, 'forced']),
-    ...listHyphenationPoints(text, language).map((index) => [index, 'hyphenated']),
+    ...listIfAllowed('forced', () => listSegmentStarts(text, graphemeSegmenter)),
+    ...listIfAllowed('forcedBeforePunctuation', () =>
+      Array.from(text.matchAll(/[\p{Punctuation}\u00a0]/gu), ({ index }) => index),
+    ),
+    ...listIfAllowed('hyphenated', () => listHyphenationPoints(text, language)),
     ...wordStarts
       .filter((index) => DICTIONARY_SCRIPT_PATTERN.test(text.slice(index - 1, index + 1)))
       .map((index) => [index, 'afterWord']),
@@ -98,5 +104,6 @@ export function listBreakPoints(text, language) {
   return [...kindsByIndex]
     .filter(([index]) => index > 0 && index < text.length && text[index] !== ' ')
     .map(([index, kind]) => ({ index, ...BREAK_KINDS[kind] }))
+    .filter((point) => point.level <= level)
     .sort((first, second) => first.index - second.index);
 }

@@ -13,7 +13,8 @@ const OVERFLOW_COST = 1000;
  * Text that is measured once and can then be wrapped in many ways.
  *
  * @param {{ language: string, typeface: 'body' | 'display', isUppercase?: boolean,
- *   font?: { family: string, variant: string } }} options `font` replaces Bangers for display text.
+ *   font?: { family: string, variant: string, lineHeight?: number } }} options `font` replaces
+ *   Bangers for display text.
  */
 export function createParagraph(typedText, { language, typeface, font, isUppercase }) {
   const text = prepareText(typedText, {
@@ -27,7 +28,7 @@ export function createParagraph(typedText, { language, typeface, font, isUpperca
     text,
     offsets,
     width: offsets.at(-1),
-    breakPoints: listBreakPoints(text, language),
+    getBreakPoints: memoize((level) => listBreakPoints(text, { language, level })),
     shapeLine: memoize((lineText) => shapeLine(lineText, style)),
   };
 }
@@ -69,19 +70,17 @@ function stackLines(lines, lineHeight) {
 
 /**
  * Breaks `paragraph` into one line for each of `widthRatios`, with widths in about those
- * proportions, at break points up to `level`. Returns undefined when it has too few of them.
+ * proportions, at break points up to `level`. There must be enough of them.
  *
- * @returns {{ lines: object[], width: number, height: number, penalty: number } | undefined}
+ * @returns {{ lines: object[], width: number, height: number, penalty: number }}
  */
 export function wrapParagraph(paragraph, { widthRatios, level, maxWidth = Infinity }) {
-  const { text, breakPoints, lineHeight } = paragraph;
+  const { text, lineHeight } = paragraph;
   const points = [
     { index: 0, penalty: 0 },
-    ...breakPoints.filter((point) => point.level <= level),
+    ...paragraph.getBreakPoints(level),
     { index: text.length, penalty: 0 },
   ];
-  if (points.length <= widthRatios.length) return undefined;
-
   const idealWidths = widthRatios.map((ratio) => (paragraph.width * ratio) / sum(widthRatios));
   const chosen = chooseBreaks(paragraph, points, { idealWidths, maxWidth });
   const lineTexts = chosen

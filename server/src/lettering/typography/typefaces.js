@@ -40,7 +40,8 @@ function getDisplayTypeface({ language, text, font }) {
   const toBlack = (family) => `${family}/900Black`;
   const fallbackNames = [...NOTO_FAMILIES.map(toBlack), ...FALLBACK_FAMILIES];
   if (hasAllLetters(displayName, text)) {
-    return { fontNames: [displayName, ...fallbackNames], lineHeight: 0.95, sizeRatio: 1 };
+    const lineHeight = font?.lineHeight ?? 0.95;
+    return { fontNames: [displayName, ...fallbackNames], lineHeight, sizeRatio: 1 };
   }
   const { family = 'Noto Sans', lineHeight = 1.05 } = LANGUAGE_TYPEFACES[language] ?? {};
   const fontName = family === 'Noto Sans' ? 'Noto Sans/900Black_Italic' : toBlack(family);

@@ -38,7 +38,7 @@ function fitWrapping(paragraph, { level, maxWidth, maxHeight }) {
   let best = { scale: 0 };
   // Without a height limit, fewer lines than this cannot fit at full size.
   const neededLineCount = maxHeight === Infinity ? Math.floor(paragraph.width / maxWidth) : 1;
-  const pointCount = paragraph.breakPoints.filter((point) => point.level <= level).length;
+  const pointCount = paragraph.getBreakPoints(level).length;
   const firstLineCount = Math.max(1, Math.min(neededLineCount, pointCount + 1));
   for (let lineCount = firstLineCount; lineCount <= pointCount + 1; lineCount += 1) {
     const widthRatios = Array(lineCount).fill(1);

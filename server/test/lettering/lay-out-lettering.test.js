@@ -1,0 +1,246 @@
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { PAGE_GRIDS } from '../../src/http/api-contract.js';
+import { drawLettering } from '../../src/lettering/draw-lettering.js';
+import { areOverlapping, getCenter, getDistance } from '../../src/lettering/geometry.js';
+import { layOutTestPanel, locateHead } from './test-panels.js';
+
+const LEFT_HEAD = { subjectIndex: 0, box: { x: 0.12, y: 0.45, width: 0.2, height: 0.25 } };
+const RIGHT_HEAD = { subjectIndex: 1, box: { x: 0.68, y: 0.45, width: 0.2, height: 0.25 } };
+const HEADS = [LEFT_HEAD, RIGHT_HEAD];
+const CLOSE_UP = { subjectIndex: 0, box: { x: 0.1, y: 0.05, width: 0.8, height: 0.7 } };
+const QUESTION = { speakerIndex: 0, kind: 'speech', text: 'Who took the tuna?' };
+const ANSWER = { speakerIndex: 1, kind: 'thought', text: 'Stay calm.' };
+const LONGEST_CAPTION =
+  'Die Geburtstagsüberraschungsparty begann pünktlich, nur das Geburtstagskind fehlte völlig!';
+
+function getBottom({ y, height }) {
+  return y + height;
+}
+
+describe('the art', () => {
+  test('fills the cell when there is room above the heads', () => {
+    const layout = layOutTestPanel({
+      heads: HEADS,
+      captionText: 'Midnight.',
+      balloons: [QUESTION, ANSWER],
+    });
+
+    expect(layout.frame).toEqual({ left: 0, top: 0, ...layout.size });
+  });
+
+  test('moves down when a head fills it', () => {
+    const layout = layOutTestPanel({ heads: [CLOSE_UP], balloons: [QUESTION] });
+
+    expect(layout.frame.top).toBeGreaterThanOrEqual(3 * layout.fontSize);
+    expect(layout.balloons[0].tail).toBeDefined();
+  });
+
+  test('is left clear when no head is known', () => {
+    const { frame, balloons, soundEffect } = layOutTestPanel({
+      heads: [],
+      balloons: [QUESTION],
+      soundEffect: 'Bang',
+    });
+
+    expect(getBottom(balloons[0].bounds)).toBeLessThan(frame.top);
+    expect(getBottom(soundEffect.bounds)).toBeLessThan(frame.top);
+  });
+
+  test('is enlarged when it is only a little shorter than the cell', () => {
+    const layout = layOutTestPanel({ heads: HEADS, artAspectRatio: 1.22 });
+
+    expect(layout.frame).toEqual({ left: 0, top: 0, ...layout.size });
+  });
+
+  test('stands on the bottom edge, below a caption band, when it is much shorter', () => {
+    const { art, size, caption, borderWidth } = layOutTestPanel({
+      artAspectRatio: 1.48,
+      captionText: 'Later.',
+    });
+
+    expect(art.top + art.height).toBe(size.height);
+    expect(caption.bounds).toEqual({
+      x: 0,
+      y: 0,
+      width: size.width,
+      height: art.top + borderWidth,
+    });
+  });
+});
+
+describe('a balloon', () => {
+  test.each(['speech', 'thought', 'shout'])('of kind %s points at its speaker', (kind) => {
+    const layout = layOutTestPanel({ heads: HEADS, balloons: [{ ...ANSWER, kind }] });
+
+    const { start, end } = layout.balloons[0].tail;
+    const head = getCenter(locateHead(layout, RIGHT_HEAD.box));
+    expect(getDistance(start, end) + getDistance(end, head)).toBeCloseTo(getDistance(start, head));
+  });
+
+  test('has a name and no tail when its speaker was not located', () => {
+    const heads = [LEFT_HEAD, { ...RIGHT_HEAD, subjectIndex: null }];
+
+    const [{ tail, shape }] = layOutTestPanel({ heads, balloons: [ANSWER] }).balloons;
+
+    expect(tail).toBeUndefined();
+    expect(shape.tag.block.text).toBe('COMET');
+  });
+
+  test('of someone who is not a subject does not point at an unidentified head', () => {
+    const heads = [{ ...RIGHT_HEAD, subjectIndex: null }];
+
+    const layout = layOutTestPanel({ heads, balloons: [{ ...ANSWER, speakerIndex: null }] });
+
+    expect(layout.balloons[0].tail).toBeUndefined();
+  });
+
+  test('has its short lines at the top and bottom', () => {
+    const balloons = [{ ...QUESTION, text: 'Guard it with all nine lives, Comet.' }];
+
+    const { lines } = layOutTestPanel({ heads: HEADS, balloons }).balloons[0].shape.block;
+
+    expect(lines.map((line) => line.text)).toEqual([
+      'GUARD',
+      'IT WITH ALL',
+      'NINE LIVES,',
+      'COMET.',
+    ]);
+  });
+
+  test.each([
+    ['en', [ANSWER, QUESTION]],
+    ['ar', [QUESTION, ANSWER]],
+  ])(
+    'in %s is lower when its speaker stands where reading starts but speaks second',
+    (language, balloons) => {
+      const [first, second] = layOutTestPanel({ language, heads: HEADS, balloons }).balloons;
+
+      expect(second.bounds.y).toBeGreaterThan(getCenter(first.bounds).y);
+    },
+  );
+});
+
+describe('a pinned balloon', () => {
+  const box = { x: 0.35, y: 0.7, width: 0.3, height: 0.2 };
+
+  test('keeps its centre', () => {
+    const layout = layOutTestPanel({ heads: HEADS, balloons: [{ ...ANSWER, box }, QUESTION] });
+
+    expect(getCenter(layout.balloons[0].box)).toEqual({
+      x: expect.closeTo(0.5),
+      y: expect.closeTo(0.8),
+    });
+  });
+
+  test('moves off a head', () => {
+    const layout = layOutTestPanel({
+      heads: HEADS,
+      balloons: [{ ...ANSWER, box: RIGHT_HEAD.box }],
+    });
+
+    expect(areOverlapping(layout.balloons[0].bounds, locateHead(layout, RIGHT_HEAD.box))).toBe(
+      false,
+    );
+  });
+
+  test.each([[HEADS], [[CLOSE_UP]], [[]]])('at its computed box changes nothing (%#)', (heads) => {
+    const free = layOutTestPanel({ heads, captionText: 'Later.', balloons: [QUESTION, ANSWER] });
+
+    const pinned = layOutTestPanel({ heads, captionText: 'Later.', balloons: free.balloons });
+
+    const listPixels = ({ balloons }) =>
+      balloons.flatMap(({ bounds }) => Object.values(bounds).map(Math.round));
+    expect(pinned.art).toEqual(free.art);
+    expect(listPixels(pinned)).toEqual(listPixels(free));
+  });
+});
+
+describe('a caption', () => {
+  test.each([
+    ['en', 0],
+    ['ar', 1],
+  ])('in %s touches the edge at x = %i', (language, edge) => {
+    const { box } = layOutTestPanel({ language, heads: HEADS, captionText: '1999' }).caption;
+
+    expect(box.x + edge * box.width).toBeCloseTo(edge);
+  });
+
+  test('of 90 German characters fits the smallest cell at 33 px', () => {
+    const { caption, isFitting } = layOutTestPanel({
+      panelCount: 16,
+      language: 'de',
+      captionText: LONGEST_CAPTION,
+    });
+
+    const printedText = caption.block.lines
+      .map((line) => `${line.text} `.replace(/- $/, ''))
+      .join('');
+    expect(printedText.trim()).toBe(LONGEST_CAPTION);
+    expect([caption.block.fontSize, isFitting]).toEqual([33, true]);
+  });
+});
+
+describe('isFitting', () => {
+  const DIALOGUE = 'Hold still, we have one perfect cake and no witnesses, so guard it well!';
+
+  test.each(Object.keys(PAGE_GRIDS))(
+    'is true for the stated dialogue length with %s panels',
+    (panelCount) => {
+      const { dialogueLength, maxBalloonCount } = PAGE_GRIDS[panelCount];
+      const text = DIALOGUE.slice(0, dialogueLength / maxBalloonCount);
+      const balloons = [QUESTION, ANSWER]
+        .slice(0, maxBalloonCount)
+        .map((balloon) => ({ ...balloon, text }));
+
+      const results = [HEADS, [CLOSE_UP], []].map(
+        (heads) =>
+          layOutTestPanel({ panelCount, heads, captionText: 'Four seconds later.', balloons })
+            .isFitting,
+      );
+
+      expect(results).toEqual([true, true, true]);
+    },
+  );
+
+  test('is false when the text had to shrink', () => {
+    const balloons = [QUESTION, ANSWER].map((balloon) => ({ ...balloon, text: LONGEST_CAPTION }));
+
+    const layout = layOutTestPanel({ panelCount: 16, heads: [CLOSE_UP], balloons });
+
+    expect(layout.isFitting).toBe(false);
+  });
+});
+
+test('the overlay is transparent over a head and opaque above the art, at any scale', async () => {
+  const layout = layOutTestPanel({
+    heads: [CLOSE_UP],
+    captionText: '<3',
+    balloons: [QUESTION],
+    soundEffect: 'Gulp',
+  });
+  const palette = {
+    paper: '#FFF',
+    ink: '#000',
+    captionFill: '#FE6',
+    captionInk: '#000',
+    balloonFill: '#FFF',
+    soundEffectFill: '#FD2',
+  };
+  const scale = 0.5;
+  const readAlpha = async (box) => {
+    const [left, top, width, height] = Object.values(box).map((value) => Math.floor(value * scale));
+    const overlay = sharp(drawLettering(layout, { palette, scale }));
+    return new Set(
+      await overlay.extract({ left, top, width, height }).extractChannel('alpha').raw().toBuffer(),
+    );
+  };
+  const headBox = locateHead(layout, CLOSE_UP.box);
+
+  expect(await readAlpha({ ...headBox, height: headBox.height - 2 * layout.borderWidth })).toEqual(
+    new Set([0]),
+  );
+  expect(
+    await readAlpha({ x: 0, y: 0, width: layout.size.width, height: layout.frame.top }),
+  ).toEqual(new Set([255]));
+});

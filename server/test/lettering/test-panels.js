@@ -1,0 +1,29 @@
+import { PAGE_GRIDS } from '../../src/http/api-contract.js';
+import { layOutLettering } from '../../src/lettering/lay-out-lettering.js';
+import { getLetteringFontSize } from '../../src/lettering/lettering-sizes.js';
+
+const GRID_WIDTH = 2244;
+const GUTTER = 32;
+
+/** Lays out a panel in a cell of the page with `panelCount` panels. */
+export function layOutTestPanel({ panelCount = 6, ...panel }) {
+  const { columnCount, artAspectRatio } = PAGE_GRIDS[panelCount];
+  const width = Math.floor((GRID_WIDTH - (columnCount - 1) * GUTTER) / columnCount);
+  return layOutLettering({
+    size: { width, height: Math.round(width / artAspectRatio) },
+    fontSize: getLetteringFontSize(panelCount),
+    language: 'en',
+    subjectNames: ['Ellie', 'Comet'],
+    ...panel,
+  });
+}
+
+/** Where `box`, in fractions of the art, is in the cell of `layout`, in pixels. */
+export function locateHead({ art }, { x, y, width, height }) {
+  return {
+    x: art.left + x * art.width,
+    y: art.top + y * art.height,
+    width: width * art.width,
+    height: height * art.height,
+  };
+}
