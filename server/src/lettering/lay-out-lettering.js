@@ -12,6 +12,9 @@ const DEFAULT_BORDER_WIDTH = 0.18;
 /** From a balloon's outline to the cell's edge, in em. */
 const BORDER_MARGIN = 0.6;
 const SHRINK_RATIO = 0.82;
+/** The art moves no further once its balloons cost less than this on average. */
+const GOOD_BALLOON_COST = 7;
+const LOWEST_ART_PROBE_INDEX = 4;
 
 function scaleBox({ x, y, width, height }, scaleX, scaleY) {
   return { x: x * scaleX, y: y * scaleY, width: width * scaleX, height: height * scaleY };
@@ -53,18 +56,19 @@ function arrangeItems(panel, items, { artPosition, isTailOptional }) {
   if (items.soundEffects.length > 0 && !soundEffect) return undefined;
 
   const cost = artPosition.cost + balloons.cost;
-  return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost };
+  const isGood = balloons.cost <= GOOD_BALLOON_COST * items.balloons.length;
+  return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost, isGood };
 }
 
 /** The cheapest result of `arrange` over `artPositions`, which are in order of their cost. */
-function searchArtPositions([restingPosition, ...lowerPositions], arrange) {
-  let best = arrange(restingPosition);
-  // What does not fit above the lowest art will not fit above higher art.
-  best ??= lowerPositions.length > 0 ? arrange(lowerPositions.pop()) : undefined;
-  for (const artPosition of lowerPositions) {
-    if (!best || artPosition.cost >= best.cost) break;
+function searchArtPositions(artPositions, arrange) {
+  let best;
+  for (const [index, artPosition] of artPositions.entries()) {
+    // What does not fit above the lowest art will not fit above higher art.
+    if (!best && index === LOWEST_ART_PROBE_INDEX && !arrange(artPositions.at(-1))) break;
+    if (best && (best.isGood || artPosition.cost >= best.cost)) break;
     const arrangement = arrange(artPosition);
-    if (arrangement?.cost < best.cost) best = arrangement;
+    if (arrangement && (!best || arrangement.cost < best.cost)) best = arrangement;
   }
   return best;
 }

@@ -11,7 +11,7 @@ function combine(faceBoxes, reportedBoxes) {
   return combineHeadBoxes({ faceBoxes, subjectBoxes });
 }
 
-test.each([
+test.for([
   ['a report on a face', [LEFT], [NEAR_LEFT], [0]],
   ['a pet that the detector misses', [], [RIGHT], [0]],
   ['a pet beside a located person', [LEFT], [NEAR_LEFT, RIGHT], [0, 1]],
@@ -28,7 +28,7 @@ test.each([
   ['a report of the whole picture', [], [{ x: 0, y: 0, width: 1, height: 1 }], [null]],
   ['a sliver', [], [{ ...LEFT, width: 0.02 }], [null]],
   ['an empty report', [], [{ ...LEFT, width: 0 }], []],
-])('%s gives the expected subjects', (name, faceBoxes, reportedBoxes, expectedIndexes) => {
+])('%s gives the expected subjects', ([, faceBoxes, reportedBoxes, expectedIndexes]) => {
   expect(combine(faceBoxes, reportedBoxes).map((head) => head.subjectIndex)).toEqual(
     expectedIndexes,
   );

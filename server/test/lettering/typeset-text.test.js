@@ -153,7 +153,7 @@ describe('line breaks', () => {
     expect(lines.filter((line) => /^[、。！」っ]|「$/.test(line))).toEqual([]);
   });
 
-  test.each([
+  test.for([
     ['「待って！」と、ポチは走った。', 'ja', 9, ['「待って！」と、', 'ポチは走った。']],
     ['命がけでお皿を守ってね。', 'ja', 5.5, ['命がけで', 'お皿を', '守ってね。']],
     ['친구가 도착했습니다', 'ko', 7, ['친구가', '도착했습니다']],
@@ -161,7 +161,7 @@ describe('line breaks', () => {
     ['Geburtstagsüberraschung', 'de', 8, ['Geburtstags-', 'überraschung']],
     ['« Attends ! » dit-il', 'fr', 7.5, ['«\u00a0Attends\u00a0!\u00a0»', 'dit-il']],
     ['No word is left on its own', 'en', 11, ['No word is', 'left on its own']],
-  ])('"%s" in %s breaks at %d em into %j', (text, language, emCount, expectedLines) => {
+  ])('"%s" in %s breaks at %d em into %j', ([text, language, emCount, expectedLines]) => {
     expect(wrap(text, language, emCount)).toEqual(expectedLines);
   });
 

@@ -17,18 +17,17 @@ export function projectOntoOutline(direction, radii) {
   return { x: direction.x / ratio, y: direction.y / ratio };
 }
 
+const UNIT_OUTLINE = Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
+  const angle = (2 * Math.PI * index) / SAMPLE_COUNT - Math.PI / 2;
+  return projectOntoOutline({ x: Math.cos(angle), y: Math.sin(angle) }, { x: 1, y: 1 });
+});
+
 /**
  * Points around the outline, clockwise and about `spacing` apart, each with its outward `normal`.
  * Their count is even, and at least `minCount`.
  */
 export function sampleOutline(radii, { spacing, minCount = 0 }) {
-  const samples = Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * index) / SAMPLE_COUNT - Math.PI / 2;
-    return projectOntoOutline(
-      { x: radii.x * Math.cos(angle), y: radii.y * Math.sin(angle) },
-      radii,
-    );
-  });
+  const samples = UNIT_OUTLINE.map(({ x, y }) => ({ x: x * radii.x, y: y * radii.y }));
   let perimeter = 0;
   const edges = samples.slice(1).map((end, index) => {
     const start = samples[index];

@@ -28,7 +28,7 @@ export function drawText(block, { x = 0, y = 0, fill, outline, shadow }) {
   const { outlines, emoji } = drawGlyphs(block);
   const strokeWidth = 2 * (outline?.width ?? 0) * UNITS_PER_EM;
   const drawSilhouette = (color, offset) =>
-    `<g transform="translate(${offset} ${-offset})" fill="${color}" stroke="${color}"
+    `<g transform="translate(${offset} ${-offset})" fill="${offset ? color : 'none'}" stroke="${color}"
       stroke-width="${strokeWidth}" stroke-linejoin="round">${outlines}</g>`;
   const layers = [
     shadow ? drawSilhouette(shadow.color, shadow.offset * UNITS_PER_EM) : '',
