@@ -1,11 +1,15 @@
-import { applyEffects } from './raster/image.js';
 import { BACKDROPS } from './backdrops/index.js';
+import { applyEffects } from './raster/image.js';
 import { renderLayer } from './svg/render-layer.js';
 
-/** Rasterizes the backdrop `backdropName` in `artStyle`, before the style's `printEffects`. */
-export async function renderBackdrop(backdropName, artStyle, frame) {
-  if (!Object.hasOwn(BACKDROPS, backdropName))
-    throw new Error(`Unknown backdrop "${backdropName}"`);
-  const parts = [BACKDROPS[backdropName](), artStyle.backdrop.drawOverlay?.()];
-  return applyEffects(await renderLayer(parts, artStyle.backdrop, frame), artStyle.backdropEffects);
+export function drawBackdrop(name) {
+  if (!Object.hasOwn(BACKDROPS, name)) throw new Error(`Unknown backdrop "${name}"`);
+  return BACKDROPS[name]();
+}
+
+/** Rasterizes the SVG `parts` of a backdrop in `artStyle`, before the style's `printEffects`. */
+export async function renderBackdrop(parts, artStyle, frame) {
+  const { backdrop, backdropEffects } = artStyle;
+  const layer = await renderLayer([parts, backdrop.drawOverlay?.()], backdrop, frame);
+  return applyEffects(layer, backdropEffects);
 }

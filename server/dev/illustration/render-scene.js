@@ -1,5 +1,5 @@
 import { applyEffects, compositeImages, encodePng } from './raster/image.js';
-import { renderBackdrop } from './render-backdrop.js';
+import { drawBackdrop, renderBackdrop } from './render-backdrop.js';
 import { getArtStyle } from './styles/art-styles.js';
 import { renderLayer } from './svg/render-layer.js';
 import { drawAt } from './svg/shapes.js';
@@ -16,7 +16,7 @@ export async function renderScene(scene, styleId, size) {
     element.draw ? drawAt(element.placement, element.draw(artStyle.figure)) : element,
   );
   const [backdrop, figures, effects] = await Promise.all([
-    renderBackdrop(scene.backdrop, artStyle, { ...frame, viewBox: scene.viewBox }),
+    renderBackdrop(drawBackdrop(scene.backdrop), artStyle, { ...frame, viewBox: scene.viewBox }),
     renderLayer(parts, artStyle.figure, frame),
     renderLayer(scene.effects, {}, frame),
   ]);

@@ -1,95 +1,83 @@
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
-import { interpretPanelRequest } from '../../dev/fake-models/painting/panel-request.js';
-import { formatScene } from '../../dev/fake-models/stories/scene-format.js';
-import { findStyle } from '../../src/catalog/styles.js';
-import { drawPanel } from '../../src/models/draw-panel.js';
-import { createImage, PHOTO, SUBJECTS } from '../models/prompt-fixtures.js';
-import { createModelClients } from '../support/model-clients.js';
+import { createIllustratedPainter } from '../../dev/fake-models/painting/illustrated-painter.js';
+import { createPlainPainter } from '../../dev/fake-models/painting/plain-painter.js';
+import { formatScene } from '../../dev/fake-models/scene-format.js';
 import { readFixture } from '../support/photo-fixtures.js';
 
-const plainFake = await startFakeModelServer();
-const illustratedFake = await startFakeModelServer({ isIllustrated: true, imageDelayMs: 0 });
-afterAll(() => Promise.all([plainFake.close(), illustratedFake.close()]));
+const painter = createIllustratedPainter();
+afterAll(() => painter.close());
 
-function requestPanel(fake, { subjects, scene = formatScene({ setting: 'space' }), environment }) {
-  return drawPanel(createModelClients(fake.url, environment).imageModel, {
-    panel: { scene, shotType: 'medium', subjectIndexes: subjects.map((_, index) => index) },
-    style: findStyle('realistic'),
-    photo: PHOTO,
-    subjects,
-    aspectRatio: 1,
-  });
-}
+const PERSON = { kind: 'person', crop: await readFixture('astronaut.jpg') };
+const PET = { kind: 'pet', crop: await readFixture('cat.jpg') };
+const GREEN_PERSON = {
+  kind: 'person',
+  crop: await sharp({ create: { width: 96, height: 96, channels: 3, background: '#00c000' } })
+    .jpeg()
+    .toBuffer(),
+};
 
-/** The fraction of pixels in the bottom `rowFraction` of `image` that satisfy `isMatch`. */
-async function measureColourShare(image, isMatch, rowFraction = 1) {
-  const pixels = await sharp(image).resize(100, 100).raw().toBuffer();
-  const rows = pixels.subarray(pixels.length * (1 - rowFraction));
-  let matchCount = 0;
-  for (let offset = 0; offset < rows.length; offset += 3) {
-    if (isMatch(...rows.subarray(offset, offset + 3))) matchCount += 1;
-  }
-  return matchCount / (rows.length / 3);
-}
-
-const isOrange = (red, green, blue) => red > 150 && green < red * 0.7 && blue < red * 0.5;
-
-test('the style, the shot type and the scene are read from the prompt', async () => {
-  const scene = formatScene({ setting: 'beach', props: [null, 'crab'], effect: 'rain' });
-  await requestPanel(plainFake, { subjects: SUBJECTS.slice(0, 1), scene });
-
-  expect(await interpretPanelRequest(plainFake.requests.at(-1))).toMatchObject({
-    styleId: 'realistic',
+function createRequest(overrides) {
+  return {
+    styleId: 'cartoon',
     shotType: 'medium',
-    setting: 'beach',
-    floatingProp: 'crab',
-    effect: 'rain',
+    scene: formatScene({ backdrop: 'space' }),
+    subjects: [PERSON],
+    size: { width: 320, height: 320 },
+    seed: 1,
+    ...overrides,
+  };
+}
+
+/** The mean [red, green, blue] of the middle of each head box. */
+async function readHeadColors(image) {
+  const pixels = await sharp(image).resize(40, 40, { fit: 'fill' }).raw().toBuffer();
+  return (await painter.findHeadBoxes(image)).map(({ x, y, width, height }) => {
+    const offset =
+      3 * (Math.floor((y + height * 0.65) * 40) * 40 + Math.floor((x + width / 2) * 40));
+    return [...pixels.subarray(offset, offset + 3)];
   });
+}
+
+test("each head box holds that subject's own head, left to right", async () => {
+  const image = await painter.paintPanel(createRequest({ subjects: [PERSON, GREEN_PERSON, PET] }));
+
+  const colors = await readHeadColors(image);
+
+  expect(colors.map(([red, green]) => (red > green ? 'warm' : 'green'))).toEqual([
+    'warm',
+    'green',
+    'warm',
+  ]);
 });
 
 test.each([
-  [2, '3'],
-  [5, '3'],
-  [6, '1'],
-])('%i crops are recovered at a reference limit of %s', async (subjectCount, limit) => {
-  const subjects = SUBJECTS.slice(0, subjectCount);
-  await requestPanel(plainFake, { subjects, environment: { IMAGE_MODEL_REFERENCE_LIMIT: limit } });
-
-  const panel = await interpretPanelRequest(plainFake.requests.at(-1));
-
-  const readColour = async ({ crop }) =>
-    (await sharp(crop).resize(1, 1).raw().toBuffer()).map((value) => value > 127);
-  expect(await Promise.all(panel.subjects.map(readColour))).toEqual(
-    await Promise.all(subjects.map(readColour)),
-  );
-});
-
-test("a person's orange suit is in the bottom quarter of the panel", async () => {
-  const subject = {
-    kind: 'person',
-    description: 'adult',
-    crop: await readFixture('astronaut.jpg'),
-  };
-
-  const image = await requestPanel(illustratedFake, { subjects: [subject] });
-
-  expect(await measureColourShare(image, isOrange, 0.25)).toBeGreaterThan(0.1);
-});
-
-test('a crop in which the mask finds nobody is shown whole', async () => {
-  const crop = await createImage('#f06010').jpeg().toBuffer();
-
-  const image = await requestPanel(illustratedFake, { subjects: [{ ...SUBJECTS[0], crop }] });
-
-  expect(await measureColourShare(image, isOrange)).toBeGreaterThan(0.25);
-});
-
-test("six subjects in a real story model's scene are painted", async () => {
+  ['illustrated', painter],
+  ['plain', createPlainPainter()],
+])('the %s painter finds six heads in a re-encoded copy', async (_, testedPainter) => {
+  const subjects = [PERSON, PET, PERSON, PERSON, PET, PERSON];
   const scene = 'Subject 1 builds a sandcastle on the beach.';
+  const image = await testedPainter.paintPanel(createRequest({ subjects, scene }));
 
-  const image = await requestPanel(illustratedFake, { subjects: SUBJECTS, scene });
+  const copy = await sharp(image).resize(256).jpeg({ quality: 70 }).toBuffer();
 
-  expect(await sharp(image).metadata()).toMatchObject({ width: 1024, height: 1024 });
+  expect(await testedPainter.findHeadBoxes(copy)).toHaveLength(6);
+});
+
+test('another seed moves the subject', async () => {
+  const [first, second] = await Promise.all(
+    [1, 2].map(async (seed) =>
+      painter.findHeadBoxes(await painter.paintPanel(createRequest({ seed }))),
+    ),
+  );
+
+  expect(first).not.toEqual(second);
+});
+
+test('a manga panel has no color', async () => {
+  const image = await painter.paintPanel(createRequest({ styleId: 'manga-ink' }));
+
+  const { channels } = await sharp(image).stats();
+
+  expect(channels[0].mean).toBeCloseTo(channels[2].mean, 0);
 });

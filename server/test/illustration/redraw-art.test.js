@@ -48,7 +48,7 @@ test('a template with a look gets new samples in both of its directories', async
   expect(await readdir(join(outputDirectory, 'styles/neon-noir'))).toEqual(SAMPLE_FILE_NAMES);
 });
 
-test('the model receives the art direction, the beat and the illustrated cast', async () => {
+test('the model receives the art direction, the beat and the illustrated subjects', async () => {
   await runScript('best-friends');
 
   const [{ prompt, images }] = modelServer.requests;

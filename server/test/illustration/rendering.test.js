@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { listCatalogImages } from '../../dev/illustration/catalog-images.js';
 import { applyEffects, getLuminance, readImage } from '../../dev/illustration/raster/image.js';
 import { renderScene } from '../../dev/illustration/render-scene.js';
-import { renderBackdrop } from '../../dev/illustration/render-backdrop.js';
+import { drawBackdrop, renderBackdrop } from '../../dev/illustration/render-backdrop.js';
 import { BACKDROPS } from '../../dev/illustration/backdrops/index.js';
 import { getArtStyle } from '../../dev/illustration/styles/art-styles.js';
 import { STYLES } from '../../src/catalog/styles.js';
@@ -14,11 +14,11 @@ import { STYLES } from '../../src/catalog/styles.js';
 const SKIN_COLORS = ['#f3e7db', '#d7bd96', '#a07e56', '#825c43', '#604134'];
 
 async function getTreatedLuminance(background, styleId) {
-  const { photoEffects, printEffects = [] } = getArtStyle(styleId);
+  const { headEffects, printEffects = [] } = getArtStyle(styleId);
   const swatch = await readImage(
     sharp({ create: { width: 96, height: 96, channels: 3, background } }),
   );
-  const { data } = await applyEffects(swatch, [...photoEffects, ...printEffects]);
+  const { data } = await applyEffects(swatch, [...headEffects, ...printEffects]);
   return mean(Array.from({ length: data.length / 4 }, (_, index) => getLuminance(data, index * 4)));
 }
 
@@ -41,7 +41,10 @@ describe.each(STYLES)('the $id treatment', ({ id }) => {
 
 test('every backdrop fills a frame that is not square', async () => {
   for (const name of Object.keys(BACKDROPS)) {
-    const { data } = await renderBackdrop(name, getArtStyle('cartoon'), { width: 60, height: 90 });
+    const { data } = await renderBackdrop(drawBackdrop(name), getArtStyle('cartoon'), {
+      width: 60,
+      height: 90,
+    });
     expect(
       data.every((value, index) => index % 4 !== 3 || value === 255),
       name,

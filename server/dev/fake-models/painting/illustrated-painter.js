@@ -1,16 +1,25 @@
 import { Piscina } from 'piscina';
+import { createImageIndex } from './image-index.js';
 
-/** Paints the subjects of a request on an illustrated backdrop. */
+/** Paints each subject's own head on a drawn body, in the scene of the request. */
 export function createIllustratedPainter() {
-  // One thread that never idles out, because it holds the cache of cut-outs.
+  // One thread that never idles out, because it holds the cache of heads.
   const pool = new Piscina({
     filename: new URL('paint-worker.js', import.meta.url).href,
     name: 'paintPanel',
     minThreads: 1,
     maxThreads: 1,
+    // One panel's JavaScript runs while another waits for sharp.
+    concurrentTasksPerWorker: 2,
   });
+  const headBoxIndex = createImageIndex({ maxEntryCount: 500, maxDistance: 400 });
   return {
-    paintPanel: async (request) => Buffer.from(await pool.run(request)),
+    async paintPanel(request) {
+      const { image, headBoxes } = await pool.run(request);
+      await headBoxIndex.addValue(image, headBoxes);
+      return Buffer.from(image);
+    },
+    findHeadBoxes: async (image) => (await headBoxIndex.findValue(image)) ?? [],
     close: () => pool.destroy(),
   };
 }

@@ -1,60 +1,59 @@
-import { sortBy } from 'es-toolkit';
-import { createOutline } from '../../illustration/raster/figure-effects.js';
-import { applyEffects, encodePng, openImage, readImage } from '../../illustration/raster/image.js';
-import { renderSetting } from '../../illustration/render-backdrop.js';
+import { createHash } from 'node:crypto';
+import { createRandom } from '../../illustration/random.js';
+import { applyEffects, compositeImages, openImage } from '../../illustration/raster/image.js';
+import { drawBackdrop, renderBackdrop } from '../../illustration/render-backdrop.js';
 import { getArtStyle } from '../../illustration/styles/art-styles.js';
-import { WHITE } from '../../illustration/svg/color.js';
 import { renderLayer } from '../../illustration/svg/render-layer.js';
-import { CANVAS_SIZE } from '../../illustration/svg/shapes.js';
-import { getFigureSlots, getFraming } from './figure-layout.js';
-import { getFigure } from './figures.js';
-import { drawBurst, drawEffect, drawProps } from './panel-decoration.js';
-import { interpretPanelRequest } from './panel-request.js';
-import { placeFigure } from './place-figure.js';
+import { CANVAS_SIZE, drawAt, drawFlipped } from '../../illustration/svg/shapes.js';
+import { parseScene } from '../scene-format.js';
+import { composePanel } from './compose-panel.js';
+import { getHead } from './heads/head-cache.js';
+import { drawBurst } from './scenery.js';
+import { getShot } from './staging.js';
 
-const addStickerBorder = createOutline(WHITE, 6);
+// Consecutive seeds would give the generator similar first values.
+const hashSeed = (seed) => createHash('sha1').update(String(seed)).digest().readUInt16BE();
 
-function renderBackdrop({ setting, shotType, styleId, floatingProp = '' }, side, size) {
-  const artStyle = getArtStyle(styleId);
-  if (shotType === 'close-up') {
-    return renderLayer(drawBurst(floatingProp.length), artStyle.backdrop, size);
-  }
-  const viewSize = CANVAS_SIZE / getFraming(shotType).zoom;
-  const slack = CANVAS_SIZE - viewSize;
-  const top = shotType === 'high-angle' ? slack : slack * 0.35;
-  const viewBox = [side > 0 ? 0 : slack, top, viewSize, viewSize];
-  return renderSetting(setting, artStyle, { ...size, viewBox });
-}
-
-function createOverlay({ data, width, height }) {
-  return { input: Buffer.from(data), raw: { width, height, channels: 4 } };
-}
-
-async function renderFigures({ subjects, shotType, styleId }, side, size) {
-  const slots = getFigureSlots(subjects.length, shotType, side);
-  // Pets take the front row: a whole animal cannot be extended downwards like a torso.
-  const orderedSubjects = sortBy(subjects, [({ kind }) => Number(kind === 'pet')]);
-  return Promise.all(
-    orderedSubjects.map(async (subject, index) => {
-      // A mirrored person looks subtly wrong, and so does lettering on their clothes.
-      const slot = { ...slots[index], isMirrored: subject.kind === 'pet' && side < 0 };
-      return placeFigure(await getFigure(subject, styleId), slot, size);
-    }),
+// The seed mirrors and pans the backdrop, so that a redraw looks different.
+function frameBackdrop(parts, { width, height, shotType, random }) {
+  const { zoom, roll = 0 } = getShot(shotType);
+  const scale = zoom * random(1, 1.06);
+  // A rolled backdrop needs spare margin to cover the corners.
+  const margin = Math.abs(roll) * 10;
+  const [slackX, slackY] = [width, height].map((side) =>
+    Math.max(0, (CANVAS_SIZE * scale - side) / 2 - margin),
+  );
+  const verticalPosition = { 'low-angle': 0.8, medium: 0.1 }[shotType] ?? -0.8;
+  const centered = drawAt([-CANVAS_SIZE / 2, -CANVAS_SIZE / 2], parts);
+  return drawAt(
+    [width / 2 + slackX * random(-1, 1), height / 2 + slackY * verticalPosition, scale, roll],
+    random() < 0.5 ? drawFlipped(centered) : centered,
   );
 }
 
 /** Runs in a worker thread, because segmentation and the style effects block for long. */
-export async function paintPanel({ prompt, images, size, seed }) {
-  const panel = await interpretPanelRequest({ prompt, images });
-  const side = seed % 2 === 0 ? 1 : -1;
-  const artStyle = getArtStyle(panel.styleId);
-  const [backdrop, effect, figures, props] = await Promise.all([
-    renderBackdrop(panel, side, size),
-    renderLayer(drawEffect(panel.effect), artStyle.figure, size),
-    renderFigures(panel, side, size),
-    renderLayer(drawProps(panel, side, size), artStyle.figure, size).then(addStickerBorder),
+export async function paintPanel({ styleId, shotType, scene: sceneText, subjects, size, seed }) {
+  const scene = parseScene(sceneText);
+  const artStyle = getArtStyle(styleId);
+  const unitSize = Math.max(size.width, size.height) / CANVAS_SIZE;
+  const [width, height] = [size.width / unitSize, size.height / unitSize];
+  const stage = { width, height, shotType, random: createRandom(hashSeed(seed)) };
+  const frame = { ...size, viewBox: [0, 0, width, height] };
+
+  const subjectsWithHeads = await Promise.all(
+    subjects.map(async (subject) => ({ ...subject, head: await getHead(subject, styleId) })),
+  );
+  const { effectParts, figureParts, headBoxes } = composePanel(scene, subjectsWithHeads, stage);
+  const isBurst = shotType === 'close-up' || scene.backdrop === 'burst';
+  const backdropParts = isBurst ? drawBurst(hashSeed(seed)) : drawBackdrop(scene.backdrop);
+  const [backdrop, figures] = await Promise.all([
+    renderBackdrop([frameBackdrop(backdropParts, stage), effectParts], artStyle, frame),
+    // Blurring each shape's shadow would take several seconds.
+    renderLayer(figureParts, { ...artStyle.figure, softness: 0 }, frame).then((layer) =>
+      applyEffects(layer, artStyle.figureEffects),
+    ),
   ]);
-  const overlays = [createOverlay(effect), ...figures, createOverlay(props)];
-  const image = await readImage(openImage(backdrop).composite(overlays));
-  return encodePng(await applyEffects(image, artStyle.printEffects));
+  const panel = await applyEffects(await compositeImages(backdrop, figures), artStyle.printEffects);
+  const image = await openImage(panel).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
+  return { image, headBoxes };
 }

@@ -1,4 +1,5 @@
 import { INK, WHITE } from '../svg/color.js';
+import { drawProp } from '../svg/props.js';
 import {
   createEllipsePath,
   createStarPath,
@@ -54,6 +55,22 @@ export const HEADWEAR = {
       markings: drawPath(createStarPath([0, -150, 30, 13]), '#ffd23f'),
     }),
     drawSolid('M-180-62Q0-136 180-62Q0-78-180-62Z', '#7f54e6'),
+  ],
+  'pirate-hat': [
+    drawSolid('M-176-72Q-130-110-104-150Q0-250 104-150Q130-110 176-72Q0-56-176-72Z', '#332c4a'),
+    drawLine('M-160-78Q0-66 160-78', '#ffd23f', 7),
+    drawProp('skull-and-crossbones', [0, -134, 84]),
+  ],
+  'chef-hat': [
+    drawSolid(
+      'M-96-110C-160-150-116-226-58-204C-36-250 36-250 58-204C116-226 160-150 96-110Z',
+      WHITE,
+    ),
+    drawSolid('M-104-124H104V-70Q0-86-104-70Z', WHITE),
+  ],
+  crown: [
+    drawSolid('M-70-90L-88-184L-42-142L0-200L42-142L88-184L70-90Q0-76-70-90Z', '#ffd23f'),
+    drawEllipse([0, -116, 13], '#e5322d'),
   ],
   headphones: [
     drawLine('M-112 0C-136-190 136-190 112 0', INK, 16),

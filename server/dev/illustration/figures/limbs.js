@@ -27,6 +27,11 @@ export const ARM_POSES = {
   hold: { elbow: [140, 318], wrist: [84, 344], isInFront: true },
   chest: { elbow: [130, 316], wrist: [46, 280], isInFront: true },
   cheek: { elbow: [156, 290], wrist: [112, 128], hand: 'open', isInFront: true },
+  raise: { elbow: [186, 200], wrist: [262, 84], hand: 'open' },
+  punch: { elbow: [190, 190], wrist: [250, 64] },
+  aim: { elbow: [168, 250], wrist: [262, 232], hand: 'point' },
+  swing: { elbow: [128, 300], wrist: [190, 366] },
+  chin: { elbow: [132, 326], wrist: [56, 222], isInFront: true },
   hug: { elbow: [180, 204], wrist: [250, 240] },
 };
 
@@ -34,6 +39,9 @@ const LEG_POSES = {
   stand: { knee: [48, 560], ankle: [52, 690], footAngle: 0 },
   wide: { knee: [80, 556], ankle: [112, 684], footAngle: 0 },
   bent: { knee: [130, 500], ankle: [96, 606], footAngle: 40 },
+  step: { knee: [104, 548], ankle: [128, 676], footAngle: -14 },
+  stride: { knee: [170, 490], ankle: [176, 630], footAngle: -8 },
+  trail: { knee: [84, 570], ankle: [214, 590], footAngle: 78 },
   kick: { knee: [120, 530], ankle: [230, 570], footAngle: -40 },
 };
 

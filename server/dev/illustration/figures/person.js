@@ -24,21 +24,31 @@ function drawHeldProps(heldProps, arms) {
   });
 }
 
+/** The legs, arms and torso of a person with `arms` and `legs`. */
+export const drawPersonBody = (person) => [
+  !person.isInVehicle && drawPair(person.legs, (name) => drawLeg(name, person)),
+  drawPair(person.arms, (name) => drawArm(ARM_POSES[name], person, 0)),
+  drawTorso(person),
+];
+
+/** The forearms that lie in front of the torso or the head. */
+export const drawForearms = (person) =>
+  drawPair(
+    person.arms,
+    (name) => ARM_POSES[name].isInFront && drawArm(ARM_POSES[name], person, ELBOW_RATIO),
+  );
+
 function drawPerson(person, figureStyle) {
-  const { arms = ['rest', 'rest'], legs = ['stand', 'stand'], held = [], tilt = 0 } = person;
+  const { arms, held = [], tilt = 0 } = person;
   const placeOnNeck = (parts) =>
     drawAt([0, NECK_Y, figureStyle.headScale, tilt], drawAt([0, -NECK_Y], parts));
-  const drawForearm = (name) =>
-    ARM_POSES[name].isInFront && drawArm(ARM_POSES[name], person, ELBOW_RATIO);
   return [
     person.capeColor && drawCape(person.capeColor),
     placeOnNeck(drawBackHair(person, figureStyle)),
-    !person.isInVehicle && drawPair(legs, (name) => drawLeg(name, person)),
-    drawPair(arms, (name) => drawArm(ARM_POSES[name], person, 0)),
-    drawTorso(person),
+    drawPersonBody(person),
     placeOnNeck(drawHead(person, figureStyle)),
     person.carried,
-    drawPair(arms, drawForearm),
+    drawForearms(person),
     drawHeldProps(held, arms),
   ];
 }
@@ -48,7 +58,7 @@ function drawPerson(person, figureStyle) {
  * and the soles are 740 units below it.
  */
 export function placePerson(name, placement, traits) {
-  const person = { ...PEOPLE[name], ...traits };
+  const person = { arms: ['rest', 'rest'], legs: ['stand', 'stand'], ...PEOPLE[name], ...traits };
   return {
     subject: { kind: 'person', description: person.description },
     placement,

@@ -15,7 +15,7 @@ import { drawEyes } from './eyes.js';
 
 const CREAM = '#fff3e0';
 
-function drawBody({ species, furColor, patchColor, collarColor }) {
+export function drawSittingPetBody({ species, furColor, patchColor, collarColor }) {
   const tail =
     species === 'dog'
       ? 'M90 300C170 290 200 220 186 150C240 210 230 330 100 346Z'
@@ -37,6 +37,36 @@ function drawBody({ species, furColor, patchColor, collarColor }) {
     ]),
     drawPath('M-70 92Q0 136 70 92L76 116Q0 164-76 116Z', collarColor),
     drawEllipse([0, 154, 17], '#ffd23f'),
+  ];
+}
+
+// Drawn along the positive y axis from the joint of `placement`.
+const drawLimb = (placement, furColor) =>
+  drawAt(placement, [
+    drawPath('M-27 0L-21 112H21L27 0', furColor),
+    drawEllipse([0, 120, 27, 24], CREAM),
+    drawLine('M-8 130v12M8 130v12', darkenColor(CREAM, 0.45), 3),
+  ]);
+
+export const drawRaisedPaw = ({ furColor }) => drawLimb([62, 204, 1, -108], furColor);
+
+/** A body in mid-leap to the right. */
+export function drawLeapingPetBody({ furColor, patchColor, collarColor }) {
+  const farColor = darkenColor(furColor, 0.12);
+  return [
+    drawSolid(
+      'M-200 130C-280 120-300 60-276 10C-254 4-246 20-250 40C-252 80-224 96-190 96Z',
+      patchColor,
+    ),
+    drawLimb([-170, 190, 1, 48], farColor),
+    drawLimb([20, 170, 1, -80], farColor),
+    drawSolid('M60 90C90 220-20 246-110 226C-250 216-250 76-130 76Z', furColor, {
+      depth: 18,
+      markings: drawEllipse([-30, 236, 110, 40], CREAM),
+    }),
+    drawLimb([-180, 160, 1, 76], furColor),
+    drawLimb([0, 196, 1, -58], furColor),
+    drawPath('M-70 92Q0 136 70 92L72 116Q0 164-76 116Z', collarColor),
   ];
 }
 
@@ -99,7 +129,7 @@ function drawPet(pet, { eyeShape, headScale }) {
   };
   const drawHead = pet.species === 'dog' ? drawDogHead : drawCatHead;
   const head = drawHead(pet, drawEyes(expression, features), expression.mouth);
-  return [drawBody(pet), drawAt([0, 0, headScale, tilt], [head, HEADWEAR[pet.headwear]])];
+  return [drawSittingPetBody(pet), drawAt([0, 0, headScale, tilt], [head, HEADWEAR[pet.headwear]])];
 }
 
 /** Like `placePerson`, for a sitting dog or cat whose paws are 372 units below the head's center. */

@@ -12,20 +12,24 @@ import {
 } from './objects.js';
 import { drawCoffeeMachine } from '../scenery/interior.js';
 
-// Each draws its object centered on the origin, about 100 units across.
+// The drawing function, and the vertical offset and scale that fit it in a square of 100 units.
 const OBJECTS = {
-  'tiered-cake': () => drawTieredCake([0, 46, 0.23]),
-  'treasure-map': () => drawTrailMap([0, 0, 0.36]),
-  'treasure-chest': () => drawTreasureChest([0, -4, 0.25]),
-  'treat-jar': () => drawTreatJar([0, 4, 0.44]),
-  'moving-box': () => drawMovingBox([0, 8, 0.38]),
-  'coffee-machine': () => drawCoffeeMachine([0, 48, 0.36]),
-  'dragon-egg': () => drawSpeckledEgg([0, 2, 0.34]),
-  mug: () => drawMug([0, 14, 0.7]),
-  'smiling-star': () => drawLuckyStar([0, 0, 0.52]),
-  'three-eyed-alien': () => drawAlien([0, 0, 0.32], '#7fe05a'),
-  robot: () => drawRobot([0, -31, 0.108]),
-  dragon: () => drawAt([0, -17, 0.175], drawDragon('cheer', { eyeShape: 'round' })),
+  'tiered-cake': [drawTieredCake, 46, 0.23],
+  'treasure-map': [drawTrailMap, 0, 0.36],
+  'treasure-chest': [drawTreasureChest, -4, 0.25],
+  'treat-jar': [drawTreatJar, 4, 0.44],
+  'moving-box': [drawMovingBox, 8, 0.38],
+  'coffee-machine': [drawCoffeeMachine, 48, 0.3],
+  'dragon-egg': [drawSpeckledEgg, 2, 0.34],
+  mug: [drawMug, 14, 0.7],
+  'smiling-star': [drawLuckyStar, 0, 0.52],
+  'three-eyed-alien': [(placement) => drawAlien(placement, '#7fe05a'), 0, 0.32],
+  robot: [drawRobot, -31, 0.108],
+  dragon: [
+    (placement) => drawAt(placement, drawDragon('cheer', { eyeShape: 'round' })),
+    -17,
+    0.175,
+  ],
 };
 
 export const isObjectName = (name) => Object.hasOwn(OBJECTS, name);
@@ -33,5 +37,6 @@ export const isObjectName = (name) => Object.hasOwn(OBJECTS, name);
 /** Like `drawProp`, but the engine's own object of that `name` takes precedence over the emoji. */
 export function drawNamedObject(name, [x, y, size, rotation = 0]) {
   if (!isObjectName(name)) return drawProp(name, [x, y, size, rotation]);
-  return drawAt([x, y, Math.abs(size) / 100, rotation], OBJECTS[name]());
+  const [drawObject, offsetY, scale] = OBJECTS[name];
+  return drawObject([x, y + (offsetY * size) / 100, (scale * size) / 100, rotation]);
 }

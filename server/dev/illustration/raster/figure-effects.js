@@ -14,31 +14,34 @@ import {
 
 const CEL_TONE_COUNT = 9;
 
-async function blurAlpha(image, radius) {
+// `gain` and `bias` map the blurred alpha linearly.
+async function blurAlpha(image, radius, { gain = 1, bias = 0 } = {}) {
   const sigma = Math.max(0.3, radius * getUnitSize(image));
-  const alpha = await openImage(image).extractChannel(3).png({ compressionLevel: 0 }).toBuffer();
-  return sharp(alpha).blur(sigma).extractChannel(0).raw().toBuffer();
+  const alpha = await openImage(image).extractChannel(3).raw().toBuffer();
+  const raw = { width: image.width, height: image.height, channels: 1 };
+  return sharp(alpha, { raw }).blur(sigma).linear(gain, bias).extractChannel(0).raw().toBuffer();
 }
 
-function createSilhouetteEffect(color, radius, getAlpha) {
-  const channels = parseColor(color);
+function createSilhouetteEffect(color, radius, alphaMapping) {
   return async (image) => {
-    const blurredAlpha = await blurAlpha(image, radius);
-    const silhouette = mapPixels(image, (data, offset) => {
-      [data[offset], data[offset + 1], data[offset + 2]] = channels;
-      data[offset + 3] = getAlpha(blurredAlpha[offset / 4]);
-    });
-    return compositeImages(silhouette, image);
+    const { width, height } = image;
+    const alpha = await blurAlpha(image, radius, alphaMapping);
+    const fill = sharp({ create: { width, height, channels: 3, background: color } });
+    const { data } = await fill
+      .joinChannel(alpha, { raw: { width, height, channels: 1 } })
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return compositeImages({ data, width, height }, image);
   };
 }
 
 /** Returns an effect that draws a contour of about `width` canvas units around the silhouette. */
 export const createOutline = (color, width) =>
-  createSilhouetteEffect(color, width * 0.75, (alpha) => (alpha - 12) * 22);
+  createSilhouetteEffect(color, width * 0.75, { gain: 22, bias: -12 * 22 });
 
 /** Returns an effect that puts a soft shadow or glow behind the silhouette. */
 export const createHalo = (color, radius, opacity) =>
-  createSilhouetteEffect(color, radius, (alpha) => alpha * opacity);
+  createSilhouetteEffect(color, radius, { gain: opacity });
 
 /** Returns an effect that lights the edges that face sideways by `offset` (negative is left). */
 export function createRimLight(color, offset) {
@@ -58,12 +61,12 @@ export function createRimLight(color, offset) {
 
 /** Removes fine texture from a photo and keeps its edges. */
 export const smoothPhoto = (image) =>
-  readImage(openImage(image).median(1 + 2 * Math.ceil(getUnitSize(image) * 2)));
+  readImage(openImage(image).median(1 + 2 * Math.ceil(getUnitSize(image) * 4)));
 
 /** Flattens shading into a few tones and keeps each hue and the average lightness. */
 export async function applyCelShading(image) {
   // Stepping a blurred copy gives the tones smooth borders instead of speckles.
-  const blurredImage = await blurImage(image, 4);
+  const blurredImage = await blurImage(image, 7);
   return mapPixels(image, (data, offset) => {
     const luminance = getLuminance(blurredImage.data, offset);
     // Equal steps of the square root give dark skin as many tones as light skin.
@@ -77,7 +80,7 @@ export async function applyCelShading(image) {
 /** Returns an effect that inks the pixels that are darker than their surroundings. */
 export function createInkLines(opacity) {
   return async (image) => {
-    const [fine, coarse] = await Promise.all([blurImage(image, 1), blurImage(image, 3.5)]);
+    const [fine, coarse] = await Promise.all([blurImage(image, 2), blurImage(image, 6)]);
     return mapPixels(image, (data, offset) => {
       const ratio =
         (getLuminance(fine.data, offset) + 0.12) / (getLuminance(coarse.data, offset) + 0.12);

@@ -2,7 +2,8 @@ import { parseColor } from '../svg/color.js';
 import { clampUnit, getLuminance, getUnitSize, mapPixels, openImage, readImage } from './image.js';
 
 const BAYER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
-const PIXEL_ART_COLUMN_COUNT = 144;
+const LUMINANCE_WEIGHTS = [0.299, 0.587, 0.114];
+const PIXEL_ART_COLUMN_COUNT = 180;
 
 // Returns the threshold (0 to 1) of a 45 degree dot screen at a pixel.
 function createDotScreen(image, spacing) {
@@ -13,7 +14,18 @@ function createDotScreen(image, spacing) {
   return (x, y) => 0.5 + (wave[x % period] * wave[y % period]) / 2;
 }
 
-/** Solid black, white paper and dot tones. Dark skin stays a tone, so its features still read. */
+/** Black, white and smooth grays. Dark skin stays a gray, so that its features still read. */
+export function applyInkWash(image) {
+  return mapPixels(image, (data, offset) => {
+    data.fill(
+      255 * clampUnit((getLuminance(data, offset) - 0.08) * 1.25) ** 0.85,
+      offset,
+      offset + 3,
+    );
+  });
+}
+
+/** Solid black, white paper and dot tones. */
 export function applyScreentone(image) {
   const getThreshold = createDotScreen(image, 11);
   return mapPixels(image, (data, offset, { x, y }) => {
@@ -59,12 +71,11 @@ export async function applyPixelGrid(image) {
 /** Returns an effect that maps black to `shadowColor` and white to `highlightColor`. */
 export function createColorGrade(shadowColor, highlightColor, saturation = 1) {
   const [shadow, highlight] = [shadowColor, highlightColor].map(parseColor);
-  return (image) =>
-    mapPixels(image, (data, offset) => {
-      const luminance = getLuminance(data, offset);
-      for (let channel = 0; channel < 3; channel += 1) {
-        const level = luminance + (data[offset + channel] / 255 - luminance) * saturation;
-        data[offset + channel] = shadow[channel] + level * (highlight[channel] - shadow[channel]);
-      }
-    });
+  const matrix = shadow.map((_, row) =>
+    LUMINANCE_WEIGHTS.map(
+      (weight, column) => weight * (1 - saturation) + (row === column ? saturation : 0),
+    ),
+  );
+  const gains = shadow.map((value, channel) => (highlight[channel] - value) / 255);
+  return (image) => readImage(openImage(image).recomb(matrix).linear(gains, shadow));
 }

@@ -1,6 +1,6 @@
 // How each catalog style draws. `backdrop` and `figure` set the vector line, palette and shading.
-// `backdropEffects`, `figureEffects` (drawn figures) and `photoEffects` (cut-out photos) are raster
-// passes on one layer, and `printEffects` run last on all of them.
+// `backdropEffects`, `figureEffects` and `headEffects` (a head cut from a photo) are raster passes
+// on one layer, and `printEffects` run last on all of them.
 import {
   applyCelShading,
   createHalo,
@@ -13,6 +13,7 @@ import { blurImage } from '../raster/image.js';
 import { applyWatercolor, createBrushEffect } from '../raster/paint-effects.js';
 import {
   applyHalftone,
+  applyInkWash,
   applyPixelGrid,
   applyScreentone,
   createColorGrade,
@@ -58,9 +59,9 @@ const createPaletteMap = (palette, ratio) => (color) =>
   mixColors(color, findNearestColor(color, palette), ratio);
 const createSaturation = (saturation) => createColorGrade('#000000', WHITE, saturation);
 
-const INKED_PHOTO = [smoothPhoto, createInkLines(0.75), applyCelShading];
+// Slightly desaturated, because flat tones make warm-lit dark skin look orange.
+const INKED_HEAD = [smoothPhoto, createInkLines(0.7), applyCelShading, createSaturation(0.92)];
 const STICKER_BORDER = [createOutline(INK, 5), createOutline(WHITE, 13), createHalo(INK, 12, 1.2)];
-const NEON_LIGHTS = [createRimLight('#ff4fb0', -12), createRimLight('#3df0ff', 12)];
 const FIGURE_BRUSH = createBrushEffect({ strokeLength: 14, tolerance: 0.05, variation: 5 });
 
 const ART_STYLES = {
@@ -68,20 +69,13 @@ const ART_STYLES = {
     backdrop: { lineWidth: 3.2, lineColor: '#2c2147' },
     figure: { lineWidth: 5, eyeShape: 'round' },
     figureEffects: [createOutline(INK, 3)],
-    photoEffects: [...INKED_PHOTO, createSaturation(1.1), createOutline(INK, 7)],
+    headEffects: [...INKED_HEAD, createOutline(INK, 11)],
   },
   anime: {
     backdrop: { shading: 0.14, drawOverlay: drawAnimeOverlay },
     figure: { lineWidth: 2.6, lineColor: '#4a2440', rimColor: '#fff0f5', eyeShape: 'anime' },
     figureEffects: [createHalo('#fff0f8', 14, 1.1)],
-    photoEffects: [
-      smoothPhoto,
-      createInkLines(0.5),
-      applyCelShading,
-      createRimLight('#fff0f8', 10),
-      createOutline('#4a2440', 3),
-      createHalo('#fff0f8', 14, 1.2),
-    ],
+    headEffects: [smoothPhoto, createInkLines(0.5), applyCelShading, createOutline('#4a2440', 7)],
     printEffects: [createColorGrade('#080410', '#fffcff', 1.1)],
   },
   realistic: {
@@ -89,7 +83,7 @@ const ART_STYLES = {
     backdropEffects: [(image) => blurImage(image, 7), createSaturation(1.05)],
     figure: { shading: 0.32, softness: 9, eyeShape: 'lifelike', headScale: 0.84 },
     figureEffects: [createRimLight('#ffe6b8', -6), createSaturation(0.94)],
-    photoEffects: [createRimLight('#ffe6b8', -5)],
+    headEffects: [],
     printEffects: [createColorGrade('#020404', '#fffaee')],
   },
   'semi-realistic': {
@@ -104,7 +98,7 @@ const ART_STYLES = {
       headScale: 0.9,
     },
     figureEffects: [FIGURE_BRUSH, createRimLight('#ffd58a', -7)],
-    photoEffects: [smoothPhoto, createInkLines(0.3), FIGURE_BRUSH, createOutline('#5a3320', 2)],
+    headEffects: [smoothPhoto, createInkLines(0.3), createOutline('#5a3320', 4)],
     printEffects: [createColorGrade('#1c0e08', '#fff0d0')],
   },
   '3d-animation': {
@@ -112,20 +106,14 @@ const ART_STYLES = {
     backdropEffects: [(image) => blurImage(image, 3.5)],
     figure: { shading: 0.3, softness: 7, eyeShape: 'glossy', headScale: 1.08 },
     figureEffects: [createRimLight('#c9ecff', 5), createHalo('#1d0f3a', 18, 0.75)],
-    photoEffects: [
-      smoothPhoto,
-
-      createRimLight('#c9ecff', 12),
-      createRimLight('#ffe0b0', -8),
-      createHalo('#1d0f3a', 18, 0.75),
-    ],
+    headEffects: [smoothPhoto, createRimLight('#ffe0b0', -10)],
     printEffects: [createSaturation(1.12)],
   },
   streets: {
     backdrop: { lineWidth: 6, drawOverlay: drawStreetsOverlay },
     figure: { lineWidth: 7, rimColor: '#12e3ff', eyeShape: 'round' },
     figureEffects: STICKER_BORDER,
-    photoEffects: [smoothPhoto, createInkLines(0.9), applyCelShading, ...STICKER_BORDER],
+    headEffects: [smoothPhoto, createInkLines(0.85), applyCelShading, createOutline(INK, 15)],
     printEffects: [createSaturation(1.12)],
   },
   'manga-ink': {
@@ -134,58 +122,48 @@ const ART_STYLES = {
       mapColor: (color) => darkenColor(color, 0.12),
       drawOverlay: drawMangaOverlay,
     },
+    backdropEffects: [applyScreentone],
     figure: { lineWidth: 4, eyeShape: 'anime' },
     figureEffects: [createOutline(INK, 2), createOutline(WHITE, 8)],
-    photoEffects: [
-      smoothPhoto,
-
-      createInkLines(0.9),
-      createOutline(INK, 4),
-      createOutline(WHITE, 8),
-    ],
-    printEffects: [applyScreentone],
+    headEffects: [smoothPhoto, createInkLines(0.9), applyCelShading, createOutline(INK, 10)],
+    printEffects: [applyInkWash],
   },
   'neon-noir': {
     backdrop: { lineWidth: 3, lineColor: '#0a0620', drawOverlay: drawNoirOverlay },
     figure: { lineWidth: 4.5, lineColor: '#0a0620', rimColor: '#3df0ff', eyeShape: 'natural' },
-    figureEffects: [NEON_LIGHTS[0], createOutline('#0a0620', 3)],
-    photoEffects: [...INKED_PHOTO, ...NEON_LIGHTS, createOutline('#0a0620', 5)],
+    figureEffects: [createRimLight('#ff4fb0', -12), createOutline('#0a0620', 3)],
+    headEffects: [...INKED_HEAD, createRimLight('#3df0ff', 14), createOutline('#0a0620', 11)],
     printEffects: [createColorGrade('#030210', '#fcf6ff', 1.1)],
   },
   'golden-age': {
     backdrop: { lineWidth: 4, mapColor: createPaletteMap(PULP_INKS, 0.6) },
     figure: { lineWidth: 5.5, eyeShape: 'natural', headScale: 0.92 },
     figureEffects: [createOutline(INK, 3)],
-    photoEffects: [...INKED_PHOTO, createOutline(INK, 6)],
+    headEffects: [...INKED_HEAD, createOutline(INK, 13)],
     printEffects: [applyHalftone, createColorGrade('#1c1218', '#fff0c8')],
   },
   storybook: {
     backdrop: { lineWidth: 1.6, lineColor: '#6f5a86', shading: 0.12 },
     figure: { lineWidth: 2.2, lineColor: '#6b4a52', eyeShape: 'dot', headScale: 1.1 },
-    photoEffects: [
-      smoothPhoto,
-      createInkLines(0.35),
-      createOutline('#6b4a52', 2),
-      createOutline('#fff8ea', 6),
-    ],
+    headEffects: [smoothPhoto, createInkLines(0.35), createOutline('#6b4a52', 6)],
     printEffects: [applyWatercolor, createColorGrade('#180c10', '#fffaec', 1.14)],
   },
   'travel-poster': {
     backdrop: { mapColor: createPaletteMap(POSTER_INKS, 0.72) },
     figure: { mapColor: createPaletteMap(POSTER_INKS, 0.25), eyeShape: 'dot' },
     figureEffects: [createOutline('#fdeccb', 5)],
-    photoEffects: [
+    headEffects: [
       smoothPhoto,
       applyCelShading,
-      createColorGrade('#0c2a36', '#fff0d4', 1.15),
-      createOutline('#fdeccb', 7),
+      createColorGrade('#0c2a36', '#fff0d4'),
+      createOutline('#12404f', 6),
     ],
   },
   'pixel-quest': {
     backdrop: { shading: 0.25 },
     figure: { lineWidth: 6, eyeShape: 'anime', headScale: 1.1 },
     figureEffects: [createOutline(INK, 4)],
-    photoEffects: [createSaturation(1.2), createOutline(INK, 8)],
+    headEffects: [createInkLines(0.6), createOutline(INK, 15)],
     printEffects: [applyPixelGrid],
   },
   'sunday-strip': {
@@ -194,7 +172,7 @@ const ART_STYLES = {
       mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.35)),
     },
     figure: { lineWidth: 4.2, eyeShape: 'dot', headScale: 1.08 },
-    photoEffects: [smoothPhoto, createInkLines(0.85), applyCelShading, createOutline(INK, 4)],
+    headEffects: [smoothPhoto, createInkLines(0.85), applyCelShading, createOutline(INK, 10)],
     printEffects: [createColorGrade('#141018', '#fcf4e0', 0.92)],
   },
 };

@@ -2,9 +2,6 @@ import { minBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 const SIGNATURE_SIZE = 16;
-const MAX_ENTRY_COUNT = 500;
-// The mean squared difference of a channel. Resizing and JPEG encoding stay far below it.
-const MAX_DISTANCE = 60;
 
 function computeSignature(image) {
   return sharp(image)
@@ -19,20 +16,22 @@ function computeDistance(first, second) {
   return first.reduce((sum, value, index) => sum + (value - second[index]) ** 2, 0) / first.length;
 }
 
-/** Stores the head boxes of recent images, and finds them again from a re-encoded copy. */
-export function createHeadBoxIndex() {
+/**
+ * Maps the `maxEntryCount` latest images to values, and finds a value from a resized or re-encoded
+ * copy: one whose thumbnail has a mean squared difference below `maxDistance`.
+ */
+export function createImageIndex({ maxEntryCount, maxDistance }) {
   const entries = [];
   return {
-    async addImage(image, headBoxes) {
-      entries.unshift({ signature: await computeSignature(image), headBoxes });
-      entries.splice(MAX_ENTRY_COUNT);
+    async addValue(image, value) {
+      entries.unshift({ signature: await computeSignature(image), value });
+      entries.splice(maxEntryCount);
     },
-    /** Resolves to [] for an unknown image. */
-    async findHeadBoxes(image) {
+    async findValue(image) {
       const signature = await computeSignature(image);
       const getDistance = (entry) => computeDistance(entry.signature, signature);
       const entry = minBy(entries, getDistance);
-      return entry && getDistance(entry) < MAX_DISTANCE ? entry.headBoxes : [];
+      return entry && getDistance(entry) < maxDistance ? entry.value : undefined;
     },
   };
 }
