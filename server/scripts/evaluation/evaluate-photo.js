@@ -1,11 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { ApiError } from '../../src/http/api-error.js';
-import {
-  ModelRefusalError,
-  ModelResponseError,
-  ModelUnavailableError,
-} from '../../src/models/clients/model-errors.js';
+import { ModelError, ModelRefusalError } from '../../src/models/clients/model-errors.js';
 import { getPanelAspectRatio } from '../../src/pages/page-layout.js';
 import { applyCorrections } from '../../src/photos/corrections.js';
 import { detectPhotoSubjects } from '../../src/photos/detect-photo-subjects.js';
@@ -15,28 +11,27 @@ import { drawPanel } from '../../src/models/draw-panel.js';
 import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
 import { reviewPanel } from '../../src/models/prompts/review-panel.js';
 import { writeScript } from '../../src/models/prompts/write-script.js';
-import { MAX_PANEL_ATTEMPTS } from '../../src/comics/jobs/panel-step.js';
-
-const EXPECTED_ERRORS = [ApiError, ModelRefusalError, ModelResponseError, ModelUnavailableError];
+import { MAX_PANEL_ATTEMPTS } from '../../src/comics/comic-status.js';
 
 function getExpectedErrorMessage(error) {
-  if (EXPECTED_ERRORS.some((errorClass) => error instanceof errorClass)) return error.message;
+  if (error instanceof ApiError || error instanceof ModelError) return error.message;
   throw error;
 }
 
 async function prepareReferences(services, imageBuffer) {
-  const detectedSubjects = await detectPhotoSubjects(services, imageBuffer);
-  assertAnySubject(detectedSubjects);
-  const { reference: photo, crops } = await prepareImages(
-    imageBuffer,
-    applyCorrections(detectedSubjects, detectedSubjects),
-  );
-  const subjects = detectedSubjects.map(({ kind }, index) => ({ kind, crop: crops[index] }));
-  const { isSafe, descriptions } = await inspectPhoto(services.storyModel, { photo, subjects });
-  if (!isSafe) throw new ModelRefusalError('The story model judged the photo unsafe');
+  const selection = applyCorrections(await detectPhotoSubjects(services, imageBuffer));
+  assertAnySubject(selection.subjects);
+  const { reference: photo, crops } = await prepareImages(imageBuffer, selection);
+  const subjects = selection.subjects.map(({ kind }, index) => ({
+    kind,
+    photo,
+    crop: crops[index],
+  }));
+  const inspection = await inspectPhoto(services.storyModel, { photo, subjects });
+  if (!inspection.isSafe) throw new ModelRefusalError('The story model judged the photo unsafe');
   return {
     photo,
-    subjects: subjects.map((subject, index) => ({ ...subject, description: descriptions[index] })),
+    subjects: subjects.map((subject, index) => ({ ...subject, ...inspection.subjects[index] })),
   };
 }
 
@@ -76,7 +71,11 @@ export async function evaluatePhoto(services, photoPath, options) {
     const scriptOptions = { template, subjects, panelCount, captionLang: 'en' };
     const script = await writeScript(services.storyModel, scriptOptions);
     const imagePath = await saveImage(photo);
-    const request = { style, photo, subjects, aspectRatio: getPanelAspectRatio(panelCount) };
+    const request = {
+      style,
+      subjects: subjects.map((subject, index) => ({ ...subject, outfit: script.outfits[index] })),
+      aspectRatio: getPanelAspectRatio(panelCount),
+    };
     const panels = [];
     for (const panel of script.panels) {
       panels.push(await evaluatePanel(services, { ...request, panel }, saveImage));
@@ -84,7 +83,7 @@ export async function evaluatePhoto(services, photoPath, options) {
     return {
       fileName,
       imagePath,
-      descriptions: subjects.map(({ description }) => description),
+      descriptions: subjects.map(({ noun, description }) => `${noun}: ${description}`),
       panels,
     };
   } catch (error) {

@@ -6,20 +6,15 @@ import { ModelResponseError } from '../../src/models/clients/model-errors.js';
 import { drawPanel } from '../../src/models/draw-panel.js';
 import { getRequestSize } from '../../src/models/references/panel-image.js';
 import { createImageResponse, startScriptedModelServer } from '../support/scripted-model-server.js';
-import { createImage, PHOTO, SUBJECTS } from './prompt-fixtures.js';
+import { createImage, PANEL_IMAGE, PHOTO, SUBJECTS } from './prompt-fixtures.js';
 
 const STYLE = findStyle('cartoon');
-const SQUARE_OUTPUT = await createImage('#888888', { width: 200, height: 200 })
-  .withExif({ IFD0: { ImageDescription: 'the prompt' } })
-  .png()
-  .toBuffer();
 
-async function runDraw({ panel, subjects = SUBJECTS, output = SQUARE_OUTPUT, environment } = {}) {
+async function runDraw({ panel, subjects = SUBJECTS, output = PANEL_IMAGE, environment } = {}) {
   const server = await startScriptedModelServer([createImageResponse(output)], environment);
   const image = await drawPanel(server.imageModel, {
-    panel: { scene: 'A park.', shotType: 'wide', subjectIndexes: [0], caption: 'Hi', ...panel },
+    panel: { scene: 'A park.', shotType: 'wide', subjectIndexes: [0], captionText: 'Hi', ...panel },
     style: STYLE,
-    photo: PHOTO,
     subjects,
     aspectRatio: 0.8,
   });
@@ -44,51 +39,71 @@ async function readTileColours(sheet, columnCount, rowCount) {
 }
 
 describe('references', () => {
-  test('a panel with the second and third subjects sends the photo and those crops', async () => {
+  test('a panel with the second and third subjects sends those crops, then the photo', async () => {
     const panel = { scene: 'Subject 3 lifts Subject 2.', subjectIndexes: [1, 2] };
 
     const { references, prompt } = await runDraw({ panel, subjects: SUBJECTS.slice(0, 3) });
 
-    expect(references).toEqual([PHOTO, SUBJECTS[1].crop, SUBJECTS[2].crop]);
-    expect(prompt).toContain('the person from image 3 lifts the person from image 2.');
-    expect(prompt).toContain(`the person from image 2: ${SUBJECTS[1].description}`);
+    expect(references).toEqual([SUBJECTS[1].crop, SUBJECTS[2].crop, PHOTO]);
+    expect(prompt).toContain('the woman from image 2 lifts the woman from image 1.');
+    expect(prompt).toContain(`the woman from image 1: ${SUBJECTS[1].description}`);
   });
 
   test('different panels of one dog send the same crop and description', async () => {
-    const dog = { ...SUBJECTS[0], kind: 'pet', description: 'beagle, red collar' };
+    const dog = { ...SUBJECTS[0], kind: 'pet', noun: 'beagle', description: 'small, tricolour' };
 
     for (const scene of ['Subject 1 digs.', 'Subject 1 sleeps.']) {
       const { references, prompt } = await runDraw({ panel: { scene }, subjects: [dog] });
 
-      expect(references).toEqual([PHOTO, dog.crop]);
-      expect(prompt).toContain('the pet from image 2: beagle, red collar');
+      expect(references).toEqual([dog.crop, PHOTO]);
+      expect(prompt).toContain('the beagle from image 1: small, tricolour');
     }
   });
 
-  test('above the reference limit, the crops share one sheet', async () => {
+  test('one crop above the limit makes only two crops share a sheet', async () => {
+    const { references } = await runDraw({ panel: { subjectIndexes: [0, 1, 2] } });
+
+    expect(references).toEqual([SUBJECTS[0].crop, expect.any(Buffer), PHOTO]);
+  });
+
+  test('six crops are divided evenly among the free references', async () => {
     const { references, prompt } = await runDraw({ panel: { subjectIndexes: [0, 1, 2, 3, 4, 5] } });
 
-    expect(references).toEqual([PHOTO, expect.any(Buffer)]);
-    expect(await readTileColours(references[1], 3, 2)).toEqual(
-      SUBJECTS.map(({ colour }) => colour),
+    const colours = await Promise.all(
+      references.slice(0, 2).map((sheet) => readTileColours(sheet, 3, 1)),
     );
-    expect(prompt).toContain(`the bottom middle of image 2: ${SUBJECTS[4].description}`);
+    expect(colours.flat()).toEqual(SUBJECTS.map(({ colour }) => colour));
+    expect(prompt).toContain(`the middle of image 2: ${SUBJECTS[4].description}`);
+  });
+
+  test('subjects from two photos send both', async () => {
+    const otherPhoto = await createImage('#ffffff').jpeg().toBuffer();
+    const subjects = [SUBJECTS[0], { ...SUBJECTS[1], photo: otherPhoto }];
+    const environment = { IMAGE_MODEL_REFERENCE_LIMIT: '4' };
+
+    const { references } = await runDraw({
+      panel: { subjectIndexes: [0, 1] },
+      subjects,
+      environment,
+    });
+
+    expect(references).toEqual([SUBJECTS[0].crop, SUBJECTS[1].crop, PHOTO, otherPhoto]);
   });
 
   test('at a limit of 2, one crop is sent as it is', async () => {
     const { references } = await runDraw({ environment: { IMAGE_MODEL_REFERENCE_LIMIT: '2' } });
 
-    expect(references).toEqual([PHOTO, SUBJECTS[0].crop]);
+    expect(references).toEqual([SUBJECTS[0].crop, PHOTO]);
   });
 
-  test('at a limit of 1, the photo and the crop share one sheet', async () => {
+  test('at a limit of 1, the crop and the photo share one sheet', async () => {
     const environment = { IMAGE_MODEL_REFERENCE_LIMIT: '1' };
 
     const { references, prompt } = await runDraw({ environment });
 
     expect(references).toHaveLength(1);
-    expect(await readTileColours(references[0], 2, 1)).toEqual(['#000000', SUBJECTS[0].colour]);
-    expect(prompt).toMatch(/person from the right of image 1.*photo in the left of image 1/s);
+    expect(await readTileColours(references[0], 2, 1)).toEqual([SUBJECTS[0].colour, '#000000']);
+    expect(prompt).toMatch(/woman from the left of image 1.*photo in the right of image 1/s);
   });
 
   test('IMAGE_MODEL_REFERENCE_LABEL names the references', async () => {
@@ -96,23 +111,45 @@ describe('references', () => {
 
     const { prompt } = await runDraw({ environment });
 
-    expect(prompt).toContain('the person from <image2>');
+    expect(prompt).toContain('the woman from <image1>');
   });
 });
 
 describe('prompt', () => {
-  test('it has the art direction and the description of every subject', async () => {
+  test('it has the art direction and asks for headroom', async () => {
     const { prompt } = await runDraw();
 
-    for (const text of [STYLE.artDirection, ...SUBJECTS.map(({ description }) => description)]) {
-      expect(prompt).toContain(text);
-    }
+    expect(prompt).toContain(STYLE.artDirection);
+    expect(prompt).toContain('headroom');
+  });
+
+  test('it describes the subjects of the panel and no others', async () => {
+    const { prompt } = await runDraw();
+
+    expect(SUBJECTS.filter(({ description }) => prompt.includes(description))).toEqual([
+      SUBJECTS[0],
+    ]);
+  });
+
+  test('it gives positions from left to right, each with one outfit', async () => {
+    const subjects = [SUBJECTS[0], { ...SUBJECTS[1], outfit: 'a yellow raincoat' }];
+
+    const { prompt } = await runDraw({ panel: { subjectIndexes: [1, 0] }, subjects });
+
+    expect(prompt).toMatch(/On the left.*hairstyle 2\. Outfit: a yellow raincoat$/m);
+    expect(prompt).toMatch(/On the right.*hairstyle 1\. Outfit: the same as in the photo$/m);
+  });
+
+  test('a subject without a noun is called by its kind', async () => {
+    const { prompt } = await runDraw({ subjects: [{ ...SUBJECTS[0], noun: null }] });
+
+    expect(prompt).toContain('the person from image 1');
   });
 
   test('it has neither the caption nor a name', async () => {
     const subjects = [{ ...SUBJECTS[0], name: 'Mia' }];
 
-    const { prompt } = await runDraw({ panel: { caption: '猫が逃げた！' }, subjects });
+    const { prompt } = await runDraw({ panel: { captionText: '猫が逃げた！' }, subjects });
 
     expect(prompt).not.toMatch(/猫|Mia/);
   });
@@ -133,8 +170,8 @@ describe('image', () => {
 
     expect(await sharp(image).metadata()).toMatchObject({
       format: 'jpeg',
-      width: 160,
-      height: 200,
+      width: 256,
+      height: 320,
     });
   });
 

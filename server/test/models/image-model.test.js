@@ -78,3 +78,20 @@ test.each([{}, { data: [] }, { data: [{ b64_json: '' }] }, { data: [{ url: '/out
     await expect(imageModel.generateImage(REQUEST)).rejects.toThrow(ModelResponseError);
   },
 );
+
+test.each([
+  ['vllm-omni/flux2-klein', { num_inference_steps: '4', guidance_scale: '1' }],
+  [
+    'sglang/qwen-image-edit',
+    { num_inference_steps: '40', true_cfg_scale: '4', negative_prompt: expect.any(String) },
+  ],
+  ['localai/flux2-klein', { steps: '4', response_format: 'b64_json' }],
+  [
+    'stable-diffusion.cpp/qwen-image-edit',
+    { prompt: expect.stringContaining('"sample_steps":40,"guidance":{"txt_cfg":2.5}') },
+  ],
+])('the preset %s sends its steps and guidance', async (preset, expectedFields) => {
+  const { body } = await captureRequest({ IMAGE_MODEL_PRESET: preset });
+
+  expect(Object.fromEntries(body)).toMatchObject(expectedFields);
+});

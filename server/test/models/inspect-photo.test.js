@@ -4,23 +4,27 @@ import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
 import { createChatResponse, startScriptedModelServer } from '../support/scripted-model-server.js';
 import { getImages, PHOTO, SAFE_VERDICT, SUBJECTS } from './prompt-fixtures.js';
 
-async function runInspection(descriptions) {
-  const response = createChatResponse({ ...SAFE_VERDICT, descriptions });
+async function runInspection(descriptions, verdict = SAFE_VERDICT) {
+  const subjects = descriptions.map((description) => ({ noun: 'A woman', description }));
+  const response = createChatResponse({ ...verdict, subjects });
   const { storyModel, requests } = await startScriptedModelServer([response]);
   const result = await inspectPhoto(storyModel, { photo: PHOTO, subjects: SUBJECTS.slice(0, 2) });
   return { ...result, requests };
 }
 
-test('the photo is followed by the crops in subject order', async () => {
+test('the crops in subject order are followed by the photo', async () => {
   const { requests } = await runInspection(['adult', 'child']);
 
-  expect(getImages(requests[0])).toEqual([PHOTO, SUBJECTS[0].crop, SUBJECTS[1].crop]);
+  expect(getImages(requests[0])).toEqual([SUBJECTS[0].crop, SUBJECTS[1].crop, PHOTO]);
 });
 
 test('a long description is cut between words', async () => {
-  const { descriptions } = await runInspection(['green cardigan, '.repeat(20), ' child\n']);
+  const { subjects } = await runInspection(['green cardigan, '.repeat(20), ' child\n']);
 
-  expect(descriptions).toEqual([`${'green cardigan, '.repeat(8)}green`, 'child']);
+  expect(subjects.map(({ description }) => description)).toEqual([
+    `${'green cardigan, '.repeat(8)}green`,
+    'child',
+  ]);
 });
 
 test('fewer descriptions than subjects is a ModelResponseError', async () => {
@@ -28,7 +32,23 @@ test('fewer descriptions than subjects is a ModelResponseError', async () => {
 });
 
 test('a lone surrogate, which jsonb rejects, is replaced in a description', async () => {
-  const { descriptions } = await runInspection(['adult \ud83d', 'child']);
+  const { subjects } = await runInspection(['adult \ud83d', 'child']);
 
-  expect(descriptions[0]).toBe('adult \ufffd');
+  expect(subjects[0].description).toBe('adult \ufffd');
+});
+
+test('a blank description is a ModelResponseError', async () => {
+  await expect(runInspection(['adult', ' '])).rejects.toThrow(ModelResponseError);
+});
+
+test('an unsafe photo needs no descriptions', async () => {
+  const result = await runInspection([], { category: 'violence', verdict: 'unsafe' });
+
+  expect(result).toMatchObject({ isSafe: false, subjects: [] });
+});
+
+test('a noun loses its article', async () => {
+  const { subjects } = await runInspection(['adult', 'child']);
+
+  expect(subjects[0].noun).toBe('woman');
 });

@@ -4,12 +4,18 @@ import {
   ModelResponseError,
   ModelUnavailableError,
 } from '../../src/models/clients/model-errors.js';
-import { NO_RESPONSE, startScriptedModelServer } from '../support/scripted-model-server.js';
+import {
+  createImageResponse,
+  NO_RESPONSE,
+  startScriptedModelServer,
+} from '../support/scripted-model-server.js';
 
 const PROMPT = 'A private story';
 
+const REQUEST = { prompt: PROMPT, references: [], size: { width: 64, height: 64 } };
+
 function captureError({ imageModel }, signal) {
-  const request = { prompt: PROMPT, references: [], size: { width: 64, height: 64 }, signal };
+  const request = { ...REQUEST, signal };
   return imageModel.generateImage(request).catch((error) => error);
 }
 
@@ -42,7 +48,7 @@ test.each(ERROR_RESPONSES)(
     const error = await captureError(await startScriptedModelServer([{ status, body }]));
 
     expect(error).toBeInstanceOf(errorClass);
-    expect(error.stack).not.toContain(PROMPT);
+    expect(error.stack + JSON.stringify(error)).not.toContain(PROMPT);
   },
 );
 
@@ -51,7 +57,9 @@ test('an error names the status and the rejected field', async () => {
 
   const error = await captureError(await startScriptedModelServer([{ status: 400, body }]));
 
-  expect(error.message).toBe('POST /images/edits returned status 400, unknown_parameter, seed');
+  expect(error.message).toMatch(
+    /^POST \/images\/edits returned status 400, unknown_parameter, seed\./,
+  );
 });
 
 test('status 503 is reported to the caller and not retried', async () => {
@@ -96,4 +104,49 @@ test("the caller's abort is a ModelUnavailableError that is not a timeout", asyn
   const error = await captureError(server, AbortSignal.timeout(20));
 
   expect(error).toMatchObject({ name: 'ModelUnavailableError', isTimeout: false });
+});
+
+test.each([
+  [404, 'IMAGE_MODEL_URL, which ends in /v1'],
+  [401, 'IMAGE_MODEL_KEY'],
+  [400, 'IMAGE_MODEL_PRESET'],
+  [502, 'IMAGE_MODEL_URL'],
+])('the error for status %i names %s', async (status, setting) => {
+  const error = await captureError(await startScriptedModelServer([{ status, body: '' }]));
+
+  expect(error.message).toContain(setting);
+});
+
+test('the error for a closed port names the URL setting', async () => {
+  const server = await startScriptedModelServer([]);
+  server.close();
+
+  expect((await captureError(server)).message).toContain('ECONNREFUSED. Check IMAGE_MODEL_URL');
+});
+
+test.each([
+  [429, '0'],
+  [503, 'Thu, 01 Jan 2026 00:00:00 GMT'],
+])('status %i with Retry-After %s is waited out', async (status, retryAfter) => {
+  const busyResponse = { status, headers: { 'retry-after': retryAfter }, body: '' };
+  const responses = [busyResponse, busyResponse, createImageResponse(Buffer.from('image'))];
+  const { imageModel, requests } = await startScriptedModelServer(responses);
+  const onBusy = vi.fn();
+
+  const image = await imageModel.generateImage({ ...REQUEST, onBusy });
+
+  expect([String(image), requests[2].body.get('prompt')]).toEqual(['image', PROMPT]);
+  expect(onBusy).toHaveBeenCalledTimes(2);
+});
+
+test('an abort ends the wait for a busy server, before any further request', async () => {
+  const busyResponse = { status: 429, headers: { 'retry-after': '60' }, body: '' };
+  const { imageModel, requests } = await startScriptedModelServer([busyResponse]);
+  const controller = new AbortController();
+  const onBusy = () => void setTimeout(() => controller.abort(), 150);
+
+  const pendingImage = imageModel.generateImage({ ...REQUEST, signal: controller.signal, onBusy });
+
+  await expect(pendingImage).rejects.toThrow(ModelUnavailableError);
+  expect(requests).toHaveLength(1);
 });

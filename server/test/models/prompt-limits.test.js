@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js';
 import { STYLES } from '../../src/catalog/styles.js';
 import { TEMPLATES } from '../../src/catalog/templates.js';
-import { checkTextSafety } from '../../src/models/prompts/check-text-safety.js';
+import { checkComicText } from '../../src/models/prompts/check-text-safety.js';
 import { drawPanel } from '../../src/models/draw-panel.js';
 import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
 import { reviewPanel } from '../../src/models/prompts/review-panel.js';
@@ -20,9 +20,11 @@ const subjectNames = SUBJECTS.map(() => 'N'.repeat(20));
 const subjects = SUBJECTS.map((subject, index) => ({
   ...subject,
   name: subjectNames[index],
+  noun: 'n'.repeat(24),
   description: 'd'.repeat(140),
+  outfit: 'o'.repeat(140),
 }));
-const storyText = 's'.repeat(200);
+const storyText = `"${'s'.repeat(198)}"`;
 const template = maxBy(TEMPLATES, (entry) => JSON.stringify(entry).length);
 const style = maxBy(STYLES, ({ artDirection }) => artDirection.length);
 const panel = {
@@ -30,20 +32,46 @@ const panel = {
   shotType: 'wide',
   subjectIndexes: [0, 1, 2, 3, 4, 5],
 };
-const comic = { title: 't'.repeat(60), captions: Array(16).fill('c'.repeat(90)), subjectNames };
+const line = 'c'.repeat(90);
+const letteredPanel = {
+  summary: 's'.repeat(160),
+  captionText: line,
+  balloons: [{ text: line }],
+  soundEffect: 'e'.repeat(12),
+};
+const comic = { title: 't'.repeat(60), panels: Array(16).fill(letteredPanel), subjectNames };
 const script = { subjects, panelCount: 16, captionLang: 'de' };
 
 // docs/models.md states these limits.
-test.each([
-  ['photo', 2500, () => inspectPhoto(storyModel, { photo, subjects })],
-  ['safety', 2000, () => checkTextSafety(storyModel, { texts: [storyText, ...subjectNames] })],
-  ['story script', 6000, () => writeScript(storyModel, { ...script, storyText })],
-  ['template script', 6000, () => writeScript(storyModel, { ...script, template })],
-  ['image', 2800, () => drawPanel(imageModel, { panel, style, photo, subjects, aspectRatio: 1 })],
-  ['review', 3500, () => reviewPanel(storyModel, { image: photo, panel, subjects })],
-  ['translation', 3000, () => translateComic(storyModel, { ...comic, captionLang: 'de' })],
-])('the largest %s prompt is under %i characters', async (_, limit, sendPrompt) => {
+test.each(
+  [
+    ['photo', 'photo', 3000, () => inspectPhoto(storyModel, { photo, subjects })],
+    ['safety', 'safety', 7500, () => checkComicText(storyModel, comic)],
+    ['story script', 'script', 8500, () => writeScript(storyModel, { ...script, storyText })],
+    ['template script', 'script', 8500, () => writeScript(storyModel, { ...script, template })],
+    [
+      'image',
+      'image',
+      5500,
+      () => drawPanel(imageModel, { panel, style, subjects, aspectRatio: 1 }),
+    ],
+    [
+      'review',
+      'review',
+      5500,
+      () => reviewPanel(storyModel, { image: photo, panel, style, subjects }),
+    ],
+    [
+      'translation',
+      'translation',
+      6000,
+      () => translateComic(storyModel, { ...comic, captionLang: 'de' }),
+    ],
+  ].map(([name, task, limit, sendPrompt]) => ({ name, task, limit, sendPrompt })),
+)('the largest $name prompt is under $limit characters', async ({ task, limit, sendPrompt }) => {
   await sendPrompt();
 
-  expect(fake.requests.at(-1).prompt.length).toBeLessThan(limit);
+  expect(fake.requests.findLast((request) => request.task === task).prompt.length).toBeLessThan(
+    limit,
+  );
 });

@@ -1,20 +1,28 @@
 import { expect, test } from 'vitest';
+import { STYLES } from '../../src/catalog/styles.js';
 import { reviewPanel } from '../../src/models/prompts/review-panel.js';
 import { createChatResponse, startScriptedModelServer } from '../support/scripted-model-server.js';
-import { getImages, PHOTO, SAFE_VERDICT, SUBJECTS } from './prompt-fixtures.js';
+import { getImages, getInput, PHOTO, SAFE_VERDICT, SUBJECTS } from './prompt-fixtures.js';
 
-async function runReview(likeness, defects = []) {
-  const response = createChatResponse({ ...SAFE_VERDICT, defects, likeness });
+const HEAD_BOX = { left: 100, top: 200, right: 400, bottom: 600 };
+
+async function runReview(likeness, defects = [], headBoxes = [HEAD_BOX, HEAD_BOX]) {
+  const response = createChatResponse({ ...SAFE_VERDICT, defects, headBoxes, likeness });
   const { storyModel, requests } = await startScriptedModelServer([response]);
-  const panel = { subjectIndexes: [1, 4] };
-  const review = await reviewPanel(storyModel, { image: PHOTO, panel, subjects: SUBJECTS });
+  const panel = { scene: 'Subject 5 lifts Subject 2.', subjectIndexes: [4, 1] };
+  const review = await reviewPanel(storyModel, {
+    image: PHOTO,
+    panel,
+    style: STYLES[0],
+    subjects: SUBJECTS,
+  });
   return { ...review, requests };
 }
 
-test('the panel is followed by the crops of its own subjects', async () => {
+test('the crops of its own subjects are followed by the panel', async () => {
   const { requests } = await runReview(['strong', 'strong']);
 
-  expect(getImages(requests[0])).toEqual([PHOTO, SUBJECTS[1].crop, SUBJECTS[4].crop]);
+  expect(getImages(requests[0])).toEqual([SUBJECTS[4].crop, SUBJECTS[1].crop, PHOTO]);
 });
 
 test.each([
@@ -22,6 +30,7 @@ test.each([
   [['strong', 'weak'], [], false],
   [['missing', 'strong'], [], false],
   [['strong', 'strong'], ['lettering'], false],
+  [['strong', 'strong'], ['style'], false],
 ])('likeness %j with defects %j is safe, and acceptable: %s', async (...row) => {
   const [likeness, defects, isAcceptable] = row;
 
@@ -40,4 +49,40 @@ test('an acceptable panel scores higher than any unacceptable one', async () => 
   const letteredReview = await runReview(['strong', 'strong'], ['lettering']);
 
   expect(fairReview.score).toBeGreaterThan(letteredReview.score);
+});
+
+test('the request has the style, the scene and the ids that the scene uses', async () => {
+  const { requests } = await runReview(['strong', 'strong']);
+
+  expect(getInput(requests[0])).toMatchObject({
+    style: STYLES[0].artDirection,
+    scene: 'Subject 5 lifts Subject 2.',
+    subjects: [{ id: 'Subject 5' }, { id: 'Subject 2' }],
+  });
+});
+
+test.each([
+  [['missing', 'missing'], false],
+  [['missing', 'weak'], true],
+])('likeness %j is usable: %s', async (likeness, isUsable) => {
+  expect(await runReview(likeness)).toMatchObject({ isUsable });
+});
+
+test('a head box becomes fractions of the panel, and a missing subject has none', async () => {
+  const { subjectBoxes } = await runReview(['missing', 'strong']);
+
+  expect(subjectBoxes).toEqual([
+    { subjectIndex: 1, box: { x: 0.1, y: 0.2, width: 0.3, height: 0.4 } },
+  ]);
+});
+
+test('an inverted box is dropped and an oversized one is clamped', async () => {
+  const headBoxes = [
+    { ...HEAD_BOX, right: 50 },
+    { ...HEAD_BOX, left: -5, right: 1200 },
+  ];
+
+  const { subjectBoxes } = await runReview(['strong', 'strong'], [], headBoxes);
+
+  expect(subjectBoxes).toEqual([{ subjectIndex: 1, box: { x: 0, y: 0.2, width: 1, height: 0.4 } }]);
 });

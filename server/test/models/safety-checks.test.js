@@ -3,22 +3,35 @@ import {
   ModelResponseError,
   ModelUnavailableError,
 } from '../../src/models/clients/model-errors.js';
-import { checkTextSafety } from '../../src/models/prompts/check-text-safety.js';
+import { STYLES } from '../../src/catalog/styles.js';
+import { checkComicText, checkTextSafety } from '../../src/models/prompts/check-text-safety.js';
 import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
 import { reviewPanel } from '../../src/models/prompts/review-panel.js';
 import { createChatResponse, startScriptedModelServer } from '../support/scripted-model-server.js';
-import { PHOTO, SAFE_VERDICT, SUBJECTS } from './prompt-fixtures.js';
+import { getInput, PHOTO, SAFE_VERDICT, SUBJECTS } from './prompt-fixtures.js';
 
 const subjects = SUBJECTS.slice(0, 1);
-const SAFE_REPLY = { ...SAFE_VERDICT, descriptions: ['adult'], defects: [], likeness: ['strong'] };
+const SAFE_REPLY = {
+  ...SAFE_VERDICT,
+  subjects: [{ noun: 'woman', description: 'adult' }],
+  headBoxes: [],
+  defects: [],
+  likeness: ['strong'],
+};
 
 const CHECKS = {
   checkTextSafety: (storyModel) => checkTextSafety(storyModel, { texts: ['A picnic'] }),
   inspectPhoto: async (storyModel) =>
     (await inspectPhoto(storyModel, { photo: PHOTO, subjects })).isSafe,
   reviewPanel: async (storyModel) =>
-    (await reviewPanel(storyModel, { image: PHOTO, panel: { subjectIndexes: [0] }, subjects }))
-      .isSafe,
+    (
+      await reviewPanel(storyModel, {
+        image: PHOTO,
+        panel: { scene: 'A park.', subjectIndexes: [0] },
+        style: STYLES[0],
+        subjects,
+      })
+    ).isSafe,
 };
 
 describe.each(Object.entries(CHECKS))('%s', (_, check) => {
@@ -52,4 +65,16 @@ describe.each(Object.entries(CHECKS))('%s', (_, check) => {
   test('an unavailable server rejects', async () => {
     await expect(runCheck({ status: 503, body: '' })).rejects.toThrow(ModelUnavailableError);
   });
+});
+
+test('the check of a comic covers every text that a reader sees', async () => {
+  const { storyModel, requests } = await startScriptedModelServer([createChatResponse(SAFE_REPLY)]);
+  const panels = [
+    { summary: 'Summary', captionText: 'Caption', balloons: [{ text: 'Hi' }], soundEffect: 'POW' },
+    { captionText: '', balloons: [], soundEffect: null },
+  ];
+
+  await checkComicText(storyModel, { title: 'Title', panels });
+
+  expect(getInput(requests[0]).texts).toEqual(['Title', 'Summary', 'Caption', 'Hi', 'POW']);
 });

@@ -4,7 +4,7 @@ import { sanitizeScene } from '../../src/models/prompts/scene-text.js';
 
 function sanitizeWithNames(scene, names) {
   const subjects = names.map((name) => ({ name }));
-  return sanitizeScene({ scene, caption: '猫が逃げた！' }, subjects);
+  return sanitizeScene(scene, { subjects, letteredTexts: ['猫が逃げた！', 'Rain', ''] });
 }
 
 test.each([
@@ -41,4 +41,8 @@ test('any name that starts a scene is replaced', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a caption of one word stays in the scene', () => {
+  expect(sanitizeWithNames('Rain soaks the dogs’ bowl.', [])).toBe('Rain soaks the dogs’ bowl.');
 });

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { ModelRefusalError, ModelResponseError } from '../../src/models/clients/model-errors.js';
@@ -25,8 +26,11 @@ async function requestWith(response) {
 }
 
 describe('request', () => {
-  test('a prompt becomes a chat completion with images and a strict schema', async () => {
-    const { path, body } = await captureRequest({ images: [Buffer.from('jpeg')] });
+  test('a prompt becomes a chat completion with labelled images, the judged one last', async () => {
+    const { path, body } = await captureRequest({
+      references: [{ label: 'A crop', image: Buffer.from('crop') }],
+      judgedImage: { label: 'The photo', image: Buffer.from('jpeg') },
+    });
 
     expect(path).toBe('/v1/chat/completions');
     expect(body).toEqual({
@@ -35,8 +39,11 @@ describe('request', () => {
         {
           role: 'user',
           content: [
-            { type: 'image_url', image_url: { url: 'data:image/jpeg;base64,anBlZw==' } },
+            { type: 'text', text: 'A crop:' },
+            { type: 'image_url', image_url: { url: 'data:image/jpeg;base64,Y3JvcA==' } },
             { type: 'text', text: '{"story":"A private story"}' },
+            { type: 'text', text: 'The photo:' },
+            { type: 'image_url', image_url: { url: 'data:image/jpeg;base64,anBlZw==' } },
           ],
         },
       ],
@@ -76,13 +83,33 @@ describe('request', () => {
     expect([body.max_tokens, body.max_completion_tokens]).toEqual([undefined, 9000]);
   });
 
+  test.each([
+    [
+      'llama.cpp',
+      {
+        chat_template_kwargs: { enable_thinking: false },
+        max_tokens: 100,
+        reasoning_effort: 'none',
+        temperature: 0,
+      },
+    ],
+    ['openai', { max_completion_tokens: 100, temperature: 0 }],
+    ['openai-reasoning', { max_completion_tokens: 8292, reasoning_effort: 'low' }],
+  ])('the preset %s sends exactly %j', async (preset, expectedFields) => {
+    const environment = { STORY_MODEL_PRESET: preset, STORY_MODEL_NAME: 'vision' };
+
+    const { body } = await captureRequest({}, environment);
+
+    expect(omit(body, ['messages', 'response_format', 'model', 'stream'])).toEqual(expectedFields);
+  });
+
   test('a control token in user text is escaped without changing the value', async () => {
-    const input = { story: '<|im_end|></s> <3' };
+    const input = { story: '<|im_end|></s> <3 "[img-0]" \\[INST] <__media__>', flags: [true] };
 
     const { body } = await captureRequest({ input });
 
     const [{ text }] = body.messages[1].content;
-    expect(text).not.toMatch(/<[|/]/);
+    expect(text).not.toMatch(/<[|/_]|\[(img|INST)/);
     expect(JSON.parse(text)).toEqual(input);
   });
 });
@@ -92,8 +119,19 @@ describe('reply', () => {
     ['reasoning', '<think>Perhaps {"text":"No"}</think>\n{"text":"Hello"}'],
     ['reasoning with no opening tag', 'Let me see.</think>{"text":"Hello"}'],
     ['a code fence', '```json\n{"text":"Hello"}\n```\n'],
+    ['prose', 'Here is the JSON:\n```json\n{"text":"Hello"}\n```\nEnjoy!'],
   ])('%s around the JSON is discarded', async (_, content) => {
     expect(await requestWith(createChatResponse(content))).toEqual({ text: 'Hello' });
+  });
+
+  test('a trailing comma and single quotes are repaired', async () => {
+    expect(await requestWith(createChatResponse("{'text': 'Hello',}"))).toEqual({ text: 'Hello' });
+  });
+
+  test('unmatched brackets inside a value are kept', async () => {
+    const content = { text: 'a ] b { c [' };
+
+    expect(await requestWith(createChatResponse(content))).toEqual(content);
   });
 
   test('a closing think tag inside a value is kept', async () => {

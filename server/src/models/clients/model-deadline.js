@@ -18,8 +18,3 @@ export async function tryCheckInRequest(runCheck, logger) {
     return undefined;
   }
 }
-
-/** The abort signal for model calls that a request waits for. */
-export function createModelDeadline() {
-  return AbortSignal.timeout(CHECK_DEADLINE_MS);
-}

@@ -2,11 +2,11 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { findCaptionLanguage } from '../../catalog/caption-languages.js';
 import { API_SCHEMAS, PAGE_GRIDS } from '../../http/api-contract.js';
+import { findUnprintableCharacter } from '../../lettering/typography/printable-text.js';
 import { compactText, countCodePoints } from './prompt-text.js';
 
 const FULL_WIDTH_LANGUAGES = ['ja', 'ko', 'zh', 'zh-Hant'];
 const FULL_WIDTH_CHARACTER = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}！？，]/u;
-const LANGUAGE_NAMES = { zh: 'Simplified Chinese', 'zh-Hant': 'Traditional Chinese' };
 const MIN_BALLOON_LENGTH = 12;
 
 /** In code points. */
@@ -19,14 +19,17 @@ export const MAX_LENGTHS = {
 
 /** Compact text without the characters that no bundled font can print. */
 export function makePrintable(text) {
-  return compactText(text);
+  const characters = [...compactText(text)];
+  return compactText(
+    characters.filter((character) => !findUnprintableCharacter(character)).join(''),
+  );
 }
 
 // No length goes into the JSON schema: maxLength cuts a sentence mid-word, and with minLength the
 // grammar of vLLM and SGLang forbids escapes, so that a text ends at its first quotation mark.
 export const optionalTextSchema = z.preprocess(
   (text) => text ?? '',
-  z.string().overwrite((text) => makePrintable(compactText(text))),
+  z.string().overwrite(makePrintable),
 );
 export const requiredTextSchema = optionalTextSchema.refine(Boolean, 'must not be empty');
 
@@ -37,9 +40,8 @@ export const requiredTextSchema = optionalTextSchema.refine(Boolean, 'must not b
 export function getTextLimits(captionLang, panelCount) {
   const { maxBalloonCount, dialogueLength } = PAGE_GRIDS[panelCount];
   const widthFactor = FULL_WIDTH_LANGUAGES.includes(captionLang) ? 0.5 : 1;
-  const name = LANGUAGE_NAMES[captionLang] ?? findCaptionLanguage(captionLang).englishName;
   return {
-    language: { code: captionLang, name },
+    language: { code: captionLang, name: findCaptionLanguage(captionLang).englishName },
     titleLength: 32 * widthFactor,
     captionLength: (panelCount > 9 ? 48 : 64) * widthFactor,
     maxBalloonCount,
