@@ -13,7 +13,7 @@ function hashText(text) {
 
 /** The same `title` selects the same id. Each episode and any note move on to another. */
 function selectId(ids, title, { previousEpisode, note }) {
-  const noteOffset = note ? 1 + (hashText(note) % Math.max(1, ids.length - 1)) : 0;
+  const noteOffset = note ? 1 + (hashText(note) % (ids.length - 1)) : 0;
   return ids[(hashText(title) + (previousEpisode?.episodeNumber ?? 0) + noteOffset) % ids.length];
 }
 
@@ -34,7 +34,7 @@ function createTitles({ story, previousEpisode }) {
 
 function identifyStory(input, language) {
   const template = TEMPLATES.find(({ title }) => title === input.template?.title);
-  if (template) return { id: 'master-plan', title: getTemplateTitle(template.id, 'en' && language === 'ar' ? 'en' : language) };
+  if (template) return { id: template.id, title: getTemplateTitle(template.id, language) };
   const { title, seriesTitle } = createTitles(input);
   return { id: selectId(PLOT_IDS, seriesTitle, input), title };
 }

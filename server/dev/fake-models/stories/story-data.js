@@ -8,9 +8,9 @@ import { TEMPLATES } from '../../../src/catalog/templates.js';
 import { APP_LANGUAGES } from '../../../src/http/api-contract.js';
 
 export const CANNED_LANGUAGES = [...APP_LANGUAGES, 'ar'];
-export const PLOT_IDS = ['master-plan'];
-export const GAG_IDS = ['snail-race'];
-export const STORY_IDS = [...PLOT_IDS, ...GAG_IDS];
+export const PLOT_IDS = ['master-plan', 'duck-inspector', 'nature-film', 'trainee-genie'];
+export const GAG_IDS = ['snail-race', 'saved-sandwich', 'head-chicken'];
+export const STORY_IDS = [...TEMPLATES.map(({ id }) => id), ...PLOT_IDS, ...GAG_IDS];
 
 export const readData = memoize((name) =>
   parse(readFileSync(new URL(`${name}.yaml`, import.meta.url), 'utf8')),
@@ -26,7 +26,7 @@ function getCatalogTemplate(storyId, language) {
 }
 
 export function getTemplateTitle(templateId, language) {
-  return (getCatalogTemplate(templateId, language) ?? readData(`lettering/${templateId}`)).title;
+  return getCatalogTemplate(templateId, language)?.title ?? readData(`lettering/${templateId}`).arabicTitle;
 }
 
 /** The storyboard's panels, each with its `caption`, `lines` and `summary` patterns. */

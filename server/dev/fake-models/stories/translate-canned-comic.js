@@ -22,7 +22,7 @@ export const listPatterns = memoize((language) => {
       ...panel.lines,
       panel.summary,
     ]),
-    ...TEMPLATES.map(({ id }) => getTemplateTitle(id, language === 'ar' ? 'en' : language)),
+    ...TEMPLATES.map(({ id }) => getTemplateTitle(id, language)),
     ...Object.values(readData('sound-effects')).map((sound) => sound[language]),
     ...[...themes, defaultTheme].map(({ topic }) => topic[language]),
     ...Object.values(readData('phrases')[language]),

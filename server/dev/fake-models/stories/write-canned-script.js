@@ -1,5 +1,4 @@
 import { mapValues, pick } from 'es-toolkit';
-import { PAGE_GRIDS } from '../../../src/http/api-contract.js';
 import { formatOutfit, formatScene } from '../scene-format.js';
 import { castPanels } from './cast-panels.js';
 import { findTheme } from './find-theme.js';
@@ -7,18 +6,8 @@ import { selectStory } from './select-story.js';
 import { getCannedLanguage } from './story-data.js';
 import { writeLettering } from './write-lettering.js';
 
-const FULL_WIDTH_LANGUAGES = ['ja', 'ko'];
-const MAX_TOPIC_LENGTH = 12;
-
-function getLimits(panelCount, language) {
-  const { maxBalloonCount, dialogueLength } = PAGE_GRIDS[panelCount];
-  const widthFactor = FULL_WIDTH_LANGUAGES.includes(language) ? 0.5 : 1;
-  return {
-    maxBalloonCount,
-    dialogueLength: dialogueLength * widthFactor,
-    maxTopicLength: MAX_TOPIC_LENGTH * widthFactor,
-  };
-}
+// The topic is part of a line of dialogue, whose other words need the rest of `dialogueLength`.
+const TOPIC_SHARE_OF_DIALOGUE = 0.375;
 
 /** Replaces "$prop1", "$backdrop2" and the like with the theme's values. */
 function applyTheme(staging, theme) {
@@ -43,12 +32,11 @@ function writeScene(panel, theme, subjects) {
 export function writeCannedScript(input) {
   const { subjects, previousEpisode } = input;
   const language = getCannedLanguage(input.language);
-  const limits = getLimits(input.panelCount, language);
   const story = selectStory(input, language);
   const themeText = input.story ?? previousEpisode?.title ?? '';
-  const theme = findTheme(themeText, { language, ...limits });
+  const theme = findTheme(themeText, { language, maxTopicLength: input.dialogueLength * TOPIC_SHARE_OF_DIALOGUE });
   const panels = castPanels(story, input);
-  const lettering = writeLettering(panels, { input, language, topic: theme.topic, limits });
+  const lettering = writeLettering(panels, { input, language, topic: theme.topic });
 
   return {
     outline: story.id,

@@ -57,7 +57,7 @@ function listOpeningCaptions({ previousEpisode, detail, note }, phrases) {
 }
 
 /** The { summary, caption, balloons, soundEffect } of each of the cast `panels`. */
-export function writeLettering(panels, { input, language, topic, limits }) {
+export function writeLettering(panels, { input, language, topic }) {
   const phrases = readData('phrases')[language];
   const values = { hero: panels[0].subjectsByRole.hero.name, topic };
   const openingCaptions = listOpeningCaptions(input, phrases);
@@ -65,13 +65,13 @@ export function writeLettering(panels, { input, language, topic, limits }) {
 
   return panels.map((panel, index) => {
     const quotation = input.quotations?.[index];
-    const context = { panel, phrases, limits, usedNames };
+    const context = { panel, phrases, limits: input, usedNames };
     return {
       summary: formatPattern(panel.summary, values),
       caption: openingCaptions[index] ?? formatPattern(panel.caption, values),
       balloons: quotation
         ? writeQuotation(panel, quotation)
-        : addListenerName(writeBalloons(panel, values, limits), context),
+        : addListenerName(writeBalloons(panel, values, input), context),
       soundEffect: panel.sound ? readData('sound-effects')[panel.sound][language] : '',
     };
   });
