@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { parse } from 'yaml';
-
-import { resolveProjectPath } from './locations.js';
+import { listPanels, STORY_IDS } from '../../server/dev/fake-models/stories/story-data.js';
+import { formatPattern } from '../../server/dev/fake-models/stories/text-patterns.js';
 
 /** Every caption that the fake story model writes in `language` for subjects without names. */
-export async function listCannedCaptions(language) {
-  const path = resolveProjectPath(`server/dev/fake-models/stories/captions/${language}.yaml`);
-  return Object.values(parse(await readFile(path, 'utf8')))
-    .flat()
-    .map((caption) => caption.replaceAll(/\[[^|]*\|([^\]]*)\]/g, '$1'));
+export function listCannedCaptions(language) {
+  return STORY_IDS.flatMap((id) => listPanels(id, language)).map(({ caption }) =>
+    formatPattern(caption, {}),
+  );
 }

@@ -40,7 +40,10 @@ export function findTheme(text, { language, maxTopicLength }) {
   );
   const props = uniq([...matches.map(({ prop }) => prop), ...findPropNames(text)]);
   return {
-    ...pick({ ...defaultTheme, ...matches.find(({ backdrops }) => backdrops) }, ["backdrops", "outfit"]),
+    ...pick({ ...defaultTheme, ...matches.find(({ backdrops }) => backdrops) }, [
+      'backdrops',
+      'outfit',
+    ]),
     props: props.length > 0 ? props : [defaultTheme.prop],
     topic:
       matches[0]?.topic[language] ??

@@ -26,7 +26,10 @@ function getCatalogTemplate(storyId, language) {
 }
 
 export function getTemplateTitle(templateId, language) {
-  return getCatalogTemplate(templateId, language)?.title ?? readData(`lettering/${templateId}`).arabicTitle;
+  return (
+    getCatalogTemplate(templateId, language)?.title ??
+    readData(`lettering/${templateId}`).arabicTitle
+  );
 }
 
 /** The storyboard's panels, each with its `caption`, `lines` and `summary` patterns. */

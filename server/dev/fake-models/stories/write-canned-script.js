@@ -34,7 +34,10 @@ export function writeCannedScript(input) {
   const language = getCannedLanguage(input.language);
   const story = selectStory(input, language);
   const themeText = input.story ?? previousEpisode?.title ?? '';
-  const theme = findTheme(themeText, { language, maxTopicLength: input.dialogueLength * TOPIC_SHARE_OF_DIALOGUE });
+  const theme = findTheme(themeText, {
+    language,
+    maxTopicLength: input.dialogueLength * TOPIC_SHARE_OF_DIALOGUE,
+  });
   const panels = castPanels(story, input);
   const lettering = writeLettering(panels, { input, language, topic: theme.topic });
 

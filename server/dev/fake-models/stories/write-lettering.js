@@ -9,7 +9,11 @@ function isFitting(balloons, { maxBalloonCount, dialogueLength }) {
 }
 
 function createBalloon(subject, kind, text) {
-  return { speaker: subject?.id ?? 'other', kind: subject?.kind === 'pet' ? 'thought' : kind, text };
+  return {
+    speaker: subject?.id ?? 'other',
+    kind: subject?.kind === 'pet' ? 'thought' : kind,
+    text,
+  };
 }
 
 function writeBalloons(panel, values, limits) {

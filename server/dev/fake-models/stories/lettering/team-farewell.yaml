@@ -32,7 +32,7 @@ fr: |
   On ouvre le tiroir du bas. | 41 stylos. Tous à moi. | Je les gardais.
   La boîte mail est traitée. | Tout supprimer. Le bonheur.
   Le bureau s’accroche. | L’imprimante pleure ! | Tiens, elle marche.
-  La porte tente sa chance. | Elle dit : « Vraiment quitter ? »
+  La porte tente sa chance. | « Vraiment quitter ? » Oui !
   Dernier couloir. Personne. | Même pas un au revoir ? | Je suis un meuble.
   On fait bonne figure. | Adieu, agrafeuse. | Tu étais attachante.
   Tout le monde est dehors. Le gâteau aussi. | Tu vas nous manquer, légende ! | J’ai du toner dans l’œil.

@@ -26,10 +26,10 @@ de: |
   Harte Stadt. Harte Ermittler. | Das ist Regen. Im Gesicht.
   Nun hat der Laden zwei Glückskatzen. | Und das Pony läuft frei herum. | Lass gut sein.
 fr: |
-  Tokyo. Minuit.[ {hero} enquête./] | On a volé le chat porte-bonheur ! | Efficace, dis donc.
+  Tokyo. Minuit.[ {hero} enquête./] | Le chat porte-bonheur ! Volé ! | Efficace, dis donc.
   Le témoin est cuisiné. | Parle, nouille. J’ai le temps.
   Le témoin n’y survit pas. | Je mets les preuves à l’abri. | Aux baguettes.
-  Indice : de minuscules pattes. | Bien sûr ! Un tout petit cheval ! | Ça va être long.
+  Indice : de minuscules pattes. | Mais oui ! Un cheval nain ! | Ça va être long.
   Le portrait-robot est prêt. | Avez-vous vu ce poney ?
   Une ombre détale. | Arrêtez ce poney ! | Il vient de miauler.
   Le dernier train. | On reprend dans six stations.

@@ -27,7 +27,7 @@ panels:
     friend: [slump, confused]
     balloons: [friend, hero]
     effect: rays
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: close-up
     backdrop: school-roof
     friend: [present, starstruck, triangular-ruler]
@@ -39,7 +39,7 @@ panels:
     hero: [point, shock]
     friend: [panic, scream]
     balloons: [hero shout, friend]
-    groundProp: supervillain
+    groundProp: ogre
   - minPanelCount: 12
     shotType: medium
     backdrop: festival

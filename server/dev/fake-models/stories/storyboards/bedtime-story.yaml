@@ -43,7 +43,7 @@ panels:
     friend: [point, angry]
     balloons: [friend]
     groundProp: ewe
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: low-angle
     backdrop: cloudscape
     hero: [present, nervous, glass-of-milk]

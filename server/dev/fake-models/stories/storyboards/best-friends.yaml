@@ -6,7 +6,7 @@ panels:
     hero: [present, happy, basket]
     friend: [stand, deadpan, grapes]
     balloons: [hero, friend]
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: medium
     backdrop: park
     hero: [stand, nervous, basket]

@@ -7,7 +7,7 @@ panels:
     friend: [carry, happy, sandwich]
     balloons: [hero shout, friend]
     groundProp: backpack
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: close-up
     backdrop: jungle
     friend: [stand, innocent, sandwich]

@@ -31,7 +31,7 @@ panels:
     effect: smoke
     outfit: chef
     sound: bonk
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: high-angle
     backdrop: kitchen
     friend: [present, happy]

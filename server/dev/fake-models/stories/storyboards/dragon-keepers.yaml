@@ -44,7 +44,7 @@ panels:
     balloons: [hero, friend]
     giantProp: dragon
     effect: night
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: action
     backdrop: mountains
     hero: [walk, happy]

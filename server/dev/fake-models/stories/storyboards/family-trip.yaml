@@ -28,7 +28,7 @@ panels:
     balloons: [friend, other]
     groundProp: goat
     sound: shutter
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: medium
     backdrop: mountains
     hero: [slump, deadpan]

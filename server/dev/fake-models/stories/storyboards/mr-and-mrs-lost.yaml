@@ -39,7 +39,7 @@ panels:
     friend: [think, confused, world-map]
     balloons: [friend, hero]
     foreground: boat
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: medium
     backdrop: mountains
     friend: [stand, deadpan, mobile-phone]

@@ -54,7 +54,7 @@ panels:
     foreground: foam
     groundProp: coffee-machine
     sound: boom
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: high-angle
     backdrop: office
     friend: [slump, deadpan, abacus]

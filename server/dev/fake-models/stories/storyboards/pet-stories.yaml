@@ -27,7 +27,7 @@ panels:
     hero: [think, sly]
     friend: [slump, innocent]
     balloons: [friend, hero]
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: action
     backdrop: kitchen
     hero: [reach, determined]
@@ -75,7 +75,7 @@ panels:
   - minPanelCount: 12
     shotType: medium
     backdrop: living-room
-    hero: [slump, angry, null, rubber-duck]
+    hero: [slump, angry, null, duck]
     friend: [slump, deadpan, null, soap]
     balloons: [friend]
     foreground: foam

@@ -78,7 +78,7 @@ panels:
     skyProp: rocket
     effect: speed
     sound: burp
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: close-up
     backdrop: cockpit
     hero: [stand, innocent]

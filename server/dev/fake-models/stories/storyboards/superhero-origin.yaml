@@ -36,7 +36,7 @@ panels:
     hero: [hero, determined]
     friend: [present, happy, shower]
     balloons: [hero, friend]
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: action
     backdrop: street-wall
     hero: [fall, dizzy]

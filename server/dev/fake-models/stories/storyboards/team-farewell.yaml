@@ -7,7 +7,7 @@ panels:
     friend: [point, sly]
     balloons: [hero, friend]
     groundProp: chair
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: close-up
     backdrop: office
     friend: [present, shock, page-facing-up]

@@ -7,7 +7,7 @@ panels:
     friend: [shrug, deadpan]
     balloons: [hero shout, friend]
     effect: rain
-  - minPanelCount: 12
+  - minPanelCount: 9
     shotType: medium
     backdrop: ramen-shop
     hero: [point, angry, flashlight]

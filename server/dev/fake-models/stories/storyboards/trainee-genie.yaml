@@ -11,7 +11,7 @@ panels:
     hero: [stand, shock, teapot]
     friend: [slump, nervous]
     balloons: [other, friend]
-    groundProp: genie
+    groundProp: man-genie
     effect: smoke
     sound: poof
   - minPanelCount: 4
@@ -20,7 +20,7 @@ panels:
     hero: [present, deadpan, potato]
     friend: [think, confused]
     balloons: [other, hero]
-    groundProp: genie
+    groundProp: man-genie
     effect: sparkles
   - minPanelCount: 12
     shotType: close-up
@@ -32,7 +32,7 @@ panels:
     backdrop: $backdrop2
     hero: [point, determined]
     balloons: [hero, other]
-    groundProp: genie
+    groundProp: man-genie
     skyProp: $prop1
   - minPanelCount: 6
     shotType: low-angle
@@ -40,7 +40,7 @@ panels:
     hero: [slump, deadpan]
     friend: [point, shock]
     balloons: [other, friend]
-    groundProp: genie
+    groundProp: man-genie
     giantProp: potato
     sound: thud
   - minPanelCount: 12
@@ -48,14 +48,14 @@ panels:
     backdrop: $backdrop2
     friend: [slump, asleep]
     balloons: [other]
-    groundProp: genie
+    groundProp: man-genie
     skyProp: telephone-receiver
   - minPanelCount: 9
     shotType: action
     backdrop: $backdrop2
     friend: [panic, scream, null, potato]
     balloons: [friend shout, other]
-    groundProp: genie
+    groundProp: man-genie
     skyProp: potato
     sound: bonk
   - minPanelCount: 12
@@ -63,7 +63,7 @@ panels:
     backdrop: $backdrop2
     hero: [hug, nervous]
     balloons: [other]
-    groundProp: genie
+    groundProp: man-genie
     effect: rain
   - minPanelCount: 4
     shotType: action
@@ -78,13 +78,13 @@ panels:
     backdrop: $backdrop3
     friend: [think, happy, fork-and-knife]
     balloons: [friend, other]
-    groundProp: genie
+    groundProp: man-genie
   - minPanelCount: 4
     shotType: wide
     backdrop: $backdrop3
     hero: [slump, deadpan, fork-and-knife]
     friend: [panic, angry]
     balloons: [other shout, friend]
-    groundProp: genie
+    groundProp: man-genie
     giantProp: $prop1
     sound: poof
