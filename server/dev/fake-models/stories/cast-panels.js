@@ -1,8 +1,10 @@
-import { uniqBy } from 'es-toolkit';
+import { minBy, uniqBy } from 'es-toolkit';
 
 // With this many subjects, the friend's part alone cannot give each one a turn on a small page.
 const MIN_SUBJECT_COUNT_FOR_EXTRA = 4;
-const EXTRA_TURN_OFFSET = 2;
+// A silent part counts for less than a speaking one, so that an extra speaks soon after.
+const SPEAKING_WEIGHT = 3;
+const SILENT_WEIGHT = 2;
 
 function findHero({ subjects, lead, note }, heroKind = 'person') {
   const candidates = subjects.filter(({ kind }) => kind === heroKind);
@@ -22,27 +24,35 @@ function createFigure(subject, [pose, reaction, handProp, headProp]) {
 export function castPanels({ panels, heroKind }, input) {
   const hero = findHero(input, heroKind);
   const friends = input.subjects.filter((subject) => subject !== hero);
-  const getFriend = (turn) => friends[turn % friends.length] ?? hero;
-  let turn = -1;
+  const weights = new Map(friends.map((subject) => [subject, 0]));
 
-  function listExtras(panel, index) {
-    if (index === 0 || index === panels.length - 1) return friends;
-    const hasSpace = panel.shotType !== 'close-up';
-    return hasSpace && input.subjects.length >= MIN_SUBJECT_COUNT_FOR_EXTRA
-      ? [getFriend(turn + EXTRA_TURN_OFFSET)]
-      : [];
+  function selectFriend(weight, excludedSubject) {
+    const candidates = friends.filter((subject) => subject !== excludedSubject);
+    const friend = minBy(candidates, (subject) => weights.get(subject));
+    if (friend) weights.set(friend, weights.get(friend) + weight);
+    return friend ?? hero;
+  }
+
+  function selectExtras({ shotType }, friend) {
+    const hasSpace = shotType !== 'close-up' || panels.length < friends.length;
+    const isCrowd = input.subjects.length >= MIN_SUBJECT_COUNT_FOR_EXTRA;
+    return hasSpace && isCrowd ? [selectFriend(SILENT_WEIGHT, friend)] : [];
   }
 
   return panels.map((panel, index) => {
-    if (panel.friend) turn += 1;
-    const subjectsByRole = { hero, friend: getFriend(turn) };
-    const speakingRoles = panel.balloons.map((balloon) => balloon.split(' ')[0]);
+    const speakingRoles = panel.balloons
+      .slice(0, input.maxBalloonCount)
+      .map((balloon) => balloon.split(' ')[0]);
+    const friendWeight = speakingRoles.includes('friend') ? SPEAKING_WEIGHT : SILENT_WEIGHT;
+    const subjectsByRole = { hero, friend: panel.friend && selectFriend(friendWeight) };
     const mainFigures = [...speakingRoles, 'hero', 'friend']
       .filter((role) => panel[role])
       .map((role) => createFigure(subjectsByRole[role], panel[role]));
+    const isFirstOrLast = index === 0 || index === panels.length - 1;
     // Extras share the friend's pose and reaction, without the props.
-    const extraStaging = (panel.friend ?? panel.hero).slice(0, 2);
-    const extras = listExtras(panel, index).map((subject) => createFigure(subject, extraStaging));
+    const extras = (isFirstOrLast ? friends : selectExtras(panel, subjectsByRole.friend)).map(
+      (subject) => createFigure(subject, (panel.friend ?? panel.hero).slice(0, 2)),
+    );
     const figures = uniqBy([...mainFigures, ...extras], ({ subject }) => subject);
     return { ...panel, subjectsByRole, figures };
   });

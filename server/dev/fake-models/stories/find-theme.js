@@ -1,7 +1,7 @@
 import { maxBy, pick, uniq } from 'es-toolkit';
+import { countCodePoints } from '../../../src/models/prompts/prompt-text.js';
 import { findPropNames } from '../scene-format.js';
 import { readData } from './story-data.js';
-import { countCharacters } from './text-patterns.js';
 
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 const MAX_WHOLE_WORD_LENGTH = 4;
@@ -21,8 +21,8 @@ function listWords(text) {
 }
 
 function findTopicWord(text, maxLength) {
-  const words = listWords(text).filter((word) => countCharacters(word) <= maxLength);
-  return words.find((word) => findPropNames(word).length > 0) ?? maxBy(words, countCharacters);
+  const words = listWords(text).filter((word) => countCodePoints(word) <= maxLength);
+  return words.find((word) => findPropNames(word).length > 0) ?? maxBy(words, countCodePoints);
 }
 
 /**

@@ -1,11 +1,7 @@
-export function countCharacters(text) {
-  return [...text].length;
-}
+import { countCodePoints, truncateText } from '../../../src/models/prompts/prompt-text.js';
 
 export function ellipsizeText(text, maxLength) {
-  if (countCharacters(text) <= maxLength) return text;
-  const start = [...text].slice(0, maxLength).join('');
-  return `${start.replace(/\s+\S{0,12}$|.$/u, '')}…`;
+  return countCodePoints(text) <= maxLength ? text : `${truncateText(text, maxLength - 1)}…`;
 }
 
 /** Fills each {placeholder} of `values`. "[a/b]" is a when `values.hero` is set, and b otherwise. */

@@ -1,11 +1,10 @@
-import { sumBy } from 'es-toolkit';
-import { API_SCHEMAS } from '../../../src/http/api-contract.js';
+import { API_SCHEMAS, PAGE_GRIDS } from '../../../src/http/api-contract.js';
+import { measureDialogue } from '../../../src/models/prompts/text-limits.js';
 import { readData } from './story-data.js';
-import { countCharacters, ellipsizeText, formatPattern } from './text-patterns.js';
+import { ellipsizeText, formatPattern } from './text-patterns.js';
 
 function isFitting(balloons, { maxBalloonCount, dialogueLength }) {
-  const length = sumBy(balloons, ({ text }) => countCharacters(text));
-  return balloons.length <= maxBalloonCount && length <= dialogueLength;
+  return balloons.length <= maxBalloonCount && measureDialogue(balloons) <= dialogueLength;
 }
 
 function createBalloon(subject, kind, text) {
@@ -65,17 +64,18 @@ export function writeLettering(panels, { input, language, topic }) {
   const phrases = readData('phrases')[language];
   const values = { hero: panels[0].subjectsByRole.hero.name, topic };
   const openingCaptions = listOpeningCaptions(input, phrases);
+  const limits = PAGE_GRIDS[input.panelCount];
   const usedNames = new Set([values.hero]);
 
   return panels.map((panel, index) => {
     const quotation = input.quotations?.[index];
-    const context = { panel, phrases, limits: input, usedNames };
+    const context = { panel, phrases, limits, usedNames };
     return {
       summary: formatPattern(panel.summary, values),
       caption: openingCaptions[index] ?? formatPattern(panel.caption, values),
       balloons: quotation
         ? writeQuotation(panel, quotation)
-        : addListenerName(writeBalloons(panel, values, input), context),
+        : addListenerName(writeBalloons(panel, values, limits), context),
       soundEffect: panel.sound ? readData('sound-effects')[panel.sound][language] : '',
     };
   });
