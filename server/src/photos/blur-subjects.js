@@ -6,19 +6,29 @@ import { getCoreBox } from './subject-regions.js';
 // A region is reduced to this many pixels a side and enlarged again, which hides any size of face.
 const BLURRED_RESOLUTION = 4;
 
-async function blurBitmap(bitmap) {
-  const { width, height } = bitmap.info;
-  const reduced = await renderBitmap(
-    openBitmap(bitmap).resize(BLURRED_RESOLUTION, BLURRED_RESOLUTION, { fit: 'fill' }),
-  );
-  return renderBitmap(openBitmap(reduced).resize(width, height, { fit: 'fill' }));
+/** Returns the pixels of `bitmap` inside `box`, as an input of sharp's `composite`. */
+async function createOverlay(bitmap, box) {
+  const region = convertToPixelRegion(box, bitmap.info);
+  const { data, info } = await renderBitmap(openBitmap(bitmap).extract(region));
+  return { input: data, raw: info, left: region.left, top: region.top };
 }
 
-async function createOverlay(bitmap, { box, isBlurred }) {
+async function createBlurredOverlay(bitmap, box) {
   const { left, top, width, height } = convertToPixelRegion(box, bitmap.info);
-  const patch = await renderBitmap(openBitmap(bitmap).extract({ left, top, width, height }));
-  const { data, info } = isBlurred ? await blurBitmap(patch) : patch;
-  return { input: data, raw: { width, height, channels: info.channels }, left, top };
+  const reduced = await renderBitmap(
+    openBitmap(bitmap)
+      .extract({ left, top, width, height })
+      .resize(BLURRED_RESOLUTION, BLURRED_RESOLUTION, { fit: 'fill' }),
+  );
+  const { data, info } = await renderBitmap(
+    openBitmap(reduced).resize(width, height, { fit: 'fill' }),
+  );
+  return { input: data, raw: info, left, top };
+}
+
+async function applyOverlays(bitmap, pendingOverlays) {
+  const overlays = await Promise.all(pendingOverlays);
+  return renderBitmap(openBitmap(bitmap).composite(overlays).removeAlpha());
 }
 
 const createBlurredLayer = (box) => ({ box, isBlurred: true });
@@ -45,9 +55,17 @@ function listLayers({ keptDetections, removedDetections }) {
 }
 
 export async function blurRemovedSubjects(bitmap, detections) {
-  if (detections.removedDetections.length === 0) return bitmap;
-  const overlays = await Promise.all(
-    listLayers(detections).map((layer) => createOverlay(bitmap, layer)),
+  // Where two overlap, the larger box comes last, since its blur is the coarser.
+  const removedBoxes = sortBy(detections.removedDetections.map(getCoreBox), [getArea]);
+  if (removedBoxes.length === 0) return bitmap;
+  const blurredBitmap = await applyOverlays(
+    bitmap,
+    removedBoxes.map((box) => createBlurredOverlay(bitmap, box)),
   );
-  return renderBitmap(openBitmap(bitmap).composite(overlays).removeAlpha());
+  return applyOverlays(
+    bitmap,
+    listLayers(detections).map(({ box, isBlurred }) =>
+      createOverlay(isBlurred ? blurredBitmap : bitmap, box),
+    ),
+  );
 }

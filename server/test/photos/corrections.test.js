@@ -37,11 +37,12 @@ async function measureReferenceSharpness(photo, { boundingBox }) {
 /** Returns the mean difference, 0 to 255, between `crop` and the couple's region at `box`. */
 async function measureDifferenceFromRegion(crop, box) {
   const region = convertToPixelRegion(box, await sharp(couple).metadata());
-  const [pixels, expectedPixels] = await Promise.all(
-    [sharp(crop), sharp(couple).extract(region)].map((image) =>
-      image.resize(64, 64, { fit: 'fill' }).raw().toBuffer(),
-    ),
-  );
+  const { data: pixels, info } = await sharp(crop).raw().toBuffer({ resolveWithObject: true });
+  const expectedPixels = await sharp(couple)
+    .extract(region)
+    .resize(info.width, info.height, { fit: 'fill' })
+    .raw()
+    .toBuffer();
   return mean(Array.from(pixels, (value, index) => Math.abs(value - expectedPixels[index])));
 }
 
