@@ -14,7 +14,7 @@ import { ellipsizeText, formatPattern } from './text-patterns.js';
 const WILDCARD_PATTERN = /\{(?:topic|text)\}/;
 
 /** Every pattern that a canned script can use, in the same order for each language. */
-export const listPatterns = memoize((language) => {
+const listPatterns = memoize((language) => {
   const { themes, defaultTheme } = readData('themes');
   return [
     ...STORY_IDS.flatMap((id) => listPanels(id, language)).flatMap((panel) => [
