@@ -76,7 +76,7 @@ async function encodePage(comic, { header, cells, scale }) {
       .jpeg({ quality: 90, optimiseCoding: false })
       .toBuffer(),
     openRaster(raster)
-      .resize(Math.round(width / 2), null, { kernel: 'cubic' })
+      .resize(Math.round(width / 2), null, { kernel: 'linear' })
       .jpeg({ quality: 82 })
       .toBuffer(),
   ]);

@@ -20,12 +20,12 @@ export function drawTitle(comic, { text = comic.title, box, fontSize, align }) {
     isUppercase,
     align,
   });
-  const drawLayer = ({ fill, outlineWidth, offset: [offsetX, offsetY] = [0, 0], opacity = 1 }) => {
+  const drawLayer = ({ fill, outlineColor = fill, outlineWidth, offset = [0, 0], opacity = 1 }) => {
     const letters = drawText(block, {
-      x: x + offsetX * block.fontSize,
-      y: y + offsetY * block.fontSize,
+      x: x + offset[0] * block.fontSize,
+      y: y + offset[1] * block.fontSize,
       fill,
-      outline: outlineWidth && { color: fill, width: outlineWidth },
+      outline: outlineWidth && { color: outlineColor, width: outlineWidth },
     });
     return `<g opacity="${opacity}">${letters}</g>`;
   };

@@ -1,6 +1,6 @@
 import { loadComicArt, loadPanelArt, readPageImage } from '../comics/comic-art.js';
 import { ApiError } from '../http/api-error.js';
-import { createBookPdf } from '../pages/book/book-pdf.js';
+import { createBookPdfInWorker } from '../pages/book/book-pool.js';
 import { findCoverPanel } from '../pages/cover-panel.js';
 import { createCoverImage } from '../pages/cover.js';
 import { createSocialPageImage, createSocialPanelImage } from '../pages/create-social-image.js';
@@ -33,7 +33,7 @@ export async function exportPage(context, comic, { paperSize }) {
 export async function exportBook(context, comic, { paperSize }) {
   return {
     fileName: createFileName(comic.title, 'pdf', getPrintedStrings(comic.captionLang).book),
-    content: await createBookPdf(await loadComicArt(context, comic), paperSize),
+    content: await createBookPdfInWorker(await loadComicArt(context, comic), paperSize),
   };
 }
 

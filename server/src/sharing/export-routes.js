@@ -2,11 +2,12 @@ import { Router } from 'express';
 import { assertHasPage } from '../comics/comic-status.js';
 import { getOwnedComic } from '../comics/owned-comic.js';
 import { getComicReference } from '../comics/routes.js';
+import { BOOK_THREAD_COUNT } from '../pages/book/book-pool.js';
 import { exportBook, exportCover, exportPage, exportSocialImage } from './export-comic.js';
 import { createExportQueue } from './export-queue.js';
 
 // The last in either queue gets its file well within the app's 15-second timeout.
-export const BOOK_QUEUE_LIMITS = { concurrency: 2, maximumWaitingCount: 8 };
+export const BOOK_QUEUE_LIMITS = { concurrency: BOOK_THREAD_COUNT, maximumWaitingCount: 8 };
 const SHEET_QUEUE_LIMITS = { concurrency: 2, maximumWaitingCount: 24 };
 
 export function createExportRouter(context) {

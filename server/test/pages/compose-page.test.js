@@ -2,11 +2,12 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { composePage } from '../../src/pages/compose-page.js';
-import { createThumbnail } from '../../src/pages/create-thumbnail.js';
-import { FOOTER, getPageLayout, getPanelAspectRatio } from '../../src/pages/page-layout.js';
-import { renderCaptionBands } from '../../src/pages/render-cells.js';
-import { renderFooter } from '../../src/pages/render-footer.js';
+import { formatCredits } from '../../src/pages/credits.js';
+import { letterPanel } from '../../src/pages/letter-panel.js';
+import { FOOTER, getPageLayout } from '../../src/pages/page-layout.js';
+import { scaleRectangle } from '../../src/pages/rectangles.js';
 import {
+  createComicArt,
   createNoiseImage,
   createPlainImage,
   getMeanDifference,
@@ -14,174 +15,166 @@ import {
 } from './test-images.js';
 
 const GRAY_STEP = 15;
+const SCALE = 0.125;
+const FAILED_PANEL = { image: null, artAspectRatio: null, heads: [] };
+
+const composeSmallPage = async (comic) => (await composePage(comic, { scale: SCALE })).page;
 
 /** Panel `index` is plain gray at level `index * GRAY_STEP`. */
-async function createComic({ panelCount = 4, captionText = 'Off we go!', ...fields } = {}) {
-  const panels = await Promise.all(
-    range(panelCount).map(async (index) => {
-      const level = index * GRAY_STEP;
-      return { captionText, image: await createPlainImage({ r: level, g: level, b: level }) };
-    }),
-  );
-  return { title: 'The Shortcut', captionLang: 'en', panels, ...fields };
+async function createGrayComic(fields) {
+  const comic = await createComicArt(fields);
+  for (const panel of comic.panels) {
+    const level = panel.index * GRAY_STEP;
+    panel.image = await createPlainImage({ r: level, g: level, b: level });
+  }
+  return comic;
 }
 
 /** The panel index shown at each grid position, row by row from the top left. */
 function readPanelIndexes(page, { columnCount, rowCount }) {
   return Promise.all(
     range(columnCount * rowCount).map(async (position) => {
-      const left = Math.round(120 + (2240 * ((position % columnCount) + 0.5)) / columnCount);
-      const top = Math.round(420 + (2900 * (Math.floor(position / columnCount) + 0.6)) / rowCount);
-      const [level] = await readPixels(page, { left, top, width: 1, height: 1 });
+      const x = 120 + (2240 * ((position % columnCount) + 0.5)) / columnCount;
+      const y = 420 + (2900 * (Math.floor(position / columnCount) + 0.6)) / rowCount;
+      const pixel = scaleRectangle({ left: x, top: y, width: 8, height: 8 }, SCALE);
+      const [level] = await readPixels(page, pixel);
       return Math.round(level / GRAY_STEP);
     }),
   );
 }
 
-function readFirstCell(page, { panelCount, part }) {
-  const { cell, positions } = getPageLayout(panelCount);
-  const [{ left, top }] = positions;
-  const region = cell[part];
-  return readPixels(page, { ...region, left: left + region.left, top: top + region.top });
+/** The share of the pixels of an image that show the red test art. */
+async function measureArtShare(image) {
+  const pixels = await sharp(image).raw().toBuffer();
+  const offsets = range(0, pixels.length, 3);
+  return (
+    offsets.filter((offset) => pixels[offset] > 200 && pixels[offset + 1] < 60).length /
+    offsets.length
+  );
 }
 
-describe('composePage', () => {
-  test('returns an A4 page at 300 dpi, a screen preview and a link preview', async () => {
-    const { page, preview, linkPreview } = await composePage(await createComic());
+describe('a full-size page', async () => {
+  const comic = await createComicArt({ panelCount: 16, title: 'W'.repeat(60), captionLang: 'ja' });
+  const exif = { IFD0: { Make: 'PrivateCamera' } };
+  const noise = await sharp(await createNoiseImage())
+    .withExif(exif)
+    .toBuffer();
+  comic.panels.slice(0, 3).forEach((panel) => Object.assign(panel, { image: noise }));
+  comic.panels[5].balloons = [{ speakerIndex: 0, kind: 'shout', text: '猫が逃げた！' }];
+  const images = await composePage(comic);
 
+  test('is A4 at 300 dpi, with a screen preview, a link preview and a 2:3 thumbnail', async () => {
     const formats = await Promise.all(
-      [page, preview, linkPreview].map((image) => sharp(image).metadata()),
+      [images.page, images.preview, images.linkPreview, images.thumbnail].map((image) =>
+        sharp(image).metadata(),
+      ),
     );
+
     expect(formats).toMatchObject([
       { format: 'jpeg', width: 2480, height: 3508, density: 300 },
       { format: 'jpeg', width: 1240, height: 1754 },
       { format: 'jpeg', width: 1200, height: 630 },
+      { format: 'jpeg', width: 400, height: 600 },
     ]);
   });
 
-  test.each([
-    { columnCount: 2, rowCount: 2 },
-    { columnCount: 2, rowCount: 3 },
-    { columnCount: 3, rowCount: 3 },
-    { columnCount: 3, rowCount: 4 },
-    { columnCount: 4, rowCount: 4 },
-  ])('fills the $columnCount x $rowCount grid in reading order', async (grid) => {
-    const panelCount = grid.columnCount * grid.rowCount;
+  test('shows the same lettering as the lettered panel', async () => {
+    const cell = getPageLayout(16).cells[5];
+    const readLetteredPixels = async (panel) =>
+      sharp(await letterPanel(comic, panel, { width: cell.width }))
+        .raw()
+        .toBuffer();
 
-    const { page } = await composePage(await createComic({ panelCount }));
+    const pixels = await readPixels(images.page, cell);
 
-    expect(await readPanelIndexes(page, grid)).toEqual(range(panelCount));
-  });
-
-  test.each(['ar', 'fa', 'he'])('orders panels from right to left in %s', async (captionLang) => {
-    const { page } = await composePage(await createComic({ captionLang }));
-
-    expect(await readPanelIndexes(page, { columnCount: 2, rowCount: 2 })).toEqual([1, 0, 3, 2]);
-  });
-
-  test('shows the caption "猫が逃げた！" in the band of its panel', async () => {
-    const comic = await createComic({ captionLang: 'ja' });
-    comic.panels[0].captionText = '猫が逃げた！';
-    const { cell } = getPageLayout(4);
-    const [expectedBand, otherBand] = await renderCaptionBands(comic.panels, {
-      cell,
-      language: 'ja',
-    });
-
-    const { page } = await composePage(comic);
-
-    const band = await readFirstCell(page, { panelCount: 4, part: 'band' });
-    expect(getMeanDifference(band, expectedBand.data)).toBeLessThan(
-      getMeanDifference(band, otherBand.data) / 2,
+    expect(getMeanDifference(pixels, await readLetteredPixels(comic.panels[5]))).toBeLessThan(
+      getMeanDifference(pixels, await readLetteredPixels(comic.panels[6])) / 3,
     );
-  });
-
-  test('prints the name "<3 Mia" in the footer', async () => {
-    const expected = await renderFooter(['<3 Mia'], 'en');
-    const withoutNames = await renderFooter([], 'en');
-
-    const { page } = await composePage(await createComic({ subjectNames: ['<3 Mia', ''] }));
-
-    const footer = await readPixels(page, FOOTER);
-    expect(getMeanDifference(footer, expected.data)).toBeLessThan(
-      getMeanDifference(footer, withoutNames.data) / 2,
-    );
-  });
-
-  test('leaves the art uncovered under the longest caption', async () => {
-    const comic = await createComic({ panelCount: 16, captionText: '猫'.repeat(90) });
-
-    const { page } = await composePage(comic);
-
-    const art = await readFirstCell(page, { panelCount: 16, part: 'art' });
-    expect(getMeanDifference(art, Buffer.alloc(art.length))).toBeLessThan(1);
-  });
-
-  test('draws a placeholder for a panel without an image', async () => {
-    const comic = await createComic({ panelCount: 16 });
-    comic.panels[0].image = null;
-
-    const { page } = await composePage(comic);
-
-    const art = await readFirstCell(page, { panelCount: 16, part: 'art' });
-    const inkShare = art.filter((value) => value < 60).length / art.length;
-    expect(inkShare).toBeGreaterThan(0.01);
-    expect(inkShare).toBeLessThan(0.2);
   });
 
   test('prints nothing within 9 mm of the edge under the longest title', async () => {
-    const { page } = await composePage(await createComic({ title: 'W'.repeat(60) }));
+    const { info } = await sharp(images.preview)
+      .trim({ threshold: 30 })
+      .toBuffer({ resolveWithObject: true });
 
-    const { info } = await sharp(page).trim().toBuffer({ resolveWithObject: true });
     const [left, top] = [-info.trimOffsetLeft, -info.trimOffsetTop];
-    const margins = [left, top, 2480 - left - info.width, 3508 - top - info.height];
-    expect(Math.min(...margins)).toBeGreaterThan((9 / 25.4) * 300);
+    const margins = [left, top, 1240 - left - info.width, 1754 - top - info.height];
+    expect(Math.min(...margins)).toBeGreaterThan((9 / 25.4) * 150);
   });
 
-  test('copies no metadata from a panel image', async () => {
-    const comic = await createComic();
-    const exif = { IFD0: { Make: 'PrivateCamera' } };
-    comic.panels[0].image = await sharp(comic.panels[0].image).withExif(exif).toBuffer();
-
-    const images = await composePage(comic);
-
+  test('copies no metadata from a panel image', () => {
     expect(Object.values(images).filter((image) => image.includes('PrivateCamera'))).toEqual([]);
   });
 
-  test('keeps the link preview under 300 kB when the art is noise', async () => {
-    const panel = { captionText: 'Off we go!', image: await createNoiseImage() };
-
-    const { linkPreview } = await composePage(await createComic({ panels: Array(16).fill(panel) }));
-
-    expect(linkPreview.length).toBeLessThan(300_000);
+  test('has a link preview under 300 kB when the art is noise', () => {
+    expect(images.linkPreview.length).toBeLessThan(300_000);
   });
 });
 
-test.each([4, 6, 9, 12, 16])('the art of %i panels lies between 2:3 and 3:2', (panelCount) => {
-  expect(getPanelAspectRatio(panelCount)).toBeGreaterThanOrEqual(2 / 3);
-  expect(getPanelAspectRatio(panelCount)).toBeLessThanOrEqual(3 / 2);
+test.each([
+  { columnCount: 2, rowCount: 2 },
+  { columnCount: 2, rowCount: 3 },
+  { columnCount: 3, rowCount: 3 },
+  { columnCount: 3, rowCount: 4 },
+  { columnCount: 4, rowCount: 4 },
+])('panels fill the $columnCount x $rowCount grid in reading order', async (grid) => {
+  const panelCount = grid.columnCount * grid.rowCount;
+
+  const page = await composeSmallPage(await createGrayComic({ panelCount }));
+
+  expect(await readPanelIndexes(page, grid)).toEqual(range(panelCount));
 });
 
-test('createThumbnail returns a 2:3 JPEG', async () => {
-  const thumbnail = await createThumbnail(await createPlainImage('red'));
+test.each(['ar', 'fa', 'he'])('panels run from right to left in %s', async (captionLang) => {
+  const page = await composeSmallPage(await createGrayComic({ captionLang }));
 
-  expect(await sharp(thumbnail).metadata()).toMatchObject({
-    format: 'jpeg',
-    width: 400,
-    height: 600,
+  expect(await readPanelIndexes(page, { columnCount: 2, rowCount: 2 })).toEqual([1, 0, 3, 2]);
+});
+
+test('the footer shows the names', async () => {
+  const readFooter = async (subjectNames) =>
+    readPixels(
+      await composeSmallPage(await createComicArt({ subjectNames })),
+      scaleRectangle(FOOTER, SCALE),
+    );
+
+  const difference = getMeanDifference(await readFooter(['<3 Mia', 'Rex']), await readFooter([]));
+
+  expect(difference).toBeGreaterThan(2);
+});
+
+test.each([
+  [['<3 Mia', '', '$& Rex'], 'en', 'Starring <3 Mia and $& Rex'],
+  [['Mia', 'Rex'], 'de', 'Mit Mia und Rex'],
+  [['', ''], 'en', ''],
+])('the names %j in %s give the credits %j', (subjectNames, captionLang, expected) => {
+  expect(formatCredits({ subjectNames, captionLang })).toBe(expected);
+});
+
+describe('a lettered panel', () => {
+  const letterFirstPanel = async (panelFields) => {
+    const comic = await createComicArt({ panelFields });
+    return letterPanel(comic, comic.panels[0], { width: 200 });
+  };
+
+  test('is filled by its art', async () => {
+    expect(await measureArtShare(await letterFirstPanel())).toBeGreaterThan(0.9);
   });
-});
 
-test('createThumbnail keeps the sides of a wide panel', async () => {
-  const panelImage = await sharp(await createPlainImage('red'))
-    .resize(1200, 1000)
-    .extend({ left: 300, background: 'blue' })
-    .toBuffer();
+  test('keeps shorter art without head boxes visible under the longest caption', async () => {
+    const panelFields = { artAspectRatio: 0.92, heads: [], captionText: '猫'.repeat(90) };
 
-  const [red, , blue] = await sharp(await createThumbnail(panelImage))
-    .extract({ left: 20, top: 300, width: 1, height: 1 })
-    .raw()
-    .toBuffer();
+    const artShare = await measureArtShare(await letterFirstPanel(panelFields));
 
-  expect(blue).toBeGreaterThan(red);
+    expect(artShare).toBeGreaterThan(0.7);
+  });
+
+  test('shows a placeholder when it has no image', async () => {
+    const image = await letterFirstPanel({ ...FAILED_PANEL, captionText: '' });
+
+    const pixels = await readPixels(image, { left: 40, top: 70, width: 120, height: 120 });
+    const inkShare = pixels.filter((value) => value < 100).length / pixels.length;
+    expect(inkShare).toBeGreaterThan(0.01);
+    expect(inkShare).toBeLessThan(0.2);
+  });
 });

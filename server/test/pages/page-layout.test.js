@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
-import { PAGE_GRIDS } from '../../src/http/api-contract.js';
-import { getPanelAspectRatio } from '../../src/pages/page-layout.js';
+import { getPageLayout, getPanelAspectRatio } from '../../src/pages/page-layout.js';
 
-test.each(Object.keys(PAGE_GRIDS))(
-  'the art of %s panels has the ratio that openapi.yaml states',
-  (key) => {
-    expect(getPanelAspectRatio(Number(key))).toBeCloseTo(PAGE_GRIDS[key].artAspectRatio, 2);
+test.each([4, 6, 9, 12, 16])(
+  'a cell of %i panels has the aspect ratio at which its art is requested',
+  (panelCount) => {
+    const { width, height } = getPageLayout(panelCount).cellSize;
+
+    expect(Math.abs(width / height - getPanelAspectRatio(panelCount))).toBeLessThan(0.01);
   },
 );

@@ -1,94 +1,207 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import sharp from 'sharp';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { BOOK_QUEUE_LIMITS } from '../../src/sharing/export-routes.js';
+import { parsePdf } from '../pages/parse-pdf.js';
 import { renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
-import { parsePdf } from './parse-pdf.js';
 
 const A4_SIZE = '595.28 841.89';
+const LETTER_SIZE = '612 792';
 
 const server = useTestServer();
 let user;
+let comic;
 
-beforeEach(async () => {
+const requestFile = ({ id }, route, query = {}) =>
+  user.request.get(`/comics/${id}/${route}`).query(query).responseType('blob');
+const getFile = async (...request) => (await requestFile(...request).expect(200)).body;
+const editComic = async ({ id }, changes) =>
+  (await user.request.patch(`/comics/${id}`).send(changes).expect(200)).body;
+
+beforeAll(async () => {
   user = await server.signUp();
+  await server.context.database('users').update({ freeCreditsLeft: 100 });
+  comic = await editComic(await user.renderComic({ subjectNames: ['<3 Mia'] }), {
+    title: 'Mr. & Mrs. Lost',
+  });
 });
 
-const requestPdf = ({ id }, layout) =>
-  user.request.get(`/comics/${id}/pdf`).query({ layout }).responseType('blob');
-
-const getPdf = async (comic, layout) => (await requestPdf(comic, layout).expect(200)).body;
-
-async function renderTitledComic(title, choices) {
-  const { id } = await user.renderComic(choices);
-  return (await user.request.patch(`/comics/${id}`).send({ title }).expect(200)).body;
-}
+const listExpectedTexts = ({ captionText, balloons, soundEffect }) =>
+  [
+    captionText,
+    ...balloons.map(({ speakerIndex, text }) => (speakerIndex === 0 ? `<3 Mia: ${text}` : text)),
+    soundEffect,
+  ].filter(Boolean);
 
 describe('the page layout', () => {
   test('is the default, and is one A4 page', async () => {
-    const response = await requestPdf(await user.renderComic()).expect(200);
+    const response = await requestFile(comic, 'pdf').expect(200);
 
     expect(response.type).toBe('application/pdf');
     expect(parsePdf(response.body).pageSizes).toEqual([A4_SIZE]);
   });
 
-  test('embeds the 300 dpi page image unchanged', async () => {
-    const comic = await user.renderComic();
-    const { body: pageImage } = await user.request.get(comic.pageImageUrl).expect(200);
+  test('is one US Letter page on request', async () => {
+    const pdf = await getFile(comic, 'pdf', { paperSize: 'letter' });
 
-    expect((await getPdf(comic, 'page')).includes(pageImage)).toBe(true);
+    expect(parsePdf(pdf).pageSizes).toEqual([LETTER_SIZE]);
   });
 
-  test('holds the title, the captions and the names literally', async () => {
-    const comic = await renderTitledComic('Mr. & Mrs. Lost', { subjectNames: ['<3 Mia'] });
+  test('embeds the page image unchanged', async () => {
+    const { body: pageImage } = await user.request.get(comic.pageImageUrl).expect(200);
 
-    const { pageTexts } = parsePdf(await getPdf(comic, 'page'));
+    expect((await getFile(comic, 'pdf')).includes(pageImage)).toBe(true);
+  });
 
-    const captions = comic.panels.map((panel) => panel.captionText);
-    expect(pageTexts).toEqual([['Mr. & Mrs. Lost', ...captions, '<3 Mia']]);
+  test('holds the title, the words of each panel and the names literally', async () => {
+    const { pageTexts } = parsePdf(await getFile(comic, 'pdf'));
+
+    expect(pageTexts).toEqual([
+      ['Mr. & Mrs. Lost', ...comic.panels.flatMap(listExpectedTexts), 'Starring <3 Mia'],
+    ]);
   });
 });
 
 describe('the book layout', () => {
-  test('has a cover with the title and the names, then one caption a page', async () => {
-    const choices = { subjectNames: ['<3 Mia'], panelCount: 6 };
-    const comic = await renderTitledComic('Mr. & Mrs. Lost', choices);
+  let response;
 
-    const { pageTexts } = parsePdf(await getPdf(comic, 'book'));
+  beforeAll(async () => {
+    await editComic(comic, { dedication: 'For Mia' });
+    response = await requestFile(comic, 'pdf', { layout: 'book', paperSize: 'letter' }).expect(200);
+  });
 
-    const panelPages = comic.panels.map((panel) => [panel.captionText]);
-    expect(pageTexts).toEqual([['Mr. & Mrs. Lost', '<3 Mia'], ...panelPages]);
+  test('holds the cover, the dedication, the characters, the story and the ending', () => {
+    expect(parsePdf(response.body).pageTexts).toEqual([
+      ['Mr. & Mrs. Lost', 'Starring <3 Mia'],
+      ['For Mia'],
+      ['Starring', '<3 Mia'],
+      ...comic.panels.map(listExpectedTexts),
+      ['The End'],
+    ]);
+  });
+
+  test('uses the requested paper for every page', () => {
+    expect(parsePdf(response.body).pageSizes).toEqual(Array(8).fill(LETTER_SIZE));
   });
 
   test('embeds the art of a panel unchanged', async () => {
-    const comic = await user.renderComic();
     const { body: art } = await user.request.get(comic.panels[3].imageUrl).expect(200);
 
-    expect((await getPdf(comic, 'book')).includes(art)).toBe(true);
+    expect(response.body.includes(art)).toBe(true);
   });
 
-  test('keeps a page for a failed first panel', async () => {
-    const comic = await renderWithFailedPanels(server, user, { firstFailedIndex: 0 });
+  test('has a file name of its own', () => {
+    expect(response.headers['content-disposition']).toContain('"Mr. & Mrs. Lost (book).pdf"');
+  });
 
-    expect(parsePdf(await getPdf(comic, 'book')).pageSizes).toEqual(Array(5).fill(A4_SIZE));
+  test('answers 503 at once when its queue is full', async () => {
+    const { concurrency, maximumWaitingCount } = BOOK_QUEUE_LIMITS;
+    let failReads;
+    const stalledRead = new Promise((resolve, reject) => (failReads = reject));
+    const readFile = vi.spyOn(server.context.storage, 'readFile').mockReturnValue(stalledRead);
+    onTestFinished(() => readFile.mockRestore());
+    const requests = Array.from({ length: concurrency + maximumWaitingCount + 1 }, () =>
+      user.request.get(`/comics/${comic.id}/pdf?layout=book`).then(),
+    );
+
+    const { status, body, headers } = await Promise.race(requests);
+
+    expect([status, body.error.code, headers['retry-after']]).toEqual([503, 'server_busy', '5']);
+    failReads(new Error('The storage is unavailable.'));
+    await Promise.all(requests);
   });
 });
 
-test('a Japanese title is kept in the metadata', async () => {
-  const comic = await renderTitledComic('猫が逃げた！');
+describe('a comic whose first panel failed', () => {
+  let partialComic;
 
-  expect(parsePdf(await getPdf(comic, 'page')).title).toBe('猫が逃げた！');
+  beforeAll(async () => {
+    partialComic = await renderWithFailedPanels(server, user, { firstFailedIndex: 0 });
+  });
+
+  test('keeps a page for it in the book', async () => {
+    const { pageSizes } = parsePdf(await getFile(partialComic, 'pdf', { layout: 'book' }));
+
+    expect(pageSizes).toEqual(Array(7).fill(A4_SIZE));
+  });
+
+  test.each(['cover', 'social-image'])('gives 404 for a %s of that panel', async (route) => {
+    expect((await requestFile(partialComic, route, { panelIndex: 0 })).status).toBe(404);
+  });
 });
 
-test('a Japanese title is kept in the file name', async () => {
-  const { headers } = await requestPdf(await renderTitledComic('猫が逃げた！')).expect(200);
+describe('the cover preview', () => {
+  test('has the proportions of the paper', async () => {
+    const image = await getFile(comic, 'cover', { paperSize: 'letter' });
 
-  const fileName = encodeURIComponent('猫が逃げた！.pdf');
-  expect(headers['content-disposition']).toContain(`filename*=UTF-8''${fileName}`);
+    expect(await sharp(image).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 900,
+      height: 1165,
+    });
+  });
+
+  test('follows coverPanelIndex', async () => {
+    const originalCover = await getFile(comic, 'cover');
+    const expected = await getFile(comic, 'cover', { panelIndex: 0 });
+
+    await editComic(comic, { coverPanelIndex: 0 });
+
+    const cover = await getFile(comic, 'cover');
+    expect([cover.equals(expected), cover.equals(originalCover)]).toEqual([true, false]);
+  });
 });
 
-test('quotes and path separators in a title stay out of the header', async () => {
-  const { headers } = await requestPdf(await renderTitledComic('../"Tom"/Mia; x=1')).expect(200);
+describe('a social image', () => {
+  test.each([
+    [{}, 1350],
+    [{ format: 'story' }, 1920],
+    [{ format: 'portrait', panelIndex: 0 }, 1350],
+    [{ format: 'story', panelIndex: 3 }, 1920],
+  ])('for %j is 1080 x %i', async (query, height) => {
+    const image = await getFile(comic, 'social-image', query);
 
-  expect(headers['content-disposition']).toBe('attachment; filename="Tom Mia; x=1.pdf"');
+    expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 1080, height });
+  });
+
+  test('of a panel past the last gives 404', async () => {
+    expect((await requestFile(comic, 'social-image', { panelIndex: 4 })).status).toBe(404);
+  });
+});
+
+describe('a title', () => {
+  let otherComic;
+  const requestPdfTitled = async (title) =>
+    requestFile(await editComic(otherComic, { title }), 'pdf').expect(200);
+
+  beforeAll(async () => {
+    otherComic = await user.renderComic();
+  });
+
+  test('in Japanese is kept in the metadata', async () => {
+    expect(parsePdf((await requestPdfTitled('猫が逃げた！')).body).title).toBe('猫が逃げた！');
+  });
+
+  test('in Japanese is kept in the file name', async () => {
+    const { headers } = await requestPdfTitled('猫が逃げた！');
+
+    const fileName = encodeURIComponent('猫が逃げた！.pdf');
+    expect(headers['content-disposition']).toContain(`filename*=UTF-8''${fileName}`);
+  });
+
+  test('brings no quote or path separator into the header', async () => {
+    const { headers } = await requestPdfTitled('../"Tom"/Mia; x=1');
+
+    expect(headers['content-disposition']).toBe('attachment; filename="Tom Mia; x=1.pdf"');
+  });
+});
+
+test('a page that is missing from storage is composed again for the PDF', async () => {
+  const { database, storage } = server.context;
+  const { pageImageKey } = await database('comics').where({ id: comic.id }).first();
+  await storage.deleteFile(pageImageKey);
+
+  expect(parsePdf(await getFile(comic, 'pdf')).pageSizes).toEqual([A4_SIZE]);
 });
 
 test('a comic that is rendering gives 409', async () => {
@@ -100,17 +213,15 @@ test('a comic that is rendering gives 409', async () => {
   await user.request.post(`/comics/${id}/cancel`);
 });
 
-test("another user's comic gives 404", async () => {
-  const { id } = await user.renderComic();
-  const otherUser = await server.signUp();
+test.each(['pdf', 'cover', 'social-image'])(
+  "the %s of another user's comic gives 404",
+  async (route) => {
+    const otherUser = await server.signUp();
 
-  const { status } = await otherUser.request.get(`/comics/${id}/pdf`);
+    expect((await otherUser.request.get(`/comics/${comic.id}/${route}`)).status).toBe(404);
+  },
+);
 
-  expect(status).toBe(404);
-});
-
-test('an unknown layout gives 400', async () => {
-  const { status } = await requestPdf(await user.renderComic(), 'poster');
-
-  expect(status).toBe(400);
+test.each([{ layout: 'poster' }, { paperSize: 'a3' }])('the query %j gives 400', async (query) => {
+  expect((await requestFile(comic, 'pdf', query)).status).toBe(400);
 });

@@ -12,6 +12,12 @@ test.each([
   expect(createFileName(title, 'pdf')).toBe(expected);
 });
 
+test('a label survives the longest title', () => {
+  const fileName = createFileName('🐶'.repeat(60), 'pdf', 'หนังสือ');
+
+  expect(fileName).toBe(`${'🐶'.repeat(56)} (หนังสือ).pdf`);
+});
+
 test('any title gives a visible file name of at most 255 bytes without reserved characters', () => {
   const title = fc.string({ unit: 'binary', maxLength: 60, size: 'max' });
   const property = fc.property(fc.oneof(title, fc.string()), (text) => {

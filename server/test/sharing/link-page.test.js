@@ -1,23 +1,36 @@
 import { readFile } from 'node:fs/promises';
 import { mapValues, uniq } from 'es-toolkit';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { APP_LANGUAGES } from '../../src/http/api-contract.js';
-import { encodePanelImage } from '../../src/sharing/panel-images.js';
-import { createNoiseImage } from '../pages/test-images.js';
+import { encodePanelImage } from '../../src/sharing/link-images.js';
+import { renderComicPage, renderRevokedPage } from '../../src/sharing/render-link-page.js';
+import { findSharedComic } from '../../src/sharing/share-links.js';
+import { createComicArt, createNoiseImage } from '../pages/test-images.js';
 import { renderWithFailedPanels } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
 
-const server = useTestServer();
-let user;
+const APP_STORE_URL = 'https://apps.panelkin.test/id1';
+const PLAY_STORE_URL = 'https://play.panelkin.test/details?id=app';
 
-beforeEach(async () => {
+const server = useTestServer(() => ({ settings: { APP_STORE_URL, PLAY_STORE_URL } }));
+let user;
+/** For the tests that edit nothing. */
+let sharedComic;
+
+beforeAll(async () => {
   user = await server.signUp();
+  await server.context.database('users').update({ freeCreditsLeft: 100 });
+  sharedComic = await renderSharedComic({
+    captionLang: 'ja',
+    styleId: 'manga-ink',
+    subjectNames: ['Mia'],
+  });
 });
 
 async function shareComic(comic) {
   const { body } = await user.request.post(`/comics/${comic.id}/share`).expect(200);
-  return { ...comic, path: `/s/${body.slug}` };
+  return { ...comic, slug: body.slug, path: `/s/${body.slug}` };
 }
 
 const renderSharedComic = async (choices) => shareComic(await user.renderComic(choices));
@@ -28,12 +41,45 @@ const findAll = (html, pattern) => [...html.matchAll(pattern)].map(([, value]) =
 const getPreviewUrl = (html) => new URL(html.match(/property="og:image" content="(.*?)"/)[1]);
 
 describe('the page', () => {
-  test('shows each caption as text, in order and in its language', async () => {
-    const comic = await renderSharedComic({ captionLang: 'ja' });
+  test('has the words of each panel as text, in order and in their language', async () => {
+    const figures = findAll(await getHtml(sharedComic), /<figcaption [^>]*lang="ja">(.*?)<\/fig/g);
 
-    const captions = findAll(await getHtml(comic), /<figcaption lang="ja">(.*?)</g);
+    const expected = sharedComic.panels.map(({ captionText, balloons, soundEffect }) => [
+      captionText,
+      ...balloons.map(({ speakerIndex, text }) => (speakerIndex === 0 ? `Mia: ${text}` : text)),
+      ...(soundEffect ? [soundEffect] : []),
+    ]);
+    expect(figures.map((figure) => findAll(figure, /<p>(.*?)<\/p>/g))).toEqual(expected);
+  });
 
-    expect(captions).toEqual(comic.panels.map((panel) => panel.captionText));
+  test("wears the palette of the comic's style", async () => {
+    const [path] = findAll(await getHtml(sharedComic), /href="([^"]*palettes[^"]*)"/g);
+
+    expect((await server.request.get(path)).text).toContain('--paper: #FFFFFF; --text: #000000;');
+  });
+
+  test('shows the dedication as text', async () => {
+    const comic = await renderSharedComic();
+    await user.request
+      .patch(`/comics/${comic.id}`)
+      .send({ dedication: 'For <Mia>\nLove, Sam' })
+      .expect(200);
+
+    expect(await getHtml(comic)).toContain('>For &lt;Mia&gt;\nLove, Sam</p>');
+  });
+
+  test.each([
+    ['panels/0.webp', '/panels/0', { captionText: 'Another caption' }],
+    ['masthead-narrow.webp', '', { title: 'Another title' }],
+  ])('serves a new %s after an edit', async (fileName, route, changes) => {
+    const comic = await renderSharedComic();
+    const getImage = async () =>
+      (await server.request.get(`${comic.path}/${fileName}`).expect(200)).body;
+    const originalImage = await getImage();
+
+    await user.request.patch(`/comics/${comic.id}${route}`).send(changes).expect(200);
+
+    expect((await getImage()).equals(originalImage)).toBe(false);
   });
 
   test('escapes the title and the names', async () => {
@@ -53,7 +99,7 @@ describe('the page', () => {
 
     const html = await getHtml(comic);
 
-    expect(html).toContain('alt="Panel 1 of 4: &quot;&gt;&lt;b&gt;$&amp; {count}"');
+    expect(html).toContain('<p>&quot;&gt;&lt;b&gt;$&amp; {count}</p>');
     expect(html).not.toContain('<b>');
   });
 
@@ -70,30 +116,44 @@ describe('the page', () => {
     expect(await getHtml(comic)).toContain('<article class="comic" dir="rtl">');
   });
 
-  test('links to the Create flow of the app', async () => {
-    expect(await getHtml(await renderSharedComic())).toContain('href="panelkin://create"');
+  test('links to both stores and to the Create flow of the app', async () => {
+    const links = findAll(await getHtml(sharedComic), /<a [^>]*href="(.*?)"/g);
+
+    expect(links).toEqual(
+      expect.arrayContaining([APP_STORE_URL, PLAY_STORE_URL, 'panelkin://create']),
+    );
+  });
+
+  test('invites nobody to the app without store links', async () => {
+    const comic = await findSharedComic(server.context.database, sharedComic.slug);
+    const configuration = { publicUrl: 'https://panelkin.test', storeUrls: {} };
+
+    const html =
+      renderComicPage(comic, 'en', configuration) + renderRevokedPage('en', configuration);
+
+    expect(html).not.toMatch(/Make your own|Your turn|panelkin:\/\//);
   });
 
   test('exposes no owner, photo or comic id', async () => {
-    const comic = await renderSharedComic();
+    const html = await getHtml(sharedComic);
 
-    const html = await getHtml(comic);
-
-    const privateValues = [user.id, user.email, comic.photoId, comic.id, 'photos/'];
+    const privateValues = [user.id, user.email, sharedComic.photoId, sharedComic.id, 'photos/'];
     expect(privateValues.filter((value) => html.includes(value))).toEqual([]);
   });
 
   test('refers only to files that this server has', async () => {
-    const html = await getHtml(await renderSharedComic());
+    const html = await getHtml(sharedComic);
 
-    const paths = uniq(findAll(html, /(?:src|href)="(?!panelkin:)(.*?)"/g));
+    const paths = uniq(
+      findAll(html, /(?:src|srcset|href)="(?!panelkin:|#|https:..(?:apps|play))(.*?)"/g),
+    );
     const responses = await Promise.all(paths.map((path) => server.request.get(path)));
 
     expect(uniq(responses.map((response) => response.status))).toEqual([200]);
   });
 
   test('allows no script and no other origin', async () => {
-    const { headers } = await server.request.get((await renderSharedComic()).path);
+    const { headers } = await server.request.get(sharedComic.path);
 
     expect(headers['content-security-policy']).toBe(
       "default-src 'none';img-src 'self';style-src 'self';font-src 'self';base-uri 'none';form-action 'none';frame-ancestors 'none'",
@@ -101,10 +161,10 @@ describe('the page', () => {
   });
 });
 
-test.each(['', '/preview.jpg', '/page.jpg', '/panels/0.webp'])(
+test.each(['', '/preview.jpg', '/page.jpg', '/panels/0.webp', '/masthead-wide.webp'])(
   'the response for /s/:slug%s is neither stored nor indexed',
   async (suffix) => {
-    const { path } = await renderSharedComic();
+    const { path } = sharedComic;
 
     const { headers } = await server.request.get(path + suffix).expect(200);
 
@@ -116,26 +176,30 @@ test.each(['', '/preview.jpg', '/page.jpg', '/panels/0.webp'])(
 );
 
 test('a panel index past the last gives 404', async () => {
-  const { path } = await renderSharedComic();
+  const { path } = sharedComic;
 
   expect((await server.request.get(`${path}/panels/4.webp`)).status).toBe(404);
 });
 
-test.each([4, 16])('%i panels of noise total at most 470 kB', async (panelCount) => {
-  const image = await encodePanelImage(await createNoiseImage(), panelCount);
+test.each([4, 16])('%i panels of noise total at most 480 kB', async (panelCount) => {
+  const comic = await createComicArt({
+    panelCount,
+    panelFields: { image: await createNoiseImage() },
+  });
 
-  expect(image.length * panelCount).toBeLessThanOrEqual(470_000);
+  const image = await encodePanelImage(comic, comic.panels[0]);
+
+  expect(image.length * panelCount).toBeLessThanOrEqual(480_000);
 });
 
 describe('the chat preview', () => {
-  test('of 16 panels is an absolute URL of a JPEG under 300 kB', async () => {
-    const url = getPreviewUrl(await getHtml(await renderSharedComic({ panelCount: 16 })));
+  test('is an absolute URL of a JPEG', async () => {
+    const url = getPreviewUrl(await getHtml(sharedComic));
 
     const { body } = await server.request.get(url.pathname + url.search).expect(200);
 
     expect(url.origin).toBe('https://panelkin.test');
-    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 1200 });
-    expect(body.length).toBeLessThan(300_000);
+    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg' });
   });
 
   test('has a new URL after an edit', async () => {

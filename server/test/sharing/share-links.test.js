@@ -96,15 +96,15 @@ describe.each([
     const { slug } = await shareComic(comic);
     const getStatuses = () =>
       Promise.all(
-        ['preview.jpg', 'page.jpg', 'panels/0.webp'].map(
+        ['preview.jpg', 'page.jpg', 'panels/0.webp', 'masthead-wide.webp'].map(
           async (path) => (await server.request.get(`/s/${slug}/${path}`)).status,
         ),
       );
-    expect(await getStatuses()).toEqual([200, 200, 200]);
+    expect(await getStatuses()).toEqual([200, 200, 200, 200]);
 
     await endSharing(comic);
 
-    expect(await getStatuses()).toEqual([410, 410, 410]);
+    expect(await getStatuses()).toEqual([410, 410, 410, 410]);
   });
 });
 

@@ -8,8 +8,9 @@ import { fillRectangle } from '../shapes.js';
 import { drawTextInBox } from '../text-box.js';
 import { getTheme } from '../themes/themes.js';
 
-const PANEL_GAP = 56;
-const PAGE_NUMBER_HEIGHT = 100;
+const MAT_WIDTH = 22;
+const PANEL_GAP = 2 * MAT_WIDTH;
+const PAGE_NUMBER_SIDE = 92;
 
 /** The panels of each story page: one tall panel, or two wide ones. */
 export function groupPanelsByPage({ panels, panelCount }) {
@@ -32,23 +33,45 @@ function layOutStoryPage(comic, { panelCount, area }) {
   });
 }
 
+function drawPageNumber(comic, pageNumber, size) {
+  const { palette } = getTheme(comic);
+  const side = PAGE_NUMBER_SIDE;
+  const box = {
+    left: (size.width - side) / 2,
+    top: size.height - MARGIN - side,
+    width: side,
+    height: side,
+  };
+  const style = { language: comic.captionLang, fontSize: 0.56 * side, color: palette.bandText };
+  return (
+    fillRectangle(box, palette.band, side / 2) +
+    drawTextInBox(String(pageNumber), { ...style, box })
+  );
+}
+
+/** The theme's backdrop fills the corners that a staggered pair leaves free. */
+function drawPairGround({ drawBackdrop, palette }, { size, rectangles }) {
+  const mats = rectangles.map((rectangle) =>
+    fillRectangle(insetRectangle(rectangle, -MAT_WIDTH), palette.paper),
+  );
+  return drawBackdrop(size) + mats.join('');
+}
+
 /** `panels` carry their `layout`. */
 export function drawStoryPage(comic, panels, { size, pageNumber }) {
-  const { palette } = getTheme(comic);
+  const theme = getTheme(comic);
   const page = insetRectangle(size, MARGIN);
-  const area = { ...page, height: page.height - PAGE_NUMBER_HEIGHT };
+  const area = { ...page, height: page.height - PAGE_NUMBER_SIDE - 2 * MAT_WIDTH };
   const rectangles = layOutStoryPage(comic, { panelCount: panels.length, area });
-  const number = drawTextInBox(String(pageNumber), {
-    box: { ...page, top: area.top + area.height + 40, height: PAGE_NUMBER_HEIGHT - 40 },
-    language: comic.captionLang,
-    fontSize: 64,
-    color: palette.accent,
-  });
+  const ground =
+    panels.length > 1
+      ? drawPairGround(theme, { size, rectangles })
+      : fillRectangle(size, theme.palette.paper);
   return {
     content:
-      fillRectangle(size, palette.paper) +
+      ground +
       panels.map((panel, index) => drawPanel(comic, panel, rectangles[index])).join('') +
-      number,
+      drawPageNumber(comic, pageNumber, size),
     texts: panels.flatMap((panel, index) => locatePanelTexts(comic, panel, rectangles[index])),
   };
 }

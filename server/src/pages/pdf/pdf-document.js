@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import drawSvg from 'svg-to-pdfkit';
 import { createSvg } from '../../lettering/svg.js';
@@ -26,8 +25,8 @@ function addPage(document, { content, texts }, paperSize) {
   texts.filter(({ text }) => text).forEach((text) => addInvisibleText(document, text));
 }
 
-/** Writes a tagged PDF. `pages` is an iterable of PdfPage; the event loop runs between pages. */
-export async function createPdf({ title, captionLang }, pages, paperSize) {
+/** Writes a tagged PDF. `pages` is an iterable of PdfPage. */
+export function createPdf({ title, captionLang }, pages, paperSize) {
   const document = new PDFDocument({
     autoFirstPage: false,
     displayTitle: true,
@@ -37,10 +36,7 @@ export async function createPdf({ title, captionLang }, pages, paperSize) {
     pdfVersion: '1.7',
     tagged: true,
   });
-  for (const page of pages) {
-    addPage(document, page, paperSize);
-    await setImmediate();
-  }
+  for (const page of pages) addPage(document, page, paperSize);
   document.end();
   return buffer(document);
 }

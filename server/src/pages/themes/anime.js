@@ -56,8 +56,7 @@ export const animeTheme = {
     sizeRatio: 0.82,
     layers: [
       { fill: NAVY, outlineWidth: 0.075, offset: [0.035, 0.045] },
-      { fill: PINK, outlineWidth: 0.06 },
-      { fill: PAPER },
+      { fill: PAPER, outlineColor: PINK, outlineWidth: 0.06 },
     ],
   },
   drawMasthead: (size) =>

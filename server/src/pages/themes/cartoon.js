@@ -1,5 +1,5 @@
 import { fillPath, fillRectangle } from '../shapes.js';
-import { createHalftonePath, createRaysPath, drawHalftoneVignette } from './ornaments.js';
+import { createRaysPath, drawHalftone, drawHalftoneVignette } from './ornaments.js';
 
 const INK = '#16101F';
 const YELLOW = '#FFD426';
@@ -22,15 +22,15 @@ export const cartoonTheme = {
     insets: [0.1, 0.1],
     layers: [
       { fill: INK, outlineWidth: 0.06, offset: [0.05, 0.06] },
-      { fill: INK, outlineWidth: 0.06 },
-      { fill: YELLOW },
+      { fill: YELLOW, outlineColor: INK, outlineWidth: 0.06 },
     ],
   },
   drawMasthead: (size) =>
-    fillPath(
-      createHalftonePath({ ...size, pitch: size.height / 8 }, (x) => 0.95 - 0.85 * x),
-      '#FF8FB8',
-    ),
+    drawHalftone(size, {
+      pitch: size.height / 8,
+      getCoverage: (x) => 0.95 - 0.85 * x,
+      color: '#FF8FB8',
+    }),
   drawBackdrop: (size) =>
     fillRectangle(size, '#7B3FF2') +
     fillPath(createRaysPath(size), '#9260FA') +

@@ -48,8 +48,7 @@ export const goldenAgeTheme = {
         offset: [depth, depth],
       })),
       { fill: INK, outlineWidth: 0.05 },
-      { fill: '#FFF9E6', outlineWidth: 0.026 },
-      { fill: RED },
+      { fill: RED, outlineColor: '#FFF9E6', outlineWidth: 0.026 },
     ],
   },
   drawMasthead(size) {

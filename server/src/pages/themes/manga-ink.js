@@ -52,7 +52,7 @@ export const mangaInkTheme = {
     insets: [0.16, 0.9],
     heightRatio: 0.9,
     sizeRatio: 0.9,
-    layers: [{ fill: BLACK, outlineWidth: 0.1 }, { fill: WHITE }],
+    layers: [{ fill: WHITE, outlineColor: BLACK, outlineWidth: 0.1 }],
   },
   drawMasthead: (size) => fillRectangle(size, BLACK) + fillPath(createSpeedLinesPath(size), WHITE),
   drawBackdrop: (size) => fillRectangle(size, BLACK) + fillPath(createFocusLinesPath(size), WHITE),

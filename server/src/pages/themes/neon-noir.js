@@ -68,8 +68,7 @@ export const neonNoirTheme = {
     needsBackdrop: true,
     layers: [
       ...GLOW_WIDTHS.map((outlineWidth) => ({ fill: MAGENTA, outlineWidth, opacity: 0.14 })),
-      { fill: MAGENTA, outlineWidth: 0.02 },
-      { fill: '#FFEAF8' },
+      { fill: '#FFEAF8', outlineColor: MAGENTA, outlineWidth: 0.02 },
     ],
   },
   drawMasthead: (size) => drawRain(size, size.height / 5) + drawNeonTube(size),

@@ -1,5 +1,7 @@
-import { range } from 'es-toolkit';
-import { fillCircle, fillPath } from '../shapes.js';
+import { groupBy, range } from 'es-toolkit';
+import { fillCircle } from '../shapes.js';
+
+const HALFTONE_LEVEL_COUNT = 24;
 
 const formatPoint = (x, y) => `${x.toFixed(1)},${y.toFixed(1)}`;
 
@@ -72,29 +74,32 @@ export function createSparklePath({ x, y, radius }) {
  * A halftone screen. `getCoverage(x, y)` takes fractions of `width` and `height` and returns the
  * dot size there, from 0 (no dot) to 1 (dots touch).
  */
-export function createHalftonePath({ width, height, pitch }, getCoverage) {
-  const createDot = (column, row) => {
-    const x = (column + (row % 2) / 2 + 0.5) * pitch;
-    const y = ((row + 1) * pitch) / 2;
-    const radius = Math.round(getCoverage(x / width, y / height) * pitch * 3.5) / 10;
-    const arc = `a${radius},${radius} 0 1 0`;
-    return radius < pitch / 30
-      ? ''
-      : `M${formatPoint(x - radius, y)}${arc} ${2 * radius},0${arc} ${-2 * radius},0`;
-  };
-  return repeatItems(Math.floor((2 * height) / pitch) - 1, (row) =>
-    repeatItems(Math.floor(width / pitch - (row % 2) / 2), (column) => createDot(column, row)),
+export function drawHalftone({ width, height }, { pitch, getCoverage, color, opacity = 1 }) {
+  const dots = range(Math.floor((2 * height) / pitch) - 1).flatMap((row) =>
+    range(Math.floor(width / pitch - (row % 2) / 2)).map((column) => {
+      const x = (column + (row % 2) / 2 + 0.5) * pitch;
+      const y = ((row + 1) * pitch) / 2;
+      return { x, y, level: Math.round(getCoverage(x / width, y / height) * HALFTONE_LEVEL_COUNT) };
+    }),
   );
+  const dotsByLevel = groupBy(
+    dots.filter((dot) => dot.level > 1),
+    (dot) => dot.level,
+  );
+  // A dot is the round cap of a very short line, which is far less to convert to PDF than a circle.
+  const paths = Object.entries(dotsByLevel).map(([level, levelDots]) => {
+    const pathData = levelDots.map(({ x, y }) => `M${formatPoint(x, y)}h.1`).join('');
+    const diameter = ((level / HALFTONE_LEVEL_COUNT) * pitch) / Math.SQRT2;
+    return `<path d="${pathData}" stroke-width="${diameter}"/>`;
+  });
+  return `<g fill="none" stroke="${color}" stroke-opacity="${opacity}" stroke-linecap="round">
+    ${paths.join('')}</g>`;
 }
 
 /** Dots that grow towards the corners of `size`. */
 export function drawHalftoneVignette(size, color, opacity) {
   const getCoverage = (x, y) => 2.6 * Math.hypot(x - 0.5, y - 0.5) - 1;
-  return fillPath(
-    createHalftonePath({ ...size, pitch: size.width / 34 }, getCoverage),
-    color,
-    opacity,
-  );
+  return drawHalftone(size, { pitch: size.width / 34, getCoverage, color, opacity });
 }
 
 /** A bank of round clouds along the bottom edge of `size`. */

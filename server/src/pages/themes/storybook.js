@@ -43,8 +43,7 @@ export const storybookTheme = {
     sizeRatio: 0.7,
     layers: [
       { fill: PLUM, outlineWidth: 0.06, offset: [0, 0.035] },
-      { fill: PLUM, outlineWidth: 0.06 },
-      { fill: '#FFF3CF' },
+      { fill: '#FFF3CF', outlineColor: PLUM, outlineWidth: 0.06 },
     ],
   },
   drawMasthead(size) {

@@ -66,8 +66,7 @@ export const streetsTheme = {
     sizeRatio: 0.78,
     layers: [
       { fill: '#FFFFFF', outlineWidth: 0.125 },
-      { fill: BLACK, outlineWidth: 0.085 },
-      { fill: ACID_YELLOW },
+      { fill: ACID_YELLOW, outlineColor: BLACK, outlineWidth: 0.085 },
     ],
   },
   drawMasthead: ({ width, height }) =>

@@ -1,5 +1,5 @@
 import { fillPath, fillRectangle } from '../shapes.js';
-import { createHalftonePath, createStarPath, drawHalftoneVignette } from './ornaments.js';
+import { createStarPath, drawHalftone, drawHalftoneVignette } from './ornaments.js';
 
 const INK = '#26231F';
 const NEWSPRINT = '#F4EFE2';
@@ -38,8 +38,13 @@ export const sundayStripTheme = {
     ],
   },
   drawMasthead({ width, height }) {
-    const dots = createHalftonePath({ width, height, pitch: height / 9 }, (x, y) =>
-      Math.abs(y - 0.5) < 0.38 ? 2 * Math.abs(x - 0.5) - 0.3 : 0,
+    const dots = drawHalftone(
+      { width, height },
+      {
+        pitch: height / 9,
+        getCoverage: (x, y) => (Math.abs(y - 0.5) < 0.38 ? 2 * Math.abs(x - 0.5) - 0.3 : 0),
+        color: '#9CC9D9',
+      },
     );
     const stars = [0.27 * height, width - 0.27 * height].map((x) =>
       createStarPath({ x, y: height / 2, radius: 0.17 * height }),
@@ -47,7 +52,7 @@ export const sundayStripTheme = {
     const rules = RULES.map(([top, thickness]) =>
       fillRectangle({ top: top * height, width, height: thickness * height }, INK),
     );
-    return fillPath(dots, '#9CC9D9') + fillPath(stars.join(''), RED) + rules.join('');
+    return dots + fillPath(stars.join(''), RED) + rules.join('');
   },
   drawBackdrop: (size) => fillRectangle(size, '#BFDDE6') + drawHalftoneVignette(size, '#7FB6CA', 1),
 };

@@ -58,8 +58,7 @@ export const travelPosterTheme = {
     layers: [
       { fill: DEEP_TEAL, outlineWidth: 0.04, offset: [0.05, 0.05] },
       { fill: DEEP_TEAL, outlineWidth: 0.04, offset: [0.025, 0.025] },
-      { fill: DEEP_TEAL, outlineWidth: 0.04 },
-      { fill: CREAM },
+      { fill: CREAM, outlineColor: DEEP_TEAL, outlineWidth: 0.04 },
     ],
   },
   drawMasthead: ({ width, height }) =>
