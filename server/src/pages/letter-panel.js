@@ -54,17 +54,17 @@ export async function rasterizePanel(comic, panel, width) {
     scaleRectangle(rectangle, scale),
   );
   // In one pipeline, compositing would request the resized art in small, overlapping tiles.
-  const ground = await toRaster(
-    openVisibleArt(panel.image, { art, frame, palette }).extend({
+  const visibleArt = await toRaster(openVisibleArt(panel.image, { art, frame, palette }));
+  const letteredPanel = openRaster(visibleArt)
+    .extend({
       left: frame.left,
       top: frame.top,
       right: size.width - frame.left - frame.width,
       bottom: size.height - frame.top - frame.height,
       background: palette.paper,
-    }),
-  );
-  const lettering = { input: drawLettering(layout, { palette, scale }) };
-  return toRaster(setOutputColors(comic, openRaster(ground).composite([lettering])));
+    })
+    .composite([{ input: drawLettering(layout, { palette, scale }) }]);
+  return toRaster(setOutputColors(comic, letteredPanel));
 }
 
 /** The lettered panel as a JPEG, `width * scale` pixels wide. */

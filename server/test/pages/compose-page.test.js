@@ -169,6 +169,12 @@ describe('a lettered panel', () => {
     expect(artShare).toBeGreaterThan(0.7);
   });
 
+  test('keeps the size of its cell when the art moves down', async () => {
+    const image = await letterFirstPanel({ artAspectRatio: 1.46, heads: [] });
+
+    expect(await sharp(image).metadata()).toMatchObject({ width: 200, height: 260 });
+  });
+
   test('shows a placeholder when it has no image', async () => {
     const image = await letterFirstPanel({ ...FAILED_PANEL, captionText: '' });
 

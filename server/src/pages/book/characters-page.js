@@ -1,4 +1,5 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
+import { PHOTO_LIMITS } from '../../http/api-contract.js';
 import { isRightToLeft } from '../../lettering/typography/languages.js';
 import { MARGIN } from '../page-layout.js';
 import { getPrintedStrings } from '../printed-strings.js';
@@ -13,18 +14,19 @@ const HEADING_HEIGHT = 380;
 const MAXIMUM_PORTRAIT_SIDE = 1500;
 const NAME_RATIO = 0.24;
 
-/** The subjects that have a portrait or a name. Without any portrait, the book has no such page. */
+/** The subjects that have a portrait or a name; none unless there are both portraits and names. */
 export function listCharacters({ panels, subjectNames }) {
-  const characters = subjectNames
-    .map((name, subjectIndex) => ({ name, portrait: findPortrait(panels, subjectIndex) }))
+  const characters = range(PHOTO_LIMITS.maxSubjectCount)
+    .map((index) => ({ name: subjectNames[index] ?? '', portrait: findPortrait(panels, index) }))
     .filter(({ name, portrait }) => name || portrait);
-  return characters.some(({ portrait }) => portrait) ? characters : [];
+  const hasPortrait = characters.some(({ portrait }) => portrait);
+  return hasPortrait && subjectNames.some(Boolean) ? characters : [];
 }
 
 /** A square for each portrait, in centered rows of one or two. */
 function layOutPortraits(count, area, isMirrored) {
   const columnCount = count > 2 ? 2 : 1;
-  const rows = chunk([...Array(count).keys()], columnCount);
+  const rows = chunk(range(count), columnCount);
   const pitch = { x: area.width / columnCount, y: area.height / rows.length };
   const side = Math.min(MAXIMUM_PORTRAIT_SIDE, 0.82 * pitch.x, (0.92 * pitch.y) / (1 + NAME_RATIO));
   const rowHeight = Math.min(pitch.y, 1.45 * side);
