@@ -30,7 +30,10 @@ test('every image URL of a comic gives its owner a JPEG', async () => {
   const comic = await user.renderComic();
   const urls = [comic.pageImageUrl, comic.previewImageUrl, comic.thumbnailUrl];
 
-  for (const url of [...urls, ...comic.panels.map((panel) => panel.imageUrl)]) {
+  for (const url of [
+    ...urls,
+    ...comic.panels.flatMap((panel) => [panel.imageUrl, panel.letteredImageUrl]),
+  ]) {
     const { status, type } = await user.request.get(url);
     expect([status, type]).toEqual([200, 'image/jpeg']);
   }
@@ -39,7 +42,7 @@ test('every image URL of a comic gives its owner a JPEG', async () => {
 test('an image that awaits its review is not served', async () => {
   server.fakeModels.addRule({ task: 'review', action: 'hang' });
   const { id } = await user.startComic();
-  await expect.poll(() => listComicFileNames(server, id), { timeout: 30_000 }).toHaveLength(1);
+  await expect.poll(() => listComicFileNames(server, id), { timeout: 30_000 }).not.toEqual([]);
   const [fileName] = await listComicFileNames(server, id);
 
   const { status } = await user.request.get(`/comics/${id}/images/${fileName}`);

@@ -40,6 +40,18 @@ test('a redo that fails leaves the comic partial and its credit spent', async ()
   expect(await user.getCreditCount()).toBe(1);
 });
 
+test('a redo that fails says so and keeps the stored page', async () => {
+  const partial = await renderWithFailedPanels(server, user);
+  server.fakeModels.addRule({ task: 'image', action: 'no-image' });
+
+  await redoPanel(partial, 2);
+
+  expect(await user.waitForComic(partial.id)).toMatchObject({
+    updateFailureCode: 'update_failed',
+    pageImageUrl: partial.pageImageUrl,
+  });
+});
+
 test('two panels that are redone at once are each drawn once', async () => {
   const partial = await renderWithFailedPanels(server, user, { failedCount: 2 });
   server.fakeModels.reset();

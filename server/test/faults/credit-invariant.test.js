@@ -23,7 +23,12 @@ const OPERATIONS = {
   failImages: (state, path, index) =>
     server.fakeModels.addRule({ task: 'image', times: 2 * index + 1, action: 'no-image' }),
   failScript: () => server.fakeModels.addRule({ task: 'script', times: 1, action: 'refuse' }),
-  wait: (state, path, index) => sleep(150 * index),
+  translate: ({ user }, path) => user.request.post(`${path}/translate`).send({ captionLang: 'de' }),
+  deferCheck: () => server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unavailable' }),
+  refuseCheck: () => server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unsafe' }),
+  failReviews: (state, path, index) =>
+    server.fakeModels.addRule({ task: 'review', times: 2 * index + 1, action: 'unsafe' }),
+  wait: (state, path, index) => sleep(100 * index),
 };
 
 const operationArbitrary = fc.record({
@@ -79,6 +84,7 @@ test('credits left plus those reserved or used always equal those granted', asyn
     await server.drainJobs();
 
     expect(await countAccountedCredits(user.id)).toBe(GRANTED_CREDITS);
+    expect(await database('imageRequests').where({ isRunning: true })).toEqual([]);
     for (const comic of (await user.request.get('/comics')).body.comics) {
       expect(comic).toMatchObject({
         status: expect.not.stringMatching(/queued|rendering/),

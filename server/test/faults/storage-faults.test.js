@@ -29,7 +29,7 @@ async function renderUntilIdle() {
   return user.getComic(id);
 }
 
-test.each(['panel', 'thumbnail', 'preview'])(
+test.each(['unreviewed', 'panel', 'preview'])(
   'a transient failure to store a %s is retried',
   async (name) => {
     failWrites(name, 2);
@@ -41,7 +41,7 @@ test.each(['panel', 'thumbnail', 'preview'])(
   },
 );
 
-test.each(['panel', 'thumbnail', 'preview'])(
+test.each(['unreviewed', 'panel', 'preview'])(
   'a persistent failure to store a %s returns the credit',
   async (name) => {
     failWrites(name);
@@ -56,7 +56,7 @@ test.each(['panel', 'thumbnail', 'preview'])(
 
 test('a persistent storage failure after a poor likeness returns the credit', async () => {
   server.fakeModels.addRule({ task: 'review', times: 1, action: 'poor-likeness' });
-  failWrites('thumbnail');
+  failWrites('preview');
 
   expect((await renderUntilIdle()).status).toBe('failed');
   expect(await user.getCreditCount()).toBe(2);
@@ -84,4 +84,21 @@ test('files that cannot be deleted with their comic are deleted later', async ()
   await server.drainJobs();
 
   expect(await listComicFileNames(server, comic.id)).toEqual([]);
+});
+
+test.each([
+  ['pageImageUrl', 'pageImageKey'],
+  ['thumbnailUrl', 'thumbnailImageKey'],
+])('a missing file behind %s is composed and stored again', async (urlField, keyColumn) => {
+  const { database, storage } = server.context;
+  const comic = await user.renderComic();
+  const { [keyColumn]: key } = await database('comics').where({ id: comic.id }).first();
+  const original = await storage.readFile(key);
+  await storage.deleteFile(key);
+
+  const { body } = await user.request.get(comic[urlField]).expect(200);
+  await server.drainJobs();
+
+  expect(body.equals(original)).toBe(true);
+  expect(await storage.hasFile(key)).toBe(true);
 });

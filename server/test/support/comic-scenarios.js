@@ -7,6 +7,7 @@ export async function startStalledComic(server, user, { panelsDone = 0, ...choic
     id,
     (comic) =>
       comic.panelsDone === panelsDone &&
+      comic.panels[0].captionText !== '' &&
       server.listModelRequests('image').length > requestCount + panelsDone,
   );
 }
@@ -24,6 +25,11 @@ export function renderWithFailedPanels(
     action: 'no-image',
   });
   return user.renderComic();
+}
+
+export function grantPro(server, user) {
+  const changes = { proPlan: 'monthly', proExpiresAt: new Date(Date.now() + 3_600_000) };
+  return server.context.database('users').where({ id: user.id }).update(changes);
 }
 
 export const listPanelStatuses = (comic) => comic.panels.map((panel) => panel.status);

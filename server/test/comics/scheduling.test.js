@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { grantPro, startStalledComic } from '../support/comic-scenarios.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
+import { useTestServer } from '../support/test-server.js';
+import { waitUntil } from '../support/wait-until.js';
+
+const server = useTestServer(() => ({
+  settings: { IMAGE_MODEL_CONCURRENCY: '1', WORKER_CONCURRENCY: '2' },
+}));
+const user = useSignedUpUser(server);
+
+const waitForScript = (owner, { id }) =>
+  owner.waitForComic(id, ({ panels }) => panels[0].captionText !== '');
+
+test("users take turns, also when one user's comics outnumber the worker slots", async () => {
+  await grantPro(server, user);
+  await startStalledComic(server, user);
+  for (let count = 0; count < 2; count += 1) await waitForScript(user, await user.startComic());
+  const latecomer = await server.signUp();
+  await waitForScript(latecomer, await latecomer.startComic({ styleId: 'anime' }));
+
+  server.fakeModels.releaseOldest();
+  await waitUntil(() => server.listModelRequests('image').length >= 8);
+
+  const turns = server.listModelRequests('image').map(({ prompt }) => /anime/i.test(prompt));
+  expect(turns.slice(0, 8)).toEqual([false, true, false, true, false, true, false, true]);
+});
+
+test("one user's scripts are written one at a time, beside another user's", async () => {
+  server.fakeModels.addRule({ task: 'script', times: 1, action: 'hang' });
+  await user.startComic();
+  await waitUntil(() => server.listModelRequests('script').length === 1);
+  const { id } = await user.startComic();
+
+  expect((await (await server.signUp()).renderComic()).status).toBe('done');
+
+  expect(await user.getComic(id)).toMatchObject({ status: 'queued', waitReason: 'queue' });
+  server.fakeModels.releaseOldest();
+  expect((await user.waitForComic(id)).status).toBe('done');
+});
+
+test('a comic says that it waits for an image slot, and the one in the slot does not', async () => {
+  const drawing = await startStalledComic(server, user);
+  const { id } = await waitForScript(user, await user.startComic());
+
+  const waiting = await user.waitForComic(id, ({ waitReason }) => waitReason);
+
+  expect(waiting).toMatchObject({ waitReason: 'queue', estimatedSecondsLeft: null });
+  expect((await user.getComic(drawing.id)).waitReason).toBeNull();
+  server.fakeModels.releaseOldest();
+  expect((await user.waitForComic(id)).waitReason).toBeNull();
+});
+
+test.each([
+  ['comic', (owner, { id }) => owner.request.delete(`/comics/${id}`)],
+  ['account', (owner) => owner.request.delete('/account')],
+])('deleting the %s that holds the image slot frees it', async (_, deleteHolder) => {
+  const owner = await server.signUp();
+  const holder = await startStalledComic(server, owner);
+  const { id } = await waitForScript(user, await user.startComic());
+
+  await deleteHolder(owner, holder).expect(204);
+
+  expect((await user.waitForComic(id)).status).toBe('done');
+});

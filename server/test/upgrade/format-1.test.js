@@ -1,0 +1,150 @@
+import { basename } from 'node:path/posix';
+import { omit } from 'es-toolkit';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createUserClient, TEST_PASSWORD } from '../support/api-client.js';
+import { listOrphanedFileNames, listPanelStatuses } from '../support/comic-scenarios.js';
+import { startTestServer } from '../support/test-server.js';
+import { loadFormat1Fixture, readFixtureFile } from './load-format-1-fixture.js';
+
+let server, user, before;
+
+beforeAll(async () => {
+  const { environment, token, responses } = await loadFormat1Fixture();
+  before = responses;
+  server = await startTestServer({ environment });
+  user = createUserClient(server.url, { token });
+  await server.drainJobs();
+});
+
+afterAll(() => server?.stop());
+
+const download = async (url) => (await user.request.get(url).expect(200)).body;
+const readOriginal = ({ userId, id }, url) =>
+  readFixtureFile(`users/${userId}/comics/${id}/${basename(url)}`);
+const listImageUrls = ({ panels }) => panels.map(({ imageUrl }) => imageUrl);
+
+describe('running work', () => {
+  test.each(['queued', 'writing', 'drawing', 'reviewing', 'composing'])(
+    'a comic that was %s is finished',
+    async (name) => {
+      const comic = await user.getComic(before[name].id);
+
+      expect(comic).toMatchObject({ status: 'done', panelsDone: 4 });
+      expect(await listOrphanedFileNames(server, comic)).toEqual([]);
+    },
+  );
+
+  test('no finished or unreviewed image is drawn again', () => {
+    const missingImageCounts = { queued: 4, writing: 4, drawing: 3, reviewing: 3, updating: 1 };
+
+    expect(server.listModelRequests('image')).toHaveLength(
+      Object.values(missingImageCounts).reduce((sum, count) => sum + count),
+    );
+  });
+
+  test('a redo and a translation of one comic both finish', async () => {
+    expect(await user.getComic(before.updating.id)).toMatchObject({
+      status: 'done',
+      captionLang: 'de',
+      isUpdating: false,
+      updateFailureCode: null,
+    });
+  });
+
+  test('no credit is taken or returned', async () => {
+    expect(await user.getCreditCount()).toBe(2);
+  });
+});
+
+describe.each(['done', 'partial', 'canceled'])('a %s comic', (name) => {
+  test('keeps every field', async () => {
+    expect(await user.getComic(before[name].id)).toMatchObject(
+      omit(before[name], ['estimatedSecondsLeft']),
+    );
+  });
+
+  test('keeps its page images byte for byte', async () => {
+    const { pageImageUrl, previewImageUrl, thumbnailUrl } = before[name];
+
+    for (const url of [pageImageUrl, previewImageUrl, thumbnailUrl].filter(Boolean)) {
+      expect((await download(url)).equals(await readOriginal(before[name], url))).toBe(true);
+    }
+  });
+
+  test('serves its art, bare and lettered', async () => {
+    const [panel] = (await user.getComic(before[name].id)).panels;
+
+    for (const url of [panel.imageUrl, panel.letteredImageUrl]) {
+      expect((await sharp(await download(url)).metadata()).format).toBe('jpeg');
+    }
+  });
+});
+
+test("each version has its stored art's aspect ratio", async () => {
+  for (const version of await server.context.database('panelVersions')) {
+    const image = await server.context.storage.readFile(version.imageKey);
+    const { width, height } = await sharp(image).metadata();
+
+    expect(version.artAspectRatio).toBeCloseTo(width / height, 1);
+  }
+});
+
+test('the password still logs in', async () => {
+  const credentials = { email: 'format-1@panelkin.test', password: TEST_PASSWORD };
+
+  const { body } = await server.request.post('/auth/login').send(credentials).expect(200);
+
+  expect(body.user.id).toBe(before.done.userId);
+});
+
+test('the share link still opens', async () => {
+  const { text } = await server.request.get(`/s/${before.done.shareSlug}`).expect(200);
+
+  expect(text).toContain('Eileen');
+});
+
+test.each(['page', 'book'])('the %s PDF is made', async (layout) => {
+  const response = await user.request.get(`/comics/${before.done.id}/pdf`).query({ layout });
+
+  expect([response.status, response.type]).toEqual([200, 'application/pdf']);
+});
+
+// These change the comics that the tests above read.
+describe('after the upgrade', () => {
+  test('a panel takes a full-length caption and a balloon', async () => {
+    const changes = {
+      captionText: 'The way home was longer than we had thought. '.repeat(2).trim(),
+      balloons: [{ speakerIndex: 0, kind: 'speech', text: 'Hello!' }],
+    };
+
+    const { body } = await user.request
+      .patch(`/comics/${before.done.id}/panels/1`)
+      .send(changes)
+      .expect(200);
+
+    expect(body.panels[1]).toMatchObject(changes);
+    expect(body.pageImageUrl).not.toBe(before.done.pageImageUrl);
+  });
+
+  test('a comic is translated and keeps its art', async () => {
+    await user.request.post(`/comics/${before.done.id}/translate`).send({ captionLang: 'ja' });
+
+    const comic = await user.waitForComic(before.done.id);
+
+    expect(comic.captionLang).toBe('ja');
+    expect(listImageUrls(comic)).toEqual(listImageUrls(before.done));
+  });
+
+  test('a failed panel is redone', async () => {
+    await user.request.post(`/comics/${before.partial.id}/panels/2/redo`).expect(202);
+
+    const comic = await user.waitForComic(before.partial.id);
+
+    expect(listPanelStatuses(comic)).toEqual(Array(4).fill('done'));
+  });
+
+  test('the old photo makes a new comic', async () => {
+    expect((await user.renderComic({ photoId: before.done.photoId })).status).toBe('done');
+  });
+});
