@@ -3,6 +3,7 @@
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = new URL('./format-1/', import.meta.url);
 const TABLE_NAMES = [
@@ -26,7 +27,13 @@ const { readFixture } = await importSupport('photo-fixtures');
 const { waitUntil } = await importSupport('wait-until');
 
 const server = await startTestServer({ settings: { WORKER_CONCURRENCY } });
-const { database, storage } = server.context;
+const { database, imageModel, storage } = server.context;
+
+// That release's fake returns images too small to pass a review; a real model gives the full size.
+const { generateImage } = imageModel;
+imageModel.generateImage = async (request) =>
+  sharp(await generateImage(request)).resize(request.size).toBuffer();
+
 const user = await server.signUp('format-1@panelkin.test');
 await database('users').update({ freeCreditsLeft: 10 });
 
