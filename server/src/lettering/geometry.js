@@ -98,9 +98,9 @@ export function getSegmentDistance(first, second) {
 /** Boxes of `size` on a grid of about `step` that spans `bounds` from edge to edge. */
 export function listGridBoxes({ width, height }, bounds, step) {
   const listPositions = (start, slack) => {
-    const stepCount = Math.max(1, Math.round(slack / step));
+    const stepCount = Math.ceil(slack / step - 0.25);
     const length = slack < 0 ? 0 : stepCount + 1;
-    return Array.from({ length }, (_, index) => start + (slack * index) / stepCount);
+    return Array.from({ length }, (_, index) => start + (slack * index) / (stepCount || 1));
   };
   const columns = listPositions(bounds.x, bounds.width - width);
   const boxes = [];

@@ -3,7 +3,7 @@ import { getArea, getCoveredRatio, intersectBoxes, uniteBoxes } from './geometry
 
 const WHOLE_ART = { x: 0, y: 0, width: 1, height: 1 };
 /** Room for hair and hats around a reported head, in fractions of its size. */
-const PADDING = { side: 0.04, top: 0.1 };
+const PADDING = { side: 0.03, top: 0.06 };
 const PLAUSIBLE_HEAD = { minSide: 0.03, maxArea: 0.75, maxElongation: 3 };
 /** Two boxes show the same head when this share of the smaller one is inside the other. */
 const SAME_HEAD_RATIO = 0.5;

@@ -41,7 +41,7 @@ export function createPanelSpace(panel, { art, frame }) {
     heads,
     occupiedBoxes: heads.length > 0 ? heads.map((head) => head.box) : [frameBox],
     bodyBoxes: heads.map((head) => estimateBodyBox(head.box)),
-    actionBox: toPixels({ x: 0.2, y: 0.45, width: 0.6, height: 0.45 }, art),
+    actionBox: toPixels({ x: 0.2, y: 0.4, width: 0.6, height: 0.5 }, art),
     captionBox: undefined,
   };
 }
@@ -56,8 +56,16 @@ export function isClear(box, { occupiedBoxes, fontSize }) {
 
 /** The positions inside `region` for an item of `size` that cover nothing occupied. */
 export function listClearBoxes(size, space, region = space.bounds) {
-  const boxes = listGridBoxes(size, region, space.size.width / GRID_COLUMN_COUNT);
-  return boxes.filter((box) => isClear(box, space));
+  const { captionBox, fontSize } = space;
+  const regions = [region];
+  if (captionBox) {
+    // The grid would miss the row directly below the caption, which is often the only one that fits.
+    const y = Math.ceil(captionBox.height + ITEM_GAP * fontSize) + 1;
+    regions.push(intersectBoxes(region, { ...region, y, height: size.height + 1 }));
+  }
+  return regions
+    .flatMap((gridRegion) => listGridBoxes(size, gridRegion, space.size.width / GRID_COLUMN_COUNT))
+    .filter((box) => isClear(box, space));
 }
 
 /** The cost of hiding bodies and the middle of the action behind `box`. */

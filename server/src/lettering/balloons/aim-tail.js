@@ -12,14 +12,13 @@ import { projectOntoOutline } from './superellipse.js';
 /** In em. `clearance` is the distance from the tail's axis to anything but its own balloon. */
 export const TAIL = {
   baseWidth: 1.2,
-  minLength: 1,
   maxLength: 3.4,
   headGap: 0.35,
   clearance: 0.45,
 };
 
 /** A tail ends at least this many times as far from any other head as from its speaker. */
-const MIN_DISTANCE_RATIO = 1.3;
+const MIN_DISTANCE_RATIO = 1.6;
 const ORIGIN = { x: 0, y: 0 };
 
 /** A head is the oval in its box, so a tail that stops at a corner of the box ends further from it. */
@@ -47,9 +46,9 @@ export function aimTail({ shape, box }, { speakerBox, otherHeadBoxes, fontSize }
   const start = { x: center.x + offset.x, y: center.y + offset.y };
   const stopBox = expandBox(speakerBox, TAIL.headGap * fontSize);
   const stop = interpolatePoint(start, head, findEntryRatio({ start, end: head }, stopBox));
-  const { rim } = BALLOON_STYLES[shape.kind];
+  const { rim, minTailLength } = BALLOON_STYLES[shape.kind];
   const gap = getDistance(start, stop) / fontSize - rim;
-  if (gap < TAIL.minLength) return undefined;
+  if (gap < minTailLength) return undefined;
 
   const end = interpolatePoint(start, stop, (Math.min(gap, TAIL.maxLength) + rim) / (gap + rim));
   const detour = getDistanceToOval(stop, speakerBox) / fontSize - TAIL.headGap;

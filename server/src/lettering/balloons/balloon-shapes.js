@@ -4,11 +4,29 @@ import { createParagraph, wrapParagraph } from '../typography/paragraph.js';
 import { createTextBlock, typesetText } from '../typography/typeset-text.js';
 import { getChordRatio, getRadialRatio } from './superellipse.js';
 
-/** Lengths are in em. `rim` is how far scallops or spikes extend beyond the body. */
+/** Lengths are in em. Scallops and spikes extend `rim` beyond the body, and a tail beyond them. */
 export const BALLOON_STYLES = {
-  speech: { typeface: 'body', fontScale: 1, padding: { x: 0.5, y: 0.32 }, rim: 0 },
-  thought: { typeface: 'body', fontScale: 1, padding: { x: 0.4, y: 0.26 }, rim: 0.4 },
-  shout: { typeface: 'display', fontScale: 1.5, padding: { x: 0.3, y: 0.24 }, rim: 0.75 },
+  speech: {
+    typeface: 'body',
+    fontScale: 1,
+    padding: { x: 0.5, y: 0.32 },
+    rim: 0,
+    minTailLength: 1,
+  },
+  thought: {
+    typeface: 'body',
+    fontScale: 1,
+    padding: { x: 0.4, y: 0.26 },
+    rim: 0.4,
+    minTailLength: 1,
+  },
+  shout: {
+    typeface: 'display',
+    fontScale: 1.5,
+    padding: { x: 0.25, y: 0.16 },
+    rim: 0.75,
+    minTailLength: 0.85,
+  },
 };
 export const OUTLINE_WIDTH = 0.12;
 

@@ -59,10 +59,12 @@ function createShoutPath(radii, em, tail) {
     radii,
     { edgeWidth: SPIKE_WIDTH * em, minEdgeCount: 12 },
     ([start, middle, end], rimRatio) => {
-      // The tail replaces the spike that it would run through.
-      if (tail && getDistance(middle, tail.start) < 0.55 * getDistance(start, end))
-        return `L${formatPoint(end)}`;
-      const height = rimRatio * BALLOON_STYLES.shout.rim * em;
+      // The tail replaces the spike that it would run through, and lowers the next ones to stand out.
+      const tailDistance = tail
+        ? getDistance(middle, tail.start) / getDistance(start, end)
+        : Infinity;
+      if (tailDistance < 0.55) return `L${formatPoint(end)}`;
+      const height = (tailDistance < 1.6 ? 0.45 : rimRatio) * BALLOON_STYLES.shout.rim * em;
       const tip = movePoint(middle, middle.normal, height);
       const [rising, falling] = [start, end].map((valley) =>
         movePoint(interpolatePoint(valley, middle, 0.62), middle.normal, 0.3 * height),

@@ -13,14 +13,22 @@ const PIN_COST_PER_EM = 25;
 
 function getTailCost({ start, end, gap, detour }) {
   const downwardRatio = (end.y - start.y) / getDistance(start, end);
-  return 0.35 * (gap - IDEAL_TAIL_LENGTH) ** 2 + 2.2 * (1 - downwardRatio) ** 2 + 2 * detour;
+  return 0.35 * (gap - IDEAL_TAIL_LENGTH) ** 2 + 3 * (1 - downwardRatio) ** 2 + 2 * detour;
+}
+
+/** A balloon without a tail keeps away from identified heads, so as not to seem theirs. */
+function getUntailedCost(box, { size, heads, isMirrored }) {
+  const startDistance = isMirrored ? size.width - box.x - box.width : box.x;
+  const headDistances = heads
+    .filter((head) => head.subjectIndex !== null)
+    .map((head) => Math.abs(getCenter(head.box).x - getCenter(box).x));
+  const nearness = Math.max(0, size.width / 2 - Math.min(...headDistances));
+  return (startDistance + 6 * nearness) / size.width;
 }
 
 function getFreeCost({ shape, box, tail }, space) {
   const heightCost = (3 * getCenter(box).y) / space.size.height;
-  // Without a tail to draw it anywhere, a balloon starts where reading starts.
-  const startDistance = space.isMirrored ? space.size.width - box.x - box.width : box.x;
-  const attachmentCost = tail ? getTailCost(tail) : startDistance / space.size.width;
+  const attachmentCost = tail ? getTailCost(tail) : getUntailedCost(box, space);
   return shape.cost + heightCost + attachmentCost + getCoveringCost(box, space);
 }
 

@@ -15,14 +15,15 @@ const GLYPHLESS_BLOCKS = [
 ];
 
 // Unlike the shaper, whose WebAssembly memory never shrinks, fontkit does not retain the file.
-const readCodePoints = memoize((family) => new Set(openSync(getFontPath(family)).characterSet));
+const readCodePoints = memoize((family) => {
+  const { characterSet } = openSync(getFontPath(family));
+  return new Set(
+    characterSet.filter((code) => !UNDEFINED_PATTERN.test(String.fromCodePoint(code))),
+  );
+});
 
 function hasGlyph(character) {
-  const codePoint = character.codePointAt(0);
-  return (
-    !UNDEFINED_PATTERN.test(character) &&
-    FALLBACK_FAMILIES.some((family) => readCodePoints(family).has(codePoint))
-  );
+  return FALLBACK_FAMILIES.some((family) => readCodePoints(family).has(character.codePointAt(0)));
 }
 
 function isPrintable(character) {
@@ -36,13 +37,14 @@ export function findUnprintableCharacter(text) {
 
 /** The first and last code point of each run of printable characters, in ascending order. */
 export const listPrintableRanges = once(() => {
-  const candidates = new Set([
-    ...GLYPHLESS_BLOCKS.flatMap(([start, end]) => range(start, end)),
+  const codePoints = new Set([
+    ...GLYPHLESS_BLOCKS.flatMap(([start, end]) => range(start, end)).filter((codePoint) =>
+      isPrintable(String.fromCodePoint(codePoint)),
+    ),
     ...FALLBACK_FAMILIES.flatMap((family) => [...readCodePoints(family)]),
   ]);
   const ranges = [];
-  for (const codePoint of Uint32Array.from(candidates).sort()) {
-    if (!isPrintable(String.fromCodePoint(codePoint))) continue;
+  for (const codePoint of Uint32Array.from(codePoints).sort()) {
     if (ranges.at(-1)?.[1] === codePoint - 1) ranges.at(-1)[1] = codePoint;
     else ranges.push([codePoint, codePoint]);
   }
