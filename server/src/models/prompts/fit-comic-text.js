@@ -79,7 +79,8 @@ async function requestRewrites(storyModel, entries, { language, signal, onBusy }
 }
 
 function chooseText({ text, keep, cutLength }, rewrite) {
-  const isUsable = rewrite && keep.every((phrase) => rewrite.includes(phrase));
-  const choice = isUsable ? rewrite : text;
-  return countCodePoints(choice) > cutLength ? `${truncateText(choice, cutLength - 1)}…` : choice;
+  const isRewriteUsable = rewrite && keep.every((phrase) => rewrite.includes(phrase));
+  const candidates = isRewriteUsable ? [rewrite, text] : [text];
+  const wholeText = candidates.find((candidate) => countCodePoints(candidate) <= cutLength);
+  return wholeText ?? `${truncateText(candidates[0], cutLength - 1)}…`;
 }
