@@ -57,7 +57,7 @@ test('7. Caption language', async ({ app, user }) => {
   const comic = await user.waitForComic(id, undefined, { timeoutMs: 150_000 });
   const captions = comic.panels.map((panel) => panel.captionText);
   expect(comic).toMatchObject({ status: 'done', panelsDone: 9, captionLang: 'de' });
-  expect(await listCannedCaptions('de')).toEqual(expect.arrayContaining(captions));
+  expect(listCannedCaptions('de')).toEqual(expect.arrayContaining(captions));
   const pageImage = (await user.request.get(comic.pageImageUrl).expect(200)).body;
   expect(await countPanelsByRow(pageImage)).toEqual([3, 3, 3]);
 

@@ -71,6 +71,19 @@ test('a render in progress shows its panel number and opens the Rendering screen
   expect(getCurrentRoute()).toMatchObject({ name: 'Rendering', params: { comicId: COMIC_ID } });
 });
 
+test('a delayed render says so in place of its panel number', async () => {
+  const comic = createComic({
+    status: 'rendering',
+    panelStatuses: Array(4).fill('pending'),
+    waitReason: 'outage',
+  });
+  const handlers = { 'GET /comics': createComicPage([comic]), 'GET /comics/:id': comic };
+
+  await renderHome({ account: createUser(), handlers });
+
+  expect(await screen.findByText('Drawing is delayed')).toBeOnTheScreen();
+});
+
 describe('loading', () => {
   test('a skeleton shows until the styles have arrived too', async () => {
     await renderHome({ handlers: { 'GET /styles': () => new Promise(() => {}) } });

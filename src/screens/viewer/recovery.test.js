@@ -131,6 +131,13 @@ describe('a failed comic', () => {
     expect(screen.getByRole('button', { name: 'Create a comic' })).toBeOnTheScreen();
   });
 
+  test('a photo that was deleted during the render is named, and a new comic is offered', async () => {
+    await renderViewer({ ...FAILED_COMIC, failureCode: 'photo_expired' });
+
+    await screen.findByText(/photo was deleted before it was drawn/);
+    expect(screen.getByRole('button', { name: 'Create a comic' })).toBeOnTheScreen();
+  });
+
   test('an unsafe story is named and cannot be tried again', async () => {
     await renderViewer({ ...FAILED_COMIC, failureCode: 'unsafe' });
 

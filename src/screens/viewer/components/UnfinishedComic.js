@@ -26,6 +26,7 @@ const FINAL_CODES = ['unsafe', 'photo_expired', 'unprintable_text'];
 const OUTCOME_MARKS = {
   canceled: { icon: 'stop-circle-outline', tone: 'primary' },
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
+  photo_expired: { icon: 'image-outline', tone: 'warning' },
   unsafe: { icon: 'hand-left-outline', tone: 'warning' },
 };
 
@@ -65,7 +66,7 @@ export function UnfinishedComic({ comic }) {
   const { rename, deleteComic } = useEditActions(comic);
   const [openSlideIndex, setOpenSlideIndex] = useState(null);
   const panels = filterPanels(comic, 'done');
-  const outcome = comic.failureCode === 'unsafe' ? 'unsafe' : comic.status;
+  const outcome = comic.failureCode in OUTCOME_MARKS ? comic.failureCode : comic.status;
 
   if (openSlideIndex !== null) {
     return (

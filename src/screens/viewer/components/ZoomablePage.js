@@ -11,7 +11,9 @@ import { useImageUriQuery } from '@/queries/images';
 import { fitInFrame, PAGE_ASPECT_RATIO } from '../reader-geometry';
 
 const PAGE_MARGIN = SPACING.md;
-const MAX_SCALE = 4;
+
+// A double tap zooms to this scale too.
+const MAX_SCALE = 3;
 
 // A gesture can end a rounding error above the resting scale of 1.
 const MIN_ZOOMED_SCALE = 1.01;
