@@ -114,9 +114,19 @@ test.each(PANEL_COUNTS)(
 );
 
 test('a lone subject says the line and thinks the reply', async () => {
-  const { panels } = await writeComic({ template: BIRTHDAY, subjects: [MIA] });
+  const { panels } = await writeComic({ subjects: [MIA] });
 
   expect(panels[0].balloons.map(({ kind }) => kind)).toEqual(['speech', 'thought']);
+});
+
+test('a lone subject hears the guests of a surprise party from outside the panel', async () => {
+  const comic = await writeComic({ template: BIRTHDAY, subjects: [MIA] });
+
+  expect(listBalloons(comic)).toContainEqual({
+    speakerIndex: null,
+    kind: 'shout',
+    text: 'Surpriiise!',
+  });
 });
 
 test('a language without canned lettering gets English', async () => {

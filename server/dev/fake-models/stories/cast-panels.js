@@ -19,9 +19,10 @@ function createFigure(subject, [pose, reaction, handProp, headProp]) {
 
 /**
  * Gives each panel its `figures`, first speaker first, and its `subjectsByRole`. The hero is the
- * same throughout; the other subjects take turns as the friend. A lone subject plays both parts.
+ * same throughout; the other subjects take turns as the friend. A lone subject plays both parts,
+ * unless the story `needsSecondVoice`: then the friend speaks from outside the panel.
  */
-export function castPanels({ panels, heroKind }, input) {
+export function castPanels({ panels, heroKind, needsSecondVoice }, input) {
   const hero = findHero(input, heroKind);
   const friends = input.subjects.filter((subject) => subject !== hero);
   const weights = new Map(friends.map((subject) => [subject, 0]));
@@ -54,6 +55,8 @@ export function castPanels({ panels, heroKind }, input) {
       (subject) => createFigure(subject, (panel.friend ?? panel.hero).slice(0, 2)),
     );
     const figures = uniqBy([...mainFigures, ...extras], ({ subject }) => subject);
-    return { ...panel, subjectsByRole, figures };
+    if (!needsSecondVoice || friends.length > 0) return { ...panel, subjectsByRole, figures };
+    const heroFigure = createFigure(hero, panel.hero ?? ['think', 'confused']);
+    return { ...panel, subjectsByRole: { hero }, figures: [heroFigure] };
   });
 }

@@ -149,15 +149,3 @@ bonk:
     ko: 콩!,
     ar: طق!,
   }
-knock:
-  {
-    en: KNOCK KNOCK,
-    de: KLOPF KLOPF,
-    fr: TOC TOC,
-    es: TOC TOC,
-    it: TOC TOC,
-    pt: TOC TOC,
-    ja: コンコン,
-    ko: 똑똑,
-    ar: دق دق,
-  }

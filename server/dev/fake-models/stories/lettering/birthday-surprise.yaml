@@ -11,7 +11,7 @@ en: |
   Three… two… | Is it on “one” or after? | NOW!
   Nobody forgot. | Surpriiise! | I knew. These are cool tears.
   The candles are lit. | The fire brigade sends its love.
-  A wish? Everything is already here. | Wait. Who brought MY cake? | It’s holding the door.
+  A wish? Everything is already here. | Wait. Where’s MY cake? | It’s holding the door.
 de: |
   [{hero} hat /]Geburtstag. Keine einzige Karte. | Na, welcher Tag ist heute? | Müllabfuhr?
   Ein dezenter Hinweis. | Ach, der Hut? Nur so.

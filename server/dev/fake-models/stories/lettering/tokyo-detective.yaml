@@ -3,7 +3,7 @@ en: |
   Tokyo. Midnight.[ A case for {hero}./] | The lucky cat has been stolen! | So, not that lucky.
   The witness is questioned. | Talk, noodle. I have all night.
   The witness does not survive. | I’m securing the evidence. | With chopsticks.
-  Exhibit A: tiny wet paw prints. | Of course! A very small horse! | This may take a while.
+  Exhibit A: tiny wet paw prints. | Of course! A very small horse! | Long night ahead.
   The sketch artist does their best. | Have you seen this pony?
   A shadow bolts. | Stop that pony! | It just meowed.
   The last train. | The chase resumes in six stops.

@@ -21,7 +21,6 @@ panels:
     balloons: [other, friend]
     foreground: bed
     groundProp: smiling-star
-    sound: knock
   - minPanelCount: 9
     shotType: close-up
     backdrop: bedroom

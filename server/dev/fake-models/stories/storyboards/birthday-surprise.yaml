@@ -1,4 +1,5 @@
 outfit: party
+needsSecondVoice: true
 panels:
   - minPanelCount: 4
     shotType: wide
@@ -62,7 +63,6 @@ panels:
     groundProp: door
     effect: night
     outfit: casual
-    sound: knock
   - minPanelCount: 9
     shotType: close-up
     backdrop: party

@@ -72,7 +72,6 @@ panels:
     balloons: [hero shout, other shout]
     groundProp: dragon
     effect: rays
-    sound: whoosh
   - minPanelCount: 12
     shotType: medium
     backdrop: storm-peak

@@ -53,7 +53,6 @@ panels:
     balloons: [other shout, friend]
     groundProp: duck
     effect: impact
-    sound: thud
   - minPanelCount: 12
     shotType: close-up
     backdrop: $backdrop2
@@ -75,7 +74,6 @@ panels:
     balloons: [other, friend]
     groundProp: duck
     skyProp: bread
-    sound: munch
   - minPanelCount: 4
     shotType: wide
     backdrop: $backdrop3

@@ -27,7 +27,6 @@ panels:
     friend: [point, confused]
     balloons: [friend, other]
     groundProp: goat
-    sound: shutter
   - minPanelCount: 9
     shotType: medium
     backdrop: mountains

@@ -67,7 +67,6 @@ panels:
     balloons: [other, hero]
     foreground: foam
     groundProp: office-worker
-    sound: gulp
   - minPanelCount: 12
     shotType: low-angle
     backdrop: forecourt

@@ -1,4 +1,5 @@
 outfit: office
+needsSecondVoice: true
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -12,8 +12,7 @@ panels:
     friend: [slump, nervous]
     balloons: [other, friend]
     groundProp: man-genie
-    effect: smoke
-    sound: poof
+    effect: sparkles
   - minPanelCount: 4
     shotType: medium
     backdrop: $backdrop1
@@ -42,7 +41,6 @@ panels:
     balloons: [other, friend]
     groundProp: man-genie
     giantProp: potato
-    sound: thud
   - minPanelCount: 12
     shotType: medium
     backdrop: $backdrop2
@@ -57,7 +55,6 @@ panels:
     balloons: [friend shout, other]
     groundProp: man-genie
     skyProp: potato
-    sound: bonk
   - minPanelCount: 12
     shotType: medium
     backdrop: $backdrop2
@@ -87,4 +84,3 @@ panels:
     balloons: [other shout, friend]
     groundProp: man-genie
     giantProp: $prop1
-    sound: poof
