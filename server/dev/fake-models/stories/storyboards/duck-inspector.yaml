@@ -51,7 +51,8 @@ panels:
     backdrop: $backdrop2
     friend: [jump, scream]
     balloons: [other shout, friend]
-    groundProp: duck
+    giantProp: duck
+    sound: thud
     effect: impact
   - minPanelCount: 12
     shotType: close-up
@@ -72,7 +73,8 @@ panels:
     backdrop: $backdrop3
     friend: [point, deadpan]
     balloons: [other, friend]
-    groundProp: duck
+    giantProp: duck
+    sound: munch
     skyProp: bread
   - minPanelCount: 4
     shotType: wide

@@ -53,7 +53,7 @@ panels:
     backdrop: $backdrop2
     friend: [panic, scream, null, potato]
     balloons: [friend shout, other]
-    groundProp: man-genie
+    sound: bonk
     skyProp: potato
   - minPanelCount: 12
     shotType: medium
@@ -82,5 +82,6 @@ panels:
     hero: [slump, deadpan, fork-and-knife]
     friend: [panic, angry]
     balloons: [other shout, friend]
-    groundProp: man-genie
+    skyProp: man-genie
+    sound: poof
     giantProp: $prop1
