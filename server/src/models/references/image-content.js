@@ -1,4 +1,4 @@
-import { mean, median } from 'es-toolkit';
+import { mean, range } from 'es-toolkit';
 import sharp from 'sharp';
 
 const CHANNEL_COUNT = 3;
@@ -21,9 +21,12 @@ function readPixels(image, resizeOptions) {
 }
 
 function getMedianColour(pixels) {
-  return [0, 1, 2].map((channel) =>
-    median(pixels.filter((_, index) => index % CHANNEL_COUNT === channel)),
-  );
+  return range(CHANNEL_COUNT).map((channel) => {
+    const values = new Uint8Array(pixels.length / CHANNEL_COUNT).map(
+      (_, index) => pixels[index * CHANNEL_COUNT + channel],
+    );
+    return values.sort()[Math.floor(values.length / 2)];
+  });
 }
 
 /** True when almost every pixel has the same colour, whichever that is. */
