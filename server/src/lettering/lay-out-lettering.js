@@ -1,17 +1,21 @@
+import { sumBy } from 'es-toolkit';
 import { listArtPositions } from './art-positions.js';
 import { attachNameTag, createNameTag, listBalloonShapes } from './balloons/balloon-shapes.js';
+import { MISSING_TAIL_COST } from './balloons/list-positions.js';
 import { placeBalloons } from './balloons/place-balloons.js';
 import { createCaption, stretchCaption } from './caption-box.js';
 import { areOverlapping, expandBox } from './geometry.js';
 import { addCaptionBox, createPanelSpace } from './panel-space.js';
 import { listSoundEffectShapes, placeSoundEffect } from './sound-effect.js';
 import { isRightToLeft } from './typography/languages.js';
+import { createParagraph } from './typography/paragraph.js';
 
 /** In em. */
 const DEFAULT_BORDER_WIDTH = 0.18;
 /** From a balloon's outline to the cell's edge, in em. */
 const BORDER_MARGIN = 0.6;
 const SHRINK_RATIO = 0.82;
+const MAX_TEXT_AREA_RATIO = 0.25;
 /** The art moves no further once its balloons cost less than this on average. */
 const GOOD_BALLOON_COST = 7;
 const LOWEST_ART_PROBE_INDEX = 4;
@@ -43,7 +47,7 @@ function isCaptionClear({ bounds }, { size, borderWidth }, space) {
 }
 
 /** Places every item with the art at `artPosition`. Undefined when one has no clear position. */
-function arrangeItems(panel, items, { artPosition, isTailOptional }) {
+function arrangeItems(panel, items, { artPosition, isTailOptional, toleratedCost }) {
   const artSpace = createPanelSpace(panel, artPosition);
   const { caption } = items;
   if (caption && !isCaptionClear(caption, panel, artSpace)) return undefined;
@@ -56,7 +60,7 @@ function arrangeItems(panel, items, { artPosition, isTailOptional }) {
   if (items.soundEffects.length > 0 && !soundEffect) return undefined;
 
   const cost = artPosition.cost + balloons.cost;
-  const isGood = balloons.cost <= GOOD_BALLOON_COST * items.balloons.length;
+  const isGood = balloons.cost <= GOOD_BALLOON_COST * items.balloons.length + toleratedCost;
   return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost, isGood };
 }
 
@@ -74,19 +78,32 @@ function searchArtPositions(artPositions, arrange) {
 }
 
 /** Moving the art comes before giving up a tail, unless the user has pinned a balloon. */
-function findArrangement(panel) {
+function findArrangement(panel, { isFirstFitEnough }) {
   const items = {
     caption: createCaption(panel.captionText ?? '', panel),
     balloons: panel.balloons.map((balloon) => createBalloonOptions(balloon, panel)),
     soundEffects: listSoundEffectShapes(panel.soundEffect ?? '', panel),
   };
   const artPositions = listArtPositions(panel, items.caption?.bounds.height ?? 0);
-  const search = (isTailOptional) =>
+  const search = (options) =>
     searchArtPositions(artPositions, (artPosition) =>
-      arrangeItems(panel, items, { artPosition, isTailOptional }),
+      arrangeItems(panel, items, { artPosition, toleratedCost: 0, ...options }),
     );
-  const hasPinnedBalloon = panel.balloons.some((balloon) => balloon.box);
-  return hasPinnedBalloon ? search(true) : (search(false) ?? search(true));
+  if (isFirstFitEnough) return search({ isTailOptional: true, toleratedCost: Infinity });
+  if (panel.balloons.some((balloon) => balloon.box)) return search({ isTailOptional: true });
+  return (
+    search({ isTailOptional: false }) ??
+    search({ isTailOptional: true, toleratedCost: MISSING_TAIL_COST })
+  );
+}
+
+/** The size at which the panel's text would fill its share of the cell: larger ones need no trial. */
+function getMaxFontSize({ size, language, captionText, balloons }) {
+  const areaInSquareEm = sumBy([captionText ?? '', ...balloons.map(({ text }) => text)], (text) => {
+    const { width, lineHeight } = createParagraph(text, { language, typeface: 'body' });
+    return width * lineHeight;
+  });
+  return Math.sqrt((MAX_TEXT_AREA_RATIO * size.width * size.height) / areaInSquareEm);
 }
 
 function createLayout(panel, { art, frame, caption, positions, soundEffect }) {
@@ -147,12 +164,16 @@ export function layOutLettering({ heads = [], balloons = [], subjectNames = [], 
     isMirrored: isRightToLeft(language),
     bounds: expandBox({ x: 0, y: 0, ...size }, -margin),
   };
-  for (let { fontSize } = panel; fontSize >= 1; fontSize *= SHRINK_RATIO) {
-    const arrangement = findArrangement({ ...settings, fontSize });
+  let { fontSize } = panel;
+  while (fontSize >= 1) {
+    // Text that is far too long is not worth a full search, which is slowest for small balloons.
+    const isFirstFitEnough = fontSize < SHRINK_RATIO * panel.fontSize;
+    const arrangement = findArrangement({ ...settings, fontSize }, { isFirstFitEnough });
     if (arrangement) {
       const layout = createLayout({ ...settings, fontSize }, arrangement);
       return { ...layout, isFitting: fontSize === panel.fontSize };
     }
+    fontSize = Math.min(SHRINK_RATIO * fontSize, getMaxFontSize(settings));
   }
   throw new RangeError(
     `A cell of ${size.width} x ${size.height} px is too small for its lettering`,

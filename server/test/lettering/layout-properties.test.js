@@ -45,7 +45,7 @@ function createAnyPanel({ captionText, balloonText, name }) {
     heads: anyHeads,
     subjectNames: fc.array(name, { minLength: 3, maxLength: 3 }),
     captionText,
-    balloons: fc.array(balloon, { minLength: 1, maxLength: 3 }),
+    balloons: fc.array(balloon, { minLength: 1, maxLength: 4 }),
     soundEffect: fc.option(createSentence(API_SCHEMAS.SoundEffect.maxLength), { freq: 2 }),
   });
 }

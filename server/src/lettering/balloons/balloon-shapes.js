@@ -34,6 +34,7 @@ const IDEAL_ASPECT_RATIO = 1.7;
 const BODY_ASPECT_RATIOS = range(11).map((index) => 1.15 ** index);
 const MIN_RADII = { x: 1.5, y: 1.15 };
 const SHAPE_COUNT = 4;
+const MAX_WRAPPING_COUNT = 5;
 const NAME_TAG = {
   fontScale: 0.68,
   paddingX: 0.4,
@@ -70,7 +71,8 @@ function listWrappings(paragraph, level) {
   const pointCount = paragraph.getBreakPoints(level).length;
   const lastCount = Math.min(pointCount + 1, Math.ceil(1.4 * idealLineCount) + 1);
   const firstCount = Math.min(lastCount, Math.max(1, Math.floor(0.7 * idealLineCount)));
-  return range(firstCount, lastCount + 1).map((lineCount) =>
+  const step = Math.ceil((lastCount - firstCount + 1) / MAX_WRAPPING_COUNT);
+  return range(lastCount, firstCount - 1, -step).map((lineCount) =>
     wrapParagraph(paragraph, { widthRatios: listWidthRatios(lineCount), level }),
   );
 }

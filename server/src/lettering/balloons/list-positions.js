@@ -8,7 +8,7 @@ import { aimTail, TAIL } from './aim-tail.js';
 const IDEAL_TAIL_LENGTH = 1.8;
 /** In em, from a balloon that is not pinned to its speaker's head. */
 const MAX_SPEAKER_DISTANCE = 8;
-const MISSING_TAIL_COST = 40;
+export const MISSING_TAIL_COST = 40;
 const PIN_COST_PER_EM = 25;
 
 function getTailCost({ start, end, gap, detour }) {

@@ -47,6 +47,8 @@ function chooseBreaks(paragraph, points, { idealWidths, maxWidth }) {
       for (let start = Math.min(end, previousPaths.length) - 1; start >= 0; start -= 1) {
         const width = lineEnds[end] - offsets[points[start].index];
         const lineCost = (width - idealWidth) ** 2 + OVERFLOW_COST * Math.max(0, width - maxWidth);
+        // Starting the line earlier only makes it wider.
+        if (width > 2 * idealWidth && best.previous) break;
         const cost = previousPaths[start].cost + lineCost + point.penalty;
         if (cost < best.cost) Object.assign(best, { cost, previous: previousPaths[start] });
       }
