@@ -18,6 +18,8 @@ const SERVER_LAYERS = [
   'analytics',
   'photos',
   'comics',
+  'reports',
+  'legal',
   'sharing',
   'vendors',
 ];
@@ -46,8 +48,10 @@ const SCREEN_LAYERS = [
   'library',
   'paywall',
   'rendering',
+  'characters',
   'settings',
   'tour',
+  'export',
   'viewer',
   'home',
 ];
