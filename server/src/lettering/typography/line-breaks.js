@@ -22,6 +22,7 @@ const BREAK_KINDS = {
 
 /** Languages whose compound words can be wider than a balloon. */
 const HYPHENATED_LANGUAGES = ['da', 'de', 'fi', 'hu', 'nl', 'no', 'sv'];
+const LONG_WORD_PATTERN = /\p{Letter}{12,}/gu;
 const MIN_HYPHENATED_PART_LENGTH = 3;
 const CJK_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー]/u;
 /** Scripts without spaces, whose words the Unicode line breaking algorithm leaves to a dictionary. */
@@ -34,14 +35,6 @@ const require = createRequire(import.meta.url);
 const loadHyphenator = memoize((language) => require(`hyphen/${language}/index.js`));
 const wordSegmenter = new Intl.Segmenter('und', { granularity: 'word' });
 const graphemeSegmenter = new Intl.Segmenter('und', { granularity: 'grapheme' });
-
-/** Inserts soft hyphens into the words of `text` that have `minLength` letters or more. */
-export function hyphenateLongWords(text, language, minLength = 18) {
-  if (!HYPHENATED_LANGUAGES.includes(language)) return text;
-  return text.replace(/\p{Letter}+/gu, (word) =>
-    word.length < minLength ? word : loadHyphenator(language).hyphenateSync(word),
-  );
-}
 
 function listSegmentStarts(text, segmenter) {
   return Array.from(segmenter.segment(text), ({ index }) => index);
@@ -56,8 +49,9 @@ function listUnicodeBreaks(text) {
 }
 
 function listHyphenationPoints(text, language) {
-  return [...text.matchAll(/\p{Letter}+/gu)].flatMap(({ 0: word, index }) => {
-    const syllables = hyphenateLongWords(word, language, 12).split(SOFT_HYPHEN);
+  if (!HYPHENATED_LANGUAGES.includes(language)) return [];
+  return [...text.matchAll(LONG_WORD_PATTERN)].flatMap(({ 0: word, index }) => {
+    const syllables = loadHyphenator(language).hyphenateSync(word).split(SOFT_HYPHEN);
     return syllables
       .map((_, count) => syllables.slice(0, count).join('').length)
       .filter((length) => Math.min(length, word.length - length) >= MIN_HYPHENATED_PART_LENGTH)

@@ -3,8 +3,7 @@ import { getQuotationMarks, hasCapitals } from './languages.js';
 import { NO_BREAK_SPACE, SOFT_HYPHEN } from './line-breaks.js';
 
 /** The mathematical alphabets that "fancy text" keyboards type. U+2139 is an emoji. */
-export const STYLED_LETTER_PATTERN =
-  /[\u{1d400}-\u{1d7ff}]|(?=\p{Letter})[\u2100-\u2138\u213c-\u2149]/gu;
+const STYLED_LETTER_PATTERN = /[\u{1d400}-\u{1d7ff}]|(?=\p{Letter})[\u2100-\u2138\u213c-\u2149]/gu;
 
 export function replaceStyledLetters(text) {
   return text.replace(STYLED_LETTER_PATTERN, (letter) => letter.normalize('NFKC'));
