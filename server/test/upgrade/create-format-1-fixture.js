@@ -29,10 +29,16 @@ const { waitUntil } = await importSupport('wait-until');
 const server = await startTestServer({ settings: { WORKER_CONCURRENCY } });
 const { database, imageModel, storage } = server.context;
 
-// That release's fake returns images too small to pass a review; a real model gives the full size.
+// That release's fake returns small images of one color, which a review now takes for blank.
+const SHAPES = Buffer.from(
+  '<svg width="400" height="400"><rect width="400" height="400"/><circle cx="200" cy="200" r="150" fill="#fff"/></svg>',
+);
 const { generateImage } = imageModel;
 imageModel.generateImage = async (request) =>
-  sharp(await generateImage(request)).resize(request.size).toBuffer();
+  sharp(await generateImage(request))
+    .resize(request.size)
+    .composite([{ input: SHAPES }])
+    .toBuffer();
 
 const user = await server.signUp('format-1@panelkin.test');
 await database('users').update({ freeCreditsLeft: 10 });
