@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { drawStep } from '../../src/comics/jobs/draw-step.js';
 import {
   listOrphanedFileNames,
   listPanelStatuses,
@@ -89,6 +90,17 @@ test('an outage shows in the comic, in place of the time left, until it ends', a
 
   expect(delayed.estimatedSecondsLeft).toBeNull();
   expect(await user.getComic(id)).toMatchObject({ status: 'done', waitReason: null });
+});
+
+test('an image that is overdue shows as an outage before its request times out', async () => {
+  const overdueSeconds = vi.spyOn(drawStep, 'getOverdueSeconds').mockReturnValue(0);
+  onTestFinished(() => overdueSeconds.mockRestore());
+  const { id } = await startStalledComic(server, user);
+
+  await user.waitForComic(id, ({ waitReason }) => waitReason === 'outage');
+  await user.request.post(`/comics/${id}/cancel`);
+
+  expect(server.listModelRequests('image')).toHaveLength(1);
 });
 
 test('a busy image model shows as a queue, and is asked again without an attempt', async () => {
