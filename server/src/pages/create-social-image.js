@@ -39,9 +39,9 @@ export async function createSocialPanelImage(comic, panel, format) {
   const panelArea = insetRectangle({ top, width: size.width, height: bandTop - top }, 60, PADDING);
   const rectangle = fitRectangle(getPageLayout(comic.panelCount).cellSize, panelArea);
   const titleArea = {
-    top: safeInset + 10,
+    top: safeInset + 22,
     width: size.width,
-    height: rectangle.top - safeInset - 30,
+    height: rectangle.top - safeInset - 44,
   };
   const jpeg = await letterPanel(comic, panel, { width: rectangle.width });
   const content =

@@ -32,6 +32,10 @@ describe('findCoverPanel', () => {
     expect(findCoverIndex([[], [createHead(0, 0.3)], [createHead(0, 0.05)]])).toBe(1);
   });
 
+  test('prefers the ending among equal panels', () => {
+    expect(findCoverIndex([[], [], []])).toBe(2);
+  });
+
   test('never returns a panel without art', () => {
     expect(findCoverIndex([[], null], 1)).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, without } from 'es-toolkit';
 import { drawText } from '../../lettering/typography/draw-text.js';
 import { typesetText } from '../../lettering/typography/typeset-text.js';
 import { getCenter } from '../rectangles.js';
@@ -44,11 +44,17 @@ function drawStars(square, palette) {
   return fillPath(stars.join(''), palette.accent);
 }
 
+/** The next page shows the first subject's best portrait. */
+function findSecondPortrait(panels) {
+  const best = findPortrait(panels, 0);
+  return findPortrait(without(panels, best?.panel), 0) ?? best;
+}
+
 /** The dedication below the first subject's portrait, or below stars when there is none. */
 export function drawDedicationPage(comic, size) {
   const { palette } = getTheme(comic);
   const paragraphs = typesetParagraphs(comic);
-  const portrait = findPortrait(comic.panels, 0);
+  const portrait = findSecondPortrait(comic.panels);
   const side = portrait ? PORTRAIT_SIDE : 2 * STAR_RADIUS;
   const measureHeight = (items) => sumBy(items, ({ block }) => block.height + PARAGRAPH_GAP);
   const top = 0.46 * (size.height - side - PICTURE_GAP - measureHeight(paragraphs));

@@ -41,6 +41,7 @@ export const goldenAgeTheme = {
     insets: [1, 0.14],
     heightRatio: 0.9,
     sizeRatio: 0.92,
+    needsBackdrop: true,
     layers: [
       ...EXTRUSION_DEPTHS.map((depth) => ({
         fill: BLUE,
