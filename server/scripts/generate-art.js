@@ -6,14 +6,18 @@ import { fileURLToPath } from 'node:url';
 import { BRAND_IMAGES, renderBrandImage } from '../dev/illustration/brand-images.js';
 import { CATALOG_DIRECTORY, listCatalogImages } from '../dev/illustration/catalog-images.js';
 import { replaceFile, writeWebpFiles } from '../dev/illustration/image-files.js';
+import { letterSample, listSceneHeads } from '../dev/illustration/letter-sample.js';
 import { renderScene } from '../dev/illustration/render-scene.js';
 import { APP_SCENES } from '../dev/illustration/scenes/app-scenes.js';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const APP_IMAGE_MAX_BYTE_COUNT = 80_000;
 
-async function writeScene({ scene, styleId, files }, outputDirectory) {
-  await writeWebpFiles(await renderScene(scene, styleId, files[0].size), files, outputDirectory);
+async function writeScene(catalogImage, outputDirectory) {
+  const { scene, styleId, files } = catalogImage;
+  const art = await renderScene(scene, styleId, files[0].size);
+  const image = await letterSample(art, catalogImage, listSceneHeads(scene));
+  await writeWebpFiles(image, files, outputDirectory);
   console.log(`Wrote ${files.map(({ path }) => path).join(', ')}`);
 }
 

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { STYLES } from '../../src/catalog/styles.js';
 import { TEMPLATES } from '../../src/catalog/templates.js';
+import { SAMPLE_LETTERING } from './scenes/sample-lettering.js';
 import { STYLE_SCENES } from './scenes/style-scenes.js';
 import { TEMPLATE_SCENES } from './scenes/template-scenes.js';
 
@@ -32,6 +33,7 @@ function listTemplateImages({ id, defaultStyleId, lookStyleId, setting, beats })
     id,
     scene,
     styleId,
+    lettering: SAMPLE_LETTERING[id][index],
     description: `${setting}. The characters live this moment: ${beats.at(SAMPLE_BEAT_INDEXES[index])}`,
     files: [`templates/${id}`, ...lookDirectories].map((directory) => ({
       path: `${directory}/sample-${index + 1}.webp`,
@@ -46,6 +48,7 @@ function listStyleImages({ id }) {
     id,
     scene,
     styleId: id,
+    lettering: SAMPLE_LETTERING[id][index],
     description: scene.description,
     files: [
       { path: `styles/${id}/sample-${index + 1}.webp`, ...SAMPLE },
@@ -56,7 +59,7 @@ function listStyleImages({ id }) {
 
 /**
  * Every catalog scene, with the files that show it, largest first. Samples also have a
- * `description` for an image model. `ids` selects a subset.
+ * `description` for an image model, and most have `lettering`. `ids` selects a subset.
  */
 export function listCatalogImages(ids = []) {
   const images = [

@@ -11,7 +11,7 @@ const WEBP_OPTIONS = [
 
 async function encodeWebp(image, { path, size, maxByteCount }) {
   for (const options of WEBP_OPTIONS) {
-    const webp = await sharp(image).resize(size, size).removeAlpha().webp(options).toBuffer();
+    const webp = await sharp(image).resize({ height: size }).removeAlpha().webp(options).toBuffer();
     if (webp.length <= maxByteCount) return webp;
   }
   throw new Error(`${path} exceeds ${maxByteCount} bytes at every WebP quality`);

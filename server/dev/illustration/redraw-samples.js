@@ -1,10 +1,12 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { findStyle } from '../../src/catalog/styles.js';
 import { drawPanel } from '../../src/models/draw-panel.js';
+import { createSubjectDetector } from '../../src/photos/detection/subject-detector.js';
 import { listCatalogImages } from './catalog-images.js';
 import { writeWebpFiles } from './image-files.js';
+import { letterSample, listSceneFigures } from './letter-sample.js';
 import { openImage } from './raster/image.js';
 import { renderScene } from './render-scene.js';
 import { getArtStyle } from './styles/art-styles.js';
@@ -16,29 +18,33 @@ import { drawAt } from './svg/shapes.js';
 const REFERENCE_STYLE_ID = 'cartoon';
 const REFERENCE_SIZE = 768;
 
-async function createSubject({ subject, draw }) {
+async function createSubject({ subject, draw }, photo) {
   const { figure } = getArtStyle(REFERENCE_STYLE_ID);
   const frame = { width: REFERENCE_SIZE, height: REFERENCE_SIZE };
   const portrait = await renderLayer(drawAt([500, 440, 1.7], draw(figure)), figure, frame);
   const crop = await openImage(portrait).flatten({ background: WHITE }).jpeg().toBuffer();
-  return { ...subject, crop };
+  return { ...subject, crop, photo };
 }
 
 async function drawSample(imageModel, { scene, styleId, description }) {
-  const subjects = await Promise.all(
-    scene.elements.filter(({ subject }) => subject).map(createSubject),
-  );
   const photo = await sharp(await renderScene(scene, REFERENCE_STYLE_ID, REFERENCE_SIZE))
     .jpeg()
     .toBuffer();
+  const subjects = await Promise.all(listSceneFigures(scene).map((figure) => createSubject(figure, photo)));
   const panel = { scene: description, shotType: 'medium', subjectIndexes: [...subjects.keys()] };
   return drawPanel(imageModel, {
     panel,
     style: findStyle(styleId),
-    photo,
     subjects,
     aspectRatio: 1,
   });
+}
+
+// The model draws the subjects left to right, so faces tell who is who only when all are found.
+async function findHeads(detector, image, scene) {
+  const boxes = sortBy(await detector.detectDrawnFaces(image), ['x']);
+  const areAllFound = boxes.length === listSceneFigures(scene).length;
+  return boxes.map((box, index) => ({ subjectIndex: areAllFound ? index : null, box }));
 }
 
 /**
@@ -47,12 +53,19 @@ async function drawSample(imageModel, { scene, styleId, description }) {
  */
 export async function* redrawSamples(imageModel, { ids, outputDirectory }) {
   const allSamples = listCatalogImages(ids).filter(({ description }) => description);
-  for (const [id, samples] of Object.entries(groupBy(allSamples, (sample) => sample.id))) {
-    const drawings = [];
-    for (const sample of samples) {
-      drawings.push({ image: await drawSample(imageModel, sample), files: sample.files });
+  const detector = createSubjectDetector({ threadCount: 1, acceptsPhotos: false });
+  try {
+    for (const [id, samples] of Object.entries(groupBy(allSamples, (sample) => sample.id))) {
+      const drawings = [];
+      for (const sample of samples) {
+        const art = await drawSample(imageModel, sample);
+        const image = await letterSample(art, sample, await findHeads(detector, art, sample.scene));
+        drawings.push({ image, files: sample.files });
+      }
+      for (const { image, files } of drawings) await writeWebpFiles(image, files, outputDirectory);
+      yield id;
     }
-    for (const { image, files } of drawings) await writeWebpFiles(image, files, outputDirectory);
-    yield id;
+  } finally {
+    await detector.close();
   }
 }

@@ -5,13 +5,14 @@ import { renderLayer } from './svg/render-layer.js';
 import { drawAt } from './svg/shapes.js';
 
 /**
- * Returns a PNG of a square `scene`: `{ backdrop, elements, effects, viewBox }`. An element is markup
+ * Returns a PNG of `scene`, `size` pixels high: `{ backdrop, elements, effects, viewBox, aspectRatio }`.
+ * An `aspectRatio` below 1 crops the sides of the square canvas. An element is markup
  * or a placed figure. `effects` are lights and weather, which get no outline, and `viewBox` zooms
  * the backdrop for a closer shot.
  */
 export async function renderScene(scene, styleId, size) {
   const artStyle = getArtStyle(styleId);
-  const frame = { width: size, height: size };
+  const frame = { width: Math.round(size * (scene.aspectRatio ?? 1)), height: size };
   const parts = scene.elements.map((element) =>
     element.draw ? drawAt(element.placement, element.draw(artStyle.figure)) : element,
   );

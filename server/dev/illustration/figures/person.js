@@ -62,6 +62,7 @@ export function placePerson(name, placement, traits) {
   return {
     subject: { kind: 'person', description: person.description },
     placement,
+    hasHeadwear: Boolean(person.headwear),
     draw: (figureStyle) => drawPerson(person, figureStyle),
   };
 }

@@ -138,6 +138,7 @@ export function placePet(name, placement, traits) {
   return {
     subject: { kind: 'pet', description: pet.description },
     placement,
+    hasHeadwear: Boolean(pet.headwear),
     draw: (figureStyle) => drawPet(pet, figureStyle),
   };
 }

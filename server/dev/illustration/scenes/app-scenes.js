@@ -4,10 +4,10 @@ import { drawCloud, drawSparkle } from '../scenery/atmosphere.js';
 import { drawFoliage } from '../scenery/nature.js';
 import { drawMug, drawTrailMap } from '../objects/objects.js';
 import { INK } from '../svg/color.js';
-import { drawProp } from '../svg/props.js';
 import { drawEllipse, drawGlow } from '../svg/shapes.js';
 
-const HIKER = { shoeColor: '#a8602f' };
+// The app letters these in the user's language, so no head is in their upper 40%.
+const TOUR_PANEL = { styleId: 'cartoon', size: 600, aspectRatio: 0.76 };
 
 /** The images that the app bundles, by their path under its asset directory. */
 export const APP_SCENES = {
@@ -50,83 +50,73 @@ export const APP_SCENES = {
     ],
   },
   'tour/panel-1': {
-    styleId: 'cartoon',
-    size: 560,
+    ...TOUR_PANEL,
     backdrop: 'mountains',
     elements: [
-      placePerson('maya', [260, 390, 1.25, -3], {
+      placePerson('maya', [310, 580, 0.98, -3], {
         expression: 'grin',
         arms: ['hold', 'hold'],
         turn: 0.6,
-        carried: drawTrailMap([0, 310, 0.8, -6]),
+        carried: drawTrailMap([0, 300, 0.8, -6]),
       }),
-      placePerson('erin', [610, 390, 1.2, -2], {
+      placePerson('erin', [640, 580, 0.95, -2], {
         expression: 'cheer',
-        arms: ['hip', 'point'],
-        turn: 1,
+        arms: ['hip', 'cheer'],
+        turn: -0.6,
       }),
     ],
   },
   'tour/panel-2': {
-    styleId: 'cartoon',
-    size: 560,
+    ...TOUR_PANEL,
     backdrop: 'forest',
     elements: [
-      placePerson('maya', [300, 380, 0.76], {
-        ...HIKER,
+      placePerson('maya', [310, 560, 0.82], {
         expression: 'worried',
         arms: ['hold', 'hold'],
         gaze: [0, 1],
         tilt: -10,
         carried: drawTrailMap([0, 310, 0.9, 170]),
       }),
-      placePerson('erin', [710, 380, 0.76], {
-        ...HIKER,
-        expression: 'sad',
+      placePerson('erin', [650, 560, 0.82], {
+        expression: 'deadpan',
         arms: ['shrug', 'shrug'],
         turn: -1,
         tilt: 8,
       }),
-
-      drawProp('red-question-mark', [500, 250, 170, 10]),
     ],
   },
   'tour/panel-3': {
-    styleId: 'cartoon',
-    size: 560,
+    ...TOUR_PANEL,
     backdrop: 'burst',
     elements: [
-      placePerson('maya', [230, 400, 1.7, -8], { expression: 'panicked', gaze: [1, 1], turn: 1 }),
-      placePerson('erin', [640, 370, 1.7, -6], {
+      placePerson('maya', [320, 620, 1.15, -6], { expression: 'panicked', gaze: [1, 1], turn: 1 }),
+      placePerson('erin', [670, 590, 1.15, 4], {
         expression: 'surprised',
         arms: ['cheek', 'cheek'],
-        gaze: [1, 1],
-        turn: 1,
+        gaze: [-1, 1],
       }),
-      drawFoliage([330, 1010, 1.7], '#1f8a5b'),
-      drawFoliage([790, 900, 2], '#17784f'),
-      [740, 840].map((x) => [
-        drawEllipse([x, 850, 38, 44], '#ffe45c'),
-        drawEllipse([x - 8, 842, 14, 24], INK),
+      drawFoliage([230, 1050, 1.3], '#1f8a5b'),
+      drawFoliage([790, 1050, 1.3], '#1f8a5b'),
+      drawFoliage([520, 970, 1.5], '#17784f'),
+      [480, 560].map((x) => [
+        drawEllipse([x, 925, 30, 35], '#ffe45c'),
+        drawEllipse([x - 4, 917, 11, 19], INK),
       ]),
     ],
   },
   'tour/panel-4': {
-    styleId: 'cartoon',
-    size: 560,
+    ...TOUR_PANEL,
     backdrop: 'campsite',
     elements: [
-      placePerson('maya', [270, 450, 1.1, 3], { expression: 'laugh', arms: ['cheer', 'hug'] }),
-      placePerson('erin', [740, 460, 1.1, -3], {
+      placePerson('maya', [300, 570, 0.88, 3], { expression: 'laugh', arms: ['hip', 'hug'] }),
+      placePerson('erin', [700, 570, 0.88, -3], {
         expression: 'content',
         arms: ['hug', 'chest'],
         tilt: -8,
         carried: drawMug([20, 262, 1.1]),
       }),
-      placePet('biscuit', [505, 620, 1], { expression: 'laugh', tilt: 6 }),
-      drawProp('wood', [500, 1000, 240, 40]),
-      drawProp('fire', [500, 890, 230]),
+      placePet('biscuit', [500, 760, 0.82], { expression: 'laugh', tilt: 6 }),
     ],
-    effects: drawGlow([500, 900, 420], '#ffb347', 0.4),
+    effects: drawGlow([500, 960, 420], '#ffb347', 0.3),
   },
 };
