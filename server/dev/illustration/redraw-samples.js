@@ -30,7 +30,9 @@ async function drawSample(imageModel, { scene, styleId, description }) {
   const photo = await sharp(await renderScene(scene, REFERENCE_STYLE_ID, REFERENCE_SIZE))
     .jpeg()
     .toBuffer();
-  const subjects = await Promise.all(listSceneFigures(scene).map((figure) => createSubject(figure, photo)));
+  const subjects = await Promise.all(
+    listSceneFigures(scene).map((figure) => createSubject(figure, photo)),
+  );
   const panel = { scene: description, shotType: 'medium', subjectIndexes: [...subjects.keys()] };
   return drawPanel(imageModel, {
     panel,

@@ -31,9 +31,10 @@ function drawLayers(figure) {
   const { x, y, chinY, bodyScale, headScale, facing, lean, headTilt } = figure;
   const drawOnBody = (parts) =>
     drawAt([x, y, bodyScale, lean], drawAt([0, -chinY], facing < 0 ? drawFlipped(parts) : parts));
-  const { behindHead, overHead } = drawBody(figure);
+  const { behindHead, heldProp, overHead } = drawBody(figure);
   return [
     drawOnBody(behindHead),
+    drawOnBody(heldProp),
     drawAt([x, y, headScale, headTilt], drawAt([0, -CHIN_Y], figure.headMarkup)),
     drawOnBody(overHead),
   ];
@@ -81,10 +82,11 @@ export function composePanel(scene, subjects, stage) {
   const unplacedFigures = subjects.map((subject, index) =>
     createFigure(subject, index, { scene, isCrowded }),
   );
+  // A small group steps aside for a giant or a sky prop, as it does for a ground prop.
+  const hasSlotForDistantProp = Boolean(scene.giantProp ?? scene.skyProp) && subjects.length < 3;
   const { placements, groundProp } = stageFigures(unplacedFigures, {
     ...stage,
-    // A lone figure steps aside for a giant prop, as it does for a ground prop.
-    hasGroundProp: Boolean(scene.groundProp || (scene.giantProp && subjects.length < 3)),
+    hasGroundProp: Boolean(scene.groundProp) || hasSlotForDistantProp,
     hasForeground: Boolean(scene.foreground),
   });
   const figures = unplacedFigures.map((figure, index) => ({ ...figure, ...placements[index] }));
@@ -93,7 +95,7 @@ export function composePanel(scene, subjects, stage) {
   return {
     effectParts: drawEffect(scene.effect, { ...stage, focus }),
     figureParts: [
-      drawDistantProps(scene, stage, figures[0].x),
+      drawDistantProps(scene, stage, hasSlotForDistantProp && !scene.groundProp),
       foreground.behind,
       drawFigures(figures),
       foreground.over,

@@ -93,7 +93,7 @@ const EFFECTS = {
     drawRays(focus, '#ffe98a', 0.45),
     drawGlow([...focus, 380], '#fff6c2', 0.8),
   ],
-  night: () => drawTint('#120c45', 0.62),
+  night: () => drawTint('#14148c', 0.7),
 };
 
 // Each takes the canvas and the `y` of its upper edge, and has a part over the figures' legs.
@@ -145,23 +145,14 @@ export function drawForeground(foreground, stage) {
   return FOREGROUNDS[foreground]?.(stage, FOREGROUND_Y * stage.height) ?? {};
 }
 
-/** The props behind the figures, on the side of the panel away from the first head at `headX`. */
-export function drawDistantProps({ giantProp, skyProp }, { width, height }, headX) {
-  const side = headX > width * 0.52 ? -1 : 1;
+/** The props behind the figures. With `isRightSideFree`, the sky prop sinks below the balloons. */
+export function drawDistantProps({ giantProp, skyProp }, { width, height }, isRightSideFree) {
+  const skyPlacement =
+    isRightSideFree && !giantProp
+      ? [width * 0.82, height * 0.58, height * 0.26, 10]
+      : [width * (giantProp ? 0.12 : 0.88), height * 0.4, height * 0.17, 10];
   return [
-    giantProp &&
-      drawNamedObject(giantProp, [
-        width * (0.5 + side * 0.2),
-        height * 0.58,
-        height * 0.74,
-        side * 4,
-      ]),
-    skyProp &&
-      drawNamedObject(skyProp, [
-        width * (0.5 + (giantProp ? -side : side) * 0.36),
-        height * 0.33,
-        height * 0.19,
-        side * 10,
-      ]),
+    giantProp && drawNamedObject(giantProp, [width * 0.72, height * 0.6, height * 0.72, 4]),
+    skyProp && drawNamedObject(skyProp, skyPlacement),
   ];
 }

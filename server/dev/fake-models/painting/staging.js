@@ -32,7 +32,7 @@ export function getShot(shotType) {
 
 /** Returns the center `x` of each figure and of the ground prop, and the width that a head may have. */
 function divideWidth({ figureCount, hasGroundProp, width, random }) {
-  const propShare = hasGroundProp ? (figureCount > 2 ? 0.55 : 0.85) : 0;
+  const propShare = hasGroundProp ? (figureCount > 2 ? 0.35 : 0.8) : 0;
   // Heads of two rows overlap horizontally, so the outer ones need more than their slot.
   const minMargin = width * (figureCount > MAX_SINGLE_ROW_COUNT ? 0.07 : 0.03);
   const margin = Math.max(
@@ -47,7 +47,7 @@ function divideWidth({ figureCount, hasGroundProp, width, random }) {
     slotWidth,
     maxHeadWidth: Math.min(
       width * 0.66,
-      slotWidth * (figureCount > MAX_SINGLE_ROW_COUNT ? 1.62 : 0.9),
+      slotWidth * (figureCount > MAX_SINGLE_ROW_COUNT ? 1.62 : 0.95),
     ),
   };
 }
@@ -92,7 +92,7 @@ function getChinY({ kind, row, hasTwoRows }, { height, shot, groundY, hasForegro
 /**
  * Takes figures with { kind, pose, headBounds }, left to right. Returns the `groundProp`'s
  * placement, and each figure's: its chin's `x` and `y`, `bodyScale`, `headScale`, `facing` (1 is
- * right), `lean` and `headTilt` in degrees, and `row`, which is lower at the back.
+ * right), `lean` and `headTilt` in degrees, a pet's `stoolHeight`, and `row`, which is lower at the back.
  */
 export function stageFigures(figures, stage) {
   const { width, height, shotType, hasForeground, random } = stage;
@@ -103,6 +103,7 @@ export function stageFigures(figures, stage) {
   const maxFaceHeight = hasTwoRows ? 0.16 : shot.faceHeight * random(0.94, 1.04);
   const commonScale = Math.min((maxFaceHeight * height) / FACE_SIZE, maxHeadWidth / 265);
   const groundY = (hasForeground ? FOREGROUND_Y : FLOOR_Y) * height;
+  const hasPerson = figures.some(({ kind }) => kind === 'person');
   const rows = assignRows(figures, random);
 
   const placements = figures.map((figure, index) => {
@@ -115,9 +116,14 @@ export function stageFigures(figures, stage) {
       (maxHeadWidth * 1.15) / (headBounds.right - headBounds.left),
     );
     const bodyScale = commonScale / (kind === 'pet' ? PET_HEAD_SCALE : shot.headScale);
-    const baseY = getChinY({ kind, row, hasTwoRows }, { ...stage, shot, groundY }, commonScale);
+    const getY = (kind) =>
+      getChinY({ kind, row, hasTwoRows }, { ...stage, shot, groundY }, commonScale);
+    // Beside people a pet sits on a stool, so that a balloon's tail can reach it past their heads.
+    const isRaised = kind === 'pet' && hasPerson && !hasTwoRows && !hasForeground;
+    const baseY = isRaised ? Math.min(getY('pet'), getY('person') + 0.03 * height) : getY(kind);
     const isLeaping = kind === 'pet' && (pose.isMoving || pose.isAirborne);
-    const lift = hasForeground || hasTwoRows ? 0 : (pose.lift + (isLeaping ? 60 : 0)) * bodyScale;
+    const lift =
+      hasForeground || hasTwoRows ? 0 : (pose.lift + (isLeaping && !isRaised ? 60 : 0)) * bodyScale;
     const halfWidth = ((headBounds.right - headBounds.left) / 2 + 20) * headScale;
     const x = clamp(getX(index), halfWidth, width - halfWidth);
     const facing = getFacing(figure, x, { ...stage, figureCount });
@@ -129,6 +135,7 @@ export function stageFigures(figures, stage) {
       headScale,
       facing,
       row,
+      stoolHeight: isRaised ? (groundY - baseY + lift) / bodyScale - body.height : 0,
       lean: facing * (kind === 'pet' || hasForeground ? 0 : pose.lean),
       headTilt: facing * (pose.headTilt ?? pose.lean * 0.3) + random(-7, 7),
     };

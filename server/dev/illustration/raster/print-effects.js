@@ -18,7 +18,7 @@ function createDotScreen(image, spacing) {
 export function applyInkWash(image) {
   return mapPixels(image, (data, offset) => {
     data.fill(
-      255 * clampUnit((getLuminance(data, offset) - 0.08) * 1.25) ** 0.85,
+      255 * clampUnit((getLuminance(data, offset) - 0.08) * 1.45) ** 0.85,
       offset,
       offset + 3,
     );

@@ -77,12 +77,12 @@ export const SAMPLE_LETTERING = {
     createLettering([say(0, 'Aha!')]),
     createLettering([say(0, 'Oho!')], 'Prrr'),
   ],
-  cartoon: [
+  cartoon: [undefined, createLettering([], 'Flip!'), createLettering([], 'Pow!')],
+  anime: [
     undefined,
-    createLettering([], 'Flip!'),
-    createLettering([], 'Pow!'),
+    createLettering([think(0, '❤️…?')]),
+    createLettering([say(0, 'Wow!')], 'Boom!'),
   ],
-  anime: [undefined, createLettering([think(0, '❤️…?')]), createLettering([say(0, 'Wow!')], 'Boom!')],
   realistic: [
     undefined,
     createLettering([], 'Click!'),

@@ -18,14 +18,7 @@ import {
   applyScreentone,
   createColorGrade,
 } from '../raster/print-effects.js';
-import {
-  darkenColor,
-  findNearestColor,
-  INK,
-  lightenColor,
-  mixColors,
-  WHITE,
-} from '../svg/color.js';
+import { findNearestColor, INK, lightenColor, mixColors, WHITE } from '../svg/color.js';
 import {
   drawAnimeOverlay,
   drawBokehOverlay,
@@ -119,7 +112,7 @@ const ART_STYLES = {
   'manga-ink': {
     backdrop: {
       lineWidth: 3.5,
-      mapColor: (color) => darkenColor(color, 0.12),
+      mapColor: (color) => (color === INK ? INK : lightenColor(color, 0.1)),
       drawOverlay: drawMangaOverlay,
     },
     backdropEffects: [applyScreentone],

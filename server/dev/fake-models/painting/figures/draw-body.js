@@ -1,4 +1,4 @@
-// Bodies face right, in the engine's coordinates. Each is { behindHead, overHead } markup.
+// Bodies face right, in the engine's coordinates. Each is { behindHead, heldProp, overHead } markup.
 import { ARM_POSES } from '../../../illustration/figures/limbs.js';
 import { drawForearms, drawPersonBody } from '../../../illustration/figures/person.js';
 import {
@@ -9,13 +9,27 @@ import {
 import { drawCape } from '../../../illustration/figures/torso.js';
 import { drawNamedObject } from '../../../illustration/objects/named-objects.js';
 import { darkenColor, WHITE } from '../../../illustration/svg/color.js';
-import { drawAt, drawFlipped, drawLine } from '../../../illustration/svg/shapes.js';
+import {
+  drawAt,
+  drawFlipped,
+  drawLine,
+  drawPath,
+  drawRect,
+  drawSymmetric,
+} from '../../../illustration/svg/shapes.js';
 
 const HAND_PROP_SIZE = 235;
+const PAW_Y = 372;
+const MIN_STOOL_HEIGHT = 30;
 const RAISED_ARMS = new Set(['raise', 'punch', 'present', 'point', 'aim', 'shrug', 'hug']);
 
 const drawMotionLines = (x, y) =>
   drawLine(`M${x} ${y}h-130M${x - 30} ${y + 60}h-170M${x} ${y + 120}h-110`, WHITE, 11);
+
+const drawStool = (height) => [
+  drawSymmetric(drawPath(`M70 ${PAW_Y}h36l22 ${height}h-32Z`, '#a8602f')),
+  drawRect([-150, PAW_Y - 8, 300, 40, 18], '#e8604c'),
+];
 
 function drawPersonFigure({ costume, pose, handProp, isLegless }) {
   const person = { ...costume, arms: pose.arms, legs: pose.legs, isInVehicle: isLegless };
@@ -29,13 +43,13 @@ function drawPersonFigure({ costume, pose, handProp, isLegless }) {
       pose.isMoving && drawMotionLines(-190, 260),
       costume.capeColor && drawCape(costume.capeColor),
       drawPersonBody(person),
-      handProp && drawNamedObject(handProp, propPlacement),
     ],
+    heldProp: handProp && drawNamedObject(handProp, propPlacement),
     overHead: drawForearms(person),
   };
 }
 
-function drawPetFigure({ costume, head, pose, handProp }) {
+function drawPetFigure({ costume, head, pose, handProp, stoolHeight }) {
   const pet = {
     species: head.isEarless ? 'cat' : 'dog',
     furColor: head.skinColor,
@@ -49,24 +63,26 @@ function drawPetFigure({ costume, head, pose, handProp }) {
         drawMotionLines(-290, 60),
         drawLeapingPetBody(pet),
         cape && drawAt([20, 70, 1, 62], cape),
-        handProp && drawNamedObject(handProp, [215, 170, HAND_PROP_SIZE * 0.8, 10]),
       ],
+      heldProp: handProp && drawNamedObject(handProp, [215, 170, HAND_PROP_SIZE * 0.8, 10]),
     };
   }
   const [isBackPawRaised, isFrontPawRaised] = pose.arms.map((name) => RAISED_ARMS.has(name));
   return {
     behindHead: [
+      stoolHeight > MIN_STOOL_HEIGHT && drawStool(stoolHeight),
       cape,
       drawFlipped(drawSittingPetBody(pet)),
       isBackPawRaised && drawFlipped(drawRaisedPaw(pet)),
       isFrontPawRaised && drawRaisedPaw(pet),
-      handProp &&
-        drawNamedObject(handProp, [
-          ...(isFrontPawRaised ? [200, 100] : [0, 270]),
-          HAND_PROP_SIZE * 0.7,
-          10,
-        ]),
     ],
+    heldProp:
+      handProp &&
+      drawNamedObject(handProp, [
+        ...(isFrontPawRaised ? [200, 100] : [0, 270]),
+        HAND_PROP_SIZE * 0.7,
+        10,
+      ]),
   };
 }
 

@@ -4,6 +4,7 @@ import { drawNamedObject } from '../../../illustration/objects/named-objects.js'
 import {
   drawAt,
   drawClipped,
+  drawEllipse,
   drawPath,
   drawSolid,
   drawSymmetric,
@@ -24,6 +25,8 @@ const HATS = {
   'party-hat': { top: -260, halfWidth: 0 },
   crown: { top: -200, halfWidth: 0 },
 };
+// Opaque, because a style's outline would fill translucent glass with ink.
+const HELMET_BACK = drawEllipse([0, -12, 172, 168], '#c9ecff');
 const HEAD_PROP_SIZE = 130;
 const PERCHED_HAT_SCALE = 0.8;
 // Above this a head already wears a hat or has tall hair, which a costume must not cut off.
@@ -63,8 +66,9 @@ function drawPhoto({ imageUrl, imageBox: { x, y, width, height } }, clipY) {
 /** Returns the `markup` of a figure's head with all that it wears, and its `bounds`, in head coordinates. */
 export function composeHead({ kind, head, costume: { headwear }, reaction, headProp }) {
   const hasEars = kind === 'pet' && head.isEarless;
+  const hasHelmet = headwear === 'helmet';
   const isHatWorn = headwear && !headProp && reaction !== 'innocent';
-  const hat = isHatWorn && (headwear === 'helmet' ? fitHelmet(head) : fitHat(head, headwear));
+  const hat = hasHelmet ? fitHelmet(head) : isHatWorn && fitHat(head, headwear);
   const { left, top, right, bottom } = head.bounds;
   const propY = top - HEAD_PROP_SIZE * 0.25;
   const tops = [
@@ -87,11 +91,12 @@ export function composeHead({ kind, head, costume: { headwear }, reaction, headP
     markup: drawAt(
       [-center, 0],
       [
+        hasHelmet && drawAt([hat.x, hat.y, hat.scale], HELMET_BACK),
         hasEars && drawEars(head),
         drawPhoto(head, hat?.clipY),
         hat && drawAt([hat.x, hat.y, hat.scale], HEADWEAR[headwear]),
         headProp && drawNamedObject(headProp, [center, propY, HEAD_PROP_SIZE, 8]),
-        drawReaction(head, reaction),
+        drawReaction(head, headProp && reaction === 'innocent' ? 'happy' : reaction),
       ],
     ),
   };

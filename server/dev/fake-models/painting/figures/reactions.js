@@ -101,7 +101,7 @@ const REACTIONS = {
   idea: (head) => drawAtTemple(head, 'light-bulb', 130),
   love: (head) => [
     drawBlush(head),
-    drawOnEyes(head, drawProp('red-heart', [0, 0, 62, 8])),
+    drawOnEyes(head, [drawEllipse([0, 0, 29, 27], WHITE), drawProp('red-heart', [0, 1, 48, 8])]),
     drawAtTemple(head, 'two-hearts', 100),
   ],
   starstruck: (head) => [
