@@ -1,4 +1,4 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { clamp, omit, sortBy } from 'es-toolkit';
 import { drawNamedObject } from '../../illustration/objects/named-objects.js';
 import { drawAt, drawFlipped } from '../../illustration/svg/shapes.js';
 import { parseOutfit } from '../scene-format.js';
@@ -8,19 +8,23 @@ import { composeHead } from './figures/draw-head.js';
 import { getPose } from './figures/poses.js';
 import { CHIN_Y } from './heads/head-frame.js';
 import { drawDistantProps, drawEffect, drawForeground } from './scenery.js';
-import { stageFigures } from './staging.js';
+import { FRONT_ROW, getRow, needsTwoRows, stageFigures } from './staging.js';
 
 const MIN_WIDTH_FOR_HELD_OUT_PROP = 420;
 
-function createFigure({ kind, head, outfit }, index, { scene, isCrowded }) {
+function createFigure({ kind, head, outfit }, index, { scene, isCrowded, hasTwoRows }) {
   const direction = scene.figures.find(({ subjectNumber }) => subjectNumber === index + 1) ?? {};
+  const costume = getCostume(head, scene.outfit ?? parseOutfit(outfit));
+  // A hat in the front row would cover a face behind it.
+  const isBareheaded =
+    hasTwoRows && getRow(index, hasTwoRows) === FRONT_ROW && costume.headwear !== 'helmet';
   const figure = {
     ...direction,
     kind,
     head,
     pose: getPose(direction, isCrowded),
-    costume: getCostume(head, scene.outfit ?? parseOutfit(outfit)),
-    isLegless: Boolean(scene.foreground),
+    costume: isBareheaded ? omit(costume, ['headwear']) : costume,
+    isLegless: Boolean(scene.foreground) && !hasTwoRows,
   };
   const { markup, bounds } = composeHead(figure);
   return { ...figure, headMarkup: markup, headBounds: bounds };
@@ -78,9 +82,10 @@ function composeInsert(scene, stage) {
  */
 export function composePanel(scene, subjects, stage) {
   if (subjects.length === 0) return composeInsert(scene, stage);
+  const hasTwoRows = needsTwoRows(subjects.length);
   const isCrowded = stage.width / subjects.length < MIN_WIDTH_FOR_HELD_OUT_PROP;
   const unplacedFigures = subjects.map((subject, index) =>
-    createFigure(subject, index, { scene, isCrowded }),
+    createFigure(subject, index, { scene, isCrowded, hasTwoRows }),
   );
   // A small group steps aside for a giant or a sky prop, as it does for a ground prop.
   const hasSlotForDistantProp = Boolean(scene.giantProp ?? scene.skyProp) && subjects.length < 3;

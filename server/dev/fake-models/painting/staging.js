@@ -1,5 +1,5 @@
 // The staging rules: where each figure stands and how large it is, in units of the panel's canvas.
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { FACE_SIZE } from './heads/head-frame.js';
 
 // `faceHeight` and `headTop` are fractions of the panel's height; the space above `headTop` is for
@@ -21,10 +21,12 @@ const BODIES = {
 const MAX_SLOT_WIDTH = 430;
 const PET_HEAD_SCALE = 1.05;
 const BACK_ROW = 0;
-const FRONT_ROW = 1;
+export const FRONT_ROW = 1;
 const FLOOR_Y = 0.965;
 export const FOREGROUND_Y = 0.85;
 const MAX_SINGLE_ROW_COUNT = 3;
+
+export const needsTwoRows = (figureCount) => figureCount > MAX_SINGLE_ROW_COUNT;
 
 export function getShot(shotType) {
   return SHOTS[shotType] ?? SHOTS.medium;
@@ -33,22 +35,20 @@ export function getShot(shotType) {
 /** Returns the center `x` of each figure and of the ground prop, and the width that a head may have. */
 function divideWidth({ figureCount, hasGroundProp, width, random }) {
   const propShare = hasGroundProp ? (figureCount > 2 ? 0.35 : 0.8) : 0;
-  // Heads of two rows overlap horizontally, so the outer ones need more than their slot.
-  const minMargin = width * (figureCount > MAX_SINGLE_ROW_COUNT ? 0.07 : 0.03);
-  const margin = Math.max(
-    minMargin,
-    (width - MAX_SLOT_WIDTH * Math.max(2, figureCount + propShare)) / 2,
-  );
-  const slotWidth = (width - 2 * margin) / (figureCount + propShare);
-  const shift = figureCount + propShare === 1 ? random(0.06, 0.14) * (random() < 0.5 ? -1 : 1) : 0;
+  const hasTwoRows = needsTwoRows(figureCount);
+  // With two rows a head is almost two slots wide, so an empty slot separates the first two.
+  const gapCount = hasTwoRows ? 1 : 0;
+  const slotCount = figureCount + gapCount + propShare;
+  const minMargin = width * (hasTwoRows ? 0.07 : 0.03);
+  const margin = Math.max(minMargin, (width - MAX_SLOT_WIDTH * Math.max(2, slotCount)) / 2);
+  const slotWidth = (width - 2 * margin) / slotCount;
+  const shift = slotCount === 1 ? random(0.06, 0.14) * (random() < 0.5 ? -1 : 1) : 0;
   return {
-    getX: (index) => margin + slotWidth * (index + 0.5) + shift * width,
+    getX: (index) =>
+      margin + slotWidth * (index + (index > 0 ? gapCount : 0) + 0.5) + shift * width,
     propX: width - margin - (slotWidth * propShare) / 2,
     slotWidth,
-    maxHeadWidth: Math.min(
-      width * 0.66,
-      slotWidth * (figureCount > MAX_SINGLE_ROW_COUNT ? 1.62 : 0.95),
-    ),
+    maxHeadWidth: Math.min(width * 0.66, slotWidth * (hasTwoRows ? 1.85 : 0.95)),
   };
 }
 
@@ -58,16 +58,14 @@ function getFacing({ pose }, x, { width, hasGroundProp, figureCount }) {
   return x <= width / 2 + 1 ? 1 : -1;
 }
 
-// Rows alternate, starting with the one that puts more pets in front, where their legs can show.
-function assignRows(figures, random) {
-  if (figures.length <= MAX_SINGLE_ROW_COUNT) return figures.map(() => FRONT_ROW);
-  const evenPetSurplus = sumBy(figures, ({ kind }, index) => (kind === 'pet' ? (-1) ** index : 0));
-  const firstRow = evenPetSurplus + random(-0.5, 0.5) > 0 ? FRONT_ROW : BACK_ROW;
-  return figures.map((_, index) => (index + firstRow) % 2);
+// The first two figures are the speakers, so they stand at the back, with no head above theirs.
+export function getRow(index, hasTwoRows) {
+  return hasTwoRows && (index === 0 || index % 2 === 1) ? BACK_ROW : FRONT_ROW;
 }
 
 /** The chin's height: as the shot frames it, but never so high that the figure floats. */
-function getChinY({ kind, row, hasTwoRows }, { height, shot, groundY, hasForeground }, scale) {
+function getChinY({ kind, row, hasTwoRows }, stage, scale) {
+  const { width, height, shot, groundY, hasForeground } = stage;
   const rowDepth = hasTwoRows ? scale * FACE_SIZE * 1.4 : 0;
   const getBodyHeight = (body) =>
     (body[hasForeground ? 'visibleHeight' : 'height'] * scale) / shot.headScale;
@@ -78,7 +76,9 @@ function getChinY({ kind, row, hasTwoRows }, { height, shot, groundY, hasForegro
       (row === BACK_ROW ? rowDepth : 0)
     );
   }
-  const framedY = shot.headTop * height + scale * (FACE_SIZE + 90);
+  // Balloons in a narrow panel have more lines, and need more headroom.
+  const headTop = shot.headTop + (width < height * 0.9 ? 0.09 : 0.02);
+  const framedY = headTop * height + scale * (FACE_SIZE + 90);
   if (row === BACK_ROW)
     return Math.max(framedY, groundY - getBodyHeight(BODIES.person) - 0.06 * height);
   const bodyHeight =
@@ -99,17 +99,16 @@ export function stageFigures(figures, stage) {
   const shot = getShot(shotType);
   const figureCount = figures.length;
   const { getX, propX, slotWidth, maxHeadWidth } = divideWidth({ ...stage, figureCount });
-  const hasTwoRows = figureCount > MAX_SINGLE_ROW_COUNT;
+  const hasTwoRows = needsTwoRows(figureCount);
   const maxFaceHeight = hasTwoRows ? 0.16 : shot.faceHeight * random(0.94, 1.04);
   const commonScale = Math.min((maxFaceHeight * height) / FACE_SIZE, maxHeadWidth / 265);
   const groundY = (hasForeground ? FOREGROUND_Y : FLOOR_Y) * height;
   const hasPerson = figures.some(({ kind }) => kind === 'person');
-  const rows = assignRows(figures, random);
 
   const placements = figures.map((figure, index) => {
     const { kind, pose, headBounds } = figure;
     const body = BODIES[kind];
-    const row = rows[index];
+    const row = getRow(index, hasTwoRows);
     // A wide hat or a pet's ears shrink that head only.
     const headScale = Math.min(
       commonScale,
@@ -119,7 +118,8 @@ export function stageFigures(figures, stage) {
     const getY = (kind) =>
       getChinY({ kind, row, hasTwoRows }, { ...stage, shot, groundY }, commonScale);
     // Beside people a pet sits on a stool, so that a balloon's tail can reach it past their heads.
-    const isRaised = kind === 'pet' && hasPerson && !hasTwoRows && !hasForeground;
+    const isRaised =
+      kind === 'pet' && !hasForeground && (hasTwoRows ? row === BACK_ROW : hasPerson);
     const baseY = isRaised ? Math.min(getY('pet'), getY('person') + 0.03 * height) : getY(kind);
     const isLeaping = kind === 'pet' && (pose.isMoving || pose.isAirborne);
     const lift =

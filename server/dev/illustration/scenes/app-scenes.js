@@ -53,7 +53,7 @@ export const APP_SCENES = {
     ...TOUR_PANEL,
     backdrop: 'mountains',
     elements: [
-      placePerson('maya', [310, 580, 0.98, -3], {
+      placePerson('maya', [310, 625, 0.98, -3], {
         expression: 'grin',
         arms: ['hold', 'hold'],
         turn: 0.6,
@@ -70,7 +70,7 @@ export const APP_SCENES = {
     ...TOUR_PANEL,
     backdrop: 'forest',
     elements: [
-      placePerson('maya', [310, 560, 0.82], {
+      placePerson('maya', [310, 590, 0.82], {
         expression: 'worried',
         arms: ['hold', 'hold'],
         gaze: [0, 1],
@@ -89,7 +89,7 @@ export const APP_SCENES = {
     ...TOUR_PANEL,
     backdrop: 'burst',
     elements: [
-      placePerson('maya', [320, 620, 1.15, -6], { expression: 'panicked', gaze: [1, 1], turn: 1 }),
+      placePerson('maya', [320, 665, 1.15, -6], { expression: 'panicked', gaze: [1, 1], turn: 1 }),
       placePerson('erin', [670, 590, 1.15, 4], {
         expression: 'surprised',
         arms: ['cheek', 'cheek'],
@@ -108,7 +108,7 @@ export const APP_SCENES = {
     ...TOUR_PANEL,
     backdrop: 'campsite',
     elements: [
-      placePerson('maya', [300, 570, 0.88, 3], { expression: 'laugh', arms: ['hip', 'hug'] }),
+      placePerson('maya', [300, 605, 0.88, 3], { expression: 'laugh', arms: ['hip', 'hug'] }),
       placePerson('erin', [700, 570, 0.88, -3], {
         expression: 'content',
         arms: ['hug', 'chest'],

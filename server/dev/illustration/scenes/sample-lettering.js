@@ -44,7 +44,7 @@ export const SAMPLE_LETTERING = {
   ],
   'mr-and-mrs-lost': [
     createLettering([say(0, 'GPS? Ha!')], 'Vroom!'),
-    createLettering([say(0, 'Hmm…')], 'Moo!'),
+    createLettering([say(0, '?')]),
     createLettering([say(1, 'Ooooh!')]),
   ],
   'office-sitcom': [
