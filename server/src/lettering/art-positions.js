@@ -62,6 +62,7 @@ export function listArtPositions(panel, captionHeight) {
     return {
       art,
       frame,
+      isShrunk: scale < 1,
       cost:
         (shift > 0 ? COSTS.shift + COSTS.shiftPerEm * shift : 0) + (scale < 1 ? COSTS.shrink : 0),
     };

@@ -77,7 +77,7 @@ function searchArtPositions(artPositions, arrange) {
   return best;
 }
 
-/** Moving the art comes before giving up a tail, unless the user has pinned a balloon. */
+/** Unless a balloon is pinned, the art moves to save a tail, but does not shrink for it. */
 function findArrangement(panel, { isFirstFitEnough }) {
   const items = {
     caption: createCaption(panel.captionText ?? '', panel),
@@ -85,14 +85,15 @@ function findArrangement(panel, { isFirstFitEnough }) {
     soundEffects: listSoundEffectShapes(panel.soundEffect ?? '', panel),
   };
   const artPositions = listArtPositions(panel, items.caption?.bounds.height ?? 0);
-  const search = (options) =>
-    searchArtPositions(artPositions, (artPosition) =>
+  const search = (options, candidates = artPositions) =>
+    searchArtPositions(candidates, (artPosition) =>
       arrangeItems(panel, items, { artPosition, toleratedCost: 0, ...options }),
     );
   if (isFirstFitEnough) return search({ isTailOptional: true, toleratedCost: Infinity });
   if (panel.balloons.some((balloon) => balloon.box)) return search({ isTailOptional: true });
+  const fullSizePositions = artPositions.filter(({ isShrunk }) => !isShrunk);
   return (
-    search({ isTailOptional: false }) ??
+    search({ isTailOptional: false }, fullSizePositions) ??
     search({ isTailOptional: true, toleratedCost: MISSING_TAIL_COST })
   );
 }

@@ -1,15 +1,11 @@
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { PAGE_GRIDS } from '../../src/http/api-contract.js';
-import { drawLettering } from '../../src/lettering/draw-lettering.js';
 import { areOverlapping, getCenter, getDistance } from '../../src/lettering/geometry.js';
-import { layOutTestPanel, locateHead } from './test-panels.js';
+import { CLOSE_UP, layOutTestPanel, locateHead, QUESTION } from './test-panels.js';
 
 const LEFT_HEAD = { subjectIndex: 0, box: { x: 0.12, y: 0.45, width: 0.2, height: 0.25 } };
 const RIGHT_HEAD = { subjectIndex: 1, box: { x: 0.68, y: 0.45, width: 0.2, height: 0.25 } };
 const HEADS = [LEFT_HEAD, RIGHT_HEAD];
-const CLOSE_UP = { subjectIndex: 0, box: { x: 0.1, y: 0.05, width: 0.8, height: 0.7 } };
-const QUESTION = { speakerIndex: 0, kind: 'speech', text: 'Who took the tuna?' };
 const ANSWER = { speakerIndex: 1, kind: 'thought', text: 'Stay calm.' };
 const LONGEST_CAPTION =
   'Die Geburtstagsüberraschungsparty begann pünktlich, nur das Geburtstagskind fehlte völlig!';
@@ -76,6 +72,22 @@ describe('a balloon', () => {
     const { start, end } = layout.balloons[0].tail;
     const head = getCenter(locateHead(layout, RIGHT_HEAD.box));
     expect(getDistance(start, end) + getDistance(end, head)).toBeCloseTo(getDistance(start, head));
+  });
+
+  test('reaches a pet on the floor past a taller neighbour, with the art in position', () => {
+    const heads = [
+      { subjectIndex: 0, box: { x: 0.1, y: 0.68, width: 0.32, height: 0.24 } },
+      { subjectIndex: 1, box: { x: 0.5, y: 0.45, width: 0.34, height: 0.26 } },
+    ];
+    const balloons = [
+      { ...QUESTION, kind: 'thought' },
+      { ...ANSWER, kind: 'speech' },
+    ];
+
+    const layout = layOutTestPanel({ panelCount: 9, heads, captionText: 'Later.', balloons });
+
+    expect(layout.frame.top).toBe(0);
+    expect(layout.balloons.filter((balloon) => balloon.tail)).toHaveLength(2);
   });
 
   test('has a name and no tail when its speaker was not located', () => {
@@ -210,37 +222,4 @@ describe('isFitting', () => {
 
     expect(layout.isFitting).toBe(false);
   });
-});
-
-test('the overlay is transparent over a head and opaque above the art, at any scale', async () => {
-  const layout = layOutTestPanel({
-    heads: [CLOSE_UP],
-    captionText: '<3',
-    balloons: [QUESTION],
-    soundEffect: 'Gulp',
-  });
-  const palette = {
-    paper: '#FFF',
-    ink: '#000',
-    captionFill: '#FE6',
-    captionInk: '#000',
-    balloonFill: '#FFF',
-    soundEffectFill: '#FD2',
-  };
-  const scale = 0.5;
-  const readAlpha = async (box) => {
-    const [left, top, width, height] = Object.values(box).map((value) => Math.floor(value * scale));
-    const overlay = sharp(drawLettering(layout, { palette, scale }));
-    return new Set(
-      await overlay.extract({ left, top, width, height }).extractChannel('alpha').raw().toBuffer(),
-    );
-  };
-  const headBox = locateHead(layout, CLOSE_UP.box);
-
-  expect(await readAlpha({ ...headBox, height: headBox.height - 2 * layout.borderWidth })).toEqual(
-    new Set([0]),
-  );
-  expect(
-    await readAlpha({ x: 0, y: 0, width: layout.size.width, height: layout.frame.top }),
-  ).toEqual(new Set([255]));
 });

@@ -5,6 +5,9 @@ import { getLetteringFontSize } from '../../src/lettering/lettering-sizes.js';
 const GRID_WIDTH = 2244;
 const GUTTER = 32;
 
+export const CLOSE_UP = { subjectIndex: 0, box: { x: 0.1, y: 0.05, width: 0.8, height: 0.7 } };
+export const QUESTION = { speakerIndex: 0, kind: 'speech', text: 'Who took the tuna?' };
+
 /** Lays out a panel in a cell of the page with `panelCount` panels. */
 export function layOutTestPanel({ panelCount = 6, ...panel }) {
   const { columnCount, artAspectRatio } = PAGE_GRIDS[panelCount];

@@ -13,6 +13,7 @@ import { projectOntoOutline } from './superellipse.js';
 export const TAIL = {
   baseWidth: 1.2,
   maxLength: 3.4,
+  maxExtendedLength: 9,
   headGap: 0.35,
   clearance: 0.45,
 };
@@ -29,6 +30,15 @@ function getDistanceToOval(point, box) {
     ORIGIN,
   );
   return getDistance(point, center) * (1 - 0.5 / ratio);
+}
+
+function isAmbiguous(tail, { speakerBox, otherHeadBoxes, fontSize }) {
+  const speakerDistance = getDistanceToOval(tail.end, speakerBox);
+  return otherHeadBoxes.some(
+    (headBox) =>
+      getDistanceToOval(tail.end, headBox) < MIN_DISTANCE_RATIO * speakerDistance ||
+      isCrossingBox(tail, headBox, TAIL.headGap * fontSize),
+  );
 }
 
 /**
@@ -50,15 +60,19 @@ export function aimTail({ shape, box }, { speakerBox, otherHeadBoxes, fontSize }
   const gap = getDistance(start, stop) / fontSize - rim;
   if (gap < minTailLength) return undefined;
 
-  const end = interpolatePoint(start, stop, (Math.min(gap, TAIL.maxLength) + rim) / (gap + rim));
-  const detour = getDistanceToOval(stop, speakerBox) / fontSize - TAIL.headGap;
-  const tail = { start, end, sightLine: { start, end: stop }, gap, detour };
-  const speakerDistance = getDistanceToOval(end, speakerBox);
-  const isAmbiguous = otherHeadBoxes.some(
-    (headBox) =>
-      getDistanceToOval(end, headBox) < MIN_DISTANCE_RATIO * speakerDistance ||
-      isCrossingBox(tail.sightLine, headBox) ||
-      isCrossingBox(tail, headBox, TAIL.headGap * fontSize),
-  );
-  return isAmbiguous ? undefined : tail;
+  const tail = {
+    start,
+    end: stop,
+    sightLine: { start, end: stop },
+    gap,
+    detour: getDistanceToOval(stop, speakerBox) / fontSize - TAIL.headGap,
+  };
+  if (otherHeadBoxes.some((headBox) => isCrossingBox(tail.sightLine, headBox))) return undefined;
+
+  // A tail exceeds its usual length only to pass a taller neighbour.
+  for (const maxLength of gap > TAIL.maxLength ? [TAIL.maxLength, TAIL.maxExtendedLength] : [gap]) {
+    tail.end = interpolatePoint(start, stop, (Math.min(gap, maxLength) + rim) / (gap + rim));
+    if (!isAmbiguous(tail, { speakerBox, otherHeadBoxes, fontSize })) return tail;
+  }
+  return undefined;
 }

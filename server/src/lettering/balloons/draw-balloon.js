@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { range, sum } from 'es-toolkit';
 import { getDistance, interpolatePoint } from '../geometry.js';
 import { drawText } from '../typography/draw-text.js';
 import { TAIL } from './aim-tail.js';
@@ -93,11 +93,12 @@ function drawWedge({ start, end }, { radii, em, bend }) {
 function drawTrailingCircles({ start, end }, { em }) {
   const length = getDistance(start, end) / em;
   const rim = BALLOON_STYLES.thought.rim + OUTLINE_WIDTH;
-  const radii = (length - rim > 1.6 ? [0.13, 0.09, 0.05] : [0.15, 0.08]).map(
-    (ratio) => ratio * Math.min(2.4, length - rim),
-  );
+  const trailLength = length - rim;
+  const count = Math.max(trailLength > 1.6 ? 3 : 2, Math.round(trailLength / 1.2));
+  const largestRadius = Math.min(0.31, 0.14 * trailLength);
+  const radii = range(count).map((index) => largestRadius * (1 - (0.55 * index) / (count - 1)));
   const outerRadii = radii.map((radius) => radius + OUTLINE_WIDTH);
-  const gap = (length - rim - 2 * sum(outerRadii)) / radii.length;
+  const gap = (trailLength - 2 * sum(outerRadii)) / radii.length;
   let distance = rim;
   return radii
     .map((radius, index) => {

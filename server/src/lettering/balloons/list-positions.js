@@ -6,14 +6,14 @@ import { aimTail, TAIL } from './aim-tail.js';
 // A position is { shape, box, tail?, cost }. Costs have no unit; the lowest total wins.
 
 const IDEAL_TAIL_LENGTH = 1.8;
-/** In em, from a balloon that is not pinned to its speaker's head. */
-const MAX_SPEAKER_DISTANCE = 8;
 export const MISSING_TAIL_COST = 40;
 const PIN_COST_PER_EM = 25;
 
 function getTailCost({ start, end, gap, detour }) {
+  const excess = Math.abs(gap - IDEAL_TAIL_LENGTH);
+  const lengthCost = 0.35 * excess * Math.min(excess, 3);
   const downwardRatio = (end.y - start.y) / getDistance(start, end);
-  return 0.35 * (gap - IDEAL_TAIL_LENGTH) ** 2 + 3 * (1 - downwardRatio) ** 2 + 2 * detour;
+  return lengthCost + 3 * (1 - downwardRatio) ** 2 + 2 * detour;
 }
 
 /** A balloon without a tail keeps away from identified heads, so as not to seem theirs. */
@@ -50,7 +50,7 @@ function listPinnedBoxes({ width, height }, pinnedBox, space) {
 
 /** The part of the panel from which a tail of `shape` comes close to `speakerBox`. */
 function getTailRegion({ width, height }, speakerBox, { bounds, fontSize }) {
-  const near = expandBox(speakerBox, MAX_SPEAKER_DISTANCE * fontSize);
+  const near = expandBox(speakerBox, TAIL.maxExtendedLength * fontSize);
   const region = {
     x: near.x - width,
     y: near.y - height,
