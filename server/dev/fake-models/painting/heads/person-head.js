@@ -74,11 +74,13 @@ function findLongHair(segmentation, jaw) {
 }
 
 // Hair and hats are about as wide on each side, so what sticks out on one side is background.
-function findCrown({ confidence }, center) {
+// A turned head, whose chin is off its center, has the back of the skull on one side.
+function findCrown({ confidence }, center, chinX) {
   const { left, right } = getBounds(
     listPixelIndexes(({ y }, index) => y < -20 && confidence[index] > MIN_CONFIDENCE),
   );
-  return [center, -90, clamp(Math.min(center - left, right - center) * 1.25, 130, 220), 245];
+  const radiusX = Math.min(center - left, right - center) * 1.25 + Math.abs(center - chinX) * 3;
+  return [center, -90, clamp(radiusX, 130, 240), 245];
 }
 
 function createPersonMask(segmentation, jaw) {
@@ -86,7 +88,7 @@ function createPersonMask(segmentation, jaw) {
   const center = (jaw.left + jaw.right) / 2;
   // Short hair and the ears curve in to the jaw, instead of ending at a level line.
   const nape = [center, -70, (jaw.right - jaw.left) / 2 + 62, 125];
-  const crown = findCrown(segmentation, center);
+  const crown = findCrown(segmentation, center, jaw.chinX);
   return createMask((point, index) => {
     if (isInEllipse(point, [jaw.chinX, 10, 60, 90])) return true;
     if (segmentation.confidence[index] < MIN_CONFIDENCE) return false;
