@@ -25,7 +25,6 @@ import { assertStorageIsWritable, createStorage } from './infrastructure/storage
 import { startWorker } from './infrastructure/worker.js';
 import { checkModelServers } from './models/clients/check-model-servers.js';
 import { createImageModel } from './models/clients/image-model.js';
-import { convertModelError } from './models/clients/model-errors.js';
 import { getModelConfiguration, modelSettingsShape } from './models/clients/model-settings.js';
 import { createStoryModel } from './models/clients/story-model.js';
 import { createNotificationsRouter } from './notifications/routes.js';
@@ -87,7 +86,6 @@ function createApi(context, httpOptions) {
       createNotificationsRouter(context),
       createAnalyticsRouter(context),
     ],
-    convertError: convertModelError,
   });
 }
 

@@ -71,12 +71,13 @@ export async function countDrawingUsers(database) {
 }
 
 /** When each of the user's requests of the last day started, oldest first. Pro ones do not count. */
-export function listDailyRequestTimes(database, user) {
-  return database('imageRequests')
+export async function listDailyRequestTimes(database, user) {
+  const requests = await database('imageRequests')
     .where({ userId: user.id })
     .whereRaw("started_at > greatest(now() - interval '1 day', ?)", [user.proExpiresAt])
     .orderBy('id')
-    .pluck('startedAt');
+    .select('startedAt');
+  return requests.map(({ startedAt }) => startedAt);
 }
 
 export async function countPendingPanels(database, userId) {

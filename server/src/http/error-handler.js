@@ -25,10 +25,10 @@ export function correctValidatorError(error, request, response, next) {
   next(isMalformedUpload ? new ApiError(400, 'invalid_request', error.message) : error);
 }
 
-export function createErrorHandler(logger, convertError) {
+export function createErrorHandler(logger) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
-    const apiError = convertToApiError(convertError(error));
+    const apiError = convertToApiError(error);
     const { status, code, message, details, retryAfterSeconds } = apiError;
     if (status >= 500) logger.error({ error, route: request.route?.path }, 'Request failed');
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));

@@ -23,10 +23,10 @@ function createValidator({ authenticateRequest, validateResponses = false }) {
 
 /**
  * `apiRouters` sit behind the validator of openapi.yaml; `webRouters` serve static files and web
- * pages. `convertError` may replace a feature's own error with an ApiError.
+ * pages.
  */
 export function createHttpApp(context, options) {
-  const { middleware = [], webRouters, apiRouters, convertError } = options;
+  const { middleware = [], webRouters, apiRouters } = options;
   const { configuration, database, logger, rateLimiter } = context;
   const app = express();
   app.set('trust proxy', configuration.trustedProxyCount ?? PRIVATE_PROXY_RANGES);
@@ -53,6 +53,6 @@ export function createHttpApp(context, options) {
   app.use(() => {
     throw new ApiError(404, 'not_found', 'No route matches the request.');
   });
-  app.use(createErrorHandler(logger, convertError));
+  app.use(createErrorHandler(logger));
   return app;
 }

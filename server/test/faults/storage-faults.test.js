@@ -30,7 +30,7 @@ async function renderUntilIdle() {
 }
 
 test.each(['unreviewed', 'panel', 'preview'])(
-  'a transient failure to store a %s is retried',
+  'a transient failure to store the %s image is retried',
   async (name) => {
     failWrites(name, 2);
 
@@ -42,7 +42,7 @@ test.each(['unreviewed', 'panel', 'preview'])(
 );
 
 test.each(['unreviewed', 'panel', 'preview'])(
-  'a persistent failure to store a %s returns the credit',
+  'a persistent failure to store the %s image returns the credit',
   async (name) => {
     failWrites(name);
 

@@ -1,5 +1,3 @@
-import { ApiError } from '../../http/api-error.js';
-
 /** These errors are logged, so a message never contains a prompt, a reply or user text. */
 export class ModelError extends Error {
   #responseText;
@@ -40,12 +38,4 @@ export class ModelRefusalError extends ModelError {
 
 export function createAbortError() {
   return new ModelUnavailableError('The model request was aborted by the caller');
-}
-
-/** The error that the client sees when its request waited for a model that failed. */
-export function convertModelError(error) {
-  if (error instanceof ModelUnavailableError || error instanceof ModelResponseError) {
-    return new ApiError(503, 'model_unavailable', 'A model server gave no usable answer. Retry.');
-  }
-  return error;
 }
