@@ -24,8 +24,11 @@ function drawSkyline({ width, height }, { towerWidth, towerHeight }) {
     const top = height - towerHeight * (0.65 + 0.35 * Math.sin(index * 2.3));
     const tower = { left: index * towerWidth, top, width: towerWidth + 1, height: height - top };
     const windowSize = { width: towerWidth / 12, height: towerWidth / 8 };
-    const windows = scatterItems(insetRectangle(tower, towerWidth / 5), 4, ({ x, y }) =>
-      fillRectangle({ ...windowSize, left: x, top: y }, index % 3 ? '#2C8FB0' : '#B02C8A'),
+    const windows = scatterItems(
+      insetRectangle(tower, towerWidth / 5, tower.height / 6),
+      4,
+      ({ x, y }) =>
+        fillRectangle({ ...windowSize, left: x, top: y }, index % 3 ? '#2C8FB0' : '#B02C8A'),
     );
     return fillRectangle(tower, '#090619') + windows;
   });
