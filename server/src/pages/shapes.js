@@ -1,6 +1,6 @@
 // Each function returns SVG elements. The book converts them to PDF, so they use no filters.
 
-export function formatRectangle({ left = 0, top = 0, width, height }) {
+function formatRectangle({ left = 0, top = 0, width, height }) {
   return `x="${left}" y="${top}" width="${width}" height="${height}"`;
 }
 

@@ -16,6 +16,7 @@ const ENCODING_STEPS = [
   { scale: 1, quality: 55 },
   { scale: 0.85, quality: 40 },
   { scale: 0.65, quality: 35 },
+  { scale: 0.54, quality: 25 },
   { scale: 0.4, quality: 35 },
 ];
 const CACHE_OPTIONS = {
