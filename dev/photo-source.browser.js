@@ -21,9 +21,10 @@ const browserPhotoStore = {
 
   createUploadPart: ({ fileName }) => readBlob(fileName),
 
-  async deleteOtherFiles(keptFileName) {
+  async deleteOtherFiles(keptFileNames) {
     const cache = await openCache();
-    const requests = (await cache.keys()).filter(({ url }) => !url.endsWith(`/${keptFileName}`));
+    const isKept = ({ url }) => keptFileNames.some((fileName) => url.endsWith(`/${fileName}`));
+    const requests = (await cache.keys()).filter((request) => !isKept(request));
     await Promise.all(requests.map((request) => cache.delete(request)));
   },
 };

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createDetectedSubjects } from '@/screens/create/subjects';
 import { resetDraft, updateDraft } from '@/state/draft';
+import { addDraftPhoto, applyDetection } from '@/state/draft-subjects';
 
 import { createFakePhotoSource } from './fakes/photo-source';
 import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
@@ -20,6 +20,8 @@ export const createSubject = (x, kind = 'person') => ({
   kind,
   isFace: kind === 'person',
   boundingBox: { x, y: 0.2, width: 0.1, height: 0.25 },
+  cropBox: { x: x - 0.05, y: 0.1, width: 0.2, height: 0.6 },
+  blurBox: { x: x - 0.02, y: 0.1, width: 0.14, height: 0.4 },
 });
 export const SUBJECTS = [createSubject(0.3), createSubject(0.7, 'pet')];
 
@@ -30,12 +32,46 @@ export const QUEUED_COMIC = createComic({
 
 export const createDetection = (subjects) => ({ subjectCount: subjects.length, subjects });
 
+export const createSavedSubjectReply = (id, overrides) => ({
+  id,
+  photoId: 'saved-photo-id',
+  kind: 'person',
+  name: '',
+  imageUrl: `/subjects/${id}/image`,
+  expiresAt: '2099-03-15T12:00:00.000Z',
+  ...overrides,
+});
+
+export const SAVED_SUBJECTS = [
+  createSavedSubjectReply('mia-id', { name: 'Mia' }),
+  createSavedSubjectReply('rex-id', { name: 'Rex', kind: 'pet' }),
+];
+
+/** The `subjects` field of an upload. */
+export const getCorrections = ({ body }) => JSON.parse(body.getAll('subjects')[0]);
+
+/** Gives the subjects of photo-1.jpeg the ids `photo-1.jpeg:0`, `photo-1.jpeg:1` and so on. */
+export function createUploadReply(request) {
+  const [fileName] = request.body.getAll('photo');
+  const subjects = getCorrections(request).map(({ kind, boundingBox }, index) => ({
+    id: `${fileName}:${index}`,
+    kind,
+    boundingBox,
+  }));
+  return { id: `${fileName}:photo`, ...createDetection(subjects) };
+}
+
+/** The ids of SUBJECTS after the first photo's upload. */
+export const SUBJECT_IDS = ['photo-1.jpeg:0', 'photo-1.jpeg:1'];
+
 const HANDLERS = {
   ...CATALOG_HANDLERS,
   'GET /caption-languages': CAPTION_LANGUAGES,
   'GET /story-ideas': [STORY_IDEA],
   'POST /photos/detect': createDetection(SUBJECTS),
-  'POST /photos': { id: 'photo-id', ...createDetection(SUBJECTS) },
+  'POST /photos': createUploadReply,
+  'GET /subjects': { subjects: [] },
+  'GET /subjects/:id/image': JPEG_BYTES,
   'POST /comics': QUEUED_COMIC,
   'GET /comics/:id': QUEUED_COMIC,
   'GET /comics/:id/images/:fileName': JPEG_BYTES,
@@ -74,20 +110,22 @@ export async function continueToStep(routeName) {
 }
 
 /** Opens `routeName` with the draft that the earlier steps leave, without running them. */
-async function openStep(routeName, draft, options) {
+export async function openStep(routeName, { draft, ...options } = {}) {
   const photoSource = createFakePhotoSource();
   const photo = { ...(await photoSource.pickPhoto()), method: 'library' };
   resetDraft();
-  updateDraft({ photo, subjects: createDetectedSubjects(SUBJECTS), ...draft });
-  const app = await renderCreateApp({ ...options, services: { photoSource } });
+  addDraftPhoto(photo);
+  applyDetection(photo.fileName, SUBJECTS);
+  updateDraft(draft);
+  const app = await renderCreateApp({ ...options, services: { ...options.services, photoSource } });
   await navigateTo(routeName);
   return app;
 }
 
-export const openStoryStep = (options) => openStep('CreateStory', {}, options);
+export const openStoryStep = (options) => openStep('CreateStory', options);
 
 export const openOptionsStep = (options) =>
-  openStep('CreateOptions', { storyText: STORY_TEXT }, options);
+  openStep('CreateOptions', { ...options, draft: { storyText: STORY_TEXT, ...options?.draft } });
 
 export async function submitSignIn() {
   await submitCredentials();

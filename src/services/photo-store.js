@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 /**
- * Holds the draft's photo in the document directory, which the system never purges. Photos are
+ * Holds the draft's photos in the document directory, which the system never purges. Photos are
  * addressed by file name, because the directory's path changes when iOS updates the app.
  */
 export function createPhotoStore() {
@@ -27,9 +27,9 @@ export function createPhotoStore() {
       return { uri: new File(directory, fileName).uri, name: fileName, type: mimeType };
     },
 
-    async deleteOtherFiles(keptFileName) {
+    async deleteOtherFiles(keptFileNames) {
       if (!directory.exists) return;
-      const files = directory.list().filter(({ name }) => name !== keptFileName);
+      const files = directory.list().filter(({ name }) => !keptFileNames.includes(name));
       files.forEach((file) => file.delete());
     },
   };

@@ -4,25 +4,53 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import limits from '@/services/api/limits.json';
 
+import { migrateVersionOneDraft } from './draft-migration';
+
+/**
+ * @typedef {import('@/services/api/schema').components['schemas']} Schemas
+ *
+ * @typedef {object} DraftPhoto A local file. `fileName` is its key.
+ * @property {Schemas['Subject'][] | null} detectedSubjects Null until detection has run. A detected
+ *   subject that no draft subject refers to is removed, and the server blurs it.
+ * @property {boolean} [isUnsafe] The server has refused the photo.
+ *
+ * @typedef {object} DraftSubject Has `subjectId`, or else `photoKey` and both boxes.
+ * @property {string} key
+ * @property {'person' | 'pet'} kind
+ * @property {string} name
+ * @property {string} [subjectId] A saved subject on the server.
+ * @property {string} [photoKey]
+ * @property {Schemas['BoundingBox']} [boundingBox]
+ * @property {Schemas['BoundingBox'] | null} [detectedBox] Null for a subject that the user marked.
+ */
+
 const STORAGE_KEY = 'draft';
 
 // A new field only needs a default below. Any other change needs a new version and a migration.
-const DRAFT_VERSION = 1;
+const DRAFT_VERSION = 2;
 
 const createEmptyDraft = () => ({
-  photo: null,
-  // Null until detection has run, then left to right.
-  subjects: null,
+  /** @type {DraftPhoto[]} */
+  photos: [],
+  /** @type {DraftSubject[]} In the comic's order. */
+  subjects: [],
+  // The { kind, name } of saved subjects whose photo is gone. New subjects take these names.
+  missingSubjects: [],
+  leadKey: null,
   // Null selects `storyText`.
   templateId: null,
   storyText: '',
+  detailText: '',
   // A null style follows the template, and a null language follows the device.
   styleId: null,
   captionLang: null,
   panelCount: limits.panelCounts[0],
+  // The { id, title, episodeNumber } of the comic that this one continues.
+  previousComic: null,
+  scriptPreview: null,
   lastRequest: null,
-  // The account whose session expired with this draft open. Null lets any account continue it.
-  ownerId: null,
+  // The { accountId, draft } of an expired session. No screen shows it.
+  suspension: null,
   revision: 0,
 });
 
@@ -43,24 +71,43 @@ export function updateDraft(changes) {
   saveDraft({ ...draft$.peek(), ...changes });
 }
 
-export function setDraftPhoto(photo) {
-  updateDraft({ photo, subjects: null, ownerId: null });
+/** Starts a new draft that has only `initialValues`. */
+export function resetDraft(initialValues) {
+  saveDraft({ ...createEmptyDraft(), ...initialValues });
 }
 
-export function resetDraft() {
-  saveDraft(createEmptyDraft());
+/** Hides the draft until `accountId` signs in again. Meanwhile a guest has an empty one. */
+export function suspendDraft(accountId) {
+  const draft = draft$.peek();
+  if (!draft.suspension) resetDraft({ suspension: { accountId, draft } });
 }
 
-/** Discards a draft that an account other than `accountId` owns, and returns whether it did. */
-export function discardForeignDraft(accountId) {
-  const { ownerId } = draft$.peek();
-  const isForeign = Boolean(ownerId) && ownerId !== accountId;
-  if (isForeign) resetDraft();
-  return isForeign;
+/**
+ * Brings back the suspended draft of `accountId`, unless the guest has chosen a photo since, and
+ * discards any other. Returns whether it discarded one.
+ */
+export function resumeDraft(accountId) {
+  const { suspension, photos } = draft$.peek();
+  if (!suspension) return false;
+  const isResumed = suspension.accountId === accountId && photos.length === 0;
+  if (isResumed) resetDraft(suspension.draft);
+  else updateDraft({ suspension: null });
+  return !isResumed;
+}
+
+export const discardForeignDraft = resumeDraft;
+
+/** The names of the photo files that `draft` needs. */
+export const listDraftFileNames = ({ photos, suspension }) =>
+  [...photos, ...(suspension?.draft.photos ?? [])].map(({ fileName }) => fileName);
+
+function readStoredDraft(stored) {
+  if (stored?.version === 1) return migrateVersionOneDraft(stored.draft);
+  return stored?.version === DRAFT_VERSION ? stored.draft : {};
 }
 
 /** Runs once at startup, before the first screen. */
 export async function restoreDraft() {
   const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
-  draft$.set({ ...createEmptyDraft(), ...(stored?.version === DRAFT_VERSION && stored.draft) });
+  draft$.set({ ...createEmptyDraft(), ...readStoredDraft(stored) });
 }

@@ -14,10 +14,13 @@ export function createFakePhotoSource({ hasPendingPhoto = false } = {}) {
     fileNames,
     pickPhoto: jest.fn(storePhoto),
     getPendingPhoto: jest.fn(async () => (hasPendingPhoto ? storePhoto() : null)),
+    editPhoto: jest.fn(storePhoto),
     findUri: async (fileName) => (fileNames.has(fileName) ? `file:///draft/${fileName}` : null),
     createUploadPart: async ({ fileName }) => fileName,
-    async deleteOtherFiles(keptFileName) {
-      fileNames.forEach((fileName) => fileName !== keptFileName && fileNames.delete(fileName));
+    async deleteOtherFiles(keptFileNames) {
+      fileNames.forEach(
+        (fileName) => keptFileNames.includes(fileName) || fileNames.delete(fileName),
+      );
     },
     openSettings: jest.fn(),
   };

@@ -1,8 +1,10 @@
+import { useSelector } from '@legendapp/state/react';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { setDraftPhoto, useDraft } from '@/state/draft';
+import { draft$, listDraftFileNames } from '@/state/draft';
+import { addDraftPhoto } from '@/state/draft-subjects';
 
 import { navigationRef } from '../navigation-ref';
 
@@ -10,17 +12,17 @@ import { navigationRef } from '../navigation-ref';
 export function useDraftPhotoLifecycle() {
   const { photoSource } = useServices();
   const { showError } = useToast();
-  const fileName = useDraft().photo?.fileName;
+  const fileNamesJson = useSelector(() => JSON.stringify(listDraftFileNames(draft$.get())));
 
   useEffect(() => {
     // A failed deletion is repeated at the next change or launch.
-    photoSource.deleteOtherFiles(fileName).catch(() => {});
-  }, [photoSource, fileName]);
+    photoSource.deleteOtherFiles(JSON.parse(fileNamesJson)).catch(() => {});
+  }, [photoSource, fileNamesJson]);
 
   const recoverPendingPhoto = useEffectEvent(async () => {
     const photo = await photoSource.getPendingPhoto().catch(showError);
     if (!photo) return;
-    setDraftPhoto(photo);
+    addDraftPhoto(photo);
     navigationRef.navigate('CreatePhoto');
   });
 

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { listKeptSubjects } from '../subjects';
-
-/** Kept subjects are numbered as on the photo. Removed ones take the numbers after those. */
+/** Returns a function that gives a subject's kind and its number in `subjects`: "Person 1". */
 export function useSubjectLabel(subjects) {
-  const { t } = useTranslation('create');
-  const removedSubjects = (subjects ?? []).filter(({ isRemoved }) => isRemoved);
-  const orderedIds = [...listKeptSubjects(subjects), ...removedSubjects].map(({ id }) => id);
+  const { t } = useTranslation('photo');
 
-  return ({ id, kind }) => t(`subject.${kind}`, { number: orderedIds.indexOf(id) + 1 });
+  return ({ key, kind }) =>
+    t(`subject.${kind}`, { number: subjects.findIndex((subject) => subject.key === key) + 1 });
 }

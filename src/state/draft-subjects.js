@@ -1,0 +1,115 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createDetectedFields, findPhoto, listPhotoSubjects } from '@/utils/photo-subjects';
+
+import { draft$, updateDraft } from './draft';
+
+/** The draft subject for a subject of `GET /subjects` or of a comic. */
+export const createSavedSubject = ({ id, kind, name }) => ({ key: id, kind, name, subjectId: id });
+
+const getIdentity = ({ kind, name }) => ({ kind, name });
+
+/** The first name of `namedSubjects` for this `kind` that none of `subjects` has, or ''. */
+function findUnusedName(kind, namedSubjects, subjects) {
+  const isUnused = (name) => name !== '' && subjects.every((subject) => subject.name !== name);
+  return namedSubjects.find((other) => other.kind === kind && isUnused(other.name))?.name ?? '';
+}
+
+function appendSubjects(draft, photo, fieldsList) {
+  const namedSubjects = [...(photo.previousSubjects ?? []), ...draft.missingSubjects];
+  const subjects = [...draft.subjects];
+  for (const fields of fieldsList) {
+    const name = findUnusedName(fields.kind, namedSubjects, subjects);
+    subjects.push({ key: randomUUID(), name, ...fields });
+  }
+  return subjects;
+}
+
+function keepSubjects(isKept, changes) {
+  const { subjects, leadKey } = draft$.peek();
+  const keptSubjects = subjects.filter(isKept);
+  const hasLead = keptSubjects.some(({ key }) => key === leadKey);
+  updateDraft({ subjects: keptSubjects, leadKey: hasLead ? leadKey : null, ...changes });
+}
+
+const getChangedPhotos = (photoKey, changes) =>
+  draft$
+    .peek()
+    .photos.map((photo) => (photo.fileName === photoKey ? { ...photo, ...changes } : photo));
+
+export function updateDraftPhoto(photoKey, changes) {
+  updateDraft({ photos: getChangedPhotos(photoKey, changes) });
+}
+
+export function addDraftPhoto(photo) {
+  updateDraft({ photos: [...draft$.peek().photos, { ...photo, detectedSubjects: null }] });
+}
+
+export function removeDraftPhoto(photoKey) {
+  const photos = draft$.peek().photos.filter(({ fileName }) => fileName !== photoKey);
+  keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
+}
+
+/** Puts `photo` at the position of the photo `photoKey`, whose subjects leave the draft. */
+export function replaceDraftPhoto(photoKey, photo) {
+  const photos = draft$
+    .peek()
+    .photos.map((other) =>
+      other.fileName === photoKey ? { ...photo, detectedSubjects: null } : other,
+    );
+  keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
+}
+
+/** Like `replaceDraftPhoto`, for a rotated or cropped copy. Its subjects take the former names. */
+export function replaceWithEditedPhoto(photo, editedPhoto) {
+  const previousSubjects = listPhotoSubjects(draft$.peek().subjects, photo).map(getIdentity);
+  replaceDraftPhoto(photo.fileName, { ...editedPhoto, method: photo.method, previousSubjects });
+}
+
+/** Adds a photo's detected subjects, unless it has them already or has left the draft. */
+export function applyDetection(photoKey, detectedSubjects) {
+  const draft = draft$.peek();
+  const photo = findPhoto(draft.photos, photoKey);
+  if (!photo || photo.detectedSubjects) return;
+  const fieldsList = detectedSubjects.map((detected) => createDetectedFields(photo, detected));
+  updateDraft({
+    photos: getChangedPhotos(photoKey, { detectedSubjects }),
+    subjects: appendSubjects(draft, photo, fieldsList),
+  });
+}
+
+/** `fields` has the kind, the `photoKey` and both boxes. */
+export function addPhotoSubject(fields) {
+  const draft = draft$.peek();
+  const photo = findPhoto(draft.photos, fields.photoKey);
+  updateDraft({ subjects: appendSubjects(draft, photo, [fields]) });
+}
+
+export function addSavedSubject(savedSubject) {
+  const { subjects } = draft$.peek();
+  if (subjects.some(({ subjectId }) => subjectId === savedSubject.id)) return;
+  updateDraft({ subjects: [...subjects, createSavedSubject(savedSubject)] });
+}
+
+export function updateDraftSubject(key, changes) {
+  const subjects = draft$
+    .peek()
+    .subjects.map((subject) => (subject.key === key ? { ...subject, ...changes } : subject));
+  updateDraft({ subjects });
+}
+
+export function removeDraftSubject(key) {
+  keepSubjects((subject) => subject.key !== key);
+}
+
+/** Moves the saved subjects that are not among `savedSubjects` to `missingSubjects`. */
+export function dropMissingSubjects(savedSubjects) {
+  const { subjects, missingSubjects } = draft$.peek();
+  const isMissing = ({ subjectId }) =>
+    Boolean(subjectId) && savedSubjects.every(({ id }) => id !== subjectId);
+  const droppedSubjects = subjects.filter(isMissing).map(getIdentity);
+  if (droppedSubjects.length === 0) return;
+  keepSubjects((subject) => !isMissing(subject), {
+    missingSubjects: [...missingSubjects, ...droppedSubjects],
+  });
+}
