@@ -26,7 +26,7 @@ const PRINTABLE_CHARACTERS = {
 
 const createDefaultHandlers = (account) => ({
   'GET /account': account,
-  'PATCH /account': account,
+  'PATCH /account': ({ body }) => ({ ...account, ...body }),
   'GET /templates': [],
   'GET /styles': [],
   'GET /comics': { comics: [], nextCursor: null },

@@ -27,7 +27,15 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const RADII = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 
-export const SIZES = { touchTarget: 44, button: 54, input: 58, header: 56, tabBar: 65 };
+export const SIZES = {
+  touchTarget: 44,
+  button: 54,
+  input: 58,
+  header: 56,
+  tabBar: 65,
+  maxContentWidth: 560,
+  maxDialogWidth: 420,
+};
 
 export const FONTS = {
   regular: 'Poppins_400Regular',

@@ -1,6 +1,30 @@
-import { createContext, use } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { createContext, use, useCallback, useId } from 'react';
 
 export const DialogContext = createContext(null);
 
-/** Each function takes its dialog's props and resolves to false when the user cancels. */
-export const useDialogs = () => use(DialogContext);
+/**
+ * Each function takes its dialog's props and resolves to whether the user confirmed. A dialog
+ * belongs to the calling component: it closes as canceled when that component unmounts, when its
+ * screen loses the focus, or when `isEnabled` becomes false.
+ */
+export function useDialogs({ isEnabled = true } = {}) {
+  const { openDialog, dismissDialog } = use(DialogContext);
+  const navigation = useNavigation();
+  const ownerId = useId();
+
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? () => dismissDialog(ownerId) : undefined),
+      [isEnabled, dismissDialog, ownerId],
+    ),
+  );
+
+  const showDialog = async (type, props) =>
+    isEnabled && navigation.isFocused() && openDialog({ ownerId, type, props });
+
+  return {
+    showConfirmation: (props) => showDialog('confirmation', props),
+    showPrompt: (props) => showDialog('prompt', props),
+  };
+}

@@ -1,6 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/ServicesContext';
+import { useApiClient, useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/useSession';
 
 /** @typedef {import('@/services/api/schema').components['schemas']['User']} User */
@@ -19,12 +19,20 @@ export function useAccountQuery() {
   });
 }
 
+/** Stores the account from a reply. A request that started earlier would overwrite it. */
+export async function storeAccount(queryClient, user) {
+  await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  queryClient.setQueryData(ACCOUNT_QUERY_KEY, user);
+}
+
 export function useUpdateAccountMutation() {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
+  const { apiClient, queryClient, session } = useServices();
 
   return useMutation({
-    mutationFn: (changes) => apiClient.patch('/account', changes),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+    async mutationFn(changes) {
+      const token = session.token$.peek();
+      const { data: user } = await apiClient.patch('/account', changes);
+      if (token === session.token$.peek()) await storeAccount(queryClient, user);
+    },
   });
 }

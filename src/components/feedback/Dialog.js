@@ -2,9 +2,9 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 
-export function Dialog({ title, message, onDismiss, children }) {
+export function Dialog({ title, message, onShow, onDismiss, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top + SPACING.gutter, paddingBottom: bottom + SPACING.gutter };
 
@@ -14,6 +14,7 @@ export function Dialog({ title, message, onDismiss, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={onShow}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
@@ -42,6 +43,9 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: COLORS.scrim },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.gutter },
   card: {
+    width: '100%',
+    maxWidth: SIZES.maxDialogWidth,
+    alignSelf: 'center',
     gap: SPACING.sm,
     padding: SPACING.gutter,
     paddingTop: SPACING.xl,

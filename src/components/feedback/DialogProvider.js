@@ -1,31 +1,50 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { DialogContext } from '@/context/DialogContext';
 
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { PromptDialog } from './PromptDialog';
 
+const DIALOG_COMPONENTS = { confirmation: ConfirmationDialog, prompt: PromptDialog };
+
+/** Shows one dialog at a time. A new one cancels the open one. */
 export function DialogProvider({ children }) {
-  const [dialog, setDialog] = useState(null);
+  const [element, setElement] = useState(null);
+  const openDialogRef = useRef(null);
+  const nextKeyRef = useRef(0);
 
   const actions = useMemo(() => {
-    const showDialog = (Component, props) =>
-      new Promise((resolve) => setDialog({ Component, props, resolve }));
-    return {
-      showConfirmation: (props) => showDialog(ConfirmationDialog, props),
-      showPrompt: (props) => showDialog(PromptDialog, props),
-    };
-  }, []);
+    function closeDialog(dialog, isConfirmed) {
+      dialog.resolve(isConfirmed);
+      // A late reply to a dialog's request must not close the dialog that has replaced it.
+      if (openDialogRef.current !== dialog) return;
+      openDialogRef.current = null;
+      setElement(null);
+    }
 
-  function handleClose(isConfirmed) {
-    setDialog(null);
-    dialog.resolve(isConfirmed);
-  }
+    function openDialog({ ownerId, type, props }) {
+      openDialogRef.current?.resolve(false);
+      return new Promise((resolve) => {
+        const dialog = { ownerId, resolve };
+        const Component = DIALOG_COMPONENTS[type];
+        const onClose = (isConfirmed) => closeDialog(dialog, isConfirmed);
+        openDialogRef.current = dialog;
+        nextKeyRef.current += 1;
+        setElement(<Component key={nextKeyRef.current} {...props} onClose={onClose} />);
+      });
+    }
+
+    function dismissDialog(ownerId) {
+      if (openDialogRef.current?.ownerId === ownerId) closeDialog(openDialogRef.current, false);
+    }
+
+    return { openDialog, dismissDialog };
+  }, []);
 
   return (
     <DialogContext value={actions}>
       {children}
-      {dialog && <dialog.Component {...dialog.props} onClose={handleClose} />}
+      {element}
     </DialogContext>
   );
 }

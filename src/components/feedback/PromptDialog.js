@@ -9,6 +9,7 @@ import { normalizeText } from '@/utils/text';
 import { validateLength } from '@/utils/validation';
 
 import { Dialog } from './Dialog';
+import { useDialogRequest } from './useDialogRequest';
 
 /** Stays open with the typed text and the error when `onSubmit` rejects. */
 export function PromptDialog({
@@ -24,19 +25,17 @@ export function PromptDialog({
   const { t } = useTranslation();
   const getPrintError = usePrintCheck();
   const form = useForm({ defaultValues: { text: initialValue }, mode: 'onChange' });
-  const handleCancel = () => onClose(false);
-
-  const handleSave = form.handleSubmit(async ({ text }) => {
-    try {
-      await onSubmit(normalizeText(text));
-      onClose(true);
-    } catch (error) {
-      form.setError('text', { message: getErrorMessage(error) });
-    }
+  const { isPending, confirmDialog, cancelDialog } = useDialogRequest({
+    sendRequest: ({ text }) => onSubmit(normalizeText(text)),
+    onError: (error) => form.setError('text', { message: getErrorMessage(error, 'text') }),
+    onClose,
   });
+  const handleSave = form.handleSubmit(confirmDialog);
+  // With autoFocus, Android shows no keyboard: the modal's window does not have the focus yet.
+  const focusInput = () => form.setFocus('text');
 
   return (
-    <Dialog title={title} message={message} onDismiss={handleCancel}>
+    <Dialog title={title} message={message} onShow={focusInput} onDismiss={cancelDialog}>
       <FormInput
         control={form.control}
         name="text"
@@ -44,13 +43,17 @@ export function PromptDialog({
         label={label}
         characterLimit={limits.maxLength}
         multiline={isMultiline}
-        autoFocus
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={handleSave}
       />
-      <Button label={t('save')} isLoading={form.formState.isSubmitting} onPress={handleSave} />
-      <Button label={t('cancel')} variant="secondary" onPress={handleCancel} />
+      <Button label={t('save')} isLoading={isPending} onPress={handleSave} />
+      <Button
+        label={t('cancel')}
+        variant="secondary"
+        isDisabled={isPending}
+        onPress={cancelDialog}
+      />
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import dayjs from 'dayjs';
 
 import { i18n } from '@/services/i18n';
 
@@ -21,8 +22,20 @@ export function getErrorCode(error) {
   return error.code === 'ECONNABORTED' ? 'timeout' : 'network';
 }
 
-export function getErrorMessage(error) {
+/** Whether the request got no reply, in which case the server may still have applied it. */
+export const isReplyMissing = (error) => ['network', 'timeout'].includes(getErrorCode(error));
+
+function formatRetryTime(error) {
+  const delaySeconds = Number(error?.response?.headers?.['retry-after']);
+  return delaySeconds > 0 ? dayjs().add(delaySeconds, 'second').fromNow() : undefined;
+}
+
+/** With the `context` 'text', the message is about typed words and not about a whole story. */
+export function getErrorMessage(error, context) {
+  const retryTime = formatRetryTime(error);
   return i18n.t([`errors:${getErrorCode(error)}`, 'errors:unknown'], {
+    context: retryTime ? 'timed' : context,
+    retryTime,
     character: error?.response?.data?.error?.character,
     maxSubjectCount: limits.photo.maxSubjectCount,
     minShortSide: limits.photo.minShortSide,
