@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/context/ToastContext';
+import { isNotFoundError, useComicQuery } from '@/queries/comics';
+import {
+  removeComicUpdate,
+  removeComicUpdates,
+  saveComicUpdate,
+  useComicUpdates,
+} from '@/state/comic-updates';
+
+import { getUpdateOutcome } from './update-outcome';
+
+const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
+
+/** Observing the comic keeps it polled while the server works on it. */
+function UpdateReport({ update }) {
+  const { t } = useTranslation('library', { keyPrefix: 'updates' });
+  const { showToast } = useToast();
+  const { data: comic, error, isFetchedAfterMount } = useComicQuery(update.comicId);
+  const isMissing = isNotFoundError(error);
+  // After a restart, the cached comic can be older than the update.
+  const isCurrent = Boolean(comic) && isFetchedAfterMount && !error;
+  const { state, failureCode } = isCurrent ? getUpdateOutcome(update, comic) : {};
+
+  function showOutcome(name, tone) {
+    const values = { title: comic.title, number: update.index + 1 };
+    showToast(t([`${update.kind}.${name}`, `${update.kind}.failed`], values), tone);
+  }
+
+  function handleSuccess() {
+    if (['translation', 'redraw'].includes(update.kind)) showOutcome('done');
+    if (update.kind === 'redraw') saveComicUpdate({ ...update, status: 'ready' });
+    else removeComicUpdate(update);
+  }
+
+  function handleFailure() {
+    showOutcome(failureCode, 'danger');
+    const { comicId, kind, index, value } = update;
+    if (!KINDS_WITH_TYPED_TEXT.includes(kind)) removeComicUpdate(update);
+    else saveComicUpdate({ comicId, kind, index, value, failureCode, status: 'draft' });
+  }
+
+  const advanceUpdate = useEffectEvent(() => {
+    if (isMissing) removeComicUpdates(update.comicId);
+    else if (state === 'applied') handleSuccess();
+    else if (state === 'failed') handleFailure();
+    else if (state === 'running') saveComicUpdate({ ...update, status: 'pending' });
+  });
+
+  useEffect(() => advanceUpdate(), [state, isMissing]);
+
+  return null;
+}
+
+/** Reports how each translation, redo, redraw and deferred edit ends, on whichever screen. */
+export function ComicUpdateReports() {
+  return useComicUpdates()
+    .filter(({ status }) => status === 'sent' || status === 'pending')
+    .map((update) => (
+      <UpdateReport key={`${update.comicId}/${update.kind}/${update.index}`} update={update} />
+    ));
+}

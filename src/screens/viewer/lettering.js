@@ -1,0 +1,80 @@
+import { normalizeText } from '@/utils/text';
+
+/**
+ * What the panel editor edits. A balloon has a `key`, and a `box` only if the user positioned it.
+ * @typedef {{ captionText: string, balloons: object[], soundEffect: string }} Lettering
+ */
+
+const clamp = (value, maximum) => Math.min(Math.max(value, 0), maximum);
+
+/** @returns {Lettering} */
+export function getPanelLettering({ captionText, balloons = [], soundEffect }) {
+  return {
+    captionText,
+    soundEffect: soundEffect ?? '',
+    balloons: balloons.map(({ speakerIndex, kind, text, box, isPinned }, key) => ({
+      key,
+      speakerIndex,
+      kind,
+      text,
+      box: isPinned ? box : null,
+    })),
+  };
+}
+
+/** The server sets the line breaks. */
+const normalizeLine = (text) => normalizeText(text.replace(/\s+/g, ' '));
+
+/** A balloon without words is not printed. */
+export const listFilledBalloons = ({ balloons }) =>
+  balloons.filter(({ text }) => normalizeLine(text) !== '');
+
+/** The body of a panel's PATCH and of its preview. */
+export function createLetteringRequest(lettering) {
+  return {
+    captionText: normalizeLine(lettering.captionText),
+    balloons: listFilledBalloons(lettering).map(({ speakerIndex, kind, text, box }) => ({
+      speakerIndex,
+      kind,
+      text: normalizeLine(text),
+      ...(box && { box }),
+    })),
+    soundEffect: normalizeLine(lettering.soundEffect),
+  };
+}
+
+export const isSameLettering = (first, second) =>
+  JSON.stringify(createLetteringRequest(first)) === JSON.stringify(createLetteringRequest(second));
+
+const unpinBalloons = (lettering) => ({
+  ...lettering,
+  balloons: lettering.balloons.map((balloon) => ({ ...balloon, box: null })),
+});
+
+/** Ignores the boxes, which the server adjusts. */
+export const hasSameWords = (panel, lettering) =>
+  isSameLettering(unpinBalloons(getPanelLettering(panel)), unpinBalloons(lettering));
+
+/** The first subject who has no balloon yet gets the new one. */
+export function createBalloon({ balloons }, subjectCount) {
+  const silentIndex = Array.from({ length: subjectCount }).findIndex((_, index) =>
+    balloons.every(({ speakerIndex }) => speakerIndex !== index),
+  );
+  return {
+    key: Math.max(-1, ...balloons.map(({ key }) => key)) + 1,
+    speakerIndex: Math.max(silentIndex, 0),
+    kind: 'speech',
+    text: '',
+    box: null,
+  };
+}
+
+/** `box` and `offset` are in fractions of the panel. The result stays inside the panel. */
+export function moveBox({ x, y, width, height }, offset) {
+  return {
+    x: clamp(x + offset.x, 1 - width),
+    y: clamp(y + offset.y, 1 - height),
+    width,
+    height,
+  };
+}

@@ -1,0 +1,49 @@
+import { hasSameWords } from './lettering';
+
+const getEditFailureCode = ({ comic }) => comic.updateFailureCode;
+const isComicUpdating = ({ comic }) => comic.isUpdating;
+
+// The server normalizes typed text, so an edit without a failure code counts as applied.
+const RULES = {
+  title: {
+    isApplied: ({ comic, update }) => comic.title === update.value,
+    isRunning: isComicUpdating,
+    getFailureCode: getEditFailureCode,
+  },
+  lettering: {
+    isApplied: ({ panel, update }) => hasSameWords(panel, update.value),
+    isRunning: isComicUpdating,
+    getFailureCode: getEditFailureCode,
+  },
+  translation: {
+    isApplied: ({ comic, update }) => comic.captionLang === update.value,
+    isRunning: ({ comic }) => Boolean(comic.pendingCaptionLang),
+    getFailureCode: () => 'failed',
+  },
+  redo: {
+    isApplied: ({ panel }) => panel.status === 'done',
+    isRunning: ({ panel }) => panel.status === 'pending',
+    getFailureCode: () => 'failed',
+  },
+  redraw: {
+    isApplied: ({ panel, update }) =>
+      !panel.isRedrawing && panel.versions?.length > update.versionCount,
+    isRunning: ({ panel }) => panel.isRedrawing,
+    getFailureCode: ({ panel }) => panel.redrawFailureCode ?? 'failed',
+  },
+};
+
+/**
+ * What `comic` shows of a sent or pending `update`.
+ * @returns {{ state: 'applied' | 'running' | 'failed' | 'unknown', failureCode?: string }}
+ */
+export function getUpdateOutcome(update, comic) {
+  const rule = RULES[update.kind];
+  const context = { update, comic, panel: comic.panels[update.index] };
+  if (rule.isApplied(context)) return { state: 'applied' };
+  if (rule.isRunning(context)) return { state: 'running' };
+  // The request may not have reached the server, or not yet.
+  if (update.status === 'sent') return { state: 'unknown' };
+  const failureCode = rule.getFailureCode(context);
+  return failureCode ? { state: 'failed', failureCode } : { state: 'applied' };
+}
