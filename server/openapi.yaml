@@ -32,6 +32,9 @@ x-page-grids:
   12: { columnCount: 3, rowCount: 4, artAspectRatio: 1.03, maxBalloonCount: 1, dialogueLength: 40 }
   16: { columnCount: 4, rowCount: 4, artAspectRatio: 0.76, maxBalloonCount: 1, dialogueLength: 32 }
 x-initial-free-credits: 2
+x-allowances:
+  redrawsPerComic: { free: 3, pro: 20 }
+  scriptsPerDay: { free: 10, pro: 100 }
 
 paths:
   /health:
@@ -150,7 +153,7 @@ paths:
       operationId: forwardIdentityToken
       summary: Receives a provider's form post and forwards it to the app.
       description: >-
-        Redirects to panelkin://auth with id_token and state, or error and state, in the fragment.
+        Redirects to panelkin://auth with id_token, code and state, or error and state, in the fragment.
       security: []
       requestBody:
         required: true
@@ -378,6 +381,24 @@ paths:
               schema: { type: array, items: { $ref: '#/components/schemas/StoryIdea' } }
         default:
           $ref: '#/components/responses/Error'
+  /legal/{document}:
+    get:
+      operationId: getLegalDocument
+      summary: Returns the privacy policy or the terms, in the language of Accept-Language.
+      security: []
+      parameters:
+        - name: document
+          in: path
+          required: true
+          schema: { type: string, enum: [privacy, terms] }
+      responses:
+        '200':
+          description: The document.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LegalDocument' }
+        default:
+          $ref: '#/components/responses/Error'
   /photos/detect:
     post:
       operationId: detectSubjects
@@ -415,7 +436,7 @@ paths:
               schema: { $ref: '#/components/schemas/Photo' }
         default:
           $ref: '#/components/responses/Error'
-          description: The errors of /photos/detect; 400 invalid_request for duplicate subjects; 422 unsafe.
+          description: The errors of /photos/detect; 400 invalid_request for duplicate subjects; 403 consent_required; 422 unsafe.
   /subjects:
     get:
       operationId: listSubjects
@@ -474,6 +495,47 @@ paths:
           description: Unchanged.
         default:
           $ref: '#/components/responses/Error'
+  /scripts:
+    post:
+      operationId: createScript
+      summary: Queues a script preview. It costs no credit, but needs one left or Pro.
+      description: >-
+        If the user has a preview with the same choices, the latest one is rewritten by `note`, or
+        without a note replaced by a different story. A failed preview is not counted.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ScriptRequest' }
+      responses:
+        '201':
+          description: The script.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Script' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: The errors of POST /comics.
+  /scripts/{id}:
+    get:
+      operationId: getScript
+      summary: Returns a script preview. Polled while it is pending.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: The script.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Script' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 410 script_expired, and 404 once the expired script is deleted.
   /comics:
     get:
       operationId: listComics
@@ -486,6 +548,14 @@ paths:
         - name: limit
           in: query
           schema: { type: integer, minimum: 1, maximum: 100, default: 24 }
+        - name: idempotencyKey
+          in: query
+          description: Lists only the comic that was created with this Idempotency-Key.
+          schema: { $ref: '#/components/schemas/IdempotencyKey' }
+        - name: seriesId
+          in: query
+          description: Lists only the episodes of this series.
+          schema: { $ref: '#/components/schemas/Id' }
       responses:
         '200':
           description: One page.
@@ -503,11 +573,7 @@ paths:
         When the story model is slow, the render checks the story and the names, and a refusal
         fails the comic with failureCode unsafe.
       parameters:
-        - name: Idempotency-Key
-          in: header
-          required: true
-          description: A repeated key returns the first request's comic.
-          schema: { type: string, minLength: 1, maxLength: 200 }
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -521,7 +587,7 @@ paths:
               schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 402 no_credit; 404 photo_not_found; 409 idempotency_key_reused; 422 unsafe, unprintable_text; 429 daily_limit_reached.
+          description: 402 no_credit; 403 consent_required; 404 photo_not_found, or not_found for previousComicId or scriptId; 409 idempotency_key_reused, comic_not_finished, script_mismatch; 410 script_expired, photo_expired; 422 unsafe, unprintable_text, text_does_not_fit; 429 daily_limit_reached.
   /comics/{id}:
     get:
       operationId: getComic
@@ -611,7 +677,7 @@ paths:
   /comics/{id}/panels/{index}:
     patch:
       operationId: editPanel
-      summary: Changes a panel's lettering and recomposes the page.
+      summary: Changes a panel's lettering or version, and recomposes the page.
       parameters:
         - $ref: '#/components/parameters/ComicId'
         - $ref: '#/components/parameters/PanelIndex'
@@ -634,6 +700,50 @@ paths:
         default:
           $ref: '#/components/responses/Error'
           description: 409 comic_not_finished, comic_busy; 422 unsafe, unprintable_text, text_does_not_fit.
+  /comics/{id}/panels/{index}/preview:
+    post:
+      operationId: previewPanel
+      summary: Letters a panel as its PATCH with this body would. Stores nothing and calls no model.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - $ref: '#/components/parameters/PanelIndex'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PanelChanges' }
+      responses:
+        '200':
+          description: The preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PanelPreview' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 comic_not_finished; 422 unprintable_text.
+  /comics/{id}/panels/{index}/redraw:
+    post:
+      operationId: redrawPanel
+      summary: Draws another version of a done panel, which then becomes the current one.
+      description: Costs no credit. A failed redraw sets redrawFailureCode and is not counted.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+        - $ref: '#/components/parameters/PanelIndex'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RedrawRequest' }
+      responses:
+        '202':
+          description: The comic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Comic' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 402 no_redraws_left; 403 consent_required; 409 comic_not_finished, panel_not_redoable, comic_busy (this panel is being redrawn), idempotency_key_reused; 410 photo_expired; 422 unsafe; 429 daily_limit_reached.
   /comics/{id}/panels/{index}/redo:
     post:
       operationId: redoPanel
@@ -649,7 +759,7 @@ paths:
               schema: { $ref: '#/components/schemas/Comic' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 panel_not_redoable; 410 photo_expired; 429 daily_limit_reached.
+          description: 403 consent_required; 409 panel_not_redoable; 410 photo_expired; 429 daily_limit_reached.
   /comics/{id}/images/{fileName}:
     get:
       operationId: getComicImage
@@ -678,7 +788,7 @@ paths:
         - $ref: '#/components/parameters/ComicId'
         - name: layout
           in: query
-          schema: { type: string, enum: [page, book], default: page }
+          schema: { type: string, enum: [page, book, series], default: page }
         - $ref: '#/components/parameters/PaperSize'
       responses:
         '200':
@@ -688,7 +798,7 @@ paths:
               schema: { type: string, format: binary }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished; 503 server_busy.
+          description: 403 comic_taken_down; 409 comic_not_finished; 503 server_busy.
   /comics/{id}/cover:
     get:
       operationId: getComicCover
@@ -705,7 +815,7 @@ paths:
               schema: { type: string, format: binary }
         default:
           $ref: '#/components/responses/Error'
-          description: 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
+          description: 403 comic_taken_down; 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
   /comics/{id}/social-image:
     get:
       operationId: getComicSocialImage
@@ -725,7 +835,7 @@ paths:
               schema: { type: string, format: binary }
         default:
           $ref: '#/components/responses/Error'
-          description: 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
+          description: 403 comic_taken_down; 404 not_found for a panel that has no art; 409 comic_not_finished; 503 server_busy.
   /comics/{id}/share:
     post:
       operationId: shareComic
@@ -740,7 +850,7 @@ paths:
               schema: { $ref: '#/components/schemas/ShareLink' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished.
+          description: 403 comic_taken_down; 409 comic_not_finished.
     delete:
       operationId: stopSharingComic
       summary: Revokes the active link.
@@ -749,6 +859,22 @@ paths:
       responses:
         '204':
           description: Revoked.
+        default:
+          $ref: '#/components/responses/Error'
+  /comics/{id}/reports:
+    post:
+      operationId: reportComic
+      summary: Reports the comic's content to the operator. A repeated report is stored once.
+      parameters:
+        - $ref: '#/components/parameters/ComicId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportRequest' }
+      responses:
+        '204':
+          description: Received.
         default:
           $ref: '#/components/responses/Error'
   /s/{slug}:
@@ -790,6 +916,12 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A repeated request gives the current state of the first one's result, and spends nothing.
+      schema: { $ref: '#/components/schemas/IdempotencyKey' }
     PaperSize:
       name: paperSize
       in: query
@@ -814,11 +946,41 @@ components:
   schemas:
     # The length excludes the urn:uuid: form, which PostgreSQL does not accept.
     Id: { type: string, format: uuid, maxLength: 36 }
-    Email: { type: string, format: email, maxLength: 254 }
+    IdempotencyKey: { type: string, pattern: '^[^\u0000]*$', minLength: 1, maxLength: 200 }
+    Email:
+      type: string
+      pattern: '^[^\s@]+@[^\s@]+\.[^\s@]+$'
+      maxLength: 254
+      description: The domain may be international. Any character beyond ASCII before the @ gives 422 unsupported_email.
     Password: { type: string, minLength: 8, maxLength: 128 }
     ResetCode: { type: string, pattern: '^[0-9]+$', minLength: 6, maxLength: 6 }
     StoryText: { type: string, minLength: 5, maxLength: 200 }
     SubjectName: { type: string, maxLength: 20, description: Empty for an unnamed subject. }
+    SubjectNames:
+      type: array
+      maxItems: 6
+      default: []
+      description: In the order of the subjects. Past its end, a subject of subjectIds has its saved name.
+      items: { $ref: '#/components/schemas/SubjectName' }
+    SubjectIds:
+      type: array
+      minItems: 1
+      maxItems: 6
+      description: The comic's subjects in order, from any of the user's photos, each once.
+      items: { $ref: '#/components/schemas/Id' }
+    LeadIndex:
+      type: [integer, 'null']
+      minimum: 0
+      maximum: 5
+      description: The index of the subject whom the story is about.
+    DetailText:
+      type: [string, 'null']
+      maxLength: 90
+      description: A personal line that the script works in. Null or empty for none.
+    Note:
+      type: string
+      maxLength: 200
+      description: What should change in a script or a panel. Empty for none.
     Title: { type: string, minLength: 1, maxLength: 60 }
     CaptionText: { type: string, maxLength: 90, description: Empty for no caption. }
     BalloonText: { type: string, minLength: 1, maxLength: 90 }
@@ -885,10 +1047,20 @@ components:
                 comic_already_finished,
                 comic_busy,
                 panel_not_redoable,
+                no_redraws_left,
+                script_expired,
+                script_mismatch,
+                consent_required,
+                comic_taken_down,
+                unsupported_email,
               ],
           }
         message: { type: string }
         character: { type: string, description: 'With unprintable_text, the first such character.' }
+        panelIndex: { type: integer, description: 'With text_does_not_fit, the panel.' }
+        isAccountDeleted:
+          type: boolean
+          description: With unauthenticated, the session ended because its account was deleted.
     Health:
       type: object
       additionalProperties: false
@@ -899,7 +1071,18 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen]
+        [
+          id,
+          email,
+          createdAt,
+          freeCreditsLeft,
+          isPro,
+          proPlan,
+          proExpiresAt,
+          locale,
+          tourSeen,
+          hasAiConsent,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: [string, 'null'] }
@@ -910,6 +1093,7 @@ components:
         proExpiresAt: { type: [string, 'null'], format: date-time }
         locale: { $ref: '#/components/schemas/AppLanguage' }
         tourSeen: { type: boolean }
+        hasAiConsent: { type: [boolean, 'null'], description: Null until the user has been asked. }
     Session:
       type: object
       additionalProperties: false
@@ -955,10 +1139,16 @@ components:
             maxLength: 200,
             description: "Single use. The token's nonce claim is its SHA-256 hash in hex.",
           }
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          description: Apple only. Lets account deletion revoke the sign-in.
     IdentityCallbackRequest:
       type: object
       properties:
         id_token: { type: string, maxLength: 8192 }
+        code: { type: string, maxLength: 1024 }
         state: { type: string, maxLength: 200 }
         error: { type: string, maxLength: 200 }
     PasswordResetRequest:
@@ -982,6 +1172,7 @@ components:
       properties:
         locale: { $ref: '#/components/schemas/AppLanguage' }
         tourSeen: { type: boolean }
+        hasAiConsent: { type: boolean }
     DeviceToken:
       type: object
       additionalProperties: false
@@ -1077,6 +1268,9 @@ components:
           coverUrl,
           sampleUrls,
           order,
+          occasion,
+          leadQuestion,
+          detailPlaceholder,
         ]
       properties:
         id: { $ref: '#/components/schemas/CatalogId' }
@@ -1090,6 +1284,13 @@ components:
         coverUrl: { type: string }
         sampleUrls: { type: array, items: { type: string } }
         order: { type: integer }
+        occasion:
+          type: object
+          additionalProperties: false
+          required: [id, name]
+          properties: { id: { type: string }, name: { type: string } }
+        leadQuestion: { type: [string, 'null'], description: Null for a template without a lead. }
+        detailPlaceholder: { type: string }
     Style:
       type: object
       additionalProperties: false
@@ -1239,24 +1440,94 @@ components:
           }
     ComicRequest:
       type: object
-      description: Takes exactly one of templateId and storyText. A look needs its own template.
+      description: >-
+        Takes one of photoId and subjectIds, and one of templateId and storyText. A look needs its
+        own template. A sequel (previousComicId, of a comic with a page) may omit both stories, may
+        omit both photoId and subjectIds to keep the subjects and their names, and may keep the look.
+        With scriptId, every choice but styleId must equal the script's.
       additionalProperties: false
-      required: [photoId, styleId, panelCount, captionLang]
+      required: [styleId, panelCount, captionLang]
       properties:
         photoId: { $ref: '#/components/schemas/Id' }
+        subjectIds: { $ref: '#/components/schemas/SubjectIds' }
+        subjectNames: { $ref: '#/components/schemas/SubjectNames' }
         templateId: { $ref: '#/components/schemas/CatalogId' }
         storyText: { $ref: '#/components/schemas/StoryText' }
-        subjectNames:
-          {
-            type: array,
-            maxItems: 6,
-            default: [],
-            description: In the order of the photo's subjects.,
-            items: { $ref: '#/components/schemas/SubjectName' },
-          }
+        leadIndex: { $ref: '#/components/schemas/LeadIndex' }
+        detailText: { $ref: '#/components/schemas/DetailText' }
+        previousComicId: { $ref: '#/components/schemas/Id' }
         styleId: { $ref: '#/components/schemas/CatalogId' }
         panelCount: { $ref: '#/components/schemas/PanelCount' }
         captionLang: { $ref: '#/components/schemas/LanguageCode' }
+        scriptId: { $ref: '#/components/schemas/Id' }
+        scriptEdits: { $ref: '#/components/schemas/ScriptEdits' }
+    ScriptRequest:
+      type: object
+      description: The choices of ComicRequest, under the same rules.
+      additionalProperties: false
+      required: [styleId, panelCount, captionLang]
+      properties:
+        photoId: { $ref: '#/components/schemas/Id' }
+        subjectIds: { $ref: '#/components/schemas/SubjectIds' }
+        subjectNames: { $ref: '#/components/schemas/SubjectNames' }
+        templateId: { $ref: '#/components/schemas/CatalogId' }
+        storyText: { $ref: '#/components/schemas/StoryText' }
+        leadIndex: { $ref: '#/components/schemas/LeadIndex' }
+        detailText: { $ref: '#/components/schemas/DetailText' }
+        previousComicId: { $ref: '#/components/schemas/Id' }
+        styleId: { $ref: '#/components/schemas/CatalogId' }
+        panelCount: { $ref: '#/components/schemas/PanelCount' }
+        captionLang: { $ref: '#/components/schemas/LanguageCode' }
+        note: { $ref: '#/components/schemas/Note' }
+    ScriptEdits:
+      type: object
+      description: Whatever is absent stays as the script has it.
+      additionalProperties: false
+      properties:
+        title: { $ref: '#/components/schemas/Title' }
+        panels:
+          type: array
+          maxItems: 16
+          description: In the order of the script's panels.
+          items:
+            type: object
+            additionalProperties: false
+            properties:
+              captionText: { $ref: '#/components/schemas/CaptionText' }
+              balloons: { $ref: '#/components/schemas/BalloonList' }
+              soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+    ScriptPanel:
+      type: object
+      additionalProperties: false
+      required: [summary, captionText, balloons, soundEffect]
+      properties:
+        summary: { type: string, description: What happens. It is not printed. }
+        captionText: { $ref: '#/components/schemas/CaptionText' }
+        balloons: { type: array, items: { $ref: '#/components/schemas/Balloon' } }
+        soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+    Script:
+      type: object
+      additionalProperties: false
+      required: [id, status, failureCode, title, panels, previewsLeft, expiresAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { type: string, enum: [pending, done, failed] }
+        failureCode: { $ref: '#/components/schemas/FailureCode' }
+        title: { type: [string, 'null'], description: Null unless the script is done. }
+        panels:
+          type: array
+          description: Empty unless the script is done.
+          items: { $ref: '#/components/schemas/ScriptPanel' }
+        previewsLeft: { type: integer }
+        expiresAt: { type: string, format: date-time }
+    FailureCode:
+      type: [string, 'null']
+      enum: [unsafe, render_failed, photo_expired, consent_required, null]
+    RedrawRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        note: { $ref: '#/components/schemas/Note' }
     ComicChanges:
       type: object
       additionalProperties: false
@@ -1273,14 +1544,25 @@ components:
       minProperties: 1
       properties:
         captionText: { $ref: '#/components/schemas/CaptionText' }
-        balloons:
-          type: array
-          maxItems: 4
-          description: >-
-            Replaces the panel's balloons. One with a box stays there, or as near as the heads
-            allow. One without is positioned by the server.
-          items: { $ref: '#/components/schemas/Balloon' }
+        balloons: { $ref: '#/components/schemas/BalloonList' }
         soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+        versionId: { $ref: '#/components/schemas/Id', description: One of the panel's versions. }
+    BalloonList:
+      type: array
+      maxItems: 4
+      description: >-
+        Replaces the panel's balloons. One with a box stays there, or as near as the heads
+        allow. One without is positioned by the server.
+      items: { $ref: '#/components/schemas/Balloon' }
+    PanelPreview:
+      type: object
+      additionalProperties: false
+      required: [isFitting, balloons, imageDataUri]
+      properties:
+        isFitting:
+          { type: boolean, description: False when the PATCH would give text_does_not_fit. }
+        balloons: { type: array, items: { $ref: '#/components/schemas/Balloon' } }
+        imageDataUri: { type: string, description: The lettered panel as a JPEG. }
     TranslationRequest:
       type: object
       additionalProperties: false
@@ -1296,17 +1578,35 @@ components:
           type: [integer, 'null']
           minimum: 0
           maximum: 5
-          description: An index of the photo's subjects, and so of subjectNames; null for anyone else.
+          description: An index of the comic's subjects; null for anyone else.
         kind: { $ref: '#/components/schemas/BalloonKind' }
         text: { $ref: '#/components/schemas/BalloonText' }
         box:
           description: In fractions of the lettered panel; null until the panel is drawn.
           oneOf: [{ $ref: '#/components/schemas/BoundingBox' }, { type: 'null' }]
+        isPinned:
+          type: boolean
+          description: The user positioned it. In a request, false makes the server ignore box.
     Panel:
       type: object
       additionalProperties: false
       required:
-        [index, status, captionText, balloons, soundEffect, imageUrl, letteredImageUrl, attempts]
+        [
+          index,
+          status,
+          captionText,
+          balloons,
+          soundEffect,
+          imageUrl,
+          letteredImageUrl,
+          attempts,
+          versionId,
+          versions,
+          isRedrawing,
+          redrawFailureCode,
+          heads,
+          pageBox,
+        ]
       properties:
         index: { type: integer }
         status: { type: string, enum: [pending, done, failed] }
@@ -1318,6 +1618,45 @@ components:
           description: The bare art; at preview size in a canceled comic.
         letteredImageUrl: { type: [string, 'null'], description: The panel as it is on the page. }
         attempts: { type: integer }
+        versionId: { type: [string, 'null'], description: The current version; null without art. }
+        versions:
+          type: array
+          description: Oldest first, with the current one.
+          items: { $ref: '#/components/schemas/PanelVersion' }
+        isRedrawing: { type: boolean }
+        redrawFailureCode:
+          $ref: '#/components/schemas/FailureCode'
+          description: Why the panel's last redraw changed nothing. Its next redraw clears it.
+        heads: { type: array, items: { $ref: '#/components/schemas/Head' } }
+        pageBox:
+          description: The panel's cell, in fractions of the page image; null without a page.
+          oneOf: [{ $ref: '#/components/schemas/BoundingBox' }, { type: 'null' }]
+    PanelVersion:
+      type: object
+      additionalProperties: false
+      required: [id, imageUrl, letteredImageUrl]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        imageUrl: { type: string }
+        letteredImageUrl: { type: string, description: With the panel's current lettering. }
+    Head:
+      type: object
+      additionalProperties: false
+      required: [subjectIndex, box]
+      properties:
+        subjectIndex:
+          { type: [integer, 'null'], description: Null for anyone who is not a subject. }
+        box:
+          $ref: '#/components/schemas/BoundingBox'
+          description: In fractions of the bare art.
+    ComicSubject:
+      type: object
+      additionalProperties: false
+      required: [id, kind, name]
+      properties:
+        id: { type: [string, 'null'], description: Null once its photo is deleted. }
+        kind: { type: string, enum: [person, pet] }
+        name: { $ref: '#/components/schemas/SubjectName' }
     Comic:
       type: object
       additionalProperties: false
@@ -1332,6 +1671,17 @@ components:
           templateId,
           storyText,
           subjectNames,
+          subjects,
+          leadIndex,
+          detailText,
+          previousComicId,
+          episodeNumber,
+          seriesId,
+          seriesTitle,
+          episodeCount,
+          canRedraw,
+          redrawsLeft,
+          isTakenDown,
           styleId,
           panelCount,
           captionLang,
@@ -1361,15 +1711,35 @@ components:
         coverPanelIndex:
           type: [integer, 'null']
           description: The chosen panel, or else the server's choice; null while no panel is done.
-        photoId: { $ref: '#/components/schemas/Id' }
+        photoId: { $ref: '#/components/schemas/Id', description: The photo of the first subject. }
         templateId: { type: [string, 'null'] }
         storyText: { type: [string, 'null'] }
         subjectNames: { type: array, items: { type: string } }
+        subjects: { type: array, items: { $ref: '#/components/schemas/ComicSubject' } }
+        leadIndex: { $ref: '#/components/schemas/LeadIndex' }
+        detailText: { $ref: '#/components/schemas/DetailText' }
+        previousComicId:
+          type: [string, 'null']
+          description: The episode that this one continues; null for none, or once it is deleted.
+        episodeNumber:
+          type: integer
+          description: 1 for a first comic. A failed, canceled or deleted episode frees its number.
+        seriesId: { $ref: '#/components/schemas/Id', description: Shared by all episodes. }
+        seriesTitle: { type: string, description: The title of the earliest remaining episode. }
+        episodeCount:
+          {
+            type: integer,
+            description: 'The episodes that are neither failed nor canceled, and at least 1.',
+          }
+        canRedraw: { type: boolean, description: The photos of all subjects still exist. }
+        redrawsLeft: { type: integer }
+        isTakenDown:
+          { type: boolean, description: The operator has stopped its sharing and export. }
         styleId: { type: string }
         panelCount: { $ref: '#/components/schemas/PanelCount' }
         captionLang: { $ref: '#/components/schemas/LanguageCode' }
         status: { type: string, enum: [queued, rendering, done, partial, failed, canceled] }
-        failureCode: { type: [string, 'null'], enum: [unsafe, render_failed, photo_expired, null] }
+        failureCode: { $ref: '#/components/schemas/FailureCode' }
         panelsDone: { type: integer }
         estimatedSecondsLeft:
           {
@@ -1384,11 +1754,11 @@ components:
             service is down or overdue. Null while it advances.
         isUpdating:
           type: boolean
-          description: A redo, a translation or an edit that was answered with 202 is running.
+          description: A redo, a redraw, a translation or an edit that was answered with 202 is running.
         updateFailureCode:
           type: [string, 'null']
           enum: [unsafe, update_failed, null]
-          description: Why the last such update changed nothing. The next update clears it.
+          description: Why the last redo, translation or edit changed nothing. The next update clears it.
         pendingCaptionLang: { type: [string, 'null'] }
         pageImageKey: { type: [string, 'null'] }
         pageImageUrl: { type: [string, 'null'], description: 2480 x 3508 pixels. }
@@ -1411,6 +1781,31 @@ components:
       properties:
         comics: { type: array, items: { $ref: '#/components/schemas/Comic' } }
         nextCursor: { type: [string, 'null'] }
+    ReportRequest:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { type: string, enum: [offensive, privacy, other] }
+        comment: { type: string, maxLength: 500 }
+    LegalDocument:
+      type: object
+      additionalProperties: false
+      required: [title, summary, updatedAt, sections]
+      properties:
+        title: { type: string }
+        summary: { type: string }
+        updatedAt: { type: string, format: date }
+        sections:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, heading, paragraphs]
+            properties:
+              id: { type: string }
+              heading: { type: string }
+              paragraphs: { type: array, items: { type: string } }
     ShareLink:
       type: object
       additionalProperties: false

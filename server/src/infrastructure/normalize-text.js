@@ -1,3 +1,5 @@
+import { isPlainObject, mapValues } from 'es-toolkit';
+
 /** Gives one line of trimmed NFC text, the form in which limits are counted. Invisible text is empty. */
 export function normalizeText(text) {
   return text
@@ -21,23 +23,40 @@ const forArray = (normalize) => (value) => (Array.isArray(value) ? value.map(nor
 
 const normalizeLine = forString(normalizeText);
 
-const FIELD_NORMALIZERS = {
+/** `normalizers` has a function for each field that needs one. */
+const forObject = (normalizers) => (value) =>
+  isPlainObject(value)
+    ? mapValues(value, (fieldValue, field) =>
+        Object.hasOwn(normalizers, field) ? normalizers[field](fieldValue) : fieldValue,
+      )
+    : value;
+
+const LETTERING_NORMALIZERS = {
+  captionText: normalizeLine,
+  soundEffect: normalizeLine,
+  balloons: forArray(forObject({ text: normalizeLine })),
+};
+
+const normalizeBody = forObject({
+  ...LETTERING_NORMALIZERS,
   email: normalizeLine,
   code: normalizeLine,
   name: normalizeLine,
   storyText: normalizeLine,
+  detailText: normalizeLine,
+  note: normalizeLine,
   title: normalizeLine,
-  captionText: normalizeLine,
-  soundEffect: normalizeLine,
   dedication: forString(normalizeLines),
+  comment: forString(normalizeLines),
   subjectNames: forArray(normalizeLine),
-  balloons: forArray((balloon) => ({ ...balloon, text: normalizeLine(balloon?.text) })),
-};
+  scriptEdits: forObject({
+    title: normalizeLine,
+    panels: forArray(forObject(LETTERING_NORMALIZERS)),
+  }),
+});
 
 /** Runs before validation, so that the lengths in openapi.yaml apply to normalized text. */
-export function normalizeTextFields({ body }, response, next) {
-  for (const [field, normalize] of Object.entries(FIELD_NORMALIZERS)) {
-    if (body?.[field] !== undefined) body[field] = normalize(body[field]);
-  }
+export function normalizeTextFields(request, response, next) {
+  request.body = normalizeBody(request.body);
   next();
 }
