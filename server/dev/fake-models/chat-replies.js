@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { COORDINATE_RANGE } from '../../src/models/prompts/review-panel.js';
+import { rewriteCannedScene } from './rewrite-canned-scene.js';
 import { translateCannedComic } from './stories/translate-canned-comic.js';
 import { writeCannedScript } from './stories/write-canned-script.js';
 
@@ -45,6 +46,7 @@ const CONTENT_BUILDERS = {
     return { ...script, panels: alterPanels(script.panels, action) };
   },
   rewrite: ({ input }) => ({ texts: input.texts.map(({ text }) => text) }),
+  scene: ({ input }) => rewriteCannedScene(input),
   review: async ({ input, images }, action, painter) => {
     const boxes = (await painter?.findHeadBoxes(images.at(-1))) ?? [];
     return {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const ruleSchema = z.strictObject({
-  task: z.enum(['photo', 'safety', 'script', 'rewrite', 'image', 'review', 'translation']),
+  task: z.enum(['photo', 'safety', 'script', 'rewrite', 'scene', 'image', 'review', 'translation']),
   action: z.enum([
     'unavailable',
     'server-error',

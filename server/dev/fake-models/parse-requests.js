@@ -3,6 +3,7 @@ const TASKS_BY_SCHEMA_NAME = {
   text_safety: 'safety',
   comic_script: 'script',
   text_rewrite: 'rewrite',
+  scene_rewrite: 'scene',
   panel_review: 'review',
   comic_translation: 'translation',
 };

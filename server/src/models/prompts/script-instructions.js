@@ -1,7 +1,36 @@
 import { DATA_RULE } from './prompt-text.js';
 import { SHOT_DIRECTIONS } from './shot-types.js';
 
-export const SCRIPT_INSTRUCTIONS = `You are a newspaper-strip writer at the top of your craft. You \
+export const SCENE_RULES = `- One frozen moment that is funny without words: who does what, with which expression, where, in \
+what light. Faces are visible.
+- Name the location and key props in full every time, in the same words ("a dented red toolbox"). \
+Never write "the same", "again" or "as before".
+- Call the subjects "Subject 1", "Subject 2" and so on, never by name. Leave out their looks, their \
+clothes, and who stands left or right.
+- Nothing to read: no dialogue, quotation marks, signs, labels or sound effects.`;
+
+// Each is sent only with the input field of its name.
+const OPTIONAL_RULES = {
+  lead: `The page is for "lead", who is "leadRole" where that is given. They drive the story, are \
+in most panels, and get the last laugh or the warmest moment.`,
+  detail: `"detail" is something true and personal about these subjects. Build a plot point or the \
+running joke on it, so that they know at once that the comic is theirs. Never just recite it.`,
+  previousEpisode: `This is the episode after "previousEpisode", whose "summaries" say what \
+happened. Keep everyone's attitude, start from a consequence of its ending, and call back to one \
+of its jokes. Tell a new, complete story that a new reader follows. With neither "story" nor \
+"template", invent what happens next. The title is new, and has no episode number.`,
+  previousVersion: `The reader has seen "previousVersion" and wants another. With "note", change \
+what it asks and keep what works. Without one, start from a different comic idea.`,
+  note: `"note" is the reader's wish for the story, its tone or its words. Grant it as far as these \
+rules allow.`,
+};
+
+const listOptionalRules = (input) =>
+  Object.entries(OPTIONAL_RULES)
+    .filter(([field]) => input[field])
+    .map(([, rule]) => `- ${rule}\n`);
+
+export const buildScriptInstructions = (input) => `You are a newspaper-strip writer at the top of your craft. You \
 write a one-page comic that stars real people and pets. It is a gift that they will read aloud and \
 pin to the fridge: very funny, warm, fit for all ages, and never at anyone's expense.
 
@@ -19,7 +48,7 @@ the one before, and is bigger. Plant a detail early and make it the last joke, w
 then seems inevitable. No cliffhanger, no dream, no moral, no "best day ever".
 - Pets stay animals, with strong opinions and their own account of events. Assume no romance or \
 kinship that the story does not state. Never joke about looks, age, weight or origin.
-
+${listOptionalRules(input).join('')}
 "outline": plan first, in four short English sentences: the comic idea, each subject's attitude, \
 the planted detail, and the last joke.
 
@@ -29,13 +58,7 @@ boots"). A pet gets one accessory at most. Use "" to keep the clothes from their
 
 For each panel:
 "scene": English, at most 50 words, for an illustrator who sees this panel only.
-- One frozen moment that is funny without words: who does what, with which expression, where, in \
-what light. Faces are visible.
-- Name the location and key props in full every time, in the same words ("a dented red toolbox"). \
-Never write "the same", "again" or "as before".
-- Call the subjects "Subject 1", "Subject 2" and so on, never by name. Leave out their looks, their \
-clothes, and who stands left or right.
-- Nothing to read: no dialogue, quotation marks, signs, labels or sound effects.
+${SCENE_RULES}
 "shotType": one of ${Object.keys(SHOT_DIRECTIONS).join(', ')}. Open wide, never use one twice in a \
 row, and keep close-ups for one subject's reaction.
 "subjects": the id of everyone visible. One or two in most panels, so that faces are large; the \

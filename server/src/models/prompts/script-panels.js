@@ -1,9 +1,30 @@
 import { difference, range, uniq } from 'es-toolkit';
-import { truncateText } from './prompt-text.js';
+import { z } from 'zod';
+import { compactText, truncateText } from './prompt-text.js';
 import { restoreQuotation } from './quotations.js';
-import { findSubjectIndex, sanitizeScene, SUBJECT_ID_PATTERN } from './scene-text.js';
+import { findSubjectIndex, getSubjectId, sanitizeScene, SUBJECT_ID_PATTERN } from './scene-text.js';
 
 const MAX_SUMMARY_LENGTH = 160;
+
+export const sceneSchema = z.string().overwrite(compactText).refine(Boolean, 'must not be empty');
+
+/** The subjects as a prompt that writes scenes gets them. */
+export function describeSubjects(subjects) {
+  return subjects.map(({ kind, noun, description, name }, index) => ({
+    id: getSubjectId(index),
+    kind,
+    noun: noun || kind,
+    description,
+    name: name || undefined,
+  }));
+}
+
+/** A subject that the scene mentions needs a reference, even when the model did not list it. */
+export function listVisibleSubjects(panel, subjects) {
+  const ids = [...panel.subjects, ...(panel.scene.match(SUBJECT_ID_PATTERN) ?? [])];
+  const indexes = ids.map((id) => findSubjectIndex(id, subjects));
+  return uniq(indexes.filter((index) => index !== undefined));
+}
 
 /** Converts a panel of the model's reply, and repairs what breaks the rules of a script. */
 export function parsePanel(panel, { subjects, quotations, maxBalloonCount }) {
@@ -18,13 +39,10 @@ export function parsePanel(panel, { subjects, quotations, maxBalloonCount }) {
       const exactText = restoreQuotation(insertNames(text, subjects), quotations);
       return createBalloon({ speakerIndex, kind, text: exactText }, subjects);
     });
-  // A subject that the scene mentions needs a reference, even when the model did not list it.
-  const ids = [...panel.subjects, ...(scene.match(SUBJECT_ID_PATTERN) ?? [])];
-  const indexes = ids.map((id) => findSubjectIndex(id, subjects));
   return {
     scene,
     shotType: panel.shotType,
-    subjectIndexes: uniq(indexes.filter((index) => index !== undefined)),
+    subjectIndexes: listVisibleSubjects({ ...panel, scene }, subjects),
     summary,
     captionText: insertNames(panel.caption, subjects) || summary,
     balloons,

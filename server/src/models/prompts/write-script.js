@@ -1,18 +1,20 @@
-import { pick, range } from 'es-toolkit';
+import { isNil, pick, range } from 'es-toolkit';
 import { z } from 'zod';
 import { findCaptionLanguage } from '../../catalog/caption-languages.js';
 import { API_SCHEMAS, PAGE_GRIDS } from '../../http/api-contract.js';
 import { fitComicText } from './fit-comic-text.js';
-import { compactText, MAX_DESCRIPTION_LENGTH, truncateText } from './prompt-text.js';
+import { MAX_DESCRIPTION_LENGTH, truncateText } from './prompt-text.js';
 import { addMissingQuotations, findQuotations } from './quotations.js';
 import { getSubjectId, sanitizeScene } from './scene-text.js';
-import { SCRIPT_INSTRUCTIONS } from './script-instructions.js';
+import { buildScriptInstructions } from './script-instructions.js';
 import {
   addOmittedSubjects,
   arrangeSubjects,
   createQuotationBalloon,
+  describeSubjects,
   insertNames,
   parsePanel,
+  sceneSchema,
 } from './script-panels.js';
 import { SHOT_DIRECTIONS } from './shot-types.js';
 import { getPanelRoles } from './story-structure.js';
@@ -23,15 +25,20 @@ import { getTextLimits, optionalTextSchema, requiredTextSchema } from './text-li
  * subjectIndexes, summary, captionText, balloons, soundEffect }. `subjectIndexes` run from left to
  * right, and scenes refer to subjects by id. The text is printable and within its limits. It must
  * pass checkComicText before anyone sees it, which can run while the first panel is drawn.
+ *
+ * Besides a `storyText` or a `template`, `options` may have `leadIndex`, `detailText`, `note`,
+ * `previousEpisode` ({ title, summaries, episodeNumber }) and `previousVersion`, an earlier result.
  */
 export async function writeScript(storyModel, options) {
-  const { storyText, subjects, panelCount, captionLang, signal, onBusy } = options;
-  const quotations = findQuotations(storyText ?? '').slice(0, panelCount);
+  const { storyText, detailText, subjects, panelCount, captionLang, signal, onBusy } = options;
+  const quotations = [storyText, detailText]
+.flatMap((text) => findQuotations(text ?? '')).slice(0, panelCount);
   const limits = getTextLimits(captionLang, panelCount);
+  const input = { ...buildInput(options), quotations, ...limits };
   const reply = await storyModel.requestJson({
     name: 'comic_script',
-    instructions: SCRIPT_INSTRUCTIONS,
-    input: { ...buildInput(options), quotations, ...limits },
+    instructions: buildScriptInstructions(input),
+    input,
     schema: createScriptSchema(subjects.length, panelCount),
     temperature: 0.9,
     maxTokens: 1024 + 384 * panelCount,
@@ -60,18 +67,30 @@ export async function writeScript(storyModel, options) {
   };
 }
 
-function buildInput({ storyText, template, subjects, panelCount }) {
+function summarizeScript({ title, panels }) {
   return {
-    ...(template
-      ? { template: pick(template, ['title', 'setting', 'beats']) }
-      : { story: storyText }),
-    subjects: subjects.map(({ kind, noun, description, name }, index) => ({
-      id: getSubjectId(index),
-      kind,
-      noun: noun || kind,
-      description,
-      name: name || undefined,
+    title,
+    panels: panels.map(({ summary, captionText, balloons }) => ({
+      summary,
+      words: [captionText, ...balloons.map(({ text }) => text)],
     })),
+  };
+}
+
+// JSON leaves out the fields that are undefined.
+function buildInput(options) {
+  const { template, leadIndex, previousVersion, subjects, panelCount } = options;
+  const hasLead = !isNil(leadIndex);
+  return {
+    template: template && pick(template, ['title', 'setting', 'beats']),
+    story: (!template && options.storyText) || undefined,
+    lead: hasLead ? getSubjectId(leadIndex) : undefined,
+    leadRole: (hasLead && template?.leadRole) || undefined,
+    detail: options.detailText || undefined,
+    previousEpisode: options.previousEpisode ?? undefined,
+    previousVersion: previousVersion ? summarizeScript(previousVersion) : undefined,
+    note: options.note || undefined,
+    subjects: describeSubjects(subjects),
     panelCount,
     panelRoles: getPanelRoles(panelCount),
   };
@@ -86,7 +105,7 @@ function createScriptSchema(subjectCount, panelCount) {
     text: optionalTextSchema,
   });
   const panel = z.object({
-    scene: z.string().overwrite(compactText).refine(Boolean, 'must not be empty'),
+    scene: sceneSchema,
     shotType: z.enum(Object.keys(SHOT_DIRECTIONS)),
     subjects: z.array(z.enum(subjectIds)).min(1).meta({ maxItems: subjectCount }),
     summary: requiredTextSchema,
