@@ -1,3 +1,5 @@
+import { downloadBytes } from './download-bytes';
+
 const CACHE_NAME = 'panelkin-images';
 
 /** The file store of the browser preview, on the Cache API, so that files survive a reload. */
@@ -23,8 +25,10 @@ export function createBrowserFileStore() {
       return objectUrls.get(name);
     },
 
-    async writeFile(name, bytes) {
+    async downloadFile(name, request) {
+      const bytes = await downloadBytes(request);
       await (await cachePromise).put(`/${name}`, new Response(bytes));
+      return bytes.length;
     },
 
     async deleteFile(name) {

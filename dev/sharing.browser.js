@@ -6,9 +6,10 @@ function clearExports() {
   URL.revokeObjectURL(exportUrl);
 }
 
-async function shareFile({ bytes, fileName, mimeType }) {
+async function shareFile({ uri, fileName, mimeType }) {
   clearExports();
-  exportUrl = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  const content = await (await fetch(uri)).blob();
+  exportUrl = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: exportUrl, download: fileName }).click();
 }
 

@@ -30,7 +30,7 @@ export function createAppServices(platformServices) {
   async function clearAccountData() {
     // Not awaited: it also refetches the queries that are on screen.
     queryClient.resetQueries();
-    await Promise.all([fileCache.clear(), sharing.clearExports()]);
+    await Promise.all([fileCache.deletePrivateFiles(), sharing.clearExports()]);
     await persistOptions.persister.removeClient();
   }
 

@@ -10,11 +10,22 @@ export const COMIC_LIST_QUERY_KEY = ['comics', 'list'];
 
 export const getComicQueryKey = (comicId) => ['comics', 'detail', comicId];
 
+export const getBookDraftQueryKey = (comicId) => ['comics', 'book-draft', comicId];
+
 export const flattenComicList = (list) => list.pages.flatMap((page) => page.comics);
 
 /** The images that reading needs. The print-size page loads only for zoom and export. */
 export function listReadingUrls({ thumbnailUrl, previewImageUrl, panels }) {
   return [thumbnailUrl, previewImageUrl, ...panels.map(getPanelImageUrl)].filter(Boolean);
+}
+
+function listImageUrls(comic) {
+  const panelVersions = comic.panels.flatMap((panel) => [panel, ...(panel.versions ?? [])]);
+  return [
+    ...listReadingUrls(comic),
+    comic.pageImageUrl,
+    ...panelVersions.flatMap(({ imageUrl, letteredImageUrl }) => [imageUrl, letteredImageUrl]),
+  ].filter(Boolean);
 }
 
 /** Keeps the list, the open comics, the credit counter and the stored images consistent. */
@@ -61,10 +72,16 @@ function createComicCache({ queryClient, fileCache }) {
     // A failed or canceled render returns its credit.
     if (isInProgress(previousComic) && !isInProgress(comic)) refreshAccount();
     if (hasPage(comic) && comic.pageImageUrl !== previousComic.pageImageUrl) {
-      const readingUrls = listReadingUrls(comic);
-      pruneImages(comic.id, [...readingUrls, comic.pageImageUrl]);
-      fileCache.prefetch(readingUrls);
+      pruneImages(comic.id, listImageUrls(comic));
     }
+  }
+
+  /** A page of the list can arrive after a newer reply about one of its comics. */
+  function reconcileListedComic(comic) {
+    const cachedComic = findComic(comic.id);
+    if (cachedComic?.updatedAt > comic.updatedAt) return cachedComic;
+    trackChanges(comic);
+    return comic;
   }
 
   function updateListedComic(comic) {
@@ -89,14 +106,18 @@ function createComicCache({ queryClient, fileCache }) {
   }
 
   function removeComic(comicId) {
+    const isEpisode = findListedComic(comicId)?.episodeCount > 1;
     updateList((comics) => comics.filter(({ id }) => id !== comicId));
-    restartListRequest();
+    // The other episodes' `episodeCount` has changed.
+    if (isEpisode) queryClient.invalidateQueries({ queryKey: COMIC_LIST_QUERY_KEY });
+    else restartListRequest();
+    queryClient.removeQueries({ queryKey: getBookDraftQueryKey(comicId) });
     pruneImages(comicId, []);
   }
 
   return {
     findComic,
-    trackChanges,
+    reconcileListedComic,
     updateListedComic,
     storeChangedComic,
     addComic,

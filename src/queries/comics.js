@@ -1,31 +1,29 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
+import { useEffect } from 'react';
 
-import { useApiClient, useServices } from '@/context/ServicesContext';
+import { useApiClient } from '@/context/ServicesContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { getErrorCode } from '@/services/api/errors';
-import { isChanging, isInProgress } from '@/utils/comic-status';
+import { isChanging } from '@/utils/comic-status';
 
 import {
   COMIC_LIST_QUERY_KEY,
   flattenComicList,
   getComicQueryKey,
-  listReadingUrls,
   useComicCache,
 } from './comic-cache';
 
 /** @typedef {import('@/utils/comic-status').Comic} Comic */
 
-const POLL_INTERVAL_MS = 1000;
+export const POLL_INTERVAL_MS = 1000;
 const PAGE_SIZE = 40;
 
-const MAX_PERSISTED_PAGE_COUNT = 3;
+export const MAX_PERSISTED_PAGE_COUNT = 3;
 
 // Android reads at most 2 MB from one AsyncStorage row, which holds the other queries too.
 const MAX_PERSISTED_BYTES = 1_700_000;
-
-// A comic has up to 5 MB of images, so these fill at most half of the file cache.
-const PREFETCHED_COMIC_COUNT = 20;
 
 export const isNotFoundError = (error) => getErrorCode(error) === 'not_found';
 
@@ -42,18 +40,13 @@ function getPollInterval({ state: { data, error } }) {
   return data && isChanging(data) ? POLL_INTERVAL_MS : false;
 }
 
-/**
- * One comic, at first from the list. It is polled while the server works on it and the app is in
- * the foreground, and each result goes into the list, which is what stays on the device.
- * @returns {import('@tanstack/react-query').UseQueryResult<Comic>}
- */
-export function useComicQuery(comicId) {
+function useComicQueryOptions() {
   const apiClient = useApiClient();
   const comicCache = useComicCache();
   const { isSignedIn } = useSession();
 
   // The server answers `no-store`, so no HTTP cache revalidates: the open comic keeps its ETag.
-  async function fetchComic({ client, queryKey, signal }) {
+  async function fetchComic(comicId, { client, queryKey, signal }) {
     const openComic = client.getQueryData(queryKey);
     try {
       const { status, headers, data } = await apiClient.get(`/comics/${comicId}`, {
@@ -70,9 +63,9 @@ export function useComicQuery(comicId) {
     }
   }
 
-  return useQuery({
+  return (comicId) => ({
     queryKey: getComicQueryKey(comicId),
-    queryFn: fetchComic,
+    queryFn: (context) => fetchComic(comicId, context),
     enabled: isSignedIn && Boolean(comicId),
     initialData: () => comicCache.findComic(comicId),
     refetchInterval: getPollInterval,
@@ -82,20 +75,32 @@ export function useComicQuery(comicId) {
   });
 }
 
+/**
+ * One comic, at first from the list. It is polled while the server works on it and the app is in
+ * the foreground, and each result goes into the list, which is what stays on the device.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Comic>}
+ */
+export function useComicQuery(comicId) {
+  return useQuery(useComicQueryOptions()(comicId));
+}
+
+/** Returns `fetchComic(comicId)`, which resolves to the comic as the server has it now. */
+export function useFetchComic() {
+  const queryClient = useQueryClient();
+  const getOptions = useComicQueryOptions();
+  return (comicId) => queryClient.fetchQuery(getOptions(comicId));
+}
+
 /** The user's comics. `data` is one array of all loaded pages, newest first. */
 export function useComicsQuery({ select = flattenComicList } = {}) {
-  const { apiClient, fileCache } = useServices();
+  const apiClient = useApiClient();
   const comicCache = useComicCache();
   const { isSignedIn } = useSession();
 
   async function fetchPage({ pageParam: cursor, signal }) {
     const params = { cursor, limit: PAGE_SIZE };
     const { data: page } = await apiClient.get('/comics', { params, signal });
-    page.comics.forEach(comicCache.trackChanges);
-    if (!cursor) {
-      fileCache.prefetch(page.comics.slice(0, PREFETCHED_COMIC_COUNT).flatMap(listReadingUrls));
-    }
-    return page;
+    return { ...page, comics: page.comics.map(comicCache.reconcileListedComic) };
   }
 
   return useInfiniteQuery({
@@ -105,17 +110,33 @@ export function useComicsQuery({ select = flattenComicList } = {}) {
     getNextPageParam: (page) => page.nextCursor,
     select,
     enabled: isSignedIn,
+    // This also clears the error of a next page, so that paging resumes.
+    refetchOnReconnect: 'always',
     meta: { trimForStorage: trimListForStorage },
   });
 }
 
-const findActiveComicId = (list) => flattenComicList(list).find(isInProgress)?.id;
+/** While `isNeeded`, loads the next pages of the list `query`. It waits for the network. */
+export function useNextPages(query, isNeeded) {
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, dataUpdatedAt } = query;
+  const isOnline = useIsOnline();
+  const canFetch = isNeeded && isOnline && hasNextPage && !isFetching && !isFetchNextPageError;
 
-/** @returns {Comic | undefined} The newest comic that is queued or rendering, kept up to date. */
-export function useActiveComic() {
-  const { data: comicId } = useComicsQuery({ select: findActiveComicId });
-  const { data: comic } = useComicQuery(comicId);
-  return comic && isInProgress(comic) ? comic : undefined;
+  useEffect(() => {
+    if (canFetch) fetchNextPage({ cancelRefetch: false });
+  }, [canFetch, fetchNextPage, dataUpdatedAt]);
+}
+
+const listChangingIds = (list) =>
+  flattenComicList(list)
+    .filter(isChanging)
+    .map(({ id }) => id);
+
+/** Polls each listed comic that the server works on, which keeps the list and the credits current. */
+export function useChangingComicPolls() {
+  const { data: comicIds = [] } = useComicsQuery({ select: listChangingIds });
+  const getOptions = useComicQueryOptions();
+  useQueries({ queries: comicIds.map(getOptions) });
 }
 
 /** Takes `{ request, idempotencyKey }` and resolves to the new comic. */

@@ -1,9 +1,17 @@
-import { downloadBytes } from './download-bytes';
+import { AppError } from './api/errors';
 import { loadFileIndex } from './file-index';
+import { createPrefetcher } from './file-prefetch';
 
 const DEFAULT_MAX_BYTES = 200 * 1024 * 1024;
-const JPEG_SIGNATURE = '\xff\xd8\xff';
-const WEBP_SIGNATURE = 'RIFF';
+
+// The rest is for the catalog, for exports, and for older comics that the user opens.
+const FILL_FRACTION = 0.85;
+
+// JPEG, WebP and PDF.
+const SIGNATURES = ['\xff\xd8\xff', 'RIFF', '%PDF'];
+const HEADER_BYTE_COUNT = 4;
+
+const CATALOG_URL_PREFIX = '/catalog/';
 
 /** Keeps distinct URLs distinct, and keeps a URL's prefix a prefix of the name. */
 function getFileName(url) {
@@ -11,21 +19,21 @@ function getFileName(url) {
 }
 
 // A captive portal answers every request with status 200 and its own HTML page.
-function assertIsImage(bytes, url) {
-  const header = String.fromCharCode(...bytes.subarray(0, 4));
-  if (!header.startsWith(JPEG_SIGNATURE) && header !== WEBP_SIGNATURE) {
-    throw new Error(`The response for ${url} is neither JPEG nor WebP.`);
+function validateHeader(readHeader) {
+  const header = String.fromCharCode(...readHeader(HEADER_BYTE_COUNT));
+  if (!SIGNATURES.some((signature) => header.startsWith(signature))) {
+    throw new AppError('network', 'The response body is not a JPEG, WebP or PDF file.');
   }
 }
 
 /**
- * Keeps API images on the device, and evicts the least recently used above `maxBytes`.
- * URLs are root-relative and versioned, so a stored file is never revalidated.
+ * Keeps the API's files on the device, and evicts the least recently used above `maxBytes`.
+ * URLs are root-relative and versioned, so a stored file is never revalidated. A URL whose path has
+ * no version can carry one in its fragment.
  */
 export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_BYTES }) {
   const indexPromise = loadFileIndex(fileStore);
   const downloads = new Map();
-  const prefetchBatches = new Set();
 
   async function deleteFiles(selectNames) {
     const index = await indexPromise;
@@ -36,28 +44,41 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
 
   async function downloadFile(url, signal) {
     const name = getFileName(url);
-    const bytes = await downloadBytes(apiClient, url, signal);
-    assertIsImage(bytes, url);
     const index = await indexPromise;
-    if (signal.aborted) throw new Error(`The download of ${url} was aborted.`);
-    // Indexed before the write, so that a simultaneous prune or eviction counts this file.
-    index.markUsed(name, bytes.length);
-    await fileStore.writeFile(name, bytes);
+    const request = { apiClient, url: url.split('#')[0], signal, validateHeader };
+    const size = await fileStore.downloadFile(name, request);
+    if (signal.aborted) {
+      await fileStore.deleteFile(name);
+      throw new Error(`The download of ${url} was aborted.`);
+    }
+    index.markUsed(name, size);
     const uri = await fileStore.findUri(name);
     await deleteFiles(({ listExcessNames }) => listExcessNames(maxBytes));
     return uri;
   }
 
-  /** Returns a local URI for the image. Simultaneous calls share one download. */
-  async function getUri(url) {
+  /** Returns the local URI of a stored file, or undefined. It makes no request. */
+  async function findUri(url) {
     const name = getFileName(url);
     const index = await indexPromise;
     const uri = await fileStore.findUri(name);
     // A file that has left the index is about to be deleted.
-    if (uri && index.hasName(name)) {
-      index.markUsed(name);
+    return index.hasName(name) ? uri : undefined;
+  }
+
+  /** Marks a stored file as used and returns its size. Returns undefined for any other. */
+  async function renewFile(url) {
+    return (await indexPromise).renewName(getFileName(url));
+  }
+
+  /** Returns a local URI for the file. Simultaneous calls share one download. */
+  async function getUri(url) {
+    const uri = await findUri(url);
+    if (uri) {
+      await renewFile(url);
       return uri;
     }
+    const name = getFileName(url);
     if (!downloads.has(name) || downloads.get(name).controller.signal.aborted) {
       const controller = new AbortController();
       const promise = downloadFile(url, controller.signal).finally(() => downloads.delete(name));
@@ -66,31 +87,28 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
     return downloads.get(name).promise;
   }
 
-  /** Downloads one file at a time, so that visible images keep the bandwidth. Never rejects. */
-  async function prefetch(urls) {
-    const batch = new Set(urls);
-    prefetchBatches.add(batch);
-    try {
-      for (const url of batch) await getUri(url);
-    } catch {
-      // The rest would probably fail too, and an image that is shown loads by itself.
-    }
-    prefetchBatches.delete(batch);
+  const { prefetch, fill, dropUrls } = createPrefetcher({
+    getUri,
+    renewFile,
+    fillBytes: maxBytes * FILL_FRACTION,
+  });
+
+  function deleteObsoleteFiles(isObsolete) {
+    downloads.forEach(({ controller }, name) => isObsolete(name) && controller.abort());
+    dropUrls((url) => isObsolete(getFileName(url)));
+    return deleteFiles((index) => index.listNames().filter(isObsolete));
   }
 
   /** Deletes the files, and ends the downloads, under `prefix` that are not in `keptUrls`. */
   function prune({ prefix, keptUrls = [] }) {
     const namePrefix = getFileName(prefix);
     const keptNames = new Set(keptUrls.map(getFileName));
-    const isObsolete = (name) => name.startsWith(namePrefix) && !keptNames.has(name);
-    downloads.forEach(({ controller }, name) => isObsolete(name) && controller.abort());
-    prefetchBatches.forEach((batch) => {
-      batch.forEach((url) => isObsolete(getFileName(url)) && batch.delete(url));
-    });
-    return deleteFiles((index) => index.listNames().filter(isObsolete));
+    return deleteObsoleteFiles((name) => name.startsWith(namePrefix) && !keptNames.has(name));
   }
 
-  const clear = () => prune({ prefix: '' });
+  /** Deletes everything but the catalog's art, which a guest browses too. */
+  const deletePrivateFiles = () =>
+    deleteObsoleteFiles((name) => !name.startsWith(getFileName(CATALOG_URL_PREFIX)));
 
-  return { getUri, prefetch, prune, clear };
+  return { findUri, getUri, prefetch, fill, prune, deletePrivateFiles };
 }

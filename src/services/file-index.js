@@ -30,15 +30,23 @@ export async function loadFileIndex(fileStore) {
     }, SAVE_DELAY_MS);
   }
 
+  function markUsed(name, size) {
+    sizes.delete(name);
+    sizes.set(name, size);
+    scheduleSave();
+  }
+
   return {
     hasName: (name) => sizes.has(name),
 
     listNames: () => [...sizes.keys()],
 
-    markUsed(name, size = sizes.get(name)) {
-      sizes.delete(name);
-      sizes.set(name, size);
-      scheduleSave();
+    markUsed,
+
+    /** Returns the file's size, or undefined when `name` is not in the index. */
+    renewName(name) {
+      if (sizes.has(name)) markUsed(name, sizes.get(name));
+      return sizes.get(name);
     },
 
     removeName(name) {

@@ -1,10 +1,25 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-const TEMPORARY_FILE_NAME = 'incomplete.tmp';
+import { downloadToFile } from './file-download';
+
+function readHeader(file, byteCount) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 /** The file cache's storage: one directory that the system leaves out of backups. */
 export function createFileStore() {
   const directory = new Directory(Paths.cache, 'images');
+
+  async function deleteFile(name) {
+    const file = new File(directory, name);
+    if (file.exists) file.delete();
+  }
 
   return {
     async listFiles() {
@@ -18,18 +33,25 @@ export function createFileStore() {
       return file.exists ? file.uri : undefined;
     },
 
-    /** Writes, then renames, so that an interrupted write never leaves a truncated image. */
-    async writeFile(name, bytes) {
+    /**
+     * Resolves to the file's size. The file gets its `name` only when it is complete and
+     * `validateHeader(readHeader)` has not thrown.
+     */
+    async downloadFile(name, { validateHeader, ...request }) {
       directory.create({ idempotent: true });
-      const temporaryFile = new File(directory, TEMPORARY_FILE_NAME);
-      temporaryFile.create({ overwrite: true });
-      temporaryFile.write(bytes);
-      temporaryFile.moveSync(new File(directory, name), { overwrite: true });
+      const temporaryName = `${randomUUID()}.tmp`;
+      const temporaryFile = new File(directory, temporaryName);
+      try {
+        await downloadToFile(temporaryFile, request);
+        validateHeader((byteCount) => readHeader(temporaryFile, byteCount));
+        const file = new File(directory, name);
+        temporaryFile.moveSync(file, { overwrite: true });
+        return file.size;
+      } finally {
+        await deleteFile(temporaryName);
+      }
     },
 
-    async deleteFile(name) {
-      const file = new File(directory, name);
-      if (file.exists) file.delete();
-    },
+    deleteFile,
   };
 }

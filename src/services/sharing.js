@@ -15,14 +15,14 @@ function clearExports() {
 }
 
 /**
- * Opens the share sheet with a local file. The file stays until the next export or sign-out,
- * because on Android the receiving app may read it after the sheet has closed.
+ * Opens the share sheet with a copy of the local file at `uri`. The copy stays until the next export
+ * or sign-out, because on Android the receiving app may read it after the sheet has closed.
  */
-async function shareFile({ bytes, fileName, mimeType, title }) {
+async function shareFile({ uri, fileName, mimeType, title }) {
   clearExports();
+  getExportDirectory().create();
   const file = new File(getExportDirectory(), fileName);
-  file.create({ intermediates: true });
-  file.write(bytes);
+  await new File(uri).copy(file);
   await shareAsync(file.uri, {
     mimeType,
     UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType],

@@ -1,12 +1,17 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { sharing } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
+const storedFile = new File(Paths.cache, 'page.jpg');
+storedFile.create();
+storedFile.write(BYTES);
+
 const IMAGE = {
-  bytes: Uint8Array.of(0xff, 0xd8, 0xff),
+  uri: storedFile.uri,
   fileName: 'Lost.jpg',
   mimeType: 'image/jpeg',
   title: 'Lost',
@@ -27,7 +32,7 @@ test('an image is shared as a local file URI with its MIME type', async () => {
 test('the shared file is still readable after the share sheet closes', async () => {
   await sharing.shareFile(IMAGE);
 
-  expect(await getSharedFile().bytes()).toEqual(IMAGE.bytes);
+  expect(await getSharedFile().bytes()).toEqual(BYTES);
 });
 
 test('a PDF keeps its non-Latin file name', async () => {

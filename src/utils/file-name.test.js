@@ -12,6 +12,10 @@ test.each([
   expect(createFileName(title, 'pdf')).toBe(expectedFileName);
 });
 
+test('a title of 60 characters keeps its qualifier', () => {
+  expect(createFileName('a'.repeat(60), 'pdf', 'book')).toBe(`${'a'.repeat(53)} (book).pdf`);
+});
+
 test('any title gives one visible path segment of at most 255 bytes', () => {
   const titles = fc.string({ unit: fc.oneof(fc.string({ unit: 'binary' }), fc.string()) });
   const property = fc.property(titles, (title) => {

@@ -1,24 +1,29 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Screen } from '@/components/navigation/Screen';
-import { COLORS, SIZES } from '@/constants/theme';
+import { Button } from '@/components/ui/Button';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 import { useCatalog } from '@/queries/catalog';
 import { useCatalogPrefetch } from '@/queries/catalog-prefetch';
+import { Section } from '@/screens/catalog/components/Section';
 
-import { ActiveComicCard } from './components/ActiveComicCard';
+import { ActiveRenders } from './components/ActiveRenders';
 import { CatalogSections } from './components/CatalogSections';
 import { COLLAPSE_DISTANCE, HomeHeader } from './components/HomeHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
+import { LatestComics } from './components/LatestComics';
 import { useRefresh } from './hooks/useRefresh';
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation('catalog');
   const { templates, artStyles, fallbackQuery } = useCatalog();
   const { position, scrollProps } = useScrollPosition('y', COLLAPSE_DISTANCE);
   const scrollViewRef = useRef(null);
@@ -47,7 +52,15 @@ export function HomeScreen() {
         }
         {...scrollProps}
       >
-        <ActiveComicCard artStyles={artStyles} />
+        <Section style={styles.createSection}>
+          <Button
+            label={t('home.create')}
+            icon="add"
+            onPress={() => navigation.navigate('CreatePhoto')}
+          />
+        </Section>
+        <ActiveRenders artStyles={artStyles} />
+        <LatestComics />
         {fallbackQuery ? (
           <QueryFallback query={fallbackQuery} skeleton={<HomeSkeleton />} />
         ) : (
@@ -58,4 +71,5 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+ content: { flexGrow: 1 }, createSection: { marginTop: SPACING.sm } });

@@ -10,11 +10,11 @@ import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useComicsQuery } from '@/queries/comics';
 
-import { ComicGrid, ComicGridSkeleton } from './components/ComicGrid';
+import { ComicShelf, ComicShelfSkeleton } from './components/ComicShelf';
 import { CoverFan } from './components/CoverFan';
 
 export function MyComicsScreen({ navigation }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const { isSignedIn } = useSession();
   const query = useComicsQuery();
   const hasComics = isSignedIn && query.data?.length > 0;
@@ -31,8 +31,8 @@ export function MyComicsScreen({ navigation }) {
         />
       );
     }
-    if (!query.data) return <QueryFallback query={query} skeleton={<ComicGridSkeleton />} />;
-    if (hasComics) return <ComicGrid query={query} />;
+    if (!query.data) return <QueryFallback query={query} skeleton={<ComicShelfSkeleton />} />;
+    if (hasComics) return <ComicShelf query={query} />;
     return (
       <EmptyState
         illustration={<CoverFan />}

@@ -129,7 +129,7 @@ describe('sign out', () => {
 
   test('removes the draft, the cached files and the stored queries', async () => {
     const fileStore = createFakeFileStore();
-    await fileStore.writeFile('page.jpg', new Uint8Array(1));
+    fileStore.files.set('page.jpg', new Uint8Array(1));
     const { services } = await openSettings({ services: { fileStore } });
     await screen.findByText('reader@example.com');
     act(() => updateDraft({ templateId: 'best-friends' }));

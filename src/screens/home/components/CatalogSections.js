@@ -1,9 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/theme';
 import { Section } from '@/screens/catalog/components/Section';
 
 import { StyleGrid } from './StyleGrid';
@@ -11,19 +7,11 @@ import { TemplateCarousel } from './TemplateCarousel';
 
 export function CatalogSections({ templates, artStyles }) {
   const { t } = useTranslation('catalog');
-  const navigation = useNavigation();
 
   return (
     <>
-      <Section style={styles.firstSection}>
+      <Section title={t('home.templates')} hint={t('home.templatesHint')} entryIndex={1}>
         <TemplateCarousel templates={templates} />
-      </Section>
-      <Section entryIndex={1}>
-        <Button
-          label={t('home.create')}
-          icon="add"
-          onPress={() => navigation.navigate('CreatePhoto')}
-        />
       </Section>
       <Section title={t('home.styles')} hint={t('home.stylesHint')} entryIndex={2}>
         <StyleGrid artStyles={artStyles.filter(({ kind }) => kind === 'global')} />
@@ -34,5 +22,3 @@ export function CatalogSections({ templates, artStyles }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ firstSection: { marginTop: SPACING.sm } });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 
 import { CARD_GAP, useCardSize } from '../hooks/useCardSize';
 
@@ -14,11 +14,11 @@ export function HomeSkeleton() {
 
   return (
     <View style={styles.skeleton}>
+      <Skeleton width={120} height={28} />
       <View style={[styles.row, styles.carousel]}>
         {card}
         {card}
       </View>
-      <Skeleton height={SIZES.button} radius={RADII.pill} />
       <Skeleton width={120} height={28} />
       <View style={styles.row}>
         {tile}
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     overflow: 'hidden',
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xl,
   },
   row: { flexDirection: 'row', gap: CARD_GAP },
   carousel: { marginBottom: SPACING.sm },

@@ -45,7 +45,7 @@ export function TemplateCard({ template, index, position }) {
             color="ink"
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={{ fontSize, lineHeight: fontSize + 6 }}
+            style={{ fontSize }}
           >
             {template.title}
           </Text>

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { PageDots } from '@/components/ui/PageDots';
 import { SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 
 import { CARD_GAP, useCardSize } from '../hooks/useCardSize';
@@ -13,7 +14,7 @@ export function TemplateCarousel({ templates }) {
   const snapInterval = cardWidth + CARD_GAP;
   const { position, scrollProps } = useScrollPosition('x', snapInterval);
   // Lets the last card snap to the gutter like the others.
-  const paddingRight = useWindowDimensions().width - SPACING.gutter - cardWidth;
+  const paddingRight = useContentSize().width - SPACING.gutter - cardWidth;
 
   return (
     <>

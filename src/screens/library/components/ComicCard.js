@@ -4,30 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/feedback/Skeleton';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useComicQuery } from '@/queries/comics';
+import { useIsImageUnreachable } from '@/queries/images';
 import { isInProgress } from '@/utils/comic-status';
 
 import { formatCreationDate, getStatusBadge } from '../comic-labels';
 import { ComicCover, COVER_ASPECT_RATIO } from './ComicCover';
 
-export const CARD_MARGIN = 6;
-
-const NO_BREAK_SPACE = '\u00a0';
-
-export const ComicCard = memo(function ComicCard({ comic }) {
-  const { t } = useTranslation('library');
+/** With `isEpisode`, the episode's number is shown in place of the title, which the cover has. */
+export const ComicCard = memo(function ComicCard({ comic, isEpisode = false, style }) {
+  const { t } = useTranslation('shelf');
   const navigation = useNavigation();
-  const badge = getStatusBadge(comic);
-  const panelCount = t('common:panelCount', { count: comic.panelCount });
+  const needsConnection = useIsImageUnreachable(comic.previewImageUrl);
+  const statusBadge = getStatusBadge(comic);
+  const isDone = !statusBadge.tone;
+  const connectionBadge = { label: t('needsConnection'), icon: 'cloud-offline', tone: 'neutral' };
+  const episodeName = isEpisode && t('episodeNumber', { number: comic.episodeNumber });
   const date = formatCreationDate(comic.createdAt);
   const labels = [
     comic.title,
-    badge.label,
+    episodeName,
+    statusBadge.label,
+    needsConnection && connectionBadge.label,
     comic.shareSlug && t('status.shared'),
-    panelCount,
+    t('common:panelCount', { count: comic.panelCount }),
     date,
   ];
 
@@ -40,38 +43,40 @@ export const ComicCard = memo(function ComicCard({ comic }) {
       aria-label={labels.filter(Boolean).join(', ')}
       pressedScale={0.97}
       onPress={handlePress}
-      style={styles.card}
+      style={style}
     >
-      <ComicCover comic={comic} badge={badge} />
-      <Text variant="label" numberOfLines={2} style={styles.title}>
-        {comic.title}
+      <ComicCover
+        comic={comic}
+        badge={needsConnection ? connectionBadge : !isDone && statusBadge}
+        isDimmed={needsConnection}
+      />
+      <Text variant="label" numberOfLines={1} style={styles.title}>
+        {episodeName || comic.title}
       </Text>
-      <Text
-        variant="caption"
-        color="textSecondary"
-      >{`${panelCount} · ${date.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
+      <View style={styles.details}>
+        {isDone && <Icon testID="done-mark" name="checkmark-circle" size={14} color="accent" />}
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.date}>
+          {date}
+        </Text>
+        {Boolean(comic.shareSlug) && <Icon name="link" size={15} color="textSecondary" />}
+      </View>
     </Touchable>
   );
 });
 
-/** Polls its own comic, so that the list's pages are not fetched again. */
-export function LiveComicCard({ comic }) {
-  const { data: liveComic = comic } = useComicQuery(comic.id);
-  return <ComicCard comic={liveComic} />;
-}
-
-export function ComicCardSkeleton() {
+export function ComicCardSkeleton({ style }) {
   return (
-    <View style={styles.card}>
+    <View style={style}>
       <Skeleton style={styles.coverSkeleton} />
       <Skeleton width="80%" height={14} style={styles.title} />
-      <Skeleton width="55%" height={12} style={styles.title} />
+      <Skeleton width="45%" height={12} style={styles.title} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: CARD_MARGIN, marginBottom: SPACING.gutter },
   title: { marginTop: SPACING.sm },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  date: { flexShrink: 1 },
   coverSkeleton: { aspectRatio: COVER_ASPECT_RATIO },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ApiImage } from '@/components/ui/ApiImage';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useCatalog } from '@/queries/catalog';
 import { hasPage, isInProgress } from '@/utils/comic-status';
@@ -27,43 +26,38 @@ function CatalogArt({ comic }) {
   );
 }
 
-function CoverArt({ comic }) {
+function CoverArt({ comic, isDimmed }) {
   if (!comic.thumbnailUrl) return <CatalogArt comic={comic} />;
   const isAbandoned = !hasPage(comic) && !isInProgress(comic);
   return (
     <ApiImage
       url={comic.thumbnailUrl}
       recyclingKey={comic.id}
-      style={[StyleSheet.absoluteFill, isAbandoned && styles.dimmed]}
+      style={[StyleSheet.absoluteFill, (isDimmed || isAbandoned) && styles.dimmed]}
     />
   );
 }
 
-/** The thumbnail with the status. Marks sit along the bottom edge, away from faces. */
-export function ComicCover({ comic, badge }) {
+function ProgressBar({ comic }) {
+  const width = `${(100 * comic.panelsDone) / comic.panelCount}%`;
+  return (
+    <View style={styles.track}>
+      <View style={[styles.progress, { width }]} />
+    </View>
+  );
+}
+
+/** The lettered cover. A `badge` sits along the bottom edge, away from the title and the faces. */
+export function ComicCover({ comic, badge, isDimmed }) {
   return (
     <View style={styles.cover}>
-      <CoverArt comic={comic} />
-      <LinearGradient colors={['transparent', COLORS.scrim]} style={styles.marks}>
-        <View style={styles.row}>
-          <Badge {...badge} style={styles.badge} />
-          {Boolean(comic.shareSlug) && (
-            <View style={styles.link}>
-              <Icon name="link" size={16} />
-            </View>
-          )}
-        </View>
-        {isInProgress(comic) && (
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.progress,
-                { width: `${(100 * comic.panelsDone) / comic.panelCount}%` },
-              ]}
-            />
-          </View>
-        )}
-      </LinearGradient>
+      <CoverArt comic={comic} isDimmed={isDimmed} />
+      {badge && (
+        <LinearGradient colors={['transparent', COLORS.scrim]} style={styles.marks}>
+          <Badge {...badge} />
+          {isInProgress(comic) && <ProgressBar comic={comic} />}
+        </LinearGradient>
+      )}
     </View>
   );
 }
@@ -78,14 +72,6 @@ const styles = StyleSheet.create({
   },
   dimmed: { opacity: 0.4 },
   marks: { gap: SPACING.sm, padding: SPACING.sm, paddingTop: SPACING.xxl },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  badge: { flexShrink: 1 },
-  link: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: COLORS.scrim },
   track: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.borderStrong },
   progress: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.accent },
 });

@@ -1,45 +1,50 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useToast } from '@/context/ToastContext';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { isChanging } from '@/utils/comic-status';
+import { useNextPages } from '@/queries/comics';
 
-import { CARD_MARGIN, ComicCard, ComicCardSkeleton, LiveComicCard } from './ComicCard';
+import { createShelfRows } from '../shelf-rows';
+import { ShelfCell } from './ShelfCell';
+import { ComicsRow, SeriesRow, SkeletonRow } from './ShelfRows';
 
-const COLUMN_COUNT = 2;
-const ANIMATED_CARD_COUNT = 6;
-const STAGGER_MS = 50;
-
-const getComicId = (comic) => comic.id;
+const ANIMATED_ROW_COUNT = 3;
+const STAGGER_MS = 80;
 
 // FlashList would otherwise hold the position and leave a new comic above the visible area.
 const SCROLL_ANCHORING = { disabled: true };
 
-function renderComic({ item: comic, index }) {
-  const Card = isChanging(comic) ? LiveComicCard : ComicCard;
-  const entering = index < ANIMATED_CARD_COUNT ? FadeInDown.delay(index * STAGGER_MS) : undefined;
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+function renderRow({ item: row, index }) {
+  const Row = row.type === 'series' ? SeriesRow : ComicsRow;
+  const entering = index < ANIMATED_ROW_COUNT ? FadeInDown.delay(index * STAGGER_MS) : undefined;
   return (
     <Animated.View entering={entering}>
-      <Card comic={comic} />
+      <Row row={row} />
     </Animated.View>
   );
 }
 
 function NextPageStatus({ query }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
+  const isOnline = useIsOnline();
 
-  if (query.isFetchingNextPage) {
+  if (!query.hasNextPage) return null;
+  if (!isOnline) return <Footnote icon="cloud-offline-outline" text={t('moreWhenOnline')} />;
+  if (query.isFetching || !query.isFetchNextPageError) {
     return <ActivityIndicator aria-label={t('common:loading')} color={COLORS.accent} />;
   }
-  if (!query.isFetchNextPageError) return null;
   return (
     <Button
       label={t('loadMore')}
@@ -51,13 +56,20 @@ function NextPageStatus({ query }) {
   );
 }
 
-export function ComicGrid({ query }) {
+export function ComicShelf({ query }) {
   const { showError } = useToast();
   const isOnline = useIsOnline();
   const paddingBottom = useTabBarInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // State, so that an end that is reached offline or during a refresh still loads the next page.
+  const [rowCountAtEnd, setRowCountAtEnd] = useState(0);
   const listRef = useRef(null);
+  const { data: comics, hasNextPage } = query;
+  const rows = useMemo(() => createShelfRows(comics, hasNextPage), [comics, hasNextPage]);
+  const hasIncompleteSeries = rows.some((row) => row.isComplete === false);
+
   useScrollToTop(listRef);
+  useNextPages(query, rowCountAtEnd >= rows.length || hasIncompleteSeries);
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -66,23 +78,17 @@ export function ComicGrid({ query }) {
     if (error) showError(error);
   }
 
-  async function handleEndReached() {
-    if (!query.hasNextPage) return;
-    // A query runs one request at a time, so a running refresh has to end first.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       ref={listRef}
-      testID="comic-grid"
-      data={query.data}
-      numColumns={COLUMN_COUNT}
-      keyExtractor={getComicId}
-      renderItem={renderComic}
+      testID="comic-shelf"
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      CellRendererComponent={ShelfCell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={handleEndReached}
+      onEndReached={() => setRowCountAtEnd(rows.length)}
       onEndReachedThreshold={2}
       ListFooterComponent={<NextPageStatus query={query} />}
       ListFooterComponentStyle={styles.footer}
@@ -102,25 +108,16 @@ export function ComicGrid({ query }) {
   );
 }
 
-export function ComicGridSkeleton() {
+export function ComicShelfSkeleton() {
   return (
-    <View style={styles.skeleton}>
-      {Array.from({ length: 2 * COLUMN_COUNT }, (_, index) => (
-        <View key={index} style={styles.skeletonCell}>
-          <ComicCardSkeleton />
-        </View>
-      ))}
-    </View>
+    <>
+      <SkeletonRow />
+      <SkeletonRow />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter - CARD_MARGIN, paddingTop: SPACING.sm },
-  footer: { alignItems: 'center' },
-  skeleton: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: SPACING.gutter - CARD_MARGIN,
-  },
-  skeletonCell: { width: `${100 / COLUMN_COUNT}%` },
+  content: { paddingTop: SPACING.sm },
+  footer: { alignItems: 'center', paddingHorizontal: SPACING.gutter },
 });

@@ -3,20 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { useActiveComic } from '@/queries/comics';
+import { useComicsQuery } from '@/queries/comics';
 import { CatalogRow } from '@/screens/catalog/components/CatalogRow';
 import { Section } from '@/screens/catalog/components/Section';
-import { filterPanels, getCurrentPanelNumber } from '@/utils/comic-status';
+import { filterPanels, getCurrentPanelNumber, isInProgress } from '@/utils/comic-status';
 
 const SEGMENT_COLORS = { done: COLORS.accent, failed: COLORS.warning, pending: COLORS.border };
 
-/** Shows the render in progress, if there is one. A poll redraws this card alone. */
-export function ActiveComicCard({ artStyles }) {
+function RenderRow({ comic, artStyles }) {
   const { t } = useTranslation('catalog');
   const navigation = useNavigation();
-  const comic = useActiveComic();
-  if (!comic) return null;
-
   const latestPanel = filterPanels(comic, 'done').at(-1);
   const artStyle = artStyles?.find(({ id }) => id === comic.styleId);
   const progress = { number: getCurrentPanelNumber(comic), total: comic.panelCount };
@@ -25,7 +21,6 @@ export function ActiveComicCard({ artStyles }) {
     : `home.activeComic.${comic.status}`;
 
   return (
-    <Section style={styles.section}>
       <CatalogRow
         thumbUrl={latestPanel?.imageUrl ?? artStyle?.thumbUrl}
         title={comic.title}
@@ -41,12 +36,25 @@ export function ActiveComicCard({ artStyles }) {
           ))}
         </View>
       </CatalogRow>
+  );
+}
+
+/** Shows every render in progress. */
+export function ActiveRenders({ artStyles }) {
+  const comics = useComicsQuery().data?.filter(isInProgress) ?? [];
+  if (comics.length === 0) return null;
+
+  return (
+    <Section style={styles.section}>
+      {comics.map((comic) => (
+        <RenderRow key={comic.id} comic={comic} artStyles={artStyles} />
+      ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: SPACING.sm, marginBottom: SPACING.sm },
+  section: { gap: SPACING.sm },
   segments: { flexDirection: 'row', gap: 3, marginTop: SPACING.sm },
   segment: { flex: 1, height: 5, borderRadius: RADII.pill },
 });

@@ -1,0 +1,129 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Input';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useDialogs } from '@/context/DialogContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useReportComicMutation } from '@/queries/sharing';
+import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
+import { getErrorMessage } from '@/services/api/errors';
+import limits from '@/services/api/limits.json';
+import { normalizeText } from '@/utils/text';
+import { validateLength } from '@/utils/validation';
+
+function ReasonPicker({ value, onChange }) {
+  const { t } = useTranslation('export');
+
+  return (
+    <SettingsGroup>
+      {limits.reportReasons.map((reason) => (
+        <SettingsRow
+          key={reason}
+          role="radio"
+          aria-checked={reason === value}
+          label={t(`report.reasons.${reason}.label`)}
+          description={t(`report.reasons.${reason}.description`)}
+          trailing={<RadioIndicator isSelected={reason === value} />}
+          onPress={() => onChange(reason)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}
+
+export function ReportScreen({ navigation, route }) {
+  const { t } = useTranslation('export');
+  const { showConfirmation } = useDialogs();
+  const isOnline = useIsOnline();
+  const report = useReportComicMutation(route.params.comicId);
+  const [reason, setReason] = useState(null);
+  const [commentText, setCommentText] = useState('');
+  const { scrollProps, getFieldProps } = useKeyboardScroll();
+  const { onLayout, onFocus } = getFieldProps('comment');
+  const comment = normalizeText(commentText) || undefined;
+  const lengthResult = validateLength(commentText, limits.reportComment);
+  const header = <Header title={t('report.title')} />;
+
+  const handleSend = useSingleFlight(async () => {
+    Keyboard.dismiss();
+    // The footer shows the error.
+    await report.mutateAsync({ reason, comment }).catch(() => {});
+  });
+
+  usePreventRemove(Boolean(comment) && !report.isSuccess, async ({ data }) => {
+    const isConfirmed = await showConfirmation({
+      title: t('report.discard.title'),
+      message: t('report.discard.message'),
+      confirmLabel: t('report.discard.confirm'),
+      cancelLabel: t('report.discard.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  if (report.isSuccess) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="checkmark"
+          tone="accent"
+          title={t('report.sent.title')}
+          message={t('report.sent.message')}
+          action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {report.isError && <Notice message={getErrorMessage(report.error)} />}
+      <Button
+        label={t('report.send')}
+        isLoading={report.isPending}
+        isDisabled={!isOnline || !reason || lengthResult !== true}
+        onPress={handleSend}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} contentStyle={styles.content} {...scrollProps}>
+      <View style={styles.introduction}>
+        <Text variant="section">{t('report.question')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('report.intro')}
+        </Text>
+      </View>
+      <ReasonPicker value={reason} onChange={setReason} />
+      <View onLayout={onLayout}>
+        <Input
+          label={t('report.comment')}
+          error={lengthResult === true ? undefined : lengthResult}
+          characterLimit={limits.reportComment.maxLength}
+          multiline
+          value={commentText}
+          onChangeText={setCommentText}
+          onFocus={onFocus}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+  introduction: { gap: SPACING.xs },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/context/ToastContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useBookDraft, useSaveBookChanges } from '@/queries/book';
+import { usePrintCheck } from '@/queries/printable-characters';
+import { getErrorMessage } from '@/services/api/errors';
+import limits from '@/services/api/limits.json';
+import { normalizeText } from '@/utils/text';
+import { validateLength } from '@/utils/validation';
+
+import { useFileExport } from './useFileExport';
+
+// The pattern of the API's Dedication schema.
+const MAX_LINE_COUNT = 6;
+
+/** The book's cover panel and dedication. They stay in the draft until the server has them. */
+export function useBookForm(comic) {
+  const { t } = useTranslation('export');
+  const navigation = useNavigation();
+  const { showToast, showError } = useToast();
+  const getPrintError = usePrintCheck();
+  const [draft, setDraft] = useBookDraft(comic.id);
+  const saveBookChanges = useSaveBookChanges(comic.id);
+  const { sharePdf } = useFileExport(comic.id);
+
+  const savedValues = {
+    dedication: comic.dedication ?? '',
+    coverPanelIndex: comic.coverPanelIndex ?? null,
+  };
+  const values = { ...savedValues, ...draft };
+  const newValues = { ...values, dedication: normalizeText(values.dedication) };
+  const changes = Object.entries(newValues).filter(([name, value]) => value !== savedValues[name]);
+
+  const saving = useMutation({
+    mutationFn: () => saveBookChanges(Object.fromEntries(changes)),
+    onSuccess: () => setDraft({}),
+    // The screen shows the error, unless the user has left it.
+    onError: (error) => navigation.isFocused() || showToast(getErrorMessage(error, 'text'), 'danger'),
+  });
+  const exporting = useMutation({ mutationFn: sharePdf, onError: showError });
+
+  function findDedicationError() {
+    const lengthResult = validateLength(values.dedication, limits.dedication);
+    if (lengthResult !== true) return lengthResult;
+    if (newValues.dedication.split('\n').length > MAX_LINE_COUNT) {
+      return t('book.tooManyLines', { maxLineCount: MAX_LINE_COUNT });
+    }
+    return getPrintError(values.dedication);
+  }
+
+  function setValue(name, value) {
+    saving.reset();
+    setDraft({ ...draft, [name]: value });
+  }
+
+  /** Without `pdfOptions` it only saves the changes. */
+  async function submit(pdfOptions) {
+    if (changes.length > 0) await saving.mutateAsync();
+    if (!pdfOptions) showToast(t('book.changesSaved'));
+    else if (navigation.isFocused()) await exporting.mutateAsync(pdfOptions);
+  }
+
+  return {
+    values,
+    setValue,
+    hasChanges: changes.length > 0,
+    dedicationError: findDedicationError(),
+    saveError: saving.error && getErrorMessage(saving.error, 'text'),
+    isSaving: saving.isPending,
+    isExporting: exporting.isPending,
+    // Each mutation reports its own error.
+    submit: useSingleFlight((pdfOptions) => submit(pdfOptions).catch(() => {})),
+  };
+}

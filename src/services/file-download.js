@@ -1,0 +1,64 @@
+import { AxiosError, HttpStatusCode } from 'axios';
+import { File } from 'expo-file-system';
+
+const STALL_TIMEOUT_MS = 15_000;
+
+// A native download discards the body of an error response, which holds the API's error code.
+const ERROR_CODES_BY_STATUS = {
+  [HttpStatusCode.Unauthorized]: 'unauthenticated',
+  [HttpStatusCode.Forbidden]: 'comic_taken_down',
+  [HttpStatusCode.NotFound]: 'not_found',
+  [HttpStatusCode.Conflict]: 'comic_not_finished',
+  [HttpStatusCode.TooManyRequests]: 'rate_limited',
+  [HttpStatusCode.ServiceUnavailable]: 'server_busy',
+};
+
+// expo-file-system documents that the message holds the status, and has no field for it.
+const STATUS_PATTERN = /response has status:? (\d{3})/;
+
+function convertNativeError({ message }, config) {
+  const status = Number(STATUS_PATTERN.exec(message)?.[1]);
+  if (!status) return new AxiosError(message, AxiosError.ERR_NETWORK, config);
+  const data = { error: { code: ERROR_CODES_BY_STATUS[status] } };
+  const response = { status, data, headers: {}, config };
+  return new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
+
+/**
+ * Downloads `url` into `file` in native code, so that the body never enters JavaScript. As an
+ * adapter of `apiClient`, it has the headers, the retries and the errors of any other request.
+ */
+export async function downloadToFile(file, { apiClient, url, signal }) {
+  async function sendRequest(config) {
+    const controller = new AbortController();
+    const abortDownload = () => controller.abort();
+    let stallTimer;
+    function restartStallTimer() {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
+    }
+
+    signal.addEventListener('abort', abortDownload);
+    restartStallTimer();
+    try {
+      await File.downloadFileAsync(apiClient.getUri(config), file, {
+        headers: config.headers.toJSON(),
+        // On Android a failed attempt leaves a partial file.
+        idempotent: true,
+        signal: controller.signal,
+        onProgress: restartStallTimer,
+      });
+      return { status: HttpStatusCode.Ok, data: null, headers: {}, config };
+    } catch (error) {
+      if (!controller.signal.aborted) throw convertNativeError(error, config);
+      // When `signal` is the cause, axios replaces this error with its own.
+      const message = `The download of ${url} made no progress for ${STALL_TIMEOUT_MS} ms.`;
+      throw new AxiosError(message, AxiosError.ECONNABORTED, config);
+    } finally {
+      clearTimeout(stallTimer);
+      signal.removeEventListener('abort', abortDownload);
+    }
+  }
+
+  await apiClient.get(url, { adapter: sendRequest, signal });
+}
