@@ -9,6 +9,9 @@ import { TemplateDetailScreen } from '@/screens/catalog/TemplateDetailScreen';
 import { CreateOptionsScreen } from '@/screens/create/CreateOptionsScreen';
 import { CreatePhotoScreen } from '@/screens/create/CreatePhotoScreen';
 import { CreateStoryScreen } from '@/screens/create/CreateStoryScreen';
+import { BookScreen } from '@/screens/export/BookScreen';
+import { ReportScreen } from '@/screens/export/ReportScreen';
+import { SocialImageScreen } from '@/screens/export/SocialImageScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { RenderingScreen } from '@/screens/rendering/RenderingScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -49,6 +52,9 @@ export function RootNavigator() {
       />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Book" component={BookScreen} getId={getComicId} />
+      <Stack.Screen name="SocialImage" component={SocialImageScreen} getId={getComicId} />
+      <Stack.Screen name="Report" component={ReportScreen} getId={getComicId} />
       <Stack.Screen name="Language" component={LanguageScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />

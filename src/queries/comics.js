@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 import { useEffect } from 'react';
 
@@ -18,6 +24,8 @@ import {
 /** @typedef {import('@/utils/comic-status').Comic} Comic */
 
 export const POLL_INTERVAL_MS = 1000;
+// On a busy server most polls come from comics that wait, and so do not change.
+const WAITING_POLL_INTERVAL_MS = 3000;
 const PAGE_SIZE = 40;
 
 export const MAX_PERSISTED_PAGE_COUNT = 3;
@@ -36,8 +44,8 @@ function trimListForStorage({ pages, pageParams }) {
 }
 
 function getPollInterval({ state: { data, error } }) {
-  if (isNotFoundError(error)) return false;
-  return data && isChanging(data) ? POLL_INTERVAL_MS : false;
+  if (isNotFoundError(error) || !data || !isChanging(data)) return false;
+  return data.waitReason ? WAITING_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
 }
 
 function useComicQueryOptions() {

@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/useSession';
+import { useChangingComicPolls } from '@/queries/comics';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
+import { useOfflineLibrary } from '@/queries/offline-library';
 import { useEntitlementRefresh } from '@/queries/subscription';
 
 import { navigationRef } from '../navigation-ref';
@@ -20,6 +22,8 @@ export function AppEffects() {
   useDraftPhotoLifecycle();
   useEntitlementRefresh(isSignedIn);
   useDeviceTokenRegistration(isSignedIn);
+  useChangingComicPolls();
+  useOfflineLibrary();
 
   useEffect(
     () => push.addOpenListener((comicId) => navigationRef.navigate('Viewer', { comicId })),

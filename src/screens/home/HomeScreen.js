@@ -72,4 +72,6 @@ export function HomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
- content: { flexGrow: 1 }, createSection: { marginTop: SPACING.sm } });
+  content: { flexGrow: 1 },
+  createSection: { marginTop: SPACING.sm },
+});

@@ -26,7 +26,11 @@ export function ComicLoader({ comicId, title, renderContent }) {
     if (!isSignedIn) {
       const action = { label: t('signIn'), onPress: () => navigation.navigate('SignIn') };
       return (
-        <EmptyState icon="lock-closed-outline" title={t('errors:unauthenticated')} action={action} />
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('errors:unauthenticated')}
+          action={action}
+        />
       );
     }
     if (isUnavailable) {

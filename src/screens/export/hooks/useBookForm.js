@@ -38,7 +38,8 @@ export function useBookForm(comic) {
     mutationFn: () => saveBookChanges(Object.fromEntries(changes)),
     onSuccess: () => setDraft({}),
     // The screen shows the error, unless the user has left it.
-    onError: (error) => navigation.isFocused() || showToast(getErrorMessage(error, 'text'), 'danger'),
+    onError: (error) =>
+      navigation.isFocused() || showToast(getErrorMessage(error, 'text'), 'danger'),
   });
   const exporting = useMutation({ mutationFn: sharePdf, onError: showError });
 

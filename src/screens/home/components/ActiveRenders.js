@@ -21,21 +21,18 @@ function RenderRow({ comic, artStyles }) {
     : `home.activeComic.${comic.status}`;
 
   return (
-      <CatalogRow
-        thumbUrl={latestPanel?.imageUrl ?? artStyle?.thumbUrl}
-        title={comic.title}
-        description={t(descriptionKey, progress)}
-        onPress={() => navigation.navigate('Rendering', { comicId: comic.id })}
-      >
-        <View style={styles.segments}>
-          {comic.panels.map(({ index, status }) => (
-            <View
-              key={index}
-              style={[styles.segment, { backgroundColor: SEGMENT_COLORS[status] }]}
-            />
-          ))}
-        </View>
-      </CatalogRow>
+    <CatalogRow
+      thumbUrl={latestPanel?.imageUrl ?? artStyle?.thumbUrl}
+      title={comic.title}
+      description={t(descriptionKey, progress)}
+      onPress={() => navigation.navigate('Rendering', { comicId: comic.id })}
+    >
+      <View style={styles.segments}>
+        {comic.panels.map(({ index, status }) => (
+          <View key={index} style={[styles.segment, { backgroundColor: SEGMENT_COLORS[status] }]} />
+        ))}
+      </View>
+    </CatalogRow>
   );
 }
 

@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/context/ServicesContext';
 import { listReadingUrls } from '@/queries/comic-cache';
+import { useShareActions } from '@/screens/export/useShareActions';
 import { getPanelImageUrl } from '@/utils/panels';
 
 import { useEditActions } from '../hooks/useEditActions';
 import { useLanguageChange } from '../hooks/useLanguageChange';
 import { usePanelRedo } from '../hooks/usePanelRedo';
 import { useReaderState } from '../hooks/useReaderState';
-import { useSharingActions } from '../hooks/useSharingActions';
 import { ComicHeader } from './ComicHeader';
 import { PageControls } from './PageControls';
 import { PanelControls } from './PanelControls';
@@ -31,8 +31,21 @@ export function FinishedComic({ comic }) {
   const [mode, setMode] = useState('page');
   const reader = useReaderState(comic, comic.panels);
   const { rename, deleteComic, createCaptionAction } = useEditActions(comic);
-  const { shareImage, shareLink, copyLink, stopSharing, pdfActions, choosePdf } =
-    useSharingActions(comic);
+  const share = useShareActions(comic);
+  const shareLink = {
+    label: t('export:actions.shareLink'),
+    icon: 'link',
+    isLoading: share.isSharingLink,
+    isDisabled: share.isDisabled,
+    onPress: share.shareLink,
+  };
+  const shareImage = {
+    label: t('export:actions.shareMenu'),
+    icon: 'share-outline',
+    isLoading: share.isPreparing,
+    isDisabled: share.isDisabled,
+    onPress: share.openShareMenu,
+  };
   const languageChange = useLanguageChange(comic);
   const redo = usePanelRedo(comic);
   const isPageMode = mode === 'page';
@@ -42,21 +55,13 @@ export function FinishedComic({ comic }) {
     fileCache.prefetch(listReadingUrls(comic));
   }, [fileCache, comic]);
 
-  const tools = [rename, languageChange.action, choosePdf, copyLink];
+  const tools = [rename, languageChange.action];
   const editCaptions = {
     label: t('actions.editCaptions'),
     icon: 'chatbox-outline',
     onPress: () => setMode('panels'),
   };
-  const menuActions = [
-    rename,
-    isPageMode && editCaptions,
-    languageChange.action,
-    ...pdfActions,
-    copyLink,
-    comic.shareSlug && stopSharing,
-    deleteComic,
-  ];
+  const menuActions = [rename, isPageMode && editCaptions, languageChange.action, deleteComic];
 
   const header = (
     <>
