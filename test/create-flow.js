@@ -7,7 +7,14 @@ import { createFakePhotoSource } from './fakes/photo-source';
 import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
 import { CATALOG_HANDLERS } from './fixtures/catalog';
 import { createComic, JPEG_BYTES } from './fixtures/comic';
-import { navigateTo, pressButton, renderApp, submitCredentials, waitForRoute } from './render-app';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from './render-app';
 
 export const STORY_TEXT = 'We take a shortcut and get lost';
 export const STORY_IDEA = {
@@ -137,4 +144,19 @@ export async function renderComic(api) {
   await pressEnabledButton('Render');
   await waitForRoute('Rendering');
   return api.getRequests('POST /comics').at(-1).body;
+}
+
+/** Goes from the Photo step through to Render, and returns the body of the request for a comic. */
+export async function renderFromPhotoStep(api) {
+  await continueToStep('CreateStory');
+  await typeText('Your story', STORY_TEXT);
+  await continueToStep('CreateOptions');
+  return renderComic(api);
+}
+
+/** Leaves the Photo step, and returns the corrections that the background upload sends. */
+export async function waitForCorrections(api) {
+  await continueToStep('CreateStory');
+  await waitFor(() => expect(api.getRequests('POST /photos')).toHaveLength(1));
+  return getCorrections(api.getRequests('POST /photos')[0]);
 }

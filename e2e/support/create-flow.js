@@ -11,7 +11,7 @@ export const pressNext = (app) => app.pressButton(app.t('next'));
 
 export const getRenderButton = (app) => app.getButton(app.t('create:options.render'));
 
-export async function choosePhoto(app, buffer, buttonKey = 'create:photo.library') {
+export async function choosePhoto(app, buffer, buttonKey = 'photo:step.library') {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.pressButton(app.t(buttonKey)),
@@ -36,18 +36,28 @@ export async function openOptions(app) {
 
 /** Runs in the browser. Stores the draft that the Photo and Story steps leave. */
 async function seedDraft({ photoBase64, draft }) {
+  const [photo] = draft.photos;
   const bytes = Uint8Array.from(atob(photoBase64), (character) => character.charCodeAt(0));
-  const response = new Response(new Blob([bytes], { type: draft.photo.mimeType }));
-  await (await caches.open('draft')).put(`/${draft.photo.fileName}`, response);
-  localStorage.setItem('draft', JSON.stringify({ version: 1, draft }));
+  const response = new Response(new Blob([bytes], { type: photo.mimeType }));
+  await (await caches.open('draft')).put(`/${photo.fileName}`, response);
+  localStorage.setItem('draft', JSON.stringify({ version: 2, draft }));
 }
 
 /** Launches the app on Options with a portrait and STORY_TEXT, without the earlier steps. */
 export async function launchOnOptions(app, user) {
   const buffer = await readFixture('astronaut.jpg');
   const { width, height } = await sharp(buffer).metadata();
-  const photo = { fileName: 'photo.jpeg', mimeType: 'image/jpeg', width, height };
-  const seed = { photoBase64: buffer.toString('base64'), draft: { photo, storyText: STORY_TEXT } };
+  const photo = {
+    fileName: 'photo.jpeg',
+    mimeType: 'image/jpeg',
+    width,
+    height,
+    detectedSubjects: null,
+  };
+  const seed = {
+    photoBase64: buffer.toString('base64'),
+    draft: { photos: [photo], storyText: STORY_TEXT },
+  };
   await app.launch({ user, prepareDevice: () => app.page.evaluate(seedDraft, seed) });
   await app.waitForText(app.t('freeLeft', { count: await user.getCreditCount() }));
   await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('CreateOptions'));

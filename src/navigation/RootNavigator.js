@@ -6,12 +6,15 @@ import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { StyleDetailScreen } from '@/screens/catalog/StyleDetailScreen';
 import { TemplateDetailScreen } from '@/screens/catalog/TemplateDetailScreen';
+import { CharactersScreen } from '@/screens/characters/CharactersScreen';
 import { CreateOptionsScreen } from '@/screens/create/CreateOptionsScreen';
 import { CreatePhotoScreen } from '@/screens/create/CreatePhotoScreen';
 import { CreateStoryScreen } from '@/screens/create/CreateStoryScreen';
 import { BookScreen } from '@/screens/export/BookScreen';
 import { ReportScreen } from '@/screens/export/ReportScreen';
 import { SocialImageScreen } from '@/screens/export/SocialImageScreen';
+import { PhotoEditorScreen } from '@/screens/create/PhotoEditorScreen';
+import { SubjectEditorScreen } from '@/screens/create/SubjectEditorScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { RenderingScreen } from '@/screens/rendering/RenderingScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -42,6 +45,12 @@ export function RootNavigator() {
       <Stack.Screen name="TemplateDetail" component={TemplateDetailScreen} />
       <Stack.Screen name="StyleDetail" component={StyleDetailScreen} />
       <Stack.Screen name="CreatePhoto" component={CreatePhotoScreen} />
+      {/* A swipe moves the box here, so it must not close the screen. */}
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Screen name="PhotoEditor" component={PhotoEditorScreen} />
+        <Stack.Screen name="SubjectEditor" component={SubjectEditorScreen} />
+      </Stack.Group>
+      <Stack.Screen name="Characters" component={CharactersScreen} />
       <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
       <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
       <Stack.Screen

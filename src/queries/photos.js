@@ -10,7 +10,7 @@ import { draft$, useDraft } from '@/state/draft';
 import { applyDetection, removeDraftSubject, updateDraftPhoto } from '@/state/draft-subjects';
 import { listUploadSubjects } from '@/utils/photo-subjects';
 
-import { useAccountQuery } from './account';
+import { useHasAiConsent } from './consent';
 import { createSubjectsOptions } from './subjects';
 
 // A stored photo never changes, and nothing about it goes into the persisted query cache.
@@ -49,7 +49,7 @@ function createDetectionOptions(services, photo) {
     });
     applyDetection(photo.fileName, subjects);
     const properties = { method: photo.method, subjectCount: subjects.length };
-    services.analytics.trackEvent('photo_selected', properties);
+    if (!photo.edit) services.analytics.trackEvent('photo_selected', properties);
     return subjects;
   }
 
@@ -103,7 +103,7 @@ function createUploadOptions(services, { photo, subjects }) {
 export function useBackgroundUpload() {
   const services = useServices();
   const { isSignedIn } = useSession();
-  const hasAiConsent = useAccountQuery().data?.hasAiConsent === true;
+  const hasAiConsent = useHasAiConsent();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const enabled = isSignedIn && hasAiConsent && isOnline && isFocused;

@@ -7,7 +7,7 @@ import limits from './api/limits.json';
 const { maxBytes, minShortSide, maxStoredLongSide } = limits.photo;
 
 const SUPPORTED_MIME_TYPE = /^image\/(jpe?g|png|hei[cf])$/;
-const JPEG_QUALITY = 0.9;
+const JPEG_QUALITY = 0.8;
 const HIGH_RESOLUTION_PIXELS = 40_000_000;
 
 // The manipulator decodes at full size, which takes 800 MB for 200 megapixels.
@@ -63,16 +63,50 @@ async function renderStoredImage(asset) {
   }
 }
 
-/** Turns a picker asset into an upright, reduced JPEG or PNG in the cache, without metadata. */
-export async function preparePhoto(asset) {
-  assertAssetLimits(asset);
+/** Saves `image` to the cache and releases it. `mimeType` is that of its source. */
+async function saveImage(image, mimeType) {
   // Android's JPEG encoder makes transparent pixels black. The server flattens a PNG on white.
-  const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const image = await renderStoredImage(asset);
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   try {
     const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
     return { uri, width, height, format };
   } finally {
     image.release();
+  }
+}
+
+/** Turns a picker asset into an upright, reduced JPEG or PNG in the cache, without metadata. */
+export async function preparePhoto(asset) {
+  assertAssetLimits(asset);
+  return saveImage(await renderStoredImage(asset), asset.mimeType);
+}
+
+/** `degrees` is a multiple of 90. */
+export const getRotatedSize = ({ width, height }, degrees) =>
+  degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+
+/** Whole pixels inside the image. Rounding never takes a side below `minShortSide`. */
+function getPixelSpan(start, length, imageLength) {
+  const pixelLength = Math.min(
+    Math.max(Math.round(length * imageLength), minShortSide),
+    imageLength,
+  );
+  return [Math.min(Math.round(start * imageLength), imageLength - pixelLength), pixelLength];
+}
+
+/** Turns a prepared photo clockwise by `degrees`, and crops the result to the fractions `cropBox`. */
+export async function prepareEditedPhoto(photo, { degrees, cropBox }) {
+  const size = getRotatedSize(photo, degrees);
+  const [originX, width] = getPixelSpan(cropBox.x, cropBox.width, size.width);
+  const [originY, height] = getPixelSpan(cropBox.y, cropBox.height, size.height);
+  const context = ImageManipulator.manipulate(photo.uri);
+  try {
+    const image = await context
+      .rotate(degrees)
+      .crop({ originX, originY, width, height })
+      .renderAsync();
+    return await saveImage(image, photo.mimeType);
+  } finally {
+    context.release();
   }
 }

@@ -3,12 +3,12 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { AppError } from './api/errors';
-import { preparePhoto } from './photo-preparation';
+import { prepareEditedPhoto, preparePhoto } from './photo-preparation';
 import { createPhotoStore } from './photo-store';
 
 /**
  * @typedef {'camera' | 'library'} PhotoMethod
- * @typedef {{ fileName: string, mimeType: string, width: number, height: number }} DraftPhoto
+ * @typedef {{ fileName: string, mimeType: string, width: number, height: number }} PhotoFile
  */
 
 // Quality 1 makes the picker copy the original, so that the photo is encoded only once.
@@ -40,15 +40,18 @@ async function launchPicker(method) {
 }
 
 export function createPhotoSource(store = createPhotoStore()) {
-  /** @returns {Promise<DraftPhoto | null>} */
+  /** @returns {Promise<PhotoFile>} */
+  async function storePhoto({ uri, width, height, format }) {
+    const fileName = `${randomUUID()}.${format}`;
+    await store.importFile(uri, fileName);
+    return { fileName, mimeType: `image/${format}`, width, height };
+  }
+
   async function importResult(pickerResult) {
     const asset = pickerResult?.assets?.[0];
     if (!asset) return null;
     try {
-      const { uri, width, height, format } = await preparePhoto(asset);
-      const fileName = `${randomUUID()}.${format}`;
-      await store.importFile(uri, fileName);
-      return { fileName, mimeType: `image/${format}`, width, height };
+      return await storePhoto(await preparePhoto(asset));
     } finally {
       // The picker's copy has the original's location metadata.
       await store.deleteTemporaryFile(asset.uri);
@@ -61,6 +64,12 @@ export function createPhotoSource(store = createPhotoStore()) {
 
     /** The photo that was taken while Android had ended the app, or null. */
     getPendingPhoto: async () => importResult(await ImagePicker.getPendingResultAsync()),
+
+    /** Stores a rotated and cropped copy of a PhotoFile. `edit` is `{ degrees, cropBox }`. */
+    async editPhoto(photo, edit) {
+      const uri = await store.findUri(photo.fileName);
+      return storePhoto(await prepareEditedPhoto({ ...photo, uri }, edit));
+    },
 
     findUri: store.findUri,
     createUploadPart: store.createUploadPart,

@@ -33,6 +33,8 @@ function createContext(decodedSize) {
       size = newSize;
       return context;
     },
+    rotate: jest.fn(() => context),
+    crop: jest.fn(({ width, height }) => context.resize({ width, height })),
     renderAsync: async () => ({ ...size, saveAsync, release() {} }),
     release() {},
   };
@@ -129,6 +131,50 @@ describe('preparation', () => {
   });
 });
 
+describe('editing', () => {
+  async function editPhoto(edit, asset) {
+    const photo = await pickFromLibrary(asset);
+    const context = createContext(photo);
+    ImageManipulator.manipulate.mockReturnValue(context);
+    return { context, editedPhoto: await createPhotoSource().editPhoto(photo, edit) };
+  }
+
+  test('the crop is measured on the rotated photo', async () => {
+    const cropBox = { x: 0.5, y: 0.25, width: 0.5, height: 0.5 };
+
+    const { context } = await editPhoto({ degrees: 90, cropBox });
+
+    expect(context.rotate).toHaveBeenCalledWith(90);
+    expect(context.crop).toHaveBeenCalledWith({
+      originX: 768,
+      originY: 512,
+      width: 768,
+      height: 1024,
+    });
+  });
+
+  test('rounding keeps the crop inside the photo and at the minimum size', async () => {
+    const cropBox = { x: 0.7504, y: 0, width: 0.2496, height: 1 };
+
+    const { context } = await editPhoto({ degrees: 0, cropBox });
+
+    expect(context.crop).toHaveBeenCalledWith({
+      originX: 1536,
+      originY: 0,
+      width: 512,
+      height: 1536,
+    });
+  });
+
+  test('an edited PNG stays a PNG', async () => {
+    const edit = { degrees: 90, cropBox: { x: 0, y: 0, width: 1, height: 1 } };
+
+    const { editedPhoto } = await editPhoto(edit, { mimeType: 'image/png' });
+
+    expect(await readStoredFile(editedPhoto)).toBe('png');
+  });
+});
+
 describe('the picker', () => {
   test.each([
     ['camera', ImagePicker.requestCameraPermissionsAsync],
@@ -188,11 +234,11 @@ describe('storage', () => {
     });
   });
 
-  test('deleteOtherFiles keeps only the named file', async () => {
+  test('deleteOtherFiles keeps only the named files', async () => {
     const photoSource = createPhotoSource();
     const [oldPhoto, newPhoto] = [await pickFromLibrary(), await pickFromLibrary()];
 
-    await photoSource.deleteOtherFiles(newPhoto.fileName);
+    await photoSource.deleteOtherFiles([newPhoto.fileName]);
 
     expect(await photoSource.findUri(oldPhoto.fileName)).toBeNull();
     expect(await readStoredFile(newPhoto)).toBe('jpeg');

@@ -1,6 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { createDetectedFields, findPhoto, listPhotoSubjects } from '@/utils/photo-subjects';
+import {
+  createDetectedFields,
+  findDuplicateSubject,
+  findPhoto,
+  listPhotoSubjects,
+} from '@/utils/photo-subjects';
 
 import { draft$, updateDraft } from './draft';
 
@@ -11,12 +16,20 @@ const getIdentity = ({ kind, name }) => ({ kind, name });
 
 /** The first name of `namedSubjects` for this `kind` that none of `subjects` has, or ''. */
 function findUnusedName(kind, namedSubjects, subjects) {
-  const isUnused = (name) => name !== '' && subjects.every((subject) => subject.name !== name);
+  const isUnused = (name) => subjects.every((subject) => subject.name !== name);
   return namedSubjects.find((other) => other.kind === kind && isUnused(other.name))?.name ?? '';
 }
 
+const listNamedSubjects = (draft, photo) =>
+  [...(photo.previousSubjects ?? []), ...draft.missingSubjects].filter(({ name }) => name !== '');
+
+/** The names that the subjects of `photo` inherit from an earlier photo. */
+export const listKeptNames = (draft, photo) => [
+  ...new Set(listNamedSubjects(draft, photo).map(({ name }) => name)),
+];
+
 function appendSubjects(draft, photo, fieldsList) {
-  const namedSubjects = [...(photo.previousSubjects ?? []), ...draft.missingSubjects];
+  const namedSubjects = listNamedSubjects(draft, photo);
   const subjects = [...draft.subjects];
   for (const fields of fieldsList) {
     const name = findUnusedName(fields.kind, namedSubjects, subjects);
@@ -62,8 +75,14 @@ export function replaceDraftPhoto(photoKey, photo) {
 
 /** Like `replaceDraftPhoto`, for a rotated or cropped copy. Its subjects take the former names. */
 export function replaceWithEditedPhoto(photo, editedPhoto) {
-  const previousSubjects = listPhotoSubjects(draft$.peek().subjects, photo).map(getIdentity);
-  replaceDraftPhoto(photo.fileName, { ...editedPhoto, method: photo.method, previousSubjects });
+  const { fileName, mimeType, width, height } = photo.original ?? photo;
+  const subjects = listPhotoSubjects(draft$.peek().subjects, photo);
+  replaceDraftPhoto(photo.fileName, {
+    ...editedPhoto,
+    original: { fileName, mimeType, width, height },
+    // An edit that found nobody must not lose the names.
+    previousSubjects: subjects.length > 0 ? subjects.map(getIdentity) : photo.previousSubjects,
+  });
 }
 
 /** Adds a photo's detected subjects, unless it has them already or has left the draft. */
@@ -81,14 +100,17 @@ export function applyDetection(photoKey, detectedSubjects) {
 /** `fields` has the kind, the `photoKey` and both boxes. */
 export function addPhotoSubject(fields) {
   const draft = draft$.peek();
+  // A double tap adds the subject once.
+  if (findDuplicateSubject(fields, draft.subjects)) return;
   const photo = findPhoto(draft.photos, fields.photoKey);
   updateDraft({ subjects: appendSubjects(draft, photo, [fields]) });
 }
 
-export function addSavedSubject(savedSubject) {
+/** `subject` comes from `createSavedSubject`. */
+export function addSavedSubject(subject) {
   const { subjects } = draft$.peek();
-  if (subjects.some(({ subjectId }) => subjectId === savedSubject.id)) return;
-  updateDraft({ subjects: [...subjects, createSavedSubject(savedSubject)] });
+  if (subjects.every(({ key }) => key !== subject.key))
+    updateDraft({ subjects: [...subjects, subject] });
 }
 
 export function updateDraftSubject(key, changes) {
@@ -96,6 +118,15 @@ export function updateDraftSubject(key, changes) {
     .peek()
     .subjects.map((subject) => (subject.key === key ? { ...subject, ...changes } : subject));
   updateDraft({ subjects });
+}
+
+/** Gives `name` to the subject `key`. A subject of a photo that has it gets the former name. */
+export function swapSubjectName(key, name) {
+  const { subjects } = draft$.peek();
+  const formerName = subjects.find((subject) => subject.key === key).name;
+  const holder = subjects.find((subject) => subject.photoKey && subject.name === name);
+  if (holder) updateDraftSubject(holder.key, { name: formerName });
+  updateDraftSubject(key, { name });
 }
 
 export function removeDraftSubject(key) {

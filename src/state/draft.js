@@ -13,6 +13,9 @@ import { migrateVersionOneDraft } from './draft-migration';
  * @property {Schemas['Subject'][] | null} detectedSubjects Null until detection has run. A detected
  *   subject that no draft subject refers to is removed, and the server blurs it.
  * @property {boolean} [isUnsafe] The server has refused the photo.
+ * @property {object} [original] The picked file that `edit` has turned into this one.
+ * @property {{ degrees: number, cropBox: Schemas['BoundingBox'] }} [edit]
+ * @property {{ kind: string, name: string }[]} [previousSubjects] The names from before `edit`.
  *
  * @typedef {object} DraftSubject Has `subjectId`, or else `photoKey` and both boxes.
  * @property {string} key
@@ -48,6 +51,7 @@ const createEmptyDraft = () => ({
   // The { id, title, episodeNumber } of the comic that this one continues.
   previousComic: null,
   scriptPreview: null,
+  submittedScript: null,
   lastRequest: null,
   // The { accountId, draft } of an expired session. No screen shows it.
   suspension: null,
@@ -84,22 +88,25 @@ export function suspendDraft(accountId) {
 
 /**
  * Brings back the suspended draft of `accountId`, unless the guest has chosen a photo since, and
- * discards any other. Returns whether it discarded one.
+ * discards any other. Returns true when that leaves the Create flow without a photo to continue.
  */
 export function resumeDraft(accountId) {
   const { suspension, photos } = draft$.peek();
   if (!suspension) return false;
-  const isResumed = suspension.accountId === accountId && photos.length === 0;
+  const hasGuestPhoto = photos.length > 0;
+  const isResumed = suspension.accountId === accountId && !hasGuestPhoto;
   if (isResumed) resetDraft(suspension.draft);
   else updateDraft({ suspension: null });
-  return !isResumed;
+  return !isResumed && !hasGuestPhoto;
 }
 
 export const discardForeignDraft = resumeDraft;
 
 /** The names of the photo files that `draft` needs. */
 export const listDraftFileNames = ({ photos, suspension }) =>
-  [...photos, ...(suspension?.draft.photos ?? [])].map(({ fileName }) => fileName);
+  [...photos, ...(suspension?.draft.photos ?? [])].flatMap(({ fileName, original }) =>
+    original ? [fileName, original.fileName] : fileName,
+  );
 
 function readStoredDraft(stored) {
   if (stored?.version === 1) return migrateVersionOneDraft(stored.draft);

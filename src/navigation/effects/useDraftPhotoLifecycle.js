@@ -4,20 +4,30 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { draft$, listDraftFileNames } from '@/state/draft';
-import { addDraftPhoto } from '@/state/draft-subjects';
+import { addDraftPhoto, removeDraftPhoto } from '@/state/draft-subjects';
 
 import { navigationRef } from '../navigation-ref';
 
-/** Deletes a photo when it leaves the draft, and recovers one that Android interrupted. */
+async function syncPhotoFiles(photoSource) {
+  await photoSource.deleteOtherFiles(listDraftFileNames(draft$.peek()));
+  for (const { fileName } of draft$.peek().photos) {
+    if (!(await photoSource.findUri(fileName))) removeDraftPhoto(fileName);
+  }
+}
+
+/**
+ * Deletes a photo's file when it leaves the draft, drops a photo whose file is missing, and
+ * recovers one that Android interrupted.
+ */
 export function useDraftPhotoLifecycle() {
   const { photoSource } = useServices();
   const { showError } = useToast();
-  const fileNamesJson = useSelector(() => JSON.stringify(listDraftFileNames(draft$.get())));
+  const fileNames = useSelector(() => listDraftFileNames(draft$.get()).join());
 
   useEffect(() => {
     // A failed deletion is repeated at the next change or launch.
-    photoSource.deleteOtherFiles(JSON.parse(fileNamesJson)).catch(() => {});
-  }, [photoSource, fileNamesJson]);
+    syncPhotoFiles(photoSource).catch(() => {});
+  }, [photoSource, fileNames]);
 
   const recoverPendingPhoto = useEffectEvent(async () => {
     const photo = await photoSource.getPendingPhoto().catch(showError);

@@ -1,23 +1,26 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/services/api/errors';
 import {
   choosePhoto,
   continueToStep,
   createDetection,
-  createSubject,
   findButton,
   openPhotoStep,
-  pressRadio,
   renderCreateApp,
   SUBJECTS,
+  waitForCorrections,
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createFakePhotoSource } from '@test/fakes/photo-source';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, pressMenuItem, setOnline, waitForRoute } from '@test/render-app';
-
-const CORRECTIONS = SUBJECTS.map(({ kind, boundingBox }) => ({ kind, boundingBox }));
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  setOnline,
+  waitForRoute,
+} from '@test/render-app';
 
 const DETECT_ROUTE = 'POST /photos/detect';
 
@@ -28,18 +31,6 @@ async function failPick(buttonName, code) {
   app.services.photoSource.pickPhoto.mockRejectedValueOnce(new AppError(code, code));
   await pressButton(buttonName);
   return app;
-}
-
-function tapPhoto(location) {
-  const photo = screen.getByLabelText('Your photo');
-  fireEvent(photo, 'pressIn', { nativeEvent: location });
-  fireEvent.press(photo);
-}
-
-async function getUploadedSubjects(api) {
-  await continueToStep('CreateStory');
-  await waitFor(() => expect(api.getRequests('POST /photos')).toHaveLength(1));
-  return JSON.parse(api.getRequests('POST /photos')[0].body.getAll('subjects')[0]);
 }
 
 describe('picking', () => {
@@ -76,6 +67,16 @@ describe('picking', () => {
     await failPick('Choose a photo', code);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('a refused second pick says that the new photo was not used', async () => {
+    const { services } = await choosePhoto();
+    await screen.findByText('2 characters found');
+    services.photoSource.pickPhoto.mockRejectedValueOnce(new AppError('photo_too_small', ''));
+
+    await pressButton('Choose a photo');
+
+    expect(await screen.findByText(/^The new photo wasn't used.*512 px/)).toBeOnTheScreen();
   });
 
   test('a canceled pick keeps the current photo', async () => {
@@ -168,65 +169,28 @@ describe('detection', () => {
   });
 });
 
-describe('corrections', () => {
-  test('a removed subject is left out of the upload', async () => {
-    const { api } = await choosePhoto({ account: createUser() });
+describe('uploading', () => {
+  test('no photo is uploaded before the AI consent', async () => {
+    const { api } = await choosePhoto({ account: createUser({ hasAiConsent: null }) });
 
-    await pressButton('Remove Person 1');
+    await continueToStep('CreateStory');
+    await finishTransition();
 
-    expect(await getUploadedSubjects(api)).toEqual([CORRECTIONS[1]]);
+    expect(api.getRequests('POST /photos')).toEqual([]);
   });
 
-  test('removing a subject says that they are blurred', async () => {
-    await choosePhoto();
+  test('a photo that was refused as unsafe says so and disables Next, after a restart too', async () => {
+    const { api, restartApp } = await choosePhoto({
+      account: createUser(),
+      handlers: { 'POST /photos': createErrorReply(422, 'unsafe') },
+    });
+    await waitForCorrections(api);
+    await finishTransition();
 
-    await pressButton('Remove Person 1');
+    await restartApp();
+    await navigateTo('CreatePhoto');
 
-    expect(screen.getByText(/is blurred/)).toBeOnTheScreen();
-  });
-
-  test('a removal can be undone', async () => {
-    await choosePhoto();
-    await pressButton('Remove Pet 2');
-
-    await pressButton('Bring back Pet 2');
-
-    expect(screen.getByText('2 characters found')).toBeOnTheScreen();
-  });
-
-  test('a tap adds a subject at its position, in left-to-right order', async () => {
-    const { api } = await choosePhoto({ account: createUser() });
-    await screen.findByText('2 characters found');
-
-    tapPhoto({ locationX: 0, locationY: 0 });
-    await pressMenuItem('Add a pet here');
-
-    await screen.findByText('3 characters found');
-    const addedSubject = { kind: 'pet', boundingBox: expect.objectContaining({ x: 0, y: 0 }) };
-    expect(await getUploadedSubjects(api)).toEqual([addedSubject, ...CORRECTIONS]);
-  });
-
-  test('after no subject was found, one can be added by a named position', async () => {
-    await choosePhotoWithReply(createErrorReply(422, 'no_subject'));
-
-    await pressButton('Add someone');
-    await pressRadio('Bottom, right');
-    await pressButton('Add a pet here');
-
-    expect(await findButton('Remove Pet 1')).toBeOnTheScreen();
-    expect(await findButton('Next')).toBeEnabled();
-  });
-
-  test('a seventh subject is refused', async () => {
-    await choosePhotoWithReply(
-      createDetection([0.2, 0.3, 0.4, 0.5, 0.6, 0.7].map((x) => createSubject(x))),
-    );
-    await screen.findByText('6 characters found');
-
-    tapPhoto({ locationX: 0, locationY: 0 });
-    await pressMenuItem('Add a person here');
-
-    expect(await screen.findByText(/has room for 6/)).toBeOnTheScreen();
-    expect(screen.getByText('6 characters found')).toBeOnTheScreen();
+    expect(await screen.findByText(/This photo can't be drawn/)).toBeOnTheScreen();
+    expect(await findButton('Next')).toBeDisabled();
   });
 });

@@ -7,43 +7,51 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { getErrorMessage } from '@/services/api/errors';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 
 import { METHOD_ICONS } from '../photo-methods';
 import { isPhotoRefusal } from '../render-problem';
-import { CHIP_SIZE } from './SubjectList';
+import { AVATAR_SIZE } from './SubjectTile';
 
-/** Shown while the photo has no list of subjects. */
-export function DetectionStatus({ detection: { isPaused, error, retry }, onChangePhoto }) {
-  const { t } = useTranslation('create');
-  useAnnouncement(isPaused || error ? null : t('photo.scanning'));
+function ScanningStatus() {
+  const { t } = useTranslation('photo');
+  useAnnouncement(t('step.scanning'));
 
-  if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('photo.offline')} />;
-  if (error) {
-    return (
-      <>
-        <Notice message={getErrorMessage(error)} />
-        {isPhotoRefusal(error) ? (
-          <Button
-            variant="secondary"
-            icon={METHOD_ICONS.library}
-            label={t('photo.change')}
-            onPress={onChangePhoto}
-          />
-        ) : (
-          <Button variant="secondary" icon="refresh" label={t('common:retry')} onPress={retry} />
-        )}
-      </>
-    );
-  }
   return (
     <>
-      <Text variant="heading">{t('photo.scanning')}</Text>
+      <Text variant="heading">{t('step.scanning')}</Text>
       <View style={styles.faces}>
         {[0, 1, 2].map((index) => (
-          <Skeleton key={index} width={CHIP_SIZE} height={CHIP_SIZE} radius={RADII.pill} />
+          <Skeleton key={index} width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.pill} />
         ))}
       </View>
+    </>
+  );
+}
+
+/** Shown for a photo whose `status` is not ready. */
+export function DetectionStatus({ status: { name, error, retry }, onChangePhoto, onEditPhoto }) {
+  const { t } = useTranslation('photo');
+
+  if (name === 'scanning') return <ScanningStatus />;
+  if (name === 'offline') {
+    return <Notice tone="warning" icon="cloud-offline" message={t('step.offline')} />;
+  }
+
+  function getAction() {
+    if (getErrorCode(error) === 'too_many_subjects') {
+      return { icon: 'crop', label: t('step.cropToFit'), onPress: onEditPhoto };
+    }
+    if (name === 'unsafe' || isPhotoRefusal(error)) {
+      return { icon: METHOD_ICONS.library, label: t('step.change'), onPress: onChangePhoto };
+    }
+    return { icon: 'refresh', label: t('common:retry'), onPress: retry };
+  }
+
+  return (
+    <>
+      <Notice message={name === 'unsafe' ? t('step.unsafe') : getErrorMessage(error)} />
+      <Button variant="secondary" {...getAction()} />
     </>
   );
 }

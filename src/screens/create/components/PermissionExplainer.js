@@ -8,7 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { METHOD_ICONS } from '../photo-methods';
 
 export function PermissionExplainer({ method }) {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation('photo');
   const { photoSource } = useServices();
 
   return (

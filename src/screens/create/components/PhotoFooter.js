@@ -1,49 +1,95 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
+import limits from '@/services/api/limits.json';
+import { useDraft } from '@/state/draft';
 
 import { METHOD_ICONS } from '../photo-methods';
 
 const METHODS = Object.keys(METHOD_ICONS);
 
-/** Both sources stay available. Once there is a photo they shrink to make room for Next. */
-export function PhotoFooter({ hasPhoto, canContinue, picker, onNext }) {
-  const { t } = useTranslation('create');
+const { maxSubjectCount } = limits.photo;
+
+/** Offline, the user may continue before detection has run. */
+function canContinue(subjects, statuses) {
+  const isWaitingOffline = statuses.some(({ name }) => name === 'offline');
+  return (
+    statuses.every(({ name }) => name === 'ready' || name === 'offline') &&
+    (subjects.length > 0 || isWaitingOffline) &&
+    subjects.length <= maxSubjectCount
+  );
+}
+
+function PickErrorNotice({ error, isDraftEmpty }) {
+  const { t } = useTranslation('photo');
+  const isTooNarrow = getErrorCode(error) === 'photo_too_narrow';
+  const reason = isTooNarrow ? t('step.tooNarrow') : getErrorMessage(error);
+
+  return <Notice message={isDraftEmpty ? reason : t('step.notUsed', { reason })} />;
+}
+
+/** Says why Next is disabled, where the shown photo does not. */
+function BlockerNotice({ subjectCount, statuses, photoIndex }) {
+  const { t } = useTranslation('photo');
+  const refusedIndex = statuses.findIndex(({ isRefused }) => isRefused);
+
+  if (subjectCount > maxSubjectCount) {
+    const excessCount = subjectCount - maxSubjectCount;
+    return (
+      <Notice tone="warning" message={t('step.overLimit', { excessCount, maxSubjectCount })} />
+    );
+  }
+  if (refusedIndex === -1 || statuses[photoIndex].isRefused) return null;
+  return <Notice tone="warning" message={t('photos.refused', { number: refusedIndex + 1 })} />;
+}
+
+/** Both sources stay available. Once there is a photo or a subject, they make room for Next. */
+export function PhotoFooter({ statuses, photoIndex, picker, onNext }) {
+  const { t } = useTranslation('photo');
+  const { photos, subjects } = useDraft();
+  const isDraftEmpty = photos.length === 0 && subjects.length === 0;
   const isPicking = Boolean(picker.pendingMethod);
 
   const getSourceProps = (method) => ({
     icon: METHOD_ICONS[method],
-    label: t(`photo.${method}`),
+    label: t(`step.${method}`),
     isDisabled: isPicking,
-    onPress: () => picker.pickPhoto(method),
+    onPress: () => picker.changePhoto(method),
   });
 
-  if (!hasPhoto) {
-    return METHODS.map((method) => (
-      <Button
-        key={method}
-        variant={method === 'library' ? 'primary' : 'secondary'}
-        isLoading={picker.pendingMethod === method}
-        {...getSourceProps(method)}
-      />
-    ));
-  }
   return (
-    <View style={styles.row}>
-      {METHODS.map((method) => (
-        <IconButton key={method} style={styles.source} {...getSourceProps(method)} />
-      ))}
-      <Button
-        label={t('common:next')}
-        isDisabled={!canContinue}
-        isLoading={isPicking}
-        onPress={onNext}
-        style={styles.next}
-      />
-    </View>
+    <>
+      {picker.error && <PickErrorNotice error={picker.error} isDraftEmpty={isDraftEmpty} />}
+      <BlockerNotice subjectCount={subjects.length} statuses={statuses} photoIndex={photoIndex} />
+      {isDraftEmpty ? (
+        METHODS.map((method) => (
+          <Button
+            key={method}
+            variant={method === 'library' ? 'primary' : 'secondary'}
+            isLoading={picker.pendingMethod === method}
+            {...getSourceProps(method)}
+          />
+        ))
+      ) : (
+        <View style={styles.row}>
+          {METHODS.map((method) => (
+            <IconButton key={method} style={styles.source} {...getSourceProps(method)} />
+          ))}
+          <Button
+            label={t('common:next')}
+            isDisabled={!canContinue(subjects, statuses)}
+            isLoading={isPicking}
+            onPress={onNext}
+            style={styles.next}
+          />
+        </View>
+      )}
+    </>
   );
 }
 

@@ -11,17 +11,19 @@ import { ViewfinderCorners } from './ViewfinderCorners';
 
 const EXAMPLE_PHOTO = require('@/assets/tour/photo.webp');
 
-export function PhotoIntro() {
-  const { t } = useTranslation('create');
+/** `children` come between the heading and the illustration. */
+export function PhotoIntro({ children }) {
+  const { t } = useTranslation('photo');
 
   return (
     <>
       <View style={styles.texts}>
-        <Text variant="title">{t('photo.heading')}</Text>
+        <Text variant="title">{t('step.heading')}</Text>
         <Text color="textSecondary">
-          {t('photo.intro', { maxSubjectCount: limits.photo.maxSubjectCount })}
+          {t('step.intro', { maxSubjectCount: limits.photo.maxSubjectCount })}
         </Text>
       </View>
+      {children}
       <LinearGradient
         aria-hidden
         colors={[COLORS.backgroundGlow, COLORS.surface]}

@@ -1,40 +1,44 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { LightSweep } from '@/components/ui/LightSweep';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
+import { fitSize } from '@/utils/boxes';
+import { listPhotoSubjects, listRemovedSubjects } from '@/utils/photo-subjects';
 
-import { listKeptSubjects } from '../subjects';
 import { DraftPhoto } from './DraftPhoto';
+import { PhotoRegion } from './PhotoRegion';
 import { SubjectBox } from './SubjectBox';
 import { ViewfinderCorners } from './ViewfinderCorners';
 
-const MAX_HEIGHT_FRACTION = 0.44;
+const MAX_HEIGHT_FRACTION = 0.4;
 // The header, the footer and a message with its button need this much on a small phone.
-const MESSAGE_LAYOUT_HEIGHT = 410;
+const MESSAGE_LAYOUT_HEIGHT = 440;
 const MIN_HEIGHT = 120;
 const BACKDROP_BLUR_RADIUS = 30;
 const SCAN_COLORS = [`${COLORS.accent}00`, `${COLORS.accent}66`, COLORS.accent];
 const SCAN_LOCATIONS = [0, 0.96, 1];
 
-function usePreviewSize(photo, hasMessage) {
-  const window = useWindowDimensions();
+function usePreviewSize(photo, isCompact) {
+  const window = useContentSize();
   const maxWidth = window.width - 2 * SPACING.gutter;
   const maxHeight = Math.min(
     window.height * MAX_HEIGHT_FRACTION,
-    hasMessage ? Math.max(window.height - MESSAGE_LAYOUT_HEIGHT, MIN_HEIGHT) : Infinity,
+    isCompact ? Math.max(window.height - MESSAGE_LAYOUT_HEIGHT, MIN_HEIGHT) : Infinity,
   );
-  const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
-  return { width: photo.width * scale, height: photo.height * scale };
+  return fitSize(photo, { width: maxWidth, height: maxHeight });
 }
 
-/** The whole photo with its subjects. `onPressPoint` gets a point in fractions of the photo. */
-export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
-  const { t } = useTranslation('create');
-  const size = usePreviewSize(photo, !subjects && !isScanning);
+/**
+ * The whole photo with its subjects, and the buttons in `children` over its corner. `isCompact`
+ * leaves room for a message. `onPressPoint` gets a point in fractions of the photo.
+ */
+export function PhotoPreview({ photo, subjects, isScanning, isCompact, onPressPoint, children }) {
+  const { t } = useTranslation('photo');
+  const size = usePreviewSize(photo, isCompact);
   const touchPoint = useRef(null);
-  const keptSubjects = listKeptSubjects(subjects);
 
   function storeTouchPoint({ nativeEvent: { locationX, locationY } }) {
     touchPoint.current = { x: locationX / size.width, y: locationY / size.height };
@@ -49,19 +53,22 @@ export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
       />
       <Pressable
         role="img"
-        aria-label={t('photo.preview')}
-        disabled={!subjects}
+        aria-label={t('step.preview')}
+        disabled={!onPressPoint}
         onPressIn={storeTouchPoint}
         // A screen reader's activation has no touch, and so no point.
         onPress={() => touchPoint.current && onPressPoint(touchPoint.current)}
       >
         <View aria-hidden style={[size, styles.photo]}>
-          <DraftPhoto photo={photo} style={size} />
-          {subjects?.map((subject) => (
+          <PhotoRegion photo={photo} subjects={subjects} style={size} />
+          {listRemovedSubjects(photo, subjects).map(({ blurBox }) => (
+            <SubjectBox key={`${blurBox.x},${blurBox.y}`} box={blurBox} />
+          ))}
+          {listPhotoSubjects(subjects, photo).map((subject) => (
             <SubjectBox
-              key={subject.id}
-              subject={subject}
-              number={keptSubjects.indexOf(subject) + 1}
+              key={subject.key}
+              box={subject.boundingBox}
+              number={subjects.indexOf(subject) + 1}
             />
           ))}
         </View>
@@ -72,6 +79,7 @@ export function PhotoPreview({ photo, subjects, isScanning, onPressPoint }) {
           <ViewfinderCorners />
         </View>
       )}
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -89,5 +97,12 @@ const styles = StyleSheet.create({
   backdrop: { opacity: 0.55 },
   // A touch's location is relative to the view that it hits, which must be the Pressable.
   photo: { pointerEvents: 'none' },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
   scanOverlay: { backgroundColor: `${COLORS.background}55` },
 });

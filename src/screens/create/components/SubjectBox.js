@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII } from '@/constants/theme';
+import { getBoxStyle } from '@/utils/boxes';
 
 // The outline and its tag stand off from the box, so that they do not cover a small face.
 const OUTLINE_OFFSET = 6;
@@ -13,28 +14,16 @@ const TAG_SIZE = 20;
 const MIN_EDGE = 0.02;
 const MAX_BOTTOM_EDGE = 0.88;
 
-const toPercent = (fraction) => `${fraction * 100}%`;
-
-export function SubjectBox({ subject, number }) {
-  const { x, y, width, height } = subject.boundingBox;
-  const frame = {
-    left: toPercent(x),
-    top: toPercent(y),
-    width: toPercent(width),
-    height: toPercent(height),
-  };
+/** Without a `number`, the subject is a removed one. */
+export function SubjectBox({ box, number }) {
+  const { x, y, width, height } = box;
+  const isRemoved = !number;
   const isAtEdge = Math.min(x, y, 1 - x - width) < MIN_EDGE || y + height > MAX_BOTTOM_EDGE;
 
   return (
-    <Animated.View entering={FadeIn} style={[styles.box, frame]}>
-      <View
-        style={[
-          styles.outline,
-          isAtEdge && styles.innerOutline,
-          subject.isRemoved && styles.removed,
-        ]}
-      >
-        {subject.isRemoved ? (
+    <Animated.View entering={FadeIn} style={getBoxStyle(box)}>
+      <View style={[styles.outline, isAtEdge && styles.innerOutline, isRemoved && styles.removed]}>
+        {isRemoved ? (
           <Icon name="eye-off" size={18} />
         ) : (
           <View style={[styles.tag, isAtEdge && styles.innerTag]}>
@@ -49,7 +38,6 @@ export function SubjectBox({ subject, number }) {
 }
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute' },
   outline: {
     flex: 1,
     alignItems: 'center',
@@ -61,7 +49,11 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 4px ${COLORS.scrim}`,
   },
   innerOutline: { margin: 0 },
-  removed: { borderColor: COLORS.borderStrong, backgroundColor: COLORS.scrim },
+  removed: {
+    borderColor: COLORS.borderStrong,
+    borderStyle: 'dashed',
+    backgroundColor: `${COLORS.background}44`,
+  },
   tag: {
     position: 'absolute',
     bottom: OUTLINE_OFFSET - TAG_SIZE - 2,

@@ -2,53 +2,58 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useDraft } from '@/state/draft';
 
-import { useSubjectLabel } from '../hooks/useSubjectLabel';
-import { FaceChip } from './FaceChip';
+import { SubjectAvatar } from './SubjectAvatar';
+import { AVATAR_SIZE, SubjectTile } from './SubjectTile';
 
-export const CHIP_SIZE = 52;
-
-function Tile({ caption, children, ...props }) {
+function ActionTile({ action, subject, isMuted, ...props }) {
   return (
-    <Touchable style={styles.tile} {...props}>
-      {children}
-      <Text variant="badge" color="textSecondary" align="center">
-        {caption}
-      </Text>
-    </Touchable>
+    <SubjectTile aria-label={action.label} onPress={action.onPress} style={styles.tile} {...props}>
+      <SubjectAvatar subject={subject} size={AVATAR_SIZE} isMuted={isMuted} />
+    </SubjectTile>
   );
 }
 
-/** One button for each subject that removes or restores it. Without `onAdd` there is no Add. */
-export function SubjectList({ photo, subjects, getToggleAction, onAdd }) {
-  const { t } = useTranslation('create');
-  const getLabel = useSubjectLabel(subjects);
+/** The subjects of all photos, then those removed from the shown one. `editing` is for that photo. */
+export function SubjectList({ editing, canMark }) {
+  const { t } = useTranslation('photo');
+  const photoSubjects = useDraft().subjects.filter(({ photoKey }) => photoKey);
+  if (photoSubjects.length + editing.removedSubjects.length === 0) return null;
 
   return (
     <View style={styles.list}>
-      {subjects.map((subject) => {
-        const { label, onPress } = getToggleAction(subject);
-        const caption = subject.isRemoved ? t('subject.undo') : getLabel(subject);
-        return (
-          <Tile key={subject.id} caption={caption} aria-label={label} onPress={onPress}>
-            <View>
-              <FaceChip photo={photo} subject={subject} size={CHIP_SIZE} />
-              <View style={styles.action}>
-                <Icon name={subject.isRemoved ? 'arrow-undo' : 'close'} size={14} />
-              </View>
-            </View>
-          </Tile>
-        );
-      })}
-      {onAdd && (
-        <Tile caption={t('add.button')} aria-label={t('add.title')} onPress={onAdd}>
-          <View style={styles.addCircle}>
+      {photoSubjects.map((subject) => (
+        <ActionTile
+          key={subject.key}
+          subject={subject}
+          action={editing.getEditAction(subject)}
+          caption={editing.getName(subject)}
+          badgeIcon="pencil"
+        />
+      ))}
+      {editing.removedSubjects.map((subject) => (
+        <ActionTile
+          key={`${subject.boundingBox.x},${subject.boundingBox.y}`}
+          subject={subject}
+          action={subject.restoreAction}
+          caption={t('subject.undo')}
+          badgeIcon="arrow-undo"
+          isMuted
+        />
+      ))}
+      {canMark && (
+        <SubjectTile
+          caption={t('mark.button')}
+          aria-label={t('mark.title')}
+          onPress={editing.showMarkMenu}
+          style={styles.tile}
+        >
+          <View style={styles.markCircle}>
             <Icon name="add" size={26} color="primary" />
           </View>
-        </Tile>
+        </SubjectTile>
       )}
     </View>
   );
@@ -58,30 +63,13 @@ const styles = StyleSheet.create({
   list: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: SPACING.md,
+    rowGap: SPACING.sm,
     marginHorizontal: -SPACING.xs,
   },
-  tile: {
-    flexGrow: 1,
-    minWidth: 58,
-    maxWidth: 80,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 2,
-  },
-  action: {
-    position: 'absolute',
-    top: -3,
-    right: -5,
-    padding: 3,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: COLORS.background,
-    backgroundColor: COLORS.surfaceRaised,
-  },
-  addCircle: {
-    width: CHIP_SIZE,
-    height: CHIP_SIZE,
+  tile: { flexGrow: 1, minWidth: 58, maxWidth: 84 },
+  markCircle: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -1,41 +1,81 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import limits from '@/services/api/limits.json';
+import { useDraft } from '@/state/draft';
+import { listPhotoSubjects } from '@/utils/photo-subjects';
 
-import { listKeptSubjects } from '../subjects';
+const { maxSubjectCount } = limits.photo;
 
-export function SubjectSummary({ subjects, canAdd }) {
-  const { t } = useTranslation('create');
-  const count = listKeptSubjects(subjects).length;
-  const emptyMessage = t(subjects.length === 0 ? 'errors:no_subject' : 'photo.allRemoved');
-  const message = count === 0 ? emptyMessage : t('photo.subjectCount', { count });
+function SubjectCount({ message }) {
+  const { t } = useTranslation('photo');
+  useAnnouncement(message);
 
-  // A Notice announces itself.
-  useAnnouncement(count > 0 ? message : null);
-
-  if (count === 0) {
-    return (
-      <>
-        <Notice tone="warning" message={message} />
-        {subjects.length === 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('photo.emptyHint')}
-          </Text>
-        )}
-      </>
-    );
-  }
   return (
     <View>
       <Text variant="section">{message}</Text>
-      {canAdd && (
-        <Text variant="caption" color="textSecondary">
-          {t('photo.addHint')}
-        </Text>
+      <Text variant="caption" color="textSecondary">
+        {t('step.editHint')}
+      </Text>
+    </View>
+  );
+}
+
+/** The ways to continue with a photo that has no subject: mark one, or turn the photo upright. */
+function EmptyPhotoActions({ editing, onEditPhoto }) {
+  const { t } = useTranslation('photo');
+  const hasRemovedSubjects = editing.removedSubjects.length > 0;
+
+  return (
+    <View style={styles.actions}>
+      <Notice
+        tone="warning"
+        message={t(hasRemovedSubjects ? 'step.allRemoved' : 'errors:no_subject')}
+      />
+      <View style={styles.buttons}>
+        {editing.listMarkActions().map((action) => (
+          <Button
+            key={action.label}
+            variant="secondary"
+            isCompact
+            style={styles.button}
+            {...action}
+          />
+        ))}
+      </View>
+      {!hasRemovedSubjects && (
+        <Button
+          variant="plain"
+          isCompact
+          icon="refresh"
+          label={t('step.rotateHint')}
+          onPress={onEditPhoto}
+        />
       )}
     </View>
   );
 }
+
+export function SubjectSummary({ photo, editing, onEditPhoto }) {
+  const { t } = useTranslation('photo');
+  const { subjects } = useDraft();
+  const count = listPhotoSubjects(subjects, photo).length;
+
+  if (count === 0) return <EmptyPhotoActions editing={editing} onEditPhoto={onEditPhoto} />;
+  const message =
+    count === subjects.length
+      ? t('step.subjectCount', { count })
+      : t('step.totalCount', { subjectCount: subjects.length, maxSubjectCount });
+  return <SubjectCount message={message} />;
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

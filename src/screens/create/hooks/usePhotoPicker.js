@@ -2,21 +2,35 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { getErrorCode } from '@/services/api/errors';
-import { setDraftPhoto } from '@/state/draft';
+import { draft$ } from '@/state/draft';
+import { addDraftPhoto, replaceDraftPhoto } from '@/state/draft-subjects';
 
-/** `deniedMethod` or `error` describes the latest pick. A failed pick keeps the current photo. */
-export function usePhotoPicker() {
+/**
+ * `deniedMethod` or `error` describes the latest pick. A failed pick leaves the draft as it is.
+ * `onPick` gets the index of the new photo.
+ */
+export function usePhotoPicker({ shownPhoto, onPick }) {
   const { photoSource } = useServices();
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: (method) => photoSource.pickPhoto(method),
-    onSuccess: (photo, method) => photo && setDraftPhoto({ ...photo, method }),
-  });
+
+  async function pickPhoto({ method, replacedPhoto }) {
+    const pickedPhoto = await photoSource.pickPhoto(method);
+    if (!pickedPhoto) return;
+    const photo = { ...pickedPhoto, method };
+    if (replacedPhoto) replaceDraftPhoto(replacedPhoto.fileName, photo);
+    else addDraftPhoto(photo);
+    const index = draft$.peek().photos.findIndex(({ fileName }) => fileName === photo.fileName);
+    onPick(Math.max(index, 0));
+  }
+
+  const { mutate, isPending, error, variables } = useMutation({ mutationFn: pickPhoto });
   const isDenied = getErrorCode(error) === 'permission_denied';
 
   return {
-    pickPhoto: mutate,
-    pendingMethod: isPending ? variables : null,
-    deniedMethod: isDenied ? variables : null,
+    addPhoto: (method) => mutate({ method }),
+    /** Replaces `shownPhoto`, or adds the first photo. */
+    changePhoto: (method) => mutate({ method, replacedPhoto: shownPhoto }),
+    pendingMethod: isPending ? variables.method : null,
+    deniedMethod: isDenied ? variables.method : null,
     error: isDenied ? null : error,
   };
 }

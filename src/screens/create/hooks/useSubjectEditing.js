@@ -1,60 +1,97 @@
-import { randomUUID } from 'expo-crypto';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useActionMenu } from '@/components/feedback/useActionMenu';
 import { useToast } from '@/context/ToastContext';
-import limits from '@/services/api/limits.json';
-import { updateDraft } from '@/state/draft';
-
+import { useDraft } from '@/state/draft';
+import { addPhotoSubject, removeDraftSubject } from '@/state/draft-subjects';
+import { containsPoint } from '@/utils/boxes';
 import {
-  addSubject,
-  containsPoint,
-  listKeptSubjects,
-  removeSubject,
-  restoreSubject,
-} from '../subjects';
+  createDetectedFields,
+  findDuplicateSubject,
+  listPhotoSubjects,
+  listRemovedSubjects,
+} from '@/utils/photo-subjects';
+
 import { useSubjectLabel } from './useSubjectLabel';
+import { useSubjectLimit } from './useSubjectLimit';
 
-const { maxSubjectCount } = limits.photo;
+const KIND_ICONS = { pet: 'paw-outline', person: 'person-add-outline' };
 
-const KIND_ICONS = { person: 'person-add-outline', pet: 'paw-outline' };
+const PHOTO_CENTER = { x: 0.5, y: 0.5 };
 
-export function useSubjectEditing({ photo, subjects }) {
-  const { t } = useTranslation('create');
+/** The corrections that the user can make to the subjects of `photo`. */
+export function useSubjectEditing(photo) {
+  const { t } = useTranslation('photo');
+  const navigation = useNavigation();
   const { showToast } = useToast();
   const showActionMenu = useActionMenu();
+  const runWithinLimit = useSubjectLimit();
+  const { subjects } = useDraft();
   const getLabel = useSubjectLabel(subjects);
+  const getName = (subject) => subject.name.trim() || getLabel(subject);
 
-  function saveSubjects(newSubjects) {
-    if (listKeptSubjects(newSubjects).length <= maxSubjectCount) {
-      updateDraft({ subjects: newSubjects });
-    } else {
-      showToast(t('photo.limitReached', { maxSubjectCount }), 'warning');
-    }
+  const openEditor = ({ photoKey, key }) =>
+    navigation.navigate('SubjectEditor', { photoKey, subjectKey: key });
+
+  function restoreSubject(fields) {
+    if (findDuplicateSubject(fields, subjects)) showToast(t('editor.duplicate'), 'warning');
+    else runWithinLimit(() => addPhotoSubject(fields));
   }
 
-  const addSubjectAt = (kind, point) =>
-    saveSubjects(addSubject(subjects, photo, { id: randomUUID(), kind, point }));
-
-  const getToggleAction = (subject) => ({
-    label: t(subject.isRemoved ? 'subject.restore' : 'subject.remove', {
-      subject: getLabel(subject),
-    }),
-    icon: subject.isRemoved ? 'arrow-undo-outline' : 'person-remove-outline',
-    onPress: () =>
-      saveSubjects((subject.isRemoved ? restoreSubject : removeSubject)(subjects, subject.id)),
+  const getEditAction = (subject) => ({
+    label: t('subject.edit', { subject: getName(subject) }),
+    icon: 'scan-outline',
+    onPress: () => openEditor(subject),
   });
 
-  /** Adding is offered inside a box too, because a held pet lies inside its owner's box. */
-  function showPointMenu(point) {
-    const tappedSubjects = subjects.filter(({ boundingBox }) => containsPoint(boundingBox, point));
-    const addActions = Object.entries(KIND_ICONS).map(([kind, icon]) => ({
-      label: t(`add.${kind}`),
+  const getRemoveAction = (subject) => ({
+    label: t('subject.remove', { subject: getName(subject) }),
+    icon: 'person-remove-outline',
+    onPress: () => removeDraftSubject(subject.key),
+  });
+
+  // Removed subjects take the numbers after the kept ones.
+  const removedSubjects = listRemovedSubjects(photo, subjects).map((detected, index) => {
+    const fields = createDetectedFields(photo, detected);
+    const subject = t(`subject.${detected.kind}`, { number: subjects.length + index + 1 });
+    const restoreAction = {
+      label: t('subject.restore', { subject }),
+      icon: 'arrow-undo-outline',
+      onPress: () => restoreSubject(fields),
+    };
+    return { ...fields, restoreAction };
+  });
+
+  const listMarkActions = (point = PHOTO_CENTER) =>
+    Object.entries(KIND_ICONS).map(([kind, icon]) => ({
+      label: t(`mark.${kind}`),
       icon,
-      onPress: () => addSubjectAt(kind, point),
+      onPress: () =>
+        runWithinLimit(() =>
+          navigation.navigate('SubjectEditor', { photoKey: photo.fileName, kind, point }),
+        ),
     }));
-    showActionMenu({ actions: [...tappedSubjects.map(getToggleAction), ...addActions] });
+
+  /** Marking is offered inside a box too, because a held pet lies inside its owner's box. */
+  function showPointMenu(point) {
+    const isTapped = ({ boundingBox }) => containsPoint(boundingBox, point);
+    const tappedSubjects = listPhotoSubjects(subjects, photo).filter(isTapped);
+    showActionMenu({
+      actions: [
+        ...tappedSubjects.flatMap((subject) => [getEditAction(subject), getRemoveAction(subject)]),
+        ...removedSubjects.filter(isTapped).map(({ restoreAction }) => restoreAction),
+        ...listMarkActions(point),
+      ],
+    });
   }
 
-  return { addSubjectAt, getToggleAction, showPointMenu };
+  return {
+    removedSubjects,
+    getName,
+    getEditAction,
+    listMarkActions,
+    showPointMenu,
+    showMarkMenu: () => showActionMenu({ actions: listMarkActions() }),
+  };
 }

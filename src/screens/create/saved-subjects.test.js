@@ -1,0 +1,178 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { resetDraft } from '@/state/draft';
+import {
+  continueToStep,
+  createDetection,
+  createSavedSubjectReply,
+  createSubject,
+  findButton,
+  openPhotoStep,
+  pressEnabledButton,
+  pressRadio,
+  renderFromPhotoStep,
+  SAVED_SUBJECTS,
+  STORY_TEXT,
+  SUBJECT_IDS,
+} from '@test/create-flow';
+import { createErrorReply } from '@test/fakes/api';
+import { createUser } from '@test/fixtures/user';
+import { navigateTo, pressButton, typeText } from '@test/render-app';
+
+const openWithSavedSubjects = (subjects = SAVED_SUBJECTS, handlers = {}) =>
+  openPhotoStep({
+    account: createUser(),
+    handlers: { 'GET /subjects': { subjects }, ...handlers },
+  });
+
+const toggleSubject = async (name) =>
+  userEvent.press(await screen.findByRole('checkbox', { name }));
+
+describe('choosing', () => {
+  test('a comic of saved subjects needs no photo and no typed name', async () => {
+    const { api } = await openWithSavedSubjects();
+    await toggleSubject('Rex');
+    await toggleSubject('Mia');
+
+    const request = await renderFromPhotoStep(api);
+
+    expect(request).toMatchObject({
+      subjectIds: ['rex-id', 'mia-id'],
+      subjectNames: ['Rex', 'Mia'],
+    });
+    expect(api.getRequests('POST /photos')).toEqual([]);
+  });
+
+  test('a second tap takes the subject out again', async () => {
+    await openWithSavedSubjects();
+    await toggleSubject('Mia');
+
+    await toggleSubject('Mia');
+
+    expect(screen.getByRole('checkbox', { name: 'Mia' })).not.toBeChecked();
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  });
+
+  test('a saved subject joins the subjects of a new photo', async () => {
+    const { api } = await openWithSavedSubjects();
+    await toggleSubject('Mia');
+    await pressButton('Choose a photo');
+    await screen.findByText('3 of 6 characters');
+
+    const { subjectIds } = await renderFromPhotoStep(api);
+
+    expect(subjectIds).toEqual(['mia-id', ...SUBJECT_IDS]);
+  });
+
+  test('a photo that is picked again does not repeat its saved subject', async () => {
+    const { api } = await openWithSavedSubjects([
+      createSavedSubjectReply(SUBJECT_IDS[0], { name: 'Mia' }),
+    ]);
+    await toggleSubject('Mia');
+    await pressButton('Choose a photo');
+
+    const request = await renderFromPhotoStep(api);
+
+    expect(request).toMatchObject({ subjectIds: SUBJECT_IDS, subjectNames: ['Mia', ''] });
+  });
+
+  test('a seventh subject is refused', async () => {
+    const detection = createDetection([0.1, 0.2, 0.3, 0.4, 0.5, 0.6].map((x) => createSubject(x)));
+    await openWithSavedSubjects(SAVED_SUBJECTS, { 'POST /photos/detect': detection });
+    await pressButton('Choose a photo');
+    await screen.findByText('6 characters found');
+
+    await toggleSubject('Mia');
+
+    expect(screen.getByText(/has room for 6/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Mia' })).not.toBeChecked();
+  });
+
+  test('a list that failed to load can be retried', async () => {
+    const { api } = await openWithSavedSubjects([], {
+      'GET /subjects': createErrorReply(500, 'internal_error'),
+    });
+    await findButton(/didn't load/);
+    api.setHandler('GET /subjects', { subjects: SAVED_SUBJECTS });
+
+    await pressButton(/didn't load/);
+
+    expect(await screen.findByRole('checkbox', { name: 'Mia' })).toBeOnTheScreen();
+  });
+});
+
+describe('a subject whose photo is gone', () => {
+  test('is not offered after its expiry', async () => {
+    const expiresAt = '2020-01-01T00:00:00.000Z';
+    await openWithSavedSubjects([{ ...SAVED_SUBJECTS[0], expiresAt }, SAVED_SUBJECTS[1]]);
+
+    await screen.findByRole('checkbox', { name: 'Rex' });
+
+    expect(screen.queryByRole('checkbox', { name: 'Mia' })).toBeNull();
+  });
+
+  test('leaves a stored draft, with a notice', async () => {
+    const { api, restartApp } = await openWithSavedSubjects();
+    await toggleSubject('Mia');
+    api.setHandler('GET /subjects', { subjects: [] });
+
+    await restartApp();
+    await navigateTo('CreatePhoto');
+
+    expect(await screen.findByText(/no longer have a photo of: Mia\./)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  });
+
+  test('is named on the Photo step when Render finds it deleted', async () => {
+    const { api } = await openWithSavedSubjects();
+    await toggleSubject('Mia');
+    await continueToStep('CreateStory');
+    await typeText('Your story', STORY_TEXT);
+    await continueToStep('CreateOptions');
+    api.setHandler('GET /subjects', { subjects: [] });
+    api.setHandler('POST /comics', createErrorReply(404, 'photo_not_found'));
+
+    await pressEnabledButton('Render');
+    await pressButton('Change photo');
+
+    expect(await screen.findByText(/no longer have a photo of: Mia\./)).toBeOnTheScreen();
+  });
+});
+
+describe('the names of missing subjects', () => {
+  async function chooseNewPhoto(missingSubjects, handlers) {
+    resetDraft({ missingSubjects });
+    const app = await openWithSavedSubjects([], handlers);
+    await pressButton('Choose a photo');
+    await screen.findByText(/We kept the names/);
+    return app;
+  }
+
+  test('go to the new subjects of the same kind', async () => {
+    const { api } = await chooseNewPhoto([
+      { kind: 'pet', name: 'Rex' },
+      { kind: 'person', name: 'Mia' },
+    ]);
+
+    const { subjectNames } = await renderFromPhotoStep(api);
+
+    expect(subjectNames).toEqual(['Mia', 'Rex']);
+  });
+
+  test('can be swapped', async () => {
+    await chooseNewPhoto(
+      ['Mia', 'Tom'].map((name) => ({ kind: 'person', name })),
+      { 'POST /photos/detect': createDetection([createSubject(0.2), createSubject(0.6)]) },
+    );
+    await pressButton('Adjust Mia');
+
+    await pressRadio('Tom');
+    await pressButton('Done');
+
+    const listLabels = () =>
+      screen
+        .getAllByRole('button', { name: /^Adjust/ })
+        .map((tile) => tile.props.accessibilityLabel);
+    await waitFor(() => expect(listLabels()).toEqual(['Adjust Tom', 'Adjust Mia']));
+  });
+});
