@@ -35,7 +35,7 @@ export function TemplateDetailScreen({ route }) {
       category={template.genre}
       title={template.title}
       description={template.tagline}
-      draftChanges={{ templateId, styleId: template.defaultStyleId }}
+      draftChanges={{ templateId }}
     >
       <SampleStrip name={template.title} urls={template.sampleUrls} />
       <Section title={t('detail.outline')} hint={t('detail.outlineHint')} entryIndex={2}>

@@ -1,15 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/navigation/Screen';
+import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
-import { useSession } from '@/hooks/useSession';
-import { useEntitlement } from '@/queries/entitlement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDraft } from '@/state/draft';
+import { getLeadIndex, getScriptState } from '@/utils/draft-choices';
 import { normalizeText } from '@/utils/text';
 
 import { ArtPicker } from './components/ArtPicker';
@@ -19,8 +19,9 @@ import { PanelCountPicker } from './components/PanelCountPicker';
 import { RenderFooter } from './components/RenderFooter';
 import { StepHeader } from './components/StepHeader';
 import { useComicOptions } from './hooks/useComicOptions';
+import { useRequestScript } from './hooks/useRequestScript';
 import { useStartRender } from './hooks/useStartRender';
-import { listSubjectNames } from './subjects';
+import { useSubjectLabel } from './hooks/useSubjectLabel';
 
 const SKELETON_HEIGHTS = [190, 110, 58, 96];
 
@@ -34,9 +35,24 @@ function OptionsSkeleton() {
   );
 }
 
-function OptionFields({ draft, form }) {
+function useStoryLines(draft, template) {
   const { t } = useTranslation('create');
-  const { template, styleChoices, style, language, panelCount, setValue } = form;
+  const getSubjectLabel = useSubjectLabel(draft.subjects);
+  const { subjects, previousComic, storyText, detailText } = draft;
+  const episode = previousComic && t('sequel.episode', { number: previousComic.episodeNumber + 1 });
+  if (!template) return [episode, normalizeText(storyText)];
+
+  const lead = template.leadQuestion && subjects.length > 1 && subjects[getLeadIndex(draft)];
+  const leadLine =
+    lead && `${template.leadQuestion} ${normalizeText(lead.name) || getSubjectLabel(lead)}`;
+  return [episode, template.title, leadLine, normalizeText(detailText)];
+}
+
+function OptionFields({ draft, form, isLocked }) {
+  const { t } = useTranslation('create');
+  const { template, styleChoices, style, language, panelCount } = form;
+  const storyLines = useStoryLines(draft, template);
+  const setValue = (name, value) => isLocked || form.setValue(name, value);
   const styleOptions = styleChoices.map(({ id, name, thumbUrl, kind }) => ({
     id,
     label: name,
@@ -64,56 +80,58 @@ function OptionFields({ draft, form }) {
         style={styles.languageRow}
       />
       <ChoiceSummary
-        photo={draft.photo}
-        story={template?.title ?? normalizeText(draft.storyText)}
-        names={listSubjectNames(draft.subjects)}
+        subjects={draft.subjects}
+        storyLines={storyLines}
         details={[style?.name, t('common:panelCount', { count: panelCount }), language?.name]}
       />
     </>
   );
 }
 
-export function CreateOptionsScreen({ navigation, route }) {
+function OptionsFooter({ draft, options, render }) {
+  const { t } = useTranslation('create');
+  const isOnline = useIsOnline();
+  const { openScript } = useRequestScript(options);
+  const { script, dropReason } = getScriptState(draft, options);
+  const hasScript = Boolean(script) && !dropReason;
+
+  return (
+    <>
+      {hasScript && (
+        <Footnote
+          icon="document-text-outline"
+          text={t('script.approved', { title: normalizeText(script.title) })}
+          style={styles.scriptLine}
+        />
+      )}
+      <RenderFooter
+        render={render}
+        warning={dropReason && t(`script.dropped.${dropReason}`)}
+        secondaryAction={{
+          label: t(hasScript ? 'script.edit' : 'script.preview'),
+          isDisabled: !hasScript && (!isOnline || !options),
+          onPress: openScript,
+        }}
+      />
+    </>
+  );
+}
+
+export function CreateOptionsScreen() {
   const draft = useDraft();
   const form = useComicOptions(draft);
-  const { isSignedIn } = useSession();
-  const { canRender } = useEntitlement();
-  const { startRender, isStarting, problem } = useStartRender(draft);
-  const isReady = Boolean(form.options);
-  const shouldRender = isReady && route.params?.shouldRender;
-
-  function requestRender() {
-    if (!isSignedIn) navigation.navigate('SignIn');
-    else if (!canRender) navigation.navigate('Paywall');
-    else startRender(form.options);
-  }
-
-  const renderAfterPurchase = useEffectEvent(() => {
-    navigation.setParams({ shouldRender: false });
-    startRender(form.options);
-  });
-
-  useEffect(() => {
-    if (shouldRender) renderAfterPurchase();
-  }, [shouldRender]);
+  const render = useStartRender(form.options);
 
   return (
     <Screen
-      header={<StepHeader step="options" />}
-      footer={
-        <RenderFooter
-          problem={problem}
-          isReady={isReady}
-          isStarting={isStarting}
-          onRender={requestRender}
-        />
-      }
+      header={<StepHeader step="options" canStartOver={!render.isStarting} />}
+      footer={<OptionsFooter draft={draft} options={form.options} render={render} />}
       contentStyle={styles.content}
     >
       {form.fallbackQuery ? (
         <QueryFallback query={form.fallbackQuery} skeleton={<OptionsSkeleton />} />
       ) : (
-        <OptionFields draft={draft} form={form} />
+        <OptionFields draft={draft} form={form} isLocked={render.isStarting} />
       )}
     </Screen>
   );
@@ -121,5 +139,6 @@ export function CreateOptionsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  scriptLine: { justifyContent: 'center' },
   languageRow: { marginTop: SPACING.sm },
 });

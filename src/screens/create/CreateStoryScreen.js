@@ -1,92 +1,109 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { usePhotoUpload } from '@/queries/photos';
+import { useBackgroundUpload } from '@/queries/photos';
 import { draft$, useDraft } from '@/state/draft';
 
 import { NameField } from './components/NameField';
+import { OptionalHeading } from './components/OptionalHeading';
 import { OwnStoryField } from './components/OwnStoryField';
+import { SequelBanner } from './components/SequelBanner';
 import { StepHeader } from './components/StepHeader';
 import { TemplateField } from './components/TemplateField';
 import { useDraftForm } from './hooks/useDraftForm';
 import { useKeyboardScroll } from './hooks/useKeyboardScroll';
 import { useSubjectLabel } from './hooks/useSubjectLabel';
-import { getCorrections, listKeptSubjects } from './subjects';
 
 const MODES = ['template', 'own'];
 
-function getDraftChanges({ mode, templateId, storyText, names }) {
-  const applyName = (subject) => ({ ...subject, name: names[subject.id] ?? subject.name });
+function getFormValues({ templateId, storyText, detailText, leadKey }) {
+  const mode = templateId ? 'template' : 'own';
+  return { mode, templateId, storyText, detailText, leadKey, names: {} };
+}
+
+function getDraftChanges({ mode, templateId, names, ...values }) {
+  const applyName = (subject) => ({ ...subject, name: names[subject.key] ?? subject.name });
   return {
+    ...values,
     templateId: mode === 'template' ? templateId : null,
-    storyText,
-    subjects: draft$.peek().subjects?.map(applyName) ?? null,
+    subjects: draft$.peek().subjects.map(applyName),
   };
 }
 
 export function CreateStoryScreen({ navigation }) {
   const { t } = useTranslation('create');
-  const { photo, subjects, templateId, storyText } = useDraft();
-  const { control, handleSubmit, setFocus, setValue } = useDraftForm(
-    { mode: templateId ? 'template' : 'own', templateId, storyText, names: {} },
+  const draft = useDraft();
+  const { subjects, previousComic } = draft;
+  const { control, formState, handleSubmit, setFocus, setValue } = useDraftForm(
+    getFormValues(draft),
     getDraftChanges,
   );
   const mode = useWatch({ control, name: 'mode' });
   const { scrollProps, getFieldProps } = useKeyboardScroll();
   const getSubjectLabel = useSubjectLabel(subjects);
-  const keptSubjects = listKeptSubjects(subjects);
+  const templateError = mode === 'template' && formState.errors.templateId;
 
   // The upload waits for a model, so it runs while the user writes.
-  usePhotoUpload({ photo, subjects: getCorrections(subjects) });
+  useBackgroundUpload();
 
   function openOptions() {
     Keyboard.dismiss();
     navigation.navigate('CreateOptions');
   }
 
+  const footer = (
+    <>
+      {templateError && <Notice message={templateError.message} />}
+      <Button label={t('common:next')} onPress={handleSubmit(openOptions)} />
+    </>
+  );
+
   return (
     <Screen
       header={<StepHeader step="story" />}
-      footer={<Button label={t('common:next')} onPress={handleSubmit(openOptions)} />}
+      footer={footer}
       contentStyle={styles.content}
       {...scrollProps}
     >
-      <Text variant="title">{t('story.heading')}</Text>
+      {previousComic && <SequelBanner previousComic={previousComic} />}
+      <Text variant="title">{t(previousComic ? 'sequel.heading' : 'story.heading')}</Text>
       <SegmentedControl
         options={MODES.map((value) => ({ value, label: t(`story.${value}Tab`) }))}
         value={mode}
         onChange={(value) => setValue('mode', value)}
       />
       {mode === 'template' ? (
-        <TemplateField control={control} />
+        <TemplateField
+          control={control}
+          subjects={subjects}
+          detailProps={getFieldProps('detailText')}
+          onSelect={() => scrollProps.ref.current.scrollTo({ y: 0, animated: false })}
+        />
       ) : (
-        <OwnStoryField control={control} {...getFieldProps('storyText')} />
+        <OwnStoryField
+          control={control}
+          isSequel={Boolean(previousComic)}
+          {...getFieldProps('storyText')}
+        />
       )}
-      {keptSubjects.length > 0 && (
-        <View style={styles.namesHeading}>
-          <Text variant="section">{t('story.namesHeading')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('story.optional')}
-          </Text>
-        </View>
-      )}
-      {keptSubjects.map((subject, index) => {
-        const nextSubject = keptSubjects[index + 1];
+      {subjects.length > 0 && <OptionalHeading title={t('story.namesHeading')} />}
+      {subjects.map((subject, index) => {
+        const nextSubject = subjects[index + 1];
         return (
           <NameField
-            key={subject.id}
+            key={subject.key}
             control={control}
-            photo={photo}
             subject={subject}
             subjectLabel={getSubjectLabel(subject)}
-            onNext={nextSubject && (() => setFocus(`names.${nextSubject.id}`))}
-            {...getFieldProps(subject.id)}
+            onNext={nextSubject && (() => setFocus(`names.${nextSubject.key}`))}
+            {...getFieldProps(subject.key)}
           />
         );
       })}
@@ -94,13 +111,4 @@ export function CreateStoryScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
-  namesHeading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-    marginTop: SPACING.sm,
-  },
-});
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

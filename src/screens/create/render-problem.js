@@ -1,4 +1,5 @@
-import { getErrorCode } from '@/services/api/errors';
+import { AppError, getErrorCode, getErrorMessage, isReplyMissing } from '@/services/api/errors';
+import { i18n } from '@/services/i18n';
 
 const PHOTO_REFUSAL_CODES = [
   'corrupt_image',
@@ -12,24 +13,71 @@ const PHOTO_REFUSAL_CODES = [
   'unsupported_format',
 ];
 
-const STORY_REFUSAL_CODES = ['unprintable_text', 'unsafe'];
+const TEXT_REFUSAL_CODES = ['unprintable_text', 'unsafe', 'text_does_not_fit'];
 
-// These errors open another screen.
-const NAVIGATION_CODES = ['no_credit', 'unauthenticated'];
+// These errors open another screen, or drop the script, which has its own notice.
+const HANDLED_CODES = ['no_credit', 'unauthenticated', 'script_expired', 'script_mismatch'];
+
+/**
+ * @typedef {object} Problem
+ * @property {string} message
+ * @property {'photo' | 'story'} [step] The step to change. Without it, a retry can succeed.
+ * @property {boolean} [isUnsafe]
+ */
 
 /** True when sending the same photo again cannot succeed. */
 export const isPhotoRefusal = (error) => PHOTO_REFUSAL_CODES.includes(getErrorCode(error));
 
-/**
- * Returns `{ error, step }`, or null. `step` is the step to change, or null when a retry can
- * succeed. A transient failure of the background upload is left out, because Render repeats it.
- */
-export function getRenderProblem({ uploadError, renderError }) {
-  if (isPhotoRefusal(uploadError)) return { error: uploadError, step: 'photo' };
-  if (!renderError) return null;
+const createRefusal = (error, step) => ({
+  message: getErrorMessage(error),
+  step,
+  isUnsafe: getErrorCode(error) === 'unsafe',
+});
 
-  const code = getErrorCode(renderError);
-  if (NAVIGATION_CODES.includes(code)) return null;
-  if (STORY_REFUSAL_CODES.includes(code)) return { error: renderError, step: 'story' };
-  return { error: renderError, step: isPhotoRefusal(renderError) ? 'photo' : null };
+/**
+ * A transient `uploadError` is left out, because the next request repeats the upload.
+ * @returns {Problem | null}
+ */
+export function getPhotoProblem({ photos }, uploadError) {
+  if (photos.some(({ isUnsafe }) => isUnsafe)) {
+    return createRefusal(new AppError('unsafe', 'The server has refused a photo.'), 'photo');
+  }
+  return isPhotoRefusal(uploadError) ? createRefusal(uploadError, 'photo') : null;
+}
+
+/** @returns {Problem} For an `error` of a request that holds the choices of `draft`. */
+function getChoicesProblem(error, draft) {
+  const code = getErrorCode(error);
+  if (TEXT_REFUSAL_CODES.includes(code)) return createRefusal(error, 'story');
+  if (code === 'not_found' && draft.previousComic) {
+    return { message: i18n.t('create:sequel.unavailable'), step: 'story' };
+  }
+  return isPhotoRefusal(error) ? createRefusal(error, 'photo') : { message: getErrorMessage(error) };
+}
+
+function getScriptEditMessage(error) {
+  const panelIndex = error.response?.data.error.panelIndex;
+  return getErrorCode(error) === 'text_does_not_fit' && panelIndex !== undefined
+    ? i18n.t('create:script.tooFull', { number: panelIndex + 1 })
+    : getErrorMessage(error, 'text');
+}
+
+/** @returns {Problem | null} For an `error` of starting a render, from `script` or without one. */
+export function getRenderProblem(error, draft, script) {
+  const code = error && getErrorCode(error);
+  if (!error || HANDLED_CODES.includes(code)) return null;
+  if (draft.lastRequest && isReplyMissing(error)) {
+    return { message: i18n.t('create:options.unanswered') };
+  }
+  // The story has passed the checks already, so the refusal is about the edits.
+  if (script && TEXT_REFUSAL_CODES.includes(code)) return { message: getScriptEditMessage(error) };
+  return getChoicesProblem(error, draft);
+}
+
+/** @returns {Problem} For an `error` of writing a script. */
+export function getScriptProblem(error, draft) {
+  const code = getErrorCode(error);
+  const messageKey = `create:script.errors.${code}`;
+  if (i18n.exists(messageKey)) return { message: i18n.t(messageKey) };
+  return getPhotoProblem(draft) ?? getChoicesProblem(error, draft);
 }

@@ -9,19 +9,20 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { HorizontalList } from './HorizontalList';
 
-export const TILE_SIZE = 124;
+const TILE_SIZE = 124;
 const GAP = SPACING.sm;
 
-function ArtTile({ option, isSelected, onPress }) {
+/** A radio button with a square picture. `option` is `{ label, imageUrl, badge? }`. */
+export function ArtTile({ option, size = TILE_SIZE, isSelected, onPress }) {
   return (
     <Touchable
       role="radio"
       aria-label={option.label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.tile}
+      style={{ width: size }}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+      <View style={[styles.ring, { height: size }, isSelected && styles.selectedRing]}>
         <ApiImage url={option.imageUrl} style={styles.image} />
         {option.badge && <Badge label={option.badge} tone="warning" style={styles.badge} />}
         {isSelected && (
@@ -66,9 +67,7 @@ export function ArtPicker({ label, options, selectedId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_SIZE },
   ring: {
-    height: TILE_SIZE,
     padding: 2,
     borderRadius: RADII.lg + 4,
     borderWidth: 2,

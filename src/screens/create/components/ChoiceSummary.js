@@ -2,43 +2,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { normalizeText } from '@/utils/text';
 
-import { DraftPhoto } from './DraftPhoto';
+import { AvatarRow } from './AvatarRow';
 
-const SEPARATOR = ' · ';
+const joinTexts = (texts) => texts.filter(Boolean).join(' · ');
 
-export function ChoiceSummary({ photo, story, names, details }) {
-  const nameLine = names.filter(Boolean).join(SEPARATOR);
+/** `storyLines` and `details` are lists of texts, of which the empty ones are left out. */
+export function ChoiceSummary({ subjects, storyLines, details }) {
+  const [headline, ...otherLines] = storyLines.filter(Boolean);
 
   return (
     <View accessible style={styles.card}>
-      <DraftPhoto photo={photo} contentPosition="top" style={styles.photo} />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={3}>
-          {story}
-        </Text>
-        {nameLine !== '' && (
-          <Text variant="caption" color="accent" numberOfLines={2}>
-            {nameLine}
-          </Text>
-        )}
-        <Text variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(SEPARATOR)}
+      <View style={styles.cast}>
+        <AvatarRow subjects={subjects} size={40} />
+        <Text variant="caption" color="accent" style={styles.names}>
+          {joinTexts(subjects.map(({ name }) => normalizeText(name)))}
         </Text>
       </View>
+      <Text variant="label">{headline}</Text>
+      {otherLines.map((line, index) => (
+        <Text key={index} variant="caption">
+          {line}
+        </Text>
+      ))}
+      <Text variant="caption" color="textSecondary">
+        {joinTexts(details)}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { gap: 2, padding: 14, borderRadius: RADII.lg, backgroundColor: COLORS.surface },
+  cast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
-    padding: 14,
-    borderRadius: RADII.lg,
-    backgroundColor: COLORS.surface,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
-  photo: { width: 68, height: 68, borderRadius: RADII.md, backgroundColor: COLORS.surfaceRaised },
-  texts: { flex: 1, gap: 2 },
+  names: { flexShrink: 1 },
 });

@@ -8,15 +8,15 @@ import { usePrintCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
 import { validateLength } from '@/utils/validation';
 
-import { FaceChip } from './FaceChip';
+import { SubjectAvatar } from './SubjectAvatar';
 
 /** Without `onNext`, the return key closes the keyboard. */
-export function NameField({ control, photo, subject, subjectLabel, onNext, onLayout, onFocus }) {
+export function NameField({ control, subject, subjectLabel, onNext, onLayout, onFocus }) {
   const { t } = useTranslation('create');
   const getPrintError = usePrintCheck();
   const { field, fieldState } = useController({
     control,
-    name: `names.${subject.id}`,
+    name: `names.${subject.key}`,
     defaultValue: subject.name,
     rules: { validate: (name) => getPrintError(name) ?? validateLength(name, limits.subjectName) },
   });
@@ -24,7 +24,7 @@ export function NameField({ control, photo, subject, subjectLabel, onNext, onLay
 
   return (
     <View onLayout={onLayout} style={styles.row}>
-      <FaceChip photo={photo} subject={subject} />
+      <SubjectAvatar subject={subject} />
       <Input
         ref={ref}
         label={t('story.nameLabel', { subject: subjectLabel })}

@@ -13,13 +13,18 @@ import { validateLength } from '@/utils/validation';
 
 import { HorizontalList } from './HorizontalList';
 
-export function OwnStoryField({ control, onLayout, onFocus }) {
+/** A sequel needs no line of its own. */
+export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
   const { t } = useTranslation('create');
   const { showConfirmation } = useDialogs();
   const { data: ideas = [] } = useStoryIdeasQuery();
   const getPrintError = usePrintCheck();
-  const validateStory = (text, { mode }) =>
-    mode !== 'own' || (getPrintError(text) ?? validateLength(text, limits.storyText));
+
+  function validateStory(text, { mode }) {
+    if (mode !== 'own' || (isSequel && normalizeText(text) === '')) return true;
+    return getPrintError(text) ?? validateLength(text, limits.storyText);
+  }
+
   const { field, fieldState } = useController({
     control,
     name: 'storyText',
@@ -45,7 +50,7 @@ export function OwnStoryField({ control, onLayout, onFocus }) {
           ref={ref}
           label={t('story.label')}
           isLabelHidden
-          placeholder={t('story.placeholder')}
+          placeholder={t(isSequel ? 'sequel.placeholder' : 'story.placeholder')}
           multiline
           returnKeyType="done"
           submitBehavior="blurAndSubmit"

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { useEntitlement } from '@/queries/entitlement';
-import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 
-const STEP_ACTIONS = {
-  photo: { routeName: 'CreatePhoto', labelKey: 'photo.change', unsafeKey: 'options.unsafePhoto' },
+export const STEP_ACTIONS = {
+  photo: {
+    routeName: 'CreatePhoto',
+    labelKey: 'options.changePhoto',
+    unsafeKey: 'options.unsafePhoto',
+  },
   story: {
     routeName: 'CreateStory',
     labelKey: 'options.changeStory',
@@ -43,37 +48,51 @@ function CreditLine() {
   return isKnown && <FooterCaption text={t(getCreditKey(), { total: freeCreditsLeft })} />;
 }
 
-function Refusal({ error, step }) {
+function Refusal({ message, step, isUnsafe }) {
   const { t } = useTranslation('create');
   const navigation = useNavigation();
   const { routeName, labelKey, unsafeKey } = STEP_ACTIONS[step];
 
   return (
     <>
-      <Notice message={getErrorMessage(error)} />
+      <Notice message={message} />
       <Button label={t(labelKey)} onPress={() => navigation.popTo(routeName)} />
-      {getErrorCode(error) === 'unsafe' && <FooterCaption text={t(unsafeKey)} />}
+      {isUnsafe && <FooterCaption text={t(unsafeKey)} />}
     </>
   );
 }
 
-/** `problem` comes from getRenderProblem. */
-export function RenderFooter({ problem, isReady, isStarting, onRender }) {
+/** `render` comes from useStartRender. `secondaryAction` holds the props of a second Button. */
+export function RenderFooter({ render, warning, secondaryAction }) {
   const { t } = useTranslation('create');
   const isOnline = useIsOnline();
+  const { problem, isReady, isStarting, startRender } = render;
   if (problem?.step) return <Refusal {...problem} />;
 
   return (
     <>
-      {problem && <Notice message={getErrorMessage(problem.error)} />}
-      <Button
-        icon="sparkles"
-        label={t(isStarting ? 'options.starting' : 'options.render')}
-        isLoading={isStarting}
-        isDisabled={!isOnline || !isReady}
-        onPress={onRender}
-      />
+      {problem && <Notice message={problem.message} />}
+      {warning && !problem && <Notice message={warning} tone="warning" />}
+      <View style={styles.buttons}>
+        {secondaryAction && !isStarting && (
+          <Button variant="secondary" isCompact style={styles.secondary} {...secondaryAction} />
+        )}
+        <Button
+          icon="sparkles"
+          label={t(isStarting ? 'options.starting' : 'options.render')}
+          isLoading={isStarting}
+          isDisabled={!isOnline || !isReady}
+          onPress={startRender}
+          style={styles.primary}
+        />
+      </View>
       <CreditLine />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 2, maxWidth: '100%' },
+});

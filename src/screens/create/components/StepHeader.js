@@ -4,15 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/navigation/Header';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
-const STEPS = ['photo', 'story', 'options'];
+import { StartOverButton } from './StartOverButton';
 
-export function StepHeader({ step }) {
+const TITLE_KEYS = { photo: 'photo:title', story: 'story.title', options: 'options.title' };
+const STEPS = Object.keys(TITLE_KEYS);
+
+export function StepHeader({ step, canStartOver = true }) {
   const { t } = useTranslation('create');
   const stepIndex = STEPS.indexOf(step);
 
   return (
     <>
-      <Header title={t(`${step}.title`)} />
+      <View>
+        <Header title={t(TITLE_KEYS[step])} />
+        {canStartOver && <StartOverButton style={styles.startOver} />}
+      </View>
       <View
         accessible
         role="progressbar"
@@ -28,6 +34,8 @@ export function StepHeader({ step }) {
 }
 
 const styles = StyleSheet.create({
+  // Inside the header's row, its width would push the title off centre.
+  startOver: { position: 'absolute', top: SPACING.xs, bottom: 0, right: SPACING.gutter },
   track: {
     flexDirection: 'row',
     gap: 6,

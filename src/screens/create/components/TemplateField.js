@@ -1,71 +1,65 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/feedback/Notice';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { useTemplatesQuery } from '@/queries/catalog';
-import { draft$, updateDraft } from '@/state/draft';
+import { CatalogRow } from '@/screens/catalog/components/CatalogRow';
 
-import { isTemplateStyle } from '../style-choice';
-import { ArtPicker, TILE_SIZE } from './ArtPicker';
+import { DetailField } from './DetailField';
+import { LeadPicker } from './LeadPicker';
+import { TemplateGrid } from './TemplateGrid';
 
-export function TemplateField({ control }) {
+/** The grid of templates, which gives way to the chosen template and its questions. */
+export function TemplateField({ control, subjects, detailProps, onSelect }) {
   const { t } = useTranslation('create');
   const query = useTemplatesQuery();
-  const findTemplate = (id) => query.data?.find((entry) => entry.id === id);
-  const { field, fieldState } = useController({
+  const [isChanging, setIsChanging] = useState(false);
+  const { field } = useController({
     control,
     name: 'templateId',
     rules: {
       validate: (id, { mode }) => mode !== 'template' || Boolean(id) || t('story.templateRequired'),
     },
   });
-  if (!query.data)
-    return <QueryFallback query={query} skeleton={<Skeleton height={TILE_SIZE} />} />;
-
-  const selectedTemplate = findTemplate(field.value);
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<Skeleton height={220} radius={RADII.lg} />} />;
+  }
 
   function selectTemplate(id) {
-    if (id === field.value) return;
-    if (isTemplateStyle(draft$.peek().styleId, selectedTemplate)) updateDraft({ styleId: null });
     field.onChange(id);
+    setIsChanging(false);
+    onSelect();
   }
+
+  const template = query.data.find(({ id }) => id === field.value);
+  const hasGrid = !template || isChanging;
 
   return (
     <>
-      <ArtPicker
-        label={t('story.templateTab')}
-        options={query.data.map(({ id, title, thumbUrl }) => ({
-          id,
-          label: title,
-          imageUrl: thumbUrl,
-        }))}
-        selectedId={field.value}
-        onSelect={selectTemplate}
-      />
-      {fieldState.error && <Notice message={fieldState.error.message} />}
-      {selectedTemplate && (
-        <View style={styles.synopsis}>
-          <Text variant="label">{selectedTemplate.tagline}</Text>
-          <Text variant="caption" color="textSecondary">
-            {selectedTemplate.outline[0]}
+      {hasGrid ? (
+        <TemplateGrid templates={query.data} selectedId={field.value} onSelect={selectTemplate} />
+      ) : (
+        <CatalogRow
+          thumbUrl={template.thumbUrl}
+          title={template.title}
+          description={template.tagline}
+          onPress={() => setIsChanging(true)}
+        >
+          <Text variant="badge" color="primary">
+            {t('story.changeTemplate')}
           </Text>
-        </View>
+        </CatalogRow>
+      )}
+      {template?.leadQuestion && subjects.length > 1 && (
+        <LeadPicker control={control} question={template.leadQuestion} subjects={subjects} />
+      )}
+      {template && (
+        <DetailField control={control} placeholder={template.detailPlaceholder} {...detailProps} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  synopsis: {
-    gap: 2,
-    paddingHorizontal: 14,
-    borderRadius: RADII.lg,
-    backgroundColor: COLORS.surface,
-    paddingVertical: SPACING.md,
-  },
-});

@@ -12,7 +12,7 @@ const getDraftChanges = (values) => values;
  * The Options form, with its defaults resolved. `options` is null until the catalog is loaded, and
  * `fallbackQuery` is the query that blocks the form meanwhile.
  */
-export function useComicOptions({ templateId, styleId, panelCount, captionLang }) {
+export function useComicOptions({ templateId, previousComic, styleId, panelCount, captionLang }) {
   const { control, setValue } = useDraftForm({ styleId, panelCount, captionLang }, getDraftChanges);
   const values = useWatch({ control });
   const { templates = [], artStyles = [], fallbackQuery } = useCatalog();
@@ -20,7 +20,7 @@ export function useComicOptions({ templateId, styleId, panelCount, captionLang }
   const languages = languagesQuery.data ?? [];
 
   const template = templates.find(({ id }) => id === templateId);
-  const styleChoices = listStyleChoices(artStyles, template);
+  const styleChoices = listStyleChoices(artStyles, template, previousComic);
   const style = findValidStyle(styleChoices, values.styleId, template);
   const languageCode = values.captionLang ?? getDeviceCaptionCode(languages);
   const language = languages.find(({ code }) => code === languageCode);
@@ -36,7 +36,7 @@ export function useComicOptions({ templateId, styleId, panelCount, captionLang }
     panelCount: values.panelCount,
     setValue,
     options: isReady
-      ? { styleId: style.id, panelCount: values.panelCount, captionLang: languageCode }
+      ? { styleId: style.id, panelCount: values.panelCount, captionLang: languageCode, hasLead: Boolean(template?.leadQuestion) }
       : null,
     fallbackQuery: fallbackQuery ?? (isAwaitingLanguages ? languagesQuery : undefined),
   };

@@ -1,93 +1,100 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as createUuid } from 'uuid';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useAnalytics } from '@/context/ServicesContext';
-import { ACCOUNT_QUERY_KEY } from '@/queries/account';
-import { useCreateComicMutation } from '@/queries/comics';
-import { useEnableNotifications, useNotificationPermissionQuery } from '@/queries/notifications';
-import { usePhotoUpload } from '@/queries/photos';
-import { AppError, getErrorCode } from '@/services/api/errors';
-import { draft$, resetDraft, updateDraft } from '@/state/draft';
-import { normalizeText } from '@/utils/text';
+import { useToast } from '@/context/ToastContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useSendChoices } from '@/queries/choice-requests';
+import { useCreateComicMutation } from '@/queries/create-comic';
+import { useBackgroundUpload } from '@/queries/photos';
+import { getErrorCode } from '@/services/api/errors';
+import { useDraft } from '@/state/draft';
+import { dropScript } from '@/state/script-preview';
+import { getScriptFields, getScriptState } from '@/utils/draft-choices';
 
-import { getRenderProblem } from '../render-problem';
-import { getCorrections, listSubjectNames } from '../subjects';
+import { getPhotoProblem, getRenderProblem } from '../render-problem';
+import { useModelAccess } from './useModelAccess';
+import { useScriptCheck } from './useScriptCheck';
 
-const MUTATION_KEY = ['start-render'];
+const DROP_REASONS = { script_expired: 'expired', script_mismatch: 'mismatch' };
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** The same request keeps its key, across restarts too, so a lost reply costs no second credit. */
-function getIdempotencyKey(request) {
-  const json = JSON.stringify(request);
-  if (draft$.peek().lastRequest?.json !== json) {
-    const idempotencyKey = createUuid({ random: getRandomBytes(16) });
-    updateDraft({ lastRequest: { json, idempotencyKey } });
-  }
-  return draft$.peek().lastRequest.idempotencyKey;
-}
-
-function useComicCreation({ photo, subjects, templateId, storyText }) {
-  const upload = usePhotoUpload({ photo, subjects: getCorrections(subjects) });
-  const creation = useCreateComicMutation();
-
-  async function postComic(options, { isExpired }) {
-    const request = {
-      photoId: await upload.getPhotoId({ isExpired }),
-      ...(templateId ? { templateId } : { storyText: normalizeText(storyText) }),
-      subjectNames: listSubjectNames(subjects),
-      ...options,
-    };
-    return creation.mutateAsync({ request, idempotencyKey: getIdempotencyKey(request) });
-  }
-
-  async function createComic(options) {
-    if (!photo) throw new AppError('photo_not_found', 'The draft has no photo.');
-    return postComic(options, { isExpired: false }).catch((error) => {
-      if (getErrorCode(error) !== 'photo_not_found') throw error;
-      return postComic(options, { isExpired: true });
-    });
-  }
-
-  return { createComic, uploadError: upload.error };
-}
-
-/** `startRender` takes `{ styleId, panelCount, captionLang }`; the rest comes from `draft`. */
-export function useStartRender(draft) {
+/** A request that is sent cannot be taken back, so Back waits for its reply. */
+function useBlockBack(isBlocked) {
+  const { t } = useTranslation('create');
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { trackEvent } = useAnalytics();
-  const { data: notificationStatus } = useNotificationPermissionQuery();
-  const enableNotifications = useEnableNotifications();
-  const { createComic, uploadError } = useComicCreation(draft);
+  const { showToast } = useToast();
 
-  function handleSuccess(comic) {
-    trackEvent('render_started', { ...comic, subjectCount: comic.subjectNames.length });
-    const tabsRoute = navigation.getState().routes.find(({ name }) => name === 'Tabs');
-    const renderingRoute = { name: 'Rendering', params: { comicId: comic.id } };
-    navigation.reset({ index: 1, routes: [tabsRoute ?? { name: 'Tabs' }, renderingRoute] });
-    resetDraft();
-    if (notificationStatus === 'undetermined') enableNotifications();
-  }
+  usePreventRemove(isBlocked, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) showToast(t('options.pleaseWait'), 'primary');
+    else navigation.dispatch(action);
+  });
+}
 
-  function handleError(error) {
-    if (getErrorCode(error) !== 'no_credit') return;
-    queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
-    navigation.navigate('Paywall');
-  }
+/** The paywall sets `shouldRender` after a purchase. */
+function useRenderAfterPurchase(isReady, startRender) {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const shouldRender = isReady && params?.shouldRender;
 
-  const mutation = useMutation({
-    mutationKey: MUTATION_KEY,
-    mutationFn: createComic,
-    onSuccess: handleSuccess,
-    onError: handleError,
+  const renderOnce = useEffectEvent(() => {
+    navigation.setParams({ shouldRender: false });
+    startRender({ isPurchased: true });
   });
 
-  function startRender(options) {
-    // `isPending` changes only with the next render, which a double tap can precede.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutation.mutate(options);
+  useEffect(() => {
+    if (shouldRender) renderOnce();
+  }, [shouldRender]);
+}
+
+/** Renders the draft with `options`, from its previewed script unless that is dropped. */
+export function useStartRender(options) {
+  const navigation = useNavigation();
+  const draft = useDraft();
+  const ensureAccess = useModelAccess();
+  const sendChoices = useSendChoices();
+  const creation = useCreateComicMutation();
+  const upload = useBackgroundUpload();
+  const { getScriptError } = useScriptCheck();
+  const [isStarting, setIsStarting] = useState(false);
+  const [error, setError] = useState(null);
+  const { script, dropReason } = getScriptState(draft, options);
+  const approvedScript = dropReason ? null : script;
+
+  async function postComic(choices) {
+    // Leaving during the upload abandons the render.
+    if (!navigation.isFocused()) return;
+    await creation.mutateAsync({ ...choices, ...(approvedScript && getScriptFields(script)) });
   }
 
-  const problem = getRenderProblem({ uploadError, renderError: mutation.error });
-  return { startRender, isStarting: mutation.isPending, problem };
+  function handleError(renderError) {
+    const code = getErrorCode(renderError);
+    if (code === 'no_credit' && navigation.isFocused()) navigation.navigate('Paywall');
+    if (DROP_REASONS[code]) dropScript(script.id, DROP_REASONS[code]);
+    setError(renderError);
+  }
+
+  const startRender = useSingleFlight(async ({ isPurchased }) => {
+    // An unanswered request may have taken the last credit for this very comic.
+    if (!(await ensureAccess({ mayHaveCredit: isPurchased || Boolean(draft.lastRequest) }))) return;
+    setError(null);
+    setIsStarting(true);
+    await sendChoices(options, postComic).catch(handleError);
+    setIsStarting(false);
+  });
+
+  useBlockBack(creation.isPending);
+  useRenderAfterPurchase(Boolean(options), startRender);
+  // The next screen can remove the error's cause.
+  useEffect(() => navigation.addListener('blur', () => setError(null)), [navigation]);
+
+  const scriptError = approvedScript && getScriptError(approvedScript);
+  return {
+    startRender: () => startRender({ isPurchased: false }),
+    isStarting,
+    isReady: Boolean(options) && !scriptError,
+    problem:
+      getPhotoProblem(draft, upload.error) ??
+      (scriptError ? { message: scriptError } : getRenderProblem(error, draft, approvedScript)),
+  };
 }

@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApiClient } from '@/context/ServicesContext';
+import { AppError } from '@/services/api/errors';
+import { draft$, useDraft } from '@/state/draft';
+import { addScriptVersion, updateScriptPreview, updateScriptRequest } from '@/state/script-preview';
+import { getChoicesFingerprint } from '@/utils/draft-choices';
+import { normalizeText } from '@/utils/text';
+
+import { useSendChoices } from './choice-requests';
+
+const POLL_INTERVAL_MS = 700;
+
+function assertNotFailed({ id, status, failureCode }) {
+  if (status !== 'failed') return;
+  const code = failureCode === 'unsafe' ? 'unsafe' : 'script_failed';
+  throw new AppError(code, `Script ${id} failed with ${failureCode}.`);
+}
+
+/**
+ * Sends the script request of the draft's preview, polls it, and adds the finished script to the
+ * preview. Fetching again is always safe: it repeats the same request with the same key.
+ */
+export function useScriptRequestQuery(options, { isEnabled }) {
+  const apiClient = useApiClient();
+  const sendChoices = useSendChoices();
+  const idempotencyKey = useDraft().scriptPreview?.request?.idempotencyKey;
+
+  async function postScript(body, signal) {
+    const headers = { 'Idempotency-Key': idempotencyKey };
+    const { data: script } = await apiClient.post('/scripts', body, { headers, signal });
+    updateScriptRequest(idempotencyKey, { scriptId: script.id });
+    return script;
+  }
+
+  function postChoices(choices, signal) {
+    // The user has left during the upload, and the draft may have other choices by now.
+    if (signal.aborted) throw new Error(`Script request ${idempotencyKey} was abandoned.`);
+    const draft = draft$.peek();
+    const body = { ...choices, note: normalizeText(draft.scriptPreview.note) || undefined };
+    // The upload can finish a detection, which changes the subjects.
+    updateScriptPreview({ fingerprint: getChoicesFingerprint(draft, options) });
+    updateScriptRequest(idempotencyKey, { body });
+    return postScript(body, signal);
+  }
+
+  async function fetchScript(signal) {
+    const { scriptId, body } = draft$.peek().scriptPreview.request;
+    if (scriptId) return (await apiClient.get(`/scripts/${scriptId}`, { signal })).data;
+    if (body) return postScript(body, signal);
+    return sendChoices(options, (choices) => postChoices(choices, signal));
+  }
+
+  const isActive = isEnabled && Boolean(options && idempotencyKey);
+  const query = useQuery({
+    queryKey: ['scripts', idempotencyKey],
+    async queryFn({ signal }) {
+      const script = await fetchScript(signal);
+      assertNotFailed(script);
+      return script;
+    },
+    enabled: isActive,
+    refetchInterval: ({ state }) =>
+      !state.error && state.data?.status === 'pending' && POLL_INTERVAL_MS,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+
+  // A version becomes the selected one only while the user can see it.
+  const finishedScript = isActive && query.data?.status === 'done' ? query.data : null;
+  useEffect(() => {
+    if (finishedScript) addScriptVersion(finishedScript);
+  }, [finishedScript]);
+
+  return query;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePrintCheck } from '@/queries/printable-characters';
+import limits from '@/services/api/limits.json';
+import { validateLength } from '@/utils/validation';
+
+// An emptied balloon is left out of the comic.
+const FIELD_LIMITS = { ...limits, balloonText: { ...limits.balloonText, minLength: 0 } };
+
+/** `getFieldError` takes a text and its name in limits.json. Both give a message or undefined. */
+export function useScriptCheck() {
+  const { t } = useTranslation('create');
+  const getPrintError = usePrintCheck();
+
+  function getFieldError(text, fieldName) {
+    const result = getPrintError(text) ?? validateLength(text, FIELD_LIMITS[fieldName]);
+    return result === true ? undefined : result;
+  }
+
+  const hasError = ({ captionText, balloons, soundEffect }) =>
+    getFieldError(captionText, 'captionText') ||
+    getFieldError(soundEffect ?? '', 'soundEffect') ||
+    balloons.some(({ text }) => getFieldError(text, 'balloonText'));
+
+  function getScriptError({ title, panels, isEdited }) {
+    if (!isEdited) return undefined;
+    if (getFieldError(title, 'title')) return t('script.invalidTitle');
+    const panelIndex = panels.findIndex(hasError);
+    return panelIndex < 0 ? undefined : t('script.invalidPanel', { number: panelIndex + 1 });
+  }
+
+  return { getFieldError, getScriptError };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+
+import { draft$, updateDraft } from './draft';
+
+/**
+ * @typedef {object} ScriptPreview The draft's `scriptPreview`.
+ * @property {string} fingerprint The choices that its scripts are written for.
+ * @property {object[]} versions The finished scripts, oldest first, with the user's edits.
+ * @property {number} versionIndex The selected version.
+ * @property {number | null} previewsLeft
+ * @property {string} note What the next version should change, as typed.
+ * @property {{ idempotencyKey: string, body?: object, scriptId?: string } | null} request The
+ *   version that is being written. It is stored, so that a restart repeats the same request.
+ */
+
+/** Does nothing when the draft has no preview, as after a late reply. */
+function changePreview(getChanges) {
+  const { scriptPreview } = draft$.peek();
+  if (!scriptPreview) return;
+  updateDraft({ scriptPreview: { ...scriptPreview, ...getChanges(scriptPreview) } });
+}
+
+export const updateScriptPreview = (changes) => changePreview(() => changes);
+
+export function requestScriptVersion() {
+  updateScriptPreview({ request: { idempotencyKey: randomUUID() } });
+}
+
+/** Replaces the draft's preview with an empty one for the choices of `fingerprint`. */
+export function resetScriptPreview(fingerprint) {
+  const emptyValues = { versions: [], versionIndex: 0, previewsLeft: null, note: '' };
+  updateDraft({ scriptPreview: { fingerprint, ...emptyValues, request: null } });
+}
+
+/** Does nothing when another request has replaced that of `idempotencyKey`. */
+export function updateScriptRequest(idempotencyKey, changes) {
+  changePreview(
+    ({ request }) =>
+      request?.idempotencyKey === idempotencyKey && { request: { ...request, ...changes } },
+  );
+}
+
+export function addScriptVersion({ id, title, panels, expiresAt, previewsLeft }) {
+  changePreview(({ versions }) => ({
+    versions: [...versions, { id, title, panels, expiresAt }],
+    versionIndex: versions.length,
+    previewsLeft,
+    note: '',
+    request: null,
+  }));
+}
+
+function changeScript(scriptId, getChanges) {
+  changePreview(({ versions }) => ({
+    versions: versions.map((script) =>
+      script.id === scriptId ? { ...script, ...getChanges(script) } : script,
+    ),
+  }));
+}
+
+export const dropScript = (scriptId, dropReason) => changeScript(scriptId, () => ({ dropReason }));
+
+export const editScriptTitle = (scriptId, title) =>
+  changeScript(scriptId, () => ({ title, isEdited: true }));
+
+export function editScriptPanel(scriptId, panelIndex, changes) {
+  changeScript(scriptId, ({ panels }) => ({
+    panels: panels.map((panel, index) => (index === panelIndex ? { ...panel, ...changes } : panel)),
+    isEdited: true,
+  }));
+}
