@@ -15,6 +15,7 @@ import { ReportScreen } from '@/screens/export/ReportScreen';
 import { SocialImageScreen } from '@/screens/export/SocialImageScreen';
 import { PhotoEditorScreen } from '@/screens/create/PhotoEditorScreen';
 import { SubjectEditorScreen } from '@/screens/create/SubjectEditorScreen';
+import { ScriptPreviewScreen } from '@/screens/create/ScriptPreviewScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { RenderingScreen } from '@/screens/rendering/RenderingScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -53,6 +54,7 @@ export function RootNavigator() {
       <Stack.Screen name="Characters" component={CharactersScreen} />
       <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
       <Stack.Screen name="CreateOptions" component={CreateOptionsScreen} />
+      <Stack.Screen name="ScriptPreview" component={ScriptPreviewScreen} />
       <Stack.Screen
         name="Viewer"
         component={ViewerScreen}

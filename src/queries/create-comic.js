@@ -83,7 +83,9 @@ function useFinishStart() {
       updateDraft({ lastRequest: null });
       showToast(t('recovery.draftKept'));
     } else {
-      resetDraft(lastRequest.hasScript && { submittedScript: { comicId: comic.id, scriptPreview } });
+      resetDraft(
+        lastRequest.hasScript && { submittedScript: { comicId: comic.id, scriptPreview } },
+      );
     }
     if (notificationStatus === 'undetermined') enableNotifications();
   };

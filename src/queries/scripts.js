@@ -12,10 +12,14 @@ import { useSendChoices } from './choice-requests';
 
 const POLL_INTERVAL_MS = 700;
 
+const FAILURE_ERROR_CODES = { unsafe: 'unsafe', photo_expired: 'photo_not_found' };
+
 function assertNotFailed({ id, status, failureCode }) {
   if (status !== 'failed') return;
-  const code = failureCode === 'unsafe' ? 'unsafe' : 'script_failed';
-  throw new AppError(code, `Script ${id} failed with ${failureCode}.`);
+  throw new AppError(
+    FAILURE_ERROR_CODES[failureCode] ?? 'script_failed',
+    `Script ${id} failed with ${failureCode}.`,
+  );
 }
 
 /**

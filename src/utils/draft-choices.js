@@ -38,11 +38,11 @@ export const getComicChoices = (draft, { styleId, panelCount, captionLang, hasLe
   captionLang,
 });
 
-/** Changes with everything that a script is written for. */
-export const getChoicesFingerprint = (draft, options) =>
+/** Changes with everything that a script is written for, which the style is not. */
+export const getChoicesFingerprint = (draft, { panelCount, captionLang }) =>
   JSON.stringify([
     draft.subjects.map(({ name, ...identity }) => identity),
-    getComicChoices(draft, { ...options, hasLead: Boolean(draft.templateId) }),
+    getComicChoices(draft, { panelCount, captionLang, hasLead: Boolean(draft.templateId) }),
   ]);
 
 /** Changes with everything that the user can change in a draft. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/useSession';
 import { useChangingComicPolls } from '@/queries/comics';
+import { useLostRenderRecovery } from '@/queries/create-comic';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
 import { useOfflineLibrary } from '@/queries/offline-library';
 import { useEntitlementRefresh } from '@/queries/subscription';
@@ -20,6 +21,7 @@ export function AppEffects() {
   useDeviceLanguageSync();
   usePreferenceSync();
   useDraftPhotoLifecycle();
+  useLostRenderRecovery();
   useEntitlementRefresh(isSignedIn);
   useDeviceTokenRegistration(isSignedIn);
   useChangingComicPolls();

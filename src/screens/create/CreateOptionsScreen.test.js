@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { i18n } from '@/services/i18n';
 import {
   continueToStep,
   findButton,
@@ -10,11 +11,12 @@ import {
   pressTab,
   renderComic,
   STORY_TEXT,
+  SUBJECT_IDS,
   submitSignIn,
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { pressButton, setOnline, typeText, waitForRoute } from '@test/render-app';
+import { getCurrentRoute, pressButton, setOnline, typeText, waitForRoute } from '@test/render-app';
 
 async function chooseTemplate(title) {
   await pressTab('Template');
@@ -32,7 +34,7 @@ describe('choices', () => {
     await pressRadio('German');
 
     expect(await renderComic(api)).toEqual({
-      photoId: 'photo-id',
+      subjectIds: SUBJECT_IDS,
       storyText: STORY_TEXT,
       subjectNames: ['', ''],
       styleId: 'anime',
@@ -89,10 +91,35 @@ describe('choices', () => {
     await chooseTemplate('Tokyo Detective');
     await pressRadio('Neon Noir');
     await pressButton('Back');
+    await pressButton(/Change template/);
 
     await chooseTemplate('Best Friends');
 
     expect((await renderComic(api)).styleId).toBe('cartoon');
+  });
+});
+
+describe('the AI consent', () => {
+  const account = createUser({ hasAiConsent: null });
+
+  test.each(['Render', 'Preview script'])('declining it after %s sends nothing', async (label) => {
+    const { api } = await openOptionsStep({ account });
+
+    await pressEnabledButton(label);
+    await pressButton(i18n.t('settings:consent.decline'));
+
+    const routes = ['POST /photos', 'POST /scripts', 'POST /comics'];
+    expect(routes.flatMap(api.getRequests)).toEqual([]);
+    expect(getCurrentRoute().name).toBe('CreateOptions');
+  });
+
+  test('giving it starts the render', async () => {
+    await openOptionsStep({ account });
+
+    await pressEnabledButton('Render');
+    await pressButton(i18n.t('settings:consent.allow'));
+
+    await waitForRoute('Rendering');
   });
 });
 

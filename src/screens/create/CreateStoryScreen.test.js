@@ -18,6 +18,7 @@ const getStoryText = () => screen.getByLabelText('Your story').props.value;
 describe('validation', () => {
   test.each([
     ['  Hi   ', 'Use at least 5 characters'],
+    ['\u200b'.repeat(5), 'Use at least 5 characters'],
     ['a'.repeat(201), 'Use up to 200 characters'],
   ])('a story outside the limits is refused (%#)', async (storyText, message) => {
     await openStoryStep();

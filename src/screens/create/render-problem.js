@@ -15,14 +15,28 @@ const PHOTO_REFUSAL_CODES = [
 
 const TEXT_REFUSAL_CODES = ['unprintable_text', 'unsafe', 'text_does_not_fit'];
 
-// These errors open another screen, or drop the script, which has its own notice.
-const HANDLED_CODES = ['no_credit', 'unauthenticated', 'script_expired', 'script_mismatch'];
+// These errors open another screen.
+const NAVIGATION_CODES = ['no_credit', 'unauthenticated'];
+
+export const STEP_ACTIONS = {
+  photo: {
+    routeName: 'CreatePhoto',
+    labelKey: 'options.changePhoto',
+    unsafeKey: 'options.unsafePhoto',
+  },
+  story: {
+    routeName: 'CreateStory',
+    labelKey: 'options.changeStory',
+    unsafeKey: 'options.unsafeStory',
+  },
+};
 
 /**
  * @typedef {object} Problem
  * @property {string} message
  * @property {'photo' | 'story'} [step] The step to change. Without it, a retry can succeed.
  * @property {boolean} [isUnsafe]
+ * @property {boolean} [isFinal] No retry can succeed today.
  */
 
 /** True when sending the same photo again cannot succeed. */
@@ -52,7 +66,9 @@ function getChoicesProblem(error, draft) {
   if (code === 'not_found' && draft.previousComic) {
     return { message: i18n.t('create:sequel.unavailable'), step: 'story' };
   }
-  return isPhotoRefusal(error) ? createRefusal(error, 'photo') : { message: getErrorMessage(error) };
+  return isPhotoRefusal(error)
+    ? createRefusal(error, 'photo')
+    : { message: getErrorMessage(error) };
 }
 
 function getScriptEditMessage(error) {
@@ -65,7 +81,7 @@ function getScriptEditMessage(error) {
 /** @returns {Problem | null} For an `error` of starting a render, from `script` or without one. */
 export function getRenderProblem(error, draft, script) {
   const code = error && getErrorCode(error);
-  if (!error || HANDLED_CODES.includes(code)) return null;
+  if (!error || NAVIGATION_CODES.includes(code)) return null;
   if (draft.lastRequest && isReplyMissing(error)) {
     return { message: i18n.t('create:options.unanswered') };
   }
@@ -77,7 +93,12 @@ export function getRenderProblem(error, draft, script) {
 /** @returns {Problem} For an `error` of writing a script. */
 export function getScriptProblem(error, draft) {
   const code = getErrorCode(error);
-  const messageKey = `create:script.errors.${code}`;
-  if (i18n.exists(messageKey)) return { message: i18n.t(messageKey) };
+  const getOwnMessage = () => i18n.t(`create:script.errors.${code}`);
+  if (code === 'daily_limit_reached') return { message: getOwnMessage(), isFinal: true };
+  if (code === 'script_failed') return { message: getOwnMessage() };
+  // The script that was being written is gone, which says nothing about the choices.
+  if (code === 'not_found' && draft.scriptPreview.request.scriptId) {
+    return { message: i18n.t('errors:script_expired') };
+  }
   return getPhotoProblem(draft) ?? getChoicesProblem(error, draft);
 }

@@ -1,7 +1,9 @@
 /** A previous episode's style, the template's look and default style, then the global styles. */
 export function listStyleChoices(artStyles, template, previousComic) {
   const leadingIds = [previousComic?.styleId, template?.lookStyleId, template?.defaultStyleId];
-  const leadingStyles = leadingIds.flatMap((styleId) => artStyles.filter(({ id }) => id === styleId));
+  const leadingStyles = leadingIds.flatMap((styleId) =>
+    artStyles.filter(({ id }) => id === styleId),
+  );
   return [...new Set([...leadingStyles, ...artStyles.filter(({ kind }) => kind === 'global')])];
 }
 

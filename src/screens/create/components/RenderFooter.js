@@ -10,18 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { useEntitlement } from '@/queries/entitlement';
 
-export const STEP_ACTIONS = {
-  photo: {
-    routeName: 'CreatePhoto',
-    labelKey: 'options.changePhoto',
-    unsafeKey: 'options.unsafePhoto',
-  },
-  story: {
-    routeName: 'CreateStory',
-    labelKey: 'options.changeStory',
-    unsafeKey: 'options.unsafeStory',
-  },
-};
+import { STEP_ACTIONS } from '../render-problem';
 
 function FooterCaption({ text }) {
   return (

@@ -6,7 +6,7 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { StartOverButton } from './StartOverButton';
 
-const TITLE_KEYS = { photo: 'photo:title', story: 'story.title', options: 'options.title' };
+const TITLE_KEYS = { photo: 'photo.title', story: 'story.title', options: 'options.title' };
 const STEPS = Object.keys(TITLE_KEYS);
 
 export function StepHeader({ step, canStartOver = true }) {

@@ -36,7 +36,12 @@ export function useComicOptions({ templateId, previousComic, styleId, panelCount
     panelCount: values.panelCount,
     setValue,
     options: isReady
-      ? { styleId: style.id, panelCount: values.panelCount, captionLang: languageCode, hasLead: Boolean(template?.leadQuestion) }
+      ? {
+          styleId: style.id,
+          panelCount: values.panelCount,
+          captionLang: languageCode,
+          hasLead: Boolean(template?.leadQuestion),
+        }
       : null,
     fallbackQuery: fallbackQuery ?? (isAwaitingLanguages ? languagesQuery : undefined),
   };

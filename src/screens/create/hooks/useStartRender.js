@@ -16,7 +16,12 @@ import { getPhotoProblem, getRenderProblem } from '../render-problem';
 import { useModelAccess } from './useModelAccess';
 import { useScriptCheck } from './useScriptCheck';
 
-const DROP_REASONS = { script_expired: 'expired', script_mismatch: 'mismatch' };
+// The server deletes an expired script after a while.
+const DROP_REASONS = {
+  script_expired: 'expired',
+  not_found: 'expired',
+  script_mismatch: 'mismatch',
+};
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** A request that is sent cannot be taken back, so Back waits for its reply. */
@@ -70,8 +75,8 @@ export function useStartRender(options) {
   function handleError(renderError) {
     const code = getErrorCode(renderError);
     if (code === 'no_credit' && navigation.isFocused()) navigation.navigate('Paywall');
-    if (DROP_REASONS[code]) dropScript(script.id, DROP_REASONS[code]);
-    setError(renderError);
+    if (approvedScript && DROP_REASONS[code]) dropScript(script.id, DROP_REASONS[code]);
+    else setError(renderError);
   }
 
   const startRender = useSingleFlight(async ({ isPurchased }) => {

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, MAX_FONT_SCALE, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import limits from '@/services/api/limits.json';
+import { countCharacters, normalizeText } from '@/utils/text';
+
+import { useScriptCheck } from '../../hooks/useScriptCheck';
+import { PAPER_COLORS, paperStyles } from './paper';
+
+function FieldStatus({ error, counter }) {
+  useAnnouncement(error);
+
+  return (
+    <View style={styles.status}>
+      <Text role={error ? 'alert' : undefined} variant="caption" style={styles.error}>
+        {error}
+      </Text>
+      <Text variant="caption" style={paperStyles.secondaryText}>
+        {counter}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * Lettering that becomes a text field when it is tapped, so that scrolling never opens the
+ * keyboard. `fieldName` is its name in limits.json, and `style` draws its box.
+ */
+export function EditableWords({
+  label,
+  fieldName,
+  value,
+  emptyText,
+  variant = 'comicCaption',
+  isLocked,
+  style,
+  onChange,
+  onFocus,
+}) {
+  const { t } = useTranslation('create');
+  const [isEditing, setIsEditing] = useState(false);
+  const error = useScriptCheck().getFieldError(value, fieldName);
+  const words = normalizeText(value);
+  const boxStyle = [styles.box, style, Boolean(error) && styles.invalid];
+
+  return (
+    <View style={styles.field}>
+      {isEditing && !isLocked ? (
+        <View style={[boxStyle, !error && styles.focused]}>
+          <TextInput
+            aria-label={label}
+            autoFocus
+            multiline
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholder={emptyText}
+            placeholderTextColor={PAPER_COLORS.secondary}
+            value={value}
+            onChangeText={onChange}
+            onFocus={onFocus}
+            onBlur={() => setIsEditing(false)}
+            style={[TYPOGRAPHY[variant], styles.input]}
+          />
+        </View>
+      ) : (
+        <Touchable
+          aria-label={`${label}: ${words || emptyText}`}
+          accessibilityHint={t('script.editHint')}
+          disabled={isLocked}
+          pressedScale={0.98}
+          onPress={() => setIsEditing(true)}
+          style={boxStyle}
+        >
+          <Text
+            variant={words ? variant : 'caption'}
+            color="ink"
+            style={[styles.words, !words && paperStyles.secondaryText]}
+          >
+            {words || emptyText}
+          </Text>
+          <Icon name="pencil" size={14} color="ink" style={styles.pencil} />
+        </Touchable>
+      )}
+      {(isEditing || Boolean(error)) && (
+        <FieldStatus
+          error={error}
+          counter={`${countCharacters(value)}/${limits[fieldName].maxLength}`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 2 },
+  box: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 2,
+    borderColor: COLORS.ink,
+  },
+  focused: { alignSelf: 'stretch', borderColor: COLORS.primary },
+  invalid: { alignSelf: 'stretch', borderColor: PAPER_COLORS.danger },
+  words: { flexGrow: 1, flexShrink: 1 },
+  input: { flex: 1, minWidth: 0, padding: 0, color: COLORS.ink, textAlignVertical: 'top' },
+  pencil: { opacity: 0.5 },
+  status: { flexDirection: 'row', gap: SPACING.sm },
+  error: { flex: 1, color: PAPER_COLORS.danger },
+});

@@ -1,0 +1,153 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pressEnabledButton, renderComic } from '@test/create-flow';
+import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
+import {
+  createScript,
+  editWords,
+  openScript,
+  PENDING_SCRIPT,
+  requestScript,
+} from '@test/script-flow';
+
+const ROUTE = 'POST /scripts';
+const NOTE_LABEL = 'What should be different?';
+const SECOND_SCRIPT = createScript({ id: 'script-2', title: 'Second Take', previewsLeft: 8 });
+
+const findText = (text) => screen.findByText(text, {}, { timeout: 10_000 });
+
+const countKeys = (api) =>
+  new Set(api.getRequests(ROUTE).map(({ headers }) => headers['Idempotency-Key'])).size;
+
+describe('the first version', () => {
+  test('is polled until it is done, also after a restart', async () => {
+    const { api, restartApp } = await requestScript({
+      handlers: { [ROUTE]: PENDING_SCRIPT, 'GET /scripts/:id': PENDING_SCRIPT },
+    });
+    await findText('Writing your script…');
+    await finishTransition();
+    await restartApp();
+    await navigateTo('CreateOptions');
+    await pressEnabledButton('Preview script');
+    await findText('Writing your script…');
+
+    api.setHandler('GET /scripts/:id', createScript());
+
+    await findText('Summary 1');
+    expect(api.getRequests(ROUTE)).toHaveLength(1);
+  });
+
+  test('keeps its key after a lost reply and a restart', async () => {
+    const { api, restartApp } = await requestScript({ handlers: { [ROUTE]: NETWORK_FAILURE } });
+    await findText(/can't reach Panelkin/);
+    await restartApp();
+    api.setHandler(ROUTE, createScript());
+
+    await navigateTo('CreateOptions');
+    await pressEnabledButton('Preview script');
+
+    await findText('Summary 1');
+    expect(countKeys(api)).toBe(1);
+  });
+
+  test('is requested anew after a failure', async () => {
+    const failedScript = { ...PENDING_SCRIPT, status: 'failed', failureCode: 'render_failed' };
+    const { api } = await requestScript({ handlers: { [ROUTE]: failedScript } });
+    await findText(/couldn't write this script/);
+    api.setHandler(ROUTE, createScript());
+
+    await pressButton('Try again');
+
+    await findText('Summary 1');
+    expect(countKeys(api)).toBe(2);
+  });
+
+  test('leads back to the Story step when the story is unsafe', async () => {
+    const failedScript = { ...PENDING_SCRIPT, status: 'failed', failureCode: 'unsafe' };
+    await requestScript({ handlers: { [ROUTE]: failedScript } });
+
+    await pressButton('Change story');
+
+    await waitForRoute('CreateStory');
+  });
+
+  test('leaves Render usable at the daily limit', async () => {
+    const { api } = await requestScript({
+      handlers: { [ROUTE]: createErrorReply(429, 'daily_limit_reached') },
+    });
+    await findText(/used today's previews/);
+
+    await pressButton('Back to Options');
+
+    expect(await renderComic(api)).not.toHaveProperty('scriptId');
+  });
+});
+
+describe('another version', () => {
+  async function requestRewrite(reply) {
+    const app = await openScript();
+    await editWords('Title', 'My Title');
+    app.api.setHandler(ROUTE, reply);
+    await typeText(NOTE_LABEL, ' Funnier ');
+    await pressButton('Write another version');
+    return app;
+  }
+
+  test('is requested with the note, and then selected', async () => {
+    const { api } = await requestRewrite(SECOND_SCRIPT);
+
+    await findText('Second Take');
+
+    expect(api.getRequests(ROUTE).at(-1).body.note).toBe('Funnier');
+    expect((await renderComic(api)).scriptId).toBe('script-2');
+  });
+
+  test('leaves the earlier version and its edits available', async () => {
+    const { api } = await requestRewrite(SECOND_SCRIPT);
+
+    await pressButton('Previous version');
+
+    expect(await renderComic(api)).toMatchObject({
+      scriptId: 'script-1',
+      scriptEdits: { title: 'My Title' },
+    });
+  });
+
+  test('keeps the note and the edits when it is refused', async () => {
+    await requestRewrite(createErrorReply(429, 'daily_limit_reached'));
+
+    await findText(/used today's previews/);
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(' Funnier ');
+    expect(screen.getByText('My Title')).toBeOnTheScreen();
+  });
+
+  test('takes one preview when its reply is lost', async () => {
+    const { api } = await requestRewrite(NETWORK_FAILURE);
+    await findText(/can't reach Panelkin/);
+    api.setHandler(ROUTE, SECOND_SCRIPT);
+
+    await pressButton('Try again');
+
+    await findText('Second Take');
+    expect(countKeys(api)).toBe(2);
+  });
+
+  test('is not drawn unseen when it arrives after the user has left', async () => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { api } = await requestRewrite(() => promise);
+    await findText('Writing…');
+    await pressButton('Back');
+
+    await act(async () => resolve(SECOND_SCRIPT));
+
+    expect((await renderComic(api)).scriptId).toBe('script-1');
+  });
+});
