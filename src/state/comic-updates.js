@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const STORAGE_KEY = 'comicUpdates';
 
+const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
+
 /**
  * A change to a finished comic that the user has begun. It outlives its screen and a restart, so
  * that its outcome is reported and its typed text is kept.
@@ -15,6 +17,7 @@ const STORAGE_KEY = 'comicUpdates';
  * @property {*} [value] The title, the lettering, the language code or the redraw's note.
  * @property {'draft' | 'sent' | 'pending' | 'ready'} status `draft`: unsent or refused. `sent`: no
  *   reply has arrived. `pending`: the server works on it. `ready`: a new picture awaits a choice.
+ * @property {string} [failureCode] Why the server abandoned the update that is now a draft.
  */
 
 const updates$ = observable([]);
@@ -47,6 +50,13 @@ export function saveComicUpdate(update) {
 
 export function removeComicUpdate(target) {
   storeUpdates(listOtherUpdates(target));
+}
+
+/** Keeps the typed text of an update that changed nothing, as a draft. */
+export function failComicUpdate({ comicId, kind, index, value }, failureCode) {
+  const draft = { comicId, kind, index, value, failureCode, status: 'draft' };
+  if (KINDS_WITH_TYPED_TEXT.includes(kind)) saveComicUpdate(draft);
+  else removeComicUpdate(draft);
 }
 
 export function removeComicUpdates(comicId) {

@@ -23,9 +23,13 @@ export function getCurrentPanelNumber(comic) {
 /** Width / height of a cell of the page, and so of a lettered panel. */
 export const getPanelAspectRatio = (comic) => limits.pageGrids[comic.panelCount].artAspectRatio;
 
-/** What the server does in the background: 'translation', 'redo', 'edit' or null. */
+/** What the server does in the background: 'translation', 'redraw', 'redo', 'edit' or null. */
 export function getUpdateKind(comic) {
   if (!comic.isUpdating) return null;
   if (comic.pendingCaptionLang) return 'translation';
+  if (comic.panels.some((panel) => panel.isRedrawing)) return 'redraw';
   return filterPanels(comic, 'pending').length > 0 ? 'redo' : 'edit';
 }
+
+/** False once the photos have expired. For a comic that was cached in format 1, the server decides. */
+export const canDraw = (comic) => comic.canRedraw !== false;

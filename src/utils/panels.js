@@ -5,7 +5,7 @@ import { i18n } from '@/services/i18n';
 /** A comic that was cached in format 1 has only the bare art. */
 export const getPanelImageUrl = (panel) => panel.letteredImageUrl ?? panel.imageUrl;
 
-function getSpeakerName(speakerIndex, subjectNames) {
+export function getSpeakerName(speakerIndex, subjectNames) {
   if (speakerIndex === null) return i18n.t('library:lettering.otherSpeaker');
   return (
     subjectNames[speakerIndex] ||

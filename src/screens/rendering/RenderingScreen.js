@@ -38,7 +38,7 @@ export function RenderingScreen({ navigation, route }) {
   const hasEnded = !isSignedIn || isNotFoundError(query.error) || (comic && !isInProgress(comic));
 
   useEffect(() => {
-    if (isFocused && hasEnded) navigation.replace('Viewer', { comicId });
+    if (isFocused && hasEnded) navigation.replace('Viewer', { comicId, isNew: true });
   }, [isFocused, hasEnded, navigation, comicId]);
 
   const isRendering = Boolean(comic) && !hasEnded;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/context/ToastContext';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
 import {
+  failComicUpdate,
   removeComicUpdate,
   removeComicUpdates,
   saveComicUpdate,
@@ -11,8 +12,6 @@ import {
 } from '@/state/comic-updates';
 
 import { getUpdateOutcome } from './update-outcome';
-
-const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
 
 /** Observing the comic keeps it polled while the server works on it. */
 function UpdateReport({ update }) {
@@ -37,9 +36,7 @@ function UpdateReport({ update }) {
 
   function handleFailure() {
     showOutcome(failureCode, 'danger');
-    const { comicId, kind, index, value } = update;
-    if (!KINDS_WITH_TYPED_TEXT.includes(kind)) removeComicUpdate(update);
-    else saveComicUpdate({ comicId, kind, index, value, failureCode, status: 'draft' });
+    failComicUpdate(update, failureCode);
   }
 
   const advanceUpdate = useEffectEvent(() => {

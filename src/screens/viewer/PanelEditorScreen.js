@@ -1,6 +1,126 @@
-import { Header } from '@/components/navigation/Header';
-import { Screen } from '@/components/navigation/Screen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-export function PanelEditorScreen() {
-  return <Screen header={<Header />} />;
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useComicQuery } from '@/queries/comics';
+import { usePrintCheck } from '@/queries/printable-characters';
+import { getErrorMessage } from '@/services/api/errors';
+import limits from '@/services/api/limits.json';
+import { validateLength } from '@/utils/validation';
+
+import { ComicLoader } from './components/ComicLoader';
+import { PanelHeader } from './components/PanelHeader';
+import { PanelStage } from './components/PanelStage';
+import { changeBalloon, getPanelLettering, normalizeLine } from './editor/lettering';
+import { LetteringForm } from './editor/LetteringForm';
+import { LetteringPreview } from './editor/LetteringPreview';
+import { useLetteringDraft } from './editor/useLetteringDraft';
+import { useLetteringPreview } from './editor/useLetteringPreview';
+import { useIsEditingDisabled } from './hooks/useEditActions';
+
+const listFields = ({ captionText, balloons, soundEffect }) => [
+  [captionText, limits.captionText],
+  ...balloons.map(({ text }) => [text, limits.balloonText]),
+  [soundEffect, limits.soundEffect],
+];
+
+/** Any field may be empty: it is then not printed. */
+function useTextCheck() {
+  const getPrintError = usePrintCheck();
+
+  return function getTextError(text, { maxLength }) {
+    const lengthResult = validateLength(normalizeLine(text), { minLength: 0, maxLength });
+    return getPrintError(text) ?? (lengthResult === true ? undefined : lengthResult);
+  };
 }
+
+/** The props of a Notice about the whole panel, or undefined. */
+function useProblem(draft, preview) {
+  const { t } = useTranslation('editor');
+
+  if (draft.saveError) return { message: getErrorMessage(draft.saveError, 'text') };
+  if (preview.isOverflowing) return { message: t('errors:text_does_not_fit') };
+  if (draft.earlierFailureCode) {
+    return { tone: 'warning', message: t(`unsaved.${draft.earlierFailureCode}`) };
+  }
+  return preview.isUnavailable ? { tone: 'warning', message: t('previewUnavailable') } : undefined;
+}
+
+function PanelEditor({ comic, panel, draft }) {
+  const { t } = useTranslation('editor');
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isEditingDisabled = useIsEditingDisabled(comic);
+  const getTextError = useTextCheck();
+  const { editedLettering, isSaving } = draft;
+  const lettering = editedLettering ?? getPanelLettering(panel);
+  const isValid = listFields(lettering).every((field) => !getTextError(...field));
+  const preview = useLetteringPreview({ comicId: comic.id, panel, editedLettering, isValid });
+  const problem = useProblem(draft, preview);
+  const isRefused = !isValid || (preview.isCurrent && preview.isOverflowing);
+
+  // A change during a save would be lost when the screen closes.
+  const editLettering = (nextLettering) => !isSaving && draft.editLettering(nextLettering);
+
+  const saveButton = (
+    <Button
+      label={t('common:save')}
+      isCompact
+      isLoading={isSaving}
+      isDisabled={!draft.isDirty || isRefused || isEditingDisabled}
+      onPress={draft.saveLettering}
+    />
+  );
+  const renderPreview = (size) => (
+    <LetteringPreview
+      comic={comic}
+      panel={panel}
+      balloons={lettering.balloons}
+      preview={preview}
+      size={size}
+      onMoveBalloon={(key, box) => editLettering(changeBalloon(lettering, key, { box }))}
+    />
+  );
+
+  return (
+    <Screen
+      header={<PanelHeader title={t('title')} comic={comic} index={panel.index} right={saveButton} />}
+      isScrollable={false}
+    >
+      <PanelStage
+        comic={comic}
+        renderPanel={renderPreview}
+        style={[styles.stage, isKeyboardVisible && styles.lowStage]}
+      />
+      {problem && <Notice {...problem} style={styles.notice} />}
+      <LetteringForm
+        comic={comic}
+        panel={panel}
+        lettering={lettering}
+        previewBoxes={preview.boxes}
+        getTextError={getTextError}
+        isLocked={isSaving}
+        onChange={editLettering}
+      />
+    </Screen>
+  );
+}
+
+export function PanelEditorScreen({ route }) {
+  const { comicId, index } = route.params;
+  const query = useComicQuery(comicId);
+  const panel = query.data?.panels[index];
+  // Outside the loader, so that the typed text survives an expired session.
+  const draft = useLetteringDraft({ comicId, index, panel });
+  const renderComic = (comic) => <PanelEditor comic={comic} panel={panel} draft={draft} />;
+  return <ComicLoader query={query} renderComic={renderComic} />;
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 0.9, marginHorizontal: SPACING.gutter },
+  lowStage: { flex: 0.7 },
+  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm, paddingVertical: SPACING.sm },
+});

@@ -1,18 +1,20 @@
-import { hasSameWords } from './lettering';
+import { hasSameWords } from './editor/lettering';
 
+const hasNewVersion = ({ panel, update }) => panel.versions?.length > update.versionCount;
 const getEditFailureCode = ({ comic }) => comic.updateFailureCode;
-const isComicUpdating = ({ comic }) => comic.isUpdating;
+// `isUpdating` does not tell which update runs, so it cannot confirm a request that has no reply.
+const isEditRunning = ({ comic, update }) => update.status === 'pending' && comic.isUpdating;
 
 // The server normalizes typed text, so an edit without a failure code counts as applied.
 const RULES = {
   title: {
     isApplied: ({ comic, update }) => comic.title === update.value,
-    isRunning: isComicUpdating,
+    isRunning: isEditRunning,
     getFailureCode: getEditFailureCode,
   },
   lettering: {
     isApplied: ({ panel, update }) => hasSameWords(panel, update.value),
-    isRunning: isComicUpdating,
+    isRunning: isEditRunning,
     getFailureCode: getEditFailureCode,
   },
   translation: {
@@ -26,9 +28,9 @@ const RULES = {
     getFailureCode: () => 'failed',
   },
   redraw: {
-    isApplied: ({ panel, update }) =>
-      !panel.isRedrawing && panel.versions?.length > update.versionCount,
-    isRunning: ({ panel }) => panel.isRedrawing,
+    // The page follows the new picture a moment later.
+    isApplied: (context) => hasNewVersion(context) && !context.comic.isUpdating,
+    isRunning: (context) => context.panel.isRedrawing || hasNewVersion(context),
     getFailureCode: ({ panel }) => panel.redrawFailureCode ?? 'failed',
   },
 };

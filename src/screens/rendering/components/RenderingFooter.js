@@ -13,7 +13,7 @@ export function RenderingFooter({ comic, isLive }) {
   const { t } = useTranslation('create');
   const isOnline = useIsOnline();
   const willNotify = useNotificationPermissionQuery().data === 'granted';
-  const { cancelRender, isCanceling } = useCancelRender(comic);
+  const confirmCancellation = useCancelRender(comic);
 
   return (
     <>
@@ -33,8 +33,7 @@ export function RenderingFooter({ comic, isLive }) {
         variant="outline"
         label={t('common:cancel')}
         isDisabled={!isOnline}
-        isLoading={isCanceling}
-        onPress={cancelRender}
+        onPress={confirmCancellation}
       />
     </>
   );

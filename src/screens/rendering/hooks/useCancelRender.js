@@ -5,32 +5,27 @@ import { useAnalytics } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useCancelComicMutation } from '@/queries/comics';
 
+/** Returns a function that asks first. Its dialog closes when the calling component unmounts. */
 export function useCancelRender({ id, creditUsed, panelCount }) {
   const { t } = useTranslation('create', { keyPrefix: 'rendering.cancel' });
   const { showConfirmation } = useDialogs();
-  const { showToast, showError } = useToast();
+  const { showToast } = useToast();
   const { trackEvent } = useAnalytics();
-  const { mutateAsync, isPending } = useCancelComicMutation();
+  const { mutateAsync } = useCancelComicMutation();
 
   async function cancelRender() {
-    const isConfirmed = await showConfirmation({
+    await mutateAsync(id);
+    trackEvent('render_canceled', { panelCount });
+    showToast(t(`${creditUsed}Done`));
+  }
+
+  return () =>
+    showConfirmation({
       title: t('title'),
       message: t(`${creditUsed}Message`),
       confirmLabel: t('confirm'),
       cancelLabel: t('keep'),
       isDestructive: true,
+      onConfirm: cancelRender,
     });
-    if (!isConfirmed) return;
-
-    // The callbacks of `mutate` would not run: the canceled comic unmounts this screen first.
-    try {
-      await mutateAsync(id);
-      trackEvent('render_canceled', { panelCount });
-      showToast(t(`${creditUsed}Done`));
-    } catch (error) {
-      showError(error);
-    }
-  }
-
-  return { cancelRender, isCanceling: isPending };
 }

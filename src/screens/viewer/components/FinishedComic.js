@@ -3,51 +3,55 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CaptionLanguagePicker } from '@/components/comic/CaptionLanguagePicker';
+import { useActionMenu } from '@/components/feedback/useActionMenu';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { listReadingUrls } from '@/queries/comic-cache';
-import { useShareActions } from '@/screens/export/useShareActions';
-import { getPanelImageUrl } from '@/utils/panels';
 
-import { useEditActions } from '../hooks/useEditActions';
 import { useLanguageChange } from '../hooks/useLanguageChange';
-import { usePanelRedo } from '../hooks/usePanelRedo';
+import { usePanelActions } from '../hooks/usePanelActions';
 import { useReaderState } from '../hooks/useReaderState';
+import { useReveal } from '../hooks/useReveal';
+import { listLocatedPanels } from '../reader-geometry';
 import { ComicHeader } from './ComicHeader';
 import { PageControls } from './PageControls';
 import { PanelControls } from './PanelControls';
 import { PanelPager } from './PanelPager';
 import { ReaderLayout } from './ReaderLayout';
+import { Toolbar } from './Toolbar';
 import { UpdateStatus } from './UpdateStatus';
 import { ZoomablePage } from './ZoomablePage';
 
 const MODES = ['page', 'panels'];
 
-/** A done or partial comic, as a whole page or panel by panel. */
-export function FinishedComic({ comic }) {
+function PanelChoiceControls({ onCancel }) {
+  const { t } = useTranslation('library');
+  useAnnouncement(t('choosePanel'));
+
+  return (
+    <>
+      <Text variant="heading" align="center">
+        {t('choosePanel')}
+      </Text>
+      <Button variant="secondary" label={t('common:cancel')} onPress={onCancel} />
+    </>
+  );
+}
+
+/** A done or partial comic, as a whole page or panel by panel. `isNew` reveals the page. */
+export function FinishedComic({ comic, isNew }) {
   const { t } = useTranslation('library');
   const { fileCache } = useServices();
+  const showActionMenu = useActionMenu();
   const [mode, setMode] = useState('page');
+  const [isChoosingPanel, setIsChoosingPanel] = useState(false);
   const reader = useReaderState(comic, comic.panels);
-  const { rename, deleteComic, createCaptionAction } = useEditActions(comic);
-  const share = useShareActions(comic);
-  const shareLink = {
-    label: t('export:actions.shareLink'),
-    icon: 'link',
-    isLoading: share.isSharingLink,
-    isDisabled: share.isDisabled,
-    onPress: share.shareLink,
-  };
-  const shareImage = {
-    label: t('export:actions.shareMenu'),
-    icon: 'share-outline',
-    isLoading: share.isPreparing,
-    isDisabled: share.isDisabled,
-    onPress: share.openShareMenu,
-  };
+  const revealProgress = useReveal(comic, isNew);
   const languageChange = useLanguageChange(comic);
-  const redo = usePanelRedo(comic);
+  const panelActions = usePanelActions(comic);
   const isPageMode = mode === 'page';
 
   // A comic that was opened once can be read offline, however old it is.
@@ -55,47 +59,53 @@ export function FinishedComic({ comic }) {
     fileCache.prefetch(listReadingUrls(comic));
   }, [fileCache, comic]);
 
-  const tools = [rename, languageChange.action];
-  const editCaptions = {
-    label: t('actions.editCaptions'),
-    icon: 'chatbox-outline',
-    onPress: () => setMode('panels'),
-  };
-  const menuActions = [rename, isPageMode && editCaptions, languageChange.action, deleteComic];
+  function selectMode(nextMode) {
+    setMode(nextMode);
+    setIsChoosingPanel(false);
+  }
 
-  const header = (
-    <>
-      <ComicHeader title={comic.title} menuActions={menuActions.filter(Boolean)} />
-      <SegmentedControl
-        options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-        style={styles.modes}
-      />
-    </>
-  );
+  function startEditing() {
+    if (listLocatedPanels(comic).length > 0) setIsChoosingPanel(true);
+    else selectMode('panels');
+  }
 
-  const footer = (
-    <>
-      <UpdateStatus comic={comic} redo={redo} />
-      {isPageMode ? (
-        <PageControls tools={tools} shareImage={shareImage} shareLink={shareLink} />
-      ) : (
-        <>
-          <PanelControls panelCount={comic.panelCount} {...reader.slideProps} />
-          <Button variant="secondary" isCompact {...createCaptionAction(reader.currentPanel)} />
-        </>
-      )}
-    </>
-  );
+  function openPanelMenu(panel) {
+    const readPanel = {
+      label: t('actions.readFromHere'),
+      icon: 'expand-outline',
+      onPress() {
+        reader.slideProps.onSelect(panel.index);
+        selectMode('panels');
+      },
+    };
+    setIsChoosingPanel(false);
+    showActionMenu({
+      title: t('panelLabel', { number: panel.index + 1 }),
+      actions: [...panelActions.listPanelActions(panel), readPanel],
+    });
+  }
+
+  function renderControls() {
+    if (isChoosingPanel) return <PanelChoiceControls onCancel={() => setIsChoosingPanel(false)} />;
+    if (isPageMode) return <PageControls comic={comic} onEdit={startEditing} />;
+    return (
+      <>
+        <PanelControls comic={comic} {...reader.slideProps} />
+        <Toolbar actions={panelActions.listPanelActions(reader.currentPanel)} />
+      </>
+    );
+  }
 
   const renderContent = (frame) =>
     isPageMode ? (
       <ZoomablePage
         comic={comic}
         frame={frame}
+        revealProgress={revealProgress}
+        isChoosingPanel={isChoosingPanel}
         onZoomChange={(isZoomed) => reader.setAreControlsVisible(!isZoomed)}
         onTap={reader.toggleControls}
+        onSelectPanel={reader.areControlsVisible ? openPanelMenu : reader.toggleControls}
       />
     ) : (
       <PanelPager
@@ -106,10 +116,28 @@ export function FinishedComic({ comic }) {
       />
     );
 
+  const header = (
+    <>
+      <ComicHeader comic={comic} translate={languageChange.action} />
+      <SegmentedControl
+        options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        value={mode}
+        onChange={selectMode}
+        style={styles.modes}
+      />
+    </>
+  );
+  const footer = (
+    <>
+      <UpdateStatus comic={comic} panelActions={panelActions} />
+      {renderControls()}
+    </>
+  );
+
   return (
     <>
       <ReaderLayout
-        backdropUrl={isPageMode ? comic.thumbnailUrl : getPanelImageUrl(reader.currentPanel)}
+        backdropUrl={isPageMode ? comic.thumbnailUrl : undefined}
         header={header}
         footer={footer}
         areControlsVisible={reader.areControlsVisible}

@@ -1,74 +1,55 @@
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { useStartNextEpisode } from '@/queries/draft-actions';
+import { useShareActions } from '@/screens/export/useShareActions';
 
-// In a lower window the page needs the space. The menu has the same actions.
-const MIN_HEIGHT_FOR_TOOLS = 760;
-const MIN_WIDTH_FOR_LARGE_BUTTONS = 380;
+import { useIsEditingDisabled } from '../hooks/useEditActions';
+import { Toolbar } from './Toolbar';
 
-function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isLoading}
-      isDisabled={isDisabled}
-      disabled={isDisabled || isLoading}
-      onPress={onPress}
-      style={styles.tool}
-    >
-      <View style={styles.toolIcon}>
-        {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} size={22} />}
-      </View>
-      <Text variant="badge" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+// In a lower window the page needs the space.
+const MIN_HEIGHT_FOR_LARGE_BUTTON = 700;
 
-export function PageControls({ tools, shareImage, shareLink }) {
-  const { width, height, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_BUTTONS;
-  const sizeProps = isNarrow ? { icon: undefined } : { style: [styles.button, styles.tallButton] };
+export function PageControls({ comic, onEdit }) {
+  const { t } = useTranslation('library');
+  const { height } = useWindowDimensions();
+  const sharing = useShareActions(comic);
+  const startNextEpisode = useStartNextEpisode();
+  const isEditingDisabled = useIsEditingDisabled(comic);
+
+  const actions = [
+    {
+      label: t('export:actions.shareMenu'),
+      icon: 'share-outline',
+      isLoading: sharing.isPreparing,
+      isDisabled: sharing.isDisabled,
+      onPress: sharing.openShareMenu,
+    },
+    {
+      label: t('actions.edit'),
+      icon: 'create-outline',
+      isDisabled: isEditingDisabled,
+      onPress: onEdit,
+    },
+    {
+      label: t('actions.nextEpisode'),
+      icon: 'play-forward-outline',
+      onPress: () => startNextEpisode(comic),
+    },
+  ];
 
   return (
     <>
-      {height >= MIN_HEIGHT_FOR_TOOLS && (
-        <View style={styles.tools}>
-          {tools.map((tool) => (
-            <ToolButton key={tool.label} {...tool} />
-          ))}
-        </View>
-      )}
-      <View style={styles.buttons}>
-        <Button
-          isCompact
-          variant="secondary"
-          style={styles.button}
-          {...shareImage}
-          {...sizeProps}
-        />
-        <Button isCompact style={styles.button} {...shareLink} {...sizeProps} />
-      </View>
+      <Toolbar actions={actions} />
+      <Button
+        label={t('export:actions.shareLink')}
+        icon="link"
+        isCompact={height < MIN_HEIGHT_FOR_LARGE_BUTTON}
+        isLoading={sharing.isSharingLink}
+        isDisabled={sharing.isDisabled}
+        onPress={sharing.shareLink}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  tool: {
-    flex: 1,
-    minHeight: SIZES.touchTarget,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
-  },
-  toolIcon: { height: 24, justifyContent: 'center' },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
-  tallButton: { minHeight: SIZES.button },
-});

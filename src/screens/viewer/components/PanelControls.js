@@ -4,14 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
+import { getPanelAspectRatio } from '@/utils/comic-status';
+
+import { Filmstrip } from './Filmstrip';
+
+// The height of both control bars with a filmstrip, and of the safe areas.
+const CONTROLS_HEIGHT = 400;
 
 function getSegmentColor(panel, isCurrent) {
   if (isCurrent) return COLORS.accent;
   return panel.status === 'failed' ? COLORS.warning : COLORS.borderStrong;
 }
 
-/** The position in the comic, between buttons that do what a swipe does. */
-export function PanelControls({ panels, panelCount, slideIndex, onSelect }) {
+function PanelPosition({ panels, panelCount, slideIndex, onSelect }) {
   const { t } = useTranslation('library');
 
   return (
@@ -45,6 +51,23 @@ export function PanelControls({ panels, panelCount, slideIndex, onSelect }) {
         onPress={() => onSelect(slideIndex + 1)}
       />
     </View>
+  );
+}
+
+/**
+ * The position in the comic, between buttons that do what a swipe does. A filmstrip takes the
+ * height that a full-width panel leaves free.
+ */
+export function PanelControls({ comic, ...slideProps }) {
+  const { width, height } = useContentSize();
+  const aspectRatio = getPanelAspectRatio(comic);
+  const hasSpareHeight = height - width / aspectRatio >= CONTROLS_HEIGHT;
+
+  return (
+    <>
+      {hasSpareHeight && <Filmstrip aspectRatio={aspectRatio} {...slideProps} />}
+      <PanelPosition panelCount={comic.panelCount} {...slideProps} />
+    </>
   );
 }
 

@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/navigation/Header';
-import { getPanelImageUrl } from '@/utils/panels';
 
 import { useReaderState } from '../hooks/useReaderState';
 import { PanelControls } from './PanelControls';
@@ -18,11 +17,10 @@ export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
 
   return (
     <ReaderLayout
-      backdropUrl={getPanelImageUrl(reader.currentPanel)}
       header={
         <Header title={comic.title} backIcon="close" backLabel={t('close')} onBack={onClose} />
       }
-      footer={<PanelControls panelCount={comic.panelCount} {...reader.slideProps} />}
+      footer={<PanelControls comic={comic} {...reader.slideProps} />}
       areControlsVisible={reader.areControlsVisible}
       renderContent={(frame) => (
         <PanelPager

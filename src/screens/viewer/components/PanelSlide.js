@@ -7,7 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 import { getPanelAspectRatio } from '@/utils/comic-status';
 
+import { useStaleImageRefresh } from '../hooks/useStaleImageRefresh';
 import { fitInFrame } from '../reader-geometry';
+import { RedrawMark } from './RedrawMark';
 
 function MissingArt({ isPending }) {
   const { t } = useTranslation('library');
@@ -28,6 +30,8 @@ function MissingArt({ isPending }) {
 
 /** A panel, as large as fits in `frame`. */
 export function PanelSlide({ comic, panel, frame }) {
+  useStaleImageRefresh(comic.id, panel.letteredImageUrl);
+
   return (
     <View testID="panel-card" style={[styles.card, fitInFrame(frame, getPanelAspectRatio(comic))]}>
       {panel.status === 'done' ? (
@@ -41,6 +45,7 @@ export function PanelSlide({ comic, panel, frame }) {
       ) : (
         <MissingArt isPending={panel.status === 'pending'} />
       )}
+      <RedrawMark comicId={comic.id} panel={panel} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 import { useBottomInset } from '@/hooks/useInsets';
 
 const FADE = { duration: 200 };
@@ -36,22 +37,22 @@ function ControlBar({ isVisible, scrim, style, children }) {
 }
 
 /**
- * Full-bleed content under two bars of controls, on a blur of the image at `backdropUrl`.
+ * Full-bleed content under two bars of controls, on a blur of the optional `backdropUrl`.
  * `renderContent(frame)` gets the rectangle that the bars leave free.
  */
 export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, renderContent }) {
   const { top: paddingTop } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useContentSize();
   const [frame, setFrame] = useState({ x: 0, y: 0, width, height });
 
   return (
     <View style={styles.screen}>
-      <ApiImage
+      {backdropUrl && (<ApiImage
         url={backdropUrl}
         blurRadius={40}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
+      />)}
       <ControlBar
         isVisible={areControlsVisible}
         scrim={TOP_SCRIM}

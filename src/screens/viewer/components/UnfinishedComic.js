@@ -1,27 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/navigation/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorCode, getErrorMessage } from '@/services/api/errors';
+import { useReviseStory } from '@/queries/draft-actions';
 import { filterPanels } from '@/utils/comic-status';
 
-import { useEditActions } from '../hooks/useEditActions';
-import { useRenderRetry } from '../hooks/useRenderRetry';
 import { ComicHeader } from './ComicHeader';
 import { PanelGrid } from './PanelGrid';
 import { PanelReader } from './PanelReader';
 import { UpdateProgress } from './UpdateStatus';
 
 // The same choices cannot succeed after these.
-const FINAL_CODES = ['unsafe', 'photo_expired', 'unprintable_text'];
+const FINAL_CODES = ['unsafe', 'photo_expired'];
 
 const OUTCOME_MARKS = {
   canceled: { icon: 'stop-circle-outline', tone: 'primary' },
@@ -30,32 +25,26 @@ const OUTCOME_MARKS = {
   unsafe: { icon: 'hand-left-outline', tone: 'warning' },
 };
 
-/** "Try again", or a new comic when the same choices cannot succeed. */
+/** Both buttons reopen Create with the comic's choices: on Options, or on Story. */
 function RetryControls({ comic }) {
   const { t } = useTranslation('library');
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { retryRender, isPending, error } = useRenderRetry(comic);
-  const isFinal = FINAL_CODES.includes(error ? getErrorCode(error) : comic.failureCode);
+  const reviseStory = useReviseStory();
+  const isFinal = FINAL_CODES.includes(comic.failureCode);
 
   return (
     <>
-      {error && <Notice message={getErrorMessage(error)} />}
-      {isFinal ? (
-        <Button
-          label={t('createComic')}
-          icon="add"
-          onPress={() => navigation.replace('CreatePhoto')}
-        />
-      ) : (
+      {!isFinal && (
         <Button
           label={t('common:retry')}
           icon="refresh"
-          isLoading={isPending}
-          isDisabled={!isOnline}
-          onPress={retryRender}
+          onPress={() => reviseStory(comic, { step: 'options' })}
         />
       )}
+      <Button
+        label={t(comic.failureCode === 'photo_expired' ? 'actions.choosePhoto' : 'actions.changeStory')}
+        variant={isFinal ? 'primary' : 'secondary'}
+        onPress={() => reviseStory(comic)}
+      />
     </>
   );
 }
@@ -63,7 +52,6 @@ function RetryControls({ comic }) {
 /** A failed or canceled comic: what happened, the panels that were finished, and what to do. */
 export function UnfinishedComic({ comic }) {
   const { t } = useTranslation('library');
-  const { rename, deleteComic } = useEditActions(comic);
   const [openSlideIndex, setOpenSlideIndex] = useState(null);
   const panels = filterPanels(comic, 'done');
   const outcome = comic.failureCode in OUTCOME_MARKS ? comic.failureCode : comic.status;
@@ -81,7 +69,7 @@ export function UnfinishedComic({ comic }) {
 
   return (
     <Screen
-      header={<ComicHeader title={comic.title} menuActions={[rename, deleteComic]} />}
+      header={<ComicHeader comic={comic} />}
       footer={
         <>
           {comic.isUpdating && <UpdateProgress comic={comic} />}

@@ -6,12 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { filterPanels, getUpdateKind } from '@/utils/comic-status';
+import { useComicUpdates } from '@/state/comic-updates';
+import { canDraw, filterPanels, getUpdateKind } from '@/utils/comic-status';
 
-/** A running translation, redo or edit, and why it is not advancing. */
+/** A running translation, redraw, redo or edit, and why it is not advancing. */
 export function UpdateProgress({ comic }) {
   const { t } = useTranslation('library');
-  const pendingText = t(`${getUpdateKind(comic)}.pending`);
+  const pendingText = t(`updateProgress.${getUpdateKind(comic)}`);
   useAnnouncement(pendingText);
 
   return (
@@ -29,22 +30,52 @@ export function UpdateProgress({ comic }) {
   );
 }
 
-/** A running update, or else the offer to redo the failed panels. */
-export function UpdateStatus({ comic, redo }) {
-  const { t } = useTranslation('library');
-  const failedPanels = filterPanels(comic, 'failed');
-
-  if (comic.isUpdating) return <UpdateProgress comic={comic} />;
-  if (failedPanels.length === 0) return null;
-  if (redo.expiryMessage)
-    return <Notice tone="warning" message={redo.expiryMessage} style={styles.notice} />;
+function Offer({ message, color = 'warning', action }) {
   return (
     <View style={styles.bar}>
-      <Text variant="caption" color="warning" style={styles.message}>
-        {t('redo.offer', { count: failedPanels.length })}
+      <Text variant="caption" color={color} style={styles.message}>
+        {message}
       </Text>
-      <Button variant="light" isCompact {...redo.createAction(t('actions.redo'), failedPanels)} />
+      <Button variant="light" isCompact {...action} />
     </View>
+  );
+}
+
+const isUnsavedLettering = ({ kind, status }) =>
+  kind === 'lettering' && (status === 'draft' || status === 'sent');
+
+/** The one thing about the comic that needs the user most, if any. */
+export function UpdateStatus({ comic, panelActions }) {
+  const { t } = useTranslation('library');
+  const updates = useComicUpdates().filter(({ comicId }) => comicId === comic.id);
+  const readyRedraw = updates.find(({ status }) => status === 'ready');
+  const unsavedLettering = updates.find(isUnsavedLettering);
+  const failedPanels = filterPanels(comic, 'failed');
+
+  const createOffer = (name, routeName, { index }) => ({
+    message: t(`offers.${name}.message`, { number: index + 1 }),
+    action: {
+      label: t(`offers.${name}.action`),
+      onPress: () => panelActions.openPanelScreen(routeName, index),
+    },
+  });
+
+  if (comic.isUpdating) return <UpdateProgress comic={comic} />;
+  if (readyRedraw) {
+    return <Offer color="accent" {...createOffer('redraw', 'PanelVersions', readyRedraw)} />;
+  }
+  if (unsavedLettering) {
+    return <Offer {...createOffer('lettering', 'PanelEditor', unsavedLettering)} />;
+  }
+  if (failedPanels.length === 0) return null;
+  if (!canDraw(comic)) {
+    return <Notice tone="warning" message={t('errors:photo_expired')} style={styles.notice} />;
+  }
+  return (
+    <Offer
+      message={t('redo.offer', { count: failedPanels.length })}
+      action={panelActions.createRedoAction(failedPanels)}
+    />
   );
 }
 

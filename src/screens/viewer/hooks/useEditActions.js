@@ -4,73 +4,60 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/context/DialogContext';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import {
-  useDeleteComicMutation,
-  useEditCaptionMutation,
-  useRenameComicMutation,
-} from '@/queries/comic-edits';
+import { useDeleteComicMutation, useRenameComicMutation } from '@/queries/comic-edits';
 import limits from '@/services/api/limits.json';
+import { findComicUpdate, removeComicUpdate } from '@/state/comic-updates';
 
-import { useTextEdits } from './useTextEdits';
+/** The server refuses an edit that a running translation would overwrite. */
+export const useIsEditingDisabled = (comic) => !useIsOnline() || Boolean(comic.pendingCaptionLang);
 
-/** Text edits and deletion, each as the props of a Button or a menu action. */
+/** Renaming and deletion, as menu actions. */
 export function useEditActions(comic) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
-  const { showConfirmation } = useDialogs();
-  const promptForText = useTextEdits(comic);
-  const { showToast, showError } = useToast();
+  const { showConfirmation, showPrompt } = useDialogs();
+  const { showToast } = useToast();
   const isOnline = useIsOnline();
+  const isEditingDisabled = useIsEditingDisabled(comic);
   const rename = useRenameComicMutation(comic.id);
-  const editCaption = useEditCaptionMutation(comic.id);
   const deletion = useDeleteComicMutation(comic.id);
-  // The server refuses an edit that a running translation would overwrite.
-  const isEditingDisabled = !isOnline || comic.pendingCaptionLang !== null;
 
-  function promptForTitle() {
-    promptForText('title', {
+  async function promptForTitle() {
+    const target = { comicId: comic.id, kind: 'title' };
+    const isSaved = await showPrompt({
       title: t('rename.title'),
       label: t('rename.label'),
-      initialValue: comic.title,
+      initialValue: findComicUpdate(target)?.value ?? comic.title,
       limits: limits.title,
-      save: rename.mutateAsync,
+      onSubmit: (value) => rename.mutateAsync({ value }),
     });
+    // A dialog also closes when its screen loses the focus, which is no decision to discard.
+    const isDiscarded = !isSaved && navigation.isFocused();
+    if (isDiscarded && findComicUpdate(target)?.status !== 'pending') removeComicUpdate(target);
   }
 
-  function promptForCaption({ index, captionText: initialValue }) {
-    promptForText(`caption${index}`, {
-      title: t('actions.editCaption'),
-      label: t('captionLabel', { number: index + 1 }),
-      initialValue,
-      limits: limits.captionText,
-      isMultiline: true,
-      save: (captionText) => editCaption.mutateAsync({ index, captionText }),
-    });
+  async function deleteComic() {
+    await deletion.mutateAsync();
+    showToast(t('deletion.done'));
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'MyComics' });
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await showConfirmation({
+  function confirmDeletion() {
+    showConfirmation({
       title: t('deletion.title'),
       message: t(comic.shareSlug ? 'deletion.sharedMessage' : 'deletion.message', {
         title: comic.title,
       }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
+      onConfirm: deleteComic,
     });
-    if (!isConfirmed) return;
-    try {
-      await deletion.mutateAsync();
-      showToast(t('deletion.done'));
-      if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'MyComics' });
-    } catch (error) {
-      showError(error);
-    }
   }
 
   return {
     rename: {
       label: t('actions.rename'),
-      icon: 'create-outline',
+      icon: 'text-outline',
       isDisabled: isEditingDisabled,
       onPress: promptForTitle,
     },
@@ -78,14 +65,8 @@ export function useEditActions(comic) {
       label: t('common:delete'),
       icon: 'trash-outline',
       isDestructive: true,
-      isDisabled: !isOnline || deletion.isPending,
+      isDisabled: !isOnline,
       onPress: confirmDeletion,
     },
-    createCaptionAction: (panel) => ({
-      label: t('actions.editCaption'),
-      icon: 'chatbox-outline',
-      isDisabled: isEditingDisabled,
-      onPress: () => promptForCaption(panel),
-    }),
   };
 }

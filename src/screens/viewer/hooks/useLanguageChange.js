@@ -1,44 +1,34 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslateComicMutation } from '@/queries/comic-edits';
 
-/** A translation has failed when it ends and `captionLang` is not the requested language. */
-function useTranslationOutcome({ captionLang, pendingCaptionLang }) {
-  const { t } = useTranslation('library');
-  const { showToast } = useToast();
-  const requestedLanguage = useRef(pendingCaptionLang);
-
-  useEffect(() => {
-    if (requestedLanguage.current && !pendingCaptionLang) {
-      if (requestedLanguage.current === captionLang) showToast(t('translation.done'));
-      else showToast(t('translation.failed'), 'danger');
-    }
-    requestedLanguage.current = pendingCaptionLang;
-  }, [captionLang, pendingCaptionLang, showToast, t]);
-}
+import { useIsEditingDisabled } from './useEditActions';
 
 /** Returns the action that opens the language picker, and the picker's props. */
 export function useLanguageChange(comic) {
   const { t } = useTranslation('library');
   const { showError } = useToast();
-  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const isEditingDisabled = useIsEditingDisabled(comic);
   const translation = useTranslateComicMutation(comic.id);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  useTranslationOutcome(comic);
 
-  function handleSelect(captionLang) {
-    if (captionLang !== comic.captionLang) translation.mutate(captionLang, { onError: showError });
+  // The picker is a modal, which would cover the screen that has taken the focus.
+  if (isPickerVisible && !isFocused) setIsPickerVisible(false);
+
+  function handleSelect(value) {
+    // The callbacks of `mutate` would not run once the user has left the viewer.
+    if (value !== comic.captionLang) translation.mutateAsync({ value }).catch(showError);
   }
 
   return {
     action: {
       label: t('actions.translate'),
       icon: 'language-outline',
-      isLoading: translation.isPending,
-      isDisabled: !isOnline || comic.pendingCaptionLang !== null,
+      isDisabled: isEditingDisabled || translation.isPending,
       onPress: () => setIsPickerVisible(true),
     },
     pickerProps: {

@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 import { normalizeText } from '@/utils/text';
 
 /**
@@ -5,25 +7,31 @@ import { normalizeText } from '@/utils/text';
  * @typedef {{ captionText: string, balloons: object[], soundEffect: string }} Lettering
  */
 
-const clamp = (value, maximum) => Math.min(Math.max(value, 0), maximum);
-
-/** @returns {Lettering} */
-export function getPanelLettering({ captionText, balloons = [], soundEffect }) {
+/** `request` is the body of a panel's PATCH. @returns {Lettering} */
+export function parseLetteringRequest({ captionText, balloons, soundEffect }) {
   return {
     captionText,
     soundEffect: soundEffect ?? '',
-    balloons: balloons.map(({ speakerIndex, kind, text, box, isPinned }, key) => ({
+    balloons: balloons.map(({ speakerIndex, kind, text, box = null }, key) => ({
       key,
       speakerIndex,
       kind,
       text,
-      box: isPinned ? box : null,
+      box,
     })),
   };
 }
 
+/** A panel that was cached in format 1 has no `balloons`. @returns {Lettering} */
+export function getPanelLettering({ balloons = [], ...panel }) {
+  return parseLetteringRequest({
+    ...panel,
+    balloons: balloons.map((balloon) => (balloon.isPinned ? balloon : { ...balloon, box: null })),
+  });
+}
+
 /** The server sets the line breaks. */
-const normalizeLine = (text) => normalizeText(text.replace(/\s+/g, ' '));
+export const normalizeLine = (text) => normalizeText(text.replace(/\s+/g, ' '));
 
 /** A balloon without words is not printed. */
 export const listFilledBalloons = ({ balloons }) =>
@@ -52,8 +60,8 @@ const unpinBalloons = (lettering) => ({
 });
 
 /** Ignores the boxes, which the server adjusts. */
-export const hasSameWords = (panel, lettering) =>
-  isSameLettering(unpinBalloons(getPanelLettering(panel)), unpinBalloons(lettering));
+export const hasSameWords = (panel, request) =>
+  isSameLettering(unpinBalloons(getPanelLettering(panel)), unpinBalloons(request));
 
 /** The first subject who has no balloon yet gets the new one. */
 export function createBalloon({ balloons }, subjectCount) {
@@ -72,9 +80,16 @@ export function createBalloon({ balloons }, subjectCount) {
 /** `box` and `offset` are in fractions of the panel. The result stays inside the panel. */
 export function moveBox({ x, y, width, height }, offset) {
   return {
-    x: clamp(x + offset.x, 1 - width),
-    y: clamp(y + offset.y, 1 - height),
+    x: clamp(x + offset.x, 0, 1 - width),
+    y: clamp(y + offset.y, 0, 1 - height),
     width,
     height,
   };
 }
+
+export const changeBalloon = (lettering, key, changes) => ({
+  ...lettering,
+  balloons: lettering.balloons.map((balloon) =>
+    balloon.key === key ? { ...balloon, ...changes } : balloon,
+  ),
+});

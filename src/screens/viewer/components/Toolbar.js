@@ -1,0 +1,54 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+const TOOL_HEIGHT = 56;
+
+function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={styles.tool}
+    >
+      <View style={styles.icon}>
+        {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} size={22} />}
+      </View>
+      <Text variant="badge" align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Keeps its height without `actions`, so that the content above does not move between panels. */
+export function Toolbar({ actions }) {
+  return (
+    <View style={styles.toolbar}>
+      {actions.map((action) => (
+        <ToolButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { minHeight: TOOL_HEIGHT, flexDirection: 'row', gap: SPACING.sm },
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.surface,
+  },
+  icon: { height: 24, justifyContent: 'center' },
+});

@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/context/DialogContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useEditLetteringMutation } from '@/queries/comic-edits';
+import { removeComicUpdate, useComicUpdate } from '@/state/comic-updates';
+
+import { useCloseWhen } from '../hooks/useCloseWhen';
+import {
+  createLetteringRequest,
+  getPanelLettering,
+  isSameLettering,
+  parseLetteringRequest,
+} from './lettering';
+
+/**
+ * The edited lettering of a panel, which is null until the first edit, and its saving. It starts
+ * from the text of an earlier save that was not applied. `panel` is undefined while it loads.
+ */
+export function useLetteringDraft({ comicId, index, panel }) {
+  const { t } = useTranslation('editor', { keyPrefix: 'discard' });
+  const navigation = useNavigation();
+  const { showConfirmation } = useDialogs();
+  const mutation = useEditLetteringMutation(comicId);
+  const target = { comicId, kind: 'lettering', index };
+  const update = useComicUpdate(target);
+  const [editedLettering, setEditedLettering] = useState(() =>
+    update ? parseLetteringRequest(update.value) : null,
+  );
+
+  const isSavePending = update?.status === 'pending';
+  const savedLettering = isSavePending
+    ? parseLetteringRequest(update.value)
+    : panel && getPanelLettering(panel);
+  const isDirty =
+    editedLettering !== null && !(savedLettering && isSameLettering(editedLettering, savedLettering));
+
+  useCloseWhen(mutation.isSuccess);
+
+  usePreventRemove((isDirty || Boolean(update)) && !mutation.isSuccess, async ({ data }) => {
+    // The server would apply the running request, whatever the user answered.
+    if (mutation.isPending) return;
+    const isConfirmed =
+      !isDirty ||
+      (await showConfirmation({
+        title: t('title'),
+        message: t('message'),
+        confirmLabel: t('confirm'),
+        cancelLabel: t('cancel'),
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    if (!isSavePending) removeComicUpdate(target);
+    navigation.dispatch(data.action);
+  });
+
+  function editLettering(lettering) {
+    setEditedLettering(lettering);
+    if (mutation.isError) mutation.reset();
+  }
+
+  // `mutation.error` reports the failure.
+  const saveLettering = useSingleFlight(() =>
+    mutation.mutateAsync({ index, value: createLetteringRequest(editedLettering) }).catch(() => {}),
+  );
+
+  return {
+    editedLettering,
+    editLettering,
+    saveLettering,
+    isDirty,
+    isSaving: mutation.isPending,
+    saveError: mutation.error,
+    earlierFailureCode: mutation.isIdle ? update?.failureCode : undefined,
+  };
+}

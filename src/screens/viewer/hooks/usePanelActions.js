@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/context/ToastContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useRedoPanelMutation } from '@/queries/comic-edits';
+import { useEnsureAiConsent } from '@/queries/consent';
+import { canDraw } from '@/utils/comic-status';
+
+import { useIsEditingDisabled } from './useEditActions';
+
+/** What can be done to the panels of `comic`, each as the props of a button or a menu action. */
+export function usePanelActions(comic) {
+  const { t } = useTranslation('library', { keyPrefix: 'actions' });
+  const navigation = useNavigation();
+  const { showError } = useToast();
+  const isOnline = useIsOnline();
+  const isEditingDisabled = useIsEditingDisabled(comic);
+  const ensureAiConsent = useEnsureAiConsent();
+  const redo = useRedoPanelMutation(comic.id);
+
+  const openPanelScreen = (routeName, index) =>
+    navigation.navigate(routeName, { comicId: comic.id, index });
+
+  const redoPanels = useSingleFlight(async (panels) => {
+    if (!(await ensureAiConsent())) return;
+    try {
+      for (const { index } of panels) await redo.mutateAsync({ index });
+    } catch (error) {
+      showError(error);
+    }
+  });
+
+  const createRedoAction = (panels) => ({
+    label: t('redo'),
+    icon: 'refresh',
+    isLoading: redo.isPending,
+    isDisabled: !isOnline,
+    onPress: () => redoPanels(panels),
+  });
+
+  function listPanelActions(panel) {
+    const { index, status, isRedrawing, versions = [] } = panel;
+    if (status === 'failed' && canDraw(comic)) return [createRedoAction([panel])];
+    if (status !== 'done') return [];
+    const actions = [
+      {
+        label: t('editText'),
+        icon: 'chatbubble-ellipses-outline',
+        isDisabled: isEditingDisabled,
+        onPress: () => openPanelScreen('PanelEditor', index),
+      },
+      canDraw(comic) && {
+        label: t('redraw'),
+        icon: 'brush-outline',
+        isDisabled: isEditingDisabled || isRedrawing,
+        onPress: () => openPanelScreen('PanelRedraw', index),
+      },
+      versions.length > 1 && {
+        label: t('versions'),
+        icon: 'time-outline',
+        isDisabled: isEditingDisabled || isRedrawing,
+        onPress: () => openPanelScreen('PanelVersions', index),
+      },
+    ];
+    return actions.filter(Boolean);
+  }
+
+  return { listPanelActions, createRedoAction, openPanelScreen };
+}
