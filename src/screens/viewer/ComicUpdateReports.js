@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
+import { useSession } from '@/hooks/useSession';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
 import {
   failComicUpdate,
@@ -53,7 +54,11 @@ function UpdateReport({ update }) {
 
 /** Reports how each translation, redo, redraw and deferred edit ends, on whichever screen. */
 export function ComicUpdateReports() {
-  return useComicUpdates()
+  const { isSignedIn } = useSession();
+  const updates = useComicUpdates();
+  if (!isSignedIn) return null;
+
+  return updates
     .filter(({ status }) => status === 'sent' || status === 'pending')
     .map((update) => (
       <UpdateReport key={`${update.comicId}/${update.kind}/${update.index}`} update={update} />

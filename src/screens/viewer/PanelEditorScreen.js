@@ -6,7 +6,6 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { useComicQuery } from '@/queries/comics';
 import { usePrintCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
@@ -50,20 +49,18 @@ function useProblem(draft, preview) {
   return preview.isUnavailable ? { tone: 'warning', message: t('previewUnavailable') } : undefined;
 }
 
-function PanelEditor({ comic, panel, draft }) {
+function PanelEditor({ comic, panel }) {
   const { t } = useTranslation('editor');
   const isKeyboardVisible = useIsKeyboardVisible();
   const isEditingDisabled = useIsEditingDisabled(comic);
   const getTextError = useTextCheck();
-  const { editedLettering, isSaving } = draft;
+  const draft = useLetteringDraft(comic.id, panel);
+  const { editedLettering, editLettering, isSaving } = draft;
   const lettering = editedLettering ?? getPanelLettering(panel);
   const isValid = listFields(lettering).every((field) => !getTextError(...field));
   const preview = useLetteringPreview({ comicId: comic.id, panel, editedLettering, isValid });
   const problem = useProblem(draft, preview);
   const isRefused = !isValid || (preview.isCurrent && preview.isOverflowing);
-
-  // A change during a save would be lost when the screen closes.
-  const editLettering = (nextLettering) => !isSaving && draft.editLettering(nextLettering);
 
   const saveButton = (
     <Button
@@ -111,12 +108,8 @@ function PanelEditor({ comic, panel, draft }) {
 
 export function PanelEditorScreen({ route }) {
   const { comicId, index } = route.params;
-  const query = useComicQuery(comicId);
-  const panel = query.data?.panels[index];
-  // Outside the loader, so that the typed text survives an expired session.
-  const draft = useLetteringDraft({ comicId, index, panel });
-  const renderComic = (comic) => <PanelEditor comic={comic} panel={panel} draft={draft} />;
-  return <ComicLoader query={query} renderComic={renderComic} />;
+  const renderComic = (comic) => <PanelEditor comic={comic} panel={comic.panels[index]} />;
+  return <ComicLoader comicId={comicId} renderComic={renderComic} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Input } from '@/components/ui/Input';
 import { SPACING } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useComicQuery } from '@/queries/comics';
+import { useRefreshComic } from '@/queries/comic-edits';
 import { useEntitlement } from '@/queries/entitlement';
 import limits from '@/services/api/limits.json';
 import { canDraw } from '@/utils/comic-status';
@@ -21,10 +22,16 @@ import { PanelHeader } from './components/PanelHeader';
 import { PanelStage } from './components/PanelStage';
 import { usePanelRedraw } from './hooks/usePanelRedraw';
 
-function ExhaustedAllowance() {
+function ExhaustedAllowance({ comicId }) {
   const { t } = useTranslation('editor', { keyPrefix: 'redraw' });
   const navigation = useNavigation();
   const { isPro } = useEntitlement();
+  const refreshComic = useEffectEvent(useRefreshComic(comicId));
+
+  // Subscribing raises the allowance.
+  useEffect(() => {
+    if (isPro) refreshComic();
+  }, [isPro]);
 
   if (isPro) return <Notice tone="warning" message={t('exhausted')} />;
   return (
@@ -77,7 +84,7 @@ function PanelRedraw({ comic, index }) {
 
   function renderControls() {
     if (!canDraw(comic)) return <Notice tone="warning" message={t('errors:photo_expired')} />;
-    if (comic.redrawsLeft === 0 && !panel.isRedrawing) return <ExhaustedAllowance />;
+    if (comic.redrawsLeft === 0 && !panel.isRedrawing) return <ExhaustedAllowance comicId={comic.id} />;
     return <RedrawControls comic={comic} redraw={redraw} />;
   }
 
@@ -98,9 +105,8 @@ function PanelRedraw({ comic, index }) {
 
 export function PanelRedrawScreen({ route }) {
   const { comicId, index } = route.params;
-  const query = useComicQuery(comicId);
   const renderComic = (comic) => <PanelRedraw comic={comic} index={index} />;
-  return <ComicLoader query={query} renderComic={renderComic} />;
+  return <ComicLoader comicId={comicId} renderComic={renderComic} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,6 @@ import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useRefreshComic, useRestoreVersionMutation } from '@/queries/comic-edits';
-import { useComicQuery } from '@/queries/comics';
 import { removeComicUpdate, useComicUpdate } from '@/state/comic-updates';
 import { getPanelAspectRatio } from '@/utils/comic-status';
 
@@ -91,9 +90,8 @@ function PanelVersions({ comic, index }) {
 
 export function PanelVersionsScreen({ route }) {
   const { comicId, index } = route.params;
-  const query = useComicQuery(comicId);
   const renderComic = (comic) => <PanelVersions comic={comic} index={index} />;
-  return <ComicLoader query={query} renderComic={renderComic} />;
+  return <ComicLoader comicId={comicId} renderComic={renderComic} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { useSession } from '@/hooks/useSession';
-import { isNotFoundError } from '@/queries/comics';
+import { isNotFoundError, useComicQuery } from '@/queries/comics';
 import { isInProgress } from '@/utils/comic-status';
 
 import { useEditActions } from '../hooks/useEditActions';
@@ -36,30 +37,46 @@ function TakenDownComic({ comic }) {
   );
 }
 
-/** Shows `renderComic(comic)` for the comic of `query`, or else why it cannot be read. */
-export function ComicLoader({ query, renderComic }) {
+function SignedInComic({ comicId, renderComic }) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
-  const { isSignedIn } = useSession();
-  const comic = query.data;
+  const isFocused = useIsFocused();
+  const query = useComicQuery(comicId);
+  const { data: comic, isFetchedAfterMount, isPaused } = query;
+  const isMissing = isNotFoundError(query.error);
+  const isRendering = Boolean(comic) && isInProgress(comic) && !isMissing;
+  const [wasRendering] = useState(isRendering);
+  // After a notification the cached status is out of date, so the first reply decides.
+  const shouldRedirect = isFocused && isRendering && (isFetchedAfterMount || isPaused);
 
-  if (!isSignedIn) {
-    const action = { label: t('common:signIn'), onPress: () => navigation.navigate('SignIn') };
-    return <UnavailableComic reason="locked" icon="lock-closed-outline" action={action} />;
-  }
-  if (isNotFoundError(query.error)) {
+  useEffect(() => {
+    if (shouldRedirect) navigation.replace('Rendering', { comicId });
+  }, [shouldRedirect, navigation, comicId]);
+
+  if (isMissing) {
     const openLibrary = () => navigation.popTo('Tabs', { screen: 'MyComics' });
     const action = { label: t('missing.action'), onPress: openLibrary };
     return <UnavailableComic reason="missing" icon="book-outline" action={action} />;
   }
-  if (!comic || isInProgress(comic)) {
+  if (!comic || isRendering) {
     return (
       <Screen header={<Header title={comic?.title} />}>
         <QueryFallback query={query} skeleton={<Skeleton style={styles.skeleton} />} />
       </Screen>
     );
   }
-  return comic.isTakenDown ? <TakenDownComic comic={comic} /> : renderComic(comic);
+  return comic.isTakenDown ? <TakenDownComic comic={comic} /> : renderComic(comic, wasRendering);
+}
+
+/** Shows `renderComic(comic, wasRendering)` once the comic's render has ended, or else why not. */
+export function ComicLoader(props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isSignedIn } = useSession();
+
+  if (isSignedIn) return <SignedInComic {...props} />;
+  const action = { label: t('signIn'), onPress: () => navigation.navigate('SignIn') };
+  return <UnavailableComic reason="locked" icon="lock-closed-outline" action={action} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/context/DialogContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useEditLetteringMutation } from '@/queries/comic-edits';
-import { removeComicUpdate, useComicUpdate } from '@/state/comic-updates';
+import { removeComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
 
 import { useCloseWhen } from '../hooks/useCloseWhen';
 import {
@@ -16,10 +16,11 @@ import {
 } from './lettering';
 
 /**
- * The edited lettering of a panel, which is null until the first edit, and its saving. It starts
- * from the text of an earlier save that was not applied. `panel` is undefined while it loads.
+ * The edited lettering of a panel, which is null until the first edit, and its saving. Edits are
+ * stored until they are saved or discarded, so they survive a restart and an expired session.
  */
-export function useLetteringDraft({ comicId, index, panel }) {
+export function useLetteringDraft(comicId, panel) {
+  const { index } = panel;
   const { t } = useTranslation('editor', { keyPrefix: 'discard' });
   const navigation = useNavigation();
   const { showConfirmation } = useDialogs();
@@ -33,9 +34,9 @@ export function useLetteringDraft({ comicId, index, panel }) {
   const isSavePending = update?.status === 'pending';
   const savedLettering = isSavePending
     ? parseLetteringRequest(update.value)
-    : panel && getPanelLettering(panel);
+    : getPanelLettering(panel);
   const isDirty =
-    editedLettering !== null && !(savedLettering && isSameLettering(editedLettering, savedLettering));
+    editedLettering !== null && !isSameLettering(editedLettering, savedLettering);
 
   useCloseWhen(mutation.isSuccess);
 
@@ -57,7 +58,11 @@ export function useLetteringDraft({ comicId, index, panel }) {
   });
 
   function editLettering(lettering) {
+    // A change during a save would be lost when the screen closes.
+    if (mutation.isPending) return;
     setEditedLettering(lettering);
+    const value = createLetteringRequest(lettering);
+    if (!isSavePending) saveComicUpdate({ ...target, value, status: 'draft' });
     if (mutation.isError) mutation.reset();
   }
 
