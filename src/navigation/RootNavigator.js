@@ -23,6 +23,9 @@ import { LanguageScreen } from '@/screens/settings/LanguageScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { TermsScreen } from '@/screens/settings/TermsScreen';
 import { TourScreen } from '@/screens/tour/TourScreen';
+import { PanelEditorScreen } from '@/screens/viewer/PanelEditorScreen';
+import { PanelRedrawScreen } from '@/screens/viewer/PanelRedrawScreen';
+import { PanelVersionsScreen } from '@/screens/viewer/PanelVersionsScreen';
 import { ViewerScreen } from '@/screens/viewer/ViewerScreen';
 
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +33,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator();
 
 const getComicId = ({ params }) => params.comicId;
+const getPanelId = ({ params }) => `${params.comicId}/${params.index}`;
 
 export function RootNavigator() {
   const { isTourSeen } = useTour();
@@ -50,6 +54,7 @@ export function RootNavigator() {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="PhotoEditor" component={PhotoEditorScreen} />
         <Stack.Screen name="SubjectEditor" component={SubjectEditorScreen} />
+        <Stack.Screen name="PanelEditor" component={PanelEditorScreen} getId={getPanelId} />
       </Stack.Group>
       <Stack.Screen name="Characters" component={CharactersScreen} />
       <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
@@ -72,6 +77,8 @@ export function RootNavigator() {
       <Stack.Screen name="Credits" component={CreditsScreen} />
       {/* Not native modals, which would cover the toasts and the offline banner on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="PanelRedraw" component={PanelRedrawScreen} getId={getPanelId} />
+        <Stack.Screen name="PanelVersions" component={PanelVersionsScreen} getId={getPanelId} />
         <Stack.Screen name="Rendering" component={RenderingScreen} getId={getComicId} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

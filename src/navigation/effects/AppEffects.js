@@ -7,6 +7,7 @@ import { useLostRenderRecovery } from '@/queries/create-comic';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
 import { useOfflineLibrary } from '@/queries/offline-library';
 import { useEntitlementRefresh } from '@/queries/subscription';
+import { ComicUpdateReports } from '@/screens/viewer/ComicUpdateReports';
 
 import { navigationRef } from '../navigation-ref';
 import { useDeviceLanguageSync } from './useDeviceLanguageSync';
@@ -32,5 +33,5 @@ export function AppEffects() {
     [push],
   );
 
-  return null;
+  return <ComicUpdateReports />;
 }

@@ -84,7 +84,9 @@ function PanelEditor({ comic, panel }) {
 
   return (
     <Screen
-      header={<PanelHeader title={t('title')} comic={comic} index={panel.index} right={saveButton} />}
+      header={
+        <PanelHeader title={t('title')} comic={comic} index={panel.index} right={saveButton} />
+      }
       isScrollable={false}
     >
       <PanelStage
@@ -115,5 +117,9 @@ export function PanelEditorScreen({ route }) {
 const styles = StyleSheet.create({
   stage: { flex: 0.9, marginHorizontal: SPACING.gutter },
   lowStage: { flex: 0.7 },
-  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm, paddingVertical: SPACING.sm },
+  notice: {
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -36,7 +36,10 @@ function ExhaustedAllowance({ comicId }) {
   if (isPro) return <Notice tone="warning" message={t('exhausted')} />;
   return (
     <>
-      <Notice tone="primary" message={t('proOffer', { limit: limits.allowances.redrawsPerComic.pro })} />
+      <Notice
+        tone="primary"
+        message={t('proOffer', { limit: limits.allowances.redrawsPerComic.pro })}
+      />
       <Button label={t('goPro')} icon="sparkles" onPress={() => navigation.navigate('Paywall')} />
     </>
   );
@@ -84,7 +87,8 @@ function PanelRedraw({ comic, index }) {
 
   function renderControls() {
     if (!canDraw(comic)) return <Notice tone="warning" message={t('errors:photo_expired')} />;
-    if (comic.redrawsLeft === 0 && !panel.isRedrawing) return <ExhaustedAllowance comicId={comic.id} />;
+    if (comic.redrawsLeft === 0 && !panel.isRedrawing)
+      return <ExhaustedAllowance comicId={comic.id} />;
     return <RedrawControls comic={comic} redraw={redraw} />;
   }
 

@@ -48,11 +48,13 @@ export function ReaderLayout({ backdropUrl, header, footer, areControlsVisible, 
 
   return (
     <View style={styles.screen}>
-      {backdropUrl && (<ApiImage
-        url={backdropUrl}
-        blurRadius={40}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />)}
+      {backdropUrl && (
+        <ApiImage
+          url={backdropUrl}
+          blurRadius={40}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
       <ControlBar
         isVisible={areControlsVisible}
         scrim={TOP_SCRIM}

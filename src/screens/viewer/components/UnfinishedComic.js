@@ -41,7 +41,9 @@ function RetryControls({ comic }) {
         />
       )}
       <Button
-        label={t(comic.failureCode === 'photo_expired' ? 'actions.choosePhoto' : 'actions.changeStory')}
+        label={t(
+          comic.failureCode === 'photo_expired' ? 'actions.choosePhoto' : 'actions.changeStory',
+        )}
         variant={isFinal ? 'primary' : 'secondary'}
         onPress={() => reviseStory(comic)}
       />

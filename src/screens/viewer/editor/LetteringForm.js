@@ -87,7 +87,13 @@ export function LetteringForm(props) {
       {renderTextField('captionText')}
       {balloons.map(renderBalloon)}
       {balloons.length < limits.maxBalloonCount && (
-        <Button label={t('balloon.add')} icon="add" variant="outline" isCompact onPress={addBalloon} />
+        <Button
+          label={t('balloon.add')}
+          icon="add"
+          variant="outline"
+          isCompact
+          onPress={addBalloon}
+        />
       )}
       {renderTextField('soundEffect')}
     </ScrollView>

@@ -35,8 +35,7 @@ export function useLetteringDraft(comicId, panel) {
   const savedLettering = isSavePending
     ? parseLetteringRequest(update.value)
     : getPanelLettering(panel);
-  const isDirty =
-    editedLettering !== null && !isSameLettering(editedLettering, savedLettering);
+  const isDirty = editedLettering !== null && !isSameLettering(editedLettering, savedLettering);
 
   useCloseWhen(mutation.isSuccess);
 
