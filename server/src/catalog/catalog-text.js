@@ -16,7 +16,7 @@ export function negotiateLanguage(request) {
   return request.acceptsLanguages(APP_LANGUAGES) || DEFAULT_LANGUAGE;
 }
 
-/** Returns `{ templates, styles, storyIdeas }`, in English when `language` is not an app language. */
+/** Returns `{ occasions, templates, styles, storyIdeas }`, in English when `language` is not an app language. */
 export function getCatalogText(language) {
   return textByLanguage.get(language) ?? textByLanguage.get(DEFAULT_LANGUAGE);
 }

@@ -5,10 +5,20 @@ import { STYLES } from './styles.js';
 import { TEMPLATES } from './templates.js';
 
 export function listTemplates(language, artVersion) {
-  return TEMPLATES.map(({ id, defaultStyleId, lookStyleId }, order) => {
-    const { beats, ...text } = getCatalogText(language).templates[id];
-    const artUrls = getArtUrls(`templates/${id}`, artVersion);
-    return { id, ...text, outline: beats, defaultStyleId, lookStyleId, ...artUrls, order };
+  const { occasions, templates } = getCatalogText(language);
+  return TEMPLATES.map(({ id, occasionId, defaultStyleId, lookStyleId }, order) => {
+    const { beats, leadQuestion = null, ...text } = templates[id];
+    return {
+      id,
+      ...text,
+      occasion: { id: occasionId, name: occasions[occasionId] },
+      leadQuestion,
+      outline: beats,
+      defaultStyleId,
+      lookStyleId,
+      ...getArtUrls(`templates/${id}`, artVersion),
+      order,
+    };
   });
 }
 

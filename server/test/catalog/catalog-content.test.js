@@ -46,6 +46,14 @@ describe.each(TEMPLATES)('template $id', (template) => {
     expect(template.beats).toHaveLength(6);
   });
 
+  test('has a lead role exactly when it has a lead question', () => {
+    expect(template.leadRole === null).toBe(template.leadQuestion === null);
+  });
+
+  test('belongs to an occasion that has a name', () => {
+    expect(getCatalogText('en').occasions).toHaveProperty(template.occasionId);
+  });
+
   test('defaults to a global style', () => {
     expect(findStyle(template.defaultStyleId).kind).toBe('global');
   });

@@ -121,3 +121,15 @@ describe('GET /printable-characters', () => {
       .expect(304);
   });
 });
+
+test.each([
+  ['birthday-surprise', 'Zum Feiern', 'Wer hat Geburtstag?'],
+  ['family-trip', 'Familie und Tiere', null],
+])('%s has the occasion "%s" and the lead question %j', async (id, name, leadQuestion) => {
+  const { body } = await getList('/templates', 'de');
+
+  expect(body.find((template) => template.id === id)).toMatchObject({
+    occasion: { name },
+    leadQuestion,
+  });
+});
