@@ -37,12 +37,12 @@ function createFakeIdentityProvider(provider) {
 /** Accepts the token `fake:<plan>:<uuid>`, which belongs to the first account that presents it. */
 function createFakeStore() {
   return {
-    async readReceipt({ token, userId }) {
+    async readReceipt({ token }) {
       const [, plan] = token.match(/^fake:(weekly|monthly|annual):[0-9a-f-]{36}$/i) ?? [];
       if (!PLAN_DAYS[plan]) return [];
       const now = new Date();
       const expiresAt = new Date(now.getTime() + PLAN_DAYS[plan] * DAY_MS);
-      return [{ purchaseId: token, userId, plan, expiresAt, purchasedAt: now, reportedAt: now }];
+      return [{ purchaseId: token, plan, expiresAt, purchasedAt: now, reportedAt: now }];
     },
   };
 }

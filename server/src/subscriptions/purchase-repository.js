@@ -1,18 +1,49 @@
+import { hashToken } from '../accounts/secret-hashing.js';
+
+const PURCHASE_LOCK_NAMESPACE = 5;
+// Longer than the annual plan, so that no receipt outlives the record of its refund.
+const OWNERLESS_RETENTION = "interval '400 days'";
+
+// An id is a store's secret token or contains a user's id, so only its hash is stored.
+const getKey = ({ store, purchaseId }) => ({ store, purchaseIdHash: hashToken(purchaseId) });
+
+/** An advisory lock, since a first report has no row to lock. */
+export async function lockPurchase(transaction, reference) {
+  await transaction.raw('select pg_advisory_xact_lock(?, hashtext(?))', [
+    PURCHASE_LOCK_NAMESPACE,
+    getKey(reference).purchaseIdHash,
+  ]);
+}
+
+export async function findPurchaseOwnerId(database, reference) {
+  return (await database('purchases').where(getKey(reference)).first('userId'))?.userId;
+}
+
 /**
  * Stores a report unless a newer one is stored. The billing period decides first, so the refund of
- * an old period leaves the current one alone. Returns the id of the user who owns the purchase.
+ * an old period leaves the current one alone.
  */
 export async function savePurchase(database, store, purchase) {
-  const { purchaseId, userId, plan, expiresAt, purchasedAt, reportedAt } = purchase;
+  const { purchaseId, isGracePeriod = false, plan, expiresAt, purchasedAt, reportedAt } = purchase;
+  const state = { plan, expiresAt, purchasedAt, reportedAt };
   await database('purchases')
-    .insert({ store, purchaseId, userId, plan, expiresAt, purchasedAt, reportedAt })
-    .onConflict(['store', 'purchaseId'])
-    .merge(['plan', 'expiresAt', 'purchasedAt', 'reportedAt'])
+    .insert({ ...getKey({ store, purchaseId }), isGracePeriod, ...state })
+    .onConflict(['store', 'purchaseIdHash', 'isGracePeriod'])
+    .merge(Object.keys(state))
     .whereRaw(
       '(excluded.purchased_at, excluded.reported_at) >= (purchases.purchased_at, purchases.reported_at)',
     );
-  const owner = await database('purchases').where({ store, purchaseId }).first('userId');
-  return owner.userId;
+}
+
+export async function setPurchaseOwner(database, reference, userId) {
+  await database('purchases').where(getKey(reference)).update({ userId });
+}
+
+/** Leaves a purchase alone that does not belong to `userId`. */
+export async function endPurchase(database, reference, { userId, reportedAt }) {
+  await database('purchases')
+    .where({ ...getKey(reference), userId })
+    .update({ expiresAt: null, purchasedAt: reportedAt, reportedAt });
 }
 
 export function findLastExpiringPurchase(database, userId) {
@@ -21,4 +52,21 @@ export function findLastExpiringPurchase(database, userId) {
     .whereNotNull('expiresAt')
     .orderBy('expiresAt', 'desc')
     .first();
+}
+
+export async function deleteOldOwnerlessPurchases(database) {
+  await database('purchases')
+    .whereNull('userId')
+    .whereRaw(`reported_at < now() - ${OWNERLESS_RETENTION}`)
+    .delete();
+}
+
+/** Counts today for the user, unless `maximumDayCount` other days are counted already. */
+export async function claimTestPurchaseDay(transaction, { userId, maximumDayCount }) {
+  const earlierDays = await transaction('testPurchaseDays')
+    .where({ userId })
+    .whereRaw('granted_on <> current_date');
+  if (earlierDays.length >= maximumDayCount) return false;
+  await transaction('testPurchaseDays').insert({ userId }).onConflict().ignore();
+  return true;
 }

@@ -4,21 +4,23 @@ import { createSignatureVerifier } from './app-store-signature.js';
 const GRACE_PERIOD_STATUS = 4;
 
 /** Verifies signed transactions and version 2 notifications, without contacting Apple. */
-export function createAppStore(options) {
-  const verifier = createSignatureVerifier(options);
+export function createAppStore({ testPurchasePolicy, ...options }) {
+  const acceptsTestPurchases = testPurchasePolicy !== 'refuse';
+  const verifier = createSignatureVerifier({ ...options, acceptsTestPurchases });
 
   async function readTransaction(signedTransaction) {
     const transaction = await verifier.verifyTransaction(signedTransaction);
     if (!transaction) return undefined;
     const plan = PLANS_BY_PRODUCT_ID.get(transaction.productId);
     const userId = parseUserId(transaction.appAccountToken);
-    if (!plan || !userId) return undefined;
+    if (!plan) return undefined;
     const isEnded = transaction.revocationDate || transaction.isUpgraded;
     return {
       // originalTransactionId stays the same when an Apple account subscribes again for another user.
-      purchaseId: `${transaction.originalTransactionId}:${userId}`,
+      purchaseId: `${transaction.originalTransactionId}:${userId ?? ''}`,
       userId,
       plan,
+      isTest: transaction.environment === 'Sandbox',
       expiresAt: isEnded ? null : new Date(transaction.expiresDate),
       purchasedAt: new Date(transaction.purchaseDate),
       reportedAt: new Date(transaction.signedDate),
@@ -30,10 +32,12 @@ export function createAppStore(options) {
     const renewal =
       status === GRACE_PERIOD_STATUS && (await verifier.verifyRenewalInfo(signedRenewalInfo));
     const expiresAt = renewal ? new Date(renewal.gracePeriodExpiresDate) : null;
-    return { ...purchase, purchaseId: `${purchase.purchaseId}:grace`, expiresAt };
+    return { ...purchase, isGracePeriod: true, expiresAt };
   }
 
   return {
+    testPurchasePolicy,
+
     async readReceipt({ token }) {
       const purchase = await readTransaction(token);
       return purchase ? [purchase] : [];

@@ -1,5 +1,4 @@
 import { attempt, maxBy } from 'es-toolkit';
-import { hashToken } from '../accounts/secret-hashing.js';
 import { parseUserId, PLANS_BY_PRODUCT_ID } from '../subscriptions/products.js';
 import { createStoreUnavailableError } from '../subscriptions/purchase-errors.js';
 import { createGoogleApiClient } from './google-api-client.js';
@@ -54,24 +53,25 @@ function createPurchasesClient({ packageName, ...clientOptions }) {
 }
 
 /** `pushIdentity` says how to verify the ID token that Pub/Sub sends with a notification. */
-export function createGooglePlay({ acceptsTestPurchases, pushIdentity, ...clientOptions }) {
+export function createGooglePlay({ testPurchasePolicy, pushIdentity, ...clientOptions }) {
   const client = createPurchasesClient(clientOptions);
   const verifyPushClaims = createIdTokenVerifier(pushIdentity);
 
   function convertSubscription(subscription, { token, reportedAt }) {
     const item = findProItem(subscription);
-    const userId = parseUserId(
-      subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
-    );
-    if (!item || !userId || (subscription.testPurchase && !acceptsTestPurchases)) return [];
+    const isTest = Boolean(subscription.testPurchase);
+    if (!item || (isTest && testPurchasePolicy === 'refuse')) return [];
     const isEntitled = ENTITLED_STATES.includes(subscription.subscriptionState);
     const needsAcknowledgement =
       isEntitled && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
-    // The replaced purchase can be another user's, whose record this one must not claim.
-    const getPurchaseId = (purchaseToken) => `${hashToken(purchaseToken)}:${userId}`;
+    const { externalAccountIdentifiers, linkedPurchaseToken, outOfAppPurchaseContext } =
+      subscription;
     const purchase = {
-      purchaseId: getPurchaseId(token),
-      userId,
+      purchaseId: token,
+      userId: parseUserId(externalAccountIdentifiers?.obfuscatedExternalAccountId),
+      // A resubscription in the Play Store names no account, only the purchase that had expired.
+      previousPurchaseId: linkedPurchaseToken ?? outOfAppPurchaseContext?.expiredPurchaseToken,
+      isTest,
       plan: PLANS_BY_PRODUCT_ID.get(item.productId),
       expiresAt: isEntitled ? new Date(item.expiryTime) : null,
       // Each read gives the current state, so its time alone orders the reports.
@@ -81,9 +81,7 @@ export function createGooglePlay({ acceptsTestPurchases, pushIdentity, ...client
         ? () => client.acknowledgePurchase(item.productId, token)
         : undefined,
     };
-    const replacedToken = isEntitled && subscription.linkedPurchaseToken;
-    if (!replacedToken) return [purchase];
-    return [purchase, { ...purchase, purchaseId: getPurchaseId(replacedToken), expiresAt: null }];
+    return [purchase];
   }
 
   async function readReceipt({ token }) {
@@ -94,6 +92,7 @@ export function createGooglePlay({ acceptsTestPurchases, pushIdentity, ...client
   }
 
   return {
+    testPurchasePolicy,
     readReceipt,
 
     /** Takes nothing from the notification but the purchase token, and reads the purchase again. */

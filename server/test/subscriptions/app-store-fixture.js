@@ -13,7 +13,12 @@ export const getTime = (dayCount) => NOW + dayCount * 24 * 60 * 60 * 1000;
 export const getIsoTime = (dayCount) => new Date(getTime(dayCount)).toISOString();
 
 export const createStore = (options) =>
-  createAppStore({ ...APP, rootFingerprint: root.fingerprint, ...options });
+  createAppStore({
+    ...APP,
+    rootFingerprint: root.fingerprint,
+    testPurchasePolicy: 'limit',
+    ...options,
+  });
 
 /** A monthly subscription of `user` that began 10 days ago. */
 export const createTransaction = (user, overrides) => ({
@@ -32,6 +37,20 @@ export const postReceipt = (user, token) =>
 
 export const postTransaction = async (user, overrides) =>
   postReceipt(user, await signPayload(createTransaction(user, overrides)));
+
+/** Sends a notification whose transaction is `transaction`, as Apple does. */
+export async function postNotification(server, transaction, data) {
+  const signedTransactionInfo = await signPayload(transaction);
+  const { signedDate, environment } = transaction;
+  const notification = {
+    signedDate,
+    data: { ...APP, environment, signedTransactionInfo, ...data },
+  };
+  await server.request
+    .post('/subscription/notifications/app-store')
+    .send({ signedPayload: await signPayload(notification) })
+    .expect(204);
+}
 
 export const useAppStoreServer = () =>
   useTestServer(() => ({ services: { stores: { 'app-store': createStore() } } }));

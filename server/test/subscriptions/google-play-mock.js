@@ -18,6 +18,7 @@ export async function startGooglePlayMock() {
     storeOptions: {
       ...clientOptions,
       packageName: PACKAGE_NAME,
+      testPurchasePolicy: 'limit',
       pushIdentity: { keySetUrl, issuer: PUSH_CLAIMS.iss, audience: PUSH_CLAIMS.aud },
     },
   };
@@ -32,8 +33,11 @@ export async function startGooglePlayMock() {
     `${PURCHASES_PATH}/subscriptions/:productId/tokens/:token\\:acknowledge`,
     ({ params }, response) => {
       googlePlay.acknowledgements.push({ ...params });
-      googlePlay.subscriptions.get(params.token).acknowledgementState =
-        'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+      Object.assign(googlePlay.subscriptions.get(params.token), {
+        acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+        // Google reports this only until the purchase is acknowledged.
+        outOfAppPurchaseContext: undefined,
+      });
       response.status(204).end();
     },
   );

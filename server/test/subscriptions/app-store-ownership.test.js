@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createSubscriptionTasks } from '../../src/subscriptions/tasks.js';
+import { createErrorResponse } from '../support/error-response.js';
+import {
+  createStore,
+  createTransaction,
+  getIsoTime,
+  getTime,
+  postNotification,
+  postTransaction,
+  signPayload,
+  useAppStoreServer,
+} from './app-store-fixture.js';
+
+const RENEWAL = { purchaseDate: getTime(-5), signedDate: getTime(-5), expiresDate: getTime(50) };
+const REFUND = { signedDate: getTime(-2), revocationDate: getTime(-2) };
+
+const server = useAppStoreServer();
+let user;
+
+beforeEach(async () => {
+  user = await server.signUp();
+});
+
+const sendNotification = (overrides) =>
+  postNotification(server, createTransaction(user, overrides));
+
+const createOfferCodePurchase = () => ({
+  originalTransactionId: randomUUID(),
+  appAccountToken: undefined,
+});
+
+async function createDeletedAccountPurchase() {
+  const buyer = await server.signUp();
+  await postTransaction(buyer);
+  await buyer.request.delete('/account').expect(204);
+  return { appAccountToken: buyer.id };
+}
+
+describe.each([
+  ['an offer code', createOfferCodePurchase],
+  ['a deleted account', createDeletedAccountPurchase],
+])('the purchase of %s', (description, createPurchase) => {
+  test('gives Pro to exactly one of several accounts that present it at once', async () => {
+    const [purchase, otherUser] = [await createPurchase(), await server.signUp()];
+
+    const responses = await Promise.all(
+      [user, otherUser].map((presenter) => postTransaction(presenter, purchase)),
+    );
+
+    expect(responses.toSorted((first, second) => first.status - second.status)).toMatchObject([
+      { status: 200, body: { isPro: true } },
+      createErrorResponse(409, 'receipt_in_use'),
+    ]);
+  });
+
+  test('renews for the account that presented it', async () => {
+    const purchase = await createPurchase();
+    await postTransaction(user, purchase);
+
+    await sendNotification({ ...purchase, ...RENEWAL });
+
+    expect((await user.getAccount()).proExpiresAt).toBe(getIsoTime(50));
+  });
+
+  test('ends for that account with a refund', async () => {
+    const purchase = await createPurchase();
+    await postTransaction(user, purchase);
+
+    await sendNotification({ ...purchase, ...REFUND });
+
+    expect((await user.getAccount()).isPro).toBe(false);
+  });
+
+  test('gives nothing when it was refunded while it had no owner', async () => {
+    const purchase = await createPurchase();
+    await sendNotification({ ...purchase, ...REFUND });
+
+    expect((await postTransaction(user, purchase)).body.isPro).toBe(false);
+  });
+});
+
+test('the cleanup deletes only ownerless purchases whose last report is over 400 days old', async () => {
+  const { database } = server.context;
+  await database('purchases').delete();
+  await sendNotification();
+  await sendNotification(createOfferCodePurchase());
+  await database('purchases').update({ reportedAt: new Date(getTime(-401)) });
+  await sendNotification(createOfferCodePurchase());
+
+  await createSubscriptionTasks(server.context).delete_ownerless_purchases();
+
+  const purchases = await database('purchases').where({ isGracePeriod: false }).orderBy('userId');
+  expect(purchases).toMatchObject([{ userId: user.id }, { userId: null }]);
+});
+
+describe('a sandbox purchase', () => {
+  const SANDBOX = { environment: 'Sandbox' };
+
+  const addEarlierTestDays = (dayCount) =>
+    server.context
+      .database('testPurchaseDays')
+      .insert(
+        range(dayCount).map((index) => ({ userId: user.id, grantedOn: getIsoTime(-2 - index) })),
+      );
+
+  test('gives Pro for at most a day', async () => {
+    const { body } = await postTransaction(user, SANDBOX);
+
+    expect(body.isPro).toBe(true);
+    expect(Date.parse(body.proExpiresAt)).toBeLessThanOrEqual(Date.now() + 86_400_000);
+  });
+
+  test('gives Pro throughout its tenth day of use', async () => {
+    await addEarlierTestDays(9);
+    await postTransaction(user, SANDBOX);
+
+    await sendNotification({ ...SANDBOX, ...RENEWAL });
+
+    expect((await user.getAccount()).isPro).toBe(true);
+  });
+
+  test('gives no Pro on an eleventh day', async () => {
+    await addEarlierTestDays(10);
+
+    expect((await postTransaction(user, SANDBOX)).body.isPro).toBe(false);
+  });
+
+  test('does not limit a paid purchase', async () => {
+    await addEarlierTestDays(10);
+
+    expect((await postTransaction(user)).body.proExpiresAt).toBe(getIsoTime(20));
+  });
+
+  test('is not read when test purchases are refused', async () => {
+    const token = await signPayload(createTransaction(user, SANDBOX));
+
+    expect(await createStore({ testPurchasePolicy: 'refuse' }).readReceipt({ token })).toEqual([]);
+  });
+});
