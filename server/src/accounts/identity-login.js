@@ -5,6 +5,7 @@ import {
   insertIdentity,
   lockIdentity,
 } from './identity-repository.js';
+import { enqueueCodeExchange } from './provider-tokens.js';
 import { hashToken } from './secret-hashing.js';
 import { createSession } from './sessions.js';
 import { insertUser } from './user-repository.js';
@@ -18,7 +19,8 @@ async function findOrInsertUser(transaction, identity, userFields) {
   return user;
 }
 
-export async function logInWithIdentity(context, { provider, idToken, nonce, locale }) {
+export async function logInWithIdentity(context, credentials) {
+  const { provider, idToken, nonce, authorizationCode, locale } = credentials;
   const identityProvider = context.identityProviders[provider];
   if (!identityProvider) {
     throw new ApiError(503, 'provider_unavailable', `Provider ${provider} is not configured.`);
@@ -30,6 +32,9 @@ export async function logInWithIdentity(context, { provider, idToken, nonce, loc
       throw new ApiError(401, 'invalid_identity_token', 'nonce was already used.');
     }
     const user = await findOrInsertUser(transaction, { provider, subject }, { email, locale });
+    if (authorizationCode && identityProvider.tokenClient) {
+      await enqueueCodeExchange(transaction, { provider, authorizationCode });
+    }
     return { user, token: await createSession(transaction, user.id) };
   });
 }

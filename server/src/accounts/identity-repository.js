@@ -32,3 +32,14 @@ export function findIdentityUser(transaction, { provider, subject }) {
 export async function insertIdentity(database, { provider, subject, userId }) {
   await database('identities').insert({ provider, subject, userId });
 }
+
+/** Returns false when the identity does not exist. */
+export async function saveRefreshToken(database, { provider, subject, refreshToken }) {
+  return (await database('identities').where({ provider, subject }).update({ refreshToken })) > 0;
+}
+
+/** Locks the user's identities, so that no token is saved between this read and their deletion. */
+export async function listRefreshTokens(transaction, userId) {
+  const identities = await transaction('identities').where({ userId }).forUpdate();
+  return identities.filter(({ refreshToken }) => refreshToken);
+}

@@ -19,17 +19,17 @@ const createCodeError = () =>
   new ApiError(400, 'invalid_reset_code', 'code is wrong, expired or already used.');
 
 /** Queues a job for an unknown address too, so that both cases take the same time. */
-export async function requestPasswordReset({ database }, email) {
+export async function requestPasswordReset({ database }, { email, language }) {
   const user = await findPasswordUser(database, email);
   await enqueueJob(database, {
     task: 'send_reset_code',
-    payload: { userId: user?.id ?? null },
+    payload: { userId: user?.id ?? null, language },
     maxAttempts: MAX_DELIVERY_ATTEMPTS,
   });
 }
 
 /** The job generates the code, which keeps it out of the job table. */
-export async function sendResetCode({ database, mailer }, userId) {
+export async function sendResetCode({ database, mailer }, { userId, language }) {
   const user = await findUser(database, userId);
   if (!user) return;
   const code = generateCode();
@@ -37,7 +37,7 @@ export async function sendResetCode({ database, mailer }, userId) {
   await saveResetCode(database, { userId, codeHash: await hashSecret(code), lifetimeMinutes });
   await mailer.sendMail({
     to: user.email,
-    ...createResetMail(user.locale, { code, lifetimeMinutes }),
+    ...createResetMail(language ?? user.locale, { code, lifetimeMinutes }),
   });
 }
 

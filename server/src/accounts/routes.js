@@ -3,6 +3,8 @@ import { Router } from 'express';
 import { APP_LANGUAGES } from '../http/api-contract.js';
 import { getClientAddress } from '../http/client-address.js';
 import { deleteAccount } from './delete-account.js';
+import { parseEmailAddress } from './email-address.js';
+import { consumeEmailLimits } from './email-limits.js';
 import { logInWithIdentity } from './identity-login.js';
 import { logIn, signUp } from './password-login.js';
 import { confirmPasswordReset, requestPasswordReset } from './password-reset.js';
@@ -10,11 +12,18 @@ import { serializeUser } from './serialize-user.js';
 import { deleteSession } from './session-repository.js';
 import { findUser, updateUser } from './user-repository.js';
 
-const CALLBACK_PATH = '/auth/callback';
+export const CALLBACK_PATH = '/auth/callback';
 const APP_REDIRECT_URL = 'panelkin://auth';
 
-const getEmail = (request) => request.body.email.toLowerCase();
-const getLocale = (request) => request.acceptsLanguages(APP_LANGUAGES) || APP_LANGUAGES[0];
+const getEmail = (request) => parseEmailAddress(request.body.email);
+
+/** The app language that Accept-Language asks for; undefined when it names none. */
+function findLanguage(request) {
+  const hasPreference = request.acceptsLanguages()[0] !== '*';
+  return (hasPreference && request.acceptsLanguages(APP_LANGUAGES)) || undefined;
+}
+
+const getLocale = (request) => findLanguage(request) ?? APP_LANGUAGES[0];
 
 function sendSession(response, { token, user }) {
   response.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
@@ -23,15 +32,11 @@ function sendSession(response, { token, user }) {
 function addPasswordRoutes(router, context) {
   const { rateLimiter } = context;
 
-  // In this order, a call that one address's limit refuses does not count against the owner.
-  async function consumeEmailLimits(action, request) {
-    const email = getEmail(request);
-    await rateLimiter.consume(
-      `${action}ByEmailAndAddress`,
-      `${email} ${getClientAddress(request)}`,
-    );
-    await rateLimiter.consume(`${action}ByEmail`, email);
-  }
+  const consumeLimits = (action, request) =>
+    consumeEmailLimits(rateLimiter, action, {
+      email: getEmail(request),
+      clientAddress: getClientAddress(request),
+    });
 
   router.post('/auth/signup', async (request, response) => {
     await rateLimiter.consume('signUpByAddress', getClientAddress(request));
@@ -42,21 +47,21 @@ function addPasswordRoutes(router, context) {
   router.post('/auth/login', async (request, response) => {
     const email = getEmail(request);
     await rateLimiter.consume('logInByAddress', getClientAddress(request));
-    await consumeEmailLimits('logIn', request);
+    await consumeLimits('logIn', request);
     sendSession(response, await logIn(context, { ...request.body, email }));
   });
 
   router.post('/auth/password-reset', async (request, response) => {
     const email = getEmail(request);
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
-    await consumeEmailLimits('resetRequest', request);
-    await requestPasswordReset(context, email);
+    await consumeLimits('resetRequest', request);
+    await requestPasswordReset(context, { email, language: findLanguage(request) });
     response.status(204).end();
   });
 
   router.post('/auth/password-reset/confirm', async (request, response) => {
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
-    await consumeEmailLimits('resetAttempt', request);
+    await consumeLimits('resetAttempt', request);
     const confirmation = { ...request.body, email: getEmail(request) };
     sendSession(response, await confirmPasswordReset(context, confirmation));
   });
@@ -85,7 +90,9 @@ function addIdentityRoutes(router, context) {
   }
 
   router.post(CALLBACK_PATH, (request, response) => {
-    const fragment = new URLSearchParams(pick(request.body, ['id_token', 'error', 'state']));
+    const fragment = new URLSearchParams(
+      pick(request.body, ['id_token', 'code', 'error', 'state']),
+    );
     response.set('Cache-Control', 'no-store').redirect(303, `${APP_REDIRECT_URL}#${fragment}`);
   });
 }
@@ -104,7 +111,7 @@ function addAccountRoutes(router, context) {
   });
 
   router.patch('/account', async (request, response) => {
-    const changes = pick(request.body, ['locale', 'tourSeen']);
+    const changes = pick(request.body, ['locale', 'tourSeen', 'hasAiConsent']);
     response.json(serializeUser(await updateUser(database, request.userId, changes)));
   });
 

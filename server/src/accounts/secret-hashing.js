@@ -1,5 +1,11 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export function createToken() {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
 
 /** SHA-256 in hex, for values with too much entropy to guess. */
 export function hashToken(token) {

@@ -1,12 +1,17 @@
-import { ApiError } from '../http/api-error.js';
+import { pick } from 'es-toolkit';
+import { formatEmailAddress } from './email-address.js';
 import { hasActivePro } from './entitlement.js';
+import { createAccountDeletedError } from './sessions.js';
 
 /** Returns the API's User. `user` is undefined when the account was deleted during the request. */
 export function serializeUser(user) {
-  if (!user) throw new ApiError(401, 'unauthenticated', 'The account no longer exists.');
-  const { id, email, createdAt, freeCreditsLeft, locale, tourSeen } = user;
+  if (!user) throw createAccountDeletedError();
   const isPro = hasActivePro(user);
-  const proPlan = isPro ? user.proPlan : null;
-  const proExpiresAt = user.proExpiresAt?.toISOString() ?? null;
-  return { id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen };
+  return {
+    ...pick(user, ['id', 'createdAt', 'freeCreditsLeft', 'locale', 'tourSeen', 'hasAiConsent']),
+    email: user.email && formatEmailAddress(user.email),
+    isPro,
+    proPlan: isPro ? user.proPlan : null,
+    proExpiresAt: user.proExpiresAt?.toISOString() ?? null,
+  };
 }

@@ -29,6 +29,19 @@ export async function deleteUserSessions(database, userId) {
   await database('sessions').where({ userId }).delete();
 }
 
+export async function recordDeletedAccountSessions(transaction, userId) {
+  await transaction.raw(
+    'insert into deleted_account_sessions select token_hash, expires_at from sessions where user_id = ?',
+    [userId],
+  );
+}
+
+export async function isDeletedAccountSession(database, tokenHash) {
+  return Boolean(await database('deletedAccountSessions').where({ tokenHash }).first());
+}
+
 export async function deleteExpiredSessions(database) {
-  await database('sessions').where('expiresAt', '<=', database.fn.now()).delete();
+  for (const table of ['sessions', 'deletedAccountSessions']) {
+    await database(table).where('expiresAt', '<=', database.fn.now()).delete();
+  }
 }

@@ -1,20 +1,27 @@
 import { createDeliveryTask } from '../notifications/delivery-task.js';
+import { sendDeletionLink } from './deletion-by-mail.js';
+import { deleteExpiredDeletionTokens } from './deletion-token-repository.js';
 import { deleteExpiredNonces } from './identity-repository.js';
 import { deleteExpiredResetCodes } from './password-reset-repository.js';
 import { sendResetCode } from './password-reset.js';
+import { exchangeAuthorizationCode, revokeRefreshToken } from './provider-tokens.js';
 import { deleteExpiredSessions } from './session-repository.js';
 
 export const ACCOUNT_CRON_ITEMS = [{ task: 'delete_expired_credentials', match: '17 * * * *' }];
 
 export function createAccountTasks(context) {
+  const createTask = (runJob) =>
+    createDeliveryTask(context.logger, (payload) => runJob(context, payload));
   return {
-    send_reset_code: createDeliveryTask(context.logger, ({ userId }) =>
-      sendResetCode(context, userId),
-    ),
+    send_reset_code: createTask(sendResetCode),
+    send_deletion_link: createTask(sendDeletionLink),
+    exchange_authorization_code: createTask(exchangeAuthorizationCode),
+    revoke_refresh_token: createTask(revokeRefreshToken),
     async delete_expired_credentials() {
       await deleteExpiredSessions(context.database);
       await deleteExpiredResetCodes(context.database);
       await deleteExpiredNonces(context.database);
+      await deleteExpiredDeletionTokens(context.database);
     },
   };
 }

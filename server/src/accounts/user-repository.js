@@ -19,6 +19,15 @@ export function findPasswordUser(database, email) {
   return database('users').where({ email }).whereNotNull('passwordHash').first();
 }
 
+/** A password account and accounts of identity providers can share one address. */
+export function listUsersByEmail(database, email) {
+  return database('users').where({ email });
+}
+
+export function listUsersById(database, userIds) {
+  return database('users').whereIn('id', userIds);
+}
+
 /** Serializes changes to one user without blocking rows that only reference the user. */
 export function lockUser(transaction, userId) {
   return transaction('users').where({ id: userId }).forNoKeyUpdate().first();
@@ -33,7 +42,12 @@ export async function changeFreeCredits(transaction, userId, delta) {
   await transaction('users').where({ id: userId }).increment('freeCreditsLeft', delta);
 }
 
-/** Foreign keys cascade to every other row of the user. */
+/** Also blocks new rows that reference the user, such as a session. */
+export async function lockUserForDeletion(transaction, userId) {
+  await transaction('users').where({ id: userId }).forUpdate();
+}
+
+/** Foreign keys cascade to every other row of the user, except purchases, which lose their owner. */
 export async function deleteUser(database, userId) {
   await database('users').where({ id: userId }).delete();
 }

@@ -19,6 +19,12 @@ export const RATE_LIMITS = {
   resetAttemptByEmailAndAddress: { points: 10, duration: 24 * HOUR },
   // Keeps a year of guessing six digits under a 1% chance.
   resetAttemptByEmail: { points: 25, duration: 24 * HOUR },
+  deletionMailByAddress: { points: 30, duration: HOUR },
+  deletionMailByEmailAndAddress: { points: 3, duration: 24 * HOUR },
+  deletionMailByEmail: { points: 10, duration: 24 * HOUR },
+  reportByAddress: { points: 20, duration: HOUR },
+  reportByLink: { points: 100, duration: 24 * HOUR },
+  reportByUser: { points: 20, duration: HOUR },
   analyticsByAddress: { points: 300, duration: MINUTE },
   photoByAddress: { points: 120, duration: MINUTE },
   photoUploadByUser: { points: 60, duration: HOUR },

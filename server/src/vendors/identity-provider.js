@@ -1,11 +1,20 @@
 import { createIdTokenError, createIdTokenVerifier } from './id-token-verifier.js';
 
-/** An OpenID Connect provider. `authorizationRequest` tells the app how to open it. */
-export function createIdentityProvider({ keySetUrl, issuer, ...authorizationRequest }) {
+/**
+ * An OpenID Connect provider. `authorizationRequest` tells the app how to open it. With a
+ * `tokenClient`, account deletion revokes the user's authorization.
+ */
+export function createIdentityProvider({
+  keySetUrl,
+  issuer,
+  tokenClient,
+  ...authorizationRequest
+}) {
   const audience = authorizationRequest.clientId;
   const verifyClaims = createIdTokenVerifier({ keySetUrl, issuer, audience });
   return {
     authorizationRequest,
+    tokenClient,
     async verifyIdToken(idToken, nonceHash) {
       const claims = await verifyClaims(idToken);
       if (claims.nonce !== nonceHash) throw createIdTokenError('nonce does not match idToken.');

@@ -1,23 +1,48 @@
 import { mapValues, pickBy } from 'es-toolkit';
+import { CALLBACK_PATH } from '../accounts/routes.js';
 import { parseSettings } from '../infrastructure/configuration.js';
 import { createMailer } from '../infrastructure/mailer.js';
 import { GOOGLE_PLAY_NOTIFICATION_PATH } from '../subscriptions/routes.js';
 import { createApnsSender } from './apns.js';
 import { createAppStore } from './app-store.js';
+import { createAppleTokenClient } from './apple-tokens.js';
 import { createFcmSender } from './fcm.js';
 import { createGooglePlay } from './google-play.js';
 import { createIdentityProvider } from './identity-provider.js';
 import * as endpoints from './vendor-endpoints.js';
 import * as shapes from './vendor-settings.js';
 
+const hasAnySetting = (shape, environment) =>
+  Object.keys(shape).some((name) => name in environment);
+
+/** Sign in with Apple works without its key, but then account deletion cannot revoke it. */
+function createOptionalAppleTokenClient({ APPLE_CLIENT_ID, PUBLIC_URL }, environment) {
+  if (!hasAnySetting(shapes.appleKeyShape, environment)) return undefined;
+  const settings = parseSettings(shapes.appleKeyShape, environment);
+  return createAppleTokenClient({
+    issuer: endpoints.APPLE_IDENTITY.issuer,
+    clientId: APPLE_CLIENT_ID,
+    redirectUri: new URL(CALLBACK_PATH, PUBLIC_URL).href,
+    teamId: settings.APPLE_TEAM_ID,
+    keyId: settings.APPLE_KEY_ID,
+    privateKey: settings.APPLE_PRIVATE_KEY,
+  });
+}
+
+function getTestPurchasePolicy({ ACCEPT_TEST_PURCHASES }) {
+  if (ACCEPT_TEST_PURCHASES === undefined) return 'limit';
+  return ACCEPT_TEST_PURCHASES ? 'accept' : 'refuse';
+}
+
 const IDENTITY_PROVIDERS = {
   apple: {
     shape: shapes.appleSignInShape,
-    createService: (settings) =>
+    createService: (settings, environment) =>
       createIdentityProvider({
         ...endpoints.APPLE_IDENTITY,
         ...endpoints.APPLE_AUTHORIZATION,
         clientId: settings.APPLE_CLIENT_ID,
+        tokenClient: createOptionalAppleTokenClient(settings, environment),
       }),
   },
   google: {
@@ -39,7 +64,7 @@ const STORES = {
         bundleId: settings.APP_STORE_BUNDLE_ID,
         appAppleId: settings.APP_STORE_APP_ID,
         rootFingerprint: endpoints.APPLE_ROOT_FINGERPRINT,
-        acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
+        testPurchasePolicy: getTestPurchasePolicy(settings),
       }),
   },
   'google-play': {
@@ -49,7 +74,7 @@ const STORES = {
         apiUrl: endpoints.GOOGLE_PLAY_URL,
         packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
         serviceAccount: settings.GOOGLE_PLAY_SERVICE_ACCOUNT,
-        acceptsTestPurchases: settings.ACCEPT_TEST_PURCHASES,
+        testPurchasePolicy: getTestPurchasePolicy(settings),
         pushIdentity: {
           ...endpoints.GOOGLE_IDENTITY,
           audience: new URL(GOOGLE_PLAY_NOTIFICATION_PATH, settings.PUBLIC_URL).href,
@@ -79,11 +104,12 @@ const PUSH_SENDERS = {
 
 /** A vendor with none of its settings is left out. With any of them, all are required. */
 function createConfiguredServices(vendors, environment) {
-  const configuredVendors = pickBy(vendors, ({ shape }) =>
-    Object.keys(shape).some((name) => name in environment),
-  );
+  const configuredVendors = pickBy(vendors, ({ shape }) => hasAnySetting(shape, environment));
   return mapValues(configuredVendors, ({ shape, createService }) =>
-    createService(parseSettings({ ...shapes.baseSettingsShape, ...shape }, environment)),
+    createService(
+      parseSettings({ ...shapes.baseSettingsShape, ...shape }, environment),
+      environment,
+    ),
   );
 }
 

@@ -39,10 +39,16 @@ export const baseSettingsShape = {
   PUBLIC_URL: z.url(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().optional(),
-  ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
+  ACCEPT_TEST_PURCHASES: z.stringbool().optional(),
 };
 
 export const appleSignInShape = { APPLE_CLIENT_ID: z.string() };
+
+export const appleKeyShape = {
+  APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string(),
+  APPLE_PRIVATE_KEY: createKeySchema('ec'),
+};
 
 export const googleSignInShape = { GOOGLE_CLIENT_ID: z.string() };
 

@@ -4,7 +4,10 @@ import { createUserClient, TEST_PASSWORD } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 import { waitUntil } from '../support/wait-until.js';
 
-const SYSTEM_TABLES = [
+// No row of these refers to a deleted user.
+const ANONYMOUS_TABLES = [
+  'deleted_account_sessions',
+  'purchases',
   'knex_migrations',
   'knex_migrations_lock',
   'rate_limits',
@@ -24,7 +27,7 @@ async function listNonEmptyTables() {
   const { database } = server.context;
   const tables = await database('pgTables').where({ schemaname: 'public' }).select('tablename');
   const names = tables.map(({ tablename }) => tablename);
-  const userTables = names.filter((name) => !SYSTEM_TABLES.includes(name));
+  const userTables = names.filter((name) => !ANONYMOUS_TABLES.includes(name));
   const firstRows = await Promise.all(userTables.map((name) => database(name).first()));
   return userTables.filter((name, index) => firstRows[index]);
 }
@@ -40,7 +43,9 @@ const shareComic = async (user, { id }) =>
 
 test('removes every row and file before it answers', async () => {
   const user = await server.signUp();
-  await shareComic(user, await user.renderComic());
+  const comic = await user.renderComic();
+  await shareComic(user, comic);
+  await user.request.post(`/comics/${comic.id}/reports`).send({ reason: 'other' }).expect(204);
   const receipt = { store: 'fake', token: `fake:monthly:${randomUUID()}` };
   await user.request.post('/subscription').send(receipt).expect(200);
   await user.request.put('/device-token').send({ platform: 'ios', token: 'a1' }).expect(204);
@@ -59,6 +64,34 @@ test('removes the identity of an account without a password', async () => {
   await deleteAccount(createUserClient(server.url, body));
 
   await expectNoUserData();
+});
+
+test("keeps a purchase without the user's id", async () => {
+  const user = await server.signUp();
+  const receipt = { store: 'fake', token: `fake:monthly:${user.id}` };
+  await user.request.post('/subscription').send(receipt).expect(200);
+
+  await deleteAccount(user);
+
+  expect(JSON.stringify(await server.context.database('purchases'))).not.toContain(user.id);
+});
+
+test.each(['get', 'delete'])('is reported to a later %s request of any device', async (method) => {
+  const user = await server.signUp();
+  const credentials = { email: user.email, password: TEST_PASSWORD };
+  const { body } = await server.request.post('/auth/login').send(credentials);
+  await deleteAccount(user);
+
+  const response = await createUserClient(server.url, body).request[method]('/account');
+
+  expect(response.body.error).toMatchObject({ code: 'unauthenticated', isAccountDeleted: true });
+});
+
+test('is not reported to a session that signed out', async () => {
+  const user = await server.signUp();
+  await user.request.post('/auth/logout').expect(204);
+
+  expect((await user.request.get('/account')).body.error).not.toHaveProperty('isAccountDeleted');
 });
 
 test('revokes the links', async () => {

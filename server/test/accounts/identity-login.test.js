@@ -153,7 +153,8 @@ describe('the browser flow', () => {
   });
 
   test.each([
-    [{ id_token: 'a.b.c', state: 's', code: 'unused', user: '{}' }, 'id_token=a.b.c&state=s'],
+    [{ id_token: 'a.b.c', state: 's', code: 'c', user: '{}' }, 'id_token=a.b.c&code=c&state=s'],
+    [{ error: 'user_cancelled_authorize', state: 's' }, 'error=user_cancelled_authorize&state=s'],
     [{ error: 'access_denied', state: 's' }, 'error=access_denied&state=s'],
     [{ state: 's&id_token=x\r\n' }, 'state=s%26id_token%3Dx%0D%0A'],
   ])('forwards %j to the app as #%s', async (form, fragment) => {

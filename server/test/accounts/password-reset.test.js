@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { RESET_MAIL_TEXTS } from '../../src/accounts/reset-mail.js';
 import { APP_LANGUAGES } from '../../src/http/api-contract.js';
+import { MAX_DELIVERY_ATTEMPTS } from '../../src/notifications/delivery-task.js';
 import { createVendorServices } from '../../src/vendors/vendor-services.js';
 import { TEST_PASSWORD } from '../support/api-client.js';
 import { createErrorResponse } from '../support/error-response.js';
@@ -42,6 +43,36 @@ describe('requesting a reset', () => {
     await user.request.patch('/account').send({ locale });
 
     expect((await requestMail(user)).text).toContain(RESET_MAIL_TEXTS[locale].instruction);
+  });
+
+  test.each([
+    ['ja-JP', 'ja'],
+    ['*', 'de'],
+    ['sv', 'de'],
+  ])('with Accept-Language %s writes to a German account in %s', async (header, language) => {
+    const user = await server.signUp();
+    await user.request.patch('/account').send({ locale: 'de' });
+
+    await postReset(user.email).set('Accept-Language', header).expect(204);
+    await server.drainJobs();
+
+    expect(inbox.messages.at(-1).text).toContain(RESET_MAIL_TEXTS[language].instruction);
+  });
+
+  test('delivers to an international domain', async () => {
+    await server.signUp('info@müller.test');
+
+    await requestMail({ email: 'INFO@MÜLLER.test' });
+
+    expect(inbox.messages.at(-1).to).toMatch(/^info@(müller|xn--mller-kva)\.test$/);
+  });
+
+  test('logs a mail that the SMTP server keeps refusing, and leaves no job behind', async () => {
+    const user = await server.signUp();
+    inbox.refusalCount = MAX_DELIVERY_ATTEMPTS;
+
+    expect(await requestMail(user)).toBeUndefined();
+    expect(server.logLines.join()).toContain('dropped after its last attempt');
   });
 
   test('gives an unknown address the usual reply and no mail', async () => {

@@ -20,6 +20,9 @@ const REQUIRED_SETTINGS = { PUBLIC_URL: 'https://comics.test', SMTP_URL: 'smtp:/
 const ALL_SETTINGS = {
   ...REQUIRED_SETTINGS,
   APPLE_CLIENT_ID: 'apple-client',
+  APPLE_TEAM_ID: 'TEAM',
+  APPLE_KEY_ID: 'KEY',
+  APPLE_PRIVATE_KEY: EC_KEY,
   GOOGLE_CLIENT_ID: 'google-client',
   APP_STORE_BUNDLE_ID: 'test.comics',
   APP_STORE_APP_ID: '123',
@@ -56,14 +59,34 @@ describe('vendor settings', () => {
     ]);
   });
 
-  test.each(['SMTP_URL', 'APP_STORE_APP_ID', 'GOOGLE_PLAY_SERVICE_ACCOUNT', 'APNS_KEY_ID'])(
-    'name %s when it alone is missing',
-    (name) => {
-      const { [name]: omitted, ...settings } = ALL_SETTINGS;
+  test('configure Apple sign-in without its key, and then no token client', () => {
+    const settings = { ...REQUIRED_SETTINGS, APPLE_CLIENT_ID: 'apple-client' };
 
-      expect(() => createVendorServices(settings)).toThrow(`${name} is required.`);
-    },
-  );
+    expect(createVendorServices(settings).identityProviders.apple.tokenClient).toBeUndefined();
+  });
+
+  test.each([
+    [undefined, 'limit'],
+    ['true', 'accept'],
+    ['false', 'refuse'],
+  ])('with ACCEPT_TEST_PURCHASES %s %s test purchases in both stores', (value, expectedPolicy) => {
+    const { stores } = createVendorServices({ ...ALL_SETTINGS, ACCEPT_TEST_PURCHASES: value });
+
+    const policies = Object.values(stores).map(({ testPurchasePolicy }) => testPurchasePolicy);
+    expect(policies).toEqual([expectedPolicy, expectedPolicy]);
+  });
+
+  test.each([
+    'SMTP_URL',
+    'APPLE_KEY_ID',
+    'APP_STORE_APP_ID',
+    'GOOGLE_PLAY_SERVICE_ACCOUNT',
+    'APNS_KEY_ID',
+  ])('name %s when it alone is missing', (name) => {
+    const { [name]: omitted, ...settings } = ALL_SETTINGS;
+
+    expect(() => createVendorServices(settings)).toThrow(`${name} is required.`);
+  });
 
   test.each([
     ['APNS_PRIVATE_KEY', RSA_KEY],
