@@ -12,6 +12,7 @@ const SERVER_LAYERS = [
   'catalog',
   'models',
   'pages',
+  'web',
   'notifications',
   'accounts',
   'subscriptions',

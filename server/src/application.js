@@ -23,6 +23,7 @@ import { createFileDeletionTasks } from './infrastructure/file-deletion.js';
 import { createLogger } from './infrastructure/logger.js';
 import { assertStorageIsWritable, createStorage } from './infrastructure/storage.js';
 import { startWorker } from './infrastructure/worker.js';
+import { createLegalPageRouter, createLegalRouter } from './legal/routes.js';
 import { checkModelServers } from './models/clients/check-model-servers.js';
 import { createImageModel } from './models/clients/image-model.js';
 import { getModelConfiguration, modelSettingsShape } from './models/clients/model-settings.js';
@@ -32,9 +33,13 @@ import { createNotificationTasks } from './notifications/tasks.js';
 import { createSubjectDetector } from './photos/detection/subject-detector.js';
 import { createPhotosRouter } from './photos/routes.js';
 import { createPhotoTasks, PHOTO_CRON_ITEMS } from './photos/tasks.js';
+import { createReportsRouter } from './reports/routes.js';
+import { createReportTasks } from './reports/tasks.js';
 import { createExportRouter } from './sharing/export-routes.js';
 import { createLinkPageRouter, createSharingRouter } from './sharing/routes.js';
 import { createSubscriptionsRouter } from './subscriptions/routes.js';
+import { createSubscriptionTasks, SUBSCRIPTION_CRON_ITEMS } from './subscriptions/tasks.js';
+import { createStaticFileRouter } from './web/middleware.js';
 
 const MAINTENANCE_JOB_CONCURRENCY = 4;
 
@@ -74,7 +79,12 @@ function createApi(context, httpOptions) {
   return createHttpApp(context, {
     ...httpOptions,
     authenticateRequest: createBearerTokenHandler(context),
-    webRouters: [createCatalogArtRouter(), createLinkPageRouter(context)],
+    webRouters: [
+      createCatalogArtRouter(),
+      createStaticFileRouter(),
+      createLinkPageRouter(context),
+      createLegalPageRouter(context),
+    ],
     apiRouters: [
       createComicsRouter(context),
       createAccountsRouter(context),
@@ -82,6 +92,8 @@ function createApi(context, httpOptions) {
       createPhotosRouter(context),
       createExportRouter(context),
       createSharingRouter(context),
+      createReportsRouter(context),
+      createLegalRouter(context),
       createSubscriptionsRouter(context),
       createNotificationsRouter(context),
       createAnalyticsRouter(context),
@@ -99,8 +111,15 @@ function createWorkerPools(context) {
       ...createNotificationTasks(context),
       ...createPhotoTasks(context),
       ...createRateLimitTasks(context),
+      ...createReportTasks(context),
+      ...createSubscriptionTasks(context),
     },
-    cronItems: [...ACCOUNT_CRON_ITEMS, ...PHOTO_CRON_ITEMS, ...RATE_LIMIT_CRON_ITEMS],
+    cronItems: [
+      ...ACCOUNT_CRON_ITEMS,
+      ...PHOTO_CRON_ITEMS,
+      ...RATE_LIMIT_CRON_ITEMS,
+      ...SUBSCRIPTION_CRON_ITEMS,
+    ],
   };
   return [...createComicWorkerPools(context), maintenancePool];
 }

@@ -24,6 +24,10 @@ const serverSettingsShape = {
   RATE_LIMIT_MULTIPLIER: positiveInteger.default(1),
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  OPERATOR_NAME: z.string().trim().optional(),
+  OPERATOR_ADDRESS: z.string().trim().optional(),
+  OPERATOR_EMAIL: z.email().optional(),
+  MODEL_PROVIDER_NAME: z.string().trim().optional(),
   DATA_REGION: z.string().toLowerCase().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };
@@ -92,6 +96,12 @@ export function getServerConfiguration(settings) {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
     storeUrls: { appStore: settings.APP_STORE_URL, playStore: settings.PLAY_STORE_URL },
+    operator: {
+      name: settings.OPERATOR_NAME,
+      address: settings.OPERATOR_ADDRESS,
+      email: settings.OPERATOR_EMAIL,
+      modelProvider: settings.MODEL_PROVIDER_NAME,
+    },
     dataRegion: settings.DATA_REGION,
     logLevel: settings.LOG_LEVEL,
     storage: getStorageConfiguration(settings),

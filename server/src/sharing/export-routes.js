@@ -5,6 +5,7 @@ import { getComicReference } from '../comics/routes.js';
 import { BOOK_THREAD_COUNT } from '../pages/book/book-pool.js';
 import { exportBook, exportCover, exportPage, exportSocialImage } from './export-comic.js';
 import { createExportQueue } from './export-queue.js';
+import { assertNotTakenDown } from './takedown.js';
 
 // The last in either queue gets its file well within the app's 15-second timeout.
 export const BOOK_QUEUE_LIMITS = { concurrency: BOOK_THREAD_COUNT, maximumWaitingCount: 8 };
@@ -19,6 +20,7 @@ export function createExportRouter(context) {
       const reference = getComicReference(request);
       const comic = await getOwnedComic(context.database, reference);
       assertHasPage(comic);
+      assertNotTakenDown(comic);
       const { fileName, content } = await context.rateLimiter.runWithinLimit(
         limitName,
         reference.userId,

@@ -1,28 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { basename } from 'node:path/posix';
-import { fileURLToPath } from 'node:url';
-import { Eta } from 'eta';
-import { APP_LANGUAGES, PAGE_GRIDS } from '../http/api-contract.js';
+import { PAGE_GRIDS } from '../http/api-contract.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
 import { LINK_PREVIEW } from '../pages/create-link-preview.js';
 import { formatCredits } from '../pages/credits.js';
 import { listPanelTexts } from '../pages/panel-transcript.js';
+import { createPageRenderer } from '../web/render-page.js';
 import { getPanelImageSize, MASTHEAD_SIZES } from './link-images.js';
 import { getLinkPath } from './share-links.js';
 
-const eta = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
-
-const textByLanguage = new Map(
-  APP_LANGUAGES.map((language) => [
-    language,
-    JSON.parse(readFileSync(new URL(`locales/${language}.json`, import.meta.url), 'utf8')),
-  ]),
-);
-
-function createTranslator(language) {
-  return (key, values) =>
-    textByLanguage.get(language)[key].replace(/\{(\w+)\}/g, (match, name) => values[name]);
-}
+export const renderPage = createPageRenderer('sharing');
 
 /** Lists what the page may show, so that the template cannot reach the owner or the photo. */
 function createComicView(comic, publicUrl) {
@@ -56,11 +42,10 @@ function createComicView(comic, publicUrl) {
 }
 
 function renderView(viewName, { language, storeUrls, comic }) {
-  const translate = createTranslator(language);
   const stores = Object.entries(storeUrls)
     .filter(([, url]) => url)
-    .map(([storeName, url]) => ({ label: translate(storeName), url }));
-  return eta.render(viewName, { language, translate, stores, comic });
+    .map(([name, url]) => ({ name, url }));
+  return renderPage(viewName, { language, stores, comic });
 }
 
 export function renderComicPage(comic, language, { publicUrl, storeUrls }) {

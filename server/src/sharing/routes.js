@@ -1,27 +1,16 @@
 import { Router } from 'express';
-import helmet from 'helmet';
 import { negotiateLanguage } from '../catalog/catalog-text.js';
 import { readPageImage } from '../comics/comic-art.js';
 import { getComicReference } from '../comics/routes.js';
 import { ApiError } from '../http/api-error.js';
+import { parseForm } from '../web/forms.js';
+import { setContentSecurityPolicy } from '../web/middleware.js';
 import { createFileName } from './file-name.js';
 import { createLinkImageReader, MASTHEAD_SIZES } from './link-images.js';
 import { renderComicPage, renderRevokedPage } from './render-link-page.js';
+import { createReportFormHandler, showReportForm } from './report-page.js';
 import { findSharedComic, shareComic, stopSharingComic } from './share-links.js';
-import { createStaticFileRouter } from './static-files.js';
-
-const setContentSecurityPolicy = helmet.contentSecurityPolicy({
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'none'"],
-    imgSrc: ["'self'"],
-    styleSrc: ["'self'"],
-    fontSrc: ["'self'"],
-    baseUri: ["'none'"],
-    formAction: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-});
+import { createStylesheetRouter } from './stylesheets.js';
 
 export function createSharingRouter(context) {
   return Router()
@@ -50,12 +39,15 @@ function createLinkGuard({ configuration, database }) {
 export function createLinkPageRouter(context) {
   const { readPanelImage, readMastheadImage } = createLinkImageReader(context);
   const guards = [setContentSecurityPolicy, createLinkGuard(context)];
-  const router = Router().use('/s/static', createStaticFileRouter());
+  const router = Router().use('/s/static', createStylesheetRouter());
 
   router.get('/s/:slug', guards, (request, response) => {
     const { comic, language } = response.locals;
     response.send(renderComicPage(comic, language, context.configuration));
   });
+
+  router.get('/s/:slug/report', guards, showReportForm);
+  router.post('/s/:slug/report', guards, parseForm, createReportFormHandler(context));
 
   router.get('/s/:slug/preview.jpg', guards, async (request, response) => {
     const image = await readPageImage(context, response.locals.comic, 'linkPreview');

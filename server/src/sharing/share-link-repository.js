@@ -6,6 +6,6 @@ export async function revokeShareLink(transaction, comicId) {
   await transaction('shareLinks').where({ comicId, revoked: false }).update({ revoked: true });
 }
 
-export function findActiveShareLink(database, slug) {
-  return database('shareLinks').where({ slug, revoked: false }).first();
+export function findShareLink(database, columnValues) {
+  return database('shareLinks').where(columnValues).first();
 }

@@ -2,7 +2,8 @@ import { customAlphabet } from 'nanoid';
 import { findComic, incrementRevision } from '../comics/comic-repository.js';
 import { assertHasPage } from '../comics/comic-status.js';
 import { changeOwnedComic } from '../comics/owned-comic.js';
-import { findActiveShareLink, insertShareLink, revokeShareLink } from './share-link-repository.js';
+import { findShareLink, insertShareLink, revokeShareLink } from './share-link-repository.js';
+import { assertNotTakenDown } from './takedown.js';
 
 // No "-" or "_": chat apps drop them from the end of a link, or read them as formatting.
 const SLUG_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
@@ -14,6 +15,7 @@ export const getLinkPath = (slug) => `/s/${slug}`;
 
 async function ensureShareLink(transaction, comic) {
   assertHasPage(comic);
+  assertNotTakenDown(comic);
   if (comic.shareSlug) return;
   await insertShareLink(transaction, { slug: createSlug(), comicId: comic.id });
   await incrementRevision(transaction, comic.id);
@@ -36,7 +38,7 @@ export async function stopSharingComic({ database }, reference) {
 
 /** Returns the comic that `slug` shares, or undefined for a revoked, deleted or unknown link. */
 export async function findSharedComic(database, slug) {
-  const link = SLUG_PATTERN.test(slug) && (await findActiveShareLink(database, slug));
+  const link = SLUG_PATTERN.test(slug) && (await findShareLink(database, { slug, revoked: false }));
   const comic = link && (await findComic(database, { id: link.comicId }));
   return comic?.shareSlug === slug ? comic : undefined;
 }

@@ -41,14 +41,36 @@
   background: var(--tint);
 }
 
+.colophon {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 6px 16px;
+}
+
+.ai-label {
+  padding: 3px 12px;
+  border-radius: 999px;
+  background: var(--tint);
+  font-size: 13px;
+}
+
 .credits {
   font-size: clamp(14px, 1.8vw, 17px);
   font-weight: 700;
 }
 
 .download {
-  padding: 28px 0 40px;
+  display: grid;
+  justify-items: center;
+  gap: 10px;
+  padding: 28px 0 32px;
   text-align: center;
+}
+
+.download .text-link {
+  color: var(--secondary-text);
 }
 
 .download + .message {

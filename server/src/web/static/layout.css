@@ -4,6 +4,9 @@
   --primary: #00a6fb;
   --accent: #05f4b7;
   --secondary-text: #a9a9aa;
+  --surface: #19191b;
+  --border: #ffffff1f;
+  --danger: #ff7a7a;
 }
 
 * {
@@ -59,9 +62,12 @@ body {
   justify-content: center;
   min-height: 54px;
   padding: 8px 28px;
+  border: 0;
   border-radius: 999px;
   background: var(--primary);
   color: var(--background);
+  cursor: pointer;
+  font: inherit;
   font-weight: 700;
   text-align: center;
   text-decoration: none;
@@ -75,7 +81,7 @@ body {
   scale: 0.96;
 }
 
-.button:focus-visible {
+:focus-visible {
   outline: 3px solid var(--accent);
   outline-offset: 3px;
 }
@@ -107,7 +113,7 @@ body {
 
 .message-centered {
   align-content: center;
-  min-height: 80vh;
+  min-height: 72vh;
 }
 
 .message :is(h1, h2) {
@@ -134,8 +140,34 @@ body {
 }
 
 .text-link {
+  justify-self: center;
   padding: 10px;
   color: var(--accent);
+}
+
+.footer {
+  max-width: 1040px;
+  margin: 0 auto;
+  padding: 16px 0 32px;
+  border-top: 1px solid var(--border);
+  font-size: 14px;
+}
+
+.footer nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+
+.footer a {
+  padding: 12px;
+  color: var(--secondary-text);
+  text-decoration: none;
+}
+
+.footer a:is(:hover, [aria-current='true']) {
+  color: #fff;
+  text-decoration: underline;
 }
 
 .empty-page {
