@@ -12,7 +12,6 @@ testInEachLanguage(
   'finished comic',
   async ({ app, t, capture, user, locale, network, fakeModels }) => {
     const comic = await user.renderComic({ captionLang: locale });
-    await user.request.post(`/comics/${comic.id}/share`);
     await app.launch({ user });
     await openComic(app, comic);
     await capture('viewer-page');
@@ -32,21 +31,13 @@ testInEachLanguage(
     await capture('viewer-delete-dialog');
     await pressDialogButton(app, t('cancel'));
 
-    await chooseComicAction(app, t('library:actions.copyLink'));
-    await app.waitForText(t('library:linkCopied'));
-    await capture('viewer-toast');
-    await app.getText(t('library:linkCopied')).waitFor({ state: 'hidden' });
-
     await app.getByRole('tab', t('library:modes.panels')).click();
     await capture('viewer-panels');
-    await app.pressButton(t('library:actions.editCaption'));
-    await capture('viewer-caption-dialog');
-    await pressDialogButton(app, t('cancel'));
 
     await fakeModels.addRule({ task: 'translation', action: 'hang' });
     await chooseComicAction(app, t('library:actions.translate'));
     await app.getByRole('radio', /^Japan/).click();
-    await app.waitForText(t('library:translation.pending'));
+    await app.waitForText(t('library:updateProgress.translation'));
     await capture('viewer-translating');
   },
 );

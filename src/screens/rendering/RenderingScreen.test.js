@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { findButton, renderCreateApp } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
-import { COMIC_ID, createComic } from '@test/fixtures/comic';
+import { COMIC_ID, createComic, JPEG_BYTES } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import {
   finishTransition,
@@ -127,6 +127,29 @@ describe('ending', () => {
       await waitForRoute('Viewer');
     },
   );
+
+  test("the finished page's panels are covered at first, and then revealed", async () => {
+    const { api } = await openRendering(createRender([]));
+    await screen.findByText('Panel 1 of 4');
+
+    api.setHandler(COMIC_ROUTE, createComic());
+    api.setHandler('GET /comics/:id/images/:fileName', JPEG_BYTES);
+
+    const lastCover = (await screen.findAllByTestId('panel-cover')).at(-1);
+    expect(lastCover).toHaveAnimatedStyle({ opacity: 1 });
+    await waitFor(() => expect(lastCover).toHaveAnimatedStyle({ opacity: 0 }));
+  });
+
+  test('the cancel dialog closes when the render ends', async () => {
+    const { api } = await openRendering(createRender(['done']));
+    await pressButton('Cancel');
+    await findButton('Cancel comic');
+
+    api.setHandler(COMIC_ROUTE, createComic());
+
+    await waitForRoute('Viewer');
+    expect(screen.queryByRole('button', { name: 'Cancel comic' })).toBeNull();
+  });
 
   test('leaving returns to the tabs', async () => {
     await openRendering(createRender([]));

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createErrorReply } from '@test/fakes/api';
 import { COMIC_ID, createComic, JPEG_BYTES } from '@test/fixtures/comic';
 import { navigateTo, pressButton, renderApp, waitForRoute } from '@test/render-app';
-import { renderViewer, showPanels } from '@test/render-viewer';
+import { fireGesture, renderViewer, showPanels } from '@test/render-viewer';
 
 const FULL_PAGE_ROUTE = 'GET /comics/:id/images/page-1.jpg';
-
-const fireGesture = (testId, events) =>
-  act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 
 const swipePanel = (translationX, velocityX = 0) =>
   fireGesture('panel-swipe', [{ translationX: 0 }, { translationX, velocityX }]);
