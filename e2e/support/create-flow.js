@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { readFixture } from '../../server/test/support/photo-fixtures.js';
+import { createPersonAndPetPhoto, readFixture } from '../../server/test/support/photo-fixtures.js';
 import { sharp } from './server-packages.js';
 
 export const STORY_TEXT = 'We take a shortcut on a hike and get hopelessly lost';
@@ -14,9 +14,23 @@ export const getRenderButton = (app) => app.getButton(app.t('create:options.rend
 export async function choosePhoto(app, buffer, buttonKey = 'photo:step.library') {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.pressButton(app.t(buttonKey)),
+    // An open menu comes after the screen's own button of the same name.
+    app.getButton(app.t(buttonKey)).last().click(),
   ]);
   await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function addPhoto(app, buffer) {
+  await app.pressButton(app.t('photo:photos.add'));
+  await expect(app.getButton(app.t('cancel'))).toBeVisible();
+  await choosePhoto(app, buffer);
+}
+
+/** Gives `user` the saved characters Mia and Rex, and returns the comic that they come from. */
+export async function seedCharacters(user) {
+  await user.request.patch('/account').send({ hasAiConsent: true });
+  const { id: photoId } = await user.uploadPhoto(await createPersonAndPetPhoto());
+  return user.renderComic({ photoId, subjectNames: ['Mia', 'Rex'] });
 }
 
 export async function typeStory(app, storyText = STORY_TEXT) {
@@ -85,3 +99,10 @@ export async function waitForNewComic(app, action) {
 }
 
 export const startRender = (app) => waitForNewComic(app, () => getRenderButton(app).click());
+
+export async function renderFromPhotoStep(app) {
+  await pressNext(app);
+  await typeStory(app);
+  await pressNext(app);
+  return startRender(app);
+}
