@@ -47,11 +47,20 @@ test('a second comic from saved characters', async ({ app, user }) => {
   });
 });
 
-test('a sideways group of eight is rotated and cropped to four', async ({ app, page, consoleMonitor }) => {
+test('a sideways group of eight is rotated and cropped to four', async ({
+  app,
+  page,
+  consoleMonitor,
+}) => {
   consoleMonitor.allowFailedRequests(422);
   await app.launch();
   await openCreate(app);
-  await choosePhoto(app, await sharp(await createGroupPhoto(8)).rotate(-90).toBuffer());
+  await choosePhoto(
+    app,
+    await sharp(await createGroupPhoto(8))
+      .rotate(-90)
+      .toBuffer(),
+  );
   await app.pressButton('Crop and rotate');
   await app.pressButton('Rotate');
 

@@ -6,7 +6,8 @@ import {
 import { addPhoto, choosePhoto, openCreate, seedCharacters } from '../support/create-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
-const waitForSubjects = (app, count) => app.waitForText(app.t('photo:step.subjectCount', { count }));
+const waitForSubjects = (app, count) =>
+  app.waitForText(app.t('photo:step.subjectCount', { count }));
 
 testInEachLanguage('photo step', async ({ app, t, capture }) => {
   await app.launch();

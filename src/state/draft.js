@@ -52,6 +52,7 @@ const createEmptyDraft = () => ({
   previousComic: null,
   scriptPreview: null,
   submittedScript: null,
+  revisedComicId: null,
   lastRequest: null,
   // The { accountId, draft } of an expired session. No screen shows it.
   suspension: null,
