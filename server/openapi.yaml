@@ -1655,7 +1655,10 @@ components:
       required: [id, kind, name]
       properties:
         id: { type: [string, 'null'], description: Null once its photo is deleted. }
-        kind: { type: string, enum: [person, pet] }
+        kind:
+          type: [string, 'null']
+          enum: [person, pet, null]
+          description: Null in a comic whose photo was deleted before kinds were stored.
         name: { $ref: '#/components/schemas/SubjectName' }
     Comic:
       type: object

@@ -6,6 +6,7 @@ import { createAnalyticsRouter } from './analytics/routes.js';
 import { createCatalogArtRouter, createCatalogRouter } from './catalog/routes.js';
 import { createComicWorkerPools } from './comics/jobs/tasks.js';
 import { createComicsRouter } from './comics/routes.js';
+import { createScriptsRouter } from './comics/scripts/routes.js';
 import { createHttpApp } from './http/http-app.js';
 import { startHttpServer } from './http/http-server.js';
 import {
@@ -87,6 +88,7 @@ function createApi(context, httpOptions) {
     ],
     apiRouters: [
       createComicsRouter(context),
+      createScriptsRouter(context),
       createAccountsRouter(context),
       createCatalogRouter(),
       createPhotosRouter(context),

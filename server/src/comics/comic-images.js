@@ -9,7 +9,7 @@ import {
   readPanelImage,
   readPanelThumbnail,
 } from './comic-art.js';
-import { filterPanels } from './comic-status.js';
+import { listPanelVersions } from './comic-status.js';
 import { getOwnedComic } from './owned-comic.js';
 
 /** Maps the file name of each image that the owner may see to a function that reads it. */
@@ -19,7 +19,7 @@ function listImageReaders(context, comic) {
     const key = comic[`${kind}ImageKey`];
     if (key) readers.set(basename(key), () => readPageImage(context, comic, kind));
   }
-  for (const panel of filterPanels(comic, 'done')) {
+  for (const panel of comic.panels.flatMap(listPanelVersions)) {
     readers
       .set(basename(panel.imageKey), () => readPanelImage(context, comic, panel))
       .set(getLetteredFileName(comic, panel), () => readLetteredPanel(context, comic, panel))

@@ -16,7 +16,30 @@ export const getPendingCaptionLang = (comic) =>
 export const filterPanels = (comic, status) =>
   comic.panels.filter((panel) => panel.status === status);
 
-export const needsImage = (panel) => panel.status === 'pending' && !panel.unreviewedImageKey;
+/** The panel as it is with each of its versions, oldest first. */
+export const listPanelVersions = (panel) =>
+  panel.versions.map((version) => ({ ...panel, ...version }));
+
+/** True while the panel is drawn, redone or redrawn. A redrawn panel stays done meanwhile. */
+export const isUnsettled = (panel) => panel.status === 'pending' || panel.redraw !== null;
+
+/** What the panel's next image shows. Undefined while the note of a redraw awaits its scene. */
+export const getScriptToDraw = (panel) => (panel.redraw ?? panel).script;
+
+export const needsImage = (panel) =>
+  (panel.status === 'pending' || Boolean(panel.redraw?.script)) && !panel.unreviewedImageKey;
+
+export const listSubjectIds = (comic) => comic.subjects.map(({ subjectId }) => subjectId);
+
+export const hasPhotos = (comic) =>
+  comic.subjects.length > 0 && !listSubjectIds(comic).includes(null);
+
+export const createPhotoExpiredError = (comic) =>
+  new ApiError(410, 'photo_expired', `A photo of comic ${comic.id} has been deleted.`);
+
+export function assertHasPhotos(comic) {
+  if (!hasPhotos(comic)) throw createPhotoExpiredError(comic);
+}
 
 export function assertHasPage(comic) {
   if (!hasPage(comic)) {

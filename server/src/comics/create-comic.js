@@ -1,28 +1,24 @@
-import { createHash } from 'node:crypto';
-import { findUser, lockUser } from '../accounts/user-repository.js';
+import { omit } from 'es-toolkit';
+import { assertAiConsent } from '../accounts/ai-consent.js';
+import { findUser } from '../accounts/user-repository.js';
 import { getTemplateTitle } from '../catalog/catalog-text.js';
 import { API_SCHEMAS } from '../http/api-contract.js';
-import { ApiError } from '../http/api-error.js';
-import { assertPrintableText } from '../photos/printable-text.js';
-import { listPhotoSubjects, markSubjectsUsed } from '../photos/subject-repository.js';
-import { assertValidChoices } from './catalog-choices.js';
+import { markSubjectsUsed } from '../photos/subject-repository.js';
+import { createPhotoNotFoundError, resolveChoices } from './comic-choices.js';
 import { findComic } from './comic-repository.js';
-import { chooseCredit, reserveCredit } from './credits.js';
+import { listSubjectIds } from './comic-status.js';
+import { chooseCredit, lockSpendingUser, reserveCredit } from './credits.js';
 import { assertWithinDailyLimit } from './daily-limit.js';
-import { queueRender } from './state/render-state.js';
+import { assertSameRequest, hashJson } from './idempotency.js';
+import { approveScript } from './scripts/approve-script.js';
+import { createSequelColumns } from './series.js';
+import { queueApprovedRender, queueRender } from './state/render-state.js';
 import { listStoryTexts, tryCheckTexts } from './text-safety.js';
 
-const createPhotoNotFoundError = (photoId) =>
-  new ApiError(404, 'photo_not_found', `photoId ${photoId} does not exist.`);
-
-function hashChoices(choices) {
-  const canonicalJson = JSON.stringify(choices, Object.keys(choices).sort());
-  return createHash('sha256').update(canonicalJson).digest('hex');
-}
-
 /** The title until the script brings its own. */
-function getInitialTitle({ templateId, storyText, captionLang }) {
+function getInitialTitle({ templateId, storyText, previousEpisode, captionLang }) {
   if (templateId) return getTemplateTitle(templateId, captionLang);
+  if (!storyText) return previousEpisode.title;
   const codePoints = [...storyText];
   const { maxLength } = API_SCHEMAS.Title;
   return codePoints.length <= maxLength
@@ -30,80 +26,66 @@ function getInitialTitle({ templateId, storyText, captionLang }) {
     : `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }
 
-async function findRepeatedComic(database, { userId, idempotencyKey, choices }) {
-  const comic = await findComic(database, { userId, idempotencyKey });
-  if (comic && comic.requestHash !== hashChoices(choices)) {
-    const message = 'This Idempotency-Key was already used with a different body.';
-    throw new ApiError(409, 'idempotency_key_reused', message);
-  }
-  return comic;
+async function findRepeatedComic(database, { userId, idempotencyKey, body }) {
+  return assertSameRequest(await findComic(database, { userId, idempotencyKey }), body);
 }
 
-async function listSubjectIds(database, { userId, choices: { photoId, subjectNames } }) {
-  const subjects = await listPhotoSubjects(database, { userId, photoId });
-  if (subjects.length === 0) throw createPhotoNotFoundError(photoId);
-  if (subjectNames.length > subjects.length) {
-    const message = `subjectNames has ${subjectNames.length} items, but subjectCount is ${subjects.length}.`;
-    throw new ApiError(400, 'invalid_request', message);
-  }
-  return subjects.map(({ id }) => id);
-}
-
-async function claimSubjects(transaction, { userId, subjectIds, choices }) {
+async function claimSubjects(transaction, userId, choices) {
+  const subjectIds = listSubjectIds(choices);
   const names = choices.subjectNames;
-  const subjects = await markSubjectsUsed(transaction, { userId, subjectIds, names });
-  if (!subjects) throw createPhotoNotFoundError(choices.photoId);
-  return subjects.map(({ id, kind }, index) => ({ subjectId: id, kind, name: names[index] }));
+  if (!(await markSubjectsUsed(transaction, { userId, subjectIds, names }))) {
+    throw createPhotoNotFoundError();
+  }
 }
 
 async function queueComic(transaction, request) {
-  const { userId, idempotencyKey, choices, isStoryChecked, dailyLimit } = request;
-  // The lock serializes the key lookup, the daily limit and the credit of concurrent requests.
-  const user = await lockUser(transaction, userId);
-  if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted.');
+  const { userId, idempotencyKey, body, choices, previousComic, script, isChecked } = request;
+  const user = await lockSpendingUser(transaction, userId);
   const repeatedComic = await findRepeatedComic(transaction, request);
   if (repeatedComic) return repeatedComic;
 
   const creditUsed = await reserveCredit(transaction, user);
-  const { subjectNames, ...columns } = choices;
   await assertWithinDailyLimit(transaction, {
     user,
     panelCount: choices.panelCount,
-    limit: dailyLimit,
+    limit: request.dailyLimit,
   });
-  const comicId = await queueRender(transaction, {
-    ...columns,
+  await claimSubjects(transaction, userId, choices);
+  const fields = {
+    ...omit(choices, ['subjectNames']),
+    ...(previousComic && (await createSequelColumns(transaction, previousComic))),
     userId,
     idempotencyKey,
-    isStoryChecked,
     creditUsed,
-    requestHash: hashChoices(choices),
+    requestHash: hashJson(body),
     title: getInitialTitle(choices),
-    subjects: await claimSubjects(transaction, request),
-  });
+  };
+  const comicId = script
+    ? await queueApprovedRender(transaction, fields, { script, isChecked })
+    : await queueRender(transaction, { ...fields, isStoryChecked: isChecked });
   return findComic(transaction, { id: comicId });
 }
 
+/** `request` is { userId, idempotencyKey, body }. */
 export async function createComic(context, request) {
   const { configuration, database, rateLimiter } = context;
-  const { userId, choices } = request;
-  assertValidChoices(choices);
+  const { userId } = request;
   // Read before the key's lookup: a duplicate that commits in between must not cause a 402.
   const user = await findUser(database, userId);
   const repeatedComic = await findRepeatedComic(database, request);
   if (repeatedComic) return repeatedComic;
 
   // These refusals need no model, so they come before the safety check.
-  const texts = listStoryTexts(choices);
-  assertPrintableText(texts);
-  const subjectIds = await listSubjectIds(database, request);
+  const { choices, previousComic } = await resolveChoices(database, request);
+  await assertAiConsent(database, userId);
   chooseCredit(user);
 
   return rateLimiter.runWithinLimit('renderByUser', userId, async () => {
-    const isStoryChecked = await tryCheckTexts(context, texts);
+    const { script, editedTexts } = (await approveScript(database, request, choices)) ?? {};
+    // The preview has checked the story and the script's own words.
+    const isChecked = await tryCheckTexts(context, editedTexts ?? listStoryTexts(choices));
     const dailyLimit = configuration.dailyImageRequestLimit;
-    return database.transaction((transaction) =>
-      queueComic(transaction, { ...request, subjectIds, isStoryChecked, dailyLimit }),
-    );
+    const checkedRequest = { ...request, choices, previousComic, script, isChecked, dailyLimit };
+    return database.transaction((transaction) => queueComic(transaction, checkedRequest));
   });
 }

@@ -1,6 +1,13 @@
 import { hasActivePro } from '../accounts/entitlement.js';
-import { changeFreeCredits } from '../accounts/user-repository.js';
+import { changeFreeCredits, lockUser } from '../accounts/user-repository.js';
 import { ApiError } from '../http/api-error.js';
+
+/** The lock serializes the key lookups, the daily limits and the credits of concurrent requests. */
+export async function lockSpendingUser(transaction, userId) {
+  const user = await lockUser(transaction, userId);
+  if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted.');
+  return user;
+}
 
 /** Returns the kind of credit that the user's next render takes, or throws when there is none. */
 export function chooseCredit(user) {

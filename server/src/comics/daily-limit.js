@@ -5,7 +5,13 @@ import { countPendingPanels, listDailyRequestTimes } from './schedule-repository
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 // When the excess is only what running renders may still need.
-const DEFAULT_RETRY_AFTER_SECONDS = 60;
+const DEFAULT_RETRY_DELAY_MS = 60_000;
+
+/** `retryTime` is in milliseconds since the epoch. */
+export function createDailyLimitError(message, retryTime) {
+  const retryAfterSeconds = Math.ceil((retryTime - Date.now()) / 1000);
+  return Object.assign(new ApiError(429, 'daily_limit_reached', message), { retryAfterSeconds });
+}
 
 /**
  * Throws 429 unless a user without Pro has enough image requests left today for `panelCount` more
@@ -20,9 +26,9 @@ export async function assertWithinDailyLimit(database, { user, panelCount, limit
   if (excessCount <= 0) return;
 
   const lastExcessTime = requestTimes[excessCount - 1];
-  const retryAfterSeconds = lastExcessTime
-    ? Math.ceil((lastExcessTime.getTime() + DAY_MS - Date.now()) / 1000)
-    : DEFAULT_RETRY_AFTER_SECONDS;
+  const retryTime = lastExcessTime
+    ? lastExcessTime.getTime() + DAY_MS
+    : Date.now() + DEFAULT_RETRY_DELAY_MS;
   const message = `${panelCount} more panels could exceed ${limit} image requests in 24 hours.`;
-  throw Object.assign(new ApiError(429, 'daily_limit_reached', message), { retryAfterSeconds });
+  throw createDailyLimitError(message, retryTime);
 }

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { ApiError } from '../http/api-error.js';
 import { assertPrintableText } from '../photos/printable-text.js';
-import { assertCaptionLanguageExists } from './catalog-choices.js';
 import { assertHasPage, getPendingCaptionLang, isInProgress } from './comic-status.js';
 import { runInEditQueue } from './edit-queue.js';
 import { changeOwnedComic, getOwnedComic } from './owned-comic.js';
@@ -9,6 +8,7 @@ import { publishComic } from './publish-comic.js';
 import { applyEdit, listNewTexts } from './revise-comic.js';
 import { clearUpdateFailure, queueTextUpdate } from './state/text-state.js';
 import { tryCheckTexts } from './text-safety.js';
+import { assertCaptionLanguageExists } from './valid-choices.js';
 
 // A running script or translation would overwrite the edit.
 function assertEditable(comic) {

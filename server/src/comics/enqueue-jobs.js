@@ -13,6 +13,16 @@ export const enqueueScheduling = (database) =>
 export const enqueueScript = (database, comicId) =>
   enqueueJob(database, { task: 'write_script', payload: { comicId }, priority: SCRIPT_PRIORITY });
 
+export const enqueueScriptPreview = (database, scriptId) =>
+  enqueueJob(database, {
+    task: 'write_script_preview',
+    payload: { scriptId },
+    priority: SCRIPT_PRIORITY,
+  });
+
+export const enqueueSceneRewrite = (database, payload) =>
+  enqueueJob(database, { task: 'rewrite_scene', payload, priority: SCRIPT_PRIORITY });
+
 export const enqueueScriptCheck = (database, comicId) =>
   enqueueJob(database, { task: 'check_script', payload: { comicId } });
 

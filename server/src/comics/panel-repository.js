@@ -40,3 +40,11 @@ export async function acceptCandidate(transaction, panelReference) {
   );
   return version;
 }
+
+export function findRedrawRequest(database, { comicId, idempotencyKey }) {
+  return database('redrawRequests').where({ comicId, idempotencyKey }).first();
+}
+
+export async function insertRedrawRequest(transaction, columns) {
+  await transaction('redrawRequests').insert(columns);
+}

@@ -1,9 +1,20 @@
+import { assertAiConsent } from '../accounts/ai-consent.js';
 import { lockUser } from '../accounts/user-repository.js';
 import { ApiError } from '../http/api-error.js';
 import { markSubjectsUsed } from '../photos/subject-repository.js';
+import { createPhotoExpiredError, listSubjectIds } from './comic-status.js';
 import { assertWithinDailyLimit } from './daily-limit.js';
 import { changeOwnedComic, getPanel } from './owned-comic.js';
 import { startRedo } from './state/panel-state.js';
+
+/** Throws unless one more panel of the locked `comic` may be drawn. It counts as a use of the photos. */
+export async function admitExtraPanel(transaction, comic, dailyLimit) {
+  const user = await lockUser(transaction, comic.userId);
+  const subjectIds = listSubjectIds(comic);
+  const subjects = await markSubjectsUsed(transaction, { userId: user.id, subjectIds });
+  if (!subjects?.length) throw createPhotoExpiredError(comic);
+  await assertWithinDailyLimit(transaction, { user, panelCount: 1, limit: dailyLimit });
+}
 
 async function queueRedo(transaction, comic, { index, dailyLimit }) {
   const panel = getPanel(comic, index);
@@ -13,13 +24,8 @@ async function queueRedo(transaction, comic, { index, dailyLimit }) {
   }
   if (panel.status === 'pending') return;
 
-  const user = await lockUser(transaction, comic.userId);
-  const subjectIds = comic.subjects.map(({ subjectId }) => subjectId);
-  const subjects = await markSubjectsUsed(transaction, { userId: user.id, subjectIds });
-  if (!subjects?.length) {
-    throw new ApiError(410, 'photo_expired', `Photo ${comic.photoId} has been deleted.`);
-  }
-  await assertWithinDailyLimit(transaction, { user, panelCount: 1, limit: dailyLimit });
+  await assertAiConsent(transaction, comic.userId);
+  await admitExtraPanel(transaction, comic, dailyLimit);
   await startRedo(transaction, comic, index);
 }
 

@@ -1,9 +1,10 @@
 // Pure functions that return a revised copy of a comic, for publishComic.
 import { difference, isEqual, isNil, omit, pick } from 'es-toolkit';
 import { ApiError } from '../http/api-error.js';
-import { filterPanels } from './comic-status.js';
+import { filterPanels, listPanelVersions } from './comic-status.js';
 import { getPanel } from './owned-comic.js';
 import { layOutBalloons, LETTERING_FIELDS, listPanelTexts } from './panel-lettering.js';
+import { assertValid } from './valid-choices.js';
 
 const getTextLength = (panel) => listPanelTexts(panel).join('').length;
 
@@ -37,31 +38,58 @@ function assertSpeakersExist(comic, balloons) {
   throw new ApiError(400, 'invalid_request', message);
 }
 
-function revisePanel(comic, index, changes) {
-  const panel = getPanel(comic, index);
+function selectVersion(panel, versionId) {
+  if (!versionId || versionId === panel.versionId) return panel;
+  const version = listPanelVersions(panel).find(
+    (item) => item.versionId === versionId.toLowerCase(),
+  );
+  assertValid(version, `versionId ${versionId} is not a version of panel ${panel.index}.`);
+  return version;
+}
+
+function toStoredBalloon({ box, isPinned = true, ...balloon }) {
+  return box && isPinned ? { ...balloon, box } : balloon;
+}
+
+/** Returns { panel, isFitting }. `panel` is the comic's own object when nothing changes. */
+export function revisePanel(comic, index, changes) {
+  const currentPanel = getPanel(comic, index);
+  const panel = selectVersion(currentPanel, changes.versionId);
   const { captionText, balloons, soundEffect } = { ...panel, ...changes };
   const lettering = {
     captionText,
-    balloons: balloons.map((balloon) => (balloon.box ? balloon : omit(balloon, ['box']))),
+    balloons: balloons.map(toStoredBalloon),
     soundEffect: soundEffect || null,
   };
-  if (isEqual(lettering, pick(panel, LETTERING_FIELDS))) return comic;
+  if (panel === currentPanel && isEqual(lettering, pick(panel, LETTERING_FIELDS))) {
+    return { panel, isFitting: true };
+  }
   assertSpeakersExist(comic, balloons);
 
   const { balloonBoxes, isFitting } = layOutBalloons(comic, { ...panel, ...lettering });
-  // A script or a translation can overflow a panel, which must not block a shorter text.
+  // A script, a translation or other art can overflow a panel, which must not block a shorter text.
   const isNoWorse = () =>
     getTextLength(lettering) <= getTextLength(panel) && !layOutBalloons(comic, panel).isFitting;
-  if (!isFitting && !isNoWorse()) {
-    throw new ApiError(422, 'text_does_not_fit', `The lettering does not fit in panel ${index}.`);
+  return { panel: { ...panel, ...lettering, balloonBoxes }, isFitting: isFitting || isNoWorse() };
+}
+
+function applyPanelEdit(comic, index, changes) {
+  const { panel, isFitting } = revisePanel(comic, index, changes);
+  if (!isFitting) {
+    const message = `The lettering does not fit in panel ${index}.`;
+    throw Object.assign(new ApiError(422, 'text_does_not_fit', message), {
+      details: { panelIndex: index },
+    });
   }
-  const panels = comic.panels.with(index, { ...panel, ...lettering, balloonBoxes });
-  return { ...comic, panels, isPageStale: true };
+  if (comic.panels.includes(panel)) return comic;
+  return { ...comic, panels: comic.panels.with(index, panel), isPageStale: true };
 }
 
 /** Applies `changes` to panel `index`, or without one to the comic. Throws a 4xx for a bad edit. */
 export function applyEdit(comic, { index, changes }) {
-  return index === undefined ? reviseDetails(comic, changes) : revisePanel(comic, index, changes);
+  return index === undefined
+    ? reviseDetails(comic, changes)
+    : applyPanelEdit(comic, index, changes);
 }
 
 /** Translated text has other lengths, so every balloon is positioned again. */

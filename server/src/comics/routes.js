@@ -1,25 +1,32 @@
+import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { cancelComic } from './cancel-comic.js';
 import { readComicImage } from './comic-images.js';
-import { findRevision, listComics } from './comic-repository.js';
+import { findEtagColumns, listComics } from './comic-repository.js';
 import { createComic } from './create-comic.js';
 import { deleteComic } from './delete-comic.js';
 import { editComic, requestTranslation } from './edit-comic.js';
 import { getOwnedComic } from './owned-comic.js';
+import { previewPanel } from './preview-panel.js';
 import { redoPanel } from './redo-panel.js';
-import { serializeComic } from './serialize-comic.js';
+import { redrawPanel } from './redraw-panel.js';
+import { formatEtag, serializeComic } from './serialize-comic.js';
 
 export const getComicReference = ({ userId, params }) => ({ userId, comicId: params.id });
 
 const getPanelIndex = (request) => Number(request.params.index);
 
-const formatEtag = (revision) => `"${revision}"`;
+export const getIdempotentRequest = (request) => ({
+  userId: request.userId,
+  idempotencyKey: request.get('Idempotency-Key'),
+  body: request.body,
+});
 
 // The app keeps its own copy, which sign-out clears; the system's HTTP cache would outlive it.
-const NO_STORE = { 'Cache-Control': 'no-store' };
+export const NO_STORE = { 'Cache-Control': 'no-store' };
 
 function sendComic(response, status, comic) {
-  response.set({ ...NO_STORE, ETag: formatEtag(comic.revision) });
+  response.set({ ...NO_STORE, ETag: formatEtag(comic) });
   response.status(status).json(serializeComic(comic));
 }
 
@@ -31,8 +38,39 @@ function sendEditResult(response, { comic, isDeferred }) {
 async function isUnchanged(database, request) {
   // A proxy that compresses the response weakens its ETag.
   const etag = request.get('If-None-Match')?.replace(/^W\//, '');
-  const revision = etag && (await findRevision(database, getComicReference(request)));
-  return Boolean(revision) && etag === formatEtag(revision);
+  const columns = etag && (await findEtagColumns(database, getComicReference(request)));
+  return Boolean(columns) && etag === formatEtag(columns);
+}
+
+function createPanelsRouter(context) {
+  const router = Router();
+
+  router.patch('/comics/:id/panels/:index', async (request, response) => {
+    const edit = { index: getPanelIndex(request), changes: request.body };
+    sendEditResult(response, await editComic(context, getComicReference(request), edit));
+  });
+
+  router.post('/comics/:id/panels/:index/preview', async (request, response) => {
+    const edit = { index: getPanelIndex(request), changes: request.body };
+    response.set(NO_STORE).json(await previewPanel(context, getComicReference(request), edit));
+  });
+
+  router.post('/comics/:id/panels/:index/redo', async (request, response) => {
+    const reference = { ...getComicReference(request), index: getPanelIndex(request) };
+    sendComic(response, 202, await redoPanel(context, reference));
+  });
+
+  router.post('/comics/:id/panels/:index/redraw', async (request, response) => {
+    const comic = await redrawPanel(context, {
+      ...getComicReference(request),
+      index: getPanelIndex(request),
+      idempotencyKey: request.get('Idempotency-Key'),
+      note: request.body?.note ?? '',
+    });
+    sendComic(response, 202, comic);
+  });
+
+  return router;
 }
 
 export function createComicsRouter(context) {
@@ -48,8 +86,10 @@ export function createComicsRouter(context) {
     }
   });
 
-  router.get('/comics', async ({ userId, query: { cursor, limit } }, response) => {
-    const rows = await listComics(database, { userId, cursor, limit: limit + 1 });
+  router.get('/comics', async ({ userId, query }, response) => {
+    const { limit } = query;
+    const filters = pick(query, ['cursor', 'idempotencyKey', 'seriesId']);
+    const rows = await listComics(database, { ...filters, userId, limit: limit + 1 });
     const comics = rows.slice(0, limit);
     response.set(NO_STORE).json({
       comics: comics.map(serializeComic),
@@ -58,12 +98,7 @@ export function createComicsRouter(context) {
   });
 
   router.post('/comics', async (request, response) => {
-    const comic = await createComic(context, {
-      userId: request.userId,
-      idempotencyKey: request.get('Idempotency-Key'),
-      choices: request.body,
-    });
-    sendComic(response, 201, comic);
+    sendComic(response, 201, await createComic(context, getIdempotentRequest(request)));
   });
 
   router.patch('/comics/:id', async (request, response) => {
@@ -89,16 +124,6 @@ export function createComicsRouter(context) {
     );
   });
 
-  router.patch('/comics/:id/panels/:index', async (request, response) => {
-    const edit = { index: getPanelIndex(request), changes: request.body };
-    sendEditResult(response, await editComic(context, getComicReference(request), edit));
-  });
-
-  router.post('/comics/:id/panels/:index/redo', async (request, response) => {
-    const reference = { ...getComicReference(request), index: getPanelIndex(request) };
-    sendComic(response, 202, await redoPanel(context, reference));
-  });
-
   router.get('/comics/:id/images/:fileName', async (request, response) => {
     const { fileName } = request.params;
     const image = await readComicImage(context, { fileName, ...getComicReference(request) });
@@ -106,5 +131,5 @@ export function createComicsRouter(context) {
     response.type('jpeg').send(image);
   });
 
-  return router;
+  return router.use(createPanelsRouter(context));
 }

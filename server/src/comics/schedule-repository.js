@@ -4,7 +4,8 @@ const SCHEDULE_LOCK_KEY = 2;
 const WAITING_PANELS = `
   comics join panels on panels.comic_id = comics.id
   where stage in ('script_check', 'panels')
-    and panels.status = 'pending' and unreviewed_image_key is null
+    and (panels.status = 'pending' or redraw->'script' is not null)
+    and unreviewed_image_key is null
     and not exists (select from image_requests where comic_id = comics.id and is_running)`;
 
 /** Lets one transaction at a time, of all processes, start image requests. */
@@ -83,7 +84,8 @@ export async function listDailyRequestTimes(database, user) {
 export async function countPendingPanels(database, userId) {
   const { count } = await database('panels')
     .join('comics', 'comics.id', 'panels.comicId')
-    .where({ userId, 'panels.status': 'pending' })
+    .where({ userId })
+    .whereRaw("(panels.status = 'pending' or redraw is not null)")
     .whereNotNull('stage')
     .count()
     .first();

@@ -1,9 +1,17 @@
 import { ApiError } from '../http/api-error.js';
 import { tryCheckInRequest } from '../models/clients/model-deadline.js';
+import { ModelRefusalError } from '../models/clients/model-errors.js';
 import { checkTextSafety } from '../models/prompts/check-text-safety.js';
 
-export const listStoryTexts = ({ storyText, subjectNames }) =>
-  [storyText, ...subjectNames].filter(Boolean);
+export const listStoryTexts = ({ storyText, detailText, note, subjectNames }) =>
+  [storyText, detailText, note, ...subjectNames].filter(Boolean);
+
+/** The check of a job, which waits for as long as the story model takes. */
+export async function assertTextsAreSafe({ storyModel }, texts, modelOptions) {
+  if (texts.length > 0 && !(await checkTextSafety(storyModel, { texts, ...modelOptions }))) {
+    throw new ModelRefusalError('The typed text is unsafe');
+  }
+}
 
 /** Resolves to true when `texts` are safe, to false when a job must check them, or throws 422. */
 export async function tryCheckTexts({ storyModel, logger }, texts) {

@@ -6,6 +6,7 @@ export const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.m
 
 const document = parse(readFileSync(OPENAPI_PATH, 'utf8'));
 
+export const ALLOWANCES = document['x-allowances'];
 export const API_SCHEMAS = document.components.schemas;
 export const APP_LANGUAGES = API_SCHEMAS.AppLanguage.enum;
 export const INITIAL_FREE_CREDITS = document['x-initial-free-credits'];

@@ -29,6 +29,10 @@ export const RATE_LIMITS = {
   photoByAddress: { points: 120, duration: MINUTE },
   photoUploadByUser: { points: 60, duration: HOUR },
   renderByUser: { points: 30, duration: HOUR },
+  // Bounds failed and refused scripts, which the daily limit does not count.
+  scriptByUser: { points: 120, duration: HOUR },
+  // The editor asks for one after each pause in typing.
+  panelPreviewByUser: { points: 180, duration: MINUTE },
   editByUser: { points: 120, duration: HOUR },
   exportByUser: { points: 60, duration: HOUR },
   previewByUser: { points: 600, duration: HOUR },

@@ -1,4 +1,5 @@
 import { subtle } from 'node:crypto';
+import { assertAiConsent } from '../accounts/ai-consent.js';
 import { ApiError } from '../http/api-error.js';
 import { tryCheckInRequest } from '../models/clients/model-deadline.js';
 import { inspectPhoto } from '../models/prompts/inspect-photo.js';
@@ -58,6 +59,7 @@ export async function uploadPhoto(context, { userId, imageBuffer, corrections })
     return repeatedPhoto;
   }
 
+  await assertAiConsent(context.database, userId);
   // Files that are stored again must match the rows, whatever the detector finds now.
   const storedSubjects = repeatedPhoto?.subjects.map(({ kind, box }) => ({
     kind,

@@ -2,7 +2,7 @@ import { findStyle } from '../../catalog/styles.js';
 import { requestPanelImage } from '../../models/draw-panel.js';
 import { getPanelAspectRatio } from '../../pages/page-layout.js';
 import { createFileKey } from '../comic-files.js';
-import { needsImage } from '../comic-status.js';
+import { getScriptToDraw, needsImage } from '../comic-status.js';
 import { countDrawingUsers } from '../schedule-repository.js';
 import { abandonPanels, recordAttempt, saveUnreviewedImage } from '../state/panel-state.js';
 import { loadComicReferences } from './comic-references.js';
@@ -18,7 +18,7 @@ async function drawImage(context, job) {
   const subjects = await loadComicReferences(context, comic);
   try {
     const image = await requestPanelImage(context.imageModel, {
-      panel: comic.panels[payload.index].script,
+      panel: getScriptToDraw(comic.panels[payload.index]),
       style: findStyle(comic.styleId),
       aspectRatio: getPanelAspectRatio(comic.panelCount),
       subjects,
@@ -44,6 +44,8 @@ async function getTurnFactor({ configuration, database }) {
  * @type {import('./step-task.js').Step}
  */
 export const drawStep = {
+  usesPhotos: true,
+
   isDue(comic, { index, attempts }) {
     const panel = comic.panels.find((candidate) => candidate.index === index);
     return panel?.attempts === attempts && needsImage(panel);

@@ -5,7 +5,7 @@ import { preparePanelImage } from '../../models/draw-panel.js';
 import { reviewPanel } from '../../models/prompts/review-panel.js';
 import { getPanelAspectRatio } from '../../pages/page-layout.js';
 import { createFileKey } from '../comic-files.js';
-import { filterPanels } from '../comic-status.js';
+import { getScriptToDraw, isUnsettled } from '../comic-status.js';
 import { abandonPanels, recordAttempt } from '../state/panel-state.js';
 import { loadComicReferences } from './comic-references.js';
 import { hasAmbiguousErrorLasted } from './step-errors.js';
@@ -32,7 +32,7 @@ async function requestReview(context, job, { image, subjects }) {
     return await reviewPanel(context.storyModel, {
       image,
       subjects,
-      panel: comic.panels[payload.index].script,
+      panel: getScriptToDraw(comic.panels[payload.index]),
       style: findStyle(comic.styleId),
       ...modelOptions,
     });
@@ -65,6 +65,7 @@ async function judgeImage(context, job) {
     files: { [imageKey]: image },
     version: {
       imageKey,
+      script: comic.panels[payload.index].redraw?.script,
       artAspectRatio: aspectRatio,
       reviewScore: review.score,
       heads: combineHeadBoxes({ faceBoxes, subjectBoxes: review.subjectBoxes }),
@@ -77,6 +78,8 @@ async function judgeImage(context, job) {
  * @type {import('./step-task.js').Step}
  */
 export const reviewStep = {
+  usesPhotos: true,
+
   isDue: (comic, { imageKey }) =>
     comic.panels.some((panel) => panel.unreviewedImageKey === imageKey),
 
@@ -91,6 +94,6 @@ export const reviewStep = {
   // No other panel could be reviewed either.
   abandon: (context, job, failureCode) =>
     job.commit((transaction, comic) =>
-      abandonPanels(transaction, comic, { panels: filterPanels(comic, 'pending'), failureCode }),
+      abandonPanels(transaction, comic, { panels: comic.panels.filter(isUnsettled), failureCode }),
     ),
 };

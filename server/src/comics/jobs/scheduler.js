@@ -1,5 +1,5 @@
 import { lockComic } from '../comic-repository.js';
-import { enqueueDraw } from '../enqueue-jobs.js';
+import { enqueueDraw, enqueueScriptPreview } from '../enqueue-jobs.js';
 import {
   endImageRequest,
   listStartableComicIds,
@@ -7,9 +7,16 @@ import {
   markWaitingComics,
   startNextImageRequest,
 } from '../schedule-repository.js';
+import { startNextScripts } from '../scripts/script-repository.js';
 import { startScript } from '../state/render-state.js';
 
-function startImageRequests({ configuration, database }, endedImageRequestId) {
+async function startScriptPreviews(transaction) {
+  for (const scriptId of await startNextScripts(transaction)) {
+    await enqueueScriptPreview(transaction, scriptId);
+  }
+}
+
+function startImageRequestsAndPreviews({ configuration, database }, endedImageRequestId) {
   return database.transaction(async (transaction) => {
     const startNext = () => startNextImageRequest(transaction, configuration.imageModelConcurrency);
     await lockSchedule(transaction);
@@ -18,6 +25,7 @@ function startImageRequests({ configuration, database }, endedImageRequestId) {
       await enqueueDraw(transaction, request);
     }
     await markWaitingComics(transaction);
+    await startScriptPreviews(transaction);
   });
 }
 
@@ -31,11 +39,11 @@ async function startScripts({ database }) {
 }
 
 /**
- * Gives free image slots to the users whose turn it is, and lets each user have one script written
- * at a time. A job is queued only once it may call its model, so waiting takes no worker slot.
- * Runs after every step.
+ * Gives free image slots to the users whose turn it is, and lets each user have one comic's script
+ * and one preview written at a time. A job is queued only once it may call its model, so waiting
+ * takes no worker slot. Runs after every step.
  */
 export async function scheduleRenders(context, { endedImageRequestId } = {}) {
-  await startImageRequests(context, endedImageRequestId);
+  await startImageRequestsAndPreviews(context, endedImageRequestId);
   await startScripts(context);
 }

@@ -1,20 +1,47 @@
+import { pick } from 'es-toolkit';
 import { findTemplate } from '../../catalog/templates.js';
 import { ModelRefusalError } from '../../models/clients/model-errors.js';
-import { checkComicText, checkTextSafety } from '../../models/prompts/check-text-safety.js';
+import { checkComicText } from '../../models/prompts/check-text-safety.js';
 import { writeScript } from '../../models/prompts/write-script.js';
 import { checkSubjectPhotos } from '../../photos/subject-references.js';
+import { listSubjectIds } from '../comic-status.js';
 import { failRender, publishScript, saveScript } from '../state/render-state.js';
-import { listStoryTexts } from '../text-safety.js';
-import { listSubjectIds, loadComicReferences } from './comic-references.js';
+import { assertTextsAreSafe, listStoryTexts } from '../text-safety.js';
+import { loadComicReferences } from './comic-references.js';
 
-/** Runs the checks that the upload and the request had no time for. */
-async function assertInputIsSafe(context, { comic, modelOptions }) {
-  const verdicts = await Promise.all([
-    checkSubjectPhotos(context, { subjectIds: listSubjectIds(comic), ...modelOptions }),
-    comic.isStoryChecked ||
-      checkTextSafety(context.storyModel, { texts: listStoryTexts(comic), ...modelOptions }),
+const SCRIPT_OPTIONS = [
+  'storyText',
+  'leadIndex',
+  'detailText',
+  'previousEpisode',
+  'previousVersion',
+  'note',
+  'panelCount',
+  'captionLang',
+];
+
+/**
+ * Runs the checks that the upload and the request had no time for, and then writes the script.
+ * `input` is a comic, or the input of a preview.
+ */
+export async function checkAndWriteScript(context, input, modelOptions) {
+  const [arePhotosSafe] = await Promise.all([
+    checkSubjectPhotos(context, { subjectIds: listSubjectIds(input), ...modelOptions }),
+    assertTextsAreSafe(context, input.isStoryChecked ? [] : listStoryTexts(input), modelOptions),
   ]);
-  if (verdicts.includes(false)) throw new ModelRefusalError('The photo or the story is unsafe');
+  if (!arePhotosSafe) throw new ModelRefusalError('A photo is unsafe');
+  return writeScript(context.storyModel, {
+    ...pick(input, SCRIPT_OPTIONS),
+    template: findTemplate(input.templateId),
+    subjects: await loadComicReferences(context, input),
+    ...modelOptions,
+  });
+}
+
+export async function assertScriptIsSafe({ storyModel }, script, modelOptions) {
+  if (!(await checkComicText(storyModel, { ...script, ...modelOptions }))) {
+    throw new ModelRefusalError("The script's text is unsafe");
+  }
 }
 
 const abandon = (context, job, failureCode) =>
@@ -22,19 +49,13 @@ const abandon = (context, job, failureCode) =>
 
 /** @type {import('./step-task.js').Step} */
 export const scriptStep = {
+  usesPhotos: true,
+
   isDue: (comic) => comic.stage === 'script',
 
   async run(context, job) {
-    const { templateId, storyText, panelCount, captionLang, waitReason } = job.comic;
-    if (waitReason === 'queue') await job.reportWait(null);
-    await assertInputIsSafe(context, job);
-    const script = await writeScript(context.storyModel, {
-      ...(templateId ? { template: findTemplate(templateId) } : { storyText }),
-      subjects: await loadComicReferences(context, job.comic),
-      panelCount,
-      captionLang,
-      ...job.modelOptions,
-    });
+    if (job.comic.waitReason === 'queue') await job.reportWait(null);
+    const script = await checkAndWriteScript(context, job.comic, job.modelOptions);
     await job.commit((transaction, comic) => saveScript(transaction, comic, script));
   },
 
@@ -48,10 +69,8 @@ export const scriptStep = {
 export const scriptCheckStep = {
   isDue: (comic) => comic.stage === 'script_check',
 
-  async run({ storyModel }, { comic, commit, modelOptions }) {
-    if (!(await checkComicText(storyModel, { ...comic.uncheckedScript, ...modelOptions }))) {
-      throw new ModelRefusalError("The script's text is unsafe");
-    }
+  async run(context, { comic, commit, modelOptions }) {
+    await assertScriptIsSafe(context, comic.uncheckedScript, modelOptions);
     await commit(publishScript);
   },
 

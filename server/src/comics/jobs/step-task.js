@@ -1,8 +1,7 @@
 import { setMaxListeners } from 'node:events';
+import { isAiConsentWithdrawn } from '../../accounts/ai-consent.js';
 import { enqueueJob } from '../../infrastructure/queue.js';
-import { commitChange } from '../comic-files.js';
-import { findComic } from '../comic-repository.js';
-import { setWaitReason } from '../state/transitions.js';
+import { loadComicJob } from './comic-job.js';
 import { scheduleRenders } from './scheduler.js';
 import { getFailureCode } from './step-errors.js';
 
@@ -18,42 +17,29 @@ const CANCELLATION_POLL_INTERVAL_MS = 1000;
 const DEFAULT_OVERDUE_SECONDS = 90;
 
 /**
- * A step of a render or an update. Its job may run twice, or after a cancel, so it acts only while
- * it is due.
+ * A step of a render, an update or a script preview. Its job may run twice, or after a cancel, so
+ * it acts only while it is due.
  *
  * @typedef {object} Step
- * @property {(comic: object, payload: object) => boolean} isDue
+ * @property {(comic: object, payload: object) => boolean} [isDue]
+ * @property {Function} [loadJob] Replaces loadComicJob and `isDue` in a step that has no comic.
+ * @property {boolean} [usesPhotos] It sends photos or their descriptions, and so needs consent.
  * @property {(context: object, job: StepJob) => Promise<void>} run Throws on an outage or a failure.
  * @property {(context: object, job: StepJob, failureCode: string) => Promise<void>} abandon Ends the
  *   step after a failure, or when an outage has used up the retries.
  * @property {(comic: object) => number} [getOverdueSeconds] When a silent step shows as an outage.
  *
  * @typedef {object} StepJob
- * @property {object} comic The comic when the job started.
+ * @property {string} userId
  * @property {object} payload Has `retryCount` after an outage.
- * @property {() => Promise<object | undefined>} loadComic The current comic, if the step is still due.
- * @property {(change: Function, files?: object) => Promise<boolean>} commit Stores `files`, and runs
- *   `change(transaction, comic)` under the comic's row lock if the step is still due.
+ * @property {() => Promise<boolean>} isStillDue
  * @property {(waitReason: string | null) => Promise<void>} reportWait
  * @property {{ signal: AbortSignal, onBusy: Function }} modelOptions For each model call. The signal
- *   aborts on shutdown, and when the step is no longer due.
+ *   aborts on shutdown, when the step is no longer due, and when consent is withdrawn.
  */
 
-function createStepJob(context, step, { comic, payload }) {
-  const isDue = (currentComic) => step.isDue(currentComic, payload);
-  const commit = (change, files) =>
-    commitChange(context, comic, { files, isCurrent: isDue, change });
-  return {
-    comic,
-    payload,
-    commit,
-    async loadComic() {
-      const currentComic = await findComic(context.database, { id: comic.id });
-      return currentComic && isDue(currentComic) ? currentComic : undefined;
-    },
-    reportWait: (waitReason) =>
-      commit((transaction, lockedComic) => setWaitReason(transaction, lockedComic, waitReason)),
-  };
+async function lacksConsent({ database }, step, job) {
+  return step.usesPhotos && isAiConsentWithdrawn(database, job.userId);
 }
 
 /** Runs the step while watching for a cancel, a shutdown and a model that does not answer. */
@@ -61,8 +47,11 @@ async function runWatchedStep(context, step, { job, shutdownSignal }) {
   const controller = new AbortController();
   const abortStep = () => controller.abort();
   const logError = (error) => context.logger.warn({ error }, 'Watching a step failed');
+  async function abortIfCanceled() {
+    if (!(await job.isStillDue()) || (await lacksConsent(context, step, job))) abortStep();
+  }
   const cancellationTimer = setInterval(
-    () => job.loadComic().then((comic) => comic ?? abortStep(), logError),
+    () => abortIfCanceled().catch(logError),
     CANCELLATION_POLL_INTERVAL_MS,
   );
   const overdueTimer = setTimeout(
@@ -89,15 +78,17 @@ async function runWatchedStep(context, step, { job, shutdownSignal }) {
 
 /** Returns { payload, delaySeconds } when the step must run again. */
 async function handleStepError(context, step, { job, error }) {
-  const { retryCount = 0, comicId } = job.payload;
-  if (!(await job.loadComic())) return undefined;
-  const failureCode = getFailureCode(error);
+  const { retryCount = 0, comicId, scriptId } = job.payload;
+  if (!(await job.isStillDue())) return undefined;
+  const failureCode = (await lacksConsent(context, step, job))
+    ? 'consent_required'
+    : getFailureCode(error);
   if (failureCode || retryCount >= (error.isTimeout ? MAX_TIMEOUT_RETRY_COUNT : MAX_RETRY_COUNT)) {
-    context.logger[failureCode ? 'warn' : 'error']({ error, comicId }, 'Step abandoned');
+    context.logger[failureCode ? 'warn' : 'error']({ error, comicId, scriptId }, 'Step abandoned');
     await step.abandon(context, job, failureCode ?? 'render_failed');
     return undefined;
   }
-  context.logger.warn({ error, comicId, retryCount }, 'Step delayed');
+  context.logger.warn({ error, comicId, scriptId, retryCount }, 'Step delayed');
   await job.reportWait('outage');
   return {
     payload: { ...job.payload, retryCount: retryCount + 1 },
@@ -107,9 +98,12 @@ async function handleStepError(context, step, { job, error }) {
 
 /** Returns { payload, delaySeconds } when the step must run again. */
 async function runStep(context, step, { payload, jobAttempts, shutdownSignal }) {
-  const comic = await findComic(context.database, { id: payload.comicId });
-  if (!comic || !step.isDue(comic, payload)) return undefined;
-  const job = createStepJob(context, step, { comic, payload });
+  const job = await (step.loadJob ?? loadComicJob)(context, step, payload);
+  if (!job) return undefined;
+  if (await lacksConsent(context, step, job)) {
+    await step.abandon(context, job, 'consent_required');
+    return undefined;
+  }
   if (jobAttempts > MAX_JOB_ATTEMPTS) {
     await step.abandon(context, job, 'render_failed');
     return undefined;

@@ -1,9 +1,12 @@
 import { pruneComicFiles, pruneInterruptedWrites } from '../comic-files.js';
 import { deleteExpiredImageRequests } from '../schedule-repository.js';
+import { deleteExpiredScripts } from '../scripts/script-repository.js';
 import { drawStep } from './draw-step.js';
 import { pageStep } from './page-step.js';
 import { reviewStep } from './review-step.js';
+import { sceneStep } from './scene-step.js';
 import { scheduleRenders } from './scheduler.js';
+import { scriptPreviewStep } from './script-preview-step.js';
 import { scriptCheckStep, scriptStep } from './script-step.js';
 import { createStepTask } from './step-task.js';
 import { textUpdateStep } from './text-update-step.js';
@@ -18,6 +21,8 @@ export function createComicWorkerPools(context) {
     taskList: {
       write_script: createStepTask(context, scriptStep),
       check_script: createStepTask(context, scriptCheckStep),
+      write_script_preview: createStepTask(context, scriptPreviewStep),
+      rewrite_scene: createStepTask(context, sceneStep),
       review_panel: createStepTask(context, reviewStep),
       update_text: createStepTask(context, textUpdateStep),
     },
@@ -36,10 +41,12 @@ export function createComicWorkerPools(context) {
       prune_comic_files: (payload) => pruneComicFiles(context, payload),
       prune_interrupted_writes: () => pruneInterruptedWrites(context),
       delete_expired_image_requests: () => deleteExpiredImageRequests(context.database),
+      delete_expired_scripts: () => deleteExpiredScripts(context.database),
     },
     cronItems: [
       { task: 'prune_interrupted_writes', match: '*/10 * * * *' },
       { task: 'delete_expired_image_requests', match: '41 * * * *' },
+      { task: 'delete_expired_scripts', match: '*/10 * * * *' },
     ],
   };
   return [storyPool, imagePool, pagePool];

@@ -1,18 +1,14 @@
 import { pick } from 'es-toolkit';
-import { ModelRefusalError } from '../../models/clients/model-errors.js';
-import { checkTextSafety } from '../../models/prompts/check-text-safety.js';
 import { translateComic } from '../../models/prompts/translate-comic.js';
 import { LETTERING_FIELDS } from '../panel-lettering.js';
 import { publishComic } from '../publish-comic.js';
 import { applyEdit, applyTranslation, listNewTexts } from '../revise-comic.js';
 import { endTextUpdate } from '../state/text-state.js';
+import { assertTextsAreSafe } from '../text-safety.js';
 
 /** Checks the edit, and resolves to a function that applies it. */
-async function prepareEdit({ storyModel }, { comic, modelOptions }, edit) {
-  const texts = listNewTexts(comic, applyEdit(comic, edit));
-  if (texts.length > 0 && !(await checkTextSafety(storyModel, { texts, ...modelOptions }))) {
-    throw new ModelRefusalError('The edited text is unsafe');
-  }
+async function prepareEdit(context, { comic, modelOptions }, edit) {
+  await assertTextsAreSafe(context, listNewTexts(comic, applyEdit(comic, edit)), modelOptions);
   return (currentComic) => applyEdit(currentComic, edit);
 }
 

@@ -1,7 +1,19 @@
-import { countBy, maxBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { countBy, maxBy, pick } from 'es-toolkit';
 import { findComic } from '../comic-repository.js';
-import { filterPanels, hasPage, MAX_PANEL_ATTEMPTS } from '../comic-status.js';
-import { enqueuePage, enqueueReview, enqueueScheduling } from '../enqueue-jobs.js';
+import {
+  filterPanels,
+  hasPage,
+  isInProgress,
+  isUnsettled,
+  MAX_PANEL_ATTEMPTS,
+} from '../comic-status.js';
+import {
+  enqueuePage,
+  enqueueReview,
+  enqueueSceneRewrite,
+  enqueueScheduling,
+} from '../enqueue-jobs.js';
 import { layOutBalloons } from '../panel-lettering.js';
 import { acceptCandidate, saveBetterCandidate, updatePanel } from '../panel-repository.js';
 import { failRender } from './render-state.js';
@@ -19,7 +31,7 @@ async function advanceRender(transaction, comicId) {
   // A page needs at least half of its panels.
   if (failedPanels.length > comic.panelCount / 2) {
     await failRender(transaction, comic, getMostFrequentFailureCode(failedPanels));
-  } else if (filterPanels(comic, 'pending').length === 0) {
+  } else if (!comic.panels.some(isUnsettled)) {
     await applyTransition(transaction, comic, { transition: 'endPanels' });
     await enqueuePage(transaction, comicId);
   }
@@ -28,6 +40,7 @@ async function advanceRender(transaction, comicId) {
 /** A panel is done when any attempt gave a usable image, even one with a weak likeness. */
 async function settlePanel(transaction, comic, { index, failureCode }) {
   const panelReference = { comicId: comic.id, index };
+  const { redraw } = comic.panels[index];
   const version = await acceptCandidate(transaction, panelReference);
   if (version) {
     await updatePanel(transaction, panelReference, {
@@ -36,8 +49,18 @@ async function settlePanel(transaction, comic, { index, failureCode }) {
       balloonBoxes: layOutBalloons(comic, { ...comic.panels[index], ...version }).balloonBoxes,
       unreviewedImageKey: null,
       failureCode: null,
+      redraw: null,
     });
     await saveProgress(transaction, comic, { isPageStale: true });
+  } else if (redraw) {
+    await updatePanel(transaction, panelReference, {
+      attempts: redraw.previousAttempts,
+      unreviewedImageKey: null,
+      failureCode: null,
+      redraw: null,
+      redrawFailureCode: failureCode,
+    });
+    await saveProgress(transaction, comic, {});
   } else {
     const changes = { status: 'failed', unreviewedImageKey: null, failureCode };
     await updatePanel(transaction, panelReference, changes);
@@ -83,13 +106,45 @@ export async function recordAttempt(transaction, comic, attempt) {
 
 /** Ends `panels` without another attempt. */
 export async function abandonPanels(transaction, comic, { panels, failureCode }) {
+  // However many panels are done, a user who withdraws consent gets the credit back.
+  if (failureCode === 'consent_required' && isInProgress(comic)) {
+    await failRender(transaction, comic, failureCode);
+    return;
+  }
   for (const { index } of panels) await settlePanel(transaction, comic, { index, failureCode });
   await advanceRender(transaction, comic.id);
 }
 
-export async function startRedo(transaction, comic, index) {
-  const changes = { status: 'pending', attempts: 0, failureCode: null };
-  await updatePanel(transaction, { comicId: comic.id, index }, changes);
-  await applyTransition(transaction, comic, { transition: 'startRedo', updateFailureCode: null });
+async function reopenPanel(transaction, comic, { index, ...changes }) {
+  const panelReference = { comicId: comic.id, index };
+  await updatePanel(transaction, panelReference, { ...changes, attempts: 0, failureCode: null });
+  await applyTransition(transaction, comic, {
+    transition: 'reopenPanels',
+    updateFailureCode: null,
+  });
   await enqueueScheduling(transaction);
+}
+
+export function startRedo(transaction, comic, index) {
+  return reopenPanel(transaction, comic, { index, status: 'pending' });
+}
+
+/** The panel stays done, with its current version. A `note` must first become a scene. */
+export async function startRedraw(transaction, comic, { index, note, isNoteChecked }) {
+  const panel = comic.panels[index];
+  const script = pick(panel.script, ['scene', 'shotType', 'subjectIndexes']);
+  const redraw = {
+    id: randomUUID(),
+    previousAttempts: panel.attempts,
+    ...(note ? { note, isNoteChecked } : { script }),
+  };
+  await reopenPanel(transaction, comic, { index, redraw, redrawFailureCode: null });
+  if (note)
+    await enqueueSceneRewrite(transaction, { comicId: comic.id, index, redrawId: redraw.id });
+}
+
+export async function saveRedrawScript(transaction, comic, { index, script }) {
+  const redraw = { ...pick(comic.panels[index].redraw, ['id', 'previousAttempts']), script };
+  await updatePanel(transaction, { comicId: comic.id, index }, { redraw });
+  await saveProgress(transaction, comic, {});
 }

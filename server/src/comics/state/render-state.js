@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { enqueueComicNotification } from '../../notifications/tasks.js';
-import { insertComic, updateOutfits } from '../comic-repository.js';
+import { findComic, insertComic, updateOutfits } from '../comic-repository.js';
 import { filterPanels } from '../comic-status.js';
 import { returnCredit } from '../credits.js';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../enqueue-jobs.js';
 import { LETTERING_FIELDS } from '../panel-lettering.js';
 import { deletePendingPanels, failPendingPanels, updatePanel } from '../panel-repository.js';
-import { applyTransition, INITIAL_STATE } from './transitions.js';
+import { applyTransition, APPROVED_SCRIPT_STATE, INITIAL_STATE } from './transitions.js';
 
 function notifyOwner(transaction, comic, status) {
   return enqueueComicNotification(transaction, { userId: comic.userId, comicId: comic.id, status });
@@ -35,8 +35,7 @@ export async function startScript(transaction, comic) {
   await enqueueScript(transaction, comic.id);
 }
 
-/** Drawing can start. The script's words stay unpublished until they are checked. */
-export async function saveScript(transaction, comic, { title, outfits, panels }) {
+async function storeScript(transaction, comic, { title, outfits, panels }) {
   await updateOutfits(transaction, comic.id, outfits);
   for (const [index, panel] of panels.entries()) {
     const script = pick(panel, ['scene', 'shotType', 'subjectIndexes', 'summary']);
@@ -45,8 +44,14 @@ export async function saveScript(transaction, comic, { title, outfits, panels })
   await applyTransition(transaction, comic, {
     transition: 'saveScript',
     isStoryChecked: true,
+    previousEpisode: null,
     uncheckedScript: { title, panels },
   });
+}
+
+/** Drawing can start. The script's words stay unpublished until they are checked. */
+export async function saveScript(transaction, comic, script) {
+  await storeScript(transaction, comic, script);
   await enqueueScriptCheck(transaction, comic.id);
 }
 
@@ -65,15 +70,32 @@ export async function publishScript(transaction, comic) {
   });
 }
 
-/** Ends a render or a redo whose page is stored. */
+/** Like queueRender, for a comic that has its script from a preview. */
+export async function queueApprovedRender(transaction, fields, { script, isChecked }) {
+  const id = await insertComic(transaction, { ...fields, ...APPROVED_SCRIPT_STATE });
+  await storeScript(transaction, { id, ...APPROVED_SCRIPT_STATE }, script);
+  if (isChecked) await publishScript(transaction, await findComic(transaction, { id }));
+  else await enqueueScriptCheck(transaction, id);
+  await enqueueScheduling(transaction);
+  return id;
+}
+
+/** Ends a render, a redo or a redraw whose page is stored. `comic` is from before that page. */
 export async function finishRender(transaction, comic) {
   const status = filterPanels(comic, 'failed').length === 0 ? 'done' : 'partial';
   await applyTransition(transaction, comic, { transition: 'finishRender', status });
-  await notifyOwner(transaction, comic, status);
+  const hasNewArt = comic.isPageStale;
+  if (hasNewArt) await notifyOwner(transaction, comic, status);
+  // Otherwise no new page has had the rejected images pruned.
+  else await enqueueFilePruning(transaction, comic);
 }
 
 async function stopRender(transaction, comic, changes) {
-  await applyTransition(transaction, comic, { ...changes, uncheckedScript: null });
+  await applyTransition(transaction, comic, {
+    ...changes,
+    uncheckedScript: null,
+    previousEpisode: null,
+  });
   await returnCredit(transaction, comic);
   await enqueueFilePruning(transaction, comic);
 }

@@ -14,8 +14,8 @@ export const getUpdateFailureCode = (failureCode) =>
 /** Saves the text of `revisedComic`, a copy of `comic` that shares its unchanged panels. */
 export async function saveText(transaction, comic, revisedComic) {
   for (const panel of revisedComic.panels.filter((panel) => !comic.panels.includes(panel))) {
-    const lettering = pick(panel, [...LETTERING_FIELDS, 'balloonBoxes']);
-    await updatePanel(transaction, { comicId: comic.id, index: panel.index }, lettering);
+    const changes = pick(panel, [...LETTERING_FIELDS, 'balloonBoxes', 'versionId']);
+    await updatePanel(transaction, { comicId: comic.id, index: panel.index }, changes);
   }
   await updateComic(transaction, comic.id, pick(revisedComic, TEXT_COLUMNS));
 }

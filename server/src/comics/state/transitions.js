@@ -4,19 +4,20 @@ import { updateComic } from '../comic-repository.js';
 
 const RUNNING_STAGES = ['queue', 'script', 'script_check', 'panels', 'page'];
 
-/** `stage` is what the comic's render or redo does now, and null when none runs. */
+/** `stage` is what the comic's render, redo or redraw does now, and null when none runs. */
 const TRANSITIONS = {
   startScript: { from: ['queue'], to: 'script' },
   saveScript: { from: ['script'], to: 'script_check' },
   publishScript: { from: ['script_check'], to: 'panels' },
   endPanels: { from: ['panels'], to: 'page' },
   finishRender: { from: ['page'], to: null },
-  startRedo: { from: [null, 'panels', 'page'], to: 'panels' },
+  reopenPanels: { from: [null, 'panels', 'page'], to: 'panels' },
   failRender: { from: RUNNING_STAGES, to: null },
   cancelRender: { from: RUNNING_STAGES, to: null },
 };
 
 export const INITIAL_STATE = { status: 'queued', stage: 'queue', waitReason: 'queue' };
+export const APPROVED_SCRIPT_STATE = { status: 'rendering', stage: 'script' };
 
 /** Saves a change that shows the comic to be advancing, and so no longer waiting. */
 export function saveProgress(transaction, comic, changes) {

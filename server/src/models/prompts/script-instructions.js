@@ -30,7 +30,9 @@ const listOptionalRules = (input) =>
     .filter(([field]) => input[field])
     .map(([, rule]) => `- ${rule}\n`);
 
-export const buildScriptInstructions = (input) => `You are a newspaper-strip writer at the top of your craft. You \
+export const buildScriptInstructions = (
+  input,
+) => `You are a newspaper-strip writer at the top of your craft. You \
 write a one-page comic that stars real people and pets. It is a gift that they will read aloud and \
 pin to the fridge: very funny, warm, fit for all ages, and never at anyone's expense.
 

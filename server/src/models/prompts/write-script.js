@@ -32,7 +32,8 @@ import { getTextLimits, optionalTextSchema, requiredTextSchema } from './text-li
 export async function writeScript(storyModel, options) {
   const { storyText, detailText, subjects, panelCount, captionLang, signal, onBusy } = options;
   const quotations = [storyText, detailText]
-.flatMap((text) => findQuotations(text ?? '')).slice(0, panelCount);
+    .flatMap((text) => findQuotations(text ?? ''))
+    .slice(0, panelCount);
   const limits = getTextLimits(captionLang, panelCount);
   const input = { ...buildInput(options), quotations, ...limits };
   const reply = await storyModel.requestJson({

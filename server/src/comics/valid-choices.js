@@ -3,7 +3,7 @@ import { findStyle } from '../catalog/styles.js';
 import { findTemplate } from '../catalog/templates.js';
 import { ApiError } from '../http/api-error.js';
 
-function assertValid(isValid, message) {
+export function assertValid(isValid, message) {
   if (!isValid) throw new ApiError(400, 'invalid_request', message);
 }
 
@@ -11,14 +11,25 @@ export function assertCaptionLanguageExists(captionLang) {
   assertValid(findCaptionLanguage(captionLang), `captionLang ${captionLang} is not supported.`);
 }
 
-export function assertValidChoices({ templateId, storyText, styleId, captionLang }) {
-  assertValid(!templateId !== !storyText, 'Send exactly one of templateId and storyText.');
+/** A sequel may leave out its subjects and its story, and may keep the look of `previousComic`. */
+export function assertValidChoices(body, previousComic) {
+  const { templateId, styleId, captionLang } = body;
+  for (const fields of [
+    ['photoId', 'subjectIds'],
+    ['templateId', 'storyText'],
+  ]) {
+    const fieldCount = fields.filter((field) => body[field]).length;
+    assertValid(
+      fieldCount === 1 || (fieldCount === 0 && previousComic),
+      `Send exactly one of ${fields.join(' and ')}.`,
+    );
+  }
   const template = findTemplate(templateId);
   assertValid(!templateId || template, `templateId ${templateId} does not exist.`);
   const style = findStyle(styleId);
   assertValid(style, `styleId ${styleId} does not exist.`);
   assertValid(
-    style.kind === 'global' || template?.lookStyleId === styleId,
+    style.kind === 'global' || [template?.lookStyleId, previousComic?.styleId].includes(styleId),
     `styleId ${styleId} is a look and needs its own templateId.`,
   );
   assertCaptionLanguageExists(captionLang);

@@ -1,0 +1,34 @@
+import { endScript, findScript } from '../scripts/script-repository.js';
+import { assertScriptIsSafe, checkAndWriteScript } from './script-step.js';
+
+/**
+ * Writes and checks a script that no comic has yet.
+ * @type {import('./step-task.js').Step}
+ */
+export const scriptPreviewStep = {
+  usesPhotos: true,
+
+  async loadJob({ database }, step, payload) {
+    const findPending = () => findScript(database, { id: payload.scriptId, status: 'pending' });
+    const script = await findPending();
+    return (
+      script && {
+        payload,
+        input: script.input,
+        userId: script.userId,
+        isStillDue: async () => Boolean(await findPending()),
+        // A preview has no waitReason.
+        reportWait: async () => {},
+      }
+    );
+  },
+
+  async run(context, { input, payload, modelOptions }) {
+    const content = await checkAndWriteScript(context, input, modelOptions);
+    await assertScriptIsSafe(context, content, modelOptions);
+    await endScript(context.database, payload.scriptId, { content });
+  },
+
+  abandon: ({ database }, { payload }, failureCode) =>
+    endScript(database, payload.scriptId, { failureCode }),
+};
