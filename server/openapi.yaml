@@ -959,7 +959,6 @@ components:
     SubjectNames:
       type: array
       maxItems: 6
-      default: []
       description: In the order of the subjects. Past its end, a subject of subjectIds has its saved name.
       items: { $ref: '#/components/schemas/SubjectName' }
     SubjectIds:
@@ -1071,18 +1070,7 @@ components:
       type: object
       additionalProperties: false
       required:
-        [
-          id,
-          email,
-          createdAt,
-          freeCreditsLeft,
-          isPro,
-          proPlan,
-          proExpiresAt,
-          locale,
-          tourSeen,
-          hasAiConsent,
-        ]
+        [id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: [string, 'null'] }
@@ -1450,7 +1438,7 @@ components:
       properties:
         photoId: { $ref: '#/components/schemas/Id' }
         subjectIds: { $ref: '#/components/schemas/SubjectIds' }
-        subjectNames: { $ref: '#/components/schemas/SubjectNames' }
+        subjectNames: { $ref: '#/components/schemas/SubjectNames', default: [] }
         templateId: { $ref: '#/components/schemas/CatalogId' }
         storyText: { $ref: '#/components/schemas/StoryText' }
         leadIndex: { $ref: '#/components/schemas/LeadIndex' }
@@ -1469,7 +1457,7 @@ components:
       properties:
         photoId: { $ref: '#/components/schemas/Id' }
         subjectIds: { $ref: '#/components/schemas/SubjectIds' }
-        subjectNames: { $ref: '#/components/schemas/SubjectNames' }
+        subjectNames: { $ref: '#/components/schemas/SubjectNames', default: [] }
         templateId: { $ref: '#/components/schemas/CatalogId' }
         storyText: { $ref: '#/components/schemas/StoryText' }
         leadIndex: { $ref: '#/components/schemas/LeadIndex' }
