@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnalytics, useApiClient } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { useRootStack } from '@/hooks/useRootStack';
 import { useSession } from '@/hooks/useSession';
 import { getErrorCode } from '@/services/api/errors';
 import { draft$, resetDraft, updateDraft, useDraft } from '@/state/draft';
@@ -54,7 +54,7 @@ function recordRequest(body) {
 /** Returns a function that opens a started comic, and clears the draft that it came from. */
 function useFinishStart() {
   const { t } = useTranslation('create');
-  const navigation = useNavigation();
+  const { getRoutes, setRoutes } = useRootStack();
   const comicCache = useComicCache();
   const { showToast } = useToast();
   const { trackEvent } = useAnalytics();
@@ -62,12 +62,11 @@ function useFinishStart() {
   const enableNotifications = useEnableNotifications();
 
   function openComic(comic) {
-    const { routes } = navigation.getState();
+    const routes = getRoutes();
     const isBusyElsewhere = routes.at(-1).name !== 'Tabs' && !routes.some(isCreateRoute);
     if (isBusyElsewhere) return showToast(t('recovery.found'));
     const tabsRoute = routes.find(({ name }) => name === 'Tabs') ?? { name: 'Tabs' };
-    const renderingRoute = { name: 'Rendering', params: { comicId: comic.id } };
-    return navigation.reset({ index: 1, routes: [tabsRoute, renderingRoute] });
+    return setRoutes([tabsRoute, { name: 'Rendering', params: { comicId: comic.id } }]);
   }
 
   return function finishStart({ comic, idempotencyKey, isRecovered }) {

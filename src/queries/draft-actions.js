@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/context/DialogContext';
+import { useRootStack } from '@/hooks/useRootStack';
 import { draft$, resetDraft, updateDraft } from '@/state/draft';
 import { createSavedSubject } from '@/state/draft-subjects';
 import { isCreateRoute } from '@/utils/create-routes';
@@ -59,7 +59,7 @@ function startRevisionDraft(comic) {
 function useOpenDraft() {
   const { t } = useTranslation('create');
   const { showConfirmation } = useDialogs();
-  const navigation = useNavigation();
+  const { getRoutes, setRoutes } = useRootStack();
 
   const confirmReplacement = () =>
     showConfirmation({
@@ -71,13 +71,11 @@ function useOpenDraft() {
     });
 
   function openStep(step) {
-    const stack = navigation.getParent() ?? navigation;
     // A step that is open beneath this screen holds the replaced draft in its form.
-    const routes = [
-      ...stack.getState().routes.filter((route) => !isCreateRoute(route)),
+    setRoutes([
+      ...getRoutes().filter((route) => !isCreateRoute(route)),
       ...STEP_ROUTE_NAMES[step].map((name) => ({ name })),
-    ];
-    stack.reset({ index: routes.length - 1, routes });
+    ]);
   }
 
   return async function openDraft({ isCurrent, startDraft, step }) {

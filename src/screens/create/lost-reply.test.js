@@ -15,7 +15,7 @@ import {
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { createComicPage } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
-import { finishTransition, getCurrentRoute, pressButton, waitForRoute } from '@test/render-app';
+import { finishTransition, getCurrentRoute, navigateTo, pressButton, waitForRoute } from '@test/render-app';
 
 const RETRIES_TIMEOUT = { timeout: 10_000 };
 
@@ -102,8 +102,9 @@ describe('after a lost reply', () => {
 
   test('Render opens the comic, not the paywall, when it took the last credit', async () => {
     const server = createServer();
-    const { services } = await loseReply(server);
-    await act(() => services.queryClient.invalidateQueries({ queryKey: ['account'] }));
+    const { restartApp } = await loseReply(server);
+    await restartApp();
+    await navigateTo('CreateOptions');
     await screen.findByText(/No free comics left/);
     server.isReplyLost = false;
 
@@ -128,7 +129,8 @@ describe('after a lost reply', () => {
 
 describe('Back while a render starts', () => {
   async function startWithHeldRoute(route, getReply) {
-    const { promise, resolve } = Promise.withResolvers();
+    let resolve;
+    const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
     const { api } = await openStoryStep({
       account: createUser(),
       draft: { storyText: STORY_TEXT },

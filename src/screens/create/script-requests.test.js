@@ -141,12 +141,12 @@ describe('another version', () => {
   });
 
   test('is not drawn unseen when it arrives after the user has left', async () => {
-    const { promise, resolve } = Promise.withResolvers();
-    const { api } = await requestRewrite(() => promise);
+    let sendReply;
+    const { api } = await requestRewrite(() => new Promise((resolve) => (sendReply = resolve)));
     await findText('Writing…');
     await pressButton('Back');
 
-    await act(async () => resolve(SECOND_SCRIPT));
+    await act(async () => sendReply(SECOND_SCRIPT));
 
     expect((await renderComic(api)).scriptId).toBe('script-1');
   });
