@@ -117,7 +117,7 @@ export async function renderApp(options = {}) {
     ...options.services,
   };
 
-  setNetworkState({ isConnected: isOnline });
+  setNetworkState({ isConnected: isOnline, type: options.connectionType });
   await updatePreferences({ tourSeen: isTourSeen, language });
   for (const [key, value] of Object.entries(options.storage ?? {})) {
     await AsyncStorage.setItem(key, JSON.stringify(value));

@@ -3,7 +3,7 @@ import { createErrorReply } from '@test/fakes/api';
 import { CATALOG_HANDLERS, STYLES, TEMPLATES } from '@test/fixtures/catalog';
 import { COMIC_ID, createComic, createComicPage } from '@test/fixtures/comic';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { getCurrentRoute, pressButton, renderApp, setOnline } from '@test/render-app';
+import { finishTransition, getCurrentRoute, pressButton, renderApp, setOnline } from '@test/render-app';
 import { RefreshControl } from 'react-native';
 
 import { updatePreferences } from '@/state/preferences';
@@ -82,6 +82,67 @@ test('a delayed render says so in place of its panel number', async () => {
   await renderHome({ account: createUser(), handlers });
 
   expect(await screen.findByText('Drawing is delayed')).toBeOnTheScreen();
+});
+
+describe('with two renders', () => {
+  const [newerComic, olderComic] = ['newer', 'older'].map((id) =>
+    createComic({ id, title: id, status: 'rendering', panelStatuses: Array(4).fill('pending') }),
+  );
+
+  const renderBusyHome = () =>
+    renderHome({
+      account: createUser({ freeCreditsLeft: 0 }),
+      handlers: {
+        'GET /comics': createComicPage([newerComic, olderComic]),
+        'GET /comics/newer': newerComic,
+        'GET /comics/older': olderComic,
+      },
+    });
+
+  test('both are shown', async () => {
+    await renderBusyHome();
+
+    expect(await screen.findAllByText('Drawing panel 1 of 4')).toHaveLength(2);
+  });
+
+  test('a failure of the older one shows, and so does its returned credit', async () => {
+    const { api } = await renderBusyHome();
+    await screen.findByText('0 free left');
+
+    api.setHandler('GET /account', createUser({ freeCreditsLeft: 1 }));
+    api.setHandler('GET /comics/older', { ...olderComic, status: 'failed' });
+
+    expect(await screen.findByText('1 free left')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^older, Failed/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the latest comics', () => {
+  const renderReturningUser = () =>
+    renderHome({
+      account: createUser(),
+      handlers: { 'GET /comics': createComicPage([createComic()]), 'GET /comics/:id': createComic() },
+    });
+
+  test.each([
+    [/^The Shortcut/, 'Viewer'],
+    ['See all', 'MyComics'],
+  ])('pressing %s opens %s', async (buttonName, routeName) => {
+    await renderReturningUser();
+
+    await pressButton(buttonName);
+    await finishTransition();
+
+    expect(getCurrentRoute().name).toBe(routeName);
+  });
+
+  test('a user without comics sees no empty section', async () => {
+    await renderHome({ account: createUser() });
+
+    await screen.findByText('Best Friends');
+
+    expect(screen.queryByText('Your latest comics')).toBeNull();
+  });
 });
 
 describe('loading', () => {
