@@ -21,6 +21,15 @@ export const createErrorReply = (status, code, details) => new ErrorReply(status
 /** Answers 304 without a body when the request's If-None-Match is `etag`. */
 export const createTaggedReply = (etag, data) => new TaggedReply(etag, data);
 
+class AcceptedReply {
+  constructor(data) {
+    this.data = data;
+  }
+}
+
+/** Answers with status 202. */
+export const createAcceptedReply = (data) => new AcceptedReply(data);
+
 export const NETWORK_FAILURE = Symbol('network failure');
 
 const matchesRoute = (request, route) =>
@@ -68,6 +77,7 @@ export function createFakeApi(handlers) {
       if (!config.validateStatus(content.status)) throw new AxiosError('Request failed');
       return { ...content, headers: { etag: reply.etag }, config };
     }
+    if (reply instanceof AcceptedReply) return { status: 202, ...reply, headers: {}, config };
     return { status: 200, data: reply, headers: {}, config };
   }
 

@@ -16,6 +16,7 @@ export function setDeviceLanguages(languageTags) {
   locales = languageTags.map((languageTag) => ({
     languageTag,
     languageCode: languageTag.split('-')[0],
+    regionCode: languageTag.split('-')[1] ?? null,
   }));
   listeners.forEach((listener) => listener());
 }

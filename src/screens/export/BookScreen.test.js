@@ -32,7 +32,8 @@ test('choosing a panel previews its cover and saves nothing yet', async () => {
 
   await selectOption('radio', 'Panel 2');
 
-  const getCoverSource = () => JSON.stringify(screen.getByLabelText("The book's cover").props.source);
+  const getCoverSource = () =>
+    JSON.stringify(screen.getByLabelText("The book's cover").props.source);
   await waitFor(() => expect(getCoverSource()).toMatch(/panelIndex~3d1/));
   expect(api.getRequests(EDIT_ROUTE)).toHaveLength(0);
 });

@@ -3,7 +3,13 @@ import { createErrorReply } from '@test/fakes/api';
 import { CATALOG_HANDLERS, STYLES, TEMPLATES } from '@test/fixtures/catalog';
 import { COMIC_ID, createComic, createComicPage } from '@test/fixtures/comic';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { finishTransition, getCurrentRoute, pressButton, renderApp, setOnline } from '@test/render-app';
+import {
+  finishTransition,
+  getCurrentRoute,
+  pressButton,
+  renderApp,
+  setOnline,
+} from '@test/render-app';
 import { RefreshControl } from 'react-native';
 
 import { updatePreferences } from '@/state/preferences';
@@ -121,7 +127,10 @@ describe('the latest comics', () => {
   const renderReturningUser = () =>
     renderHome({
       account: createUser(),
-      handlers: { 'GET /comics': createComicPage([createComic()]), 'GET /comics/:id': createComic() },
+      handlers: {
+        'GET /comics': createComicPage([createComic()]),
+        'GET /comics/:id': createComic(),
+      },
     });
 
   test.each([
