@@ -15,7 +15,13 @@ import {
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { createComicPage } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
-import { finishTransition, getCurrentRoute, navigateTo, pressButton, waitForRoute } from '@test/render-app';
+import {
+  finishTransition,
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  waitForRoute,
+} from '@test/render-app';
 
 const RETRIES_TIMEOUT = { timeout: 10_000 };
 

@@ -156,7 +156,11 @@ describe('changing the story of an unfinished comic', () => {
   });
 
   test('keeps the edited script', async () => {
-    const comic = createComic({ status: 'failed', subjects: SUBJECTS, subjectNames: ['Mia', 'Rex'] });
+    const comic = createComic({
+      status: 'failed',
+      subjects: SUBJECTS,
+      subjectNames: ['Mia', 'Rex'],
+    });
     await openScript({
       handlers: { 'GET /comics/:id': comic, 'GET /subjects': { subjects: SAVED_SUBJECTS } },
     });

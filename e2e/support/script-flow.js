@@ -1,0 +1,13 @@
+import { expect } from '@playwright/test';
+
+/** Presses "Preview script" on Options, and waits for the script. */
+export async function previewScript(app) {
+  await app.pressButton(app.t('create:script.preview'));
+  await expect(app.getText(app.t('create:script.hint'))).toBeVisible();
+}
+
+/** Edits the first words whose label starts with `label`. */
+export async function editWords(app, label, text) {
+  await app.pressItem(new RegExp(`^${label}`));
+  await app.page.getByRole('textbox', { name: label }).fill(text);
+}
