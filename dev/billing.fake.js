@@ -48,6 +48,9 @@ export function createFakeBilling({ delayMs = 600 } = {}) {
     getEntitlement,
 
     grantPlan,
+    revokePlan() {
+      entitlement = null;
+    },
     setOutcome(nextOutcome) {
       outcome = nextOutcome;
     },

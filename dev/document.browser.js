@@ -1,7 +1,9 @@
-/** Turns off what a browser adds to the app: a second focus ring, and images that can be dragged. */
+/** Makes a browser act as a phone does: no second focus ring, no dragged images, balanced headings. */
 export function disableBrowserDefaults() {
   const style = document.createElement('style');
-  style.textContent = 'input:focus, textarea:focus { outline: none; }';
+  style.textContent = `
+    input:focus, textarea:focus { outline: none; }
+    [role='heading'] { text-wrap: balance; }`;
   document.head.append(style);
   document.addEventListener('dragstart', (event) => event.preventDefault());
 }

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -9,6 +10,7 @@ import { DialogProvider } from '@/components/feedback/DialogProvider';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { OfflineBannerLayout } from '@/components/feedback/OfflineBanner';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
+import { COLORS, SIZES } from '@/constants/theme';
 import { ServicesContext, useServices } from '@/context/ServicesContext';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -46,14 +48,17 @@ export function createApp(platformServices) {
           // Restored data is shown at once and refreshed at every launch.
           onSuccess={() => services.queryClient.invalidateQueries({ refetchType: 'none' })}
         >
-          <GestureHandlerRootView>
+          <GestureHandlerRootView style={styles.window}>
             <SafeAreaProvider>
               <StatusBar style="light" />
+              {/* Tablets and foldables ignore the portrait lock. */}
+              <View testID="content-column" style={styles.column}>
               <FeedbackProviders>
                 <ErrorBoundary>
                   <AppNavigation />
                 </ErrorBoundary>
               </FeedbackProviders>
+</View>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </PersistQueryClientProvider>
@@ -61,3 +66,8 @@ export function createApp(platformServices) {
     );
   };
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: COLORS.background },
+  column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center', overflow: 'hidden' },
+});

@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/font-assets';
-import { connectQueryManagers } from '@/services/query-client';
+import { connectQueryManagers } from '@/services/connectivity';
 import { restoreDraft } from '@/state/draft';
 import { restorePreferences } from '@/state/preferences';
 

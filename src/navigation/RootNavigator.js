@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useSession } from '@/hooks/useSession';
 import { useTour } from '@/hooks/useTour';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -20,8 +21,7 @@ import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { RenderingScreen } from '@/screens/rendering/RenderingScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { LanguageScreen } from '@/screens/settings/LanguageScreen';
-import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
-import { TermsScreen } from '@/screens/settings/TermsScreen';
+import { PrivacyScreen, TermsScreen } from '@/screens/settings/LegalScreen';
 import { TourScreen } from '@/screens/tour/TourScreen';
 import { PanelEditorScreen } from '@/screens/viewer/PanelEditorScreen';
 import { PanelRedrawScreen } from '@/screens/viewer/PanelRedrawScreen';
@@ -37,6 +37,7 @@ const getPanelId = ({ params }) => `${params.comicId}/${params.index}`;
 
 export function RootNavigator() {
   const { isTourSeen } = useTour();
+  const { isSignedIn } = useSession();
 
   return (
     <Stack.Navigator
@@ -66,8 +67,6 @@ export function RootNavigator() {
         getId={getComicId}
         options={{ fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Book" component={BookScreen} getId={getComicId} />
       <Stack.Screen name="SocialImage" component={SocialImageScreen} getId={getComicId} />
       <Stack.Screen name="Report" component={ReportScreen} getId={getComicId} />
@@ -80,9 +79,16 @@ export function RootNavigator() {
         <Stack.Screen name="PanelRedraw" component={PanelRedrawScreen} getId={getPanelId} />
         <Stack.Screen name="PanelVersions" component={PanelVersionsScreen} getId={getPanelId} />
         <Stack.Screen name="Rendering" component={RenderingScreen} getId={getComicId} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
+      {/* A sign-in removes these screens from the stack, and leaves every other in place. */}
+      {!isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

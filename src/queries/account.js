@@ -25,6 +25,11 @@ export async function storeAccount(queryClient, user) {
   queryClient.setQueryData(ACCOUNT_QUERY_KEY, user);
 }
 
+/** Changes the cached account until the server's next reply replaces it. */
+export function patchAccount(queryClient, changes) {
+  queryClient.setQueryData(ACCOUNT_QUERY_KEY, (user) => user && { ...user, ...changes });
+}
+
 export function useUpdateAccountMutation() {
   const { apiClient, queryClient, session } = useServices();
 

@@ -2,9 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
+import { getErrorCode } from '@/services/api/errors';
 import { discardForeignDraft } from '@/state/draft';
 
-import { ACCOUNT_QUERY_KEY } from './account';
+import { ACCOUNT_QUERY_KEY, patchAccount, storeAccount } from './account';
 import { COMIC_LIST_QUERY_KEY } from './comic-cache';
 
 export function useIdentityProvidersQuery() {
@@ -17,51 +18,71 @@ export function useIdentityProvidersQuery() {
 }
 
 /**
- * `createRequest` gives `{ path, body, method }`, or null to cancel. The mutation resolves to
- * `{ isSignedIn, isDraftDiscarded }`.
+ * `requestSession(variables)` resolves to `{ token, user, method }`, or to null when the user
+ * cancels. The mutation resolves to `{ isDraftDiscarded }`.
  */
-function useSessionMutation(createRequest) {
-  const { apiClient, queryClient, session, analytics } = useServices();
+function useSessionMutation(requestSession) {
+  const { queryClient, session, analytics } = useServices();
 
   return useMutation({
     async mutationFn(variables) {
-      const request = await createRequest(variables);
-      if (!request) return { isSignedIn: false, isDraftDiscarded: false };
-      const { data } = await apiClient.post(request.path, request.body);
+      const result = await requestSession(variables);
+      if (!result) return { isDraftDiscarded: false };
       // A token that was lost without a sign-out leaves the previous account's comics stored.
       await queryClient.resetQueries({ queryKey: COMIC_LIST_QUERY_KEY });
       // Before the session starts, since the draft's photo is uploaded as soon as there is a token.
-      const isDraftDiscarded = discardForeignDraft(data.user.id);
-      await session.start(data.token);
-      queryClient.setQueryData(ACCOUNT_QUERY_KEY, data.user);
-      analytics.trackEvent('signed_in', { method: request.method });
-      return { isSignedIn: true, isDraftDiscarded };
+      const isDraftDiscarded = discardForeignDraft(result.user.id);
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, result.user);
+      await session.start(result.token);
+      analytics.trackEvent('signed_in', { method: result.method });
+      return { isDraftDiscarded };
     },
   });
 }
 
-const useEmailSessionMutation = (path) =>
-  useSessionMutation((body) => ({ path, body, method: 'email' }));
+/**
+ * A request that is repeated after a lost reply is refused with `repeatErrorCode`. If the first
+ * one was applied, its email and password now sign in.
+ */
+function useEmailSessionMutation(path, repeatErrorCode) {
+  const apiClient = useApiClient();
+
+  return useSessionMutation(async (body) => {
+    const { data } = await apiClient.post(path, body).catch((error) => {
+      if (getErrorCode(error) !== repeatErrorCode) throw error;
+      const { email, password } = body;
+      return apiClient.post('/auth/login', { email, password }).catch(() => Promise.reject(error));
+    });
+    return { ...data, method: 'email' };
+  });
+}
 
 export const useSignInMutation = () => useEmailSessionMutation('/auth/login');
 
-export const useSignUpMutation = () => useEmailSessionMutation('/auth/signup');
+export const useSignUpMutation = () => useEmailSessionMutation('/auth/signup', 'email_taken');
 
 export const useConfirmResetMutation = () =>
-  useEmailSessionMutation('/auth/password-reset/confirm');
+  useEmailSessionMutation('/auth/password-reset/confirm', 'invalid_reset_code');
 
 export function useProviderSignInMutation() {
-  const { identity } = useServices();
+  const { apiClient, identity } = useServices();
 
   return useSessionMutation(async (provider) => {
     const body = await identity.requestIdToken(provider);
-    return body && { path: `/auth/${provider.id}`, body, method: provider.id };
+    if (!body) return null;
+    const { data } = await apiClient.post(`/auth/${provider.id}`, body);
+    return { ...data, method: provider.id };
   });
 }
 
 export function useRequestResetMutation() {
   const apiClient = useApiClient();
-  return useMutation({ mutationFn: (email) => apiClient.post('/auth/password-reset', { email }) });
+  // A retry would send a second mail, whose code replaces the first one's.
+  const config = { 'axios-retry': { retries: 0 } };
+
+  return useMutation({
+    mutationFn: (email) => apiClient.post('/auth/password-reset', { email }, config),
+  });
 }
 
 export function useSignOutMutation() {
@@ -70,7 +91,7 @@ export function useSignOutMutation() {
   return useMutation({
     async mutationFn() {
       const headers = { Authorization: createAuthorizationHeader(session.token$.peek()) };
-      await session.end();
+      await session.end('signedOut');
       // Signing out works offline too, where only revoking the device token stops the pushes.
       apiClient
         .post('/auth/logout', undefined, { headers })
@@ -80,13 +101,22 @@ export function useSignOutMutation() {
   });
 }
 
+/**
+ * The reply to a deletion can be lost, and the server then refuses the token as it refuses an
+ * expired one. The session is therefore checked first, and a later refusal means "deleted".
+ */
 export function useDeleteAccountMutation() {
-  const { apiClient, session } = useServices();
+  const { apiClient, queryClient, session } = useServices();
 
   return useMutation({
     async mutationFn() {
+      await storeAccount(queryClient, (await apiClient.get('/account')).data);
+      patchAccount(queryClient, { isDeletionRequested: true });
       await apiClient.delete('/account');
-      await session.end();
+      await session.end('deleted');
+    },
+    onError() {
+      if (session.token$.peek()) queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
     },
   });
 }

@@ -1,7 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-
-import { useApiClient } from '@/context/ServicesContext';
+import { useTranslatedQuery } from './translated-query';
 
 /** @typedef {import('@/services/api/schema').components['schemas']} Schemas */
 /**
@@ -11,20 +8,7 @@ import { useApiClient } from '@/context/ServicesContext';
 
 export const CATALOG_QUERY_KEY = ['catalog'];
 
-const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
-
-function useCatalogListQuery(path) {
-  const apiClient = useApiClient();
-  const { language } = useTranslation().i18n;
-
-  return useQuery({
-    queryKey: [...CATALOG_QUERY_KEY, path, language],
-    queryFn: async ({ signal }) => (await apiClient.get(path, { signal })).data,
-    staleTime: CATALOG_STALE_TIME_MS,
-    // After a language change, the previous translation shows until the new one arrives.
-    placeholderData: keepPreviousData,
-  });
-}
+const useCatalogListQuery = (path) => useTranslatedQuery(CATALOG_QUERY_KEY, path);
 
 /** @returns {ListQuery<Schemas['Template']>} */
 export const useTemplatesQuery = () => useCatalogListQuery('/templates');

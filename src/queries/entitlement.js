@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { useRenderAt } from '@/hooks/useRenderAt';
 import { useSession } from '@/hooks/useSession';
 import limits from '@/services/api/limits.json';
 
@@ -16,5 +17,6 @@ export function getEntitlement(user) {
 export function useEntitlement() {
   const { isSignedIn } = useSession();
   const { data: user } = useAccountQuery();
+  useRenderAt(user?.proExpiresAt);
   return { ...getEntitlement(user), isKnown: !isSignedIn || Boolean(user) };
 }

@@ -41,7 +41,8 @@ async function requestIdToken({
   if (type !== 'success' || !params.id_token) {
     throw new AppError('invalid_identity_token', 'The callback has no id_token for this state.');
   }
-  return { idToken: params.id_token, nonce };
+  // The server exchanges Apple's code for the token that it revokes when the account is deleted.
+  return { idToken: params.id_token, nonce, authorizationCode: params.code };
 }
 
 export const identity = { requestIdToken };

@@ -16,16 +16,22 @@ async function getPermissionStatus() {
   return getStatus(await Notifications.getPermissionsAsync());
 }
 
-async function requestPermission() {
-  // Android 13 shows the prompt only once a channel exists.
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+function createChannel() {
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('tabs.myComics'),
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function requestPermission() {
+  // Android 13 shows the prompt only once a channel exists.
+  await createChannel();
   return getStatus(await Notifications.requestPermissionsAsync());
 }
 
 async function getDeviceToken() {
+  // Android 12 and older grant the permission without a request.
+  await createChannel();
   const { type, data } = await Notifications.getDevicePushTokenAsync();
   return { platform: type, token: data };
 }

@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { AppState } from 'react-native';
 
 // A new version discards the stored queries, offline comics included, so new fields are optional.
 const CACHE_VERSION = '1';
@@ -54,20 +52,4 @@ export function createPersistOptions() {
         query.state.data !== undefined && query.meta?.isPersisted !== false,
     },
   };
-}
-
-export async function connectQueryManagers() {
-  const isOnline = (networkState) => networkState.isConnected !== false;
-
-  focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
-    return () => subscription.remove();
-  });
-  onlineManager.setEventListener((setOnline) => {
-    const subscription = addNetworkStateListener((state) => setOnline(isOnline(state)));
-    return () => subscription.remove();
-  });
-  onlineManager.setOnline(isOnline(await getNetworkStateAsync()));
 }

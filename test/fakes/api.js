@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, CanceledError } from 'axios';
 
 import { getNetworkStateAsync } from './network';
 
@@ -6,6 +6,7 @@ class ErrorReply {
   constructor(status, code, details) {
     this.status = status;
     this.data = { error: { code, message: code, ...details } };
+    this.headers = {};
   }
 }
 
@@ -17,6 +18,12 @@ class TaggedReply {
 }
 
 export const createErrorReply = (status, code, details) => new ErrorReply(status, code, details);
+
+export function createRateLimitReply(retryAfterSeconds) {
+  const reply = new ErrorReply(429, 'rate_limited');
+  reply.headers['retry-after'] = String(retryAfterSeconds);
+  return reply;
+}
 
 /** Answers 304 without a body when the request's If-None-Match is `etag`. */
 export const createTaggedReply = (etag, data) => new TaggedReply(etag, data);
@@ -32,6 +39,12 @@ export const createAcceptedReply = (data) => new AcceptedReply(data);
 
 export const NETWORK_FAILURE = Symbol('network failure');
 
+/** The login page of a Wi-Fi network, with the status 200. */
+export const CAPTIVE_PORTAL_PAGE = Symbol('captive portal page');
+
+const waitForAbort = (signal) =>
+  new Promise((resolve, reject) => signal?.addEventListener('abort', () => reject(new CanceledError())));
+
 const matchesRoute = (request, route) =>
   new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(`${request.method} ${request.path}`);
 
@@ -46,7 +59,7 @@ const parseRequest = (config) => ({
 /**
  * An axios adapter that answers from `handlers`, keyed like 'GET /comics/:id'. A handler is a
  * reply or a function from the request to a reply. A reply is a body, createErrorReply(...),
- * createTaggedReply(...) or NETWORK_FAILURE.
+ * createTaggedReply(...), NETWORK_FAILURE or CAPTIVE_PORTAL_PAGE.
  * The handler added last wins, and a route without one answers 404.
  */
 export function createFakeApi(handlers) {
@@ -63,8 +76,12 @@ export function createFakeApi(handlers) {
   }
 
   async function httpAdapter(config) {
-    const reply = await getReply(parseRequest(config));
+    const reply = await Promise.race([getReply(parseRequest(config)), waitForAbort(config.signal)]);
     if (reply === NETWORK_FAILURE) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+    if (reply === CAPTIVE_PORTAL_PAGE) {
+      const headers = { 'content-type': 'text/html; charset=utf-8' };
+      return { status: 200, data: '<html>Log in</html>', headers, config };
+    }
     if (reply instanceof ErrorReply) {
       throw new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, {
         ...reply,

@@ -8,6 +8,11 @@ export function addNetworkStateListener(listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
+/** Changes the state without an event, as Android does while the app is frozen. */
+export function setNetworkStateSilently(nextState) {
+  networkState = nextState;
+}
+
 export function setNetworkState(nextState) {
   networkState = nextState;
   listeners.forEach((listener) => listener(networkState));

@@ -25,12 +25,22 @@ function getTypography(variant) {
 
 /** `variant` is a key of TYPOGRAPHY and `color` a key of COLORS. */
 export function Text({ variant = 'body', color = 'text', align, style, ...props }) {
+  const isHeading = HEADING_VARIANTS.includes(variant);
+
   return (
     <NativeText
-      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      lineBreakStrategyIOS="hangul-word"
-      style={[getTypography(variant), { color: COLORS[color], textAlign: align }, style]}
+      // These keep Korean words whole, and a single character off a heading's last line.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isHeading ? 'balanced' : 'highQuality'}
+      style={[
+        getTypography(variant),
+        { color: COLORS[color], textAlign: align },
+        style,
+        // iOS does not scale a fixed line height, and shrinks the font to 4 pt to make up for it.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
+      ]}
       {...props}
     />
   );

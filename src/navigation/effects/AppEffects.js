@@ -13,6 +13,7 @@ import { navigationRef } from '../navigation-ref';
 import { useDeviceLanguageSync } from './useDeviceLanguageSync';
 import { useDraftPhotoLifecycle } from './useDraftPhotoLifecycle';
 import { usePreferenceSync } from './usePreferenceSync';
+import { useSessionEndNotice } from './useSessionEndNotice';
 
 /** Runs the work that belongs to no screen. Mount it once the navigator is ready. */
 export function AppEffects() {
@@ -23,7 +24,8 @@ export function AppEffects() {
   usePreferenceSync();
   useDraftPhotoLifecycle();
   useLostRenderRecovery();
-  useEntitlementRefresh(isSignedIn);
+  useSessionEndNotice();
+  useEntitlementRefresh();
   useDeviceTokenRegistration(isSignedIn);
   useChangingComicPolls();
   useOfflineLibrary();

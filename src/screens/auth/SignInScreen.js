@@ -11,6 +11,7 @@ import { AuthLayout } from './components/AuthLayout';
 import { CredentialsForm } from './components/CredentialsForm';
 import { PromptLink } from './components/PromptLink';
 import { ProviderButtons } from './components/ProviderButtons';
+import { TermsNotice } from './components/TermsNotice';
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
@@ -39,6 +40,7 @@ export function SignInScreen({ navigation, route }) {
         />
       </CredentialsForm>
       <ProviderButtons />
+      <TermsNotice />
     </AuthLayout>
   );
 }

@@ -1,9 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { LegalLinks } from '@/components/navigation/LegalLinks';
-import { Text } from '@/components/ui/Text';
 import { useSignUpMutation } from '@/queries/auth';
 import limits from '@/services/api/limits.json';
 
@@ -11,6 +8,7 @@ import { AuthLayout } from './components/AuthLayout';
 import { CredentialsForm } from './components/CredentialsForm';
 import { PromptLink } from './components/PromptLink';
 import { ProviderButtons } from './components/ProviderButtons';
+import { TermsNotice } from './components/TermsNotice';
 
 export function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
@@ -29,17 +27,12 @@ export function SignUpScreen({ navigation, route }) {
         isNewPassword
       />
       <ProviderButtons />
-      <View>
-        <PromptLink
-          prompt={t('signUp.existingUser')}
-          label={t('common:signIn')}
-          onPress={() => navigation.popTo('SignIn')}
-        />
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('signUp.consent')}
-        </Text>
-        <LegalLinks />
-      </View>
+      <TermsNotice />
+      <PromptLink
+        prompt={t('signUp.existingUser')}
+        label={t('common:signIn')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
     </AuthLayout>
   );
 }

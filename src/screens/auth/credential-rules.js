@@ -1,16 +1,20 @@
 import limits from '@/services/api/limits.json';
 import { i18n } from '@/services/i18n';
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
+const NON_ASCII_PATTERN = /[^ -~]/u;
+const ZERO_WIDTH_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${limits.resetCode.maxLength}}$`);
 
 // NFKC converts the full-width characters of a Japanese keyboard.
-export const normalizeEmail = (email) => email.normalize('NFKC').trim().toLowerCase();
+export const normalizeEmail = (email) => email.normalize('NFKC').replace(ZERO_WIDTH_PATTERN, '').trim().toLowerCase();
 
 export const normalizeResetCode = (code) => code.normalize('NFKC').replace(/[\s-]/g, '');
 
 export function validateEmail(text) {
   const email = normalizeEmail(text);
+  const [character] = email.match(NON_ASCII_PATTERN) ?? [];
+  if (character) return i18n.t('auth:validation.emailCharacter', { character });
   const isValid = email.length <= limits.email.maxLength && EMAIL_PATTERN.test(email);
   return isValid || i18n.t('auth:validation.email');
 }

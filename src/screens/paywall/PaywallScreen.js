@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
@@ -13,8 +13,8 @@ import { usePlansQuery } from '@/queries/subscription';
 
 import { CheckoutFooter } from './components/CheckoutFooter';
 import { PaywallCloseButton, PaywallHero } from './components/PaywallHero';
-import { PlanOffer } from './components/PlanOffer';
-import { PlanPickerSkeleton } from './components/PlanPicker';
+import { PaywallLinks } from './components/PaywallLinks';
+import { PlanPicker, PlanPickerSkeleton } from './components/PlanPicker';
 import { sortPlans } from './plans';
 import { useCheckout } from './useCheckout';
 
@@ -44,6 +44,8 @@ export function PaywallScreen({ navigation }) {
 
   const plans = sortPlans(plansQuery.data ?? []);
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
+  const isPurchaseOpen = ['pending', 'unconfirmed'].includes(checkout.outcome);
+  const hasFooter = Boolean(selectedPlan || checkout.outcome || checkout.error);
   const handleClose = () => navigation.goBack();
 
   useEffect(() => {
@@ -72,10 +74,10 @@ export function PaywallScreen({ navigation }) {
       );
     }
     return (
-      <PlanOffer
+      <PlanPicker
         plans={plans}
         selectedPlanId={selectedPlan.id}
-        checkout={checkout}
+        isDisabled={checkout.isPurchasing || checkout.isRestoring || isPurchaseOpen}
         onSelect={setSelectedPlanId}
       />
     );
@@ -85,10 +87,13 @@ export function PaywallScreen({ navigation }) {
     <>
       <Screen
         contentStyle={styles.content}
-        footer={selectedPlan && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
+        footer={hasFooter && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
       >
         <PaywallHero />
-        {renderContent()}
+        <View>
+{renderContent()}
+<PaywallLinks checkout={checkout} />
+</View>
       </Screen>
       <PaywallCloseButton onPress={handleClose} />
     </>

@@ -3,16 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
 import { useSession } from '@/hooks/useSession';
-import { useAccountQuery } from '@/queries/account';
-import { usePurchaseMutation, useRestoreMutation } from '@/queries/subscription';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import {
+  usePendingPurchase,
+  usePurchaseMutation,
+  useRestoreMutation,
+  useStoreStatusQuery,
+} from '@/queries/subscription';
+
+const APPROVAL_POLL_INTERVAL_MS = 5000;
 
 /** Runs purchases and restores. `outcome` and `error` describe the latest attempt. */
 export function useCheckout() {
   const { t } = useTranslation('paywall');
   const navigation = useNavigation();
-  const { showToast, showError } = useToast();
+  const { showToast } = useToast();
   const { isSignedIn } = useSession();
-  const accountQuery = useAccountQuery();
+  const { isAwaitingApproval, discardPendingPurchase } = usePendingPurchase();
+  const { data: storeStatus } = useStoreStatusQuery({
+    refetchInterval: isAwaitingApproval && APPROVAL_POLL_INTERVAL_MS,
+  });
   const purchaseMutation = usePurchaseMutation();
   const restoreMutation = useRestoreMutation();
   const latestMutation =
@@ -26,33 +36,36 @@ export function useCheckout() {
     }
   }
 
-  function handleOutcome(outcome) {
+  const runMutation = useSingleFlight(async (mutation, variables) => {
+    if (!isSignedIn) {
+      navigation.navigate('SignIn');
+      return;
+    }
+    // The footer shows the mutation's error.
+    const outcome = await mutation.mutateAsync(variables).catch(() => null);
     if (outcome !== 'subscribed') return;
     showToast(t('welcome'));
-    returnToOpener();
+    if (navigation.isFocused()) returnToOpener();
+  });
+
+  function getOutcome() {
+    if ([storeStatus, purchaseMutation.data].includes('unconfirmed')) return 'unconfirmed';
+    return isAwaitingApproval ? 'pending' : latestMutation.data;
   }
 
-  async function purchase(planId) {
-    if (!isSignedIn) return navigation.navigate('SignIn');
-    // The store binds the purchase to the account's id, so the account must be loaded first.
-    const { data: user, error } = accountQuery.data ? accountQuery : await accountQuery.refetch();
-    if (!user) return showError(error);
-    return purchaseMutation.mutate({ planId, accountId: user.id }, { onSuccess: handleOutcome });
-  }
-
-  function restore() {
-    if (!isSignedIn) return navigation.navigate('SignIn');
-    return restoreMutation.mutate(undefined, { onSuccess: handleOutcome });
+  function chooseAgain() {
+    discardPendingPurchase();
+    purchaseMutation.reset();
   }
 
   return {
-    purchase,
-    restore,
+    purchase: (planId) => runMutation(purchaseMutation, planId),
+    restore: () => runMutation(restoreMutation),
+    chooseAgain,
     returnToOpener,
-    outcome: latestMutation.data,
+    outcome: getOutcome(),
     error: latestMutation.error,
     isPurchasing: purchaseMutation.isPending,
     isRestoring: restoreMutation.isPending,
-    isAwaitingConfirmation: purchaseMutation.data === 'unconfirmed',
   };
 }

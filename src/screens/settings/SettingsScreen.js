@@ -8,14 +8,17 @@ import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { APP_LANGUAGE_NAMES } from '@/constants/app-languages';
 import { SPACING } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
 
 import { AccountActions } from './components/AccountActions';
 import { AccountCard } from './components/AccountCard';
 import { NotificationsRow } from './components/NotificationsRow';
+import { PhotoGroup } from './components/PhotoGroup';
 import { SubscriptionGroup } from './components/SubscriptionGroup';
 
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation('settings');
+  const { isSignedIn } = useSession();
 
   return (
     <Screen
@@ -25,6 +28,7 @@ export function SettingsScreen({ navigation }) {
     >
       <AccountCard />
       <SubscriptionGroup />
+      {isSignedIn && <PhotoGroup />}
       <SettingsGroup title={t('preferences')}>
         <SettingsRow
           icon="language"
@@ -56,7 +60,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('Credits')}
         />
       </SettingsGroup>
-      <AccountActions />
+      {isSignedIn && <AccountActions />}
       <Text variant="caption" color="textSecondary" align="center">
         {t('version', { version: Constants.expoConfig?.version })}
       </Text>

@@ -37,7 +37,8 @@ export function TourScreen({ navigation }) {
 
   function closeTour() {
     markTourSeen();
-    navigation.popTo('Tabs', { screen: 'Home' });
+    // A replayed tour lies over Settings. The first one is the only screen, and Home replaces it.
+    navigation.popTo('Tabs');
   }
 
   function completeTour() {

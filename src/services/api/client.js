@@ -1,7 +1,8 @@
 import axios from 'axios';
 import axiosRetry, { exponentialDelay, isNetworkError } from 'axios-retry';
 
-const TIMEOUT_MS = 15_000;
+import { createAdapter } from './adapter';
+
 const RETRY_COUNT = 2;
 const RETRY_DELAY_FACTOR_MS = 200;
 
@@ -9,7 +10,7 @@ export const createAuthorizationHeader = (token) => `Bearer ${token}`;
 
 /** A request with `isAnonymous: true` in its configuration is sent without the session token. */
 export function createApiClient({ apiUrl, httpAdapter, getToken, getLanguage, onSessionExpired }) {
-  const client = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: httpAdapter });
+  const client = axios.create({ baseURL: apiUrl, adapter: createAdapter(httpAdapter) });
 
   client.interceptors.request.use((config) => {
     const token = getToken();
@@ -34,7 +35,6 @@ export function createApiClient({ apiUrl, httpAdapter, getToken, getLanguage, on
     retries: RETRY_COUNT,
     retryCondition: isNetworkError,
     retryDelay: (retryCount) => exponentialDelay(retryCount, undefined, RETRY_DELAY_FACTOR_MS),
-    shouldResetTimeout: true,
   });
 
   return client;

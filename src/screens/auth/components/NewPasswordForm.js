@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormInput } from '@/components/ui/FormInput';
 import { useToast } from '@/context/ToastContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useConfirmResetMutation, useRequestResetMutation } from '@/queries/auth';
 
 import { normalizeResetCode, validateResetCode } from '../credential-rules';
@@ -23,12 +24,9 @@ export function NewPasswordForm({ email }) {
     submitSession({ email, code: normalizeResetCode(code), password }),
   );
 
-  function resendCode() {
-    resendMutation.mutate(email, {
-      onSuccess: () => showToast(t('reset.codeResent')),
-      onError: showError,
-    });
-  }
+  const resendCode = useSingleFlight(() =>
+    resendMutation.mutateAsync(email).then(() => showToast(t('reset.codeResent')), showError),
+  );
 
   return (
     <>

@@ -15,10 +15,26 @@ const BUTTON_VARIANTS = { apple: 'light', google: 'secondary' };
 /** Offers only the providers that the server is configured for. */
 export function ProviderButtons() {
   const { t } = useTranslation('auth');
-  const { data: providers = [] } = useIdentityProvidersQuery();
+  const query = useIdentityProvidersQuery();
+  const providers = query.data ?? [];
   const mutation = useProviderSignInMutation();
   const submitSession = useSubmitSession(mutation);
 
+  if (!query.data && (query.isPaused || query.errorUpdateCount > 0)) {
+    return (
+      <View>
+        <Notice tone="warning" message={t('providersUnavailable')} />
+        <Button
+          variant="plain"
+          isCompact
+          label={t('common:retry')}
+          isLoading={query.isFetching}
+          isDisabled={query.isPaused}
+          onPress={() => query.refetch()}
+        />
+      </View>
+    );
+  }
   if (providers.length === 0) return null;
 
   return (

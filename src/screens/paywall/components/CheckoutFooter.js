@@ -20,32 +20,48 @@ function CheckoutNotice({ checkout: { error, outcome } }) {
   return tone ? <Notice tone={tone} message={t(`outcomes.${outcome}`)} /> : null;
 }
 
-export function CheckoutFooter({ plan, checkout }) {
+/** While a purchase is unconfirmed or pending, the button does not start a second one. */
+function CheckoutAction({ plan, checkout }) {
   const { t } = useTranslation('paywall');
   const isOnline = useIsOnline();
 
-  // Once the user has paid, the button must not start a second purchase.
-  const buttonProps = checkout.isAwaitingConfirmation
-    ? {
-        label: t('confirmPurchase'),
-        isLoading: checkout.isRestoring,
-        isDisabled: !isOnline,
-        onPress: checkout.restore,
-      }
-    : {
-        label: t('common:continue'),
-        isLoading: checkout.isPurchasing,
-        isDisabled: !isOnline || checkout.isRestoring,
-        onPress: () => checkout.purchase(plan.id),
-      };
-
+  if (checkout.outcome === 'unconfirmed') {
+    return (
+      <Button
+        label={t('confirmPurchase')}
+        isLoading={checkout.isRestoring}
+        isDisabled={!isOnline}
+        onPress={checkout.restore}
+      />
+    );
+  }
+  if (checkout.outcome === 'pending') {
+    return (
+      <Button variant="plain" isCompact label={t('chooseAgain')} onPress={checkout.chooseAgain} />
+    );
+  }
+  if (!plan) return null;
   return (
     <>
-      <CheckoutNotice checkout={checkout} />
-      <Button {...buttonProps} />
+      <Button
+        label={t('common:continue')}
+        isLoading={checkout.isPurchasing}
+        isDisabled={!isOnline || checkout.isRestoring}
+        onPress={() => checkout.purchase(plan.id)}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {t(`renewal.${plan.id}`, { price: plan.displayPrice })}
       </Text>
+    </>
+  );
+}
+
+/** `plan` is undefined until the store's plans are loaded. */
+export function CheckoutFooter({ plan, checkout }) {
+  return (
+    <>
+      <CheckoutNotice checkout={checkout} />
+      <CheckoutAction plan={plan} checkout={checkout} />
     </>
   );
 }

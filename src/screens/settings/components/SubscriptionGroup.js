@@ -10,6 +10,8 @@ import { useAccountQuery } from '@/queries/account';
 import { useEntitlement } from '@/queries/entitlement';
 import { MANAGE_SUBSCRIPTION_URL } from '@/services/billing';
 
+import { RestoreRow } from './RestoreRow';
+
 export function SubscriptionGroup() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
@@ -43,6 +45,7 @@ export function SubscriptionGroup() {
           onPress={() => navigation.navigate('Paywall')}
         />
       )}
+      {!isPro && <RestoreRow />}
     </SettingsGroup>
   );
 }

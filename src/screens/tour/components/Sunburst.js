@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 
 const RAY_COUNT = 18;
 const RADIUS = 100;
@@ -21,7 +22,7 @@ const RAYS_PATH = Array.from(
 
 /** Rays behind the slides, which turn with the fractional page index in `position`. */
 export function Sunburst({ position }) {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useContentSize();
   const degreesPerPage = useReducedMotion() ? 0 : DEGREES_PER_PAGE;
   const size = height * CENTER_HEIGHT_RATIO * 2;
   const rotationStyle = useAnimatedStyle(() => ({

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 
 import { SceneStage } from './SceneStage';
 
 export function TourSlide({ slide: { name, Scene }, isActive }) {
   const { t } = useTranslation('catalog');
-  const { width } = useWindowDimensions();
+  const { width } = useContentSize();
 
   return (
     <View aria-hidden={!isActive} style={[styles.slide, { width }]}>

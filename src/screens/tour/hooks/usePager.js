@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
 
 /** Drives an Animated.ScrollView of full-width pages. Spread `pagerProps` on it. */
 export function usePager() {
-  const { width } = useWindowDimensions();
+  const { width } = useContentSize();
   const isMotionReduced = useReducedMotion();
   const ref = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);

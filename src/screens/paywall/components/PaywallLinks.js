@@ -6,15 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { PlanPicker } from './PlanPicker';
-
-export function PlanOffer({ checkout, ...pickerProps }) {
+export function PaywallLinks({ checkout }) {
   const { t } = useTranslation('paywall');
   const isOnline = useIsOnline();
 
   return (
     <View>
-      <PlanPicker isDisabled={checkout.isPurchasing || checkout.isRestoring} {...pickerProps} />
       <Button
         variant="plain"
         isCompact

@@ -1,0 +1,5 @@
+import { useTranslatedQuery } from './translated-query';
+
+/** @param {'privacy' | 'terms'} documentName */
+export const useLegalDocumentQuery = (documentName) =>
+  useTranslatedQuery(['legal'], `/legal/${documentName}`);

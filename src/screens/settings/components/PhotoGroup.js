@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { useDialogs } from '@/context/DialogContext';
+import { useUpdateAccountMutation } from '@/queries/account';
+import { useEnsureAiConsent, useHasAiConsent } from '@/queries/consent';
+
+/** The settings about a signed-in user's photos. */
+export function PhotoGroup() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { showConfirmation } = useDialogs();
+  const hasAiConsent = useHasAiConsent();
+  const ensureAiConsent = useEnsureAiConsent();
+  const { mutateAsync: updateAccount } = useUpdateAccountMutation();
+
+  function confirmWithdrawal() {
+    showConfirmation({
+      title: t('consent.withdrawTitle'),
+      message: t('consent.withdrawMessage'),
+      confirmLabel: t('consent.withdraw'),
+      isDestructive: true,
+      onConfirm: () => updateAccount({ hasAiConsent: false }),
+    });
+  }
+
+  return (
+    <SettingsGroup title={t('photos')}>
+      <SettingsRow
+        icon="people"
+        label={t('characters')}
+        onPress={() => navigation.navigate('Characters')}
+      />
+      <SettingsRow
+        icon="color-wand"
+        label={t('consent.label')}
+        value={t(hasAiConsent ? 'consent.allowed' : 'consent.notAllowed')}
+        onPress={hasAiConsent ? confirmWithdrawal : ensureAiConsent}
+      />
+    </SettingsGroup>
+  );
+}
