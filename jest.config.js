@@ -29,7 +29,9 @@ module.exports = {
   projects: [
     createProject('ios', { testPathIgnorePatterns: ['\\.android\\.test\\.js$'] }),
     // Of the screens' tests, only those of Android's own behaviour are repeated.
-    createProject('android', { testPathIgnorePatterns: ['<rootDir>/src/screens/.*(?<!\\.android)\\.test\\.js$'] }),
+    createProject('android', {
+      testPathIgnorePatterns: ['<rootDir>/src/screens/.*(?<!\\.android)\\.test\\.js$'],
+    }),
   ],
   testTimeout: 60_000,
 };

@@ -53,12 +53,12 @@ export function createApp(platformServices) {
               <StatusBar style="light" />
               {/* Tablets and foldables ignore the portrait lock. */}
               <View testID="content-column" style={styles.column}>
-              <FeedbackProviders>
-                <ErrorBoundary>
-                  <AppNavigation />
-                </ErrorBoundary>
-              </FeedbackProviders>
-</View>
+                <FeedbackProviders>
+                  <ErrorBoundary>
+                    <AppNavigation />
+                  </ErrorBoundary>
+                </FeedbackProviders>
+              </View>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </PersistQueryClientProvider>
@@ -69,5 +69,11 @@ export function createApp(platformServices) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, backgroundColor: COLORS.background },
-  column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center', overflow: 'hidden' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -39,7 +39,8 @@ export function createAppServices(platformServices) {
   });
   apiClient.interceptors.response.use(undefined, (error) => {
     // The consent was withdrawn on another device, so the next attempt asks for it.
-    if (getErrorCode(error) === 'consent_required') patchAccount(queryClient, { hasAiConsent: false });
+    if (getErrorCode(error) === 'consent_required')
+      patchAccount(queryClient, { hasAiConsent: false });
     throw error;
   });
   const fileCache = createFileCache({ apiClient, fileStore });

@@ -84,7 +84,11 @@ export function RootNavigator() {
       {/* A sign-in removes these screens from the stack, and leaves every other in place. */}
       {!isSignedIn && (
         <Stack.Group>
-          <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
           <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Group>

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
 import { getErrorCode } from '@/services/api/errors';
-import { discardForeignDraft } from '@/state/draft';
+import { resumeDraft } from '@/state/draft';
 
 import { ACCOUNT_QUERY_KEY, patchAccount, storeAccount } from './account';
 import { COMIC_LIST_QUERY_KEY } from './comic-cache';
@@ -19,7 +19,7 @@ export function useIdentityProvidersQuery() {
 
 /**
  * `requestSession(variables)` resolves to `{ token, user, method }`, or to null when the user
- * cancels. The mutation resolves to `{ isDraftDiscarded }`.
+ * cancels.
  */
 function useSessionMutation(requestSession) {
   const { queryClient, session, analytics } = useServices();
@@ -27,15 +27,15 @@ function useSessionMutation(requestSession) {
   return useMutation({
     async mutationFn(variables) {
       const result = await requestSession(variables);
-      if (!result) return { isDraftDiscarded: false };
-      // A token that was lost without a sign-out leaves the previous account's comics stored.
+      if (!result) return;
+      // A token that was lost without a sign-out leaves the previous account's data stored.
       await queryClient.resetQueries({ queryKey: COMIC_LIST_QUERY_KEY });
+      await queryClient.resetQueries({ queryKey: ['subjects'] });
       // Before the session starts, since the draft's photo is uploaded as soon as there is a token.
-      const isDraftDiscarded = discardForeignDraft(result.user.id);
+      resumeDraft(result.user.id);
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, result.user);
       await session.start(result.token);
       analytics.trackEvent('signed_in', { method: result.method });
-      return { isDraftDiscarded };
     },
   });
 }

@@ -1,11 +1,11 @@
 import { observable } from '@legendapp/state';
 
-import { resetDraft, updateDraft } from './draft';
+import { resetDraft, suspendDraft } from './draft';
 
 export function createSession({ tokenStorage, clearAccountData }) {
   const token$ = observable(null);
-  // Why the last session ended: 'signedOut', 'expired' or 'deleted'.
-  const endReason$ = observable(null);
+  // How the last session ended: `{ reason, accountId? }`, for 'signedOut', 'expired' or 'deleted'.
+  const end$ = observable(null);
 
   async function restore() {
     token$.set(await tokenStorage.getToken());
@@ -13,28 +13,28 @@ export function createSession({ tokenStorage, clearAccountData }) {
 
   async function start(token) {
     await tokenStorage.setToken(token);
-    endReason$.set(null);
+    end$.set(null);
     token$.set(token);
   }
 
-  async function clearSession(endReason) {
+  async function clearSession(sessionEnd) {
     token$.set(null);
-    endReason$.set(endReason);
+    end$.set(sessionEnd);
     // Meanwhile the screens disable their private queries, so the reset does not refetch those.
     await tokenStorage.removeToken().finally(clearAccountData);
   }
 
   /** Removes the account's data from the device, and keeps the draft for `accountId` alone. */
   async function expire(accountId) {
-    updateDraft({ ownerId: accountId });
-    await clearSession('expired');
+    suspendDraft(accountId);
+    await clearSession({ reason: 'expired', accountId });
   }
 
   /** Removes the account's data and the draft from the device. */
-  async function end(endReason) {
+  async function end(reason) {
     resetDraft();
-    await clearSession(endReason);
+    await clearSession({ reason });
   }
 
-  return { token$, endReason$, restore, start, expire, end };
+  return { token$, end$, restore, start, expire, end };
 }

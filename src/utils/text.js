@@ -1,6 +1,7 @@
-// Whitespace, and the default-ignorable code points that a keyboard or a paste can produce.
-const INVISIBLE_TEXT_PATTERN =
-  /^(?:[\s\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164\uffa0]|\u034f|[\ufe00-\ufe0f])+$/;
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+
+export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_CHARACTER_PATTERN, '');
 
 /** Text that shows nothing is empty, as on the server. */
 export const normalizeText = (text) =>

@@ -43,7 +43,9 @@ export const NETWORK_FAILURE = Symbol('network failure');
 export const CAPTIVE_PORTAL_PAGE = Symbol('captive portal page');
 
 const waitForAbort = (signal) =>
-  new Promise((resolve, reject) => signal?.addEventListener('abort', () => reject(new CanceledError())));
+  new Promise((resolve, reject) =>
+    signal?.addEventListener('abort', () => reject(new CanceledError())),
+  );
 
 const matchesRoute = (request, route) =>
   new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(`${request.method} ${request.path}`);

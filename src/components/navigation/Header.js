@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
 
-export function Header({ title, backIcon = 'chevron-back', backLabel, onBack, right }) {
+export function Header({ title, subtitle, backIcon = 'chevron-back', backLabel, onBack, right }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -21,6 +21,11 @@ export function Header({ title, backIcon = 'chevron-back', backLabel, onBack, ri
         {Boolean(title) && (
           <Text role="heading" variant="heading" align="center" numberOfLines={1}>
             {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            {subtitle}
           </Text>
         )}
       </View>

@@ -8,8 +8,11 @@ import { countCharacters } from '@/utils/text';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function CharacterCounter({ text, limit }) {
+const COMPACT_COUNTER_THRESHOLD = 0.8;
+
+function CharacterCounter({ text, limit, isCompact }) {
   const count = countCharacters(text);
+  if (isCompact && count < limit * COMPACT_COUNTER_THRESHOLD) return null;
   return (
     <Text
       variant="caption"
@@ -21,7 +24,10 @@ function CharacterCounter({ text, limit }) {
   );
 }
 
-/** `characterLimit` shows a counter and never cuts the text. Other props go to the TextInput. */
+/**
+ * `characterLimit` shows a counter and never cuts the text. With `isCompact`, a multiline field
+ * starts at one line and the counter shows only near the limit. Other props go to the TextInput.
+ */
 export function Input({
   label,
   isLabelHidden = false,
@@ -30,12 +36,14 @@ export function Input({
   hint,
   error,
   characterLimit,
+  isCompact = false,
   style,
   onFocus,
   onBlur,
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const multilineStyle = isCompact ? styles.compactMultiline : styles.multiline;
   useAnnouncement(error);
 
   function handleFocus(event) {
@@ -68,12 +76,14 @@ export function Input({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             onFocus={handleFocus}
             onBlur={handleBlur}
-            style={[styles.input, props.multiline && styles.multiline]}
+            style={[styles.input, props.multiline && multilineStyle]}
             {...props}
           />
           {trailing}
         </View>
-        {characterLimit && <CharacterCounter text={props.value} limit={characterLimit} />}
+        {characterLimit && (
+          <CharacterCounter text={props.value} limit={characterLimit} isCompact={isCompact} />
+        )}
       </View>
       {error ? (
         <Text role="alert" variant="caption" color="danger">
@@ -112,5 +122,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 104, paddingTop: 14, textAlignVertical: 'top' },
+  compactMultiline: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end', marginRight: SPACING.md, marginBottom: SPACING.sm },
 });

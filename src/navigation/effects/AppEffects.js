@@ -13,7 +13,7 @@ import { navigationRef } from '../navigation-ref';
 import { useDeviceLanguageSync } from './useDeviceLanguageSync';
 import { useDraftPhotoLifecycle } from './useDraftPhotoLifecycle';
 import { usePreferenceSync } from './usePreferenceSync';
-import { useSessionEndNotice } from './useSessionEndNotice';
+import { useSessionEndNavigation } from './useSessionEndNavigation';
 
 /** Runs the work that belongs to no screen. Mount it once the navigator is ready. */
 export function AppEffects() {
@@ -24,7 +24,7 @@ export function AppEffects() {
   usePreferenceSync();
   useDraftPhotoLifecycle();
   useLostRenderRecovery();
-  useSessionEndNotice();
+  useSessionEndNavigation();
   useEntitlementRefresh();
   useDeviceTokenRegistration(isSignedIn);
   useChangingComicPolls();

@@ -46,7 +46,11 @@ export function ResetPasswordScreen({ route }) {
         returnKeyType="send"
         onSubmitEditing={submitEmail(requestCode)}
       />
-      <SubmitButton label={t('reset.send')} mutation={mutation} onPress={submitEmail(requestCode)} />
+      <SubmitButton
+        label={t('reset.send')}
+        mutation={mutation}
+        onPress={submitEmail(requestCode)}
+      />
       <Button
         variant="plain"
         isCompact

@@ -1,13 +1,15 @@
 import limits from '@/services/api/limits.json';
 import { i18n } from '@/services/i18n';
+import { removeInvisibleCharacters } from '@/utils/text';
 
-const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
 const NON_ASCII_PATTERN = /[^ -~]/u;
-const ZERO_WIDTH_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${limits.resetCode.maxLength}}$`);
 
 // NFKC converts the full-width characters of a Japanese keyboard.
-export const normalizeEmail = (email) => email.normalize('NFKC').replace(ZERO_WIDTH_PATTERN, '').trim().toLowerCase();
+export const normalizeEmail = (email) =>
+  removeInvisibleCharacters(email).normalize('NFKC').trim().toLowerCase();
 
 export const normalizeResetCode = (code) => code.normalize('NFKC').replace(/[\s-]/g, '');
 

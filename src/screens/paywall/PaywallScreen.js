@@ -91,9 +91,9 @@ export function PaywallScreen({ navigation }) {
       >
         <PaywallHero />
         <View>
-{renderContent()}
-<PaywallLinks checkout={checkout} />
-</View>
+          {renderContent()}
+          <PaywallLinks checkout={checkout} />
+        </View>
       </Screen>
       <PaywallCloseButton onPress={handleClose} />
     </>

@@ -32,9 +32,6 @@ export function CreditsScreen() {
           ))}
         </SettingsGroup>
       ))}
-      <Text variant="caption" color="textSecondary">
-        {t('trainingData')}
-      </Text>
     </Screen>
   );
 }

@@ -10,21 +10,21 @@ export const CREDITS = {
   ],
   fonts: [
     {
-      name: 'Poppins, Bangers, Comic Relief, Noto',
+      name: 'Bangers, Cinzel, Comic Relief, Kanit, Lilita One, Noto, Pacifico, Playfair Display, Poppins, Press Start 2P, Righteous, Tilt Neon',
       notice: 'SIL Open Font License 1.1',
       url: 'https://openfontlicense.org',
+    },
+    {
+      name: 'Permanent Marker',
+      notice: 'Font Diner · Apache-2.0',
+      url: 'https://fonts.google.com/specimen/Permanent+Marker',
     },
   ],
   detection: [
     {
-      name: 'SSD MobileNet v1',
-      notice: 'yeephycho · Apache-2.0',
-      url: 'https://github.com/yeephycho/tensorflow-face-detection',
-    },
-    {
-      name: 'face-api',
-      notice: 'Vladimir Mandic · MIT',
-      url: 'https://github.com/vladmandic/face-api',
+      name: 'MediaPipe BlazeFace',
+      notice: 'Google · Apache-2.0',
+      url: 'https://github.com/google-ai-edge/mediapipe',
     },
     {
       name: 'NanoDet',

@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconListItem } from '@/components/ui/IconListItem';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import limits from '@/services/api/limits.json';
 
 const HERO_IMAGE = require('@/assets/paywall-hero.webp');
-const BENEFIT_KEYS = ['unlimited', 'keep', 'cancel'];
+const BENEFITS = [
+  { key: 'comics', icon: 'albums-outline', allowance: { free: limits.initialFreeCredits } },
+  { key: 'redraws', icon: 'brush-outline', allowance: limits.allowances.redrawsPerComic },
+  { key: 'scripts', icon: 'document-text-outline', allowance: limits.allowances.scriptsPerDay },
+];
 
 // Below this window height the large artwork would push the plans out of view.
 const MIN_TALL_WINDOW_HEIGHT = 740;
@@ -49,13 +54,8 @@ export function PaywallHero() {
           {t('title')}
         </Text>
       </View>
-      {BENEFIT_KEYS.map((key) => (
-        <View key={key} style={styles.benefit}>
-          <Icon name="checkmark" color="accent" />
-          <Text variant="label" style={styles.text}>
-            {t(`benefits.${key}`)}
-          </Text>
-        </View>
+      {BENEFITS.map(({ key, icon, allowance }) => (
+        <IconListItem key={key} icon={icon} text={t(`benefits.${key}`, allowance)} />
       ))}
     </View>
   );
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
   artwork: { width: '100%', aspectRatio: 1.5, borderRadius: RADII.xl },
   thumbnail: { width: 64, height: 64, borderRadius: RADII.lg },
   closeButton: { position: 'absolute' },
-  benefit: { flexDirection: 'row', gap: SPACING.sm },
   text: { flexShrink: 1 },
 });

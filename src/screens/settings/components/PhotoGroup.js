@@ -29,7 +29,7 @@ export function PhotoGroup() {
     <SettingsGroup title={t('photos')}>
       <SettingsRow
         icon="people"
-        label={t('characters')}
+        label={t('photo:characters.title')}
         onPress={() => navigation.navigate('Characters')}
       />
       <SettingsRow
