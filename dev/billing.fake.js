@@ -48,9 +48,6 @@ export function createFakeBilling({ delayMs = 600 } = {}) {
     getEntitlement,
 
     grantPlan,
-    revokePlan() {
-      entitlement = null;
-    },
     setOutcome(nextOutcome) {
       outcome = nextOutcome;
     },

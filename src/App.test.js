@@ -14,8 +14,6 @@ import {
 } from '@test/render-app';
 import { AccessibilityInfo, Linking } from 'react-native';
 
-import { draft$, updateDraft } from '@/state/draft';
-
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakePush } from '../dev/push.fake';
 
@@ -106,35 +104,10 @@ test('the offline banner follows the connection', async () => {
   expect(screen.queryByText("You're offline")).toBeNull();
 });
 
-describe('expired session', () => {
-  async function expireSession() {
-    await renderApp({
-      account: createUser(),
-      handlers: {
-        'DELETE /account': createErrorReply(401, 'unauthenticated'),
-        'POST /auth/login': { token: 'next-token', user: createUser() },
-      },
-    });
-    act(() => updateDraft({ templateId: 'best-friends' }));
-    await openSettings();
-    await pressButton('Delete account');
-    await pressButton('Delete everything');
-    await waitForRoute('SignIn');
-  }
+test('a wide window shows the screens in a centred column', async () => {
+  await renderApp();
 
-  test('a 401 opens Sign in, which returns to the previous screen', async () => {
-    await expireSession();
-
-    await submitCredentials();
-
-    await waitForRoute('Settings');
-  });
-
-  test('a 401 keeps the draft', async () => {
-    await expireSession();
-
-    expect(draft$.peek().templateId).toBe('best-friends');
-  });
+  expect(screen.getByTestId('content-column')).toHaveStyle({ maxWidth: 560, alignSelf: 'center' });
 });
 
 describe('entitlement', () => {

@@ -1,6 +1,7 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createApp } from '@/App';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -61,7 +62,25 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-export const finishTransition = () => act(() => jest.advanceTimersByTimeAsync(TRANSITION_MS));
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const finishTransition = () => advanceTime(TRANSITION_MS);
+
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((eventName, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+export const changeAppState = (state) =>
+  act(async () => appStateListeners.forEach((listener) => listener(state)));
+
+/** Leaves the app for a minute, in which no timer runs. */
+export async function returnToApp() {
+  await changeAppState('background');
+  jest.setSystemTime(Date.now() + 60_000);
+  await changeAppState('active');
+}
 
 async function mountApp(services) {
   const App = createApp(services);
@@ -85,6 +104,15 @@ export const setOnline = (isConnected) => act(async () => setNetworkState({ isCo
 
 export const pressButton = async (name) =>
   userEvent.press(await screen.findByRole('button', { name }));
+
+/** Both taps arrive before the next render. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
 
 /** The open menu comes after the screen, which can have a button of the same name. */
 export async function pressMenuItem(name) {

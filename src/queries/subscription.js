@@ -130,7 +130,7 @@ export function usePurchaseMutation() {
 
   async function purchasePlan(planId) {
     // The store would sell a second plan beside one that the server does not know of yet.
-    const storeStatus = await callStore(synchronizePurchase(services), 'store_unavailable');
+    const storeStatus = await callStore(synchronizePurchase(services), 'purchase_failed');
     if (storeStatus !== 'notFound') return storeStatus;
 
     // The account may have bought Pro on another device, in the other store too.

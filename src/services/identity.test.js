@@ -33,6 +33,14 @@ test("the callback's ID token is returned", async () => {
   expect(result.idToken).toBe('signed');
 });
 
+test("the callback's authorization code is returned", async () => {
+  const result = await requestWithCallback(
+    (state) => `id_token=signed&code=one-time&state=${state}`,
+  );
+
+  expect(result.authorizationCode).toBe('one-time');
+});
+
 test("the provider gets the nonce's hash and the server's callback", async () => {
   const { nonce } = await requestWithCallback((state) => `id_token=signed&state=${state}`);
 

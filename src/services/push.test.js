@@ -3,6 +3,8 @@ import * as Notifications from 'expo-notifications';
 import { createPush } from './push';
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ type: 'android', data: 'fcm-token' }),
@@ -25,6 +27,17 @@ test.each([
 
 test("the device token has the API's shape", async () => {
   expect(await createPush().getDeviceToken()).toEqual({ platform: 'android', token: 'fcm-token' });
+});
+
+test('the channel is created with the token, where the permission needed no request', async () => {
+  Notifications.setNotificationChannelAsync.mockClear();
+
+  await createPush().getDeviceToken();
+
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    'comics',
+    expect.anything(),
+  );
 });
 
 test('the tap that launched the app is reported and then cleared', () => {

@@ -2,9 +2,9 @@ import limits from '@/services/api/limits.json';
 import { i18n } from '@/services/i18n';
 import { removeInvisibleCharacters } from '@/utils/text';
 
-const EMAIL_PATTERN =
-  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
-const NON_ASCII_PATTERN = /[^ -~]/u;
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+// The domain may be international.
+const NON_ASCII_LOCAL_PART_PATTERN = /[^ -~](?=.*@)/u;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${limits.resetCode.maxLength}}$`);
 
 // NFKC converts the full-width characters of a Japanese keyboard.
@@ -15,7 +15,7 @@ export const normalizeResetCode = (code) => code.normalize('NFKC').replace(/[\s-
 
 export function validateEmail(text) {
   const email = normalizeEmail(text);
-  const [character] = email.match(NON_ASCII_PATTERN) ?? [];
+  const [character] = email.match(NON_ASCII_LOCAL_PART_PATTERN) ?? [];
   if (character) return i18n.t('auth:validation.emailCharacter', { character });
   const isValid = email.length <= limits.email.maxLength && EMAIL_PATTERN.test(email);
   return isValid || i18n.t('auth:validation.email');

@@ -35,6 +35,13 @@ test('the three plans show the prices of the store', async () => {
   expect(weekly).toHaveTextContent(/Weekly.*€3\.99/);
 });
 
+test("the benefits state the API's allowances", async () => {
+  await openPaywall();
+
+  expect(screen.getByText('20 redraws per comic, not 3')).toBeOnTheScreen();
+  expect(screen.getByText('100 script previews a day, not 10')).toBeOnTheScreen();
+});
+
 test('the renewal terms follow the selected plan', async () => {
   await openPaywall();
 

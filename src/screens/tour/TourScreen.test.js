@@ -7,7 +7,8 @@ import {
   pressButton,
   renderApp,
 } from '@test/render-app';
-import { Dimensions } from 'react-native';
+
+import { SIZES } from '@/constants/theme';
 
 const renderFirstLaunch = (options) =>
   renderApp({ isTourSeen: false, handlers: CATALOG_HANDLERS, ...options });
@@ -30,7 +31,7 @@ test('Next moves from the photo slide to the book slide', async () => {
 
 test('swiping to the last slide offers Get started in place of Skip', async () => {
   await renderFirstLaunch();
-  const contentOffset = { x: Dimensions.get('window').width * 2, y: 0 };
+  const contentOffset = { x: SIZES.maxContentWidth * 2, y: 0 };
 
   fireEvent.scroll(screen.getByTestId('tour-pager'), { nativeEvent: { contentOffset } });
 
@@ -57,14 +58,14 @@ test('a skipped tour does not return at the next launch', async () => {
   expect(getCurrentRoute().name).toBe('Home');
 });
 
-test('a replayed tour ends on Home', async () => {
+test('a replayed tour returns to Settings', async () => {
   await renderApp();
   await navigateTo('Settings');
   await navigateTo('Tour');
 
   await completeTour();
 
-  expect(getCurrentRoute().name).toBe('Home');
+  expect(getCurrentRoute().name).toBe('Settings');
 });
 
 test('the sample comic is lettered in the app language', async () => {
