@@ -10,7 +10,7 @@ import { updatePreferences } from '@/state/preferences';
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeIdentity } from '../dev/identity.fake';
 import { createFakePush } from '../dev/push.fake';
-import { createFakeApi } from './fakes/api';
+import { createErrorReply, createFakeApi } from './fakes/api';
 import { createFakeFileStore } from './fakes/file-store';
 import { setNetworkState } from './fakes/network';
 import { createFakePhotoSource } from './fakes/photo-source';
@@ -26,7 +26,8 @@ const PRINTABLE_CHARACTERS = {
 };
 
 const createDefaultHandlers = (account) => ({
-  'GET /account': account,
+  'GET /account': ({ headers }) =>
+    headers.Authorization ? account : createErrorReply(401, 'unauthenticated'),
   'PATCH /account': ({ body }) => ({ ...account, ...body }),
   'GET /templates': [],
   'GET /styles': [],

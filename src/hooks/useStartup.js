@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/font-assets';
 import { connectQueryManagers } from '@/services/connectivity';
+import { restoreComicUpdates } from '@/state/comic-updates';
 import { restoreDraft } from '@/state/draft';
 import { restorePreferences } from '@/state/preferences';
 
@@ -17,6 +18,7 @@ export function useStartup(session) {
       session.restore(),
       restorePreferences(),
       restoreDraft(),
+      restoreComicUpdates(),
       connectQueryManagers(),
     ]).then(() => setIsRestored(true));
   }, [session]);

@@ -1,5 +1,6 @@
 import { observable } from '@legendapp/state';
 
+import { resetComicUpdates } from './comic-updates';
 import { resetDraft, suspendDraft } from './draft';
 
 export function createSession({ tokenStorage, clearAccountData }) {
@@ -33,6 +34,7 @@ export function createSession({ tokenStorage, clearAccountData }) {
   /** Removes the account's data and the draft from the device. */
   async function end(reason) {
     resetDraft();
+    resetComicUpdates();
     await clearSession({ reason });
   }
 

@@ -47,7 +47,7 @@ jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ isFocused: () => true }),
 }));
 
-const pressText = (text) => act(async () => fireEvent.press(screen.getByText(text)));
+const pressText = (text) => act(async () => void fireEvent.press(screen.getByText(text)));
 const pressSystemBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
 async function startSlowSave() {
@@ -71,15 +71,15 @@ test('a dialog cannot be canceled while the server applies its request', async (
 test('the return key does not repeat a running request', async () => {
   const { onSubmit } = await startSlowSave();
 
-  await act(async () => fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
+  await act(async () => void fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
 
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
 
 test("a late reply does not close the dialog that replaced the request's own", async () => {
   const { finishSave } = await startSlowSave();
-  await act(async () =>
-    fireEvent.press(screen.getByText('Confirm', { includeHiddenElements: true })),
+  await act(
+    async () => void fireEvent.press(screen.getByText('Confirm', { includeHiddenElements: true })),
   );
 
   await finishSave();
