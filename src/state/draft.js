@@ -101,8 +101,6 @@ export function resumeDraft(accountId) {
   return !isResumed && !hasGuestPhoto;
 }
 
-export const discardForeignDraft = resumeDraft;
-
 /** The names of the photo files that `draft` needs. */
 export const listDraftFileNames = ({ photos, suspension }) =>
   [...photos, ...(suspension?.draft.photos ?? [])].flatMap(({ fileName, original }) =>

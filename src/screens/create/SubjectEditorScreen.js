@@ -111,7 +111,7 @@ function SubjectEditor({ photo, initialSubject, onClose }) {
 
   const footer = (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.previewRow]}>
         <CropPreview
           photo={photo}
           subjects={draft.subjects}
@@ -192,6 +192,7 @@ export function SubjectEditorScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  previewRow: { alignItems: 'flex-start', marginVertical: SPACING.xs },
   fields: { flex: 1, gap: SPACING.xs },
   done: { flex: 1 },
 });

@@ -26,7 +26,7 @@ function CharacterRow({ subject, actions }) {
       </View>
       <IconButton
         variant="plain"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('characters.rename', { name })}
         isDisabled={!isOnline}
         onPress={() => actions.promptForName(subject)}

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { COLORS } from '@/constants/theme';
 import { FULL_BOX, getBoxStyle, getIntersectionArea, getRelativeBox } from '@/utils/boxes';
 import { listBlurLayers } from '@/utils/photo-subjects';
 
 import { DraftPhoto } from './DraftPhoto';
 
-const BLUR_RADIUS = 25;
+// iOS measures the radius in pixels of the file, where a face can be 1000 wide.
+const BLUR_RADIUS = 100;
 
 function ClippedPhoto({ photo, box, isBlurred, style }) {
   return (
-    <View style={[styles.clip, style]}>
+    <View style={[styles.clip, isBlurred && styles.blurred, style]}>
       <DraftPhoto
         photo={photo}
         contentFit="fill"
@@ -44,4 +46,8 @@ export function PhotoRegion({ photo, subjects, box = FULL_BOX, style }) {
   );
 }
 
-const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden', pointerEvents: 'none' },
+  // Covers the sharp face while the blurred copy loads.
+  blurred: { backgroundColor: COLORS.textSecondary },
+});

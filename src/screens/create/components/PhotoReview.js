@@ -63,9 +63,15 @@ export function PhotoReview({ photoIndex, statuses, picker, onSelectPhoto }) {
         isCompact={status.name !== 'scanning' && !(isReady && hasSubjects)}
         onPressPoint={isReady ? editing.showPointMenu : undefined}
       >
-        <IconButton variant="scrim" icon="crop" label={t('crop.title')} onPress={openPhotoEditor} />
+        <Button
+          variant="plain"
+          isCompact
+          icon="crop"
+          label={t('crop.title')}
+          onPress={openPhotoEditor}
+        />
         <IconButton
-          variant="scrim"
+          variant="plain"
           icon="trash-outline"
           label={t('photos.remove')}
           onPress={() => removeDraftPhoto(photo.fileName)}

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     marginHorizontal: -SPACING.xs,
   },
-  tile: { flexGrow: 1, minWidth: 58, maxWidth: 84 },
+  tile: { minWidth: '20%', maxWidth: 96, paddingHorizontal: SPACING.xs },
   markCircle: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
