@@ -1,4 +1,5 @@
 import { submitSignIn } from '../support/accounts.js';
+import { expect } from '../support/fixtures.js';
 import { pressDialogButton } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
@@ -43,6 +44,7 @@ testInEachLanguage('settings of a guest', async ({ app, t, capture }) => {
 
   for (const pageName of ['language', 'privacy', 'terms', 'credits']) {
     await app.pressItem(t(`settings:${pageName}.title`));
+    await expect(app.getByRole('progressbar', t('loading'))).toBeHidden();
     await capture(`settings-${pageName}`);
     await app.pressButton(t('back'));
   }
@@ -60,6 +62,28 @@ testInEachLanguage('settings of a free account', async ({ app, t, capture, logIn
   await capture('settings-end', { isScrolledToEnd: true });
   await app.pressItem(t('settings:signOut.label'));
   await capture('settings-sign-out-dialog');
+});
+
+testInEachLanguage('consent', async ({ app, t, capture, user }) => {
+  await app.launch({ user });
+  await app.openTab('settings');
+  await app.waitForText(t('settings:consent.allowed'));
+  await app.pressItem(t('settings:consent.label'));
+  await capture('consent-withdrawal-dialog');
+
+  await app.pressButton(t('settings:consent.withdraw'));
+  await app.waitForText(t('settings:consent.notAllowed'));
+  await app.pressItem(t('settings:consent.label'));
+  await capture('consent-dialog');
+});
+
+testInEachLanguage('sign-in without providers', async ({ app, t, capture, network }) => {
+  await network.failRequests('/auth/providers');
+  await app.launch();
+  await app.openTab('settings');
+  await app.pressButton(t('signIn'));
+  await app.waitForText(t('auth:providersUnavailable'));
+  await capture('sign-in-providers-failed', { isScrolledToEnd: true });
 });
 
 testInEachLanguage('Pro account', async ({ app, t, capture, logIn }) => {

@@ -1,9 +1,9 @@
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
 const PURCHASE_MESSAGE_KEYS = {
-  pending: 'paywall:outcomes.pending',
   canceled: 'paywall:outcomes.canceled',
   failed: 'errors:purchase_failed',
+  pending: 'paywall:outcomes.pending',
 };
 
 const setStoreOutcome = (app, outcome) =>
@@ -24,6 +24,7 @@ testInEachLanguage('purchase', async ({ app, t, capture, logIn, network }) => {
     await capture(`paywall-${outcome}`);
   }
 
+  await app.pressButton(t('paywall:chooseAgain'));
   await setStoreOutcome(app, 'purchased');
   await app.pressButton(t('paywall:restore'));
   await app.waitForText(t('paywall:outcomes.notFound'));

@@ -56,9 +56,10 @@ export const test = base.extend({
     await fakeModels.clearRules();
   },
 
-  /** The API client of a new account with two free credits. */
+  /** The API client of a new account with two free credits, which has allowed drawing with AI. */
   async user({ apiServer, page }, use) {
     const user = await signUp(apiServer.url);
+    await user.request.patch('/account').send({ hasAiConsent: true }).expect(200);
     await use(user);
     // An open app would log a 401 after the deletion.
     await page.goto('about:blank');

@@ -13,6 +13,9 @@ import {
 
 const APPROVAL_POLL_INTERVAL_MS = 5000;
 
+// These screens start the render that the paywall has interrupted.
+const RENDER_ROUTE_NAMES = ['CreateOptions', 'ScriptPreview'];
+
 /** Runs purchases and restores. `outcome` and `error` describe the latest attempt. */
 export function useCheckout() {
   const { t } = useTranslation('paywall');
@@ -29,8 +32,9 @@ export function useCheckout() {
     restoreMutation.submittedAt > purchaseMutation.submittedAt ? restoreMutation : purchaseMutation;
 
   function returnToOpener() {
-    if (navigation.getState().routes.at(-2)?.name === 'CreateOptions') {
-      navigation.popTo('CreateOptions', { shouldRender: true }, { merge: true });
+    const [opener, paywall] = navigation.getState().routes.slice(-2);
+    if (RENDER_ROUTE_NAMES.includes(opener.name) && !paywall.params?.isReturnOnly) {
+      navigation.popTo(opener.name, { shouldRender: true }, { merge: true });
     } else {
       navigation.goBack();
     }
