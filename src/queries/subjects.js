@@ -87,7 +87,7 @@ export function useDeleteSubjectMutation() {
       );
       deleteCachedImages(fileCache, keptSubjects);
       // The comics that used the photo can no longer be redrawn.
-      queryClient.invalidateQueries({ queryKey: COMIC_LIST_QUERY_KEY.slice(0, 1) });
+      queryClient.invalidateQueries({ queryKey: COMIC_LIST_QUERY_KEY });
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: SUBJECTS_QUERY_KEY }),
   });
