@@ -83,3 +83,15 @@ test('12. Empty library', async ({ app, user }) => {
   await expect(app.getByRole('heading', 'Photo')).toBeVisible();
   await expect(app.getButton('Choose a photo')).toBeEnabled();
 });
+
+test('Create shows without scrolling on the smallest phone', async ({ app, page, user }) => {
+  await user.renderComic();
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.launch({ user });
+
+  await app.waitForText('Your latest comics');
+  const buttonBox = await app.getButton('Create').boundingBox();
+  const tabBox = await app.getByRole('tab', 'Home').boundingBox();
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(tabBox.y);
+});

@@ -53,7 +53,7 @@ testInEachLanguage('settings of a guest', async ({ app, t, capture }) => {
 testInEachLanguage('settings of a free account', async ({ app, t, capture, logIn }) => {
   await app.launch({ user: await logIn('free') });
   await app.openTab('myComics');
-  await app.waitForText(t('library:empty.title'));
+  await app.waitForText(t('shelf:empty.title'));
   await capture('library-empty');
 
   await app.openTab('settings');

@@ -29,7 +29,7 @@ testInEachLanguage(
     await capture('library-offline');
     await network.goOnline();
 
-    await app.pressItem(t('library:status.failed'));
+    await app.pressItem(t('shelf:status.failed'));
     await capture('viewer-failed');
     await app.pressButton(t('back'));
 
@@ -42,7 +42,7 @@ testInEachLanguage(
 
     await fakeModels.holdPanels();
     await app.getButton(t('library:actions.redo')).last().click();
-    await app.waitForText(t('library:redo.pending'));
+    await app.waitForText(t('library:updateProgress.redo'));
     await capture('viewer-redoing');
   },
 );
@@ -58,3 +58,30 @@ testInEachLanguage('library without a list', async ({ app, t, capture, user, net
   await app.waitForText(t('errorTitle'));
   await capture('library-error');
 });
+
+testInEachLanguage(
+  'a series and running renders',
+  async ({ app, t, capture, logIn, fakeModels, locale }) => {
+    const user = await logIn('pro');
+    const choices = { captionLang: locale, subjectNames: ['Eileen'] };
+    const firstEpisode = await user.renderComic({ ...choices, templateId: 'space-crew' });
+    await user.renderComic({ ...choices, templateId: 'birthday-surprise', styleId: 'anime' });
+    await user.renderComic({ ...choices, previousComicId: firstEpisode.id });
+    await user.renderComic({ ...choices, templateId: 'big-adventure' });
+    await app.launch({ user });
+    await app.waitForText(t('catalog:home.latestComics'));
+    await capture('home-returning');
+    await app.openTab('myComics');
+    await capture('library-series');
+    await capture('library-series-end', { isScrolledToEnd: true });
+
+    await fakeModels.holdPanels();
+    const renders = [await user.startComic(choices), await user.startComic(choices)];
+    await app.page.reload();
+    await app.openTab('home');
+    await app.page.getByRole('button', { name: renders[0].title }).first().waitFor();
+    await capture('home-two-renders');
+    await app.page.goto('about:blank');
+    for (const { id } of renders) await user.request.delete(`/comics/${id}`);
+  },
+);

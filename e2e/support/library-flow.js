@@ -15,3 +15,8 @@ export async function chooseComicAction(app, label) {
 
 export const pressDialogButton = (app, name) =>
   app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export async function chooseShareAction(app, label) {
+  await app.pressButton(app.t('export:actions.shareMenu'));
+  await app.getButton(label).last().click();
+}

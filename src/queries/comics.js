@@ -126,13 +126,13 @@ export function useComicsQuery({ select = flattenComicList } = {}) {
 
 /** While `isNeeded`, loads the next pages of the list `query`. It waits for the network. */
 export function useNextPages(query, isNeeded) {
-  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, dataUpdatedAt } = query;
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, data } = query;
   const isOnline = useIsOnline();
   const canFetch = isNeeded && isOnline && hasNextPage && !isFetching && !isFetchNextPageError;
 
   useEffect(() => {
     if (canFetch) fetchNextPage({ cancelRefetch: false });
-  }, [canFetch, fetchNextPage, dataUpdatedAt]);
+  }, [canFetch, fetchNextPage, data]);
 }
 
 const listChangingIds = (list) =>
@@ -145,20 +145,6 @@ export function useChangingComicPolls() {
   const { data: comicIds = [] } = useComicsQuery({ select: listChangingIds });
   const getOptions = useComicQueryOptions();
   useQueries({ queries: comicIds.map(getOptions) });
-}
-
-/** Takes `{ request, idempotencyKey }` and resolves to the new comic. */
-export function useCreateComicMutation() {
-  const apiClient = useApiClient();
-  const comicCache = useComicCache();
-
-  return useMutation({
-    mutationFn: async ({ request, idempotencyKey }) => {
-      const headers = { 'Idempotency-Key': idempotencyKey };
-      return (await apiClient.post('/comics', request, { headers })).data;
-    },
-    onSuccess: comicCache.addComic,
-  });
 }
 
 /** A mutation whose request, made by `sendRequest(apiClient, variables)`, returns the comic. */

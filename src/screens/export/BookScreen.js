@@ -104,7 +104,7 @@ function BookForm({ comic }) {
         </View>
       )}
       <ImagePreview
-        url={getCoverUrl(comic, { paperSize, panelIndex: coverPanelIndex })}
+        url={getCoverUrl(comic, { layout, paperSize, panelIndex: coverPanelIndex })}
         label={t('book.coverLabel')}
         height={coverHeight}
         aspectRatio={PAPER_ASPECT_RATIOS[paperSize]}

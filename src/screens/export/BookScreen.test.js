@@ -103,6 +103,7 @@ test("the series book has the series' title", async () => {
 
   expect((await waitForSharedFile()).fileName).toBe('Comet (series).pdf');
   expect(listQueries(PDF_ROUTE)).toEqual(['layout=series&paperSize=a4']);
+  expect(listQueries(COVER_ROUTE).at(-1)).toContain('layout=series');
 });
 
 test('a comic that was cached without the newer fields offers a single book', async () => {

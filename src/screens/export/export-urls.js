@@ -7,8 +7,8 @@ function createUrl(comic, routeName, parameters) {
 const createImageUrl = (comic, routeName, parameters) =>
   `${createUrl(comic, routeName, parameters)}#${comic.pageImageUrl.split('/').at(-1)}`;
 
-export const getCoverUrl = (comic, { paperSize, panelIndex }) =>
-  createImageUrl(comic, 'cover', { paperSize, panelIndex });
+export const getCoverUrl = (comic, { layout, paperSize, panelIndex }) =>
+  createImageUrl(comic, 'cover', { layout, paperSize, panelIndex });
 
 /** A null `panelIndex` selects the whole page. */
 export const getSocialImageUrl = (comic, { format, panelIndex }) =>
