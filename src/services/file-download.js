@@ -1,7 +1,7 @@
 import { AxiosError, HttpStatusCode } from 'axios';
 import { File } from 'expo-file-system';
 
-const STALL_TIMEOUT_MS = 15_000;
+import { createAdapter } from './api/adapter';
 
 // A native download discards the body of an error response, which holds the API's error code.
 const ERROR_CODES_BY_STATUS = {
@@ -26,39 +26,21 @@ function convertNativeError({ message }, config) {
 
 /**
  * Downloads `url` into `file` in native code, so that the body never enters JavaScript. As an
- * adapter of `apiClient`, it has the headers, the retries and the errors of any other request.
+ * adapter of `apiClient`, it has the headers, timeout, retries and errors of any other request.
  */
 export async function downloadToFile(file, { apiClient, url, signal }) {
   async function sendRequest(config) {
-    const controller = new AbortController();
-    const abortDownload = () => controller.abort();
-    let stallTimer;
-    function restartStallTimer() {
-      clearTimeout(stallTimer);
-      stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
-    }
-
-    signal.addEventListener('abort', abortDownload);
-    restartStallTimer();
-    try {
-      await File.downloadFileAsync(apiClient.getUri(config), file, {
-        headers: config.headers.toJSON(),
-        // On Android a failed attempt leaves a partial file.
-        idempotent: true,
-        signal: controller.signal,
-        onProgress: restartStallTimer,
-      });
-      return { status: HttpStatusCode.Ok, data: null, headers: {}, config };
-    } catch (error) {
-      if (!controller.signal.aborted) throw convertNativeError(error, config);
-      // When `signal` is the cause, axios replaces this error with its own.
-      const message = `The download of ${url} made no progress for ${STALL_TIMEOUT_MS} ms.`;
-      throw new AxiosError(message, AxiosError.ECONNABORTED, config);
-    } finally {
-      clearTimeout(stallTimer);
-      signal.removeEventListener('abort', abortDownload);
-    }
+    await File.downloadFileAsync(apiClient.getUri(config), file, {
+      headers: config.headers.toJSON(),
+      // On Android a failed attempt leaves a partial file.
+      idempotent: true,
+      signal: config.signal,
+      onProgress: config.onDownloadProgress,
+    }).catch((error) => {
+      throw convertNativeError(error, config);
+    });
+    return { status: HttpStatusCode.Ok, data: null, headers: {}, config };
   }
 
-  await apiClient.get(url, { adapter: sendRequest, signal });
+  await apiClient.get(url, { adapter: createAdapter(sendRequest), signal });
 }

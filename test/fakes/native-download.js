@@ -5,11 +5,10 @@ const isAndroid = Platform.OS === 'android';
 
 function waitForChunk(delayMs, signal) {
   return new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () =>
-      reject(Object.assign(new Error('The operation was aborted.'), { name: 'AbortError' })),
-    );
+    signal.onabort = () =>
+      reject(Object.assign(new Error('The operation was aborted.'), { name: 'AbortError' }));
     if (delayMs === 0) resolve();
-    else if (delayMs !== Infinity) setTimeout(resolve, delayMs);
+    else setTimeout(resolve, delayMs);
   });
 }
 

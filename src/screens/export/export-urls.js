@@ -8,7 +8,11 @@ const createImageUrl = (comic, routeName, parameters) =>
   `${createUrl(comic, routeName, parameters)}#${comic.pageImageUrl.split('/').at(-1)}`;
 
 export const getCoverUrl = (comic, { layout, paperSize, panelIndex }) =>
-  createImageUrl(comic, 'cover', { layout, paperSize, panelIndex });
+  createImageUrl(comic, 'cover', {
+    layout: layout === 'series' ? layout : null,
+    paperSize,
+    panelIndex,
+  });
 
 /** A null `panelIndex` selects the whole page. */
 export const getSocialImageUrl = (comic, { format, panelIndex }) =>
