@@ -56,6 +56,15 @@ test('redoing a failing panel ends at the limit', async () => {
   expect(server.listModelRequests('image')).toHaveLength(9);
 });
 
+test('redraws count, also when they fail', async () => {
+  const { id } = await user.renderComic();
+  server.fakeModels.addRule({ task: 'image', action: 'no-image' });
+  await user.redrawPanel(id);
+  await user.redrawPanel(id);
+
+  expect(await user.postRedraw(id)).toMatchObject(LIMIT_RESPONSE);
+});
+
 test('a Pro user has no limit', async () => {
   await grantPro(server, user);
 

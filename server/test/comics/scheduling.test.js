@@ -51,6 +51,17 @@ test('a comic says that it waits for an image slot, and the one in the slot does
   expect((await user.waitForComic(id)).waitReason).toBeNull();
 });
 
+test('a redraw waits for an image slot', async () => {
+  const { id } = await user.renderComic();
+  await startStalledComic(server, await server.signUp());
+
+  await user.postRedraw(id).expect(202);
+
+  expect((await user.waitForComic(id, ({ waitReason }) => waitReason)).waitReason).toBe('queue');
+  server.fakeModels.releaseOldest();
+  expect((await user.waitForComic(id)).panels[0].versions).toHaveLength(2);
+});
+
 test.each([
   ['comic', (owner, { id }) => owner.request.delete(`/comics/${id}`)],
   ['account', (owner) => owner.request.delete('/account')],

@@ -7,6 +7,7 @@ import { checkComicText } from '../../src/models/prompts/check-text-safety.js';
 import { drawPanel } from '../../src/models/draw-panel.js';
 import { inspectPhoto } from '../../src/models/prompts/inspect-photo.js';
 import { reviewPanel } from '../../src/models/prompts/review-panel.js';
+import { rewriteScene } from '../../src/models/prompts/rewrite-scene.js';
 import { translateComic } from '../../src/models/prompts/translate-comic.js';
 import { writeScript } from '../../src/models/prompts/write-script.js';
 import { createModelClients } from '../support/model-clients.js';
@@ -41,6 +42,26 @@ const letteredPanel = {
 };
 const comic = { title: 't'.repeat(60), panels: Array(16).fill(letteredPanel), subjectNames };
 const script = { subjects, panelCount: 16, captionLang: 'de' };
+const note = 'n'.repeat(200);
+const revisedSequel = {
+  ...script,
+  template,
+  note,
+  leadIndex: 0,
+  detailText: line,
+  previousEpisode: {
+    title: comic.title,
+    summaries: Array(16).fill(letteredPanel.summary),
+    episodeNumber: 1,
+  },
+  previousVersion: comic,
+};
+const redraw = {
+  panel: { ...panel, scene: panel.scene.slice(0, 1600) },
+  letteredTexts: Array(5).fill(line),
+  note,
+  subjects,
+};
 
 // docs/models.md states these limits.
 test.each(
@@ -49,6 +70,8 @@ test.each(
     ['safety', 'safety', 7500, () => checkComicText(storyModel, comic)],
     ['story script', 'script', 8500, () => writeScript(storyModel, { ...script, storyText })],
     ['template script', 'script', 8500, () => writeScript(storyModel, { ...script, template })],
+    ['revised sequel', 'script', 19_000, () => writeScript(storyModel, revisedSequel)],
+    ['scene', 'scene', 5500, () => rewriteScene(storyModel, redraw)],
     [
       'image',
       'image',

@@ -43,6 +43,20 @@ beforeEach(async () => {
   deviceToken = await registerDevice(user);
 });
 
+test.each([
+  ['a finished redraw sends a push', [], 1],
+  ['a failed redraw sends no push', [{ task: 'image', action: 'no-image' }], 0],
+])('%s', async (name, rules, expectedCount) => {
+  const { id } = await renderComic();
+  sendPush.mockClear();
+  rules.forEach((rule) => server.fakeModels.addRule(rule));
+
+  await user.redrawPanel(id);
+  await server.drainJobs();
+
+  expect(listMessages()).toHaveLength(expectedCount);
+});
+
 describe('a render', () => {
   test.each([
     ['done', []],

@@ -16,6 +16,19 @@ export function createUserClient(baseUrl, { token, user }) {
   const getBody = async (path) => (await request.get(path).expect(200)).body;
   let defaultPhoto;
 
+  async function postChoices(path, choices = {}, idempotencyKey = randomUUID()) {
+    const { photoId, subjectIds, templateId, previousComicId } = choices;
+    const hasSubjects = photoId || subjectIds || previousComicId;
+    const photo = hasSubjects
+      ? {}
+      : { photoId: (await (defaultPhoto ??= client.uploadPhoto())).id };
+    const story = templateId || previousComicId ? {} : { storyText: DEFAULT_STORY };
+    return request
+      .post(path)
+      .set('Idempotency-Key', idempotencyKey)
+      .send({ ...DEFAULT_CHOICES, ...story, ...photo, ...choices });
+  }
+
   const client = {
     ...user,
     token,
@@ -31,14 +44,30 @@ export function createUserClient(baseUrl, { token, user }) {
       return (await upload.expect(201)).body;
     },
 
-    /** Returns the response, whatever its status. */
-    async postComic(choices = {}, idempotencyKey = randomUUID()) {
-      const photoId = choices.photoId ?? (await (defaultPhoto ??= client.uploadPhoto())).id;
-      const story = choices.templateId ? {} : { storyText: DEFAULT_STORY };
-      return request
-        .post('/comics')
+    // These three return the response, whatever its status.
+    postComic: (choices, idempotencyKey) => postChoices('/comics', choices, idempotencyKey),
+    postScript: (choices, idempotencyKey) => postChoices('/scripts', choices, idempotencyKey),
+    postRedraw: (comicId, { index = 0, note, idempotencyKey = randomUUID() } = {}) =>
+      request
+        .post(`/comics/${comicId}/panels/${index}/redraw`)
         .set('Idempotency-Key', idempotencyKey)
-        .send({ ...DEFAULT_CHOICES, ...story, photoId, ...choices });
+        .send({ note }),
+
+    waitForScript: (scriptId) =>
+      waitUntil(async () => {
+        const script = await getBody(`/scripts/${scriptId}`);
+        return script.status !== 'pending' && script;
+      }),
+
+    async writeScript(choices) {
+      const { status, text, body } = await client.postScript(choices);
+      if (status !== 201) throw new Error(`POST /scripts gave ${status}: ${text}`);
+      return client.waitForScript(body.id);
+    },
+
+    async redrawPanel(comicId, options) {
+      await client.postRedraw(comicId, options).expect(202);
+      return client.waitForComic(comicId);
     },
 
     async startComic(choices) {

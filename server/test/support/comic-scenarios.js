@@ -47,3 +47,7 @@ export async function listOrphanedFileNames(server, comic) {
   const fileNames = await listComicFileNames(server, comic.id);
   return fileNames.filter((fileName) => !references.includes(fileName));
 }
+
+export function withdrawAiConsent(server, user) {
+  return server.context.database('users').where({ id: user.id }).update({ hasAiConsent: false });
+}

@@ -144,6 +144,29 @@ describe('after the upgrade', () => {
     expect(listPanelStatuses(comic)).toEqual(Array(4).fill('done'));
   });
 
+  test('a panel is redrawn from a note, and its old art restored', async () => {
+    const { id, panels } = await user.getComic(before.done.id);
+    const redrawn = await user.redrawPanel(id, { note: 'Let it snow' });
+
+    const { body } = await user.request
+      .patch(`/comics/${id}/panels/0`)
+      .send({ versionId: panels[0].versionId });
+
+    expect(redrawn.panels[0].versions).toHaveLength(2);
+    expect(body.panels[0].imageUrl).toBe(before.done.panels[0].imageUrl);
+  });
+
+  test('a sequel continues from the captions', async () => {
+    const comic = await user.getComic(before.partial.id);
+
+    const sequel = await user.renderComic({ previousComicId: comic.id });
+
+    expect(sequel).toMatchObject({ status: 'done', episodeNumber: 2, seriesId: comic.seriesId });
+    expect(server.listModelRequests('script').at(-1).input.previousEpisode.summaries).toEqual(
+      comic.panels.map(({ captionText }) => captionText),
+    );
+  });
+
   test('the old photo makes a new comic', async () => {
     expect((await user.renderComic({ photoId: before.done.photoId })).status).toBe('done');
   });

@@ -1,0 +1,119 @@
+import { beforeEach, expect, test } from 'vitest';
+import { listSeriesEpisodes } from '../../src/comics/comic-repository.js';
+import { grantPro, startStalledComic } from '../support/comic-scenarios.js';
+import { createErrorResponse } from '../support/error-response.js';
+import { useSignedUpUser } from '../support/signed-up-user.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const user = useSignedUpUser(server);
+let first;
+
+beforeEach(async () => {
+  await grantPro(server, user);
+  first = await user.renderComic({
+    templateId: 'tokyo-detective',
+    styleId: 'neon-noir',
+    subjectNames: ['Mia'],
+  });
+  server.fakeModels.reset();
+});
+
+const renderSequel = ({ id }, choices) => user.renderComic({ previousComicId: id, ...choices });
+
+test('a sequel keeps the subjects, their names and the look', async () => {
+  expect(await renderSequel(first, { styleId: 'neon-noir' })).toMatchObject({
+    status: 'done',
+    subjects: first.subjects,
+    styleId: 'neon-noir',
+    previousComicId: first.id,
+    episodeNumber: 2,
+    episodeCount: 2,
+    seriesId: first.seriesId,
+    seriesTitle: first.title,
+  });
+});
+
+test('the script gets what happened, and the new line', async () => {
+  await renderSequel(first, { storyText: 'The case moves to the beach' });
+
+  expect(server.listModelRequests('script')[0].input).toMatchObject({
+    story: 'The case moves to the beach',
+    previousEpisode: {
+      title: first.title,
+      episodeNumber: 1,
+      summaries: Array(4).fill(expect.any(String)),
+    },
+  });
+});
+
+test('concurrent sequels get consecutive numbers', async () => {
+  const sequels = await Promise.all([first, first, first].map((comic) => renderSequel(comic)));
+
+  expect(sequels.map(({ episodeNumber }) => episodeNumber).sort()).toEqual([2, 3, 4]);
+});
+
+test('a failed episode frees its number, and is not in the series', async () => {
+  server.fakeModels.addRule({ task: 'script', times: 1, action: 'refuse' });
+  await renderSequel(first);
+
+  const sequel = await renderSequel(first);
+
+  expect(sequel).toMatchObject({ episodeNumber: 2, episodeCount: 2 });
+  expect(await listSeriesEpisodes(server.context.database, sequel)).toMatchObject([
+    { id: first.id },
+    { id: sequel.id },
+  ]);
+});
+
+test('a series outlives its first episode', async () => {
+  const second = await renderSequel(first);
+  await user.request.delete(`/comics/${first.id}`).expect(204);
+
+  const third = await renderSequel(second);
+
+  expect(third).toMatchObject({
+    episodeNumber: 3,
+    seriesId: first.seriesId,
+    seriesTitle: second.title,
+  });
+  expect((await user.getComic(second.id)).previousComicId).toBeNull();
+});
+
+test('a sequel changes the ETag of the earlier episode', async () => {
+  const { headers } = await user.request.get(`/comics/${first.id}`);
+  await user.startComic({ previousComicId: first.id });
+
+  const { body } = await user.request.get(`/comics/${first.id}`).set('If-None-Match', headers.etag);
+
+  expect(body.episodeCount).toBe(2);
+});
+
+test('after the photo is deleted, a sequel needs a new one', async () => {
+  await user.request.delete(`/subjects/${first.subjects[0].id}`).expect(204);
+
+  const response = await user.postComic({ previousComicId: first.id });
+  const sequel = await renderSequel(first, { photoId: (await user.uploadPhoto()).id });
+
+  expect(response).toMatchObject(createErrorResponse(410, 'photo_expired'));
+  expect(sequel).toMatchObject({ status: 'done', episodeNumber: 2 });
+});
+
+test('a comic without a page has no sequel', async () => {
+  const { id } = await startStalledComic(server, user);
+  await user.request.post(`/comics/${id}/cancel`);
+
+  expect(await user.postComic({ previousComicId: id })).toMatchObject(
+    createErrorResponse(409, 'comic_not_finished'),
+  );
+});
+
+test('another user can neither continue nor list the series', async () => {
+  const otherUser = await server.signUp();
+
+  const response = await otherUser.postComic({ previousComicId: first.id });
+  const list = await otherUser.request.get('/comics').query({ seriesId: first.seriesId });
+
+  expect(response).toMatchObject(createErrorResponse(404, 'not_found'));
+  expect(list.body.comics).toEqual([]);
+});
