@@ -29,13 +29,18 @@ function getCastAndOptions(comic) {
 }
 
 function startSequelDraft(comic) {
-  const { id, title, episodeNumber = 1, styleId } = comic;
-  resetDraft({ ...getCastAndOptions(comic), previousComic: { id, title, episodeNumber, styleId } });
+  const { id, title, episodeNumber = 1, episodeCount = 1, styleId } = comic;
+  // A sequel of an earlier episode is numbered after the later ones.
+  const nextEpisodeNumber = Math.max(episodeNumber, episodeCount) + 1;
+  resetDraft({
+    ...getCastAndOptions(comic),
+    previousComic: { id, title, styleId, nextEpisodeNumber },
+  });
 }
 
 const getPreviousComic = ({ previousComicId, seriesTitle, episodeNumber, styleId }) =>
   previousComicId
-    ? { id: previousComicId, title: seriesTitle, episodeNumber: episodeNumber - 1, styleId }
+    ? { id: previousComicId, title: seriesTitle, styleId, nextEpisodeNumber: episodeNumber }
     : null;
 
 function startRevisionDraft(comic) {

@@ -48,10 +48,12 @@ const createEmptyDraft = () => ({
   styleId: null,
   captionLang: null,
   panelCount: limits.panelCounts[0],
-  // The { id, title, episodeNumber } of the comic that this one continues.
+  // The { id, title, styleId, nextEpisodeNumber } of the comic that this one continues.
   previousComic: null,
   scriptPreview: null,
+  // The { comicId, scriptPreview } of the last render, for revising that comic's story.
   submittedScript: null,
+  // The canceled or failed comic whose choices this draft holds.
   revisedComicId: null,
   lastRequest: null,
   // The { accountId, draft } of an expired session. No screen shows it.

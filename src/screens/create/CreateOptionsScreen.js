@@ -39,7 +39,7 @@ function useStoryLines(draft, template) {
   const { t } = useTranslation('create');
   const getSubjectLabel = useSubjectLabel(draft.subjects);
   const { subjects, previousComic, storyText, detailText } = draft;
-  const episode = previousComic && t('sequel.episode', { number: previousComic.episodeNumber + 1 });
+  const episode = previousComic && t('sequel.episode', { number: previousComic.nextEpisodeNumber });
   if (!template) return [episode, normalizeText(storyText)];
 
   const lead = template.leadQuestion && subjects.length > 1 && subjects[getLeadIndex(draft)];

@@ -51,14 +51,16 @@ function Script({ script, draft, writing, isLocked, getFieldProps }) {
           {...getFieldProps('title')}
         />
         <Footnote icon="pencil" text={t('script.hint')} />
-        {script.panels.map((_, index) => (
+        {script.panels.map((panel, index) => (
           <ScriptPanel
             key={index}
-            script={script}
+            scriptId={script.id}
+            panel={panel}
+            panelCount={script.panels.length}
             index={index}
             subjects={subjects}
             isLocked={isLocked}
-            {...getFieldProps(index)}
+            getFieldProps={getFieldProps}
           />
         ))}
       </Fragment>

@@ -64,6 +64,14 @@ describe('Next episode', () => {
     });
   });
 
+  test('of an earlier episode is numbered after the later ones', async () => {
+    await openComic(createEpisode({ episodeCount: 3 }));
+
+    await pressEnabledButton('Next episode');
+
+    expect(await screen.findByText('Episode 4')).toBeOnTheScreen();
+  });
+
   test('takes a new line', async () => {
     const { api } = await openComic(createEpisode());
     await pressEnabledButton('Next episode');

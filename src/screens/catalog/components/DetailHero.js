@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 
 const MAX_HEIGHT_RATIO = 0.48;
 const PARALLAX_FACTOR = 0.45;
@@ -12,7 +13,7 @@ const CLEAR_BACKGROUND = `${COLORS.background}00`;
 
 /** The art is square, and is cropped only where it would push the title off a short screen. */
 export function useHeroHeight() {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useContentSize();
   return Math.round(Math.min(width, height * MAX_HEIGHT_RATIO));
 }
 

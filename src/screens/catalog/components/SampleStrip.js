@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 
 import { Section } from './Section';
 
@@ -11,7 +12,7 @@ const PANEL_WIDTH_RATIO = 0.54;
 /** The sample panels of the template or style called `name`, as a strip printed on paper. */
 export function SampleStrip({ name, urls }) {
   const { t } = useTranslation('catalog');
-  const size = Math.round(useWindowDimensions().width * PANEL_WIDTH_RATIO);
+  const size = Math.round(useContentSize().width * PANEL_WIDTH_RATIO);
 
   return (
     <Section title={t('detail.samples')} entryIndex={1}>

@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,11 +5,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Input } from '@/components/ui/Input';
 import { useDialogs } from '@/context/DialogContext';
 import { useStoryIdeasQuery } from '@/queries/catalog';
-import { usePrintCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
 import { normalizeText } from '@/utils/text';
-import { validateLength } from '@/utils/validation';
 
+import { useTextField } from '../hooks/useTextField';
 import { HorizontalList } from './HorizontalList';
 
 /** A sequel needs no line of its own. */
@@ -18,19 +16,13 @@ export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
   const { t } = useTranslation('create');
   const { showConfirmation } = useDialogs();
   const { data: ideas = [] } = useStoryIdeasQuery();
-  const getPrintError = usePrintCheck();
-
-  function validateStory(text, { mode }) {
-    if (mode !== 'own' || (isSequel && normalizeText(text) === '')) return true;
-    return getPrintError(text) ?? validateLength(text, limits.storyText);
-  }
-
-  const { field, fieldState } = useController({
+  const inputProps = useTextField({
     control,
     name: 'storyText',
-    rules: { validate: validateStory },
+    lengthLimits: limits.storyText,
+    isExempt: (text, { mode }) => mode !== 'own' || (isSequel && normalizeText(text) === ''),
   });
-  const { ref, value, onChange, onBlur } = field;
+  const { value, onChangeText } = inputProps;
 
   async function applyIdea({ storyText }) {
     const hasTypedText =
@@ -40,14 +32,14 @@ export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
       message: storyText,
       confirmLabel: t('story.replace'),
     };
-    if (!hasTypedText || (await showConfirmation(question))) onChange(storyText);
+    if (!hasTypedText || (await showConfirmation(question))) onChangeText(storyText);
   }
 
   return (
     <>
       <View onLayout={onLayout}>
         <Input
-          ref={ref}
+          {...inputProps}
           label={t('story.label')}
           isLabelHidden
           placeholder={t(isSequel ? 'sequel.placeholder' : 'story.placeholder')}
@@ -55,11 +47,7 @@ export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           characterLimit={limits.storyText.maxLength}
-          value={value}
-          error={getPrintError(value) ?? fieldState.error?.message}
-          onChangeText={onChange}
           onFocus={onFocus}
-          onBlur={onBlur}
         />
       </View>
       {ideas.length > 0 && (

@@ -81,7 +81,7 @@ export function RenderFooter({ render, warning, secondaryAction }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  secondary: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  secondary: { flexGrow: 1, maxWidth: '100%' },
   primary: { flexGrow: 2, maxWidth: '100%' },
 });

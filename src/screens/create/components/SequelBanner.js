@@ -15,7 +15,7 @@ export function SequelBanner({ previousComic }) {
       <Icon name="albums" size={24} color="accent" />
       <View accessible style={styles.texts}>
         <Text variant="heading" color="accent">
-          {t('episode', { number: previousComic.episodeNumber + 1 })}
+          {t('episode', { number: previousComic.nextEpisodeNumber })}
         </Text>
         <Text variant="caption">{t('follows', { title: previousComic.title })}</Text>
       </View>

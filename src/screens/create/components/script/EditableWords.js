@@ -41,6 +41,7 @@ export function EditableWords({
   isLocked,
   style,
   onChange,
+  onLayout,
   onFocus,
 }) {
   const { t } = useTranslation('create');
@@ -50,7 +51,7 @@ export function EditableWords({
   const boxStyle = [styles.box, style, Boolean(error) && styles.invalid];
 
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       {isEditing && !isLocked ? (
         <View style={[boxStyle, !error && styles.focused]}>
           <TextInput

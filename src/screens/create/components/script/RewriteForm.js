@@ -41,6 +41,7 @@ export function RewriteForm({ preview, writing, isLocked, onLayout, onFocus }) {
         label={t('script.rewrite.label')}
         placeholder={t('script.rewrite.placeholder')}
         multiline
+        isCompact
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         characterLimit={limits.note.maxLength}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,12 +17,12 @@ import { PAPER_COLORS, paperStyles } from './paper';
 const AVATAR_SIZE = 44;
 
 /** `subject` is undefined for a speaker who is not in the photo. */
-function SpokenLine({ balloon, subject, name, panelNumber, ...props }) {
+function SpokenLine({ balloon, subject, name, panelNumber, onLayout, ...props }) {
   const { t } = useTranslation('create', { keyPrefix: 'script' });
   const speaker = t(`speaker.${balloon.kind}`, { name });
 
   return (
-    <View style={styles.line}>
+    <View onLayout={onLayout} style={styles.line}>
       {subject ? (
         <SubjectAvatar subject={subject} size={AVATAR_SIZE} style={paperStyles.avatar} />
       ) : (
@@ -46,12 +47,26 @@ function SpokenLine({ balloon, subject, name, panelNumber, ...props }) {
   );
 }
 
-export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }) {
+// Memoized, because each keystroke changes the script, which has up to 16 panels.
+export const ScriptPanel = memo(function ScriptPanel({
+  scriptId,
+  panel,
+  index,
+  panelCount,
+  subjects,
+  isLocked,
+  getFieldProps,
+}) {
   const { t } = useTranslation('create', { keyPrefix: 'script' });
   const getSubjectLabel = useSubjectLabel(subjects);
-  const { summary, captionText, balloons, soundEffect } = script.panels[index];
+  const { summary, captionText, balloons, soundEffect } = panel;
   const number = index + 1;
-  const editPanel = (changes) => editScriptPanel(script.id, index, changes);
+  const editPanel = (changes) => editScriptPanel(scriptId, index, changes);
+  const panelName = `panel${index}`;
+  const getWordsProps = (name) => ({
+    isLocked,
+    ...getFieldProps(`${panelName}.${name}`, panelName),
+  });
 
   const editBalloon = (editedBalloon, text) =>
     editPanel({
@@ -64,7 +79,7 @@ export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }
     subject ? normalizeText(subject.name) || getSubjectLabel(subject) : t('otherSpeaker');
 
   return (
-    <View onLayout={onLayout} style={paperStyles.sheet}>
+    <View onLayout={getFieldProps(panelName).onLayout} style={paperStyles.sheet}>
       <View style={styles.scene}>
         <View style={styles.sceneTexts}>
           <Text role="heading" variant="comicTitle" color="ink" style={styles.number}>
@@ -75,7 +90,7 @@ export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }
           </Text>
         </View>
         <GridGlyph
-          cellColors={script.panels.map((_, cell) =>
+          cellColors={Array.from({ length: panelCount }, (_, cell) =>
             cell === index ? 'primary' : 'textSecondary',
           )}
         />
@@ -87,7 +102,7 @@ export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }
         emptyText={t('noCaption')}
         onChange={(text) => editPanel({ captionText: text })}
         style={styles.caption}
-        {...fieldProps}
+        {...getWordsProps('caption')}
       />
       {balloons.map((balloon, balloonIndex) => (
         <SpokenLine
@@ -97,7 +112,7 @@ export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }
           name={getSpeakerName(subjects[balloon.speakerIndex])}
           panelNumber={number}
           onChange={(text) => editBalloon(balloon, text)}
-          {...fieldProps}
+          {...getWordsProps(balloonIndex)}
         />
       ))}
       {soundEffect !== null && (
@@ -109,12 +124,12 @@ export function ScriptPanel({ script, index, subjects, onLayout, ...fieldProps }
           emptyText={t('noSound')}
           onChange={(text) => editPanel({ soundEffect: text })}
           style={styles.sound}
-          {...fieldProps}
+          {...getWordsProps('sound')}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scene: { flexDirection: 'row', gap: SPACING.md },

@@ -13,7 +13,7 @@ export function ScriptTitle({ script, draft, isLocked, onLayout, onFocus }) {
   const { t } = useTranslation('create');
   const { subjects, previousComic } = draft;
   const details = [
-    previousComic && t('sequel.episode', { number: previousComic.episodeNumber + 1 }),
+    previousComic && t('sequel.episode', { number: previousComic.nextEpisodeNumber }),
     t('common:panelCount', { count: script.panels.length }),
   ];
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { updateScriptPreview } from '@/state/script-preview';
 
@@ -19,7 +20,7 @@ export function VersionPager({ preview: { versions, versionIndex }, isLocked }) 
   return (
     <View style={styles.pager}>
       <IconButton
-        icon="arrow-back"
+        icon="caret-back"
         label={t('previousVersion')}
         {...getStepProps(versionIndex - 1)}
       />
@@ -27,7 +28,7 @@ export function VersionPager({ preview: { versions, versionIndex }, isLocked }) 
         {position}
       </Text>
       <IconButton
-        icon="arrow-forward"
+        icon="caret-forward"
         label={t('nextVersion')}
         {...getStepProps(versionIndex + 1)}
       />
@@ -36,6 +37,12 @@ export function VersionPager({ preview: { versions, versionIndex }, isLocked }) 
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
-  position: { flex: 1 },
+  pager: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
+  position: { flexShrink: 1, paddingHorizontal: SPACING.xs },
 });
