@@ -2,8 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { Button, Modal, TextInput } from 'react-native';
+import { Modal, TextInput } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { useDialogs } from '@/context/DialogContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import limits from '@/services/api/limits.json';
@@ -18,9 +19,9 @@ function DialogOwner({ isEnabled, onSubmit }) {
 
   return (
     <>
-      <Button title="Prompt" onPress={() => showPrompt({ ...prompt, onSubmit })} />
+      <Button label="Prompt" onPress={() => showPrompt({ ...prompt, onSubmit })} />
       <Button
-        title="Confirm"
+        label="Confirm"
         onPress={() => showConfirmation({ title: 'Sure?', confirmLabel: 'Yes' })}
       />
     </>
