@@ -22,17 +22,14 @@ function DocumentSkeleton() {
   );
 }
 
-function LegalDocument({ title, updatedAt, sections }) {
+function LegalDocument({ updatedAt, sections }) {
   const { t } = useTranslation('settings');
 
   return (
     <>
-      <View style={styles.introduction}>
-        <Text variant="section">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {t('updatedOn', { date: dayjs(updatedAt).format('LL') })}
-        </Text>
-      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('updatedOn', { date: dayjs(updatedAt).format('LL') })}
+      </Text>
       {sections.map(({ heading, paragraphs }) => (
         <View key={heading} style={styles.section}>
           <Text role="heading" variant="heading" color="accent">
@@ -70,7 +67,6 @@ export const TermsScreen = () => <LegalScreen documentName="terms" />;
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  introduction: { marginVertical: SPACING.sm },
   section: {
     gap: SPACING.sm,
     padding: SPACING.lg,

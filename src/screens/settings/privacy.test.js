@@ -93,6 +93,19 @@ describe('consent', () => {
     expect(api.getRequests('PATCH /account')[0].body).toEqual({ hasAiConsent: false });
   });
 
+  test('a withdrawal on another device is learned from a refused request', async () => {
+    await renderApp({
+      account: createUser(),
+      handlers: { 'GET /subjects': createErrorReply(403, 'consent_required') },
+    });
+    await selectTab('Settings');
+    await pressButton('Your characters');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+  });
+
   test('a failed save keeps the dialog open with the reason', async () => {
     await openConsentDialog(null, { 'PATCH /account': createErrorReply(500, 'internal_error') });
 
