@@ -2,13 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { COMIC_ID, createComic, updatePanel } from '@test/fixtures/comic';
-import {
-  getCurrentRoute,
-  navigateTo,
-  pressButton,
-  typeText,
-  waitForRoute,
-} from '@test/render-app';
+import { getCurrentRoute, navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
 import { choosePanelAction, fireGesture, renderViewer, showPanels } from '@test/render-viewer';
 
 const PATCH_ROUTE = 'PATCH /comics/:id/panels/0';

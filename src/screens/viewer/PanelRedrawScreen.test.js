@@ -3,7 +3,13 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { COMIC_ID, createComic, updatePanel } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
-import { finishTransition, navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 import { choosePanelAction, getPanelSource, renderViewer, showPanels } from '@test/render-viewer';
 
 const REDRAW_ROUTE = 'POST /comics/:id/panels/1/redraw';

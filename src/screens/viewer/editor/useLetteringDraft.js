@@ -37,8 +37,6 @@ export function useLetteringDraft(comicId, panel) {
     : getPanelLettering(panel);
   const isDirty = editedLettering !== null && !isSameLettering(editedLettering, savedLettering);
 
-  useCloseWhen(mutation.isSuccess);
-
   usePreventRemove((isDirty || Boolean(update)) && !mutation.isSuccess, async ({ data }) => {
     // The server would apply the running request, whatever the user answered.
     if (mutation.isPending) return;
@@ -55,6 +53,8 @@ export function useLetteringDraft(comicId, panel) {
     if (!isSavePending) removeComicUpdate(target);
     navigation.dispatch(data.action);
   });
+  // After usePreventRemove, whose effect must have lifted the guard.
+  useCloseWhen(mutation.isSuccess);
 
   function editLettering(lettering) {
     // A change during a save would be lost when the screen closes.
