@@ -720,7 +720,7 @@ paths:
               schema: { $ref: '#/components/schemas/PanelPreview' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 comic_not_finished; 422 unprintable_text.
+          description: 409 comic_not_finished; 422 unprintable_text; 503 server_busy.
   /comics/{id}/panels/{index}/redraw:
     post:
       operationId: redrawPanel
@@ -805,6 +805,9 @@ paths:
       summary: Returns a preview of the book's cover, made from `panelIndex` or from the comic's cover panel.
       parameters:
         - $ref: '#/components/parameters/ComicId'
+        - name: layout
+          in: query
+          schema: { type: string, enum: [book, series], default: book }
         - $ref: '#/components/parameters/PaperSize'
         - $ref: '#/components/parameters/SelectedPanelIndex'
       responses:
@@ -1070,7 +1073,18 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, email, createdAt, freeCreditsLeft, isPro, proPlan, proExpiresAt, locale, tourSeen]
+        [
+          id,
+          email,
+          createdAt,
+          freeCreditsLeft,
+          isPro,
+          proPlan,
+          proExpiresAt,
+          locale,
+          tourSeen,
+          hasAiConsent,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: [string, 'null'] }
@@ -1574,7 +1588,7 @@ components:
           oneOf: [{ $ref: '#/components/schemas/BoundingBox' }, { type: 'null' }]
         isPinned:
           type: boolean
-          description: The user positioned it. In a request, false makes the server ignore box.
+          description: The user positioned it. Ignored in a request, where any box pins the balloon.
     Panel:
       type: object
       additionalProperties: false

@@ -16,8 +16,6 @@ const PANEL_ART_FIELDS = ['index', 'artAspectRatio', 'heads', ...LETTERING_FIELD
 
 // A canceled comic costs no credit, so its panels are not served in print quality.
 const CANCELED_PANEL_WIDTH = 384;
-// The editor loads a preview for each pause in typing.
-const PREVIEW_PANEL_WIDTH = 720;
 
 const renderQueue = new PQueue({ concurrency: 2 });
 const imageCache = new LRUCache({
@@ -86,13 +84,6 @@ export function readLetteredPanel(context, comic, panel) {
   return readCachedImage(getLetteredFileName(comic, panel), async () =>
     letterPanel(comic, await loadPanelArt(context, panel), options),
   );
-}
-
-/** Not cached, since each preview has other text. */
-export async function renderPanelPreview(context, comic, panel) {
-  const panelArt = await loadPanelArt(context, panel);
-  const options = { width: PREVIEW_PANEL_WIDTH, scale: context.pageScale };
-  return renderQueue.add(() => letterPanel(comic, panelArt, options));
 }
 
 /** For a comic that has no stored thumbnail, because it has no page. */

@@ -3,10 +3,13 @@ import { difference, isEqual, isNil, omit, pick } from 'es-toolkit';
 import { ApiError } from '../http/api-error.js';
 import { filterPanels, listPanelVersions } from './comic-status.js';
 import { getPanel } from './owned-comic.js';
-import { layOutBalloons, LETTERING_FIELDS, listPanelTexts } from './panel-lettering.js';
+import {
+  fitLettering,
+  layOutBalloons,
+  LETTERING_FIELDS,
+  listPanelTexts,
+} from './panel-lettering.js';
 import { assertValid } from './valid-choices.js';
-
-const getTextLength = (panel) => listPanelTexts(panel).join('').length;
 
 const listComicTexts = ({ title, dedication, panels }) =>
   [title, dedication, ...panels.flatMap(listPanelTexts)].filter(Boolean);
@@ -47,49 +50,43 @@ function selectVersion(panel, versionId) {
   return version;
 }
 
-function toStoredBalloon({ box, isPinned = true, ...balloon }) {
-  return box && isPinned ? { ...balloon, box } : balloon;
-}
+const toStoredBalloon = (balloon) =>
+  omit(balloon, balloon.box ? ['isPinned'] : ['isPinned', 'box']);
 
-/** Returns { panel, isFitting }. `panel` is the comic's own object when nothing changes. */
-export function revisePanel(comic, index, changes) {
-  const currentPanel = getPanel(comic, index);
-  const panel = selectVersion(currentPanel, changes.versionId);
+/** Returns the `panel` at the requested version, and the `lettering` that `changes` give it. */
+export function resolvePanelEdit(comic, index, changes) {
+  const panel = selectVersion(getPanel(comic, index), changes.versionId);
   const { captionText, balloons, soundEffect } = { ...panel, ...changes };
+  assertSpeakersExist(comic, balloons);
   const lettering = {
     captionText,
     balloons: balloons.map(toStoredBalloon),
     soundEffect: soundEffect || null,
   };
-  if (panel === currentPanel && isEqual(lettering, pick(panel, LETTERING_FIELDS))) {
-    return { panel, isFitting: true };
-  }
-  assertSpeakersExist(comic, balloons);
-
-  const { balloonBoxes, isFitting } = layOutBalloons(comic, { ...panel, ...lettering });
-  // A script, a translation or other art can overflow a panel, which must not block a shorter text.
-  const isNoWorse = () =>
-    getTextLength(lettering) <= getTextLength(panel) && !layOutBalloons(comic, panel).isFitting;
-  return { panel: { ...panel, ...lettering, balloonBoxes }, isFitting: isFitting || isNoWorse() };
+  return { panel, lettering };
 }
 
-function applyPanelEdit(comic, index, changes) {
-  const { panel, isFitting } = revisePanel(comic, index, changes);
+function revisePanel(comic, index, changes) {
+  const { panel, lettering } = resolvePanelEdit(comic, index, changes);
+  const isSameVersion = comic.panels.includes(panel);
+  if (isSameVersion && isEqual(lettering, pick(panel, LETTERING_FIELDS))) return comic;
+
+  const { balloonBoxes, isFitting } = fitLettering(comic, panel, lettering);
   if (!isFitting) {
-    const message = `The lettering does not fit in panel ${index}.`;
-    throw Object.assign(new ApiError(422, 'text_does_not_fit', message), {
-      details: { panelIndex: index },
-    });
+    const error = new ApiError(
+      422,
+      'text_does_not_fit',
+      `The lettering does not fit in panel ${index}.`,
+    );
+    throw Object.assign(error, { details: { panelIndex: index } });
   }
-  if (comic.panels.includes(panel)) return comic;
-  return { ...comic, panels: comic.panels.with(index, panel), isPageStale: true };
+  const panels = comic.panels.with(index, { ...panel, ...lettering, balloonBoxes });
+  return { ...comic, panels, isPageStale: true };
 }
 
 /** Applies `changes` to panel `index`, or without one to the comic. Throws a 4xx for a bad edit. */
 export function applyEdit(comic, { index, changes }) {
-  return index === undefined
-    ? reviseDetails(comic, changes)
-    : applyPanelEdit(comic, index, changes);
+  return index === undefined ? reviseDetails(comic, changes) : revisePanel(comic, index, changes);
 }
 
 /** Translated text has other lengths, so every balloon is positioned again. */
@@ -103,7 +100,7 @@ export function applyTranslation(comic, { captionLang, title, panels }) {
       balloons: balloons.map((balloon) => omit(balloon, ['box'])),
       soundEffect,
     };
-    const { balloonBoxes } = layOutBalloons(translatedComic, translatedPanel);
+    const balloonBoxes = layOutBalloons(translatedComic, translatedPanel);
     return { ...translatedPanel, balloonBoxes };
   });
   return translatedComic;

@@ -46,7 +46,7 @@ async function settlePanel(transaction, comic, { index, failureCode }) {
     await updatePanel(transaction, panelReference, {
       status: 'done',
       versionId: version.id,
-      balloonBoxes: layOutBalloons(comic, { ...comic.panels[index], ...version }).balloonBoxes,
+      balloonBoxes: layOutBalloons(comic, { ...comic.panels[index], ...version }),
       unreviewedImageKey: null,
       failureCode: null,
       redraw: null,
