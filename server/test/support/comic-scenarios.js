@@ -51,3 +51,8 @@ export async function listOrphanedFileNames(server, comic) {
 export function withdrawAiConsent(server, user) {
   return server.context.database('users').where({ id: user.id }).update({ hasAiConsent: false });
 }
+
+export function expireScripts(server, user) {
+  const changes = { expiresAt: new Date(Date.now() - 1000) };
+  return server.context.database('scripts').where({ userId: user.id }).update(changes);
+}
