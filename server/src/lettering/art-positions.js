@@ -8,7 +8,7 @@ const MAX_PAPER_RATIO = 0.55;
 /** The share of the art's height that stays visible even when no head is that low. */
 const MIN_VISIBLE_RATIO = 0.6;
 /** Moving or shrinking the art costs more than any good position of a balloon. */
-const COSTS = { shift: 7, shiftPerEm: 2, shrink: 6 };
+const COSTS = { shift: 12, shiftPerEm: 2, shrink: 12 };
 
 function getArtSize({ size, artAspectRatio, fontSize }) {
   const height = Math.round(size.width / artAspectRatio);

@@ -18,11 +18,14 @@ function drawPaper({ size, frame }, color) {
  *   balloonInk? } }} options Colours; `balloonInk` defaults to `ink`.
  */
 export function drawLetteringElements(layout, { palette }) {
-  const { frame, caption, balloons, soundEffect, fontSize, borderWidth } = layout;
+  const { size, frame, caption, balloons, soundEffect, fontSize, borderWidth } = layout;
   const style = { palette: { balloonInk: palette.ink, ...palette }, fontSize, borderWidth };
+  const border = { fill: 'none', ink: palette.ink, borderWidth };
   return [
     drawPaper(layout, palette.paper),
-    drawBorderedBox(toBox(frame), { fill: 'none', ink: palette.ink, borderWidth }),
+    drawBorderedBox(toBox(frame), border),
+    // A caption above lowered art would float on the paper, so the cell keeps its own border.
+    caption && frame.top > 0 ? drawBorderedBox({ x: 0, y: 0, ...size }, border) : '',
     caption ? drawCaption(caption, style) : '',
     soundEffect ? drawSoundEffect(soundEffect, style) : '',
     ...balloons.map((balloon) => drawBalloon(balloon, style)),

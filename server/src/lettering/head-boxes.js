@@ -63,16 +63,19 @@ function getHeadBox({ box, face, isGroup }) {
  * Merges the face detector's boxes, which are accurate but anonymous, with the review's, which say
  * who is who but can be wrong. Every box stays occupied; only a plausible one keeps its subject.
  *
- * @param {{ faceBoxes: Box[], subjectBoxes: { subjectIndex: number, box: Box }[] }} boxes
+ * @param {{ faceBoxes: Box[], subjectBoxes: { subjectIndex: number, box: Box }[],
+ *   subjects?: { kind: 'person' | 'pet' }[] }} sources A subject counts as a person by default.
  * @returns {{ subjectIndex: number | null, box: Box }[]} In fractions of the art.
  */
-export function combineHeadBoxes({ faceBoxes, subjectBoxes }) {
+export function combineHeadBoxes({ faceBoxes, subjectBoxes, subjects = [] }) {
   const faces = faceBoxes.filter(isOnArt).map((face) => intersectBoxes(face, WHOLE_ART));
   const reports = subjectBoxes
     .filter(({ box }) => isOnArt(box))
     .map((report) => matchFace(report, faces));
-  // A review that misses every detected face has not located anyone.
-  const isReviewAligned = faces.length === 0 || reports.some((report) => report.face);
+  // A review that misses every detected face has not located anyone. The detector misses most pets,
+  // so it is no evidence against a review of pets alone.
+  const hasOnlyPets = reports.every(({ subjectIndex }) => subjects[subjectIndex]?.kind === 'pet');
+  const isReviewAligned = faces.length === 0 || hasOnlyPets || reports.some(({ face }) => face);
   const isPlausible = (report) =>
     isReviewAligned &&
     !report.isGroup &&

@@ -13,12 +13,17 @@ import { createParagraph } from './typography/paragraph.js';
 /** In em. */
 const DEFAULT_BORDER_WIDTH = 0.18;
 /** From a balloon's outline to the cell's edge, in em. */
-const BORDER_MARGIN = 0.6;
+const BORDER_MARGIN = 0.42;
+/** Text without room is tried again at this multiple of its font size, or less. */
 const SHRINK_RATIO = 0.82;
+/** The share of the cell that its text, without balloons, can cover at most. */
 const MAX_TEXT_AREA_RATIO = 0.25;
 /** The art moves no further once its balloons cost less than this on average. */
-const GOOD_BALLOON_COST = 7;
+const GOOD_BALLOON_COST = 16;
+/** After this many art positions without room, the search checks that the lowest one has any. */
 const LOWEST_ART_PROBE_INDEX = 4;
+/** Text that is far too long is tried at one art position in this many. */
+const FIRST_FIT_STRIDE = 3;
 
 function scaleBox({ x, y, width, height }, scaleX, scaleY) {
   return { x: x * scaleX, y: y * scaleY, width: width * scaleX, height: height * scaleY };
@@ -89,7 +94,10 @@ function findArrangement(panel, { isFirstFitEnough }) {
     searchArtPositions(candidates, (artPosition) =>
       arrangeItems(panel, items, { artPosition, toleratedCost: 0, ...options }),
     );
-  if (isFirstFitEnough) return search({ isTailOptional: true, toleratedCost: Infinity });
+  if (isFirstFitEnough) {
+    const sparsePositions = artPositions.filter((_, index) => index % FIRST_FIT_STRIDE === 0);
+    return search({ isTailOptional: true, toleratedCost: Infinity }, sparsePositions);
+  }
   if (panel.balloons.some((balloon) => balloon.box)) return search({ isTailOptional: true });
   const fullSizePositions = artPositions.filter(({ isShrunk }) => !isShrunk);
   return (
@@ -165,7 +173,7 @@ export function layOutLettering({ heads = [], balloons = [], subjectNames = [], 
     isMirrored: isRightToLeft(language),
     bounds: expandBox({ x: 0, y: 0, ...size }, -margin),
   };
-  let { fontSize } = panel;
+  let fontSize = Math.min(panel.fontSize, getMaxFontSize(settings));
   while (fontSize >= 1) {
     // Text that is far too long is not worth a full search, which is slowest for small balloons.
     const isFirstFitEnough = fontSize < SHRINK_RATIO * panel.fontSize;
@@ -174,7 +182,7 @@ export function layOutLettering({ heads = [], balloons = [], subjectNames = [], 
       const layout = createLayout({ ...settings, fontSize }, arrangement);
       return { ...layout, isFitting: fontSize === panel.fontSize };
     }
-    fontSize = Math.min(SHRINK_RATIO * fontSize, getMaxFontSize(settings));
+    fontSize *= SHRINK_RATIO;
   }
   throw new RangeError(
     `A cell of ${size.width} x ${size.height} px is too small for its lettering`,

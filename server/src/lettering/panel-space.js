@@ -1,8 +1,11 @@
+import { sumBy } from 'es-toolkit';
 import { areOverlapping, getCoveredRatio, intersectBoxes, listGridBoxes } from './geometry.js';
 
 /** In em: the distance between two items, and between an item and a head. */
 export const ITEM_GAP = 0.2;
-const GRID_COLUMN_COUNT = 26;
+const GRID_COLUMN_COUNT = 22;
+/** In fractions of the art: all but the headroom that the image prompt asks for. Props are here. */
+const ACTION_BOX = { x: 0, y: 0.45, width: 1, height: 0.55 };
 
 function toPixels({ x, y, width, height }, art) {
   return {
@@ -41,8 +44,7 @@ export function createPanelSpace(panel, { art, frame }) {
     heads,
     occupiedBoxes: heads.length > 0 ? heads.map((head) => head.box) : [frameBox],
     bodyBoxes: heads.map((head) => estimateBodyBox(head.box)),
-    actionBox: toPixels({ x: 0.2, y: 0.4, width: 0.6, height: 0.5 }, art),
-    captionBox: undefined,
+    actionBox: toPixels(ACTION_BOX, art),
   };
 }
 
@@ -57,19 +59,21 @@ export function isClear(box, { occupiedBoxes, fontSize }) {
 /** The positions inside `region` for an item of `size` that cover nothing occupied. */
 export function listClearBoxes(size, space, region = space.bounds) {
   const { captionBox, fontSize } = space;
-  const regions = [region];
-  if (captionBox) {
-    // The grid would miss the row directly below the caption, which is often the only one that fits.
-    const y = Math.ceil(captionBox.height + ITEM_GAP * fontSize) + 1;
-    regions.push(intersectBoxes(region, { ...region, y, height: size.height + 1 }));
-  }
-  return regions
-    .flatMap((gridRegion) => listGridBoxes(size, gridRegion, space.size.width / GRID_COLUMN_COUNT))
-    .filter((box) => isClear(box, space));
+  const step = space.size.width / GRID_COLUMN_COUNT;
+  const listBoxes = (gridRegion) =>
+    listGridBoxes(size, gridRegion, step).filter((box) => isClear(box, space));
+  if (!captionBox) return listBoxes(region);
+
+  // The grid would miss the row directly below the caption, which is often the only one that fits.
+  const y = Math.ceil(captionBox.height + ITEM_GAP * fontSize) + 1;
+  const captionRow = intersectBoxes(region, { ...region, y, height: size.height + 1 });
+  return listBoxes(region).concat(listBoxes(captionRow));
 }
 
-/** The cost of hiding bodies and the middle of the action behind `box`. */
-export function getCoveringCost(box, { bodyBoxes, actionBox }) {
-  const bodyRatio = bodyBoxes.reduce((sum, body) => sum + getCoveredRatio(box, body), 0);
-  return 12 * Math.min(1, bodyRatio) + 4 * getCoveredRatio(box, actionBox);
+/** The share of `box` that lies on the subjects' bodies, from 0 to 1. */
+export function getBodyRatio(box, { bodyBoxes }) {
+  return Math.min(
+    1,
+    sumBy(bodyBoxes, (bodyBox) => getCoveredRatio(box, bodyBox)),
+  );
 }

@@ -1,7 +1,6 @@
-import { minBy } from 'es-toolkit';
 import { isTailBlocked } from './balloons/place-balloons.js';
-import { areOverlapping, getCenter } from './geometry.js';
-import { getCoveringCost, ITEM_GAP, listClearBoxes } from './panel-space.js';
+import { areOverlapping, getCenter, getCoveredRatio } from './geometry.js';
+import { getBodyRatio, ITEM_GAP, listClearBoxes } from './panel-space.js';
 import { drawText } from './typography/draw-text.js';
 import { typesetText } from './typography/typeset-text.js';
 
@@ -34,7 +33,14 @@ export function listSoundEffectShapes(text, { language, fontSize, bounds }) {
   }).filter(({ block }) => block.width > 0);
 }
 
-/** The position that covers least, low in the panel and clear of `balloonPositions`, if any. */
+/** Low in the headroom is best. Legs come next, because the space beside a body holds the props. */
+function getPositionCost(box, space) {
+  const heightCost = 4 * (1 - getCenter(box).y / space.size.height);
+  const costPerRatio = 10 - 5 * getBodyRatio(box, space);
+  return heightCost + costPerRatio * getCoveredRatio(box, space.actionBox);
+}
+
+/** The cheapest position that is clear of `balloonPositions`, if any. */
 export function placeSoundEffect(shapes, space, balloonPositions) {
   const { size, fontSize } = space;
   const isClearOfBalloons = (box) =>
@@ -43,15 +49,15 @@ export function placeSoundEffect(shapes, space, balloonPositions) {
         !areOverlapping(box, position.box, ITEM_GAP * fontSize) &&
         !isTailBlocked(position, box, fontSize),
     );
-  const positions = shapes.flatMap((shape) =>
-    listClearBoxes(shape, space)
-      .filter(isClearOfBalloons)
-      .map((box) => {
-        const heightCost = 4 * (1 - getCenter(box).y / size.height);
-        return { shape, box, cost: shape.cost + heightCost + getCoveringCost(box, space) / 4 };
-      }),
-  );
-  const best = minBy(positions, (position) => position.cost);
+  let best;
+  for (const shape of shapes) {
+    // No position costs less than 0, so no smaller shape can win.
+    if (shape.cost >= best?.cost) break;
+    for (const box of listClearBoxes(shape, space).filter(isClearOfBalloons)) {
+      const cost = shape.cost + getPositionCost(box, space);
+      if (!best || cost < best.cost) best = { shape, box, cost };
+    }
+  }
   if (!best) return undefined;
   const angle = getCenter(best.box).x <= size.width / 2 ? -TILT_DEGREES : TILT_DEGREES;
   return { block: best.shape.block, bounds: best.box, angle };

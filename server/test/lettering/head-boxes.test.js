@@ -34,6 +34,14 @@ test.for([
   );
 });
 
+test('a face that is detected elsewhere does not discredit the report of a pet', () => {
+  const subjectBoxes = [{ subjectIndex: 0, box: RIGHT }];
+
+  const heads = combineHeadBoxes({ faceBoxes: [LEFT], subjectBoxes, subjects: [{ kind: 'pet' }] });
+
+  expect(heads.map((head) => head.subjectIndex)).toEqual([0, null]);
+});
+
 test('a head covers both of its boxes', () => {
   const [{ box }] = combine([LEFT], [NEAR_LEFT]);
 

@@ -80,8 +80,10 @@ function expectClearTails(layout, heads) {
       ...heads.map(({ box }) => locateHead(layout, box)),
       ...items.filter((item) => item !== balloon).map((item) => item.bounds),
     ];
+    // Someone who is not a subject has a tail only when no head can be theirs.
+    const hasSpeakerHead = heads.some((head) => head.subjectIndex === balloon.speakerIndex);
 
-    expect(heads.map((head) => head.subjectIndex)).toContain(balloon.speakerIndex ?? 'a subject');
+    expect(hasSpeakerHead).toBe(balloon.speakerIndex !== null);
     expect(obstacles.filter((box) => isCrossingBox(balloon.tail, box))).toEqual([]);
   }
   for (const [first, second] of listPairs(tailed)) {

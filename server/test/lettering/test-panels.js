@@ -5,6 +5,10 @@ import { getLetteringFontSize } from '../../src/lettering/lettering-sizes.js';
 const GRID_WIDTH = 2244;
 const GUTTER = 32;
 
+export const LEFT_HEAD = { subjectIndex: 0, box: { x: 0.12, y: 0.45, width: 0.2, height: 0.25 } };
+export const RIGHT_HEAD = { subjectIndex: 1, box: { x: 0.68, y: 0.45, width: 0.2, height: 0.25 } };
+export const HEADS = [LEFT_HEAD, RIGHT_HEAD];
+export const ANSWER = { speakerIndex: 1, kind: 'thought', text: 'Stay calm.' };
 export const CLOSE_UP = { subjectIndex: 0, box: { x: 0.1, y: 0.05, width: 0.8, height: 0.7 } };
 export const QUESTION = { speakerIndex: 0, kind: 'speech', text: 'Who took the tuna?' };
 

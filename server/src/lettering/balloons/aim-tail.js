@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import {
   expandBox,
   findEntryRatio,
@@ -7,7 +8,7 @@ import {
   isCrossingBox,
 } from '../geometry.js';
 import { BALLOON_STYLES } from './balloon-shapes.js';
-import { projectOntoOutline } from './superellipse.js';
+import { getChordRatio, projectOntoOutline } from './superellipse.js';
 
 /** In em. `clearance` is the distance from the tail's axis to anything but its own balloon. */
 export const TAIL = {
@@ -20,7 +21,20 @@ export const TAIL = {
 
 /** A tail ends at least this many times as far from any other head as from its speaker. */
 const MIN_DISTANCE_RATIO = 1.6;
+/** How far from a balloon's middle its tail may start, in fractions of the horizontal radius. */
+const MAX_BASE_OFFSET_RATIO = 0.66;
 const ORIGIN = { x: 0, y: 0 };
+
+/**
+ * Where the tail leaves a body with `radii`, for a head at `target`; both are relative to the body's
+ * centre. Above the head, the base slides towards it, so that the tail passes no neighbour.
+ */
+function findTailBase(target, radii) {
+  const radialBase = projectOntoOutline(target, radii);
+  const ratio = clamp((0.8 * target.x) / radii.x, -MAX_BASE_OFFSET_RATIO, MAX_BASE_OFFSET_RATIO);
+  const canSlide = target.y > radii.y && Math.abs(ratio * radii.x) > Math.abs(radialBase.x);
+  return canSlide ? { x: ratio * radii.x, y: getChordRatio(ratio) * radii.y } : radialBase;
+}
 
 /** A head is the oval in its box, so a tail that stops at a corner of the box ends further from it. */
 function getDistanceToOval(point, box) {
@@ -52,7 +66,7 @@ function isAmbiguous(tail, { speakerBox, otherHeadBoxes, fontSize }) {
 export function aimTail({ shape, box }, { speakerBox, otherHeadBoxes, fontSize }) {
   const center = getCenter(box);
   const head = getCenter(speakerBox);
-  const offset = projectOntoOutline({ x: head.x - center.x, y: head.y - center.y }, shape.radii);
+  const offset = findTailBase({ x: head.x - center.x, y: head.y - center.y }, shape.radii);
   const start = { x: center.x + offset.x, y: center.y + offset.y };
   const stopBox = expandBox(speakerBox, TAIL.headGap * fontSize);
   const stop = interpolatePoint(start, head, findEntryRatio({ start, end: head }, stopBox));

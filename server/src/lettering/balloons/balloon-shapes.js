@@ -4,25 +4,28 @@ import { createParagraph, wrapParagraph } from '../typography/paragraph.js';
 import { createTextBlock, typesetText } from '../typography/typeset-text.js';
 import { getChordRatio, getRadialRatio } from './superellipse.js';
 
-/** Lengths are in em. Scallops and spikes extend `rim` beyond the body, and a tail beyond them. */
+/**
+ * Lengths are in em. Scallops and spikes extend `rim` beyond the body, and a tail beyond them.
+ * `fontScales` are in order of preference.
+ */
 export const BALLOON_STYLES = {
   speech: {
     typeface: 'body',
-    fontScale: 1,
+    fontScales: [1],
     padding: { x: 0.5, y: 0.32 },
     rim: 0,
     minTailLength: 1,
   },
   thought: {
     typeface: 'body',
-    fontScale: 1,
+    fontScales: [1],
     padding: { x: 0.4, y: 0.26 },
     rim: 0.4,
     minTailLength: 1,
   },
   shout: {
     typeface: 'display',
-    fontScale: 1.5,
+    fontScales: [1.5, 1.25],
     padding: { x: 0.25, y: 0.16 },
     rim: 0.75,
     minTailLength: 0.85,
@@ -33,7 +36,8 @@ export const OUTLINE_WIDTH = 0.12;
 const IDEAL_ASPECT_RATIO = 1.7;
 const BODY_ASPECT_RATIOS = range(11).map((index) => 1.15 ** index);
 const MIN_RADII = { x: 1.5, y: 1.15 };
-const SHAPE_COUNT = 4;
+const SHAPE_COUNT_PER_FONT_SCALE = 4;
+const REDUCED_FONT_SCALE_COST = 4;
 const MAX_WRAPPING_COUNT = 5;
 const NAME_TAG = {
   fontScale: 0.68,
@@ -77,8 +81,8 @@ function listWrappings(paragraph, level) {
   );
 }
 
-function createShape(paragraph, wrapping, { kind, fontSize }) {
-  const { fontScale, padding, rim } = BALLOON_STYLES[kind];
+function createShape(paragraph, wrapping, { kind, fontSize, fontScale }) {
+  const { padding, rim } = BALLOON_STYLES[kind];
   const textScale = fontScale * paragraph.sizeRatio;
   const radii = fitBody(wrapping, { textScale, padding });
   const margin = rim + OUTLINE_WIDTH;
@@ -100,16 +104,11 @@ function createShape(paragraph, wrapping, { kind, fontSize }) {
   };
 }
 
-/**
- * The ways to set one balloon within `maxWidth`, best first. `width` and `height` include the
- * outline, and `cost` is 0 for the best shape.
- */
-export function listBalloonShapes({ kind, text }, { language, fontSize, maxWidth }) {
-  const { typeface } = BALLOON_STYLES[kind];
-  const paragraph = createParagraph(text, { language, typeface, isUppercase: true });
+/** The best shapes of `paragraph` at one `fontScale`. The first has a `cost` of 0. */
+function listParagraphShapes(paragraph, { maxWidth, ...style }) {
   const listShapes = (level) =>
     listWrappings(paragraph, level)
-      .map((wrapping) => createShape(paragraph, wrapping, { kind, fontSize }))
+      .map((wrapping) => createShape(paragraph, wrapping, style))
       .filter((shape) => shape.width <= maxWidth);
 
   const shapes = listShapes(BREAK_LEVELS.betweenWords);
@@ -118,8 +117,20 @@ export function listBalloonShapes({ kind, text }, { language, fontSize, maxWidth
   }
   if (shapes.length === 0) shapes.push(...listShapes(BREAK_LEVELS.anywhere));
   return uniqBy(sortBy(shapes, ['cost']), (shape) => shape.width)
-    .slice(0, SHAPE_COUNT)
+    .slice(0, SHAPE_COUNT_PER_FONT_SCALE)
     .map((shape, _, [best]) => ({ ...shape, cost: shape.cost - best.cost }));
+}
+
+/** The ways to set one balloon within `maxWidth`. `width` and `height` include the outline. */
+export function listBalloonShapes({ kind, text }, { language, fontSize, maxWidth }) {
+  const { typeface, fontScales } = BALLOON_STYLES[kind];
+  const paragraph = createParagraph(text, { language, typeface, isUppercase: true });
+  return fontScales.flatMap((fontScale, index) =>
+    listParagraphShapes(paragraph, { kind, fontSize, fontScale, maxWidth }).map((shape) => ({
+      ...shape,
+      cost: shape.cost + index * REDUCED_FONT_SCALE_COST,
+    })),
+  );
 }
 
 /** A label with the speaker's name, for a balloon without a tail. Undefined for an empty `name`. */

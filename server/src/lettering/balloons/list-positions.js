@@ -1,12 +1,20 @@
-import { clamp } from 'es-toolkit';
-import { expandBox, getCenter, getDistance, intersectBoxes, isCrossingBox } from '../geometry.js';
-import { getCoveringCost, isClear, listClearBoxes } from '../panel-space.js';
+import { clamp, flatMap, meanBy } from 'es-toolkit';
+import {
+  expandBox,
+  getCenter,
+  getCoveredRatio,
+  getDistance,
+  intersectBoxes,
+  isCrossingBox,
+} from '../geometry.js';
+import { getBodyRatio, isClear, listClearBoxes } from '../panel-space.js';
 import { aimTail, TAIL } from './aim-tail.js';
 
 // A position is { shape, box, tail?, cost }. Costs have no unit; the lowest total wins.
 
 const IDEAL_TAIL_LENGTH = 1.8;
 export const MISSING_TAIL_COST = 40;
+const MISSING_OFF_PANEL_TAIL_COST = 6;
 const PIN_COST_PER_EM = 25;
 
 function getTailCost({ start, end, gap, detour }) {
@@ -29,7 +37,8 @@ function getUntailedCost(box, { size, heads, isMirrored }) {
 function getFreeCost({ shape, box, tail }, space) {
   const heightCost = (3 * getCenter(box).y) / space.size.height;
   const attachmentCost = tail ? getTailCost(tail) : getUntailedCost(box, space);
-  return shape.cost + heightCost + attachmentCost + getCoveringCost(box, space);
+  const coveringCost = 12 * getBodyRatio(box, space) + 8 * getCoveredRatio(box, space.actionBox);
+  return shape.cost + heightCost + attachmentCost + coveringCost;
 }
 
 function getPinnedCost({ box }, pinnedBox, space) {
@@ -61,7 +70,7 @@ function getTailRegion({ width, height }, speakerBox, { bounds, fontSize }) {
 }
 
 function listShapePositions({ pinnedBox }, shapes, { space, speakerBox }) {
-  return shapes.flatMap((shape) => {
+  return flatMap(shapes, (shape) => {
     const region = speakerBox && !pinnedBox ? getTailRegion(shape, speakerBox, space) : undefined;
     const pinnedBoxes = pinnedBox ? listPinnedBoxes(shape, pinnedBox, space) : [];
     const boxes = [...pinnedBoxes, ...listClearBoxes(shape, space, region)];
@@ -69,16 +78,45 @@ function listShapePositions({ pinnedBox }, shapes, { space, speakerBox }) {
   });
 }
 
-function listTailedPositions(balloon, speaker, space) {
-  const { fontSize, captionBox, heads } = space;
-  const otherHeadBoxes = heads.filter((head) => head !== speaker).map((head) => head.box);
-  const targets = { speakerBox: speaker.box, otherHeadBoxes, fontSize };
-  const positions = listShapePositions(balloon, balloon.shapes, { space, speakerBox: speaker.box });
-  for (const position of positions) position.tail = aimTail(position, targets);
+/** The `positions` from which a tail reaches `getSpeakerBox(position)` past `otherHeads`. */
+function addTails(positions, { getSpeakerBox, otherHeads, space: { fontSize, captionBox } }) {
+  const otherHeadBoxes = otherHeads.map((head) => head.box);
+  for (const position of positions) {
+    const speakerBox = getSpeakerBox(position);
+    position.tail = aimTail(position, { speakerBox, otherHeadBoxes, fontSize });
+  }
   return positions.filter(
     ({ tail }) =>
       tail && !(captionBox && isCrossingBox(tail.sightLine, captionBox, TAIL.clearance * fontSize)),
   );
+}
+
+function listSpeakerPositions(balloon, speaker, space) {
+  const positions = listShapePositions(balloon, balloon.shapes, { space, speakerBox: speaker.box });
+  const otherHeads = space.heads.filter((head) => head !== speaker);
+  return addTails(positions, { getSpeakerBox: () => speaker.box, otherHeads, space });
+}
+
+/** The tail of someone outside the panel points at the side that is further from the heads. */
+function listOffPanelPositions(balloon, space) {
+  const { size, fontSize, heads } = space;
+  const isOnRight = meanBy(heads, ({ box }) => getCenter(box).x) <= size.width / 2;
+  const getSpeakerBox = ({ box }) => ({
+    x: isOnRight ? size.width : -fontSize,
+    y: Math.min(box.y + box.height + 1.5 * fontSize, size.height - fontSize),
+    width: fontSize,
+    height: fontSize,
+  });
+  const positions = listShapePositions(balloon, balloon.shapes, { space });
+  return addTails(positions, { getSpeakerBox, otherHeads: heads, space }).filter(
+    ({ tail }) => tail.gap <= TAIL.maxLength,
+  );
+}
+
+/** Someone who is not a subject is taken to be outside the panel when every head is a subject's. */
+function isSpeakerOffPanel({ speakerIndex }, { heads }) {
+  const hasOnlySubjects = heads.length > 0 && heads.every((head) => head.subjectIndex !== null);
+  return speakerIndex === null && hasOnlySubjects;
 }
 
 /**
@@ -90,8 +128,10 @@ export function listPositions(balloon, space, { isTailOptional }) {
   const speaker = space.heads.find(
     (head) => head.subjectIndex !== null && head.subjectIndex === speakerIndex,
   );
+  const isOffPanel = isSpeakerOffPanel(balloon, space);
   const positions = [
-    ...(speaker ? listTailedPositions(balloon, speaker, space) : []),
+    ...(speaker ? listSpeakerPositions(balloon, speaker, space) : []),
+    ...(isOffPanel ? listOffPanelPositions(balloon, space) : []),
     ...(!speaker || isTailOptional
       ? listShapePositions(balloon, balloon.namedShapes, { space })
       : []),
@@ -101,6 +141,7 @@ export function listPositions(balloon, space, { isTailOptional }) {
       ? getPinnedCost(position, pinnedBox, space)
       : getFreeCost(position, space);
     if (speaker && !position.tail) position.cost += MISSING_TAIL_COST;
+    if (isOffPanel && !position.tail) position.cost += MISSING_OFF_PANEL_TAIL_COST;
   }
   return positions.sort((first, second) => first.cost - second.cost);
 }
