@@ -1,6 +1,4 @@
-import { chunk } from 'es-toolkit';
 import PQueue from 'p-queue';
-import sharp from 'sharp';
 import { isRightToLeft } from '../lettering/typography/languages.js';
 import { findCoverPanel } from './cover-panel.js';
 import { createLinkPreview } from './create-link-preview.js';
@@ -8,75 +6,71 @@ import { createThumbnail } from './create-thumbnail.js';
 import { drawCredits } from './credits.js';
 import { rasterizePanel } from './letter-panel.js';
 import { FOOTER, getPageLayout, GRID, MASTHEAD, PAGE } from './page-layout.js';
-import { openDrawing, openRaster, toRaster } from './raster.js';
+import { copyRaster, createRaster, openDrawing, openRaster, toRaster } from './raster.js';
 import { scaleRectangle } from './rectangles.js';
-import { fillRectangle, moveElements } from './shapes.js';
+import { fillRectangle, moveElements, transformElements } from './shapes.js';
 import { getTheme } from './themes/themes.js';
 import { drawMasthead } from './title.js';
 
 const FOOTER_FONT_SIZE = 40;
 
-// Leaves one of libuv's four threads to file and network requests, and lets the event loop run
-// between the layouts of two panels.
-const panelQueue = new PQueue({ concurrency: 3 });
+// A panel takes two of libuv's four threads. The queue lets file and network requests in between
+// panels, and the event loop run between their layouts.
+const panelQueue = new PQueue({ concurrency: 2 });
 
-function rasterizeStrip(comic, content, { height, scale }) {
-  const size = { width: PAGE.width, height: height / scale };
+/** SVG `content`, in the page's coordinates, as the full-width strip from `top` to `bottom`. */
+async function rasterizeStrip(comic, content, { top, bottom, scale }) {
   const paper = fillRectangle(PAGE, getTheme(comic).palette.paper);
-  return toRaster(openDrawing(comic, paper + content, { size, scale }));
+  const rectangle = scaleRectangle({ top, width: PAGE.width, height: bottom - top }, scale);
+  const size = { width: PAGE.width, height: rectangle.height / scale };
+  const elements = transformElements(`translate(0 ${-top})`, paper + content);
+  return { rectangle, raster: await toRaster(openDrawing(comic, elements, { size, scale })) };
 }
 
 function rasterizeHeader(comic, scale) {
   const masthead = moveElements(drawMasthead(comic, MASTHEAD), MASTHEAD, MASTHEAD);
-  return rasterizeStrip(comic, masthead, { height: Math.round(GRID.top * scale), scale });
+  return rasterizeStrip(comic, masthead, { top: 0, bottom: GRID.top, scale });
 }
 
-/** The strip from the pixel row `top` to the bottom of the page. */
-function rasterizeFooter(comic, { top, scale }) {
+function rasterizeFooter(comic, scale) {
   const { palette } = getTheme(comic);
   const credits = drawCredits(comic, {
-    box: { ...FOOTER, top: FOOTER.top - top / scale },
+    box: FOOTER,
     fontSize: FOOTER_FONT_SIZE,
     color: palette.text,
     wordmarkColor: palette.accent,
   });
-  return rasterizeStrip(comic, credits, { height: Math.round(PAGE.height * scale) - top, scale });
+  return rasterizeStrip(comic, credits, {
+    top: GRID.top + GRID.height,
+    bottom: PAGE.height,
+    scale,
+  });
 }
 
-function rasterizeGrid(comic, cells, scale) {
-  const { columnCount, gutter } = getPageLayout(comic.panelCount);
-  const background = getTheme(comic).palette.paper;
-  const rows = chunk(cells, columnCount);
-  const orderedCells = rows.flatMap((row) =>
-    isRightToLeft(comic.captionLang) ? row.toReversed() : row,
+function rasterizeCells(comic, scale) {
+  const isMirrored = isRightToLeft(comic.captionLang);
+  const { cells, cellSize } = getPageLayout(comic.panelCount, { isMirrored });
+  const width = Math.round(cellSize.width * scale);
+  return panelQueue.addAll(
+    comic.panels.map((panel, index) => async () => ({
+      rectangle: scaleRectangle(cells[index], scale),
+      raster: await rasterizePanel(comic, panel, width),
+    })),
   );
-  const [{ raw }] = cells;
-  const shim = Math.round(gutter * scale);
-  const left = Math.round(GRID.left * scale);
-  const right = Math.round(PAGE.width * scale) - left - columnCount * (raw.width + shim) + shim;
-  const grid = sharp(
-    orderedCells.map((cell) => cell.data),
-    { raw, join: { across: columnCount, shim, background } },
-  );
-  return toRaster(grid.extend({ left, right, background }).removeAlpha());
 }
 
-/** Three full-width strips, one below the other: five times faster than compositing a page. */
-async function encodePage(comic, { header, cells, scale }) {
-  const grid = await rasterizeGrid(comic, cells, scale);
-  const footer = await rasterizeFooter(comic, { top: header.raw.height + grid.raw.height, scale });
-  const { width, height } = scaleRectangle(PAGE, scale);
-  const raster = {
-    data: Buffer.concat([header.data, grid.data, footer.data]),
-    raw: { ...grid.raw, height },
-  };
+/** Copies the opaque `parts` onto the paper, which is many times faster than compositing them. */
+async function encodePage(comic, parts, scale) {
+  const size = scaleRectangle(PAGE, scale);
+  const raster = createRaster(size, getTheme(comic).palette.paper);
+  for (const part of parts) copyRaster(raster, part.raster, part.rectangle);
   const [page, preview] = await Promise.all([
     openRaster(raster)
       .withDensity(PAGE.density * scale)
       .jpeg({ quality: 90, optimiseCoding: false })
       .toBuffer(),
     openRaster(raster)
-      .resize(Math.round(width / 2), null, { kernel: 'linear' })
+      .resize(Math.round(size.width / 2), null, { kernel: 'linear' })
       .jpeg({ quality: 82 })
       .toBuffer(),
   ]);
@@ -90,16 +84,18 @@ async function encodePage(comic, { header, cells, scale }) {
  * @returns {Promise<{ page: Buffer, preview: Buffer, linkPreview: Buffer, thumbnail: Buffer }>} JPEGs.
  */
 export async function composePage(comic, { scale = 1 } = {}) {
-  const cellWidth = Math.round(getPageLayout(comic.panelCount).cellSize.width * scale);
-  const [header, cells] = await Promise.all([
+  const [cells, header, footer, thumbnail] = await Promise.all([
+    rasterizeCells(comic, scale),
     rasterizeHeader(comic, scale),
-    panelQueue.addAll(comic.panels.map((panel) => () => rasterizePanel(comic, panel, cellWidth))),
-  ]);
-  const drawnCells = cells.filter((_, index) => comic.panels[index].image);
-  const [pageImages, linkPreview, thumbnail] = await Promise.all([
-    encodePage(comic, { header, cells, scale }),
-    createLinkPreview(comic, drawnCells, scale),
+    rasterizeFooter(comic, scale),
     createThumbnail(comic, findCoverPanel(comic), { scale }),
+  ]);
+  const drawnRasters = cells
+    .filter((_, index) => comic.panels[index].image)
+    .map(({ raster }) => raster);
+  const [pageImages, linkPreview] = await Promise.all([
+    encodePage(comic, [header, footer, ...cells], scale),
+    createLinkPreview(comic, drawnRasters, scale),
   ]);
   return { ...pageImages, linkPreview, thumbnail };
 }

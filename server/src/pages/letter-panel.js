@@ -6,12 +6,21 @@ import { getLetteringFontSize } from '../lettering/lettering-sizes.js';
 import { createSvg } from '../lettering/svg.js';
 import { getPageLayout, getPanelAspectRatio } from './page-layout.js';
 import { drawPlaceholder } from './placeholder.js';
-import { openRaster, setOutputColors, toRaster } from './raster.js';
+import {
+  blendOverlay,
+  copyRaster,
+  createRaster,
+  openRaster,
+  setOutputColors,
+  toRaster,
+} from './raster.js';
 import { scaleRectangle } from './rectangles.js';
 import { clipToRectangle, drawJpeg, moveElements } from './shapes.js';
 import { getTheme } from './themes/themes.js';
 
 const SCREEN_WIDTH = 1080;
+/** Art of about a megapixel is reduced to reach this width, and then a linear kernel is sharp enough. */
+const MAX_LINEAR_KERNEL_WIDTH = 768;
 
 /** The lettering of a panel, in the pixels of its cell. Every output scales this one layout. */
 export function layOutPanel({ captionLang, subjectNames, panelCount }, panel) {
@@ -40,31 +49,35 @@ export async function layOutPanels(comic) {
 
 function openVisibleArt(image, { art, frame, palette }) {
   if (!image) return sharp(createSvg(frame, drawPlaceholder(frame, palette)));
+  const kernel = art.width <= MAX_LINEAR_KERNEL_WIDTH ? 'linear' : 'cubic';
   return sharp(image)
-    .resize(art.width, art.height, { kernel: 'cubic' })
+    .resize(art.width, art.height, { kernel })
     .extract({ ...frame, left: frame.left - art.left, top: frame.top - art.top });
+}
+
+/** The cell without its lettering, as an opaque Raster. */
+async function rasterizeArt(image, layout, { palette, scale }) {
+  const [size, art, frame] = [layout.size, layout.art, layout.frame].map((rectangle) =>
+    scaleRectangle(rectangle, scale),
+  );
+  const visibleArt = await toRaster(openVisibleArt(image, { art, frame, palette }).removeAlpha());
+  if (frame.width === size.width && frame.height === size.height) return visibleArt;
+  const cell = createRaster(size, palette.paper);
+  copyRaster(cell, visibleArt, frame);
+  return cell;
 }
 
 /** The lettered panel as a Raster that is `width` pixels wide. */
 export async function rasterizePanel(comic, panel, width) {
-  const { palette } = getTheme(comic);
+  const { palette, isMonochrome } = getTheme(comic);
   const layout = layOutPanel(comic, panel);
-  const scale = width / layout.size.width;
-  const [size, art, frame] = [layout.size, layout.art, layout.frame].map((rectangle) =>
-    scaleRectangle(rectangle, scale),
-  );
-  // In one pipeline, compositing would request the resized art in small, overlapping tiles.
-  const visibleArt = await toRaster(openVisibleArt(panel.image, { art, frame, palette }));
-  const letteredPanel = openRaster(visibleArt)
-    .extend({
-      left: frame.left,
-      top: frame.top,
-      right: size.width - frame.left - frame.width,
-      bottom: size.height - frame.top - frame.height,
-      background: palette.paper,
-    })
-    .composite([{ input: drawLettering(layout, { palette, scale }) }]);
-  return toRaster(setOutputColors(comic, letteredPanel));
+  const style = { palette, scale: width / layout.size.width };
+  const [cell, lettering] = await Promise.all([
+    rasterizeArt(panel.image, layout, style),
+    toRaster(sharp(drawLettering(layout, style))),
+  ]);
+  blendOverlay(cell, lettering);
+  return isMonochrome ? toRaster(setOutputColors(comic, openRaster(cell))) : cell;
 }
 
 /** The lettered panel as a JPEG, `width * scale` pixels wide. */

@@ -29,7 +29,7 @@ export function getPageLayout(panelCount, { isMirrored = false } = {}) {
       height,
     };
   });
-  return { cellSize: { width, height }, cells, columnCount, gutter };
+  return { cellSize: { width, height }, cells };
 }
 
 /** Width / height at which the art of a cell is requested. */
