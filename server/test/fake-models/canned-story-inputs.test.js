@@ -170,6 +170,17 @@ describe('a sequel', () => {
     },
   );
 
+  test('opens where the first episode ended, with its prop', async () => {
+    const first = await writeComic({ template: findTemplate('best-friends') });
+
+    const second = await writeSequel(first, 1);
+
+    expect(parseScene(second.panels[0].scene)).toMatchObject({
+      backdrop: parseScene(first.panels.at(-1).scene).backdrop,
+      groundProp: 'goose',
+    });
+  });
+
   test('has another plot', async () => {
     const first = await writeComic({});
 

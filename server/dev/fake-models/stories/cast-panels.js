@@ -34,8 +34,10 @@ export function castPanels({ panels, heroKind, needsSecondVoice }, input) {
     return friend ?? hero;
   }
 
-  function selectExtras({ shotType }, friend) {
-    const hasSpace = shotType !== 'close-up' || panels.length < friends.length;
+  function selectExtras({ shotType, groundProp, giantProp }, friend) {
+    // An extra crowds out a prop, so one joins it only on a page with too few panels for everyone.
+    const hidesProp = Boolean(groundProp ?? giantProp) && panels.length > friends.length + 1;
+    const hasSpace = (shotType !== 'close-up' && !hidesProp) || panels.length < friends.length;
     const isCrowd = input.subjects.length >= MIN_SUBJECT_COUNT_FOR_EXTRA;
     return hasSpace && isCrowd ? [selectFriend(SILENT_WEIGHT, friend)] : [];
   }

@@ -1,45 +1,54 @@
 # Patterns that any story can use. {name} is a listener's name.
 en:
+  summary: '{caption} “{line}”'
   recap: 'Previously: {text}'
   retake: 'Take two: {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '{name}! {text}'
 de:
+  summary: '{caption} „{line}“'
   recap: 'Was bisher geschah: {text}'
   retake: 'Klappe, die zweite: {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '{name}! {text}'
 fr:
+  summary: '{caption} « {line} »'
   recap: 'Précédemment : {text}'
   retake: 'Deuxième prise : {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '{name} ! {text}'
 es:
+  summary: '{caption} «{line}»'
   recap: 'Anteriormente: {text}'
   retake: 'Toma dos: {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '¡{name}! {text}'
 it:
+  summary: '{caption} «{line}»'
   recap: 'Nella puntata precedente: {text}'
   retake: 'Ciak, seconda: {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '{name}! {text}'
 pt:
+  summary: '{caption} “{line}”'
   recap: 'Anteriormente: {text}'
   retake: 'Tomada dois: {text}'
   speechToListener: '{name}… {text}'
   shoutToListener: '{name}! {text}'
 ja:
+  summary: '{caption}「{line}」'
   recap: '前回のあらすじ：{text}'
   retake: 'テイク2：{text}'
   speechToListener: '{name}、{text}'
   shoutToListener: '{name}！{text}'
 ko:
+  summary: '{caption} “{line}”'
   recap: '지난 이야기: {text}'
   retake: '테이크 2: {text}'
   speechToListener: '{name}, {text}'
   shoutToListener: '{name}! {text}'
 ar:
+  summary: '{caption} «{line}»'
   recap: 'في الحلقة السابقة: {text}'
   retake: 'المحاولة الثانية: {text}'
   speechToListener: 'يا {name}، {text}'

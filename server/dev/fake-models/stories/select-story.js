@@ -1,7 +1,15 @@
 import { createHash } from 'node:crypto';
 import { TEMPLATES } from '../../../src/catalog/templates.js';
 import { API_SCHEMAS } from '../../../src/http/api-contract.js';
-import { GAG_IDS, getTemplateTitle, listPanels, PLOT_IDS, readData } from './story-data.js';
+import {
+  FIRST_EPISODE_IDS,
+  GAG_IDS,
+  getTemplateTitle,
+  listPanels,
+  PLOT_IDS,
+  readData,
+  SEQUEL_ID,
+} from './story-data.js';
 import { ellipsizeText } from './text-patterns.js';
 
 // A story has 12 panels. The 16-panel page adds a running gag after these.
@@ -32,11 +40,23 @@ function createTitles({ story, previousEpisode }) {
   return { title: ellipsizeText(seriesTitle, maxLength) + suffix, seriesTitle };
 }
 
+/** The storyboard whose ending `previousEpisode` has, if it is a canned first episode. */
+export function findPreviousStory(previousEpisode, language) {
+  if (!previousEpisode) return undefined;
+  const ending = previousEpisode.summaries.at(-1);
+  const id = FIRST_EPISODE_IDS.find(
+    (storyId) => listPanels(storyId, language).at(-1).summary === ending,
+  );
+  return id && readData(`storyboards/${id}`);
+}
+
 function identifyStory(input, language) {
   const template = TEMPLATES.find(({ title }) => title === input.template?.title);
   if (template) return { id: template.id, title: getTemplateTitle(template.id, language) };
   const { title, seriesTitle } = createTitles(input);
-  return { id: selectId(PLOT_IDS, seriesTitle, input), title };
+  const isSequel =
+    !input.story && !input.note && findPreviousStory(input.previousEpisode, language);
+  return { id: isSequel ? SEQUEL_ID : selectId(PLOT_IDS, seriesTitle, input), title };
 }
 
 function addGag(panels, gagPanels) {

@@ -10,7 +10,9 @@ import { APP_LANGUAGES } from '../../../src/http/api-contract.js';
 export const CANNED_LANGUAGES = [...APP_LANGUAGES, 'ar'];
 export const PLOT_IDS = ['master-plan', 'duck-inspector', 'nature-film', 'trainee-genie'];
 export const GAG_IDS = ['snail-race', 'saved-sandwich', 'head-chicken'];
-export const STORY_IDS = [...TEMPLATES.map(({ id }) => id), ...PLOT_IDS, ...GAG_IDS];
+export const SEQUEL_ID = 'house-guest';
+export const FIRST_EPISODE_IDS = [...TEMPLATES.map(({ id }) => id), ...PLOT_IDS];
+export const STORY_IDS = [...FIRST_EPISODE_IDS, SEQUEL_ID, ...GAG_IDS];
 
 export const readData = memoize((name) =>
   parse(readFileSync(new URL(`${name}.yaml`, import.meta.url), 'utf8')),
@@ -39,13 +41,15 @@ export function listPanels(storyId, language) {
   // A template's 6-panel page has one panel for each beat of its outline in the catalog.
   const beatPanels = panels.filter(({ minPanelCount }) => minPanelCount <= 6);
   const beats = getCatalogTemplate(storyId, language)?.beats ?? [];
+  const formatSummary = (caption, line) =>
+    readData('phrases')[language].summary.replace('{caption}', caption).replace('{line}', line);
   return panels.map((panel, index) => {
     const [caption, line, reply, summary] = rows[index].split(' | ');
     return {
       ...panel,
       caption,
       lines: reply ? [line, reply] : [line],
-      summary: summary ?? beats[beatPanels.indexOf(panel)] ?? caption,
+      summary: summary ?? beats[beatPanels.indexOf(panel)] ?? formatSummary(caption, line),
     };
   });
 }

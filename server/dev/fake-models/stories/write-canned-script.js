@@ -2,7 +2,7 @@ import { mapValues, pick } from 'es-toolkit';
 import { formatOutfit, formatScene } from '../scene-format.js';
 import { castPanels } from './cast-panels.js';
 import { findTheme } from './find-theme.js';
-import { selectStory } from './select-story.js';
+import { findPreviousStory, selectStory } from './select-story.js';
 import { getCannedLanguage } from './story-data.js';
 import { writeLettering } from './write-lettering.js';
 
@@ -28,16 +28,30 @@ function writeScene(panel, theme, subjects) {
   return formatScene({ ...applyTheme(pick(panel, keys), theme), figures });
 }
 
+/** A sequel opens where `previousStory` ended, and brings back its `returningProp`. */
+function continueTheme(theme, previousStory, { story }) {
+  const { returningProp, outfit = theme.outfit, panels } = previousStory;
+  if (story) return { ...theme, props: [theme.props[0], returningProp] };
+  const { backdrop } = applyTheme(pick(panels.at(-1), ['backdrop']), theme);
+  return { ...theme, outfit, backdrops: [backdrop, ...theme.backdrops], props: [returningProp] };
+}
+
+function selectTheme(input, language) {
+  const { story, previousEpisode, dialogueLength } = input;
+  const theme = findTheme(story ?? previousEpisode?.title ?? '', {
+    language,
+    maxTopicLength: dialogueLength * TOPIC_SHARE_OF_DIALOGUE,
+  });
+  const previousStory = findPreviousStory(previousEpisode, language);
+  return previousStory ? continueTheme(theme, previousStory, input) : theme;
+}
+
 /** Answers the script prompt with a canned story. */
 export function writeCannedScript(input) {
-  const { subjects, previousEpisode } = input;
+  const { subjects } = input;
   const language = getCannedLanguage(input.language);
   const story = selectStory(input, language);
-  const themeText = input.story ?? previousEpisode?.title ?? '';
-  const theme = findTheme(themeText, {
-    language,
-    maxTopicLength: input.dialogueLength * TOPIC_SHARE_OF_DIALOGUE,
-  });
+  const theme = selectTheme(input, language);
   const panels = castPanels(story, input);
   const lettering = writeLettering(panels, { input, language, topic: theme.topic });
 

@@ -3,6 +3,9 @@ import { measureDialogue } from '../../../src/models/prompts/text-limits.js';
 import { readData } from './story-data.js';
 import { ellipsizeText, formatPattern } from './text-patterns.js';
 
+// A name adds a line to a balloon, which a panel near its `dialogueLength` has no room for.
+const MAX_NAMED_DIALOGUE_RATIO = 0.7;
+
 function isFitting(balloons, { maxBalloonCount, dialogueLength }) {
   return balloons.length <= maxBalloonCount && measureDialogue(balloons) <= dialogueLength;
 }
@@ -32,7 +35,7 @@ function writeQuotation({ figures }, text) {
   return [createBalloon(subject, 'speech', text)];
 }
 
-/** Makes the first speaker call a listener by name: once for each name, and only where it fits. */
+/** Makes the first speaker call a listener by name: once for each name, and only in a short panel. */
 function addListenerName(balloons, { panel, phrases, limits, usedNames }) {
   const [line] = balloons;
   const name = panel.figures[1]?.subject.name;
@@ -40,7 +43,8 @@ function addListenerName(balloons, { panel, phrases, limits, usedNames }) {
   if (!name || usedNames.has(name) || !isSpokenBySubject) return balloons;
   const text = formatPattern(phrases[`${line.kind}ToListener`], { name, text: line.text });
   const namedBalloons = balloons.with(0, { ...line, text });
-  if (!isFitting(namedBalloons, limits)) return balloons;
+  if (measureDialogue(namedBalloons) > MAX_NAMED_DIALOGUE_RATIO * limits.dialogueLength)
+    return balloons;
   usedNames.add(name);
   return namedBalloons;
 }

@@ -1,4 +1,5 @@
 outfit: school
+returningProp: ogre
 panels:
   - minPanelCount: 4
     shotType: action

@@ -1,4 +1,5 @@
 outfit: pajamas
+returningProp: smiling-star
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -1,4 +1,5 @@
 outfit: casual
+returningProp: goose
 panels:
   - minPanelCount: 4
     shotType: wide

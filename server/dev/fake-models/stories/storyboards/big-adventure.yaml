@@ -1,4 +1,5 @@
 outfit: explorer
+returningProp: monkey
 panels:
   - minPanelCount: 4
     shotType: wide

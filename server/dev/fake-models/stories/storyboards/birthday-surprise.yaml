@@ -1,5 +1,6 @@
 outfit: party
 needsSecondVoice: true
+returningProp: cat
 panels:
   - minPanelCount: 4
     shotType: wide
@@ -25,11 +26,10 @@ panels:
   - minPanelCount: 4
     shotType: medium
     backdrop: kitchen
-    hero: [slump, deadpan, kitchen-knife]
+    hero: [shrug, deadpan]
     friend: [stand, shock]
     balloons: [hero, friend]
-    groundProp: moon-cake
-    effect: smoke
+    groundProp: brick
     outfit: chef
     sound: bonk
   - minPanelCount: 9
@@ -37,7 +37,7 @@ panels:
     backdrop: kitchen
     friend: [present, happy]
     balloons: [friend]
-    groundProp: moon-cake
+    groundProp: brick
     giantProp: door
     outfit: casual
   - minPanelCount: 6
@@ -57,7 +57,7 @@ panels:
     foreground: table
   - minPanelCount: 6
     shotType: medium
-    backdrop: street-wall
+    backdrop: town
     hero: [reach, nervous, balloon]
     balloons: [hero, other]
     groundProp: door

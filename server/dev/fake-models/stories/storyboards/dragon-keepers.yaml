@@ -1,4 +1,5 @@
 outfit: wizard
+returningProp: dragon
 panels:
   - minPanelCount: 4
     shotType: wide

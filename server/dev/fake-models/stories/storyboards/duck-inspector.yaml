@@ -1,3 +1,4 @@
+returningProp: duck
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -1,4 +1,5 @@
 outfit: holiday
+returningProp: goat
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -1,3 +1,4 @@
+returningProp: chicken
 panels:
   - minPanelCount: 4
     shotType: wide

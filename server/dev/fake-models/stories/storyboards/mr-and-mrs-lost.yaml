@@ -1,4 +1,5 @@
 outfit: formal
+returningProp: cow
 panels:
   - minPanelCount: 4
     shotType: wide

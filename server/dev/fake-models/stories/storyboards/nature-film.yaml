@@ -1,3 +1,4 @@
+returningProp: butterfly
 panels:
   - minPanelCount: 4
     shotType: wide

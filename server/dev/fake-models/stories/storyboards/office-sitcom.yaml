@@ -1,4 +1,5 @@
 outfit: office
+returningProp: printer
 panels:
   - minPanelCount: 4
     shotType: wide

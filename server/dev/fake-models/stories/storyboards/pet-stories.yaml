@@ -1,5 +1,6 @@
 outfit: casual
 heroKind: pet
+returningProp: treat-jar
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -1,4 +1,5 @@
 outfit: astronaut
+returningProp: three-eyed-alien
 panels:
   - minPanelCount: 4
     shotType: wide

@@ -1,4 +1,5 @@
 outfit: superhero
+returningProp: robot
 panels:
   - minPanelCount: 4
     shotType: wide

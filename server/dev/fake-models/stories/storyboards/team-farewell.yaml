@@ -1,5 +1,6 @@
 outfit: office
 needsSecondVoice: true
+returningProp: printer
 panels:
   - minPanelCount: 4
     shotType: wide

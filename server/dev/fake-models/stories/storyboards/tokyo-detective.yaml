@@ -1,4 +1,5 @@
 outfit: detective
+returningProp: black-cat
 panels:
   - minPanelCount: 4
     shotType: wide

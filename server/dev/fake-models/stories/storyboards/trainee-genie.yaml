@@ -1,3 +1,4 @@
+returningProp: man-genie
 panels:
   - minPanelCount: 4
     shotType: wide
