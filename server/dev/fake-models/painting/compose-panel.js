@@ -12,12 +12,13 @@ import { FRONT_ROW, getRow, needsTwoRows, stageFigures } from './staging.js';
 
 const MIN_WIDTH_FOR_HELD_OUT_PROP = 420;
 
-function createFigure({ kind, head, outfit }, index, { scene, isCrowded, hasTwoRows }) {
+function createFigure({ kind, head, outfit }, index, { scene, isCrowded, figureCount }) {
+  const hasTwoRows = needsTwoRows(figureCount);
   const direction = scene.figures.find(({ subjectNumber }) => subjectNumber === index + 1) ?? {};
   const costume = getCostume(head, scene.outfit ?? parseOutfit(outfit));
   // A hat in the front row would cover a face behind it.
   const isBareheaded =
-    hasTwoRows && getRow(index, hasTwoRows) === FRONT_ROW && costume.headwear !== 'helmet';
+    hasTwoRows && getRow(index, figureCount) === FRONT_ROW && costume.headwear !== 'helmet';
   const figure = {
     ...direction,
     kind,
@@ -82,10 +83,9 @@ function composeInsert(scene, stage) {
  */
 export function composePanel(scene, subjects, stage) {
   if (subjects.length === 0) return composeInsert(scene, stage);
-  const hasTwoRows = needsTwoRows(subjects.length);
   const isCrowded = stage.width / subjects.length < MIN_WIDTH_FOR_HELD_OUT_PROP;
   const unplacedFigures = subjects.map((subject, index) =>
-    createFigure(subject, index, { scene, isCrowded, hasTwoRows }),
+    createFigure(subject, index, { scene, isCrowded, figureCount: subjects.length }),
   );
   // A small group steps aside for a giant or a sky prop, as it does for a ground prop.
   const hasSlotForDistantProp = Boolean(scene.giantProp ?? scene.skyProp) && subjects.length < 3;

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { createImageIndex } from './image-index.js';
 
@@ -18,6 +19,11 @@ export function createIllustratedPainter() {
       const { image, headBoxes } = await pool.run(request);
       await headBoxIndex.addValue(image, headBoxes);
       return Buffer.from(image);
+    },
+    /** Starts to cut out the heads of `subjects` ({ kind, crop }), ahead of their first panel. */
+    prepareHeads(subjects) {
+      // A head that fails here fails again in paintPanel, which reports the error.
+      pool.run(subjects, { name: 'prepareHeads' }).catch(noop);
     },
     findHeadBoxes: async (image) => (await headBoxIndex.findValue(image)) ?? [],
     close: () => pool.destroy(),

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import sharp from 'sharp';
 import { createRandom } from '../../illustration/random.js';
 import { applyEffects, compositeImages, openImage } from '../../illustration/raster/image.js';
 import { drawBackdrop, renderBackdrop } from '../../illustration/render-backdrop.js';
@@ -7,7 +8,7 @@ import { renderLayer } from '../../illustration/svg/render-layer.js';
 import { CANVAS_SIZE, drawAt, drawFlipped } from '../../illustration/svg/shapes.js';
 import { parseScene } from '../scene-format.js';
 import { composePanel } from './compose-panel.js';
-import { getHead } from './heads/head-cache.js';
+import { getHead, prepareHead } from './heads/head-cache.js';
 import { drawBurst } from './scenery.js';
 import { getShot } from './staging.js';
 
@@ -57,3 +58,25 @@ export async function paintPanel({ styleId, shotType, scene: sceneText, subjects
   const image = await openImage(panel).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
   return { image, headBoxes };
 }
+
+export async function prepareHeads(subjects) {
+  await Promise.all(subjects.map(prepareHead));
+}
+
+/** A thread's first panel also compiles both networks and loads the props, which takes seconds. */
+async function warmUp() {
+  const size = { width: 256, height: 256 };
+  const crop = await sharp({ create: { ...size, channels: 3, background: 'gray' } })
+    .jpeg()
+    .toBuffer();
+  const subjects = [{ kind: 'person', crop }];
+  await paintPanel({
+    styleId: 'cartoon',
+    scene: 'Subject 1 holds a cake.',
+    subjects,
+    size,
+    seed: 0,
+  });
+}
+
+await warmUp();

@@ -44,6 +44,7 @@ export function createPlainPainter() {
       sharp(Buffer.from(drawPanel(request)))
         .png({ compressionLevel: 1 })
         .toBuffer(),
+    prepareHeads() {},
     findHeadBoxes,
     close() {},
   };

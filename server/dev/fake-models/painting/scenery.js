@@ -145,14 +145,14 @@ export function drawForeground(foreground, stage) {
   return FOREGROUNDS[foreground]?.(stage, FOREGROUND_Y * stage.height) ?? {};
 }
 
-/** The props behind the figures. With `isRightSideFree`, the sky prop sinks below the balloons. */
+/** The props behind the figures. The giant stays below the balloons, and with `isRightSideFree` the sky prop does too. */
 export function drawDistantProps({ giantProp, skyProp }, { width, height }, isRightSideFree) {
   const skyPlacement =
     isRightSideFree && !giantProp
-      ? [width * 0.82, height * 0.58, height * 0.26, 10]
+      ? [width * 0.82, height * 0.62, height * 0.26, 10]
       : [width * (giantProp ? 0.12 : 0.88), height * 0.4, height * 0.17, 10];
   return [
-    giantProp && drawNamedObject(giantProp, [width * 0.72, height * 0.6, height * 0.72, 4]),
+    giantProp && drawNamedObject(giantProp, [width * 0.76, height * 0.75, height * 0.66, 4]),
     skyProp && drawNamedObject(skyProp, skyPlacement),
   ];
 }

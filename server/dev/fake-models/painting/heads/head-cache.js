@@ -82,12 +82,17 @@ async function findOrCutOutHead(subject) {
   return head;
 }
 
+/** Cuts out one head at a time, so that two requests for the same subject share the work. */
+export async function prepareHead(subject) {
+  await mutex.acquire();
+  return findOrCutOutHead(subject).finally(() => mutex.release());
+}
+
 /**
  * Resolves to the subject's head in the style: { imageUrl, imageBox, bounds, skinColor, clothingColor?,
  * eyes?, mouth?, isEarless? }, in head coordinates.
  */
 export async function getHead(subject, styleId) {
-  await mutex.acquire();
-  const { getImageUrl, ...head } = await findOrCutOutHead(subject).finally(() => mutex.release());
+  const { getImageUrl, ...head } = await prepareHead(subject);
   return { ...head, imageUrl: await getImageUrl(styleId) };
 }

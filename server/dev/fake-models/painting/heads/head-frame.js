@@ -21,7 +21,9 @@ export const PIXEL_POINTS = PIXEL_INDEXES.map((index) => ({
 }));
 
 export function createMask(isInside) {
-  return new Uint8Array(PIXEL_POINTS.map((point, index) => (isInside(point, index) ? 255 : 0)));
+  return new Uint8Array(PIXEL_POINTS.length).map((_, index) =>
+    isInside(PIXEL_POINTS[index], index) ? 255 : 0,
+  );
 }
 
 export function listPixelIndexes(isInside) {

@@ -52,11 +52,10 @@ function createHairTest({ pixels, confidence }, jaw) {
 }
 
 /** Returns the ellipses that hair or a headscarf fills below the ears: none for short hair. */
-function findLongHair(segmentation, jaw) {
-  const isHair = createHairTest(segmentation, jaw);
+function findLongHair(isHair, jaw) {
   const isHairAt = (x, y) => {
     const indexes = listPixelIndexes((point) => isInEllipse(point, [x, y, 12, 20]));
-    return meanBy(indexes, (index) => Number(isHair(index))) > 0.4;
+    return meanBy(indexes, (index) => Number(isHair(index))) > 0.33;
   };
   // Hair that hangs past the ear and the jaw. A dark collar touches only the lower sample.
   const locks = [
@@ -84,7 +83,8 @@ function findCrown({ confidence }, center, chinX) {
 }
 
 function createPersonMask(segmentation, jaw) {
-  const longHair = findLongHair(segmentation, jaw);
+  const isHair = createHairTest(segmentation, jaw);
+  const longHair = findLongHair(isHair, jaw);
   const center = (jaw.left + jaw.right) / 2;
   // Short hair and the ears curve in to the jaw, instead of ending at a level line.
   const nape = [center, -70, (jaw.right - jaw.left) / 2 + 62, 125];
@@ -93,7 +93,10 @@ function createPersonMask(segmentation, jaw) {
     if (isInEllipse(point, [jaw.chinX, 10, 60, 90])) return true;
     if (segmentation.confidence[index] < MIN_CONFIDENCE) return false;
     if (point.y < -50) return isInEllipse(point, crown, 2.6);
-    return isInJaw(point, jaw) || [nape, ...longHair].some((shape) => isInEllipse(point, shape));
+    if (isInJaw(point, jaw) || isInEllipse(point, nape)) return true;
+    // Below the chin, long hair lies on a collar or a shoulder.
+    const isOnHair = point.y < CHIN_Y || isHair(index);
+    return isOnHair && longHair.some((shape) => isInEllipse(point, shape));
   });
 }
 
