@@ -14,7 +14,6 @@ import { expect, test } from '../support/fixtures.js';
 import { sharp } from '../support/server-packages.js';
 
 test('a comic from two photos', async ({ app, user }) => {
-  await user.request.patch('/account').send({ hasAiConsent: true });
   await app.launch({ user });
   await openCreate(app);
   await choosePhoto(app, await readFixture('astronaut.jpg'));

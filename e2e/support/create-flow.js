@@ -28,7 +28,6 @@ export async function addPhoto(app, buffer) {
 
 /** Gives `user` the saved characters Mia and Rex, and returns the comic that they come from. */
 export async function seedCharacters(user) {
-  await user.request.patch('/account').send({ hasAiConsent: true });
   const { id: photoId } = await user.uploadPhoto(await createPersonAndPetPhoto());
   return user.renderComic({ photoId, subjectNames: ['Mia', 'Rex'] });
 }

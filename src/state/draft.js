@@ -91,16 +91,13 @@ export function suspendDraft(accountId) {
 
 /**
  * Brings back the suspended draft of `accountId`, unless the guest has chosen a photo since, and
- * discards any other. Returns true when that leaves the Create flow without a photo to continue.
+ * discards any other.
  */
 export function resumeDraft(accountId) {
   const { suspension, photos } = draft$.peek();
-  if (!suspension) return false;
-  const hasGuestPhoto = photos.length > 0;
-  const isResumed = suspension.accountId === accountId && !hasGuestPhoto;
-  if (isResumed) resetDraft(suspension.draft);
+  if (!suspension) return;
+  if (suspension.accountId === accountId && photos.length === 0) resetDraft(suspension.draft);
   else updateDraft({ suspension: null });
-  return !isResumed && !hasGuestPhoto;
 }
 
 /** The names of the photo files that `draft` needs. */
