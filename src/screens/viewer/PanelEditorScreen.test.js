@@ -2,7 +2,15 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { COMIC_ID, createComic, updatePanel } from '@test/fixtures/comic';
-import { getCurrentRoute, navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
+import { createUser } from '@test/fixtures/user';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 import { choosePanelAction, fireGesture, renderViewer, showPanels } from '@test/render-viewer';
 
 const PATCH_ROUTE = 'PATCH /comics/:id/panels/0';
@@ -206,6 +214,27 @@ describe('typed text', () => {
 
     await screen.findByRole('alert');
     expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+
+  test('counts as saved when only the reply was lost', async () => {
+    const { api, setComic } = await editCaption();
+    const editedComic = updatePanel(COMIC, 0, { captionText: 'Wrong way!' });
+    api.setHandler(PATCH_ROUTE, () => setComic(editedComic) && NETWORK_FAILURE);
+
+    await saveAndGetRequest(api);
+
+    expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
+  });
+
+  test('survives an expired session', async () => {
+    const { api } = await editCaption(createErrorReply(401, 'unauthenticated'));
+    api.setHandler('POST /auth/login', { token: 'next-token', user: createUser() });
+    await pressButton('Save');
+    await waitForRoute('SignIn');
+
+    await submitCredentials();
+
+    expect(await screen.findByDisplayValue('Wrong way!')).toBeOnTheScreen();
   });
 
   test('keeps the screen open while it is saved', async () => {

@@ -27,7 +27,6 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
   );
 }
 
-/** Keeps its height without `actions`, so that the content above does not move between panels. */
 export function Toolbar({ actions }) {
   return (
     <View style={styles.toolbar}>

@@ -37,7 +37,10 @@ export function useLetteringDraft(comicId, panel) {
     : getPanelLettering(panel);
   const isDirty = editedLettering !== null && !isSameLettering(editedLettering, savedLettering);
 
-  usePreventRemove((isDirty || Boolean(update)) && !mutation.isSuccess, async ({ data }) => {
+  // After a lost reply, a refetch can show that the server has the edit.
+  const isSaved = mutation.isSuccess || (mutation.isError && !isDirty);
+
+  usePreventRemove((isDirty || Boolean(update)) && !isSaved, async ({ data }) => {
     // The server would apply the running request, whatever the user answered.
     if (mutation.isPending) return;
     const isConfirmed =
@@ -54,7 +57,7 @@ export function useLetteringDraft(comicId, panel) {
     navigation.dispatch(data.action);
   });
   // After usePreventRemove, whose effect must have lifted the guard.
-  useCloseWhen(mutation.isSuccess);
+  useCloseWhen(isSaved);
 
   function editLettering(lettering) {
     // A change during a save would be lost when the screen closes.

@@ -42,8 +42,6 @@ export function usePanelActions(comic) {
 
   function listPanelActions(panel) {
     const { index, status, isRedrawing, versions = [] } = panel;
-    if (status === 'failed' && canDraw(comic)) return [createRedoAction([panel])];
-    if (status !== 'done') return [];
     const actions = [
       {
         label: t('editText'),
@@ -51,12 +49,14 @@ export function usePanelActions(comic) {
         isDisabled: isEditingDisabled,
         onPress: () => openPanelScreen('PanelEditor', index),
       },
-      canDraw(comic) && {
-        label: t('redraw'),
-        icon: 'brush-outline',
-        isDisabled: isEditingDisabled || isRedrawing,
-        onPress: () => openPanelScreen('PanelRedraw', index),
-      },
+      status === 'failed' && canDraw(comic) && createRedoAction([panel]),
+      status === 'done' &&
+        canDraw(comic) && {
+          label: t('redraw'),
+          icon: 'brush-outline',
+          isDisabled: isEditingDisabled || isRedrawing,
+          onPress: () => openPanelScreen('PanelRedraw', index),
+        },
       versions.length > 1 && {
         label: t('versions'),
         icon: 'time-outline',
