@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useContentSize } from '@/hooks/useContentSize';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
 import limits from '@/services/api/limits.json';
@@ -40,6 +41,7 @@ function Field({ label, children }) {
 function BookFooter({ form, pdfOptions }) {
   const { t } = useTranslation('export');
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { hasChanges, saveError, isSaving, isExporting } = form;
   const isDisabled = !isOnline || Boolean(form.dedicationError);
   const progressLabel = (isSaving && t('book.saving')) || (isExporting && t('book.preparing'));
@@ -59,7 +61,8 @@ function BookFooter({ form, pdfOptions }) {
         isDisabled={isDisabled}
         onPress={() => submit(pdfOptions)}
       />
-      {hasChanges && (
+      {/* On a small phone, the field needs this space above the keyboard. */}
+      {hasChanges && !isKeyboardVisible && (
         <Button
           label={t('book.saveChanges')}
           variant="plain"
