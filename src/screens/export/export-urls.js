@@ -9,7 +9,7 @@ const createImageUrl = (comic, routeName, parameters) =>
 
 export const getCoverUrl = (comic, { layout, paperSize, panelIndex }) =>
   createImageUrl(comic, 'cover', {
-    layout: layout === 'series' ? layout : null,
+    layout,
     paperSize,
     panelIndex,
   });
