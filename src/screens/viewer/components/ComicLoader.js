@@ -12,10 +12,9 @@ import { useSession } from '@/hooks/useSession';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
 import { isInProgress } from '@/utils/comic-status';
 
-import { useEditActions } from '../hooks/useEditActions';
 import { PAGE_ASPECT_RATIO } from '../reader-geometry';
 
-function UnavailableComic({ reason, ...emptyStateProps }) {
+function UnavailableComic({ reason, icon, action }) {
   const { t } = useTranslation('library');
 
   return (
@@ -23,17 +22,10 @@ function UnavailableComic({ reason, ...emptyStateProps }) {
       <EmptyState
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
-        {...emptyStateProps}
+        icon={icon}
+        action={action}
       />
     </Screen>
-  );
-}
-
-function TakenDownComic({ comic }) {
-  const { label, isDisabled, onPress } = useEditActions(comic).deleteComic;
-  const action = { label, isDisabled, onPress, variant: 'outline' };
-  return (
-    <UnavailableComic reason="takenDown" icon="eye-off-outline" tone="warning" action={action} />
   );
 }
 
@@ -65,7 +57,7 @@ function SignedInComic({ comicId, renderComic }) {
       </Screen>
     );
   }
-  return comic.isTakenDown ? <TakenDownComic comic={comic} /> : renderComic(comic, wasRendering);
+  return renderComic(comic, wasRendering);
 }
 
 /** Shows `renderComic(comic, wasRendering)` once the comic's render has ended, or else why not. */

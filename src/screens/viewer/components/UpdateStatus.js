@@ -61,6 +61,9 @@ export function UpdateStatus({ comic, panelActions }) {
   });
 
   if (comic.isUpdating) return <UpdateProgress comic={comic} />;
+  if (comic.isTakenDown) {
+    return <Notice tone="warning" icon="eye-off" message={t('takenDown')} style={styles.notice} />;
+  }
   if (readyRedraw) {
     return <Offer color="accent" {...createOffer('redraw', 'PanelVersions', readyRedraw)} />;
   }
