@@ -57,7 +57,14 @@ export async function loadPanelArt({ storage }, panel) {
 
 export async function loadComicArt(context, comic) {
   return {
-    ...pick(comic, ['title', 'dedication', 'coverPanelIndex', 'episodeNumber', ...STYLE_FIELDS]),
+    ...pick(comic, [
+      'title',
+      'dedication',
+      'coverPanelIndex',
+      'episodeNumber',
+      'leadIndex',
+      ...STYLE_FIELDS,
+    ]),
     // One for each subject, because the book lists the unnamed ones too.
     subjectNames: comic.subjects.map(({ name }) => name ?? ''),
     panels: await Promise.all(comic.panels.map((panel) => loadPanelArt(context, panel))),

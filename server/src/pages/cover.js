@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { layOutCover } from './cover-layout.js';
-import { drawCreditsBand, formatCredits } from './credits.js';
+import { drawCreditsBand, formatCreditLine } from './credits.js';
 import { encodeForDrawing, openDrawing } from './raster.js';
 import { insetRectangle } from './rectangles.js';
 import { clipToRectangle, drawJpeg, strokeRectangle } from './shapes.js';
@@ -23,7 +23,7 @@ export function drawCover(comic, panel, size) {
       drawCreditsBand(comic, band),
     texts: [
       { text: comic.title, box: title },
-      { text: formatCredits(comic), box: insetRectangle(band, band.height / 3) },
+      { text: formatCreditLine(comic), box: insetRectangle(band, band.height / 3) },
     ],
   };
 }

@@ -39,8 +39,50 @@ const STRING_ROWS = {
   'zh-Hant': ['主演：{names}', '登場角色', '完', '書'],
 };
 
+/** For each caption language: the episode's number, and the label of content made with AI. */
+const LABEL_ROWS = {
+  ar: ['الحلقة {number}', 'صُنع بالذكاء الاصطناعي'],
+  bg: ['Епизод {number}', 'Създадено с ИИ'],
+  bn: ['পর্ব {number}', 'এআই দিয়ে তৈরি'],
+  ca: ['Episodi {number}', 'Fet amb IA'],
+  cs: ['Díl {number}', 'Vytvořeno s AI'],
+  da: ['Afsnit {number}', 'Lavet med AI'],
+  de: ['Folge {number}', 'Mit KI erstellt'],
+  el: ['Επεισόδιο {number}', 'Δημιουργία με ΤΝ'],
+  en: ['Episode {number}', 'Made with AI'],
+  es: ['Episodio {number}', 'Creado con IA'],
+  fa: ['قسمت {number}', 'ساخته‌شده با هوش مصنوعی'],
+  fi: ['Jakso {number}', 'Tehty tekoälyllä'],
+  fr: ['Épisode {number}', 'Créé avec l’IA'],
+  he: ['פרק {number}', 'נוצר בבינה מלאכותית'],
+  hi: ['भाग {number}', 'एआई से बना'],
+  hr: ['Epizoda {number}', 'Izrađeno uz AI'],
+  hu: ['{number}. rész', 'MI-vel készült'],
+  id: ['Episode {number}', 'Dibuat dengan AI'],
+  it: ['Episodio {number}', 'Creato con l’IA'],
+  ja: ['第{number}話', 'AIで作成'],
+  ko: ['제{number}화', 'AI로 제작'],
+  ms: ['Episod {number}', 'Dibuat dengan AI'],
+  nl: ['Deel {number}', 'Gemaakt met AI'],
+  no: ['Episode {number}', 'Laget med KI'],
+  pl: ['Odcinek {number}', 'Stworzone z AI'],
+  pt: ['Episódio {number}', 'Feito com IA'],
+  ro: ['Episodul {number}', 'Creat cu IA'],
+  ru: ['Выпуск {number}', 'Создано с помощью ИИ'],
+  sk: ['Diel {number}', 'Vytvorené s AI'],
+  sv: ['Avsnitt {number}', 'Skapad med AI'],
+  th: ['ตอนที่ {number}', 'สร้างด้วย AI'],
+  tl: ['Kabanata {number}', 'Gawa gamit ang AI'],
+  tr: ['Bölüm {number}', 'Yapay zekâ ile yapıldı'],
+  uk: ['Випуск {number}', 'Створено за допомогою ШІ'],
+  vi: ['Tập {number}', 'Tạo bằng AI'],
+  zh: ['第{number}话', 'AI 生成'],
+  'zh-Hant': ['第{number}話', 'AI 生成'],
+};
+
 /** The fixed words that a comic in `language` is printed with. */
 export function getPrintedStrings(language) {
   const [credits, characters, end, book] = STRING_ROWS[language];
-  return { credits, characters, end, book };
+  const [episode, aiLabel] = LABEL_ROWS[language];
+  return { credits, characters, end, book, episode, aiLabel };
 }

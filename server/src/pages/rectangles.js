@@ -40,3 +40,15 @@ export function scaleRectangle({ left = 0, top = 0, width, height }, scale) {
 export function getCenter({ left = 0, top = 0, width, height }) {
   return { x: left + width / 2, y: top + height / 2 };
 }
+
+/** Splits `rectangle` in the reading direction, into a `start` that is `startWidth` wide and an `end`. */
+export function splitRectangle(
+  { left = 0, top = 0, width, height },
+  { startWidth, gap, isMirrored },
+) {
+  const endWidth = width - startWidth - gap;
+  return {
+    start: { left: isMirrored ? left + endWidth + gap : left, top, width: startWidth, height },
+    end: { left: isMirrored ? left : left + startWidth + gap, top, width: endWidth, height },
+  };
+}

@@ -1,7 +1,8 @@
 import { drawText } from '../lettering/typography/draw-text.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
-import { insetRectangle } from './rectangles.js';
-import { clipToRectangle, transformElements } from './shapes.js';
+import { drawEpisodeBadge, formatSequelLabel } from './episode-badge.js';
+import { insetRectangle, splitRectangle } from './rectangles.js';
+import { clipToRectangle, moveElements, transformElements } from './shapes.js';
 import { typesetInBox } from './text-box.js';
 import { getTheme } from './themes/themes.js';
 
@@ -33,7 +34,7 @@ export function drawTitle(comic, { text = comic.title, box, fontSize, align }) {
 }
 
 /** The title on the strip of its theme, which is mirrored for a right-to-left language. */
-export function drawMasthead(comic, { width, height }) {
+export function drawTitleStrip(comic, { width, height }) {
   const theme = getTheme(comic);
   const { align, insets, heightRatio } = theme.title;
   const isMirrored = isRightToLeft(comic.captionLang);
@@ -48,5 +49,23 @@ export function drawMasthead(comic, { width, height }) {
   return (
     (isMirrored ? transformElements(`translate(${width}) scale(-1 1)`, strip) : strip) +
     drawTitle(comic, { box, fontSize: 0.86 * height, align })
+  );
+}
+
+/** The title strip, after the episode's number from the second episode on. */
+export function drawMasthead(comic, { width, height }) {
+  if (!formatSequelLabel(comic)) return drawTitleStrip(comic, { width, height });
+  const { palette } = getTheme(comic);
+  const { start, end } = splitRectangle(
+    { width, height },
+    {
+      startWidth: Math.min(1.3 * height, 0.22 * width),
+      gap: 0.08 * height,
+      isMirrored: isRightToLeft(comic.captionLang),
+    },
+  );
+  return (
+    drawEpisodeBadge(comic, { box: start, fill: palette.text, color: palette.paper }) +
+    moveElements(drawTitleStrip(comic, end), end, end)
   );
 }

@@ -1,6 +1,7 @@
 import { loadComicArt, loadPanelArt, readPageImage } from '../comics/comic-art.js';
+import { listSeriesEpisodes } from '../comics/comic-repository.js';
 import { ApiError } from '../http/api-error.js';
-import { createBookPdfInWorker } from '../pages/book/book-pool.js';
+import { createBookPdfInWorker, streamSeriesBookPdf } from '../pages/book/book-pool.js';
 import { findCoverPanel } from '../pages/cover-panel.js';
 import { createCoverImage } from '../pages/cover.js';
 import { createSocialPageImage, createSocialPanelImage } from '../pages/create-social-image.js';
@@ -9,7 +10,8 @@ import { createPagePdf } from '../pages/pdf/page-pdf.js';
 import { getPrintedStrings } from '../pages/printed-strings.js';
 import { createFileName } from './file-name.js';
 
-// Each export takes a comic that has a page, and returns `{ fileName, content }`.
+// Each export takes a comic that has a page, and returns `{ fileName, content }`. The content is a
+// Buffer, or a stream for a series.
 
 const COVER_PREVIEW_WIDTH = 900;
 const SOCIAL_FORMAT_LABELS = { portrait: '4x5', story: '9x16' };
@@ -37,12 +39,41 @@ export async function exportBook(context, comic, { paperSize }) {
   };
 }
 
-export async function exportCover(context, comic, { paperSize, panelIndex }) {
+/**
+ * The episodes of a series' book, and the fields in which its front pages differ from those of
+ * `comic`. Undefined when `comic` is the only episode.
+ */
+async function findSeries({ database }, comic) {
+  const episodes = (await listSeriesEpisodes(database, comic)).filter(
+    ({ isTakenDown }) => !isTakenDown,
+  );
+  if (episodes.length < 2) return undefined;
+  return { episodes, frontFields: { title: episodes[0].title, episodeNumber: null } };
+}
+
+async function* loadEpisodes(context, episodes) {
+  for (const episode of episodes) yield loadComicArt(context, episode);
+}
+
+export async function exportSeriesBook(context, comic, { paperSize }) {
+  const { episodes, frontFields } = (await findSeries(context, comic)) ?? {};
+  if (!episodes) return exportBook(context, comic, { paperSize });
+  const series = { ...(await loadComicArt(context, comic)), ...frontFields };
+  const episodeRange = `${episodes[0].episodeNumber}-${episodes.at(-1).episodeNumber}`;
+  const label = `${getPrintedStrings(comic.captionLang).book}, ${episodeRange}`;
+  return {
+    fileName: createFileName(series.title, 'pdf', label),
+    content: streamSeriesBookPdf(series, loadEpisodes(context, episodes), paperSize),
+  };
+}
+
+export async function exportCover(context, comic, { layout, paperSize, panelIndex }) {
   const panel = await loadDrawnPanel(context, comic, panelIndex ?? findCoverPanel(comic).index);
+  const series = layout === 'series' ? await findSeries(context, comic) : undefined;
   const options = { size: PAPER_SIZES[paperSize], width: COVER_PREVIEW_WIDTH };
   return {
     fileName: createFileName(comic.title, 'jpg', getPrintedStrings(comic.captionLang).book),
-    content: await createCoverImage(comic, panel, options),
+    content: await createCoverImage({ ...comic, ...series?.frontFields }, panel, options),
   };
 }
 

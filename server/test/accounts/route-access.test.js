@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
@@ -14,10 +15,15 @@ const privateOperations = operations.filter((operation) => !isPublic(operation))
 const resourceOperations = privateOperations.filter(({ path }) => path.includes('{'));
 
 const VALID_BODIES = {
-  renameComic: { title: 'Mine now' },
+  editComic: { title: 'Mine now' },
   translateComic: { captionLang: 'de' },
-  editCaption: { captionText: 'Mine now' },
+  editPanel: { captionText: 'Mine now' },
+  previewPanel: { captionText: 'Mine now' },
+  redrawPanel: {},
+  reportComic: { reason: 'other' },
+  updateSubject: { name: 'Mine now' },
 };
+const REQUIRED_QUERIES = { getComicSocialImage: { format: 'story' } };
 
 const server = useTestServer();
 let owner;
@@ -34,7 +40,10 @@ beforeAll(async () => {
 function callOperation(request, { method, path, operationId }) {
   const parameters = { id: comic.id, index: 0, fileName: comic.pageImageUrl.split('/').at(-1) };
   const url = path.replace(/\{(\w+)\}/g, (match, name) => parameters[name]);
-  return request[method](url).send(VALID_BODIES[operationId]);
+  return request[method](url)
+    .query(REQUIRED_QUERIES[operationId] ?? {})
+    .set('Idempotency-Key', randomUUID())
+    .send(VALID_BODIES[operationId]);
 }
 
 test('declares no route under /comics, /account or /device-token as public', () => {

@@ -1,5 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
-import { createBookPdf } from '../../src/pages/book/book-pdf.js';
+import { createBookPdf, generateSeriesBookPdf } from '../../src/pages/book/book-pdf.js';
+import { findDedicateeIndex } from '../../src/pages/book/dedication-page.js';
 import { findPortrait } from '../../src/pages/book/portraits.js';
 import { parsePdf } from './parse-pdf.js';
 import { createComicArt, createNoiseImage } from './test-images.js';
@@ -12,7 +14,7 @@ const listPageTexts = async (fields) =>
 
 test('a book has a cover, the characters, a page for each tall panel and an ending', async () => {
   expect(await listPageTexts()).toEqual([
-    ['The Shortcut', 'Starring Mia and Rex'],
+    ['The Shortcut', 'Starring Mia and Rex · Made with AI'],
     ['Starring', 'Mia', 'Rex'],
     ['Day 1'],
     ['Day 2'],
@@ -30,10 +32,65 @@ test('wide panels are two to a page', async () => {
   ]);
 });
 
+test('the cover of a sequel has its number in the language of the comic', async () => {
+  const [cover] = await listPageTexts({ episodeNumber: 2, captionLang: 'de', subjectNames: [] });
+
+  expect(cover).toEqual(['The Shortcut', 'Folge 2 · Mit KI erstellt']);
+});
+
+describe("a series' book", () => {
+  async function* createEpisodes(loadedNumbers = []) {
+    for (const episodeNumber of [1, 3]) {
+      loadedNumbers.push(episodeNumber);
+      yield createComic({ episodeNumber, title: `Title ${episodeNumber}`, panelCount: 6 });
+    }
+  }
+
+  test('opens each episode with its number and title, and ends once', async () => {
+    const series = await createComic({ subjectNames: [] });
+
+    const pdf = await buffer(generateSeriesBookPdf(series, createEpisodes(), 'a4'));
+
+    const storyPages = [
+      ['Day 1', 'Day 2'],
+      ['Day 3', 'Day 4'],
+      ['Day 5', 'Day 6'],
+    ];
+    expect(parsePdf(pdf).pageTexts).toEqual([
+      ['The Shortcut', 'Made with AI'],
+      ['Episode 1', 'Title 1'],
+      ...storyPages,
+      ['Episode 3', 'Title 3'],
+      ...storyPages,
+      ['The End'],
+    ]);
+  });
+
+  test('loads an episode only after the pages before it were read', async () => {
+    const loadedNumbers = [];
+    const chunks = generateSeriesBookPdf(await createComic(), createEpisodes(loadedNumbers), 'a4');
+
+    for (let pageCount = 0; pageCount < 6; pageCount += 1) await chunks.next();
+
+    expect(loadedNumbers).toEqual([1]);
+  });
+});
+
 test('a dedication follows the cover', async () => {
   const pageTexts = await listPageTexts({ dedication: 'For Mia 🎂\n\nWith love, Sam' });
 
   expect(pageTexts[1]).toEqual(['For Mia 🎂', 'With love, Sam']);
+});
+
+test.each([
+  ['For REX, from Mia', null, 1],
+  ['For Miabella', null, 3],
+  ['Happy birthday!\nLove, Mia', 1, 1],
+  ['Happy birthday!', null, 0],
+])('the dedication %j with leadIndex %s shows subject %i', (dedication, leadIndex, expected) => {
+  const subjectNames = ['Mia', 'Rex', '', 'Miabella'];
+
+  expect(findDedicateeIndex({ dedication, subjectNames, leadIndex })).toBe(expected);
 });
 
 test('a story page holds its caption, who says what, and its sound effect', async () => {

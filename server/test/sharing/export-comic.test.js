@@ -57,7 +57,11 @@ describe('the page layout', () => {
     const { pageTexts } = parsePdf(await getFile(comic, 'pdf'));
 
     expect(pageTexts).toEqual([
-      ['Mr. & Mrs. Lost', ...comic.panels.flatMap(listExpectedTexts), 'Starring <3 Mia'],
+      [
+        'Mr. & Mrs. Lost',
+        ...comic.panels.flatMap(listExpectedTexts),
+        'Starring <3 Mia · Made with AI',
+      ],
     ]);
   });
 });
@@ -72,7 +76,7 @@ describe('the book layout', () => {
 
   test('holds the cover, the dedication, the characters, the story and the ending', () => {
     expect(parsePdf(response.body).pageTexts).toEqual([
-      ['Mr. & Mrs. Lost', 'Starring <3 Mia'],
+      ['Mr. & Mrs. Lost', 'Starring <3 Mia · Made with AI'],
       ['For Mia'],
       ['Starring', '<3 Mia'],
       ...comic.panels.map(listExpectedTexts),

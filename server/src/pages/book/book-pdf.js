@@ -3,12 +3,13 @@ import { findCoverPanel } from '../cover-panel.js';
 import { drawCover } from '../cover.js';
 import { layOutPanels } from '../letter-panel.js';
 import { PAPER_SIZES } from '../page-layout.js';
-import { createPdf } from '../pdf/pdf-document.js';
+import { createPdf, generatePdf } from '../pdf/pdf-document.js';
 import { setOutputColors } from '../raster.js';
 import { getTheme } from '../themes/themes.js';
 import { drawCharactersPage, listCharacters } from './characters-page.js';
 import { drawClosingPage } from './closing-page.js';
 import { drawDedicationPage } from './dedication-page.js';
+import { drawEpisodePage } from './episode-page.js';
 import { drawStoryPage, groupPanelsByPage } from './story-page.js';
 
 /** For all panels together, so that a book stays under the 10 MB that mail servers accept. */
@@ -35,20 +36,51 @@ async function prepareComic(comic) {
   return { ...comic, panels: await layOutPanels({ ...comic, panels }) };
 }
 
-/** Each page is drawn when the PDF writer asks for it, so that only one is in memory. */
-function* drawBookPages(comic, size) {
+// Each page is drawn when the PDF writer asks for it, so that only one is in memory.
+
+function* drawFrontPages(comic, size) {
   yield drawCover(comic, findCoverPanel(comic), size);
   if (comic.dedication) yield drawDedicationPage(comic, size);
   const characters = listCharacters(comic);
   if (characters.length > 0) yield drawCharactersPage(comic, characters, size);
+}
+
+function* drawStoryPages(comic, { size, firstPageNumber }) {
   for (const [index, panels] of groupPanelsByPage(comic).entries()) {
-    yield drawStoryPage(comic, panels, { size, pageNumber: index + 1 });
+    yield drawStoryPage(comic, panels, { size, pageNumber: firstPageNumber + index });
   }
+}
+
+function* drawBookPages(comic, size) {
+  yield* drawFrontPages(comic, size);
+  yield* drawStoryPages(comic, { size, firstPageNumber: 1 });
   yield drawClosingPage(comic, size);
+}
+
+async function* drawSeriesPages(series, episodes, size) {
+  yield* drawFrontPages(await prepareComic(series), size);
+  let episode;
+  let firstPageNumber = 1;
+  for await (const comic of episodes) {
+    episode = await prepareComic(comic);
+    yield drawEpisodePage(episode, size);
+    yield* drawStoryPages(episode, { size, firstPageNumber });
+    firstPageNumber += groupPanelsByPage(episode).length;
+  }
+  yield drawClosingPage({ ...episode, episodeNumber: null }, size);
 }
 
 /** The book of a comic whose images are loaded, on 'a4' or 'letter' paper. */
 export async function createBookPdf(comic, paperSize) {
   const pages = drawBookPages(await prepareComic(comic), PAPER_SIZES[paperSize]);
   return createPdf(comic, pages, paperSize);
+}
+
+/**
+ * Yields the bytes of a series' book. `series` is the comic that gives the cover, the dedication
+ * and the characters. `episodes` is an async iterable of comics, of which this keeps one at a time.
+ */
+export function generateSeriesBookPdf(series, episodes, paperSize) {
+  const pages = drawSeriesPages(series, episodes, PAPER_SIZES[paperSize]);
+  return generatePdf(series, pages, { paperSize, reusesImages: false });
 }

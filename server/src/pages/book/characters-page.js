@@ -7,7 +7,7 @@ import { insetRectangle } from '../rectangles.js';
 import { fillRectangle, moveElements } from '../shapes.js';
 import { drawTextInBox } from '../text-box.js';
 import { getTheme } from '../themes/themes.js';
-import { drawMasthead } from '../title.js';
+import { drawTitleStrip } from '../title.js';
 import { drawMedallion, drawPortrait, findPortrait } from './portraits.js';
 
 const HEADING_HEIGHT = 380;
@@ -73,7 +73,7 @@ export function drawCharactersPage(comic, characters, size) {
   );
   const content =
     fillRectangle(size, getTheme(comic).palette.paper) +
-    moveElements(drawMasthead({ ...comic, title: heading }, headingBox), headingBox, headingBox) +
+    moveElements(drawTitleStrip({ ...comic, title: heading }, headingBox), headingBox, headingBox) +
     items.map((item) => item.content).join('');
   return { content, texts: [{ text: heading, box: headingBox }, ...items] };
 }

@@ -1,4 +1,4 @@
-import { sumBy, without } from 'es-toolkit';
+import { sortBy, sumBy, without } from 'es-toolkit';
 import { drawText } from '../../lettering/typography/draw-text.js';
 import { typesetText } from '../../lettering/typography/typeset-text.js';
 import { getCenter } from '../rectangles.js';
@@ -16,6 +16,7 @@ const PARAGRAPH_GAP = 72;
 const PORTRAIT_SIDE = 1000;
 const PICTURE_GAP = 190;
 const STAR_RADIUS = 70;
+const MINIMUM_SCORE_RATIO = 0.6;
 
 /** A short first line above further lines, such as "For Ellie", is set as a heading. */
 function typesetParagraphs(comic) {
@@ -44,17 +45,27 @@ function drawStars(square, palette) {
   return fillPath(stars.join(''), palette.accent);
 }
 
-/** The next page shows the first subject's best portrait. */
-function findSecondPortrait(panels) {
-  const best = findPortrait(panels, 0);
-  return findPortrait(without(panels, best?.panel), 0) ?? best;
+/** The subject whom the dedication's first line names first, else the lead, else the first one. */
+export function findDedicateeIndex({ dedication, subjectNames, leadIndex }) {
+  const [firstLine] = dedication.toLowerCase().split('\n');
+  const mentions = subjectNames
+    .map((name, index) => ({ index, name, offset: firstLine.indexOf(name.toLowerCase()) }))
+    .filter(({ name, offset }) => name && offset >= 0);
+  return sortBy(mentions, ['offset', ({ name }) => -name.length])[0]?.index ?? leadIndex ?? 0;
 }
 
-/** The dedication below the first subject's portrait, or below stars when there is none. */
+/** The next page shows the subject's best portrait, so this is another, if one is nearly as good. */
+function findSecondPortrait(panels, subjectIndex) {
+  const best = findPortrait(panels, subjectIndex);
+  const second = findPortrait(without(panels, best?.panel), subjectIndex);
+  return second && second.score >= MINIMUM_SCORE_RATIO * best.score ? second : best;
+}
+
+/** The dedication below its dedicatee's portrait, or below stars when there is none. */
 export function drawDedicationPage(comic, size) {
   const { palette } = getTheme(comic);
   const paragraphs = typesetParagraphs(comic);
-  const portrait = findSecondPortrait(comic.panels);
+  const portrait = findSecondPortrait(comic.panels, findDedicateeIndex(comic));
   const side = portrait ? PORTRAIT_SIDE : 2 * STAR_RADIUS;
   const measureHeight = (items) => sumBy(items, ({ block }) => block.height + PARAGRAPH_GAP);
   const top = 0.46 * (size.height - side - PICTURE_GAP - measureHeight(paragraphs));

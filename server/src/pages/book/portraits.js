@@ -1,24 +1,28 @@
-import { clamp, maxBy, sumBy } from 'es-toolkit';
+import { clamp, maxBy, sumBy, without } from 'es-toolkit';
+import { getCoveredRatio } from '../../lettering/geometry.js';
 import { getCenter, insetRectangle, projectBox } from '../rectangles.js';
 import { clipToRectangle, drawJpeg, fillCircle } from '../shapes.js';
 
-/** The side of a portrait, relative to the longer side of the head. */
-const PORTRAIT_RATIO = 1.3;
+/** The sides that a portrait can have, relative to the longer side of the head. */
+const PORTRAIT_RATIOS = [1.3, 1.05];
+/** Half of another head in a portrait divides its score by six; a sliver hardly counts. */
+const INTRUSION_WEIGHT = 20;
 
 /** A square around `head`, in the art scaled to a height of 1, and how well it serves. */
-function framePortrait(panel, head) {
+function framePortrait(panel, head, ratio) {
   const art = { left: 0, top: 0, width: panel.artAspectRatio, height: 1 };
   const headRectangle = projectBox(head.box, art);
   const { x, y } = getCenter(headRectangle);
   const headSide = Math.max(headRectangle.width, headRectangle.height);
-  const side = Math.min(PORTRAIT_RATIO * headSide, art.width, art.height);
+  const side = Math.min(ratio * headSide, art.width, art.height);
   const left = clamp(x - side / 2, 0, art.width - side);
   const top = clamp(y - side / 2, 0, art.height - side);
-  const intruderCount = sumBy(panel.heads, (other) => {
-    const center = getCenter(projectBox(other.box, art));
-    return Number(other !== head && Math.hypot(center.x - x, center.y - y) < 0.7 * side);
-  });
-  return { panel, left, top, side, score: side / (1 + intruderCount) };
+  const box = { x: left / art.width, y: top, width: side / art.width, height: side };
+  const intrusion = sumBy(
+    without(panel.heads, head),
+    (other) => getCoveredRatio(other.box, box) ** 2,
+  );
+  return { panel, left, top, side, score: side / (1 + INTRUSION_WEIGHT * intrusion) };
 }
 
 /** The largest view of a subject's head in `panels`, alone if possible; undefined without one. */
@@ -28,7 +32,7 @@ export function findPortrait(panels, subjectIndex) {
     .flatMap((panel) =>
       panel.heads
         .filter((head) => head.subjectIndex === subjectIndex)
-        .map((head) => framePortrait(panel, head)),
+        .flatMap((head) => PORTRAIT_RATIOS.map((ratio) => framePortrait(panel, head, ratio))),
     );
   return maxBy(portraits, (portrait) => portrait.score);
 }

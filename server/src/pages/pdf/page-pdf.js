@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { isRightToLeft } from '../../lettering/typography/languages.js';
-import { formatCredits } from '../credits.js';
+import { formatCreditLine } from '../credits.js';
 import { layOutPanels } from '../letter-panel.js';
 import { FOOTER, getPageLayout, MASTHEAD, PAGE, PAPER_SIZES } from '../page-layout.js';
 import { locatePanelTexts } from '../panel-transcript.js';
@@ -31,7 +31,7 @@ export async function createPagePdf(comic, pageImage, paperSize) {
   const texts = [
     { text: comic.title, box: toSheet(MASTHEAD) },
     ...panels.flatMap((panel) => locatePanelTexts(comic, panel, toSheet(cells[panel.index]))),
-    { text: formatCredits(comic), box: toSheet(FOOTER) },
+    { text: formatCreditLine(comic), box: toSheet(FOOTER) },
   ];
   const content = fillRectangle(size, await readPaperColor(pageImage)) + drawJpeg(pageImage, page);
   return createPdf(comic, [{ content, texts }], paperSize);

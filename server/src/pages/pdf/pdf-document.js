@@ -10,7 +10,9 @@ import { addInvisibleText } from './text-layer.js';
  *   SVG elements in the pixels of the paper size, and the words that they show.
  */
 
-function addPage(document, { content, texts }, paperSize) {
+const decodeDataUri = (uri) => Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
+
+function addPage(document, { content, texts }, { paperSize, reusesImages }) {
   const size = PAPER_SIZES[paperSize];
   document.addPage({ size: paperSize.toUpperCase(), margin: 0 });
   document.scale(document.page.width / size.width, document.page.height / size.height);
@@ -19,14 +21,15 @@ function addPage(document, { content, texts }, paperSize) {
     width: size.width,
     height: size.height,
     assumePt: true,
-    imageCallback: (href) => href,
+    // PDFKit embeds a repeated URI once, and to that end keeps every URI until the document ends.
+    imageCallback: (uri) => (reusesImages ? uri : decodeDataUri(uri)),
   });
   document.endMarkedContent();
   texts.filter(({ text }) => text).forEach((text) => addInvisibleText(document, text));
 }
 
-/** Writes a tagged PDF. `pages` is an iterable of PdfPage. */
-export function createPdf({ title, captionLang }, pages, paperSize) {
+/** Yields the bytes of a tagged PDF, page by page. `pages` is an iterable of PdfPage, or an async one. */
+export async function* generatePdf({ title, captionLang }, pages, options) {
   const document = new PDFDocument({
     autoFirstPage: false,
     displayTitle: true,
@@ -36,7 +39,14 @@ export function createPdf({ title, captionLang }, pages, paperSize) {
     pdfVersion: '1.7',
     tagged: true,
   });
-  for (const page of pages) addPage(document, page, paperSize);
+  for await (const page of pages) {
+    addPage(document, page, options);
+    yield document.read();
+  }
   document.end();
-  return buffer(document);
+  yield* document;
+}
+
+export function createPdf(comic, pages, paperSize) {
+  return buffer(generatePdf(comic, pages, { paperSize, reusesImages: true }));
 }

@@ -1,0 +1,76 @@
+import { beforeAll, expect, test } from 'vitest';
+import { SERIES_CONCURRENCY } from '../../src/pages/book/book-pool.js';
+import { reinstateComic, takeDownComic } from '../../src/sharing/takedown.js';
+import { parsePdf } from '../pages/parse-pdf.js';
+import { grantPro } from '../support/comic-scenarios.js';
+import { useTestServer } from '../support/test-server.js';
+
+// This theme has the fewest ornaments to convert.
+const CHOICES = { styleId: 'realistic' };
+
+const server = useTestServer();
+let user;
+let episodes;
+
+beforeAll(async () => {
+  user = await server.signUp();
+  await grantPro(server, user);
+  const first = await user.renderComic(CHOICES);
+  await user.request.patch(`/comics/${first.id}`).send({ title: 'The Saga' }).expect(200);
+  const second = await user.renderComic({ ...CHOICES, previousComicId: first.id });
+  const third = await user.renderComic({ ...CHOICES, previousComicId: second.id });
+  episodes = [first, second, third];
+});
+
+const requestFile = ({ id }, route) =>
+  user.request.get(`/comics/${id}/${route}`).responseType('blob');
+
+async function listEpisodeLabels(comic) {
+  const { body } = await requestFile(comic, 'pdf?layout=series').expect(200);
+  return parsePdf(body)
+    .pageTexts.flat()
+    .filter((text) => /^Episode \d$/.test(text));
+}
+
+test('holds every episode in order, whichever one is requested', async () => {
+  expect(await listEpisodeLabels(episodes[1])).toEqual(['Episode 1', 'Episode 2', 'Episode 3']);
+});
+
+test('is named after the series and its episodes, on the requested paper', async () => {
+  const { body, headers } = await requestFile(episodes[2], 'pdf?layout=series&paperSize=letter');
+
+  const { title, pageSizes } = parsePdf(body);
+  expect([title, new Set(pageSizes)]).toEqual(['The Saga', new Set(['612 792'])]);
+  expect(headers['content-disposition']).toContain('The Saga (book, 1-3).pdf');
+});
+
+test('leaves out an episode that was taken down', async ({ onTestFinished }) => {
+  await takeDownComic(server.context.database, episodes[1].id);
+  onTestFinished(() => reinstateComic(server.context.database, episodes[1].id));
+
+  expect(await listEpisodeLabels(episodes[0])).toEqual(['Episode 1', 'Episode 3']);
+});
+
+test('is still served after more downloads were abandoned than can run at once', async () => {
+  const url = `${server.url}/comics/${episodes[0].id}/pdf?layout=series`;
+  for (let count = 0; count <= SERIES_CONCURRENCY; count += 1) {
+    const response = await fetch(url, { headers: { Authorization: `Bearer ${user.token}` } });
+    await response.body.cancel();
+  }
+
+  expect(await listEpisodeLabels(episodes[0])).toHaveLength(3);
+});
+
+test("has another cover than the episode's own book", async () => {
+  const [bookCover, seriesCover] = await Promise.all(
+    ['cover', 'cover?layout=series'].map((route) => requestFile(episodes[1], route).expect(200)),
+  );
+
+  expect(seriesCover.body.equals(bookCover.body)).toBe(false);
+});
+
+test("a sequel's link page has its number", async () => {
+  const { body } = await user.request.post(`/comics/${episodes[1].id}/share`).expect(200);
+
+  expect((await server.request.get(`/s/${body.slug}`)).text).toContain('>Episode 2</p>');
+});
