@@ -1,51 +1,18 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
-import { COMIC_ID, createComic, updatePanel } from '@test/fixtures/comic';
-import { createUser } from '@test/fixtures/user';
+import { createErrorReply } from '@test/fakes/api';
+import { pressButton, typeText } from '@test/render-app';
 import {
-  getCurrentRoute,
-  navigateTo,
-  pressButton,
-  submitCredentials,
-  typeText,
-  waitForRoute,
-} from '@test/render-app';
-import { choosePanelAction, fireGesture, renderViewer, showPanels } from '@test/render-viewer';
+  BALLOON,
+  BOX,
+  createLetteredComic,
+  openEditor,
+  PREVIEW_ROUTE,
+  saveAndGetRequest,
+} from '@test/render-editor';
+import { fireGesture, showPanels } from '@test/render-viewer';
 
-const PATCH_ROUTE = 'PATCH /comics/:id/panels/0';
-const PREVIEW_ROUTE = 'POST /comics/:id/panels/0/preview';
 const HIDDEN = { includeHiddenElements: true };
-
-const BOX = { x: 0.25, y: 0.25, width: 0.5, height: 0.25 };
-const BALLOON = { speakerIndex: 0, kind: 'speech', text: 'This way.' };
-
-const createLetteredComic = (balloon) =>
-  updatePanel(createComic(), 0, {
-    balloons: [{ ...BALLOON, box: BOX, isPinned: false, ...balloon }],
-    heads: [{ subjectIndex: 0, box: { x: 0.4, y: 0.6, width: 0.2, height: 0.2 } }],
-  });
-
-const COMIC = createLetteredComic();
-
-const createPreview = ({ body }) => ({
-  isFitting: !body.captionText.includes('long'),
-  balloons: body.balloons.map((balloon) => ({ box: BOX, ...balloon })),
-  imageDataUri: `data:image/jpeg;base64,${btoa(body.captionText)}`,
-});
-
-async function openEditor(comic = COMIC) {
-  const app = await renderViewer(comic, { [PREVIEW_ROUTE]: createPreview });
-  app.api.setHandler(PATCH_ROUTE, ({ body }) => app.setComic(updatePanel(comic, 0, body)));
-  await choosePanelAction(0, 'Edit text');
-  return app;
-}
-
-async function saveAndGetRequest(api) {
-  await pressButton('Save');
-  await waitForRoute('Viewer');
-  return api.getRequests(PATCH_ROUTE).at(-1).body;
-}
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
@@ -174,100 +141,5 @@ describe('moving a balloon', () => {
     await pressButton('Place balloon 1 automatically');
 
     expect((await saveAndGetRequest(api)).balloons).toEqual([BALLOON]);
-  });
-});
-
-describe('typed text', () => {
-  async function editCaption(patchReply) {
-    const app = await openEditor();
-    if (patchReply) app.api.setHandler(PATCH_ROUTE, patchReply);
-    await typeText('Caption', 'Wrong way!');
-    return app;
-  }
-
-  test('stays when the user declines to discard it', async () => {
-    await editCaption();
-
-    await pressButton('Close');
-    await pressButton('Keep editing');
-
-    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
-  });
-
-  test('is gone once it is discarded', async () => {
-    await editCaption();
-
-    await pressButton('Close');
-    await pressButton('Discard');
-    await choosePanelAction(0, 'Edit text');
-
-    expect(screen.getByDisplayValue('Caption 1')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['a refusal', createErrorReply(422, 'unsafe')],
-    ['a lost reply', NETWORK_FAILURE],
-  ])('stays after %s, with the reason', async (_, reply) => {
-    await editCaption(reply);
-
-    await pressButton('Save');
-
-    await screen.findByRole('alert');
-    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
-  });
-
-  test('counts as saved when only the reply was lost', async () => {
-    const { api, setComic } = await editCaption();
-    const editedComic = updatePanel(COMIC, 0, { captionText: 'Wrong way!' });
-    api.setHandler(PATCH_ROUTE, () => setComic(editedComic) && NETWORK_FAILURE);
-
-    await saveAndGetRequest(api);
-
-    expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
-  });
-
-  test('survives an expired session', async () => {
-    const { api } = await editCaption(createErrorReply(401, 'unauthenticated'));
-    api.setHandler('POST /auth/login', { token: 'next-token', user: createUser() });
-    await pressButton('Save');
-    await waitForRoute('SignIn');
-
-    await submitCredentials();
-
-    expect(await screen.findByDisplayValue('Wrong way!')).toBeOnTheScreen();
-  });
-
-  test('keeps the screen open while it is saved', async () => {
-    await editCaption(() => new Promise(() => {}));
-    await pressButton('Save');
-
-    await pressButton('Close');
-
-    expect(getCurrentRoute().name).toBe('PanelEditor');
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
-  });
-
-  test('survives a restart', async () => {
-    const { restartApp } = await editCaption();
-
-    await restartApp();
-    await navigateTo('Viewer', { comicId: COMIC_ID });
-    await pressButton('Review');
-
-    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
-  });
-
-  test('survives a late refusal that arrives after the user has left the viewer', async () => {
-    const { api, setComic } = await editCaption();
-    api.setHandler(PATCH_ROUTE, () => setComic({ ...COMIC, isUpdating: true }));
-    await saveAndGetRequest(api);
-    await pressButton('Back');
-
-    setComic({ ...COMIC, updateFailureCode: 'unsafe' });
-    await screen.findByText(/can't print those words, so panel 1/);
-    await navigateTo('Viewer', { comicId: COMIC_ID });
-    await pressButton('Review');
-
-    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
   });
 });

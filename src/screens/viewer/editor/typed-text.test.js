@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+
+import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
+import { COMIC_ID, updatePanel } from '@test/fixtures/comic';
+import { createUser } from '@test/fixtures/user';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
+import { COMIC, openEditor, PATCH_ROUTE, saveAndGetRequest } from '@test/render-editor';
+import { choosePanelAction } from '@test/render-viewer';
+
+describe('typed text', () => {
+  async function editCaption(patchReply) {
+    const app = await openEditor();
+    if (patchReply) app.api.setHandler(PATCH_ROUTE, patchReply);
+    await typeText('Caption', 'Wrong way!');
+    return app;
+  }
+
+  test('stays when the user declines to discard it', async () => {
+    await editCaption();
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+
+  test('is gone once it is discarded', async () => {
+    await editCaption();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await choosePanelAction(0, 'Edit text');
+
+    expect(screen.getByDisplayValue('Caption 1')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a refusal', createErrorReply(422, 'unsafe')],
+    ['a lost reply', NETWORK_FAILURE],
+  ])('stays after %s, with the reason', async (_, reply) => {
+    await editCaption(reply);
+
+    await pressButton('Save');
+
+    await screen.findByRole('alert');
+    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+
+  test('counts as saved when only the reply was lost', async () => {
+    const { api, setComic } = await editCaption();
+    const editedComic = updatePanel(COMIC, 0, { captionText: 'Wrong way!' });
+    api.setHandler(PATCH_ROUTE, () => setComic(editedComic) && NETWORK_FAILURE);
+
+    await saveAndGetRequest(api);
+
+    expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
+  });
+
+  test('survives an expired session', async () => {
+    const { api } = await editCaption(createErrorReply(401, 'unauthenticated'));
+    api.setHandler('POST /auth/login', { token: 'next-token', user: createUser() });
+    await pressButton('Save');
+    await waitForRoute('SignIn');
+
+    await submitCredentials();
+
+    expect(await screen.findByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+
+  test('keeps the screen open while it is saved', async () => {
+    await editCaption(() => new Promise(() => {}));
+    await pressButton('Save');
+
+    await pressButton('Close');
+
+    expect(getCurrentRoute().name).toBe('PanelEditor');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('survives a restart', async () => {
+    const { restartApp } = await editCaption();
+
+    await restartApp();
+    await navigateTo('Viewer', { comicId: COMIC_ID });
+    await pressButton('Review');
+
+    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+
+  test('survives a late refusal that arrives after the user has left the viewer', async () => {
+    const { api, setComic } = await editCaption();
+    api.setHandler(PATCH_ROUTE, () => setComic({ ...COMIC, isUpdating: true }));
+    await saveAndGetRequest(api);
+    await pressButton('Back');
+
+    setComic({ ...COMIC, updateFailureCode: 'unsafe' });
+    await screen.findByText(/can't print those words, so panel 1/);
+    await navigateTo('Viewer', { comicId: COMIC_ID });
+    await pressButton('Review');
+
+    expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+});
