@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -9,24 +7,7 @@ import { getPanelImageUrl } from '@/utils/panels';
 
 import { flattenComicList } from './comic-cache';
 import { MAX_PERSISTED_PAGE_COUNT, useComicsQuery, useNextPages } from './comics';
-
-/** Undefined until the connection's type is known. */
-function useIsCellular() {
-  const { data: isCellular, refetch } = useQuery({
-    queryKey: ['is-cellular'],
-    queryFn: async () => (await getNetworkStateAsync()).type === 'CELLULAR',
-    networkMode: 'always',
-    staleTime: 0,
-    meta: { isPersisted: false },
-  });
-
-  useEffect(() => {
-    const subscription = addNetworkStateListener(() => refetch());
-    return () => subscription.remove();
-  }, [refetch]);
-
-  return isCellular;
-}
+import { useIsCellular } from './connection';
 
 function selectOfflineImages({ pages }) {
   const storedPages = pages.slice(0, MAX_PERSISTED_PAGE_COUNT);

@@ -19,6 +19,7 @@ function setUpNativeCache(getResponse = () => ({ chunks: IMAGE_CHUNKS })) {
   const onSessionExpired = jest.fn();
   const apiClient = createApiClient({
     apiUrl: 'https://api.example.com',
+    httpAdapter: () => Promise.reject(new Error('A download must not pass through JavaScript.')),
     getToken: () => 'token',
     getLanguage: () => 'en',
     onSessionExpired,

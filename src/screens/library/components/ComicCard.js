@@ -54,7 +54,7 @@ export const ComicCard = memo(function ComicCard({ comic, isEpisode = false, sty
         {episodeName || comic.title}
       </Text>
       <View style={styles.details}>
-        {isDone && <Icon name="checkmark-circle" size={14} color="accent" />}
+        {isDone && <Icon name="checkmark-circle" size={14} color="textSecondary" />}
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.date}>
           {date}
         </Text>
