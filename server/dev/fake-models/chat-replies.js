@@ -32,13 +32,17 @@ function formatHeadBox({ x, y, width, height } = EMPTY_BOX) {
 }
 
 const CONTENT_BUILDERS = {
-  photo: ({ input }, action) => ({
-    ...createVerdict(action === 'unsafe'),
-    subjects: input.subjects.map(({ kind }, index) => ({
-      noun: kind,
-      description: `${FEATURES[index]} ${kind} with brown ${kind === 'pet' ? 'fur' : 'hair'}`,
-    })),
-  }),
+  photo: ({ input, images }, action, painter) => {
+    // The heads are then cut out before the first panel is requested.
+    painter?.prepareHeads(input.subjects.map(({ kind }, index) => ({ kind, crop: images[index] })));
+    return {
+      ...createVerdict(action === 'unsafe'),
+      subjects: input.subjects.map(({ kind }, index) => ({
+        noun: kind,
+        description: `${FEATURES[index]} ${kind} with brown ${kind === 'pet' ? 'fur' : 'hair'}`,
+      })),
+    };
+  },
   safety: ({ input }, action) =>
     createVerdict(action === 'unsafe' || input.texts.some((text) => UNSAFE_WORDS.test(text))),
   script: ({ input }, action) => {

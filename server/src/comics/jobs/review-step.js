@@ -68,7 +68,7 @@ async function judgeImage(context, job) {
       script: comic.panels[payload.index].redraw?.script,
       artAspectRatio: aspectRatio,
       reviewScore: review.score,
-      heads: combineHeadBoxes({ faceBoxes, subjectBoxes: review.subjectBoxes }),
+      heads: combineHeadBoxes({ faceBoxes, subjectBoxes: review.subjectBoxes, subjects }),
     },
   };
 }
