@@ -12,6 +12,13 @@ export const signPayload = await createSigner(root);
 export const getTime = (dayCount) => NOW + dayCount * 24 * 60 * 60 * 1000;
 export const getIsoTime = (dayCount) => new Date(getTime(dayCount)).toISOString();
 
+export const RENEWAL = {
+  purchaseDate: getTime(-5),
+  signedDate: getTime(-5),
+  expiresDate: getTime(50),
+};
+export const REFUND = { signedDate: getTime(-2), revocationDate: getTime(-2) };
+
 export const createStore = (options) =>
   createAppStore({
     ...APP,

@@ -7,13 +7,13 @@ import {
   getTime,
   postNotification,
   postTransaction,
+  REFUND,
+  RENEWAL,
   signPayload,
   useAppStoreServer,
 } from './app-store-fixture.js';
 import { createRoot, createSigner } from './app-store-signer.js';
 
-const RENEWAL = { purchaseDate: getTime(-5), signedDate: getTime(-5), expiresDate: getTime(50) };
-const REFUND = { signedDate: getTime(-2), revocationDate: getTime(-2) };
 const LAPSE = { signedDate: getTime(-1), expiresDate: getTime(-1) };
 
 const server = useAppStoreServer();

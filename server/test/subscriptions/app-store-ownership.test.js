@@ -10,12 +10,11 @@ import {
   getTime,
   postNotification,
   postTransaction,
+  REFUND,
+  RENEWAL,
   signPayload,
   useAppStoreServer,
 } from './app-store-fixture.js';
-
-const RENEWAL = { purchaseDate: getTime(-5), signedDate: getTime(-5), expiresDate: getTime(50) };
-const REFUND = { signedDate: getTime(-2), revocationDate: getTime(-2) };
 
 const server = useAppStoreServer();
 let user;

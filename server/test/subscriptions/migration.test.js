@@ -8,7 +8,14 @@ import { createDatabase } from '../../src/infrastructure/database.js';
 import { processStoreNotification } from '../../src/subscriptions/record-purchases.js';
 import { findPurchaseOwnerId } from '../../src/subscriptions/purchase-repository.js';
 import { createTestEnvironment } from '../support/test-environment.js';
-import { APP, createStore, createTransaction, getTime, signPayload } from './app-store-fixture.js';
+import {
+  APP,
+  createStore,
+  createTransaction,
+  getTime,
+  REFUND,
+  signPayload,
+} from './app-store-fixture.js';
 
 const [USER_ID, OTHER_USER_ID] = [randomUUID(), randomUUID()];
 
@@ -41,9 +48,8 @@ test('a refund ends a stored App Store purchase and its grace period', async () 
     { store: 'app-store', purchaseId },
     { store: 'app-store', purchaseId: `${purchaseId}:grace` },
   ]);
-  const refund = { signedDate: getTime(-2), revocationDate: getTime(-2) };
-  const signedTransactionInfo = await signPayload(createTransaction({ id: USER_ID }, refund));
-  const notification = { signedDate: refund.signedDate, data: { ...APP, signedTransactionInfo } };
+  const signedTransactionInfo = await signPayload(createTransaction({ id: USER_ID }, REFUND));
+  const notification = { signedDate: REFUND.signedDate, data: { ...APP, signedTransactionInfo } };
   const context = { database, stores: { 'app-store': createStore() } };
 
   await processStoreNotification(context, 'app-store', await signPayload(notification));
