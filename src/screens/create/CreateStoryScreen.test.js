@@ -135,7 +135,8 @@ describe('typed text', () => {
     await typeText('Name of Pet 2', ' Rex ');
     await pressButton('Back');
 
-    await pressButton('Remove Person 1');
+    await pressButton('Adjust Mia');
+    await pressButton('Remove Mia');
     await continueToStep('CreateStory');
     await continueToStep('CreateOptions');
 

@@ -61,7 +61,7 @@ export function RenderFooter({ render, warning, secondaryAction }) {
   return (
     <>
       {problem && <Notice message={problem.message} />}
-      {warning && !problem && <Notice message={warning} tone="warning" />}
+      {warning && <Notice message={warning} tone="warning" />}
       <View style={styles.buttons}>
         {secondaryAction && !isStarting && (
           <Button variant="secondary" isCompact style={styles.secondary} {...secondaryAction} />
