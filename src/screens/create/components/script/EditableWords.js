@@ -13,6 +13,9 @@ import { countCharacters, normalizeText } from '@/utils/text';
 import { useScriptCheck } from '../../hooks/useScriptCheck';
 import { PAPER_COLORS, paperStyles } from './paper';
 
+const COUNTER_THRESHOLD = 0.8;
+const PENCIL_SIZE = 14;
+
 function FieldStatus({ error, counter }) {
   useAnnouncement(error);
 
@@ -47,6 +50,9 @@ export function EditableWords({
   const { t } = useTranslation('create');
   const [isEditing, setIsEditing] = useState(false);
   const error = useScriptCheck().getFieldError(value, fieldName);
+  const count = countCharacters(value);
+  const { maxLength } = limits[fieldName];
+  const isNearLimit = isEditing && count >= maxLength * COUNTER_THRESHOLD;
   const words = normalizeText(value);
   const boxStyle = [styles.box, style, Boolean(error) && styles.invalid];
 
@@ -54,22 +60,28 @@ export function EditableWords({
     <View onLayout={onLayout} style={styles.field}>
       {isEditing && !isLocked ? (
         <View style={[boxStyle, !error && styles.focused]}>
-          <TextInput
-            aria-label={label}
-            autoFocus
-            multiline
-            returnKeyType="done"
-            submitBehavior="blurAndSubmit"
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholder={emptyText}
-            placeholderTextColor={PAPER_COLORS.secondary}
-            value={value}
-            onChangeText={onChange}
-            onFocus={onFocus}
-            onBlur={() => setIsEditing(false)}
-            style={[TYPOGRAPHY[variant], styles.input]}
-          />
+          <View style={styles.words}>
+            {/* Keeps the box at the size that it has for reading, so that nothing moves. */}
+            <Text aria-hidden variant={variant} style={styles.sizer}>
+              {value || emptyText}
+            </Text>
+            <TextInput
+              aria-label={label}
+              autoFocus
+              multiline
+              returnKeyType="done"
+              submitBehavior="blurAndSubmit"
+              keyboardAppearance="dark"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              placeholder={emptyText}
+              placeholderTextColor={PAPER_COLORS.secondary}
+              value={value}
+              onChangeText={onChange}
+              onFocus={onFocus}
+              onBlur={() => setIsEditing(false)}
+              style={[TYPOGRAPHY[variant], styles.input]}
+            />
+          </View>
         </View>
       ) : (
         <Touchable
@@ -87,14 +99,11 @@ export function EditableWords({
           >
             {words || emptyText}
           </Text>
-          <Icon name="pencil" size={14} color="ink" style={styles.pencil} />
+          <Icon name="pencil" size={PENCIL_SIZE} color="ink" style={styles.pencil} />
         </Touchable>
       )}
-      {(isEditing || Boolean(error)) && (
-        <FieldStatus
-          error={error}
-          counter={`${countCharacters(value)}/${limits[fieldName].maxLength}`}
-        />
+      {(isNearLimit || Boolean(error)) && (
+        <FieldStatus error={error} counter={`${count}/${maxLength}`} />
       )}
     </View>
   );
@@ -114,10 +123,18 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: COLORS.ink,
   },
-  focused: { alignSelf: 'stretch', borderColor: COLORS.primary },
-  invalid: { alignSelf: 'stretch', borderColor: PAPER_COLORS.danger },
+  focused: { borderColor: COLORS.primary },
+  invalid: { borderColor: PAPER_COLORS.danger },
   words: { flexGrow: 1, flexShrink: 1 },
-  input: { flex: 1, minWidth: 0, padding: 0, color: COLORS.ink, textAlignVertical: 'top' },
+  sizer: { marginRight: PENCIL_SIZE + SPACING.sm, opacity: 0 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    color: COLORS.ink,
+    textAlignVertical: 'top',
+  },
   pencil: { opacity: 0.5 },
   status: { flexDirection: 'row', gap: SPACING.sm },
   error: { flex: 1, color: PAPER_COLORS.danger },
