@@ -6,7 +6,9 @@ const SHIFT = { first: 3, step: 1 };
 const MIN_PAPER_HEIGHT = 1.5;
 const MAX_PAPER_RATIO = 0.55;
 /** The share of the art's height that stays visible even when no head is that low. */
-const MIN_VISIBLE_RATIO = 0.6;
+const MIN_VISIBLE_RATIO = 0.5;
+/** Art that shrinks less than this leaves a sliver beside it, which looks like a misprint. */
+const MAX_SHRUNK_SCALE = 0.9;
 /** Moving or shrinking the art costs more than any good position of a balloon. */
 const COSTS = { shift: 12, shiftPerEm: 2, shrink: 12 };
 
@@ -19,10 +21,17 @@ function getArtSize({ size, artAspectRatio, fontSize }) {
     : { width: size.width, height };
 }
 
-/** The art with its top edge at `top`. It shrinks rather than lose a head below the cell. */
-function positionArt({ size, heads }, artSize, top) {
+/** Art with its top edge at `top` shrinks rather than lose a head below the cell. */
+function getArtScale({ size, heads }, artSize, top) {
   const visibleRatio = Math.max(MIN_VISIBLE_RATIO, ...heads.map(({ box }) => box.y + box.height));
-  const scale = top >= 0 ? Math.min(1, (size.height - top) / (visibleRatio * artSize.height)) : 1;
+  const wholeArtScale = (size.height - top) / artSize.height;
+  if (top < 0 || wholeArtScale >= visibleRatio) return 1;
+  return Math.max(wholeArtScale, Math.min(MAX_SHRUNK_SCALE, wholeArtScale / visibleRatio));
+}
+
+function positionArt(panel, artSize, top) {
+  const { size } = panel;
+  const scale = getArtScale(panel, artSize, top);
   const width = Math.round(artSize.width * scale);
   const height = Math.max(size.height - top, Math.round(artSize.height * scale));
   const left = Math.round((size.width - width) / 2);

@@ -21,7 +21,7 @@ export const BALLOON_STYLES = {
     fontScales: [1],
     padding: { x: 0.4, y: 0.26 },
     rim: 0.4,
-    minTailLength: 1,
+    minTailLength: 1.25,
   },
   shout: {
     typeface: 'display',

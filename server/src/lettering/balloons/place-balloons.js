@@ -7,12 +7,14 @@ import { listPositions } from './list-positions.js';
 const MAX_FIRST_POSITION_COUNT = 120;
 /** First positions that are closer than this, in em, lead to the same arrangement. */
 const FIRST_POSITION_SPACING = 1.5;
+/** A balloon starts the next row when its top is this share of the earlier one's height lower. */
+const MIN_NEXT_ROW_RATIO = 0.9;
 
 /** A balloon is read after another when it is further along the row and no higher, or below it. */
 function isReadAfter(later, earlier, isMirrored) {
   const centerOffset = later.x + later.width / 2 - earlier.x - earlier.width / 2;
   const isFurtherAlong = isMirrored ? centerOffset < 0 : centerOffset > 0;
-  return later.y >= earlier.y + (isFurtherAlong ? 0 : 0.75 * earlier.height);
+  return later.y >= earlier.y + (isFurtherAlong ? 0 : MIN_NEXT_ROW_RATIO * earlier.height);
 }
 
 /** Whether the tail of `position`, or the line along which it points, runs into `box`. */
