@@ -65,6 +65,11 @@ describe('a typed story', () => {
       'we go on and on '.repeat(12),
       'We go on and on we go on and on we go on and on we go on…',
     ],
+    [
+      'a long story with a quotation',
+      'Mia takes Rex to the beach at dawn and shouts "Not the sandcastle!"',
+      'Mia takes Rex to the beach at dawn and shouts…',
+    ],
   ])('gives the title of %s', async (_, storyText, expected) => {
     expect((await writeComic({ storyText })).title).toBe(expected);
   });
@@ -123,9 +128,11 @@ describe('a typed story', () => {
 
     const { panels } = await writeComic({ storyText, subjects: [REX, MIA] });
 
-    expect(panels[0].balloons).toEqual([
-      { speakerIndex: 1, kind: 'speech', text: 'Not my circus' },
-    ]);
+    expect(panels[0].balloons[0]).toEqual({
+      speakerIndex: 1,
+      kind: 'speech',
+      text: 'Not my circus',
+    });
   });
 });
 

@@ -150,7 +150,7 @@ export function drawDistantProps({ giantProp, skyProp }, { width, height }, isRi
   const skyPlacement =
     isRightSideFree && !giantProp
       ? [width * 0.82, height * 0.62, height * 0.26, 10]
-      : [width * (giantProp ? 0.12 : 0.88), height * 0.4, height * 0.17, 10];
+      : [width * 0.88, height * 0.46, height * 0.17, 10];
   return [
     giantProp && drawNamedObject(giantProp, [width * 0.76, height * 0.75, height * 0.66, 4]),
     skyProp && drawNamedObject(skyProp, skyPlacement),

@@ -27,7 +27,9 @@ function selectId(ids, title, { previousEpisode, note }) {
 
 function createTitle(storyText) {
   const title = storyText.replace(/^./u, (letter) => letter.toUpperCase());
-  return ellipsizeText(title.replace(/(?<=[^.])[.。]$/, ''), API_SCHEMAS.Title.maxLength);
+  const text = ellipsizeText(title.replace(/(?<=[^.])[.。]$/, ''), API_SCHEMAS.Title.maxLength);
+  // A quotation that the limit cuts short is left out whole.
+  return text.replace(/^([^"“„«「]+?)[\s,:]*["“„«「][^"“”»」]*…$/, '$1…');
 }
 
 /** The `title` of the comic, and the `seriesTitle` that its episodes have in common. */

@@ -30,9 +30,11 @@ function writeBalloons(panel, values, limits) {
   return [line, isMonologue ? { ...reply, kind: 'thought' } : reply];
 }
 
-function writeQuotation({ figures }, text) {
+/** The panel's own `line` follows the quotation where it fits, because it sets up the story. */
+function addQuotation([line], text, { panel: { figures }, limits }) {
   const { subject } = figures.find((figure) => figure.subject.kind === 'person') ?? figures[0];
-  return [createBalloon(subject, 'speech', text)];
+  const quotation = createBalloon(subject, 'speech', text);
+  return isFitting([quotation, line], limits) ? [quotation, line] : [quotation];
 }
 
 /** Makes the first speaker call a listener by name: once for each name, and only in a short panel. */
@@ -74,12 +76,13 @@ export function writeLettering(panels, { input, language, topic }) {
   return panels.map((panel, index) => {
     const quotation = input.quotations?.[index];
     const context = { panel, phrases, limits, usedNames };
+    const balloons = writeBalloons(panel, values, limits);
     return {
       summary: formatPattern(panel.summary, values),
       caption: openingCaptions[index] ?? formatPattern(panel.caption, values),
       balloons: quotation
-        ? writeQuotation(panel, quotation)
-        : addListenerName(writeBalloons(panel, values, limits), context),
+        ? addQuotation(balloons, quotation, context)
+        : addListenerName(balloons, context),
       soundEffect: panel.sound ? readData('sound-effects')[panel.sound][language] : '',
     };
   });

@@ -32,13 +32,13 @@ const PERCHED_HAT_SCALE = 0.8;
 // Above this a head already wears a hat or has tall hair, which a costume must not cut off.
 const TALL_HEAD_TOP = -250;
 
-function fitHat({ bounds, mouth }, headwear) {
+function fitHat({ bounds, crownY, mouth }, headwear) {
   const hat = HATS[headwear];
   const x = (bounds.left + bounds.right) / 2;
   const isCovering = hat.brimY && mouth && bounds.top > TALL_HEAD_TOP;
   if (!isCovering) {
     const scale = hat.brimY ? PERCHED_HAT_SCALE : 0.9;
-    return { ...hat, x, y: bounds.top + 34 + 84 * scale, scale };
+    return { ...hat, x, y: crownY + 34 + 84 * scale, scale };
   }
   const scale = clamp((bounds.right - bounds.left) / 215, 1, 1.3);
   const clipY = -112;
@@ -70,7 +70,7 @@ export function composeHead({ kind, head, costume: { headwear }, reaction, headP
   const isHatWorn = headwear && !headProp && reaction !== 'innocent';
   const hat = hasHelmet ? fitHelmet(head) : isHatWorn && fitHat(head, headwear);
   const { left, top, right, bottom } = head.bounds;
-  const propY = top - HEAD_PROP_SIZE * 0.25;
+  const propY = head.crownY - HEAD_PROP_SIZE * 0.25;
   const tops = [
     hat?.clipY ?? top,
     hasEars && -184,

@@ -22,6 +22,8 @@ import { locateSilhouetteHead } from './silhouette-head.js';
 
 const HEAD_IMAGE_SIZE = 680;
 const OUTLINE_MARGIN = 12;
+// A hat rests on the middle of the head, which lies below a pet's ears.
+const CROWN_RADIUS = 20;
 
 // A crop arrives in different encodings, alone or as a tile of a reference sheet.
 const headIndex = createImageIndex({ maxEntryCount: 24, maxDistance: 60 });
@@ -57,6 +59,10 @@ async function cutOutHead({ kind, crop }) {
     createAlphaChannel(solidMask, HEAD_IMAGE_SIZE),
   ]);
   const bounds = getBounds(listPixelIndexes((_, index) => solidMask[index]));
+  const centerX = (bounds.left + bounds.right) / 2;
+  const crown = getBounds(
+    listPixelIndexes(({ x }, index) => solidMask[index] && Math.abs(x - centerX) < CROWN_RADIUS),
+  );
   const frame = getImageFrame(bounds);
   const cutOut = mapPixels(photo, (data, offset) => {
     data[offset + 3] = Math.min(data[offset + 3], alpha[offset / 4]);
@@ -65,6 +71,7 @@ async function cutOutHead({ kind, crop }) {
   return {
     ...features,
     bounds,
+    crownY: crown.top,
     imageBox: frame.box,
     getImageUrl: memoize(async (styleId) => {
       const png = await encodePng(await applyEffects(image, getArtStyle(styleId).headEffects));
@@ -89,8 +96,8 @@ export async function prepareHead(subject) {
 }
 
 /**
- * Resolves to the subject's head in the style: { imageUrl, imageBox, bounds, skinColor, clothingColor?,
- * eyes?, mouth?, isEarless? }, in head coordinates.
+ * Resolves to the subject's head in the style: { imageUrl, imageBox, bounds, crownY, skinColor,
+ * clothingColor?, eyes?, mouth?, isEarless? }, in head coordinates.
  */
 export async function getHead(subject, styleId) {
   const { getImageUrl, ...head } = await prepareHead(subject);

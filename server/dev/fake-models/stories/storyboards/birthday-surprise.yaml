@@ -29,7 +29,7 @@ panels:
     hero: [shrug, deadpan]
     friend: [stand, shock]
     balloons: [hero, friend]
-    groundProp: brick
+    groundProp: birthday-cake
     outfit: chef
     sound: bonk
   - minPanelCount: 9
@@ -37,7 +37,7 @@ panels:
     backdrop: kitchen
     friend: [present, happy]
     balloons: [friend]
-    groundProp: brick
+    groundProp: birthday-cake
     giantProp: door
     outfit: casual
   - minPanelCount: 6

@@ -69,7 +69,7 @@ panels:
     friend: [hug, love]
     balloons: [friend, hero]
     effect: night
-    skyProp: shooting-star
+    skyProp: glowing-star
   - minPanelCount: 12
     shotType: medium
     backdrop: sea-cliff
