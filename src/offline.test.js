@@ -83,3 +83,15 @@ test("a captive portal's page does not replace the cached comic", async () => {
   expect(api.getRequests('GET /comics/:id')).not.toHaveLength(0);
   expect(screen.getByText('Cached Story')).toBeOnTheScreen();
 });
+
+test.each([
+  ['WIFI', true],
+  ['CELLULAR', false],
+])("on %s, prefetching the catalog's samples is %s", async (connectionType, isExpected) => {
+  const { api } = await renderApp({ connectionType, handlers: CATALOG_HANDLERS });
+
+  await advanceTime(1000);
+
+  const paths = api.getRequests('GET /catalog/:kind/:id/:fileName').map(({ path }) => path);
+  expect(paths.some((path) => path.includes('/sample-'))).toBe(isExpected);
+});

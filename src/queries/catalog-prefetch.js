@@ -4,12 +4,14 @@ import { useServices } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { useCatalog } from './catalog';
+import { useIsCellular } from './connection';
 
-/** Stores the catalog's art for offline use, starting with the images that Home shows. */
+/** Stores the catalog's art for offline use: Home's images, and on Wi-Fi the samples too. */
 export function useCatalogPrefetch() {
   const { templates, artStyles } = useCatalog();
   const { fileCache } = useServices();
   const isOnline = useIsOnline();
+  const hasUnmeteredConnection = useIsCellular() === false;
 
   useEffect(() => {
     if (!isOnline || !templates || !artStyles) return;
@@ -17,7 +19,7 @@ export function useCatalogPrefetch() {
     fileCache.prefetch([
       ...templates.map((template) => template.coverUrl),
       ...entries.map((entry) => entry.thumbUrl),
-      ...entries.flatMap((entry) => entry.sampleUrls),
+      ...(hasUnmeteredConnection ? entries.flatMap((entry) => entry.sampleUrls) : []),
     ]);
-  }, [fileCache, isOnline, templates, artStyles]);
+  }, [fileCache, isOnline, hasUnmeteredConnection, templates, artStyles]);
 }
