@@ -67,10 +67,10 @@ async function rasterizeArt(image, layout, { palette, scale }) {
   return cell;
 }
 
-/** The lettered panel as a Raster that is `width` pixels wide. */
+/** The lettered panel as a Raster that is `width` pixels wide. It reuses a `panel.layout`. */
 export async function rasterizePanel(comic, panel, width) {
   const { palette, isMonochrome } = getTheme(comic);
-  const layout = layOutPanel(comic, panel);
+  const layout = panel.layout ?? layOutPanel(comic, panel);
   const style = { palette, scale: width / layout.size.width };
   const [cell, lettering] = await Promise.all([
     rasterizeArt(panel.image, layout, style),

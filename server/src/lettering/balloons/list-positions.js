@@ -37,7 +37,7 @@ function getUntailedCost(box, { size, heads, isMirrored }) {
 function getFreeCost({ shape, box, tail }, space) {
   const heightCost = (3 * getCenter(box).y) / space.size.height;
   const attachmentCost = tail ? getTailCost(tail) : getUntailedCost(box, space);
-  const coveringCost = 12 * getBodyRatio(box, space) + 12 * getCoveredRatio(box, space.actionBox);
+  const coveringCost = 12 * getBodyRatio(box, space) + 10 * getCoveredRatio(box, space.actionBox);
   return shape.cost + heightCost + attachmentCost + coveringCost;
 }
 
