@@ -3,8 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { expectLoadedImage } from '../support/app-driver.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseShareAction } from '../support/library-flow.js';
+import { createTranslator } from '../support/translator.js';
 
-test.use({ locale: 'en-US' });
+test.use({
+  locale: 'en-US',
+  t: async ({ locale }, use) => use(await createTranslator(new Intl.Locale(locale).language)),
+});
 
 test('a series book has the chosen cover and dedication, on US Letter in the US', async ({
   app,
