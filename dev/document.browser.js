@@ -3,7 +3,7 @@ export function disableBrowserDefaults() {
   const style = document.createElement('style');
   style.textContent = `
     input:focus, textarea:focus { outline: none; }
-    [role='heading'] { text-wrap: balance; }`;
+    [role='heading'] { text-wrap-style: balance; }`;
   document.head.append(style);
   document.addEventListener('dragstart', (event) => event.preventDefault());
 }

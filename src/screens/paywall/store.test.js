@@ -90,6 +90,19 @@ describe('purchase', () => {
     expect(store.purchase).not.toHaveBeenCalled();
   });
 
+  test('a plan that the server cannot confirm is not bought again', async () => {
+    const { api, store } = await renderWithStore();
+    await navigateTo('Paywall');
+    await screen.findAllByRole('radio');
+    api.setHandler('POST /subscription', createErrorReply(503, 'store_unavailable'));
+    store.activePurchase = { token: 'earlier-transaction', expiresAt: null };
+
+    await pressButton('Continue');
+
+    await screen.findByText(/You won't pay twice/);
+    expect(store.purchase).not.toHaveBeenCalled();
+  });
+
   test('Pro from another device is not bought again', async () => {
     const { store, server } = await renderWithStore();
     server.account = createProUser();
