@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/navigation/Screen';
@@ -20,6 +20,9 @@ import { LetteringPreview } from './editor/LetteringPreview';
 import { useLetteringDraft } from './editor/useLetteringDraft';
 import { useLetteringPreview } from './editor/useLetteringPreview';
 import { useIsEditingDisabled } from './hooks/useEditActions';
+
+// In a lower window, the keyboard leaves room for the field alone.
+const MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD = 640;
 
 const listFields = ({ captionText, balloons, soundEffect }) => [
   [captionText, limits.captionText],
@@ -52,6 +55,7 @@ function useProblem(draft, preview) {
 function PanelEditor({ comic, panel }) {
   const { t } = useTranslation('editor');
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isWindowLow = useWindowDimensions().height < MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD;
   const isEditingDisabled = useIsEditingDisabled(comic);
   const getTextError = useTextCheck();
   const draft = useLetteringDraft(comic.id, panel);
@@ -89,11 +93,13 @@ function PanelEditor({ comic, panel }) {
       }
       isScrollable={false}
     >
-      <PanelStage
-        comic={comic}
-        renderPanel={renderPreview}
-        style={[styles.stage, isKeyboardVisible && styles.lowStage]}
-      />
+      {!(isKeyboardVisible && isWindowLow) && (
+        <PanelStage
+          comic={comic}
+          renderPanel={renderPreview}
+          style={[styles.stage, isKeyboardVisible && styles.lowStage]}
+        />
+      )}
       {problem && <Notice {...problem} style={styles.notice} />}
       <LetteringForm
         comic={comic}

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { COLORS, SPACING } from '@/constants/theme';
+import { getBoxStyle } from '@/utils/boxes';
 
-import { getBoxStyle, listLocatedPanels } from '../reader-geometry';
+import { listLocatedPanels } from '../reader-geometry';
 
 // In fractions of the reveal.
 const LANDING_STEPS = [0, 0.22, 0.32];

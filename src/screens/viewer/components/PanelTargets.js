@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { getBoxStyle } from '@/utils/boxes';
 import { describePanel } from '@/utils/panels';
 
-import { getBoxStyle, listLocatedPanels } from '../reader-geometry';
+import { listLocatedPanels } from '../reader-geometry';
 
 /** A button over each panel of a page of `size`. */
 export function PanelTargets({ comic, size, onSelect }) {
@@ -20,7 +21,7 @@ export function PanelTargets({ comic, size, onSelect }) {
           style={[styles.target, getBoxStyle(panel.pageBox)]}
         >
           <View style={styles.icon}>
-            <Icon name="pencil" size={14} color="textOnColor" />
+            <Icon name="create" size={14} color="textOnColor" />
           </View>
         </Touchable>
       ))}
@@ -36,5 +37,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: COLORS.primary,
   },
-  icon: { padding: 6, borderRadius: RADII.pill, backgroundColor: COLORS.primary },
+  icon: { padding: 5, borderRadius: RADII.pill, backgroundColor: COLORS.primary },
 });

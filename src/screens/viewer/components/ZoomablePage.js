@@ -7,15 +7,10 @@ import { ErrorState } from '@/components/feedback/ErrorState';
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useImageUriQuery } from '@/queries/images';
+import { getBoxStyle } from '@/utils/boxes';
 
 import { useStaleImageRefresh } from '../hooks/useStaleImageRefresh';
-import {
-  findPanelAt,
-  fitInFrame,
-  getBoxStyle,
-  listLocatedPanels,
-  PAGE_ASPECT_RATIO,
-} from '../reader-geometry';
+import { findPanelAt, fitInFrame, listLocatedPanels, PAGE_ASPECT_RATIO } from '../reader-geometry';
 import { PageReveal } from './PageReveal';
 import { PanelTargets } from './PanelTargets';
 import { RedrawMark } from './RedrawMark';

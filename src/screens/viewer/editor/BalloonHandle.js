@@ -7,9 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
-
-import { getBoxStyle } from '../reader-geometry';
-import { moveBox } from './lettering';
+import { getBoxStyle, moveBox } from '@/utils/boxes';
 
 const NO_OFFSET = { x: 0, y: 0 };
 const GRIP_SIZE = 22;
@@ -69,8 +67,8 @@ const styles = StyleSheet.create({
   },
   grip: {
     position: 'absolute',
-    top: -SPACING.md,
-    right: -SPACING.md,
+    bottom: -SPACING.sm,
+    right: -SPACING.sm,
     width: GRIP_SIZE,
     height: GRIP_SIZE,
     alignItems: 'center',

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-
-import { moveBox } from './lettering';
+import { getCenter, moveBox } from '@/utils/boxes';
 
 // In fractions of the panel.
 const STEP = 0.08;
@@ -22,12 +21,9 @@ export function BalloonMover({ number, box, isPinned, onChange }) {
   function moveBalloon(offset) {
     const movedBox = moveBox(box, offset);
     onChange(movedBox);
-    AccessibilityInfo.announceForAccessibility(
-      t('position', {
-        x: Math.round((movedBox.x + movedBox.width / 2) * 100),
-        y: Math.round((movedBox.y + movedBox.height / 2) * 100),
-      }),
-    );
+    const { x, y } = getCenter(movedBox);
+    const percentages = { x: Math.round(x * 100), y: Math.round(y * 100) };
+    AccessibilityInfo.announceForAccessibility(t('position', percentages));
   }
 
   return (

@@ -1,5 +1,3 @@
-import { clamp } from 'react-native-reanimated';
-
 import { normalizeText } from '@/utils/text';
 
 /**
@@ -74,16 +72,6 @@ export function createBalloon({ balloons }, subjectCount) {
     kind: 'speech',
     text: '',
     box: null,
-  };
-}
-
-/** `box` and `offset` are in fractions of the panel. The result stays inside the panel. */
-export function moveBox({ x, y, width, height }, offset) {
-  return {
-    x: clamp(x + offset.x, 0, 1 - width),
-    y: clamp(y + offset.y, 0, 1 - height),
-    width,
-    height,
   };
 }
 
