@@ -8,13 +8,16 @@ import {
 import { enqueueCodeExchange } from './provider-tokens.js';
 import { hashToken } from './secret-hashing.js';
 import { createSession } from './sessions.js';
-import { insertUser } from './user-repository.js';
+import { insertUser, updateUser } from './user-repository.js';
 
-async function findOrInsertUser(transaction, identity, userFields) {
+/** The email follows the provider's, since whoever reads that address can delete the account. */
+async function upsertUser(transaction, identity, { email, locale }) {
   await lockIdentity(transaction, identity);
   const existingUser = await findIdentityUser(transaction, identity);
-  if (existingUser) return existingUser;
-  const user = await insertUser(transaction, userFields);
+  if (existingUser) {
+    return email ? updateUser(transaction, existingUser.id, { email }) : existingUser;
+  }
+  const user = await insertUser(transaction, { email, locale });
   await insertIdentity(transaction, { ...identity, userId: user.id });
   return user;
 }
@@ -31,7 +34,7 @@ export async function logInWithIdentity(context, credentials) {
     if (!(await consumeNonce(transaction, nonceHash))) {
       throw new ApiError(401, 'invalid_identity_token', 'nonce was already used.');
     }
-    const user = await findOrInsertUser(transaction, { provider, subject }, { email, locale });
+    const user = await upsertUser(transaction, { provider, subject }, { email, locale });
     if (authorizationCode && identityProvider.tokenClient) {
       await enqueueCodeExchange(transaction, { provider, authorizationCode });
     }

@@ -22,10 +22,11 @@ export async function lockIdentity(transaction, { provider, subject }) {
   ]);
 }
 
+/** Locks the user, so that a deletion either precedes the sign-in or follows it. */
 export function findIdentityUser(transaction, { provider, subject }) {
   return transaction('users')
     .whereIn('id', transaction('identities').where({ provider, subject }).select('userId'))
-    .forKeyShare()
+    .forNoKeyUpdate()
     .first();
 }
 

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { APP_LANGUAGES } from '../http/api-contract.js';
 import { getClientAddress } from '../http/client-address.js';
 import { deleteAccount } from './delete-account.js';
-import { parseEmailAddress } from './email-address.js';
+import { parseEmailAddress, parseNewEmailAddress } from './email-address.js';
 import { consumeEmailLimits } from './email-limits.js';
 import { logInWithIdentity } from './identity-login.js';
 import { logIn, signUp } from './password-login.js';
@@ -40,7 +40,8 @@ function addPasswordRoutes(router, context) {
 
   router.post('/auth/signup', async (request, response) => {
     await rateLimiter.consume('signUpByAddress', getClientAddress(request));
-    const fields = { ...request.body, email: getEmail(request), locale: getLocale(request) };
+    const email = parseNewEmailAddress(request.body.email);
+    const fields = { ...request.body, email, locale: getLocale(request) };
     sendSession(response.status(201), await signUp(context, fields));
   });
 

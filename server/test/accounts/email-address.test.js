@@ -34,3 +34,10 @@ test.each(['a,b@comics.test', 'a@comics.test/path', 'a@comics..test', 'a..b@comi
     expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
   },
 );
+
+test('a stored address with a dot before the @ still logs in', async () => {
+  const { id } = await server.signUp();
+  await server.context.database('users').where({ id }).update({ email: 'kim.@comics.test' });
+
+  expect((await postCredentials('/auth/login', 'kim.@comics.test')).status).toBe(200);
+});

@@ -67,6 +67,18 @@ describe('a valid ID token', () => {
     expect(apple.body.user.id).not.toBe(google.body.user.id);
   });
 
+  test.each([
+    ['new@panelkin.test', 'new@panelkin.test'],
+    [undefined, 'old@panelkin.test'],
+  ])('with the email %s at a later sign-in gives the email %s', async (email, expectedEmail) => {
+    const claims = { sub: randomUUID(), email_verified: true };
+    await logIn('apple', { ...claims, email: 'old@panelkin.test' });
+
+    const { body } = await logIn('apple', { ...claims, email });
+
+    expect(body.user.email).toBe(expectedEmail);
+  });
+
   test('does not open the password account that has the same email', async () => {
     const { id, email } = await server.signUp();
 

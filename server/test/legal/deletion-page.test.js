@@ -100,6 +100,10 @@ test('shows an invalid address again as text, with an error', async () => {
   expect(text).toMatch(/value="&quot;&gt;&lt;b&gt;".*Enter an email address/s);
 });
 
+test('refuses an address of more than 254 characters', async () => {
+  expect((await postEmail(`${'a'.repeat(250)}@comics.test`)).status).toBe(400);
+});
+
 test('names the wait past the limit for one address', async () => {
   const { points } = RATE_LIMITS.deletionMailByEmailAndAddress;
   await Promise.all(Array.from({ length: points }, () => postEmail('unknown@panelkin.test')));
