@@ -13,10 +13,10 @@ export const RESET_MAIL_TEXTS = {
       'Du hast ihn nicht angefordert? Dann ignoriere diese E-Mail. Dein Passwort bleibt gleich.',
   },
   fr: {
-    subject: 'Votre code de réinitialisation Panelkin',
-    instruction: 'Saisissez ce code dans l’app Panelkin pour choisir un nouveau mot de passe :',
+    subject: 'Ton code de réinitialisation Panelkin',
+    instruction: 'Saisis ce code dans l’app Panelkin pour choisir un nouveau mot de passe :',
     expiry: 'Il est valable {minutes} minutes.',
-    notice: 'Si vous n’avez rien demandé, ignorez cet e-mail. Votre mot de passe reste inchangé.',
+    notice: 'Si tu n’as rien demandé, ignore cet e-mail. Ton mot de passe reste inchangé.',
   },
   es: {
     subject: 'Tu código de restablecimiento de Panelkin',
