@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { groupBy } from 'es-toolkit';
@@ -16,20 +16,27 @@ import { reinstateComic, takeDownComic } from './takedown.js';
 const USAGE = `Usage: npm run reports -- [COMMAND COMIC]
 COMIC is a comic's id, or any link or slug that it has had.
   list              Lists the open reports (the default).
-  save-page COMIC   Saves the page as a JPEG in the temporary directory, for review.
+  save-page COMIC   Saves the page as a JPEG in a temporary directory, for review.
   take-down COMIC   Revokes the link, bars new links and exports, and closes the reports.
   reinstate COMIC   Lets a comic that was taken down be shared and exported again.
   dismiss COMIC     Closes the reports and changes nothing else.
   delete COMIC      Deletes the comic and its files for good.`;
 
-/** Users' text is quoted as JSON, which escapes a terminal's control characters. */
+/** JSON, with further escapes for the characters that a terminal would act on. */
+function quoteText(text) {
+  return JSON.stringify(text).replace(
+    /[\p{Control}\p{Bidi_Control}]/gu,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function formatReportedComic(comic, reports, publicUrl) {
   const link = comic.shareSlug ? publicUrl + getLinkPath(comic.shareSlug) : 'not shared';
   const lines = reports.map(
     ({ createdAt, source, reason, comment }) =>
-      `  ${createdAt.toISOString()}  ${source}  ${reason}  ${JSON.stringify(comment)}`,
+      `  ${createdAt.toISOString()}  ${source}  ${reason}  ${quoteText(comment)}`,
   );
-  return [`${comic.id}  ${JSON.stringify(comic.title)}  ${link}`, ...lines].join('\n');
+  return [`${comic.id}  ${quoteText(comic.title)}  ${link}`, ...lines].join('\n');
 }
 
 async function formatOpenReports({ configuration, database }) {
@@ -53,8 +60,8 @@ async function getTargetComic(database, target) {
 const COMIC_COMMANDS = {
   async 'save-page'(context, comic) {
     assertHasPage(comic);
-    const path = join(tmpdir(), `panelkin-${comic.id}.jpg`);
-    await writeFile(path, await readPageImage(context, comic, 'page'), { mode: 0o600 });
+    const path = join(await mkdtemp(join(tmpdir(), 'panelkin-')), `${comic.id}.jpg`);
+    await writeFile(path, await readPageImage(context, comic, 'page'));
     return `Saved ${path}`;
   },
   async 'take-down'({ database }, { id }) {

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { readFile, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -120,6 +121,12 @@ describe("the operator's command", () => {
     expect(stdout).toContain('link  privacy  "That is me"');
   });
 
+  test("escapes the directional controls in users' text", async () => {
+    await postLinkReport({ reason: 'other', comment: 'a\u202eb' });
+
+    expect(await runCommand('list')).toContain(String.raw`"a\u202eb"`);
+  });
+
   test.each(['url', 'slug'])('takes a link down by its %s', async (field) => {
     await runCommand('take-down', link[field]);
 
@@ -137,7 +144,7 @@ describe("the operator's command", () => {
 
   test('saves the page for review', async () => {
     const path = (await runCommand('save-page', comic.id)).replace('Saved ', '');
-    onTestFinished(() => rm(path));
+    onTestFinished(() => rm(dirname(path), { recursive: true }));
 
     const { body } = await user.request.get(comic.pageImageUrl);
     expect((await readFile(path)).equals(body)).toBe(true);
