@@ -1,5 +1,5 @@
 import { isRightToLeft } from '../lettering/typography/languages.js';
-import { drawEpisodeBadge, formatSequelLabel } from './episode-badge.js';
+import { drawEpisodeBadge, formatEpisodeLabel } from './episode-badge.js';
 import { formatNames } from './format-names.js';
 import { getPrintedStrings } from './printed-strings.js';
 import { insetRectangle, splitRectangle } from './rectangles.js';
@@ -16,7 +16,7 @@ export function formatCredits({ subjectNames, captionLang }) {
 /** The words that drawCredits and drawCreditsBand show, for a PDF's text layer. */
 export function formatCreditLine(comic) {
   const { aiLabel } = getPrintedStrings(comic.captionLang);
-  return [formatSequelLabel(comic), formatCredits(comic), aiLabel].filter(Boolean).join(' · ');
+  return [formatEpisodeLabel(comic), formatCredits(comic), aiLabel].filter(Boolean).join(' · ');
 }
 
 function splitRow({ captionLang }, row, { startWidth, gap }) {
@@ -76,7 +76,7 @@ export function drawCreditsBand(comic, rectangle) {
   const gap = fontSize / 2;
   const line = splitRow(comic, box, { startWidth: box.width - 6.5 * fontSize, gap });
   const sequel =
-    formatSequelLabel(comic) && splitRow(comic, line.start, { startWidth: 4.6 * fontSize, gap });
+    formatEpisodeLabel(comic) && splitRow(comic, line.start, { startWidth: 4.6 * fontSize, gap });
   const badgeColors = { fill: palette.bandAccent, color: palette.band };
   return (
     fillRectangle(rectangle, palette.band) +

@@ -8,9 +8,9 @@ export function formatEpisodeNumber({ episodeNumber, captionLang }) {
   return getPrintedStrings(captionLang).episode.replace('{number}', episodeNumber);
 }
 
-/** '' for a first episode, whose page is composed before anyone knows that a second will follow. */
-export function formatSequelLabel(comic) {
-  return comic.episodeNumber > 1 ? formatEpisodeNumber(comic) : '';
+/** '' for a first episode without `hasSequel`, which is unknown when its page is composed. */
+export function formatEpisodeLabel(comic) {
+  return comic.episodeNumber > 1 || comic.hasSequel ? formatEpisodeNumber(comic) : '';
 }
 
 /** The episode's number on a plate that fills `box`, like the issue number of a comic book. */

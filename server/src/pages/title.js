@@ -1,6 +1,6 @@
 import { drawText } from '../lettering/typography/draw-text.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
-import { drawEpisodeBadge, formatSequelLabel } from './episode-badge.js';
+import { drawEpisodeBadge, formatEpisodeLabel } from './episode-badge.js';
 import { insetRectangle, splitRectangle } from './rectangles.js';
 import { clipToRectangle, moveElements, transformElements } from './shapes.js';
 import { typesetInBox } from './text-box.js';
@@ -54,7 +54,7 @@ export function drawTitleStrip(comic, { width, height }) {
 
 /** The title strip, after the episode's number from the second episode on. */
 export function drawMasthead(comic, { width, height }) {
-  if (!formatSequelLabel(comic)) return drawTitleStrip(comic, { width, height });
+  if (!formatEpisodeLabel(comic)) return drawTitleStrip(comic, { width, height });
   const { palette } = getTheme(comic);
   const { start, end } = splitRectangle(
     { width, height },

@@ -1,7 +1,11 @@
 import { loadComicArt, loadPanelArt, readPageImage } from '../comics/comic-art.js';
 import { listSeriesEpisodes } from '../comics/comic-repository.js';
 import { ApiError } from '../http/api-error.js';
-import { createBookPdfInWorker, streamSeriesBookPdf } from '../pages/book/book-pool.js';
+import {
+  createBookPdfInWorker,
+  streamSeriesBookPdf,
+  warmUpBookThread,
+} from '../pages/book/book-pool.js';
 import { findCoverPanel } from '../pages/cover-panel.js';
 import { createCoverImage } from '../pages/cover.js';
 import { createSocialPageImage, createSocialPanelImage } from '../pages/create-social-image.js';
@@ -24,6 +28,10 @@ function loadDrawnPanel(context, comic, panelIndex) {
   return loadPanelArt(context, panel);
 }
 
+const getEpisodeFields = ({ series }) => ({ hasSequel: series.episodeCount > 1 });
+
+const getBookLabel = ({ captionLang }) => getPrintedStrings(captionLang).book;
+
 export async function exportPage(context, comic, { paperSize }) {
   const pageImage = await readPageImage(context, comic, 'page');
   return {
@@ -33,9 +41,10 @@ export async function exportPage(context, comic, { paperSize }) {
 }
 
 export async function exportBook(context, comic, { paperSize }) {
+  const book = { ...(await loadComicArt(context, comic)), ...getEpisodeFields(comic) };
   return {
-    fileName: createFileName(comic.title, 'pdf', getPrintedStrings(comic.captionLang).book),
-    content: await createBookPdfInWorker(await loadComicArt(context, comic), paperSize),
+    fileName: createFileName(comic.title, 'pdf', getBookLabel(comic)),
+    content: await createBookPdfInWorker(book, paperSize),
   };
 }
 
@@ -60,7 +69,7 @@ export async function exportSeriesBook(context, comic, { paperSize }) {
   if (!episodes) return exportBook(context, comic, { paperSize });
   const series = { ...(await loadComicArt(context, comic)), ...frontFields };
   const episodeRange = `${episodes[0].episodeNumber}-${episodes.at(-1).episodeNumber}`;
-  const label = `${getPrintedStrings(comic.captionLang).book}, ${episodeRange}`;
+  const label = `${getBookLabel(comic)}, ${episodeRange}`;
   return {
     fileName: createFileName(series.title, 'pdf', label),
     content: streamSeriesBookPdf(series, loadEpisodes(context, episodes), paperSize),
@@ -70,11 +79,14 @@ export async function exportSeriesBook(context, comic, { paperSize }) {
 export async function exportCover(context, comic, { layout, paperSize, panelIndex }) {
   const panel = await loadDrawnPanel(context, comic, panelIndex ?? findCoverPanel(comic).index);
   const series = layout === 'series' ? await findSeries(context, comic) : undefined;
+  const book = { ...comic, ...(series?.frontFields ?? getEpisodeFields(comic)) };
   const options = { size: PAPER_SIZES[paperSize], width: COVER_PREVIEW_WIDTH };
-  return {
-    fileName: createFileName(comic.title, 'jpg', getPrintedStrings(comic.captionLang).book),
-    content: await createCoverImage({ ...comic, ...series?.frontFields }, panel, options),
-  };
+  const content = await createCoverImage(book, panel, options);
+  // Not awaited: the app shows the cover for some seconds before it requests the book.
+  warmUpBookThread({ ...book, panels: [panel] }).catch((error) =>
+    context.logger.warn({ error }, 'The book thread failed to warm up'),
+  );
+  return { fileName: createFileName(comic.title, 'jpg', getBookLabel(comic)), content };
 }
 
 export async function exportSocialImage(context, comic, { format, panelIndex }) {

@@ -3,7 +3,7 @@ import { PAGE_GRIDS } from '../http/api-contract.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
 import { LINK_PREVIEW } from '../pages/create-link-preview.js';
 import { formatCredits } from '../pages/credits.js';
-import { formatSequelLabel } from '../pages/episode-badge.js';
+import { formatEpisodeLabel } from '../pages/episode-badge.js';
 import { listPanelTexts } from '../pages/panel-transcript.js';
 import { createPageRenderer } from '../web/render-page.js';
 import { getPanelImageSize, MASTHEAD_SIZES } from './link-images.js';
@@ -32,7 +32,7 @@ function createComicView(comic, publicUrl) {
     path,
     panels,
     credits,
-    episodeLabel: formatSequelLabel(comic),
+    episodeLabel: formatEpisodeLabel(comic),
     description: credits || panels[0].texts.join(' '),
     url: publicUrl + path,
     direction: isRightToLeft(captionLang) ? 'rtl' : 'ltr',

@@ -38,6 +38,19 @@ test('the cover of a sequel has its number in the language of the comic', async 
   expect(cover).toEqual(['The Shortcut', 'Folge 2 · Mit KI erstellt']);
 });
 
+test('an emoji is gray in the book of a monochrome style', async () => {
+  const comic = await createComic({
+    styleId: 'manga-ink',
+    subjectNames: [],
+    panelFields: { captionText: '🍓' },
+  });
+
+  const pdf = await createBookPdf({ ...comic, panels: comic.panels.slice(0, 1) }, 'a4');
+
+  const [, storyColors] = parsePdf(pdf).pageColors;
+  expect(new Set(storyColors.map((channels) => new Set(channels).size))).toEqual(new Set([1]));
+});
+
 describe("a series' book", () => {
   async function* createEpisodes(loadedNumbers = []) {
     for (const episodeNumber of [1, 3]) {

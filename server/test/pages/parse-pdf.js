@@ -9,7 +9,7 @@ function inflateStream(object) {
   return inflateSync(Buffer.from(stream, 'latin1')).toString('latin1');
 }
 
-/** The title, and the size and searchable texts of each page, of a PDF that createPdf wrote. */
+/** The title, and the size, fill colors and searchable texts of each page, of a PDF that createPdf wrote. */
 export function parsePdf(pdf) {
   const source = pdf.toString('latin1');
   const objects = new Map([...source.matchAll(OBJECT_PATTERN)].map(([, id, body]) => [id, body]));
@@ -26,12 +26,18 @@ export function parsePdf(pdf) {
     });
   }
 
+  const listFillColors = (page) =>
+    listMatches(inflateStream(followReference(page, 'Contents')), /^(.+) scn$/gm).map((color) =>
+      color.split(' ').map(Number),
+    );
+
   const pages = listMatches(source.match(/\/Kids \[(.*?)\]/)[1], /(\d+) 0 R/g).map((id) =>
     objects.get(id),
   );
   return {
     title: pdf.toString().match(/xml:lang="x-default">(.*?)</)[1],
     pageSizes: pages.map((page) => page.match(/\/MediaBox \[0 0 (.*?)\]/)[1]),
+    pageColors: pages.map(listFillColors),
     pageTexts: pages.map(listTexts),
   };
 }

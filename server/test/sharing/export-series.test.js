@@ -69,6 +69,13 @@ test("has another cover than the episode's own book", async () => {
   expect(seriesCover.body.equals(bookCover.body)).toBe(false);
 });
 
+test("the first episode's own book has its number on the cover", async () => {
+  const { body } = await requestFile(episodes[0], 'pdf?layout=book').expect(200);
+
+  const [[, creditLine]] = parsePdf(body).pageTexts;
+  expect(creditLine).toMatch(/^Episode 1 · /);
+});
+
 test("a sequel's link page has its number", async () => {
   const { body } = await user.request.post(`/comics/${episodes[1].id}/share`).expect(200);
 

@@ -51,6 +51,16 @@ function* drawStoryPages(comic, { size, firstPageNumber }) {
   }
 }
 
+function* drawEpisodePages(episode, options) {
+  yield drawEpisodePage(episode, options.size);
+  yield* drawStoryPages(episode, options);
+}
+
+/** A theme's own colors are gray already, but those of emoji are not. */
+function* setColorMode(comic, pages) {
+  for (const page of pages) yield { ...page, isMonochrome: getTheme(comic).isMonochrome };
+}
+
 function* drawBookPages(comic, size) {
   yield* drawFrontPages(comic, size);
   yield* drawStoryPages(comic, { size, firstPageNumber: 1 });
@@ -58,22 +68,21 @@ function* drawBookPages(comic, size) {
 }
 
 async function* drawSeriesPages(series, episodes, size) {
-  yield* drawFrontPages(await prepareComic(series), size);
+  yield* setColorMode(series, drawFrontPages(await prepareComic(series), size));
   let episode;
   let firstPageNumber = 1;
   for await (const comic of episodes) {
     episode = await prepareComic(comic);
-    yield drawEpisodePage(episode, size);
-    yield* drawStoryPages(episode, { size, firstPageNumber });
+    yield* setColorMode(episode, drawEpisodePages(episode, { size, firstPageNumber }));
     firstPageNumber += groupPanelsByPage(episode).length;
   }
-  yield drawClosingPage({ ...episode, episodeNumber: null }, size);
+  yield* setColorMode(episode, [drawClosingPage({ ...episode, episodeNumber: null }, size)]);
 }
 
 /** The book of a comic whose images are loaded, on 'a4' or 'letter' paper. */
 export async function createBookPdf(comic, paperSize) {
   const pages = drawBookPages(await prepareComic(comic), PAPER_SIZES[paperSize]);
-  return createPdf(comic, pages, paperSize);
+  return createPdf(comic, setColorMode(comic, pages), paperSize);
 }
 
 /**

@@ -34,6 +34,11 @@ export async function createBookPdfInWorker(comic, paperSize) {
   return Buffer.from(await getBookPool().run({ comic, paperSize }));
 }
 
+/** Starts a thread unless one runs, and discards a book of `comic`, which loads its code and fonts. */
+export async function warmUpBookThread(comic) {
+  if (getBookPool().threads.length === 0) await createBookPdfInWorker(comic, 'a4');
+}
+
 /** `generateSeriesBookPdf` in a worker thread. Destroying the returned stream ends the work. */
 export function streamSeriesBookPdf(series, episodeIterable, paperSize) {
   const episodes = ReadableStream.from(episodeIterable);

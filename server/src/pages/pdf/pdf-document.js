@@ -6,13 +6,21 @@ import { PAPER_SIZES } from '../page-layout.js';
 import { addInvisibleText } from './text-layer.js';
 
 /**
- * @typedef {{ content: string, texts: { text?: string, box: object }[] }} PdfPage
+ * @typedef {{ content: string, texts: { text?: string, box: object }[], isMonochrome?: boolean }} PdfPage
  *   SVG elements in the pixels of the paper size, and the words that they show.
  */
 
 const decodeDataUri = (uri) => Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
 
-function addPage(document, { content, texts }, { paperSize, reusesImages }) {
+/** `color` is undefined for a paint that is not a color, such as a gradient's URL. */
+function convertToGray(color) {
+  if (!color) return color;
+  const [[red, green, blue], opacity] = color;
+  const luma = Math.round(0.2126 * red + 0.7152 * green + 0.0722 * blue);
+  return [[luma, luma, luma], opacity];
+}
+
+function addPage(document, { content, texts, isMonochrome }, { paperSize, reusesImages }) {
   const size = PAPER_SIZES[paperSize];
   document.addPage({ size: paperSize.toUpperCase(), margin: 0 });
   document.scale(document.page.width / size.width, document.page.height / size.height);
@@ -21,6 +29,7 @@ function addPage(document, { content, texts }, { paperSize, reusesImages }) {
     width: size.width,
     height: size.height,
     assumePt: true,
+    colorCallback: isMonochrome ? convertToGray : undefined,
     // PDFKit embeds a repeated URI once, and to that end keeps every URI until the document ends.
     imageCallback: (uri) => (reusesImages ? uri : decodeDataUri(uri)),
   });
