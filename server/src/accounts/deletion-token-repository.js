@@ -1,5 +1,7 @@
+import { getExpiry } from './credential-expiry.js';
+
 export async function insertDeletionToken(database, { tokenHash, userIds, lifetimeMinutes }) {
-  const expiresAt = database.raw('now() + make_interval(mins => ?)', [lifetimeMinutes]);
+  const expiresAt = getExpiry(database, lifetimeMinutes);
   await database('deletionTokens').insert(
     userIds.map((userId) => ({ tokenHash, userId, expiresAt })),
   );
@@ -11,8 +13,4 @@ export function listDeletionTokenUsers(database, tokenHash) {
     .where('expiresAt', '>', database.fn.now())
     .select('userId');
   return database('users').whereIn('id', userIds);
-}
-
-export async function deleteExpiredDeletionTokens(database) {
-  await database('deletionTokens').where('expiresAt', '<=', database.fn.now()).delete();
 }

@@ -10,10 +10,6 @@ export async function consumeNonce(database, nonceHash) {
   return rows.length > 0;
 }
 
-export async function deleteExpiredNonces(database) {
-  await database('usedNonces').where('expiresAt', '<=', database.fn.now()).delete();
-}
-
 /** An advisory lock, since a first sign-in has no row to lock. */
 export async function lockIdentity(transaction, { provider, subject }) {
   await transaction.raw('select pg_advisory_xact_lock(?, hashtext(?))', [

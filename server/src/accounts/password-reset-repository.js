@@ -1,6 +1,8 @@
+import { getExpiry } from './credential-expiry.js';
+
 /** Replaces the user's earlier code, if any. */
 export async function saveResetCode(database, { userId, codeHash, lifetimeMinutes }) {
-  const expiresAt = database.raw('now() + make_interval(mins => ?)', [lifetimeMinutes]);
+  const expiresAt = getExpiry(database, lifetimeMinutes);
   await database('passwordResets')
     .insert({ userId, codeHash, attemptCount: 0, expiresAt })
     .onConflict('userId')
@@ -25,8 +27,4 @@ export async function claimResetAttempt(database, { email, maxAttempts }) {
 /** Returns false when another request used or replaced the code first. */
 export async function consumeResetCode(database, { userId, codeHash }) {
   return (await database('passwordResets').where({ userId, codeHash }).delete()) > 0;
-}
-
-export async function deleteExpiredResetCodes(database) {
-  await database('passwordResets').where('expiresAt', '<=', database.fn.now()).delete();
 }

@@ -1,3 +1,5 @@
+import { fillPlaceholders } from '../http/localization.js';
+
 export const RESET_MAIL_TEXTS = {
   en: {
     subject: 'Your Panelkin reset code',
@@ -53,6 +55,11 @@ export const RESET_MAIL_TEXTS = {
 /** The code stays out of the subject, which lock screens show. */
 export function createResetMail(locale, { code, lifetimeMinutes }) {
   const { subject, instruction, expiry, notice } = RESET_MAIL_TEXTS[locale];
-  const paragraphs = [instruction, code, expiry.replace('{minutes}', lifetimeMinutes), notice];
+  const paragraphs = [
+    instruction,
+    code,
+    fillPlaceholders(expiry, { minutes: lifetimeMinutes }),
+    notice,
+  ];
   return { subject, text: paragraphs.join('\n\n') };
 }

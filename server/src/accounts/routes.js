@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
-import { APP_LANGUAGES } from '../http/api-contract.js';
 import { getClientAddress } from '../http/client-address.js';
+import { findRequestedLanguage, negotiateLanguage } from '../http/localization.js';
 import { deleteAccount } from './delete-account.js';
 import { parseEmailAddress, parseNewEmailAddress } from './email-address.js';
 import { consumeEmailLimits } from './email-limits.js';
@@ -16,14 +16,6 @@ export const CALLBACK_PATH = '/auth/callback';
 const APP_REDIRECT_URL = 'panelkin://auth';
 
 const getEmail = (request) => parseEmailAddress(request.body.email);
-
-/** The app language that Accept-Language asks for; undefined when it names none. */
-function findLanguage(request) {
-  const hasPreference = request.acceptsLanguages()[0] !== '*';
-  return (hasPreference && request.acceptsLanguages(APP_LANGUAGES)) || undefined;
-}
-
-const getLocale = (request) => findLanguage(request) ?? APP_LANGUAGES[0];
 
 function sendSession(response, { token, user }) {
   response.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
@@ -41,7 +33,7 @@ function addPasswordRoutes(router, context) {
   router.post('/auth/signup', async (request, response) => {
     await rateLimiter.consume('signUpByAddress', getClientAddress(request));
     const email = parseNewEmailAddress(request.body.email);
-    const fields = { ...request.body, email, locale: getLocale(request) };
+    const fields = { ...request.body, email, locale: negotiateLanguage(request) };
     sendSession(response.status(201), await signUp(context, fields));
   });
 
@@ -56,7 +48,7 @@ function addPasswordRoutes(router, context) {
     const email = getEmail(request);
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
     await consumeLimits('resetRequest', request);
-    await requestPasswordReset(context, { email, language: findLanguage(request) });
+    await requestPasswordReset(context, { email, language: findRequestedLanguage(request) });
     response.status(204).end();
   });
 
@@ -85,7 +77,7 @@ function addIdentityRoutes(router, context) {
   for (const provider of ['apple', 'google']) {
     router.post(`/auth/${provider}`, async (request, response) => {
       await rateLimiter.consume('logInByAddress', getClientAddress(request));
-      const credentials = { ...request.body, provider, locale: getLocale(request) };
+      const credentials = { ...request.body, provider, locale: negotiateLanguage(request) };
       sendSession(response, await logInWithIdentity(context, credentials));
     });
   }

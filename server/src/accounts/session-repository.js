@@ -39,9 +39,3 @@ export async function recordDeletedAccountSessions(transaction, userId) {
 export async function isDeletedAccountSession(database, tokenHash) {
   return Boolean(await database('deletedAccountSessions').where({ tokenHash }).first());
 }
-
-export async function deleteExpiredSessions(database) {
-  for (const table of ['sessions', 'deletedAccountSessions']) {
-    await database(table).where('expiresAt', '<=', database.fn.now()).delete();
-  }
-}

@@ -1,11 +1,8 @@
 import { createDeliveryTask } from '../notifications/delivery-task.js';
+import { deleteExpiredCredentials } from './credential-expiry.js';
 import { sendDeletionLink } from './deletion-by-mail.js';
-import { deleteExpiredDeletionTokens } from './deletion-token-repository.js';
-import { deleteExpiredNonces } from './identity-repository.js';
-import { deleteExpiredResetCodes } from './password-reset-repository.js';
 import { sendResetCode } from './password-reset.js';
 import { exchangeAuthorizationCode, revokeRefreshToken } from './provider-tokens.js';
-import { deleteExpiredSessions } from './session-repository.js';
 
 export const ACCOUNT_CRON_ITEMS = [{ task: 'delete_expired_credentials', match: '17 * * * *' }];
 
@@ -17,11 +14,6 @@ export function createAccountTasks(context) {
     send_deletion_link: createTask(sendDeletionLink),
     exchange_authorization_code: createTask(exchangeAuthorizationCode),
     revoke_refresh_token: createTask(revokeRefreshToken),
-    async delete_expired_credentials() {
-      await deleteExpiredSessions(context.database);
-      await deleteExpiredResetCodes(context.database);
-      await deleteExpiredNonces(context.database);
-      await deleteExpiredDeletionTokens(context.database);
-    },
+    delete_expired_credentials: () => deleteExpiredCredentials(context.database),
   };
 }

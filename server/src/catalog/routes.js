@@ -1,8 +1,8 @@
 import express, { Router } from 'express';
 import { APP_LANGUAGES } from '../http/api-contract.js';
+import { sendLocalizedJson } from '../http/localization.js';
 import { listPrintableRanges } from '../lettering/typography/printable-text.js';
 import { ART_DIRECTORY, ART_ROUTE, computeArtVersion } from './catalog-art.js';
-import { negotiateLanguage } from './catalog-text.js';
 import { listCaptionLanguages, listStoryIdeas, listStyles, listTemplates } from './list-catalog.js';
 
 export function createCatalogArtRouter() {
@@ -17,13 +17,8 @@ function createListHandler(listEntries, artVersion) {
   const entriesByLanguage = new Map(
     APP_LANGUAGES.map((language) => [language, listEntries(language, artVersion)]),
   );
-  return (request, response) => {
-    const language = negotiateLanguage(request);
-    response
-      .vary('Accept-Language')
-      .set({ 'Content-Language': language, 'Cache-Control': 'no-cache' })
-      .json(entriesByLanguage.get(language));
-  };
+  return (request, response) =>
+    sendLocalizedJson(response, (language) => entriesByLanguage.get(language));
 }
 
 function getPrintableCharacters(request, response) {

@@ -6,8 +6,8 @@ import { ApiError } from './api-error.js';
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
-// A limit by address fits a party or an office behind one address. A limit by email is a multiple
-// of the limit by email and address, so that one stranger cannot lock the owner out.
+// A limit by address allows for many users behind one NAT. A limit by email is a multiple
+// of the limit by email and address, so that one other client cannot lock the owner out.
 export const RATE_LIMITS = {
   signUpByAddress: { points: 60, duration: HOUR },
   logInByAddress: { points: 150, duration: 15 * MINUTE },

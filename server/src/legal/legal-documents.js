@@ -1,4 +1,4 @@
-import { fillPlaceholders, readTexts } from '../web/texts.js';
+import { fillPlaceholders, readTexts } from '../http/localization.js';
 
 /** The date of each document's last change in substance. */
 const UPDATE_DATES = { privacy: '2027-01-10', terms: '2027-01-10' };

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { negotiateLanguage } from '../catalog/catalog-text.js';
+import { sendLocalizedJson } from '../http/localization.js';
 import { setContentSecurityPolicy } from '../web/middleware.js';
 import { createDeletionPageRouter } from './deletion-routes.js';
 import { DELETION_PATH, DOCUMENT_NAMES, getLegalDocument } from './legal-documents.js';
@@ -7,11 +7,9 @@ import { getPageLanguage, listTranslations, sendPage } from './send-page.js';
 
 export function createLegalRouter({ configuration }) {
   return Router().get('/legal/:document', (request, response) => {
-    const language = negotiateLanguage(request);
-    response
-      .vary('Accept-Language')
-      .set({ 'Content-Language': language, 'Cache-Control': 'no-cache' })
-      .json(getLegalDocument(request.params.document, language, configuration));
+    sendLocalizedJson(response, (language) =>
+      getLegalDocument(request.params.document, language, configuration),
+    );
   });
 }
 

@@ -1,6 +1,6 @@
 import { getLanguageName } from '../catalog/caption-languages.js';
-import { negotiateLanguage } from '../catalog/catalog-text.js';
 import { APP_LANGUAGES } from '../http/api-contract.js';
+import { negotiateLanguage } from '../http/localization.js';
 import { createPageRenderer } from '../web/render-page.js';
 
 const renderPage = createPageRenderer('legal');

@@ -20,12 +20,12 @@ export const NOTIFICATION_TEXTS = {
     },
   },
   fr: {
-    done: { title: 'Votre BD est prête !', body: 'Touchez pour la lire.' },
+    done: { title: 'Ta BD est prête !', body: 'Touche pour la lire.' },
     partial: {
-      title: 'Votre BD est presque prête',
-      body: 'Certaines cases ont échoué. Touchez pour les refaire gratuitement.',
+      title: 'Ta BD est presque prête',
+      body: 'Certaines cases ont échoué. Touche pour les refaire gratuitement.',
     },
-    failed: { title: 'Nous n’avons pas pu terminer votre BD', body: 'Touchez pour réessayer.' },
+    failed: { title: 'Nous n’avons pas pu terminer ta BD', body: 'Touche pour réessayer.' },
   },
   es: {
     done: { title: '¡Tu cómic está listo!', body: 'Toca para leerlo.' },

@@ -52,7 +52,7 @@ export function drawTitleStrip(comic, { width, height }) {
   );
 }
 
-/** The title strip, after the episode's number from the second episode on. */
+/** The title strip, after the episode's number if it has one. */
 export function drawMasthead(comic, { width, height }) {
   if (!formatEpisodeLabel(comic)) return drawTitleStrip(comic, { width, height });
   const { palette } = getTheme(comic);

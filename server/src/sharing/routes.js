@@ -1,8 +1,8 @@
 import { Router } from 'express';
-import { negotiateLanguage } from '../catalog/catalog-text.js';
 import { readPageImage } from '../comics/comic-art.js';
 import { getComicReference } from '../comics/routes.js';
 import { ApiError } from '../http/api-error.js';
+import { negotiateLanguage } from '../http/localization.js';
 import { parseForm } from '../web/forms.js';
 import { setContentSecurityPolicy } from '../web/middleware.js';
 import { createFileName } from './file-name.js';

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { get } from 'es-toolkit/compat';
 import { Eta } from 'eta';
-import { fillPlaceholders, readTexts } from './texts.js';
+import { fillPlaceholders, readTexts } from '../http/localization.js';
 
 const eta = new Eta({ views: fileURLToPath(new URL('..', import.meta.url)), cache: true });
 const siteTexts = readTexts('web');

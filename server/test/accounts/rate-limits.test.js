@@ -71,7 +71,7 @@ test.each([
   expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
 });
 
-test("a stranger's wrong passwords do not lock the owner out", async () => {
+test('failed logins from one address do not block a login from another', async () => {
   const { email } = await server.signUp();
   await repeatRequest(60, () => postFrom(1, '/auth/login', { email, password }));
 
@@ -80,7 +80,7 @@ test("a stranger's wrong passwords do not lock the owner out", async () => {
   expect(response.status).toBe(200);
 });
 
-test("a stranger's reset requests and guesses leave the owner a reset", async () => {
+test('reset requests and wrong codes from one address do not block a reset from another', async () => {
   const { email } = await server.signUp();
   const confirmation = { email, code: '000000', password };
   await repeatRequest(30, () => postFrom(1, '/auth/password-reset', { email }));

@@ -12,7 +12,7 @@ test.each([
   expect(createFileName(title, 'pdf')).toBe(expected);
 });
 
-test('a label survives the longest title', () => {
+test('truncating the longest title keeps the label', () => {
   const fileName = createFileName('🐶'.repeat(60), 'pdf', 'หนังสือ');
 
   expect(fileName).toBe(`${'🐶'.repeat(56)} (หนังสือ).pdf`);

@@ -50,7 +50,7 @@ describe('the page', () => {
     expect(figures.map((figure) => findAll(figure, /<p>(.*?)<\/p>/g))).toEqual(expected);
   });
 
-  test("wears the palette of the comic's style", async () => {
+  test("uses the palette of the comic's style", async () => {
     const [path] = findAll(await getHtml(sharedComic), /href="([^"]*palettes[^"]*)"/g);
 
     expect((await server.request.get(path)).text).toContain('--paper: #FFFFFF; --text: #000000;');

@@ -1,7 +1,7 @@
 import { isString, mapValues } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { APP_LANGUAGES } from '../../src/http/api-contract.js';
-import { readTexts } from '../../src/web/texts.js';
+import { readTexts } from '../../src/http/localization.js';
 
 /** `texts` with each string replaced by the names of its placeholders. */
 const listPlaceholders = (texts) =>

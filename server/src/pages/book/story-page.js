@@ -50,7 +50,7 @@ function drawPageNumber(comic, pageNumber, size) {
 }
 
 /** The theme's backdrop fills the corners that a staggered pair leaves free. */
-function drawPairGround({ drawBackdrop, palette }, { size, rectangles }) {
+function drawPairBackground({ drawBackdrop, palette }, { size, rectangles }) {
   const mats = rectangles.map((rectangle) =>
     fillRectangle(insetRectangle(rectangle, -MAT_WIDTH), palette.paper),
   );
@@ -63,13 +63,13 @@ export function drawStoryPage(comic, panels, { size, pageNumber }) {
   const page = insetRectangle(size, MARGIN);
   const area = { ...page, height: page.height - PAGE_NUMBER_SIDE - 2 * MAT_WIDTH };
   const rectangles = layOutStoryPage(comic, { panelCount: panels.length, area });
-  const ground =
+  const background =
     panels.length > 1
-      ? drawPairGround(theme, { size, rectangles })
+      ? drawPairBackground(theme, { size, rectangles })
       : fillRectangle(size, theme.palette.paper);
   return {
     content:
-      ground +
+      background +
       panels.map((panel, index) => drawPanel(comic, panel, rectangles[index])).join('') +
       drawPageNumber(comic, pageNumber, size),
     texts: panels.flatMap((panel, index) => locatePanelTexts(comic, panel, rectangles[index])),
