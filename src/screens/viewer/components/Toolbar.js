@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 const TOOL_HEIGHT = 56;
+const MIN_TOOL_WIDTH = 72;
 
 function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
   return (
@@ -42,6 +43,7 @@ const styles = StyleSheet.create({
   tool: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: MIN_TOOL_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
