@@ -763,7 +763,7 @@ paths:
   /comics/{id}/images/{fileName}:
     get:
       operationId: getComicImage
-      summary: Returns an image. Its content never changes; an edit gives a new file name.
+      summary: Returns an image. An edit gives a new file name, so a client can keep its copy.
       parameters:
         - $ref: '#/components/parameters/ComicId'
         - name: fileName
@@ -1022,7 +1022,6 @@ components:
                 rate_limited,
                 internal_error,
                 server_busy,
-                model_unavailable,
                 email_taken,
                 invalid_credentials,
                 invalid_identity_token,
@@ -1443,12 +1442,12 @@ components:
     ComicRequest:
       type: object
       description: >-
-        Takes one of photoId and subjectIds, and one of templateId and storyText. A look needs its
-        own template. A sequel (previousComicId, of a comic with a page) may omit both stories, may
-        omit both photoId and subjectIds to keep the subjects and their names, and may keep the look.
+        Takes one of photoId and subjectIds, one of templateId and storyText, and styleId, panelCount
+        and captionLang. A look needs its own template. A sequel (previousComicId, of a comic with a
+        page) may omit any of these: it then keeps the subjects, their names and the other choices,
+        the look included, and the script invents the story.
         With scriptId, every choice but styleId must equal the script's.
       additionalProperties: false
-      required: [styleId, panelCount, captionLang]
       properties:
         photoId: { $ref: '#/components/schemas/Id' }
         subjectIds: { $ref: '#/components/schemas/SubjectIds' }
@@ -1467,7 +1466,6 @@ components:
       type: object
       description: The choices of ComicRequest, under the same rules.
       additionalProperties: false
-      required: [styleId, panelCount, captionLang]
       properties:
         photoId: { $ref: '#/components/schemas/Id' }
         subjectIds: { $ref: '#/components/schemas/SubjectIds' }
@@ -1617,7 +1615,7 @@ components:
         soundEffect: { $ref: '#/components/schemas/SoundEffect' }
         imageUrl:
           type: [string, 'null']
-          description: The bare art; at preview size in a canceled comic.
+          description: The bare art; at preview size in a canceled or failed comic.
         letteredImageUrl: { type: [string, 'null'], description: The panel as it is on the page. }
         attempts: { type: integer }
         versionId: { type: [string, 'null'], description: The current version; null without art. }

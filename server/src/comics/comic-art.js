@@ -1,12 +1,13 @@
-import { createHash } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
+import { hashJson } from '../infrastructure/hash-json.js';
 import { composePage } from '../pages/compose-page.js';
 import { createThumbnail } from '../pages/create-thumbnail.js';
 import { letterPanel } from '../pages/letter-panel.js';
 import { restoreFile } from './comic-files.js';
+import { isRefunded } from './comic-status.js';
 import { LETTERING_FIELDS } from './panel-lettering.js';
 
 export const PAGE_IMAGE_KINDS = ['page', 'preview', 'linkPreview', 'thumbnail'];
@@ -14,8 +15,8 @@ export const PAGE_IMAGE_KINDS = ['page', 'preview', 'linkPreview', 'thumbnail'];
 const STYLE_FIELDS = ['captionLang', 'styleId', 'subjectNames', 'panelCount'];
 const PANEL_ART_FIELDS = ['index', 'artAspectRatio', 'heads', ...LETTERING_FIELDS];
 
-// A canceled comic costs no credit, so its panels are not served in print quality.
-const CANCELED_PANEL_WIDTH = 384;
+// A refunded comic costs no credit, so its panels are not served in print quality.
+const REFUNDED_PANEL_WIDTH = 384;
 
 const renderQueue = new PQueue({ concurrency: 2 });
 const imageCache = new LRUCache({
@@ -31,16 +32,16 @@ const imageCache = new LRUCache({
 const readCachedImage = (cacheKey, renderImage) =>
   imageCache.fetch(cacheKey, { context: renderImage });
 
-const getWidthLimit = (comic) => (comic.status === 'canceled' ? CANCELED_PANEL_WIDTH : undefined);
+const getWidthLimit = (comic) => (isRefunded(comic) ? REFUNDED_PANEL_WIDTH : undefined);
 
 function hashLetteringInputs(comic, panel, title = null) {
   const inputs = [
     pick(comic, STYLE_FIELDS),
-    pick(panel, ['imageKey', ...PANEL_ART_FIELDS]),
+    pick(panel, ['versionId', ...PANEL_ART_FIELDS]),
     getWidthLimit(comic),
     title,
   ];
-  return createHash('sha256').update(JSON.stringify(inputs)).digest('hex').slice(0, 20);
+  return hashJson(inputs).slice(0, 20);
 }
 
 export const getLetteredFileName = (comic, panel) =>

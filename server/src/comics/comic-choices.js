@@ -1,12 +1,12 @@
-import { isNil, uniq } from 'es-toolkit';
-import { ApiError } from '../http/api-error.js';
+import { isNil, pick, uniq } from 'es-toolkit';
+import { ApiError, assertValid } from '../http/api-error.js';
 import { assertPrintableText } from '../photos/printable-text.js';
-import { findSubjects, listPhotoSubjects } from '../photos/subject-repository.js';
+import { findOwnedSubjects, listPhotoSubjects } from '../photos/subject-repository.js';
 import { assertHasPage, assertHasPhotos, listSubjectIds } from './comic-status.js';
 import { getOwnedComic } from './owned-comic.js';
 import { summarizeEpisode } from './series.js';
 import { listStoryTexts } from './text-safety.js';
-import { assertValid, assertValidChoices } from './valid-choices.js';
+import { assertValidChoices, INHERITED_FIELDS } from './valid-choices.js';
 
 export const createPhotoNotFoundError = () =>
   new ApiError(404, 'photo_not_found', 'A photo of photoId or subjectIds does not exist.');
@@ -18,11 +18,6 @@ async function getPreviousComic(database, { userId, body }) {
   return comic;
 }
 
-async function findOwnedSubjects(database, userId, subjectIds) {
-  const subjects = (await findSubjects(database, subjectIds)) ?? [];
-  return subjects.every((subject) => subject.userId === userId) ? subjects : [];
-}
-
 /** Resolves to the subjects' rows, each with the `name` that it has unless the request gives one. */
 async function findRequestedSubjects(database, { userId, body }, previousComic) {
   const { photoId, subjectIds } = body;
@@ -31,11 +26,10 @@ async function findRequestedSubjects(database, { userId, body }, previousComic) 
     return subjects.map((subject) => ({ ...subject, name: undefined }));
   }
   if (!subjectIds) assertHasPhotos(previousComic);
-  const subjects = await findOwnedSubjects(
-    database,
+  const subjects = await findOwnedSubjects(database, {
     userId,
-    subjectIds ?? listSubjectIds(previousComic),
-  );
+    subjectIds: subjectIds ?? listSubjectIds(previousComic),
+  });
   const namedSubjects = subjectIds ? subjects : previousComic.subjects;
   return subjects.map((subject, index) => ({ ...subject, name: namedSubjects[index].name ?? '' }));
 }
@@ -62,8 +56,8 @@ function assertValidSubjects(subjects, { subjectNames, leadIndex }) {
  * the form of a comic, and for a sequel to its `previousComic`.
  */
 export async function resolveChoices(database, request) {
-  const { body } = request;
   const previousComic = await getPreviousComic(database, request);
+  const body = { ...pick(previousComic ?? {}, INHERITED_FIELDS), ...request.body };
   assertValidChoices(body, previousComic);
   const rows = await findRequestedSubjects(database, request, previousComic);
   assertValidSubjects(rows, body);

@@ -46,7 +46,7 @@ function discardFiles(database, comic, keys) {
 export async function commitChange(
   { database, storage },
   comic,
-  { files = {}, isCurrent, change },
+  { files = {}, isCurrent = () => true, change },
 ) {
   const keys = Object.keys(files);
   let isCommitted = false;

@@ -7,6 +7,9 @@ export const isInProgress = (comic) => comic.status === 'queued' || comic.status
 
 export const hasPage = (comic) => comic.status === 'done' || comic.status === 'partial';
 
+/** The render ended without a page, and returned its credit. */
+export const isRefunded = (comic) => comic.status === 'failed' || comic.status === 'canceled';
+
 export const isUpdating = (comic) =>
   (hasPage(comic) && comic.stage !== null) || comic.pendingUpdates.length > 0;
 

@@ -5,7 +5,7 @@ const PRUNE_DELAY_SECONDS = 3;
 
 // A script is the longest reply, so reviews and edits go ahead of a waiting one.
 const SCRIPT_PRIORITY = 1;
-const PRUNE_PRIORITY = 1;
+const CLEANUP_PRIORITY = 1;
 
 export const enqueueScheduling = (database) =>
   enqueueJob(database, { task: 'schedule_renders', payload: {} });
@@ -38,10 +38,17 @@ export const enqueuePage = (database, comicId) =>
 export const enqueueTextUpdate = (database, payload) =>
   enqueueJob(database, { task: 'update_text', payload });
 
+export const enqueuePanelShrinking = (database, comicId) =>
+  enqueueJob(database, {
+    task: 'shrink_panel_images',
+    payload: { comicId },
+    priority: CLEANUP_PRIORITY,
+  });
+
 export const enqueueFilePruning = (database, { id, userId }) =>
   enqueueJob(database, {
     task: 'prune_comic_files',
     payload: { comicId: id, userId },
-    priority: PRUNE_PRIORITY,
+    priority: CLEANUP_PRIORITY,
     delaySeconds: PRUNE_DELAY_SECONDS,
   });

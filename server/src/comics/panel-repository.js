@@ -41,6 +41,10 @@ export async function acceptCandidate(transaction, panelReference) {
   return version;
 }
 
+export async function updateVersion(transaction, versionId, changes) {
+  await transaction('panelVersions').where({ id: versionId }).update(changes);
+}
+
 export function findRedrawRequest(database, { comicId, idempotencyKey }) {
   return database('redrawRequests').where({ comicId, idempotencyKey }).first();
 }

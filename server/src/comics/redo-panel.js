@@ -11,8 +11,9 @@ import { startRedo } from './state/panel-state.js';
 export async function admitExtraPanel(transaction, comic, dailyLimit) {
   const user = await lockUser(transaction, comic.userId);
   const subjectIds = listSubjectIds(comic);
-  const subjects = await markSubjectsUsed(transaction, { userId: user.id, subjectIds });
-  if (!subjects?.length) throw createPhotoExpiredError(comic);
+  if (!(await markSubjectsUsed(transaction, { userId: user.id, subjectIds }))) {
+    throw createPhotoExpiredError(comic);
+  }
   await assertWithinDailyLimit(transaction, { user, panelCount: 1, limit: dailyLimit });
 }
 

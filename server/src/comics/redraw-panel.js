@@ -1,8 +1,9 @@
 import { assertAiConsent } from '../accounts/ai-consent.js';
 import { ApiError } from '../http/api-error.js';
+import { hashJson } from '../infrastructure/hash-json.js';
 import { countRedrawsLeft } from './allowances.js';
 import { assertHasPage, assertHasPhotos } from './comic-status.js';
-import { assertSameRequest, hashJson } from './idempotency.js';
+import { assertSameRequest } from './idempotency.js';
 import { changeOwnedComic, getOwnedComic, getPanel } from './owned-comic.js';
 import { findRedrawRequest, insertRedrawRequest } from './panel-repository.js';
 import { admitExtraPanel } from './redo-panel.js';

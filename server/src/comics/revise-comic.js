@@ -1,6 +1,6 @@
 // Pure functions that return a revised copy of a comic, for publishComic.
 import { difference, isEqual, isNil, omit, pick } from 'es-toolkit';
-import { ApiError } from '../http/api-error.js';
+import { ApiError, assertValid } from '../http/api-error.js';
 import { filterPanels, listPanelVersions } from './comic-status.js';
 import { getPanel } from './owned-comic.js';
 import {
@@ -9,7 +9,6 @@ import {
   LETTERING_FIELDS,
   listPanelTexts,
 } from './panel-lettering.js';
-import { assertValid } from './valid-choices.js';
 
 const listComicTexts = ({ title, dedication, panels }) =>
   [title, dedication, ...panels.flatMap(listPanelTexts)].filter(Boolean);
@@ -22,10 +21,10 @@ export function listNewTexts(comic, revisedComic) {
 function reviseDetails(comic, changes) {
   const { coverPanelIndex } = changes;
   const doneIndexes = filterPanels(comic, 'done').map(({ index }) => index);
-  if (!isNil(coverPanelIndex) && !doneIndexes.includes(coverPanelIndex)) {
-    const message = `coverPanelIndex ${coverPanelIndex} is not the index of a done panel.`;
-    throw new ApiError(400, 'invalid_request', message);
-  }
+  assertValid(
+    isNil(coverPanelIndex) || doneIndexes.includes(coverPanelIndex),
+    `coverPanelIndex ${coverPanelIndex} is not the index of a done panel.`,
+  );
   const revisedComic = { ...comic, ...changes };
   revisedComic.dedication ||= null;
   // The dedication is not on the page.
@@ -34,11 +33,13 @@ function reviseDetails(comic, changes) {
   return revisedComic;
 }
 
-function assertSpeakersExist(comic, balloons) {
-  const balloon = balloons.find(({ speakerIndex }) => speakerIndex >= comic.subjects.length);
-  if (isNil(balloon?.speakerIndex)) return;
-  const message = `speakerIndex is ${balloon.speakerIndex}, but the comic has ${comic.subjects.length} subjects.`;
-  throw new ApiError(400, 'invalid_request', message);
+function assertSpeakersExist({ subjects }, balloons) {
+  for (const { speakerIndex } of balloons) {
+    assertValid(
+      speakerIndex === null || speakerIndex < subjects.length,
+      `speakerIndex is ${speakerIndex}, but the comic has ${subjects.length} subjects.`,
+    );
+  }
 }
 
 function selectVersion(panel, versionId) {

@@ -1,6 +1,7 @@
 import { basename } from 'node:path/posix';
 import { pick } from 'es-toolkit';
 import { hasActivePro } from '../accounts/entitlement.js';
+import { hashJson } from '../infrastructure/hash-json.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
 import { findCoverPanel } from '../pages/cover-panel.js';
 import { getPageLayout, PAGE } from '../pages/page-layout.js';
@@ -15,7 +16,6 @@ import {
   listPanelVersions,
   needsImage,
 } from './comic-status.js';
-import { hashJson } from './idempotency.js';
 
 const PUBLIC_COLUMNS = [
   'id',

@@ -1,11 +1,10 @@
 import { findCaptionLanguage } from '../catalog/caption-languages.js';
 import { findStyle } from '../catalog/styles.js';
 import { findTemplate } from '../catalog/templates.js';
-import { ApiError } from '../http/api-error.js';
+import { assertValid } from '../http/api-error.js';
 
-export function assertValid(isValid, message) {
-  if (!isValid) throw new ApiError(400, 'invalid_request', message);
-}
+/** Required, except in a sequel, where they default to the previous comic's. */
+export const INHERITED_FIELDS = ['styleId', 'panelCount', 'captionLang'];
 
 export function assertCaptionLanguageExists(captionLang) {
   assertValid(findCaptionLanguage(captionLang), `captionLang ${captionLang} is not supported.`);
@@ -14,6 +13,7 @@ export function assertCaptionLanguageExists(captionLang) {
 /** A sequel may leave out its subjects and its story, and may keep the look of `previousComic`. */
 export function assertValidChoices(body, previousComic) {
   const { templateId, styleId, captionLang } = body;
+  for (const field of INHERITED_FIELDS) assertValid(body[field], `${field} is required.`);
   for (const fields of [
     ['photoId', 'subjectIds'],
     ['templateId', 'storyText'],

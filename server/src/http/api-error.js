@@ -10,3 +10,7 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+export function assertValid(isValid, message) {
+  if (!isValid) throw new ApiError(400, 'invalid_request', message);
+}

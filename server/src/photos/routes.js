@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
-import { ApiError } from '../http/api-error.js';
+import { assertValid } from '../http/api-error.js';
 import { roundBox } from './box-geometry.js';
 import { applyCorrections, parseCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
@@ -13,7 +13,7 @@ import { uploadPhoto } from './upload-photo.js';
 // The validator accepts a text part where the contract declares a file.
 function getImageBuffer({ files = [] }) {
   const file = files.find(({ fieldname }) => fieldname === 'photo');
-  if (!file) throw new ApiError(400, 'invalid_request', 'The photo part must be a file, not text.');
+  assertValid(file, 'The photo part must be a file, not text.');
   return file.buffer;
 }
 

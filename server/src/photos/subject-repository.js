@@ -22,6 +22,12 @@ export async function findSubjects(database, subjectIds) {
   return subjects.every(Boolean) ? subjects : undefined;
 }
 
+/** Resolves to the rows in the order of `subjectIds`; to none unless `userId` owns them all. */
+export async function findOwnedSubjects(database, { userId, subjectIds }) {
+  const subjects = (await findSubjects(database, subjectIds)) ?? [];
+  return subjects.every((subject) => subject.userId === userId) ? subjects : [];
+}
+
 /** Resolves to the photo's subjects, left to right; to none if `userId` has no such photo. */
 export function listPhotoSubjects(database, { userId, photoId }) {
   return database('subjects').where({ userId, photoId }).orderBy('index');
@@ -59,28 +65,29 @@ export function saveDescriptions(database, photoId, descriptions) {
   });
 }
 
-/**
- * Restarts the retention period of the subjects' photos, and remembers each non-empty name of
- * `names`. Resolves to the rows in the order of `subjectIds`, or to undefined, with nothing
- * changed, if one is not a subject of `userId`.
- */
-export function markSubjectsUsed(database, { userId, subjectIds, names = [] }) {
-  return database.transaction(async (transaction) => {
-    // Photos are locked first and in one order, as a deletion does, so that no two calls deadlock.
-    const photoIds = await transaction('photos')
-      .where({ userId })
-      .whereIn('id', transaction('subjects').select('photoId').whereIn('id', subjectIds))
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .pluck('id');
-    const subjects = await findSubjects(transaction, subjectIds);
-    if (!subjects?.every((subject) => subject.userId === userId)) return undefined;
+/** Restarts the retention period of those photos of `userId` that show the subjects. */
+export async function markSubjectPhotosUsed(transaction, { userId, subjectIds }) {
+  // Photos are locked in one order, so that no two calls deadlock.
+  const photoIds = await transaction('photos')
+    .where({ userId })
+    .whereIn('id', transaction('subjects').select('photoId').whereIn('id', subjectIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .pluck('id');
+  await transaction('photos').whereIn('id', photoIds).update({ lastUsedAt: transaction.fn.now() });
+}
 
-    const lastUsedAt = transaction.fn.now();
-    await transaction('photos').whereIn('id', photoIds).update({ lastUsedAt });
-    for (const [index, { id }] of subjects.entries()) {
-      await updateSubject(transaction, id, { lastUsedAt, name: names[index] || undefined });
-    }
-    return findSubjects(transaction, subjectIds);
-  });
+/**
+ * Marks the subjects and their photos as used, and remembers each non-empty name of `names`.
+ * Resolves to false, and the transaction must roll back, if one is not a subject of `userId`.
+ */
+export async function markSubjectsUsed(transaction, { userId, subjectIds, names = [] }) {
+  // Photos are locked before subjects, as in a deletion.
+  await markSubjectPhotosUsed(transaction, { userId, subjectIds });
+  const subjects = await findOwnedSubjects(transaction, { userId, subjectIds });
+  const lastUsedAt = transaction.fn.now();
+  for (const [index, { id }] of subjects.entries()) {
+    await updateSubject(transaction, id, { lastUsedAt, name: names[index] || undefined });
+  }
+  return subjects.length > 0;
 }

@@ -14,6 +14,7 @@ const server = useTestServer();
 const user = useSignedUpUser(server);
 
 const cancelComic = ({ id }) => user.request.post(`/comics/${id}/cancel`);
+const getImageWidth = async (image) => (await sharp(image).metadata()).width;
 const deleteComic = ({ id }) => user.request.delete(`/comics/${id}`);
 
 describe('cancel', () => {
@@ -65,13 +66,27 @@ describe('cancel', () => {
   test('serves the finished panels at preview size only', async () => {
     const stalled = await startStalledComic(server, user, { panelsDone: 1 });
     const getWidth = async ({ panels }) =>
-      (await sharp((await user.request.get(panels[0].imageUrl)).body).metadata()).width;
+      getImageWidth((await user.request.get(panels[0].imageUrl)).body);
     const fullWidth = await getWidth(stalled);
 
     const { body: canceled } = await cancelComic(stalled);
 
     expect(await getWidth(canceled)).toBeLessThan(fullWidth);
     await user.request.get(stalled.panels[0].letteredImageUrl).expect(404);
+  });
+
+  test('stores the finished panels at preview size only, under the same URLs', async () => {
+    const { body: canceled } = await cancelComic(
+      await startStalledComic(server, user, { panelsDone: 2 }),
+    );
+
+    await server.drainJobs();
+
+    const keys = (await server.listStoredKeys()).filter((key) => key.includes(canceled.id));
+    const images = await Promise.all(keys.map((key) => server.context.storage.readFile(key)));
+    expect(await Promise.all(images.map(getImageWidth))).toEqual([384, 384]);
+    expect(await user.getComic(canceled.id)).toEqual(canceled);
+    await user.request.get(canceled.panels[0].letteredImageUrl).expect(200);
   });
 });
 

@@ -34,6 +34,27 @@ test('a sequel keeps the subjects, their names and the look', async () => {
   });
 });
 
+test("a request with only previousComicId has that comic's choices", async () => {
+  const { body } = await user.request
+    .post('/comics')
+    .set('Idempotency-Key', 'sequel')
+    .send({ previousComicId: first.id })
+    .expect(201);
+
+  expect(await user.waitForComic(body.id)).toMatchObject({
+    status: 'done',
+    styleId: 'neon-noir',
+    panelCount: 4,
+    captionLang: 'en',
+  });
+});
+
+test.each(['styleId', 'panelCount', 'captionLang'])('a first episode needs %s', async (field) => {
+  expect(await user.postComic({ [field]: undefined })).toMatchObject(
+    createErrorResponse(400, 'invalid_request'),
+  );
+});
+
 test('the script gets what happened, and the new line', async () => {
   await renderSequel(first, { storyText: 'The case moves to the beach' });
 

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
   renderWithFailedPanels,
@@ -42,6 +43,16 @@ test('a render stops and returns its credit, even with most panels done', async 
   });
   expect(await user.getCreditCount()).toBe(2);
   expect(server.fakeModels.requests).toEqual([]);
+});
+
+test('a stopped render keeps its panels at preview size only', async () => {
+  const { id } = await startStalledComic(server, user, { panelsDone: 1 });
+
+  await withdrawAiConsent(server, user);
+
+  const { panels } = await user.waitForComic(id);
+  const { body: image } = await user.request.get(panels[0].imageUrl).expect(200);
+  expect((await sharp(image).metadata()).width).toBe(384);
 });
 
 test('a redraw stops and is not counted', async () => {

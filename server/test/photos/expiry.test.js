@@ -51,6 +51,15 @@ test('a new comic restarts the 30 days', async () => {
   expect(await countPhotos(user)).toBe(1);
 });
 
+test('a script preview restarts the 30 days', async () => {
+  const { user, subjectIds } = await createUserWithPhoto(30);
+  await user.writeScript({ subjectIds });
+
+  await runExpiryTask();
+
+  expect(await countPhotos(user)).toBe(1);
+});
+
 test('a repeated upload restarts the 30 days', async () => {
   const { user } = await createUserWithPhoto(30);
   await user.uploadPhoto();

@@ -16,7 +16,9 @@ const astronaut = await readFixture('astronaut.jpg');
 /** Does what creating a comic does to its subjects, without the time of a render. */
 function markUsed(user, subjects, names) {
   const subjectIds = subjects.map(({ id }) => id);
-  return markSubjectsUsed(server.context.database, { userId: user.id, subjectIds, names });
+  return server.context.database.transaction((transaction) =>
+    markSubjectsUsed(transaction, { userId: user.id, subjectIds, names }),
+  );
 }
 
 async function createUserWithSubjects() {
@@ -189,7 +191,7 @@ describe('ownership', () => {
     const { user, person } = await createUserWithSubjects();
     const otherUser = await server.signUp();
 
-    expect(await markUsed(otherUser, [person], ['Eve'])).toBeUndefined();
+    expect(await markUsed(otherUser, [person], ['Eve'])).toBe(false);
 
     expect(await listSubjects(otherUser)).toEqual([]);
     expect(await listNames(user)).toEqual(['Mia', 'Rex']);

@@ -8,6 +8,7 @@ import { sceneStep } from './scene-step.js';
 import { scheduleRenders } from './scheduler.js';
 import { scriptPreviewStep } from './script-preview-step.js';
 import { scriptCheckStep, scriptStep } from './script-step.js';
+import { shrinkPanelImages } from './shrink-panel-images.js';
 import { createStepTask } from './step-task.js';
 import { textUpdateStep } from './text-update-step.js';
 
@@ -38,6 +39,7 @@ export function createComicWorkerPools(context) {
     taskList: {
       schedule_renders: () => scheduleRenders(context),
       finish_comic: createStepTask(context, pageStep),
+      shrink_panel_images: (payload) => shrinkPanelImages(context, payload),
       prune_comic_files: (payload) => pruneComicFiles(context, payload),
       prune_interrupted_writes: () => pruneInterruptedWrites(context),
       delete_expired_image_requests: () => deleteExpiredImageRequests(context.database),

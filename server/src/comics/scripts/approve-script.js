@@ -1,9 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { omit } from 'es-toolkit';
-import { ApiError } from '../../http/api-error.js';
+import { ApiError, assertValid } from '../../http/api-error.js';
 import { assertPrintableText } from '../../photos/printable-text.js';
 import { applyEdit, listNewTexts } from '../revise-comic.js';
-import { assertValid } from '../valid-choices.js';
 import { getOwnedScript, hashStory } from './owned-script.js';
 
 function assertScriptMatches({ id, status, storyHash }, choices) {

@@ -1,11 +1,14 @@
 import { assertAiConsent } from '../../accounts/ai-consent.js';
 import { findUser } from '../../accounts/user-repository.js';
+import { hashJson } from '../../infrastructure/hash-json.js';
+import { markSubjectPhotosUsed } from '../../photos/subject-repository.js';
 import { getDailyScriptLimit } from '../allowances.js';
 import { resolveChoices } from '../comic-choices.js';
+import { listSubjectIds } from '../comic-status.js';
 import { chooseCredit, lockSpendingUser } from '../credits.js';
 import { createDailyLimitError } from '../daily-limit.js';
 import { enqueueScheduling } from '../enqueue-jobs.js';
-import { assertSameRequest, hashJson } from '../idempotency.js';
+import { assertSameRequest } from '../idempotency.js';
 import { listStoryTexts, tryCheckTexts } from '../text-safety.js';
 import { assertUnexpired, hashStory } from './owned-script.js';
 import {
@@ -35,6 +38,8 @@ async function queueScript(transaction, request, input) {
   if (repeatedScript) return repeatedScript;
 
   assertScriptIsAllowed(user, await listCountedExpiryTimes(transaction, userId));
+  // Otherwise a photo could expire while its owner reads the script.
+  await markSubjectPhotosUsed(transaction, { userId, subjectIds: listSubjectIds(input) });
   const storyHash = hashStory(input);
   const latestVersion = await findLatestVersion(transaction, { userId, storyHash });
   await enqueueScheduling(transaction);

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { ApiError } from '../../http/api-error.js';
+import { hashJson } from '../../infrastructure/hash-json.js';
 import { listSubjectIds } from '../comic-status.js';
-import { hashJson } from '../idempotency.js';
 import { findScript } from './script-repository.js';
 
 // A script does not depend on the style.

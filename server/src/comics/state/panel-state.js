@@ -9,13 +9,19 @@ import {
   MAX_PANEL_ATTEMPTS,
 } from '../comic-status.js';
 import {
+  enqueueFilePruning,
   enqueuePage,
   enqueueReview,
   enqueueSceneRewrite,
   enqueueScheduling,
 } from '../enqueue-jobs.js';
 import { layOutBalloons } from '../panel-lettering.js';
-import { acceptCandidate, saveBetterCandidate, updatePanel } from '../panel-repository.js';
+import {
+  acceptCandidate,
+  saveBetterCandidate,
+  updatePanel,
+  updateVersion,
+} from '../panel-repository.js';
 import { failRender } from './render-state.js';
 import { getUpdateFailureCode } from './text-state.js';
 import { applyTransition, saveProgress } from './transitions.js';
@@ -139,12 +145,20 @@ export async function startRedraw(transaction, comic, { index, note, isNoteCheck
     ...(note ? { note, isNoteChecked } : { script }),
   };
   await reopenPanel(transaction, comic, { index, redraw, redrawFailureCode: null });
-  if (note)
-    await enqueueSceneRewrite(transaction, { comicId: comic.id, index, redrawId: redraw.id });
+  if (!note) return;
+  await enqueueSceneRewrite(transaction, { comicId: comic.id, index, redrawId: redraw.id });
 }
 
 export async function saveRedrawScript(transaction, comic, { index, script }) {
   const redraw = { ...pick(comic.panels[index].redraw, ['id', 'previousAttempts']), script };
   await updatePanel(transaction, { comicId: comic.id, index }, { redraw });
   await saveProgress(transaction, comic, {});
+}
+
+/** `versions` is [{ versionId, imageKey }]. The files that they had before are pruned. */
+export async function saveImageKeys(transaction, comic, versions) {
+  for (const { versionId, imageKey } of versions) {
+    await updateVersion(transaction, versionId, { imageKey });
+  }
+  await enqueueFilePruning(transaction, comic);
 }

@@ -5,6 +5,7 @@ import { filterPanels } from '../comic-status.js';
 import { returnCredit } from '../credits.js';
 import {
   enqueueFilePruning,
+  enqueuePanelShrinking,
   enqueueReview,
   enqueueScheduling,
   enqueueScript,
@@ -98,6 +99,7 @@ async function stopRender(transaction, comic, changes) {
   });
   await returnCredit(transaction, comic);
   await enqueueFilePruning(transaction, comic);
+  await enqueuePanelShrinking(transaction, comic.id);
 }
 
 export async function failRender(transaction, comic, failureCode) {
