@@ -45,8 +45,7 @@ export function createApp(platformServices) {
         <PersistQueryClientProvider
           client={services.queryClient}
           persistOptions={services.persistOptions}
-          // Restored data is shown at once and refreshed at every launch.
-          onSuccess={() => services.queryClient.invalidateQueries({ refetchType: 'none' })}
+          onSuccess={services.handleQueriesRestored}
         >
           <GestureHandlerRootView style={styles.window}>
             <SafeAreaProvider>

@@ -5,6 +5,7 @@ import { createComic, createComicPage } from '@test/fixtures/comic';
 import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
 import {
   getCurrentRoute,
+  navigateTo,
   pressButton,
   renderApp,
   selectTab,
@@ -13,6 +14,8 @@ import {
   waitForRoute,
 } from '@test/render-app';
 import { AccessibilityInfo, Linking } from 'react-native';
+
+import { draft$, updateDraft } from '@/state/draft';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakePush } from '../dev/push.fake';
@@ -74,25 +77,38 @@ test('a lost connection is announced to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
 });
 
-test('a sign-in discards the comics that remain from a lost session', async () => {
-  const { api, services, restartApp } = await renderApp({
-    account: createUser(),
-    handlers: {
-      'GET /comics': createComicPage([createComic({ title: 'Private Story' })]),
-      'POST /auth/login': { token: 'next-token', user: createUser() },
-    },
+describe('a device that was restored from a backup, without the token', () => {
+  async function restartWithoutToken() {
+    const { api, services, restartApp } = await renderApp({
+      account: createUser(),
+      handlers: {
+        'GET /comics': createComicPage([createComic({ title: 'Private Story' })]),
+        'POST /auth/login': { token: 'next-token', user: createUser({ id: 'other-user' }) },
+      },
+    });
+    act(() => updateDraft({ storyText: 'A private story' }));
+    await waitFor(async () => expect(await readStoredQueries()).toContain('Private Story'));
+    await services.tokenStorage.removeToken();
+    api.setHandler('GET /comics', createErrorReply(500, 'internal_error'));
+    await restartApp();
+  }
+
+  test("shows a guest none of the account's comics", async () => {
+    await restartWithoutToken();
+
+    expect(screen.queryByText('Private Story', { includeHiddenElements: true })).toBeNull();
   });
-  await waitFor(async () => expect(await readStoredQueries()).toContain('Private Story'));
-  await services.tokenStorage.removeToken();
-  api.setHandler('GET /comics', createErrorReply(500, 'internal_error'));
-  await restartApp();
 
-  await selectTab('My Comics');
-  await pressButton('Sign in');
-  await submitCredentials();
-  await waitForRoute('MyComics');
+  test('gives another account neither the comics nor the draft', async () => {
+    await restartWithoutToken();
+    await navigateTo('SignIn');
 
-  expect(screen.queryByText('Private Story')).toBeNull();
+    await submitCredentials();
+
+    await waitForRoute('Home');
+    expect(screen.queryByText('Private Story')).toBeNull();
+    expect(draft$.peek().storyText).toBe('');
+  });
 });
 
 test('the offline banner follows the connection', async () => {

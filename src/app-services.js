@@ -32,10 +32,7 @@ export function createAppServices(platformServices) {
     httpAdapter,
     getToken: () => session.token$.peek(),
     getLanguage: () => i18n.language,
-    onSessionExpired() {
-      const user = queryClient.getQueryData(ACCOUNT_QUERY_KEY);
-      return user?.isDeletionRequested ? session.end('deleted') : session.expire(user?.id);
-    },
+    onSessionExpired: handleSessionLoss,
   });
   apiClient.interceptors.response.use(undefined, (error) => {
     // The consent was withdrawn on another device, so the next attempt asks for it.
@@ -45,6 +42,19 @@ export function createAppServices(platformServices) {
   });
   const fileCache = createFileCache({ apiClient, fileStore });
   const analytics = createAnalytics(apiClient);
+
+  function handleSessionLoss() {
+    const user = queryClient.getQueryData(ACCOUNT_QUERY_KEY);
+    return user?.isDeletionRequested ? session.end('deleted') : session.expire(user?.id);
+  }
+
+  /** Restored queries are shown at once and refreshed at every launch. */
+  async function handleQueriesRestored() {
+    queryClient.invalidateQueries({ refetchType: 'none' });
+    // A device backup restores the account's data without its token.
+    const hasAccountData = Boolean(queryClient.getQueryData(ACCOUNT_QUERY_KEY));
+    if (hasAccountData && !session.token$.peek()) await handleSessionLoss();
+  }
 
   async function clearAccountData() {
     // Not awaited: it also refetches the queries that are on screen.
@@ -59,6 +69,7 @@ export function createAppServices(platformServices) {
     ...platformServices,
     queryClient,
     persistOptions,
+    handleQueriesRestored,
     session,
     apiClient,
     fileCache,

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { createUser } from '@test/fixtures/user';
@@ -13,6 +14,7 @@ import {
   waitForRoute,
 } from '@test/render-app';
 
+import { saveComicUpdate } from '@/state/comic-updates';
 import { draft$, updateDraft } from '@/state/draft';
 
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
@@ -61,6 +63,16 @@ describe('expired session', () => {
 
     await waitForRoute('Settings');
     expect(draft$.peek().storyText).toBe('');
+  });
+
+  test("another account's sign-in deletes the unsaved text of a comic", async () => {
+    await expireSessionOnCredits(createUser({ id: 'other-user' }));
+    act(() => saveComicUpdate({ comicId: '1', kind: 'title', value: STORY_TEXT, status: 'draft' }));
+
+    await submitCredentials();
+
+    await waitForRoute('Settings');
+    expect(await AsyncStorage.getItem('comicUpdates')).not.toContain(STORY_TEXT);
   });
 
   test('a guest who closes Sign in gets neither the screen nor the draft', async () => {

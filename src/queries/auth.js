@@ -3,10 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
 import { getErrorCode } from '@/services/api/errors';
-import { resumeDraft } from '@/state/draft';
 
 import { ACCOUNT_QUERY_KEY, patchAccount, storeAccount } from './account';
-import { COMIC_LIST_QUERY_KEY } from './comic-cache';
 
 export function useIdentityProvidersQuery() {
   const apiClient = useApiClient();
@@ -28,13 +26,8 @@ function useSessionMutation(requestSession) {
     async mutationFn(variables) {
       const result = await requestSession(variables);
       if (!result) return;
-      // A token that was lost without a sign-out leaves the previous account's data stored.
-      await queryClient.resetQueries({ queryKey: COMIC_LIST_QUERY_KEY });
-      await queryClient.resetQueries({ queryKey: ['subjects'] });
-      // Before the session starts, since the draft's photo is uploaded as soon as there is a token.
-      resumeDraft(result.user.id);
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, result.user);
-      await session.start(result.token);
+      await session.start(result.token, result.user.id);
       analytics.trackEvent('signed_in', { method: result.method });
     },
   });

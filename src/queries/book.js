@@ -1,29 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
-import { useState } from 'react';
 
 import { useApiClient } from '@/context/ServicesContext';
 import { AppError } from '@/services/api/errors';
 
-import { getBookDraftQueryKey, useComicCache } from './comic-cache';
+import { useComicCache } from './comic-cache';
 import { POLL_INTERVAL_MS, useFetchComic } from './comics';
-
-/**
- * A comic's unsaved `{ dedication, coverPanelIndex }`, as `[draft, setDraft]`. Its copy among the
- * queries survives a restart, and leaves the device with the account's other data.
- */
-export function useBookDraft(comicId) {
-  const queryClient = useQueryClient();
-  const queryKey = getBookDraftQueryKey(comicId);
-  const [draft, setDraft] = useState(() => queryClient.getQueryData(queryKey) ?? {});
-
-  function storeDraft(nextDraft) {
-    setDraft(nextDraft);
-    queryClient.setQueryData(queryKey, nextDraft);
-  }
-
-  return [draft, storeDraft];
-}
 
 /** Returns `saveChanges(changes)`, which resolves once the server has applied them. */
 export function useSaveBookChanges(comicId) {

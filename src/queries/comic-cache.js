@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { removeComicUpdates } from '@/state/comic-updates';
 import { hasPage, isInProgress } from '@/utils/comic-status';
 import { getPanelImageUrl } from '@/utils/panels';
 
@@ -9,8 +10,6 @@ import { ACCOUNT_QUERY_KEY } from './account';
 export const COMIC_LIST_QUERY_KEY = ['comics', 'list'];
 
 export const getComicQueryKey = (comicId) => ['comics', 'detail', comicId];
-
-export const getBookDraftQueryKey = (comicId) => ['comics', 'book-draft', comicId];
 
 export const flattenComicList = (list) => list.pages.flatMap((page) => page.comics);
 
@@ -111,7 +110,7 @@ function createComicCache({ queryClient, fileCache }) {
     // The other episodes' `episodeCount` has changed.
     if (isEpisode) queryClient.invalidateQueries({ queryKey: COMIC_LIST_QUERY_KEY });
     else restartListRequest();
-    queryClient.removeQueries({ queryKey: getBookDraftQueryKey(comicId) });
+    removeComicUpdates(comicId);
     pruneImages(comicId, []);
   }
 

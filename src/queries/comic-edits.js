@@ -6,7 +6,6 @@ import {
   failComicUpdate,
   findComicUpdate,
   removeComicUpdate,
-  removeComicUpdates,
   saveComicUpdate,
 } from '@/state/comic-updates';
 
@@ -139,9 +138,6 @@ export function useDeleteComicMutation(comicId) {
         // The retry of a request whose reply was lost finds the comic already deleted.
         if (!isNotFoundError(error)) throw error;
       }),
-    onSuccess() {
-      comicCache.removeComic(comicId);
-      removeComicUpdates(comicId);
-    },
+    onSuccess: () => comicCache.removeComic(comicId),
   });
 }

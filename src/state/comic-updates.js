@@ -12,9 +12,10 @@ const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
  *
  * @typedef {object} ComicUpdate
  * @property {string} comicId
- * @property {'title' | 'lettering' | 'translation' | 'redo' | 'redraw'} kind
+ * @property {'title' | 'lettering' | 'translation' | 'redo' | 'redraw' | 'book'} kind
  * @property {number} [index] The panel, for a lettering, a redo or a redraw.
- * @property {*} [value] The title, the lettering, the language code or the redraw's note.
+ * @property {*} [value] The title, the lettering, the language code, the redraw's note, or the
+ *   book's `{ dedication, coverPanelIndex }`, which is only ever a draft.
  * @property {'draft' | 'sent' | 'pending' | 'ready'} status `draft`: unsent or refused. `sent`: no
  *   reply has arrived. `pending`: the server works on it. `ready`: a new picture awaits a choice.
  * @property {string} [failureCode] Why the server abandoned the update that is now a draft.

@@ -1,7 +1,7 @@
 import { observable } from '@legendapp/state';
 
 import { resetComicUpdates } from './comic-updates';
-import { resetDraft, suspendDraft } from './draft';
+import { draft$, resetDraft, resumeDraft, suspendDraft } from './draft';
 
 export function createSession({ tokenStorage, clearAccountData }) {
   const token$ = observable(null);
@@ -12,7 +12,11 @@ export function createSession({ tokenStorage, clearAccountData }) {
     token$.set(await tokenStorage.getToken());
   }
 
-  async function start(token) {
+  /** What an expired session has left on the device goes back to its account, and to no other. */
+  async function start(token, accountId) {
+    if (draft$.peek().suspension?.accountId !== accountId) resetComicUpdates();
+    // Before the token is set, which starts the upload of the draft's photos.
+    resumeDraft(accountId);
     await tokenStorage.setToken(token);
     end$.set(null);
     token$.set(token);
@@ -25,7 +29,7 @@ export function createSession({ tokenStorage, clearAccountData }) {
     await tokenStorage.removeToken().finally(clearAccountData);
   }
 
-  /** Removes the account's data from the device, and keeps the draft for `accountId` alone. */
+  /** Removes the account's data from the device, and keeps unsaved work for `accountId` alone. */
   async function expire(accountId) {
     suspendDraft(accountId);
     await clearSession({ reason: 'expired', accountId });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -92,6 +93,11 @@ function PickerContent({ selectedCode, onSelect, onClose }) {
 
 /** A choice calls `onClose`, then `onSelect` with the language's code. */
 export function CaptionLanguagePicker({ isVisible, selectedCode, onSelect, onClose }) {
+  const navigation = useNavigation();
+
+  // A modal would cover the screen that has taken the focus.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
   function selectLanguage(code) {
     onClose();
     onSelect(code);

@@ -16,7 +16,14 @@ import {
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { getCurrentRoute, pressButton, setOnline, typeText, waitForRoute } from '@test/render-app';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  setOnline,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 
 async function chooseTemplate(title) {
   await pressTab('Template');
@@ -57,6 +64,15 @@ describe('choices', () => {
 
     expect(screen.getByRole('radio', { name: 'French' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'German' })).toBeNull();
+  });
+
+  test('the language picker does not cover Sign in', async () => {
+    await openOptionsStep();
+    await pressButton(/Caption language/);
+
+    await navigateTo('SignIn');
+
+    expect(screen.queryByLabelText('Search languages', { includeHiddenElements: true })).toBeNull();
   });
 
   test('an own story offers no template look', async () => {

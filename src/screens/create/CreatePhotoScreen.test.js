@@ -18,6 +18,7 @@ import {
   finishTransition,
   navigateTo,
   pressButton,
+  pressButtonTwice,
   setOnline,
   waitForRoute,
 } from '@test/render-app';
@@ -77,6 +78,14 @@ describe('picking', () => {
     await pressButton('Choose a photo');
 
     expect(await screen.findByText(/^The new photo wasn't used.*512 px/)).toBeOnTheScreen();
+  });
+
+  test('a double tap opens one picker', async () => {
+    const { services } = await openPhotoStep();
+
+    await pressButtonTwice('Take a photo');
+
+    expect(services.photoSource.pickPhoto).toHaveBeenCalledTimes(1);
   });
 
   test('a canceled pick keeps the current photo', async () => {

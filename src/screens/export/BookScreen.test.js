@@ -3,7 +3,16 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAcceptedReply, createErrorReply } from '@test/fakes/api';
 import { setDeviceLanguages } from '@test/fakes/localization';
 import { COMIC_ID, createComic } from '@test/fixtures/comic';
-import { finishTransition, navigateTo, pressButton, setOnline, typeText } from '@test/render-app';
+import { createUser } from '@test/fixtures/user';
+import {
+  finishTransition,
+  navigateTo,
+  pressButton,
+  setOnline,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 import { PDF_ROUTE, renderExportScreen } from '@test/render-export';
 
 const DEDICATION_LABEL = 'Dedication (optional)';
@@ -131,6 +140,23 @@ test('a late refusal keeps the typed dedication and makes no book', async () => 
   await screen.findByText(/These words can't go in a comic/);
   expect(screen.getByDisplayValue('For Mia')).toBeOnTheScreen();
   expect(listQueries(PDF_ROUTE)).toEqual([]);
+});
+
+test('an unsaved dedication survives an expired session', async () => {
+  await renderBook(
+    {},
+    {
+      [EDIT_ROUTE]: createErrorReply(401, 'unauthenticated'),
+      'POST /auth/login': { token: 'next-token', user: createUser() },
+    },
+  );
+  await typeText(DEDICATION_LABEL, 'For Mia');
+  await pressButton('Save as PDF');
+  await waitForRoute('SignIn');
+
+  await submitCredentials();
+
+  expect(await screen.findByDisplayValue('For Mia')).toBeOnTheScreen();
 });
 
 test('an unsaved dedication survives a restart', async () => {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useDialogs } from '@/context/DialogContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePreventBack } from '@/hooks/usePreventBack';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useReportComicMutation } from '@/queries/sharing';
 import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
@@ -62,7 +62,7 @@ export function ReportScreen({ navigation, route }) {
     await report.mutateAsync({ reason, comment }).catch(() => {});
   });
 
-  usePreventRemove(Boolean(comment) && !report.isSuccess, async ({ data }) => {
+  usePreventBack(Boolean(comment) && !report.isSuccess, async (goBack) => {
     const isConfirmed = await showConfirmation({
       title: t('report.discard.title'),
       message: t('report.discard.message'),
@@ -70,7 +70,7 @@ export function ReportScreen({ navigation, route }) {
       cancelLabel: t('report.discard.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (isConfirmed) goBack();
   });
 
   if (report.isSuccess) {

@@ -2,7 +2,14 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorReply } from '@test/fakes/api';
 import { createComic } from '@test/fixtures/comic';
-import { getCurrentRoute, pressButton, typeText, waitForRoute } from '@test/render-app';
+import { createUser } from '@test/fixtures/user';
+import {
+  getCurrentRoute,
+  pressButton,
+  submitCredentials,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 import { renderExportScreen } from '@test/render-export';
 
 const REPORT_ROUTE = 'POST /comics/:id/reports';
@@ -53,4 +60,19 @@ test('going back asks before it discards a comment', async () => {
   await pressButton('Discard');
 
   await waitForRoute('Home');
+});
+
+test("an expired session's comment is not shown to another account", async () => {
+  const { api } = await renderReport(createErrorReply(401, 'unauthenticated'));
+  api.setHandler('POST /auth/login', {
+    token: 'next-token',
+    user: createUser({ id: 'other-user' }),
+  });
+  await sendReport(/^Something else/, 'Wrong names');
+  await waitForRoute('SignIn');
+
+  await submitCredentials();
+
+  await waitForRoute('Home');
+  expect(screen.queryByDisplayValue('Wrong names')).toBeNull();
 });

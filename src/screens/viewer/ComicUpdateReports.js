@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
 import { useSession } from '@/hooks/useSession';
-import { isNotFoundError, useComicQuery } from '@/queries/comics';
+import { useComicQuery } from '@/queries/comics';
 import {
   failComicUpdate,
   removeComicUpdate,
-  removeComicUpdates,
   saveComicUpdate,
   useComicUpdates,
 } from '@/state/comic-updates';
@@ -19,7 +18,6 @@ function UpdateReport({ update }) {
   const { t } = useTranslation('library', { keyPrefix: 'updates' });
   const { showToast } = useToast();
   const { data: comic, error, isFetchedAfterMount } = useComicQuery(update.comicId);
-  const isMissing = isNotFoundError(error);
   // After a restart, the cached comic can be older than the update.
   const isCurrent = Boolean(comic) && isFetchedAfterMount && !error;
   const { state, failureCode } = isCurrent ? getUpdateOutcome(update, comic) : {};
@@ -41,13 +39,12 @@ function UpdateReport({ update }) {
   }
 
   const advanceUpdate = useEffectEvent(() => {
-    if (isMissing) removeComicUpdates(update.comicId);
-    else if (state === 'applied') handleSuccess();
+    if (state === 'applied') handleSuccess();
     else if (state === 'failed') handleFailure();
     else if (state === 'running') saveComicUpdate({ ...update, status: 'pending' });
   });
 
-  useEffect(() => advanceUpdate(), [state, isMissing]);
+  useEffect(() => advanceUpdate(), [state]);
 
   return null;
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { getErrorCode } from '@/services/api/errors';
 import { draft$ } from '@/state/draft';
 import { addDraftPhoto, replaceDraftPhoto } from '@/state/draft-subjects';
@@ -22,13 +23,15 @@ export function usePhotoPicker({ shownPhoto, onPick }) {
     onPick(Math.max(index, 0));
   }
 
-  const { mutate, isPending, error, variables } = useMutation({ mutationFn: pickPhoto });
+  const { mutateAsync, isPending, error, variables } = useMutation({ mutationFn: pickPhoto });
+  // `error` reports the failure.
+  const startPick = useSingleFlight((request) => mutateAsync(request).catch(() => {}));
   const isDenied = getErrorCode(error) === 'permission_denied';
 
   return {
-    addPhoto: (method) => mutate({ method }),
+    addPhoto: (method) => startPick({ method }),
     /** Replaces `shownPhoto`, or adds the first photo. */
-    changePhoto: (method) => mutate({ method, replacedPhoto: shownPhoto }),
+    changePhoto: (method) => startPick({ method, replacedPhoto: shownPhoto }),
     pendingMethod: isPending ? variables.method : null,
     deniedMethod: isDenied ? variables.method : null,
     error: isDenied ? null : error,

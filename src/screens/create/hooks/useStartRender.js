@@ -1,8 +1,9 @@
-import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
+import { usePreventBack } from '@/hooks/usePreventBack';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSendChoices } from '@/queries/choice-requests';
 import { useCreateComicMutation } from '@/queries/create-comic';
@@ -22,18 +23,13 @@ const DROP_REASONS = {
   not_found: 'expired',
   script_mismatch: 'mismatch',
 };
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** A request that is sent cannot be taken back, so Back waits for its reply. */
 function useBlockBack(isBlocked) {
   const { t } = useTranslation('create');
-  const navigation = useNavigation();
   const { showToast } = useToast();
 
-  usePreventRemove(isBlocked, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) showToast(t('options.pleaseWait'), 'primary');
-    else navigation.dispatch(action);
-  });
+  usePreventBack(isBlocked, () => showToast(t('options.pleaseWait'), 'primary'));
 }
 
 /** The paywall sets `shouldRender` after a purchase. */

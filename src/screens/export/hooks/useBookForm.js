@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useBookDraft, useSaveBookChanges } from '@/queries/book';
+import { useSaveBookChanges } from '@/queries/book';
 import { usePrintCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
+import { removeComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
 import { normalizeText } from '@/utils/text';
 import { validateLength } from '@/utils/validation';
 
@@ -22,7 +23,8 @@ export function useBookForm(comic) {
   const navigation = useNavigation();
   const { showToast, showError } = useToast();
   const getPrintError = usePrintCheck();
-  const [draft, setDraft] = useBookDraft(comic.id);
+  const target = { comicId: comic.id, kind: 'book' };
+  const draft = useComicUpdate(target)?.value;
   const saveBookChanges = useSaveBookChanges(comic.id);
   const { sharePdf } = useFileExport(comic.id);
 
@@ -36,7 +38,7 @@ export function useBookForm(comic) {
 
   const saving = useMutation({
     mutationFn: () => saveBookChanges(Object.fromEntries(changes)),
-    onSuccess: () => setDraft({}),
+    onSuccess: () => removeComicUpdate(target),
     // The screen shows the error, unless the user has left it.
     onError: (error) =>
       navigation.isFocused() || showToast(getErrorMessage(error, 'text'), 'danger'),
@@ -54,7 +56,7 @@ export function useBookForm(comic) {
 
   function setValue(name, value) {
     saving.reset();
-    setDraft({ ...draft, [name]: value });
+    saveComicUpdate({ ...target, status: 'draft', value: { ...draft, [name]: value } });
   }
 
   /** Without `pdfOptions` it only saves the changes. */

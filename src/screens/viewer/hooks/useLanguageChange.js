@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +10,9 @@ import { useIsEditingDisabled } from './useEditActions';
 export function useLanguageChange(comic) {
   const { t } = useTranslation('library');
   const { showError } = useToast();
-  const isFocused = useIsFocused();
   const isEditingDisabled = useIsEditingDisabled(comic);
   const translation = useTranslateComicMutation(comic.id);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  // The picker is a modal, which would cover the screen that has taken the focus.
-  if (isPickerVisible && !isFocused) setIsPickerVisible(false);
 
   function handleSelect(value) {
     // The callbacks of `mutate` would not run once the user has left the viewer.
