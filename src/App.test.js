@@ -6,7 +6,6 @@ import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
 import {
   getCurrentRoute,
   navigateTo,
-  pressButton,
   renderApp,
   selectTab,
   setOnline,

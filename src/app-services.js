@@ -45,7 +45,9 @@ export function createAppServices(platformServices) {
 
   function handleSessionLoss() {
     const user = queryClient.getQueryData(ACCOUNT_QUERY_KEY);
-    return user?.isDeletionRequested ? session.end('deleted') : session.expire(user?.id);
+    return user?.isDeletionRequested
+      ? session.endSession('deleted')
+      : session.expireSession(user?.id);
   }
 
   /** Restored queries are shown at once and refreshed at every launch. */

@@ -55,7 +55,7 @@ export const SAVED_SUBJECTS = [
 ];
 
 /** The `subjects` field of an upload. */
-export const getCorrections = ({ body }) => JSON.parse(body.getAll('subjects')[0]);
+const getCorrections = ({ body }) => JSON.parse(body.getAll('subjects')[0]);
 
 /** Gives the subjects of photo-1.jpeg the ids `photo-1.jpeg:0`, `photo-1.jpeg:1` and so on. */
 export function createUploadReply(request) {

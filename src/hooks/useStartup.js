@@ -15,7 +15,7 @@ export function useStartup(session) {
   useEffect(() => {
     // Unreadable stored state leaves the defaults in place and must not block the launch.
     Promise.allSettled([
-      session.restore(),
+      session.restoreSession(),
       restorePreferences(),
       restoreDraft(),
       restoreComicUpdates(),

@@ -27,7 +27,7 @@ function useSessionMutation(requestSession) {
       const result = await requestSession(variables);
       if (!result) return;
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, result.user);
-      await session.start(result.token, result.user.id);
+      await session.startSession(result.token, result.user.id);
       analytics.trackEvent('signed_in', { method: result.method });
     },
   });
@@ -84,7 +84,7 @@ export function useSignOutMutation() {
   return useMutation({
     async mutationFn() {
       const headers = { Authorization: createAuthorizationHeader(session.token$.peek()) };
-      await session.end('signedOut');
+      await session.endSession('signedOut');
       // Signing out works offline too, where only revoking the device token stops the pushes.
       apiClient
         .post('/auth/logout', undefined, { headers })
@@ -106,7 +106,7 @@ export function useDeleteAccountMutation() {
       await storeAccount(queryClient, (await apiClient.get('/account')).data);
       patchAccount(queryClient, { isDeletionRequested: true });
       await apiClient.delete('/account');
-      await session.end('deleted');
+      await session.endSession('deleted');
     },
     onError() {
       if (session.token$.peek()) queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });

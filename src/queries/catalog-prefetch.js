@@ -16,7 +16,7 @@ export function useCatalogPrefetch() {
   useEffect(() => {
     if (!isOnline || !templates || !artStyles) return;
     const entries = [...artStyles, ...templates];
-    fileCache.prefetch([
+    fileCache.prefetchFiles([
       ...templates.map((template) => template.coverUrl),
       ...entries.map((entry) => entry.thumbUrl),
       ...(hasUnmeteredConnection ? entries.flatMap((entry) => entry.sampleUrls) : []),

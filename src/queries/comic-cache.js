@@ -32,7 +32,7 @@ function createComicCache({ queryClient, fileCache }) {
   const refreshAccount = () => queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
 
   const pruneImages = (comicId, keptUrls) =>
-    fileCache.prune({ prefix: `/comics/${comicId}/`, keptUrls });
+    fileCache.pruneFiles({ prefix: `/comics/${comicId}/`, keptUrls });
 
   function findListedComic(comicId) {
     const list = queryClient.getQueryData(COMIC_LIST_QUERY_KEY);

@@ -29,7 +29,7 @@ async function renderQueryHook(useHook, handlers) {
     tokenStorage: createFakeTokenStorage(SESSION_TOKEN),
     fileStore: createFakeFileStore(),
   });
-  await services.session.restore();
+  await services.session.restoreSession();
   const wrapper = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>

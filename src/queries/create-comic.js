@@ -1,5 +1,4 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { getErrorCode } from '@/services/api/errors';
 import { draft$, resetDraft, updateDraft, useDraft } from '@/state/draft';
 import { isCreateRoute } from '@/utils/create-routes';
 import { getDraftFingerprint } from '@/utils/draft-choices';
+import { createIdempotencyKey } from '@/utils/idempotency-key';
 
 import { isOutcomeUnknown } from './choice-requests';
 import { useComicCache } from './comic-cache';
@@ -41,7 +41,7 @@ async function findComicByKey(apiClient, idempotencyKey) {
 function recordRequest(body) {
   const draft = draft$.peek();
   const lastRequest = {
-    idempotencyKey: randomUUID(),
+    idempotencyKey: createIdempotencyKey(),
     fingerprint: getDraftFingerprint(draft),
     ...draft.lastRequest,
     hasScript: Boolean(body.scriptId),

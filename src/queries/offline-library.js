@@ -40,7 +40,7 @@ export function useOfflineLibrary() {
   // `dataUpdatedAt` makes each refresh of the list retry a download that has failed.
   useEffect(() => {
     if (!isOnline || isCellular === undefined || !thumbnailUrls) return undefined;
-    fileCache.fill(isCellular ? thumbnailUrls : [...thumbnailUrls, ...readingUrls]);
-    return () => void fileCache.fill([]);
+    fileCache.fillCache(isCellular ? thumbnailUrls : [...thumbnailUrls, ...readingUrls]);
+    return () => void fileCache.fillCache([]);
   }, [fileCache, isOnline, isCellular, thumbnailUrls, readingUrls, dataUpdatedAt]);
 }

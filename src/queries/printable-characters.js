@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '@/context/ServicesContext';
 import { i18n } from '@/services/i18n';
 import { findUnprintableCharacter } from '@/utils/text';
+import { getLengthError } from '@/utils/validation';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -22,4 +23,11 @@ export function usePrintCheck() {
     const character = data && findUnprintableCharacter(text, data.ranges);
     return character && i18n.t('errors:unprintable_text', { character });
   };
+}
+
+/** Returns `getTextError(text, lengthLimits)`, the print check followed by the length check. */
+export function useTextCheck() {
+  const getPrintError = usePrintCheck();
+
+  return (text, lengthLimits) => getPrintError(text) ?? getLengthError(text, lengthLimits);
 }

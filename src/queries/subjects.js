@@ -18,7 +18,7 @@ export const getSubjectImageUrl = (subjectId) => `/subjects/${subjectId}/image`;
 function deleteCachedImages(fileCache, keptSubjects) {
   const keptUrls = keptSubjects.map(({ imageUrl }) => imageUrl);
   // A failed deletion is repeated with the next list.
-  fileCache.prune({ prefix: '/subjects/', keptUrls }).catch(() => {});
+  fileCache.pruneFiles({ prefix: '/subjects/', keptUrls }).catch(() => {});
 }
 
 /** Each fetch also removes expired and deleted subjects from the draft and from the file cache. */

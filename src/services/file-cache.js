@@ -87,7 +87,7 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
     return downloads.get(name).promise;
   }
 
-  const { prefetch, fill, dropUrls } = createPrefetcher({
+  const { prefetchFiles, fillCache, dropUrls } = createPrefetcher({
     getUri,
     renewFile,
     fillBytes: maxBytes * FILL_FRACTION,
@@ -100,7 +100,7 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
   }
 
   /** Deletes the files, and ends the downloads, under `prefix` that are not in `keptUrls`. */
-  function prune({ prefix, keptUrls = [] }) {
+  function pruneFiles({ prefix, keptUrls = [] }) {
     const namePrefix = getFileName(prefix);
     const keptNames = new Set(keptUrls.map(getFileName));
     return deleteObsoleteFiles((name) => name.startsWith(namePrefix) && !keptNames.has(name));
@@ -110,5 +110,5 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
   const deletePrivateFiles = () =>
     deleteObsoleteFiles((name) => !name.startsWith(getFileName(CATALOG_URL_PREFIX)));
 
-  return { findUri, getUri, prefetch, fill, prune, deletePrivateFiles };
+  return { findUri, getUri, prefetchFiles, fillCache, pruneFiles, deletePrivateFiles };
 }

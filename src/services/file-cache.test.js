@@ -98,16 +98,16 @@ test('a failed prefetch does not stop another', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   requestImage.mockRejectedValueOnce(new Error('Network Error'));
 
-  await Promise.all([fileCache.prefetch(['a']), fileCache.prefetch(['b'])]);
+  await Promise.all([fileCache.prefetchFiles(['a']), fileCache.prefetchFiles(['b'])]);
 
   expect(listNames()).toEqual(['b']);
 });
 
 test('pruning deletes the files under the prefix that are not kept', async () => {
   const { fileCache, listNames } = setUpCache();
-  await fileCache.prefetch(['one-new', 'one-old', 'two-old']);
+  await fileCache.prefetchFiles(['one-new', 'one-old', 'two-old']);
 
-  await fileCache.prune({ prefix: 'one-', keptUrls: ['one-new'] });
+  await fileCache.pruneFiles({ prefix: 'one-', keptUrls: ['one-new'] });
 
   expect(listNames()).toEqual(['one-new', 'two-old']);
 });
@@ -116,7 +116,7 @@ test('signing out deletes stored files and discards running and queued downloads
   const { fileCache, requestImage, listNames } = setUpCache();
   await fileCache.getUri('stored');
   const request = holdResponse(requestImage);
-  const prefetch = fileCache.prefetch(['running', 'queued']);
+  const prefetch = fileCache.prefetchFiles(['running', 'queued']);
   const respond = await request;
 
   await fileCache.deletePrivateFiles();
@@ -129,10 +129,10 @@ test('signing out deletes stored files and discards running and queued downloads
 test('a pruned image that waits in a prefetch is not requested', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   const request = holdResponse(requestImage);
-  const prefetch = fileCache.prefetch(['first', 'obsolete', 'last']);
+  const prefetch = fileCache.prefetchFiles(['first', 'obsolete', 'last']);
   const respond = await request;
 
-  await fileCache.prune({ prefix: 'obsolete' });
+  await fileCache.pruneFiles({ prefix: 'obsolete' });
   respond();
   await prefetch;
 
@@ -152,7 +152,7 @@ test('a prefetch continues past an image that no longer exists', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   requestImage.mockRejectedValueOnce(new AppError('not_found', 'Status 404.'));
 
-  await fileCache.prefetch(['deleted', 'next']);
+  await fileCache.prefetchFiles(['deleted', 'next']);
 
   expect(listNames()).toEqual(['next']);
 });
@@ -161,8 +161,8 @@ test('simultaneous prefetches make one request at a time', async () => {
   const { fileCache, requestImage } = setUpCache();
   holdResponse(requestImage);
 
-  fileCache.prefetch(['a']);
-  fileCache.fill(['b']);
+  fileCache.prefetchFiles(['a']);
+  fileCache.fillCache(['b']);
   await jest.runAllTimersAsync();
 
   expect(requestImage).toHaveBeenCalledTimes(1);

@@ -34,10 +34,10 @@ export function createPrefetcher({ getUri, renewFile, fillBytes }) {
 
   return {
     /** Never rejects: an image that is shown loads by itself. */
-    prefetch: (urls) => downloadBatch(new Set(urls), Infinity),
+    prefetchFiles: (urls) => downloadBatch(new Set(urls), Infinity),
 
     /** Stores `urls` in order until they take `fillBytes`. It ends the previous call's work. */
-    fill(urls) {
+    fillCache(urls) {
       fillBatch.clear();
       fillBatch = new Set(urls);
       return downloadBatch(fillBatch, fillBytes);

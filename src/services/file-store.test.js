@@ -117,7 +117,7 @@ describe('a download', () => {
       chunks: IMAGE_CHUNKS,
       delayMs: 1000,
     }));
-    const prefetch = fileCache.prefetch(['/page.jpg']);
+    const prefetch = fileCache.prefetchFiles(['/page.jpg']);
     await jest.advanceTimersByTimeAsync(1500);
 
     await fileCache.deletePrivateFiles();
@@ -142,17 +142,17 @@ describe('at the limit of ten files', () => {
     const { fileCache } = setUpNativeCache();
     const urls = createUrls(30);
 
-    await fileCache.fill(urls);
+    await fileCache.fillCache(urls);
 
     expect(await filterStoredUrls(fileCache, urls)).toEqual(urls.slice(0, 9));
   });
 
   test('a fill after a restart downloads only the new files, which replace the last', async () => {
     const urls = createUrls(30);
-    await setUpNativeCache().fileCache.fill(urls.slice(3));
+    await setUpNativeCache().fileCache.fillCache(urls.slice(3));
     const { fileCache, download } = setUpNativeCache();
 
-    await fileCache.fill(urls);
+    await fileCache.fillCache(urls);
 
     expect(download).toHaveBeenCalledTimes(3);
     expect(await filterStoredUrls(fileCache, urls)).toEqual(urls.slice(0, 10));
@@ -160,7 +160,7 @@ describe('at the limit of ten files', () => {
 
   test('a file is downloaded again after the system has emptied the cache', async () => {
     const { fileCache } = setUpNativeCache();
-    await fileCache.fill(createUrls(30));
+    await fileCache.fillCache(createUrls(30));
     new Directory(Paths.cache, 'images').delete();
 
     const uri = await fileCache.getUri('/0');

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { createIdempotencyKey } from '@/utils/idempotency-key';
 
 import { draft$, updateDraft } from './draft';
 
@@ -23,7 +23,7 @@ function changePreview(getChanges) {
 export const updateScriptPreview = (changes) => changePreview(() => changes);
 
 export function requestScriptVersion() {
-  updateScriptPreview({ request: { idempotencyKey: randomUUID() } });
+  updateScriptPreview({ request: { idempotencyKey: createIdempotencyKey() } });
 }
 
 /** Replaces the draft's preview with an empty one for the choices of `fingerprint`. */

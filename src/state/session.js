@@ -8,12 +8,12 @@ export function createSession({ tokenStorage, clearAccountData }) {
   // How the last session ended: `{ reason, accountId? }`, for 'signedOut', 'expired' or 'deleted'.
   const end$ = observable(null);
 
-  async function restore() {
+  async function restoreSession() {
     token$.set(await tokenStorage.getToken());
   }
 
   /** What an expired session has left on the device goes back to its account, and to no other. */
-  async function start(token, accountId) {
+  async function startSession(token, accountId) {
     if (draft$.peek().suspension?.accountId !== accountId) resetComicUpdates();
     // Before the token is set, which starts the upload of the draft's photos.
     resumeDraft(accountId);
@@ -30,17 +30,17 @@ export function createSession({ tokenStorage, clearAccountData }) {
   }
 
   /** Removes the account's data from the device, and keeps unsaved work for `accountId` alone. */
-  async function expire(accountId) {
+  async function expireSession(accountId) {
     suspendDraft(accountId);
     await clearSession({ reason: 'expired', accountId });
   }
 
   /** Removes the account's data and the draft from the device. */
-  async function end(reason) {
+  async function endSession(reason) {
     resetDraft();
     resetComicUpdates();
     await clearSession({ reason });
   }
 
-  return { token$, end$, restore, start, expire, end };
+  return { token$, end$, restoreSession, startSession, expireSession, endSession };
 }

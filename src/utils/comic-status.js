@@ -20,6 +20,8 @@ export function getCurrentPanelNumber(comic) {
   return Math.min(comic.panelCount - pendingCount + 1, comic.panelCount);
 }
 
+export const PAGE_ASPECT_RATIO = 2480 / 3508;
+
 /** Width / height of a cell of the page, and so of a lettered panel. */
 export const getPanelAspectRatio = (comic) => limits.pageGrids[comic.panelCount].artAspectRatio;
 

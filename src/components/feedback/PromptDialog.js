@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FormInput } from '@/components/ui/FormInput';
-import { usePrintCheck } from '@/queries/printable-characters';
+import { useTextCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import { normalizeText } from '@/utils/text';
-import { validateLength } from '@/utils/validation';
 
 import { Dialog } from './Dialog';
 import { useDialogRequest } from './useDialogRequest';
@@ -23,7 +22,7 @@ export function PromptDialog({
   onClose,
 }) {
   const { t } = useTranslation();
-  const getPrintError = usePrintCheck();
+  const getTextError = useTextCheck();
   const form = useForm({ defaultValues: { text: initialValue }, mode: 'onChange' });
   const { isPending, confirmDialog, cancelDialog } = useDialogRequest({
     sendRequest: ({ text }) => onSubmit(normalizeText(text)),
@@ -39,7 +38,7 @@ export function PromptDialog({
       <FormInput
         control={form.control}
         name="text"
-        rules={{ validate: (text) => getPrintError(text) ?? validateLength(text, limits) }}
+        rules={{ validate: (text) => getTextError(text, limits) }}
         label={label}
         characterLimit={limits.maxLength}
         multiline={isMultiline}

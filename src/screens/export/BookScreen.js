@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { Notice } from '@/components/feedback/Notice';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
@@ -17,7 +18,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
 import limits from '@/services/api/limits.json';
 
-import { ComicLoader } from './components/ComicLoader';
 import { ImagePreview } from './components/ImagePreview';
 import { PanelPicker } from './components/PanelPicker';
 import { getCoverUrl } from './export-urls';
@@ -46,9 +46,9 @@ function BookFooter({ form, pdfOptions }) {
   const isDisabled = !isOnline || Boolean(form.dedicationError);
   const progressLabel = (isSaving && t('book.saving')) || (isExporting && t('book.preparing'));
 
-  function submit(options) {
+  function handleSubmit(options) {
     Keyboard.dismiss();
-    form.submit(options);
+    form.submitBook(options);
   }
 
   return (
@@ -59,7 +59,7 @@ function BookFooter({ form, pdfOptions }) {
         icon="download-outline"
         isLoading={Boolean(progressLabel)}
         isDisabled={isDisabled}
-        onPress={() => submit(pdfOptions)}
+        onPress={() => handleSubmit(pdfOptions)}
       />
       {/* On a small phone, the field needs this space above the keyboard. */}
       {hasChanges && !isKeyboardVisible && (
@@ -68,7 +68,7 @@ function BookFooter({ form, pdfOptions }) {
           variant="plain"
           isCompact
           isDisabled={isDisabled || isSaving}
-          onPress={() => submit()}
+          onPress={() => handleSubmit()}
         />
       )}
     </>
@@ -147,15 +147,9 @@ function BookForm({ comic }) {
 }
 
 export function BookScreen({ route }) {
-  const { t } = useTranslation('export');
+  const renderComic = (comic) => <BookForm comic={comic} />;
 
-  return (
-    <ComicLoader
-      comicId={route.params.comicId}
-      title={t('book.title')}
-      renderContent={(comic) => <BookForm comic={comic} />}
-    />
-  );
+  return <ComicLoader comicId={route.params.comicId} renderComic={renderComic} />;
 }
 
 const styles = StyleSheet.create({

@@ -213,5 +213,5 @@ test('saving is disabled offline', async () => {
 test('a comic that was deleted elsewhere says so', async () => {
   await renderBook({}, { 'GET /comics/:id': createErrorReply(404, 'not_found') });
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(await screen.findByText('This comic is no longer here')).toBeOnTheScreen();
 });

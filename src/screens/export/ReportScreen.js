@@ -21,7 +21,7 @@ import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { normalizeText } from '@/utils/text';
-import { validateLength } from '@/utils/validation';
+import { getLengthError } from '@/utils/validation';
 
 function ReasonPicker({ value, onChange }) {
   const { t } = useTranslation('export');
@@ -53,7 +53,7 @@ export function ReportScreen({ navigation, route }) {
   const { scrollProps, getFieldProps } = useKeyboardScroll();
   const { onLayout, onFocus } = getFieldProps('comment');
   const comment = normalizeText(commentText) || undefined;
-  const lengthResult = validateLength(commentText, limits.reportComment);
+  const commentError = getLengthError(commentText, limits.reportComment);
   const header = <Header title={t('report.title')} />;
 
   const handleSend = useSingleFlight(async () => {
@@ -93,7 +93,7 @@ export function ReportScreen({ navigation, route }) {
       <Button
         label={t('report.send')}
         isLoading={report.isPending}
-        isDisabled={!isOnline || !reason || lengthResult !== true}
+        isDisabled={!isOnline || !reason || Boolean(commentError)}
         onPress={handleSend}
       />
     </>
@@ -111,7 +111,7 @@ export function ReportScreen({ navigation, route }) {
       <View onLayout={onLayout}>
         <Input
           label={t('report.comment')}
-          error={lengthResult === true ? undefined : lengthResult}
+          error={commentError}
           characterLimit={limits.reportComment.maxLength}
           multiline
           value={commentText}

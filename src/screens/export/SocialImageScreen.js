@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,6 @@ import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 
-import { ComicLoader } from './components/ComicLoader';
 import { ImagePreview } from './components/ImagePreview';
 import { PanelPicker } from './components/PanelPicker';
 import { getSocialImageUrl } from './export-urls';
@@ -20,7 +20,7 @@ import { useFileExport } from './hooks/useFileExport';
 
 const FORMAT_ASPECT_RATIOS = { portrait: 4 / 5, story: 9 / 16 };
 
-function SocialImageForm({ comic, title }) {
+function SocialImageForm({ comic }) {
   const { t } = useTranslation('export');
   const { showError } = useToast();
   const isOnline = useIsOnline();
@@ -48,7 +48,7 @@ function SocialImageForm({ comic, title }) {
 
   return (
     <Screen
-      header={<Header title={title} />}
+      header={<Header title={t('actions.socialImage')} />}
       footer={shareButton}
       isScrollable={false}
       contentStyle={styles.content}
@@ -81,16 +81,9 @@ function SocialImageForm({ comic, title }) {
 }
 
 export function SocialImageScreen({ route }) {
-  const { t } = useTranslation('export');
-  const title = t('actions.socialImage');
+  const renderComic = (comic) => <SocialImageForm comic={comic} />;
 
-  return (
-    <ComicLoader
-      comicId={route.params.comicId}
-      title={title}
-      renderContent={(comic) => <SocialImageForm comic={comic} title={title} />}
-    />
-  );
+  return <ComicLoader comicId={route.params.comicId} renderComic={renderComic} />;
 }
 
 const styles = StyleSheet.create({

@@ -63,8 +63,8 @@ export function useCheckout() {
   }
 
   return {
-    purchase: (planId) => runMutation(purchaseMutation, planId),
-    restore: () => runMutation(restoreMutation),
+    purchasePlan: (planId) => runMutation(purchaseMutation, planId),
+    restorePurchases: () => runMutation(restoreMutation),
     chooseAgain,
     returnToOpener,
     outcome: getOutcome(),

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { usePrintCheck } from '@/queries/printable-characters';
+import { useTextCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
-import { validateLength } from '@/utils/validation';
 
-import { ComicLoader } from './components/ComicLoader';
 import { PanelHeader } from './components/PanelHeader';
 import { PanelStage } from './components/PanelStage';
 import { changeBalloon, getPanelLettering, normalizeLine } from './editor/lettering';
@@ -31,13 +30,10 @@ const listFields = ({ captionText, balloons, soundEffect }) => [
 ];
 
 /** Any field may be empty: it is then not printed. */
-function useTextCheck() {
-  const getPrintError = usePrintCheck();
+function useLetteringCheck() {
+  const getTextError = useTextCheck();
 
-  return function getTextError(text, { maxLength }) {
-    const lengthResult = validateLength(normalizeLine(text), { minLength: 0, maxLength });
-    return getPrintError(text) ?? (lengthResult === true ? undefined : lengthResult);
-  };
+  return (text, { maxLength }) => getTextError(normalizeLine(text), { minLength: 0, maxLength });
 }
 
 /** The props of a Notice about the whole panel, or undefined. */
@@ -57,7 +53,7 @@ function PanelEditor({ comic, panel }) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isWindowLow = useWindowDimensions().height < MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD;
   const isEditingDisabled = useIsEditingDisabled(comic);
-  const getTextError = useTextCheck();
+  const getTextError = useLetteringCheck();
   const draft = useLetteringDraft(comic.id, panel);
   const { editedLettering, editLettering, isSaving } = draft;
   const lettering = editedLettering ?? getPanelLettering(panel);

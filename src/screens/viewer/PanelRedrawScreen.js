@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/navigation/Screen';
@@ -17,7 +18,6 @@ import { useEntitlement } from '@/queries/entitlement';
 import limits from '@/services/api/limits.json';
 import { canDraw } from '@/utils/comic-status';
 
-import { ComicLoader } from './components/ComicLoader';
 import { PanelHeader } from './components/PanelHeader';
 import { PanelStage } from './components/PanelStage';
 import { usePanelRedraw } from './hooks/usePanelRedraw';
@@ -72,7 +72,7 @@ function RedrawControls({ comic, redraw }) {
       <Button
         label={t('start')}
         isLoading={redraw.isPending}
-        isDisabled={!isOnline || redraw.isNoteTooLong}
+        isDisabled={!isOnline || Boolean(redraw.noteError)}
         onPress={redraw.startRedraw}
         style={styles.button}
       />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +14,6 @@ import { useRefreshComic, useRestoreVersionMutation } from '@/queries/comic-edit
 import { removeComicUpdate, useComicUpdate } from '@/state/comic-updates';
 import { getPanelAspectRatio } from '@/utils/comic-status';
 
-import { ComicLoader } from './components/ComicLoader';
 import { PanelHeader } from './components/PanelHeader';
 import { PanelStage } from './components/PanelStage';
 import { VersionPicker } from './components/VersionPicker';

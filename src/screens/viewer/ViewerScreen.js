@@ -1,6 +1,6 @@
+import { ComicLoader } from '@/components/comic/ComicLoader';
 import { hasPage } from '@/utils/comic-status';
 
-import { ComicLoader } from './components/ComicLoader';
 import { FinishedComic } from './components/FinishedComic';
 import { UnfinishedComic } from './components/UnfinishedComic';
 

@@ -1,7 +1,5 @@
 import { containsPoint, fitSize } from '@/utils/boxes';
 
-export const PAGE_ASPECT_RATIO = 2480 / 3508;
-
 /** The largest size of `aspectRatio` that fits in `frame`. */
 export const fitInFrame = (frame, aspectRatio) => fitSize({ width: aspectRatio, height: 1 }, frame);
 

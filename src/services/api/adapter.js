@@ -1,6 +1,6 @@
 import { AxiosError, AxiosHeaders, getAdapter } from 'axios';
 
-export const IDLE_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 
 /**
  * Aborts a request that makes no progress. On Android, axios's own `timeout` limits the whole

@@ -30,7 +30,11 @@ function ScanningStatus() {
 }
 
 /** Shown for a photo whose `status` is not ready. */
-export function DetectionStatus({ status: { name, error, retry }, onChangePhoto, onEditPhoto }) {
+export function DetectionStatus({
+  status: { name, error, retryDetection },
+  onChangePhoto,
+  onEditPhoto,
+}) {
   const { t } = useTranslation('photo');
 
   if (name === 'scanning') return <ScanningStatus />;
@@ -45,7 +49,7 @@ export function DetectionStatus({ status: { name, error, retry }, onChangePhoto,
     if (name === 'unsafe' || isPhotoRefusal(error)) {
       return { icon: METHOD_ICONS.library, label: t('step.change'), onPress: onChangePhoto };
     }
-    return { icon: 'refresh', label: t('common:retry'), onPress: retry };
+    return { icon: 'refresh', label: t('common:retry'), onPress: retryDetection };
   }
 
   return (

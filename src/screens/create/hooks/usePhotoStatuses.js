@@ -15,6 +15,6 @@ export function usePhotoStatuses(photos) {
   return useDetectionQueries(photos).map((query, index) => {
     const name = getStatusName(photos[index], query);
     const isRefused = name === 'failed' || name === 'unsafe';
-    return { name, isRefused, error: query.error, retry: () => query.refetch() };
+    return { name, isRefused, error: query.error, retryDetection: () => query.refetch() };
   });
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePrintCheck } from '@/queries/printable-characters';
+import { useTextCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
-import { validateLength } from '@/utils/validation';
 
 // An emptied balloon is left out of the comic.
 const FIELD_LIMITS = { ...limits, balloonText: { ...limits.balloonText, minLength: 0 } };
@@ -10,12 +9,9 @@ const FIELD_LIMITS = { ...limits, balloonText: { ...limits.balloonText, minLengt
 /** `getFieldError` takes a text and its name in limits.json. Both give a message or undefined. */
 export function useScriptCheck() {
   const { t } = useTranslation('create');
-  const getPrintError = usePrintCheck();
+  const getTextError = useTextCheck();
 
-  function getFieldError(text, fieldName) {
-    const result = getPrintError(text) ?? validateLength(text, FIELD_LIMITS[fieldName]);
-    return result === true ? undefined : result;
-  }
+  const getFieldError = (text, fieldName) => getTextError(text, FIELD_LIMITS[fieldName]);
 
   const hasError = ({ captionText, balloons, soundEffect }) =>
     getFieldError(captionText, 'captionText') ||

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { usePrintCheck } from '@/queries/printable-characters';
-import { validateLength } from '@/utils/validation';
+import { usePrintCheck, useTextCheck } from '@/queries/printable-characters';
 
 /**
  * The props of an Input for a form field whose text is printed. An unprintable character is named
@@ -9,9 +8,15 @@ import { validateLength } from '@/utils/validation';
  */
 export function useTextField({ control, name, defaultValue, lengthLimits, isExempt }) {
   const getPrintError = usePrintCheck();
-  const validate = (text, formValues) =>
-    isExempt?.(text, formValues) || (getPrintError(text) ?? validateLength(text, lengthLimits));
-  const { field, fieldState } = useController({ control, name, defaultValue, rules: { validate } });
+  const getTextError = useTextCheck();
+  const validateText = (text, formValues) =>
+    isExempt?.(text, formValues) || getTextError(text, lengthLimits);
+  const { field, fieldState } = useController({
+    control,
+    name,
+    defaultValue,
+    rules: { validate: validateText },
+  });
 
   return {
     ref: field.ref,

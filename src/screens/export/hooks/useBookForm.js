@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/context/ToastContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSaveBookChanges } from '@/queries/book';
-import { usePrintCheck } from '@/queries/printable-characters';
+import { useTextCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { removeComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
 import { normalizeText } from '@/utils/text';
-import { validateLength } from '@/utils/validation';
 
 import { useFileExport } from './useFileExport';
 
@@ -22,7 +21,7 @@ export function useBookForm(comic) {
   const { t } = useTranslation('export');
   const navigation = useNavigation();
   const { showToast, showError } = useToast();
-  const getPrintError = usePrintCheck();
+  const getTextError = useTextCheck();
   const target = { comicId: comic.id, kind: 'book' };
   const draft = useComicUpdate(target)?.value;
   const saveBookChanges = useSaveBookChanges(comic.id);
@@ -46,12 +45,10 @@ export function useBookForm(comic) {
   const exporting = useMutation({ mutationFn: sharePdf, onError: showError });
 
   function findDedicationError() {
-    const lengthResult = validateLength(values.dedication, limits.dedication);
-    if (lengthResult !== true) return lengthResult;
     if (newValues.dedication.split('\n').length > MAX_LINE_COUNT) {
       return t('book.tooManyLines', { maxLineCount: MAX_LINE_COUNT });
     }
-    return getPrintError(values.dedication);
+    return getTextError(values.dedication, limits.dedication);
   }
 
   function setValue(name, value) {
@@ -60,7 +57,7 @@ export function useBookForm(comic) {
   }
 
   /** Without `pdfOptions` it only saves the changes. */
-  async function submit(pdfOptions) {
+  async function saveAndExport(pdfOptions) {
     if (changes.length > 0) await saving.mutateAsync();
     if (!pdfOptions) showToast(t('book.changesSaved'));
     else if (navigation.isFocused()) await exporting.mutateAsync(pdfOptions);
@@ -75,6 +72,6 @@ export function useBookForm(comic) {
     isSaving: saving.isPending,
     isExporting: exporting.isPending,
     // Each mutation reports its own error.
-    submit: useSingleFlight((pdfOptions) => submit(pdfOptions).catch(() => {})),
+    submitBook: useSingleFlight((pdfOptions) => saveAndExport(pdfOptions).catch(() => {})),
   };
 }

@@ -40,7 +40,7 @@ export function useFileExport(comicId) {
     const title = layout === 'series' ? comic.seriesTitle : comic.title;
     const url = getPdfUrl(comic, { layout, paperSize });
     // A PDF's URL has no version, so the file cache must neither supply it nor keep it.
-    const deleteStoredPdf = () => fileCache.prune({ prefix: url });
+    const deleteStoredPdf = () => fileCache.pruneFiles({ prefix: url });
     await deleteStoredPdf();
     await shareFile({
       url,

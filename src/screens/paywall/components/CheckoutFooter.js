@@ -31,7 +31,7 @@ function CheckoutAction({ plan, checkout }) {
         label={t('confirmPurchase')}
         isLoading={checkout.isRestoring}
         isDisabled={!isOnline}
-        onPress={checkout.restore}
+        onPress={checkout.restorePurchases}
       />
     );
   }
@@ -47,7 +47,7 @@ function CheckoutAction({ plan, checkout }) {
         label={t('common:continue')}
         isLoading={checkout.isPurchasing}
         isDisabled={!isOnline || checkout.isRestoring}
-        onPress={() => checkout.purchase(plan.id)}
+        onPress={() => checkout.purchasePlan(plan.id)}
       />
       <Text variant="caption" color="textSecondary" align="center">
         {t(`renewal.${plan.id}`, { price: plan.displayPrice })}

@@ -18,7 +18,7 @@ export function PaywallLinks({ checkout }) {
         label={t('restore')}
         isLoading={checkout.isRestoring}
         isDisabled={!isOnline || checkout.isPurchasing}
-        onPress={checkout.restore}
+        onPress={checkout.restorePurchases}
       />
       <Text variant="caption" color="textSecondary" align="center">
         {t('billingTerms')}

@@ -56,7 +56,7 @@ export function FinishedComic({ comic, isNew }) {
 
   // A comic that was opened once can be read offline, however old it is.
   useEffect(() => {
-    fileCache.prefetch(listReadingUrls(comic));
+    fileCache.prefetchFiles(listReadingUrls(comic));
   }, [fileCache, comic]);
 
   function selectMode(nextMode) {

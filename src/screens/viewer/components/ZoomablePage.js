@@ -8,9 +8,10 @@ import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useImageUriQuery } from '@/queries/images';
 import { getBoxStyle } from '@/utils/boxes';
+import { PAGE_ASPECT_RATIO } from '@/utils/comic-status';
 
 import { useStaleImageRefresh } from '../hooks/useStaleImageRefresh';
-import { findPanelAt, fitInFrame, listLocatedPanels, PAGE_ASPECT_RATIO } from '../reader-geometry';
+import { findPanelAt, fitInFrame, listLocatedPanels } from '../reader-geometry';
 import { PageReveal } from './PageReveal';
 import { PanelTargets } from './PanelTargets';
 import { RedrawMark } from './RedrawMark';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +9,9 @@ import { useEnsureAiConsent } from '@/queries/consent';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { findComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
+import { createIdempotencyKey } from '@/utils/idempotency-key';
 import { normalizeText } from '@/utils/text';
-import { validateLength } from '@/utils/validation';
+import { getLengthError } from '@/utils/validation';
 
 import { useCloseWhen } from './useCloseWhen';
 
@@ -19,7 +19,7 @@ import { useCloseWhen } from './useCloseWhen';
 function getAttempt(update, panel) {
   if (update?.status !== 'sent') {
     return {
-      idempotencyKey: randomUUID(),
+      idempotencyKey: createIdempotencyKey(),
       previousVersionId: panel.versionId,
       versionCount: panel.versions?.length ?? 1,
     };
@@ -58,8 +58,6 @@ export function usePanelRedraw(comic, panel) {
     }
   });
 
-  const lengthResult = validateLength(note, limits.note);
-  const isNoteTooLong = lengthResult !== true;
   const failureCode = redraw.error ? getErrorCode(redraw.error) : update?.failureCode;
 
   function getFailureMessage() {
@@ -71,8 +69,7 @@ export function usePanelRedraw(comic, panel) {
   return {
     note,
     setNote: changeNote,
-    isNoteTooLong,
-    noteError: isNoteTooLong ? lengthResult : undefined,
+    noteError: getLengthError(note, limits.note),
     failureMessage: getFailureMessage(),
     isPending: redraw.isPending,
     startRedraw,

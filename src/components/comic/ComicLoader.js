@@ -10,9 +10,7 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { useSession } from '@/hooks/useSession';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
-import { isInProgress } from '@/utils/comic-status';
-
-import { PAGE_ASPECT_RATIO } from '../reader-geometry';
+import { isInProgress, PAGE_ASPECT_RATIO } from '@/utils/comic-status';
 
 function UnavailableComic({ reason, icon, action }) {
   const { t } = useTranslation('library');
