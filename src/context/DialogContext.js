@@ -5,23 +5,18 @@ export const DialogContext = createContext(null);
 
 /**
  * Each function takes its dialog's props and resolves to whether the user confirmed. A dialog
- * belongs to the calling component: it closes as canceled when that component unmounts, when its
- * screen loses the focus, or when `isEnabled` becomes false.
+ * belongs to the calling component: it closes as canceled when that component unmounts, or when
+ * its screen loses the focus.
  */
-export function useDialogs({ isEnabled = true } = {}) {
+export function useDialogs() {
   const { openDialog, dismissDialog } = use(DialogContext);
   const navigation = useNavigation();
   const ownerId = useId();
 
-  useFocusEffect(
-    useCallback(
-      () => (isEnabled ? () => dismissDialog(ownerId) : undefined),
-      [isEnabled, dismissDialog, ownerId],
-    ),
-  );
+  useFocusEffect(useCallback(() => () => dismissDialog(ownerId), [dismissDialog, ownerId]));
 
   const showDialog = async (type, props) =>
-    isEnabled && navigation.isFocused() && openDialog({ ownerId, type, props });
+    navigation.isFocused() && openDialog({ ownerId, type, props });
 
   return {
     showConfirmation: (props) => showDialog('confirmation', props),

@@ -13,8 +13,8 @@ import { DialogProvider } from './DialogProvider';
 
 jest.useFakeTimers();
 
-function DialogOwner({ isEnabled, onSubmit }) {
-  const { showPrompt, showConfirmation } = useDialogs({ isEnabled });
+function DialogOwner({ onSubmit }) {
+  const { showPrompt, showConfirmation } = useDialogs();
   const prompt = { title: 'Rename', label: 'Title', initialValue: 'Old', limits: limits.title };
 
   return (
@@ -88,14 +88,11 @@ test("a late reply does not close the dialog that replaced the request's own", a
   expect(screen.getByText('Sure?')).toBeOnTheScreen();
 });
 
-test.each([
-  ['is disabled', () => <DialogOwner isEnabled={false} />],
-  ['unmounts', () => <></>],
-])('a dialog closes when its owner %s', async (description, createElement) => {
+test('a dialog closes when its owner unmounts', async () => {
   renderOwner();
   await pressText('Confirm');
 
-  screen.rerender(createElement());
+  screen.rerender(<></>);
 
   expect(screen.queryByText('Sure?')).toBeNull();
 });
