@@ -1,7 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
 import { createBookPdf, generateSeriesBookPdf } from '../../src/pages/book/book-pdf.js';
-import { findDedicateeIndex } from '../../src/pages/book/dedication-page.js';
+import {
+  findDedicateeIndex,
+  findDedicationPortrait,
+} from '../../src/pages/book/dedication-page.js';
 import { findPortrait } from '../../src/pages/book/portraits.js';
 import { parsePdf } from './parse-pdf.js';
 import { createComicArt, createNoiseImage } from './test-images.js';
@@ -104,6 +107,12 @@ test.each([
   const subjectNames = ['Mia', 'Rex', '', 'Miabella'];
 
   expect(findDedicateeIndex({ dedication, subjectNames, leadIndex })).toBe(expected);
+});
+
+test("the dedication's portrait is from the story's ending", async () => {
+  const { panels } = await createComic();
+
+  expect(findDedicationPortrait(panels, 0).panel).toBe(panels.at(-1));
 });
 
 test('a story page holds its caption, who says what, and its sound effect', async () => {

@@ -16,7 +16,7 @@ const PARAGRAPH_GAP = 72;
 const PORTRAIT_SIDE = 1000;
 const PICTURE_GAP = 190;
 const STAR_RADIUS = 70;
-const MINIMUM_SCORE_RATIO = 0.6;
+const MINIMUM_SCORE_RATIO = 0.5;
 
 /** A short first line above further lines, such as "For Ellie", is set as a heading. */
 function typesetParagraphs(comic) {
@@ -54,18 +54,23 @@ export function findDedicateeIndex({ dedication, subjectNames, leadIndex }) {
   return sortBy(mentions, ['offset', ({ name }) => -name.length])[0]?.index ?? leadIndex ?? 0;
 }
 
-/** The next page shows the subject's best portrait, so this is another, if one is nearly as good. */
-function findSecondPortrait(panels, subjectIndex) {
+/**
+ * The subject's last adequate portrait, since a story's ending tends to be its happiest scene. The
+ * best one is the fallback, because the next page shows it.
+ */
+export function findDedicationPortrait(panels, subjectIndex) {
   const best = findPortrait(panels, subjectIndex);
-  const second = findPortrait(without(panels, best?.panel), subjectIndex);
-  return second && second.score >= MINIMUM_SCORE_RATIO * best.score ? second : best;
+  const last = without(panels, best?.panel)
+    .map((panel) => findPortrait([panel], subjectIndex))
+    .findLast((portrait) => portrait && portrait.score >= MINIMUM_SCORE_RATIO * best.score);
+  return last ?? best;
 }
 
 /** The dedication below its dedicatee's portrait, or below stars when there is none. */
 export function drawDedicationPage(comic, size) {
   const { palette } = getTheme(comic);
   const paragraphs = typesetParagraphs(comic);
-  const portrait = findSecondPortrait(comic.panels, findDedicateeIndex(comic));
+  const portrait = findDedicationPortrait(comic.panels, findDedicateeIndex(comic));
   const side = portrait ? PORTRAIT_SIDE : 2 * STAR_RADIUS;
   const measureHeight = (items) => sumBy(items, ({ block }) => block.height + PARAGRAPH_GAP);
   const top = 0.46 * (size.height - side - PICTURE_GAP - measureHeight(paragraphs));
