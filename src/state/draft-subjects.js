@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { isRemovedBeforeEdit, listRemovedBoxes } from '@/utils/photo-edits';
 import {
   createDetectedFields,
   findDuplicateSubject,
@@ -73,7 +74,7 @@ export function replaceDraftPhoto(photoKey, photo) {
   keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
 }
 
-/** Like `replaceDraftPhoto`, for a rotated or cropped copy. Its subjects take the former names. */
+/** Like `replaceDraftPhoto`, for a rotated or cropped copy, which keeps the names and removals. */
 export function replaceWithEditedPhoto(photo, editedPhoto) {
   const { fileName, mimeType, width, height } = photo.original ?? photo;
   const subjects = listPhotoSubjects(draft$.peek().subjects, photo);
@@ -82,6 +83,7 @@ export function replaceWithEditedPhoto(photo, editedPhoto) {
     original: { fileName, mimeType, width, height },
     // An edit that found nobody must not lose the names.
     previousSubjects: subjects.length > 0 ? subjects.map(getIdentity) : photo.previousSubjects,
+    removedBoxes: listRemovedBoxes(photo, subjects),
   });
 }
 
@@ -90,7 +92,9 @@ export function applyDetection(photoKey, detectedSubjects) {
   const draft = draft$.peek();
   const photo = findPhoto(draft.photos, photoKey);
   if (!photo || photo.detectedSubjects) return;
-  const fieldsList = detectedSubjects.map((detected) => createDetectedFields(photo, detected));
+  const fieldsList = detectedSubjects
+    .filter((detected) => !isRemovedBeforeEdit(detected, photo))
+    .map((detected) => createDetectedFields(photo, detected));
   updateDraft({
     photos: getChangedPhotos(photoKey, { detectedSubjects }),
     subjects: appendSubjects(draft, photo, fieldsList),

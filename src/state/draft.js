@@ -16,6 +16,8 @@ import { migrateVersionOneDraft } from './draft-migration';
  * @property {object} [original] The picked file that `edit` has turned into this one.
  * @property {{ degrees: number, cropBox: Schemas['BoundingBox'] }} [edit]
  * @property {{ kind: string, name: string }[]} [previousSubjects] The names from before `edit`.
+ * @property {Schemas['BoundingBox'][]} [removedBoxes] The subjects removed before `edit`, in
+ *   fractions of `original`.
  *
  * @typedef {object} DraftSubject Has `subjectId`, or else `photoKey` and both boxes.
  * @property {string} key

@@ -16,14 +16,13 @@ import limits from '@/services/api/limits.json';
 import { getRotatedSize } from '@/services/photo-preparation';
 import { useDraft } from '@/state/draft';
 import { replaceWithEditedPhoto } from '@/state/draft-subjects';
-import { areBoxesEqual, FULL_BOX, getSquareSize, rotateBox } from '@/utils/boxes';
+import { areBoxesEqual, getSquareSize, rotateBox } from '@/utils/boxes';
+import { NO_EDIT } from '@/utils/photo-edits';
 import { findPhoto } from '@/utils/photo-subjects';
 
 import { BoxEditor } from './components/BoxEditor';
 import { DraftPhoto } from './components/DraftPhoto';
 import { MissingPhotoRedirect } from './components/MissingPhotoRedirect';
-
-const NO_EDIT = { degrees: 0, cropBox: FULL_BOX };
 
 const areEditsEqual = (first, second) =>
   first.degrees === second.degrees && areBoxesEqual(first.cropBox, second.cropBox);
