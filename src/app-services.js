@@ -53,7 +53,7 @@ export function createAppServices(platformServices) {
   /** Restored queries are shown at once and refreshed at every launch. */
   async function handleQueriesRestored() {
     queryClient.invalidateQueries({ refetchType: 'none' });
-    // A device backup restores the account's data without its token.
+    // The token can be unreadable, or the app can have ended before it had cleared the data.
     const hasAccountData = Boolean(queryClient.getQueryData(ACCOUNT_QUERY_KEY));
     if (hasAccountData && !session.token$.peek()) await handleSessionLoss();
   }
