@@ -26,11 +26,6 @@ export function getCenter(box) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-export function containsPoint(box, { x, y }) {
-  const { left, top, right, bottom } = getEdges(box);
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
-
 export function getIntersectionArea(firstBox, secondBox) {
   const [first, second] = [getEdges(firstBox), getEdges(secondBox)];
   const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);

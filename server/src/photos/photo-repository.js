@@ -21,6 +21,18 @@ export async function upsertPhoto(database, photo) {
   return storedPhoto;
 }
 
+/** The user's uploads of the same image with other corrections that no comic has used. */
+export function listUnusedCopyIds(database, { userId, photoId }) {
+  const usedSubjects = database('subjects')
+    .whereRaw('subjects.photo_id = photos.id')
+    .whereNotNull('subjects.lastUsedAt');
+  return database('photos')
+    .where({ userId, imageHash: database('photos').where({ id: photoId }).select('imageHash') })
+    .whereNot({ id: photoId })
+    .whereNotExists(usedSubjects)
+    .pluck('id');
+}
+
 export async function deletePhotoRow(database, photoId) {
   await database('photos').where({ id: photoId }).delete();
 }

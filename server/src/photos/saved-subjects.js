@@ -1,5 +1,6 @@
 import { ApiError } from '../http/api-error.js';
 import { deleteSubjectPhoto } from './photo-files.js';
+import { listUnusedCopyIds } from './photo-repository.js';
 import { assertPrintableText } from './printable-text.js';
 import { findSubject, updateSubject } from './subject-repository.js';
 
@@ -18,9 +19,17 @@ export async function renameSubject({ database }, subjectReference, name) {
   return { ...subject, name };
 }
 
-/** Deletes the photo too, since it shows the subject, and with it that photo's other subjects. */
+/**
+ * Deletes the photo too, since it shows the subject, and with it that photo's other subjects. Its
+ * unused copies are deleted as well, because no list shows them to the owner.
+ */
 export async function deleteSubject(context, subjectReference) {
-  await deleteSubjectPhoto(context, await getOwnedSubject(context.database, subjectReference));
+  const subject = await getOwnedSubject(context.database, subjectReference);
+  const copyIds = await listUnusedCopyIds(context.database, subject);
+  // The subject's own photo comes last, so that a failed request can be repeated.
+  for (const photoId of [...copyIds, subject.photoId]) {
+    await deleteSubjectPhoto(context, { userId: subject.userId, photoId });
+  }
 }
 
 export async function readSubjectImage({ database, storage }, subjectReference) {

@@ -16,10 +16,13 @@ import { listPhotoSubjects } from './subject-repository.js';
 const CORRECTION_RULES_VERSION = 2;
 
 // The asynchronous digest keeps up to 15 MB of hashing off the event loop.
-async function hashContent(imageBuffer, corrections) {
+async function hashBytes(bytes) {
+  return Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+}
+
+function hashContent(imageBuffer, corrections) {
   const prefix = JSON.stringify(corrections ? [CORRECTION_RULES_VERSION, corrections] : null);
-  const content = Buffer.concat([Buffer.from(prefix), imageBuffer]);
-  return Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
+  return hashBytes(Buffer.concat([Buffer.from(prefix), imageBuffer]));
 }
 
 async function findRepeatedPhoto(database, { userId, contentHash }) {
@@ -66,7 +69,10 @@ export async function uploadPhoto(context, { userId, imageBuffer, corrections })
     boundingBox: box,
   }));
   return context.rateLimiter.runWithinLimit('photoUploadByUser', userId, async () => {
-    const photo = await preparePhoto(context, imageBuffer, corrections ?? storedSubjects);
-    return storePhoto(context, { ...photo, id: repeatedPhoto?.id, userId, contentHash });
+    const [photo, imageHash] = await Promise.all([
+      preparePhoto(context, imageBuffer, corrections ?? storedSubjects),
+      hashBytes(imageBuffer),
+    ]);
+    return storePhoto(context, { ...photo, id: repeatedPhoto?.id, userId, contentHash, imageHash });
   });
 }

@@ -16,8 +16,8 @@ test("users take turns, also when one user's comics outnumber the worker slots",
   await grantPro(server, user);
   await startStalledComic(server, user);
   for (let count = 0; count < 2; count += 1) await waitForScript(user, await user.startComic());
-  const latecomer = await server.signUp();
-  await waitForScript(latecomer, await latecomer.startComic({ styleId: 'anime' }));
+  const otherUser = await server.signUp();
+  await waitForScript(otherUser, await otherUser.startComic({ styleId: 'anime' }));
 
   server.fakeModels.releaseOldest();
   await waitUntil(() => server.listModelRequests('image').length >= 8);
@@ -65,12 +65,12 @@ test('a redraw waits for an image slot', async () => {
 test.each([
   ['comic', (owner, { id }) => owner.request.delete(`/comics/${id}`)],
   ['account', (owner) => owner.request.delete('/account')],
-])('deleting the %s that holds the image slot frees it', async (_, deleteHolder) => {
+])('deleting the %s that holds the image slot frees it', async (_, sendDeletion) => {
   const owner = await server.signUp();
-  const holder = await startStalledComic(server, owner);
+  const stalledComic = await startStalledComic(server, owner);
   const { id } = await waitForScript(user, await user.startComic());
 
-  await deleteHolder(owner, holder).expect(204);
+  await sendDeletion(owner, stalledComic).expect(204);
 
   expect((await user.waitForComic(id)).status).toBe('done');
 });

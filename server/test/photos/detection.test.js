@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { containsPoint, getContainment } from '../../src/photos/box-geometry.js';
+import { getContainment, getEdges } from '../../src/photos/box-geometry.js';
 import {
   createSubjectDetector,
   MAX_PENDING_PHOTOS_PER_THREAD_PAIR,
@@ -24,6 +24,11 @@ const astronaut = await readFixture('astronaut.jpg');
 const drawing = await readFixture('drawn-couple.jpg');
 
 const listKinds = ({ subjects }) => subjects.map(({ kind }) => kind);
+
+function containsPoint(box, { x, y }) {
+  const { left, top, right, bottom } = getEdges(box);
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
 
 test('a portrait gives one person, with a box on the face', async () => {
   const { body } = await postDetection(server, astronaut).expect(200);

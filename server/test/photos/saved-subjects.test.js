@@ -143,6 +143,18 @@ describe('DELETE /subjects/:id', () => {
     expect(keys.filter((key) => !key.includes(otherPhoto.id))).toEqual([]);
   });
 
+  test('deletes an unused upload of the same image with other corrections', async () => {
+    const { user, pet } = await createUserWithSubjects();
+    await user.uploadPhoto(astronaut, [PET]);
+    const unrelatedPhoto = await user.uploadPhoto(await readFixture('cat.jpg'));
+
+    await user.request.delete(`/subjects/${pet.id}`).expect(204);
+
+    const { rows, keys } = await getStoredState(server, user);
+    expect(rows).toMatchObject([{ id: unrelatedPhoto.id }]);
+    expect(keys.filter((key) => !key.includes(unrelatedPhoto.id))).toEqual([]);
+  });
+
   test('keeps a finished comic', async () => {
     const user = await server.signUp();
     const comic = await user.renderComic();
