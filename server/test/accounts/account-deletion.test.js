@@ -134,17 +134,14 @@ test('leaves nothing when a render is waiting for the image model', async () => 
 });
 
 test('leaves nothing when a render is writing a file', async () => {
-  const { database, storage } = server.context;
+  const { storage } = server.context;
   const user = await server.signUp();
   const photo = await user.uploadPhoto();
   const { writeFile } = storage;
-  const findBlockedQuery = () =>
-    database('pgStatActivity')
-      .whereRaw('datname = current_database()')
-      .where({ waitEventType: 'Lock' })
-      .first();
+  let resumeWrite;
+  const writeDelay = new Promise((resolve) => (resumeWrite = resolve));
   const writeSpy = vi.spyOn(storage, 'writeFile').mockImplementationOnce(async (key, content) => {
-    await waitUntil(findBlockedQuery);
+    await writeDelay;
     await writeFile(key, content);
   });
   onTestFinished(() => writeSpy.mockRestore());
@@ -152,6 +149,7 @@ test('leaves nothing when a render is writing a file', async () => {
   await waitUntil(() => writeSpy.mock.calls.length > 0);
 
   await deleteAccount(user);
+  resumeWrite();
   await server.drainJobs();
 
   await expectNoUserData();
