@@ -76,7 +76,7 @@ test('a lost connection is announced to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
 });
 
-describe('a device that has an account's data and no token', () => {
+describe("a device that has an account's data and no token", () => {
   async function restartWithoutToken() {
     const { api, services, restartApp } = await renderApp({
       account: createUser(),
