@@ -32,7 +32,8 @@ export function createAppServices(platformServices) {
     httpAdapter,
     getToken: () => session.token$.peek(),
     getLanguage: () => i18n.language,
-    onSessionExpired: handleSessionLoss,
+    onSessionExpired: ({ isAccountDeleted }) =>
+      isAccountDeleted ? session.endSession('deleted') : expireSession(),
   });
   apiClient.interceptors.response.use(undefined, (error) => {
     // The consent was withdrawn on another device, so the next attempt asks for it.
@@ -43,19 +44,15 @@ export function createAppServices(platformServices) {
   const fileCache = createFileCache({ apiClient, fileStore });
   const analytics = createAnalytics(apiClient);
 
-  function handleSessionLoss() {
-    const user = queryClient.getQueryData(ACCOUNT_QUERY_KEY);
-    return user?.isDeletionRequested
-      ? session.endSession('deleted')
-      : session.expireSession(user?.id);
-  }
+  const expireSession = () =>
+    session.expireSession(queryClient.getQueryData(ACCOUNT_QUERY_KEY)?.id);
 
   /** Restored queries are shown at once and refreshed at every launch. */
   async function handleQueriesRestored() {
     queryClient.invalidateQueries({ refetchType: 'none' });
     // The token can be unreadable, or the app can have ended before it had cleared the data.
     const hasAccountData = Boolean(queryClient.getQueryData(ACCOUNT_QUERY_KEY));
-    if (hasAccountData && !session.token$.peek()) await handleSessionLoss();
+    if (hasAccountData && !session.token$.peek()) await expireSession();
   }
 
   async function clearAccountData() {

@@ -4,7 +4,7 @@ import { useApiClient, useServices } from '@/context/ServicesContext';
 import { createAuthorizationHeader } from '@/services/api/client';
 import { getErrorCode } from '@/services/api/errors';
 
-import { ACCOUNT_QUERY_KEY, patchAccount, storeAccount } from './account';
+import { ACCOUNT_QUERY_KEY } from './account';
 
 export function useIdentityProvidersQuery() {
   const apiClient = useApiClient();
@@ -94,17 +94,12 @@ export function useSignOutMutation() {
   });
 }
 
-/**
- * The reply to a deletion can be lost, and the server then refuses the token as it refuses an
- * expired one. The session is therefore checked first, and a later refusal means "deleted".
- */
+/** After a lost reply, the next request's 401 says that the account is deleted. */
 export function useDeleteAccountMutation() {
   const { apiClient, queryClient, session } = useServices();
 
   return useMutation({
     async mutationFn() {
-      await storeAccount(queryClient, (await apiClient.get('/account')).data);
-      patchAccount(queryClient, { isDeletionRequested: true });
       await apiClient.delete('/account');
       await session.endSession('deleted');
     },

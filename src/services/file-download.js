@@ -5,7 +5,6 @@ import { createAdapter } from './api/adapter';
 
 // A native download discards the body of an error response, which holds the API's error code.
 const ERROR_CODES_BY_STATUS = {
-  [HttpStatusCode.Unauthorized]: 'unauthenticated',
   [HttpStatusCode.Forbidden]: 'comic_taken_down',
   [HttpStatusCode.NotFound]: 'not_found',
   [HttpStatusCode.Conflict]: 'comic_not_finished',
@@ -42,5 +41,11 @@ export async function downloadToFile(file, { apiClient, url, signal }) {
     return { status: HttpStatusCode.Ok, data: null, headers: {}, config };
   }
 
-  await apiClient.get(url, { adapter: createAdapter(sendRequest), signal });
+  try {
+    await apiClient.get(url, { adapter: createAdapter(sendRequest), signal });
+  } catch (error) {
+    // Only the body of a 401 says how the session has ended, so an ordinary request fetches one.
+    if (error.response?.status === HttpStatusCode.Unauthorized) await apiClient.get('/account');
+    throw error;
+  }
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { createErrorReply, createFakeApi } from '@test/fakes/api';
 import { mockNativeDownload } from '@test/fakes/native-download';
 
 import { createApiClient } from './api/client';
@@ -7,6 +8,7 @@ import { getErrorCode } from './api/errors';
 import { createFileCache } from './file-cache';
 import { createFileStore } from './file-store';
 
+const ACCOUNT_DELETED = createErrorReply(401, 'unauthenticated', { isAccountDeleted: true });
 const FILE_SIZE = 100;
 const IMAGE_BYTES = Uint8Array.from({ length: FILE_SIZE }, (_, index) => [0xff, 0xd8, 0xff][index]);
 const IMAGE_CHUNKS = [IMAGE_BYTES.subarray(0, 50), IMAGE_BYTES.subarray(50)];
@@ -19,7 +21,8 @@ function setUpNativeCache(getResponse = () => ({ chunks: IMAGE_CHUNKS })) {
   const onSessionExpired = jest.fn();
   const apiClient = createApiClient({
     apiUrl: 'https://api.example.com',
-    httpAdapter: () => Promise.reject(new Error('A download must not pass through JavaScript.')),
+    // A download that passed through JavaScript would get 404.
+    httpAdapter: createFakeApi({ 'GET /account': ACCOUNT_DELETED }).httpAdapter,
     getToken: () => 'token',
     getLanguage: () => 'en',
     onSessionExpired,
@@ -104,12 +107,12 @@ describe('a download', () => {
     expect(await fileStore.listFiles()).toEqual([]);
   });
 
-  test('that is answered with 401 ends the session', async () => {
+  test('that is answered with 401 ends the session, with the reason', async () => {
     const { fileCache, onSessionExpired } = setUpNativeCache(() => ({ status: 401 }));
 
     await requestFile(fileCache, '/page.jpg');
 
-    expect(onSessionExpired).toHaveBeenCalled();
+    expect(onSessionExpired.mock.calls).toEqual([[ACCOUNT_DELETED.data.error]]);
   });
 
   test('is canceled by signing out, and leaves no file', async () => {

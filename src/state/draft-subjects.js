@@ -65,13 +65,20 @@ export function removeDraftPhoto(photoKey) {
 }
 
 /** Puts `photo` at the position of the photo `photoKey`, whose subjects leave the draft. */
-export function replaceDraftPhoto(photoKey, photo) {
+function replaceDraftPhoto(photoKey, photo) {
   const photos = draft$
     .peek()
     .photos.map((other) =>
       other.fileName === photoKey ? { ...photo, detectedSubjects: null } : other,
     );
   keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
+}
+
+/** Adds `photo`, or puts it at the position of the draft's `replacedPhotoKey`. */
+export function applyPickedPhoto(photo) {
+  const { photos, replacedPhotoKey } = draft$.peek();
+  if (findPhoto(photos, replacedPhotoKey)) replaceDraftPhoto(replacedPhotoKey, photo);
+  else addDraftPhoto(photo);
 }
 
 /** Like `replaceDraftPhoto`, for a rotated or cropped copy, which keeps the names and removals. */

@@ -41,6 +41,8 @@ const createEmptyDraft = () => ({
   subjects: [],
   // The { kind, name } of saved subjects whose photo is gone. New subjects take these names.
   missingSubjects: [],
+  // The photo that the open picker replaces. Android can end the app meanwhile.
+  replacedPhotoKey: null,
   leadKey: null,
   // Null selects `storyText`.
   templateId: null,

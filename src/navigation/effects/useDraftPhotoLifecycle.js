@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { draft$, listDraftFileNames } from '@/state/draft';
-import { addDraftPhoto, removeDraftPhoto } from '@/state/draft-subjects';
+import { applyPickedPhoto, removeDraftPhoto } from '@/state/draft-subjects';
 
 import { navigationRef } from '../navigation-ref';
 
@@ -32,7 +32,7 @@ export function useDraftPhotoLifecycle() {
   const recoverPendingPhoto = useEffectEvent(async () => {
     const photo = await photoSource.getPendingPhoto().catch(showError);
     if (!photo) return;
-    addDraftPhoto(photo);
+    applyPickedPhoto(photo);
     navigationRef.navigate('CreatePhoto');
   });
 

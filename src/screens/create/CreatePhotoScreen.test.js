@@ -116,6 +116,20 @@ describe('picking', () => {
     expect(await screen.findByText('2 characters found')).toBeOnTheScreen();
   });
 
+  test('a photo taken while Android had ended the app replaces the shown one', async () => {
+    const { services, restartApp } = await choosePhoto();
+    const { photoSource } = services;
+    await screen.findByText('2 characters found');
+    photoSource.getPendingPhoto.mockImplementation(photoSource.pickPhoto.getMockImplementation());
+    photoSource.pickPhoto.mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Take a photo');
+
+    await restartApp();
+
+    await screen.findByText('2 characters found');
+    await waitFor(() => expect([...photoSource.fileNames]).toEqual(['photo-2.jpeg']));
+  });
+
   test('a draft whose file is missing asks for a photo again', async () => {
     const { services, restartApp } = await choosePhoto();
     await screen.findByText('2 characters found');

@@ -26,7 +26,7 @@ export function createApiClient({ apiUrl, httpAdapter, getToken, getLanguage, on
     const hasCurrentToken =
       error.config?.headers.get('Authorization') === createAuthorizationHeader(getToken());
     if (hasCurrentToken && error.response?.data?.error?.code === 'unauthenticated') {
-      await onSessionExpired();
+      await onSessionExpired(error.response.data.error);
     }
     throw error;
   });

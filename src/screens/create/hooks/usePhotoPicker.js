@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { getErrorCode } from '@/services/api/errors';
-import { draft$ } from '@/state/draft';
-import { addDraftPhoto, replaceDraftPhoto } from '@/state/draft-subjects';
+import { draft$, updateDraft } from '@/state/draft';
+import { applyPickedPhoto } from '@/state/draft-subjects';
 
 /**
  * `deniedMethod` or `error` describes the latest pick. A failed pick leaves the draft as it is.
@@ -14,11 +14,11 @@ export function usePhotoPicker({ shownPhoto, onPick }) {
   const { photoSource } = useServices();
 
   async function pickPhoto({ method, replacedPhoto }) {
+    updateDraft({ replacedPhotoKey: replacedPhoto?.fileName ?? null });
     const pickedPhoto = await photoSource.pickPhoto(method);
     if (!pickedPhoto) return;
     const photo = { ...pickedPhoto, method };
-    if (replacedPhoto) replaceDraftPhoto(replacedPhoto.fileName, photo);
-    else addDraftPhoto(photo);
+    applyPickedPhoto(photo);
     const index = draft$.peek().photos.findIndex(({ fileName }) => fileName === photo.fileName);
     onPick(Math.max(index, 0));
   }
