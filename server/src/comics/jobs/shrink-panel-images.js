@@ -7,8 +7,8 @@ import { filterPanels } from '../comic-status.js';
 import { saveImageKeys } from '../state/panel-state.js';
 
 // The file name stays the same, and with it the URL that the owner already has.
-const getPreviewKey = (comic, { imageKey }) =>
-  `${getComicPrefix(comic)}/preview-size/${basename(imageKey)}`;
+const getReducedKey = (comic, { imageKey }) =>
+  `${getComicPrefix(comic)}/reduced/${basename(imageKey)}`;
 
 /** Replaces the stored art of a refunded comic with the preview size at which it is served. */
 export async function shrinkPanelImages(context, { comicId }) {
@@ -17,7 +17,7 @@ export async function shrinkPanelImages(context, { comicId }) {
   const files = {};
   const versions = [];
   for (const panel of filterPanels(comic, 'done')) {
-    const imageKey = getPreviewKey(comic, panel);
+    const imageKey = getReducedKey(comic, panel);
     if (imageKey === panel.imageKey) continue;
     files[imageKey] = await readPanelImage(context, comic, panel);
     versions.push({ versionId: panel.versionId, imageKey });
