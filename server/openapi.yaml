@@ -955,6 +955,11 @@ components:
       pattern: '^[^\s@]+@[^\s@]+\.[^\s@]+$'
       maxLength: 254
       description: The domain may be international. Any character beyond ASCII before the @ gives 422 unsupported_email.
+    AccountEmail:
+      type: string
+      pattern: '^[^\s@]+@[^\s@]+$'
+      maxLength: 254
+      description: The Email of an existing account, whose domain may have no dot.
     Password: { type: string, minLength: 8, maxLength: 128 }
     ResetCode: { type: string, pattern: '^[0-9]+$', minLength: 6, maxLength: 6 }
     StoryText: { type: string, minLength: 5, maxLength: 200 }
@@ -1114,7 +1119,7 @@ components:
       additionalProperties: false
       required: [email, password]
       properties:
-        email: { $ref: '#/components/schemas/Email' }
+        email: { $ref: '#/components/schemas/AccountEmail' }
         password: { type: string, minLength: 1, maxLength: 128 }
     IdentityProvider:
       type: object
@@ -1157,13 +1162,13 @@ components:
       additionalProperties: false
       required: [email]
       properties:
-        email: { $ref: '#/components/schemas/Email' }
+        email: { $ref: '#/components/schemas/AccountEmail' }
     PasswordResetConfirmation:
       type: object
       additionalProperties: false
       required: [email, code, password]
       properties:
-        email: { $ref: '#/components/schemas/Email' }
+        email: { $ref: '#/components/schemas/AccountEmail' }
         code: { $ref: '#/components/schemas/ResetCode' }
         password: { $ref: '#/components/schemas/Password' }
     AccountChanges:

@@ -165,3 +165,12 @@ describe('validation', () => {
     );
   });
 });
+
+test.each(['styleId', 'panelCount', 'captionLang'])(
+  'a comic that is no sequel needs %s',
+  async (field) => {
+    expect(await user.postComic({ [field]: undefined })).toMatchObject(
+      createErrorResponse(400, 'invalid_request'),
+    );
+  },
+);

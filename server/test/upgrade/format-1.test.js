@@ -60,16 +60,25 @@ describe('running work', () => {
 describe.each(['done', 'partial', 'canceled'])('a %s comic', (name) => {
   test('keeps every field', async () => {
     expect(await user.getComic(before[name].id)).toMatchObject(
-      omit(before[name], ['estimatedSecondsLeft']),
+      omit(before[name], ['estimatedSecondsLeft', 'thumbnailUrl']),
     );
   });
 
   test('keeps its page images byte for byte', async () => {
-    const { pageImageUrl, previewImageUrl, thumbnailUrl } = before[name];
+    const { pageImageUrl, previewImageUrl } = before[name];
 
-    for (const url of [pageImageUrl, previewImageUrl, thumbnailUrl].filter(Boolean)) {
+    for (const url of [pageImageUrl, previewImageUrl].filter(Boolean)) {
       expect((await download(url)).equals(await readOriginal(before[name], url))).toBe(true);
     }
+  });
+
+  test('gets a new cover', async () => {
+    const { thumbnailUrl } = await user.getComic(before[name].id);
+
+    const { width, height } = await sharp(await download(thumbnailUrl)).metadata();
+
+    expect(thumbnailUrl).not.toBe(before[name].thumbnailUrl);
+    expect(width / height).toBeCloseTo(2 / 3, 1);
   });
 
   test('serves its art, bare and lettered', async () => {
@@ -96,6 +105,13 @@ test('the password still logs in', async () => {
   const { body } = await server.request.post('/auth/login').send(credentials).expect(200);
 
   expect(body.user.id).toBe(before.done.userId);
+});
+
+test('an address whose domain has no dot still logs in', async () => {
+  const email = 'format-1@intranet';
+  await server.context.database('users').where({ id: before.done.userId }).update({ email });
+
+  await server.request.post('/auth/login').send({ email, password: TEST_PASSWORD }).expect(200);
 });
 
 test('the share link still opens', async () => {
