@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.js'],
+    // Loading the server's modules takes seconds, and no test replaces one.
+    isolate: false,
     globalSetup: 'test/support/template-database.js',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,7 +1,7 @@
 const SCHEDULE_LOCK_KEY = 2;
 
 // Panels that need an image, of comics that have no request running.
-const WAITING_PANELS = `
+export const WAITING_PANELS = `
   comics join panels on panels.comic_id = comics.id
   where stage in ('script_check', 'panels')
     and (panels.status = 'pending' or redraw->'script' is not null)
@@ -38,18 +38,8 @@ export async function startNextImageRequest(transaction, slotCount) {
   return rows[0];
 }
 
-export async function endImageRequest(transaction, imageRequestId) {
-  await transaction('imageRequests').where({ id: imageRequestId }).update({ isRunning: false });
-}
-
-/** A locked comic is skipped, because whatever changes it schedules again. */
-export async function markWaitingComics(transaction) {
-  await transaction.raw(
-    `update comics set wait_reason = 'queue', revision = revision + 1 where id in (
-       select comics.id from ${WAITING_PANELS} and wait_reason is null
-       for no key update of comics skip locked
-     )`,
-  );
+export async function endImageRequest(database, imageRequestId) {
+  await database('imageRequests').where({ id: imageRequestId }).update({ isRunning: false });
 }
 
 /** The oldest queued comic of each user who has no script in progress. */

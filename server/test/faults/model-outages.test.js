@@ -28,6 +28,14 @@ test.each(['script', 'image', 'review'])(
   },
 );
 
+test('one timeout after an outage is retried', async () => {
+  server.fakeModels.addRule({ task: 'image', times: 1, action: 'unavailable' });
+
+  const comic = await renderDuringOutage({ task: 'image', skip: 1, times: 1, action: 'hang' });
+
+  expect(comic.status).toBe('done');
+});
+
 test('a review outage repeats the review and not the drawing', async () => {
   await renderDuringOutage({ task: 'review', times: 3, action: 'unavailable' });
 
@@ -67,17 +75,20 @@ test('a server error on one panel does not fail the later ones', async () => {
   expect(listPanelStatuses(comic)).toEqual(['done', 'failed', 'done', 'done']);
 });
 
-test('a review that stays invalid fails its panel alone', async () => {
-  const { id } = await startStalledComic(server, user, { panelsDone: 3 });
-  server.fakeModels.addRule({ task: 'review', action: 'truncated-json' });
+test.each(['truncated-json', 'server-error'])(
+  'a review that keeps failing (%s) fails its panel alone',
+  async (action) => {
+    const { id } = await startStalledComic(server, user, { panelsDone: 3 });
+    server.fakeModels.addRule({ task: 'review', action });
 
-  server.fakeModels.releaseOldest();
-  await server.drainJobs();
+    server.fakeModels.releaseOldest();
+    await server.drainJobs();
 
-  const { panels } = await user.getComic(id);
-  expect(panels.map(({ status }) => status)).toEqual(['done', 'done', 'done', 'failed']);
-  expect(panels[3].attempts).toBe(2);
-});
+    const { panels } = await user.getComic(id);
+    expect(panels.map(({ status }) => status)).toEqual(['done', 'done', 'done', 'failed']);
+    expect(panels[3].attempts).toBe(2);
+  },
+);
 
 test('an outage shows in the comic, in place of the time left, until it ends', async () => {
   const { id } = await startStalledComic(server, user, { panelsDone: 1 });

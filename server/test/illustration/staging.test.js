@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { composePanel } from '../../dev/fake-models/painting/compose-panel.js';
@@ -14,12 +15,14 @@ import {
 import { createRandom } from '../../dev/illustration/random.js';
 import { joinMarkup } from '../../dev/illustration/svg/shapes.js';
 import { SHOT_DIRECTIONS } from '../../src/models/prompts/shot-types.js';
+import { getRow } from '../../dev/fake-models/painting/staging.js';
 
 const PARAMETERS = { seed: 12, numRuns: 200 };
 const HEAD = {
   imageUrl: '',
   imageBox: { x: -140, y: -200, width: 280, height: 330 },
   bounds: { left: -125, top: -190, right: 125, bottom: 118 },
+  crownY: -190,
   skinColor: '#a07e56',
   eyes: [
     { x: -45, y: -35 },
@@ -92,11 +95,14 @@ test('formatScene names a value that is outside the vocabulary', () => {
   expect(() => formatScene({ backdrop: 'saloon' })).toThrow('"saloon" is not in the vocabulary');
 });
 
-test('heads run from left to right', () => {
+test('the heads of a row run from left to right', () => {
   fc.assert(
     fc.property(panel, ({ headBoxes }) => {
-      const centers = headBoxes.map(({ x, width }) => x + width / 2);
-      expect(centers).toEqual(centers.toSorted((first, second) => first - second));
+      const rows = groupBy(headBoxes, (box) => getRow(headBoxes.indexOf(box), headBoxes.length));
+      for (const boxes of Object.values(rows)) {
+        const centers = boxes.map(({ x, width }) => x + width / 2);
+        expect(centers).toEqual(centers.toSorted((first, second) => first - second));
+      }
     }),
     PARAMETERS,
   );

@@ -74,11 +74,18 @@ export async function startTestServer({ settings, services, environment: givenEn
     listModelRequests: (task) => fakeModels.requests.filter((request) => request.task === task),
 
     /** Runs every queued job, retries included, until the queue is empty. */
-    drainJobs: () =>
-      waitUntil(async () => {
+    async drainJobs() {
+      const listJobs = () =>
+        context
+          .database('graphile_worker.jobs')
+          .select('taskIdentifier', 'attempts', 'lockedBy', 'lastError');
+      await waitUntil(async () => {
         await skipJobDelays();
-        return !(await context.database('graphile_worker.jobs').first('id'));
-      }),
+        return (await listJobs()).length === 0;
+      }).catch(async (cause) => {
+        throw new Error(`Jobs remain: ${JSON.stringify(await listJobs())}`, { cause });
+      });
+    },
 
     async stop() {
       await stop();

@@ -140,7 +140,7 @@ describe('the photo', () => {
 
   test('is uploaded by Render after the background upload failed', async () => {
     const { api } = await openSignedIn({
-      [UPLOAD_ROUTE]: createErrorReply(503, 'model_unavailable'),
+      [UPLOAD_ROUTE]: createErrorReply(503, 'server_busy'),
     });
     await screen.findByText('Cartoon · 4 panels · English');
     api.setHandler(UPLOAD_ROUTE, createUploadReply);

@@ -37,7 +37,7 @@ async function requestReview(context, job, { image, subjects }) {
       ...modelOptions,
     });
   } catch (error) {
-    if (!(error instanceof ModelResponseError)) throw error;
+    if (!(error instanceof ModelResponseError) && error.status !== 500) throw error;
     // As a plain Error, it is retried like an outage.
     if (!hasAmbiguousErrorLasted(job)) throw new Error(error.message, { cause: error });
     return logFailedAttempt(context, job, error);

@@ -4,11 +4,11 @@ import {
   endImageRequest,
   listStartableComicIds,
   lockSchedule,
-  markWaitingComics,
   startNextImageRequest,
 } from '../schedule-repository.js';
 import { startNextScripts } from '../scripts/script-repository.js';
 import { startScript } from '../state/render-state.js';
+import { markWaitingComics } from '../state/transitions.js';
 
 async function startScriptPreviews(transaction) {
   for (const scriptId of await startNextScripts(transaction)) {
@@ -16,11 +16,10 @@ async function startScriptPreviews(transaction) {
   }
 }
 
-function startImageRequestsAndPreviews({ configuration, database }, endedImageRequestId) {
+function startImageRequestsAndPreviews({ configuration, database }) {
   return database.transaction(async (transaction) => {
     const startNext = () => startNextImageRequest(transaction, configuration.imageModelConcurrency);
     await lockSchedule(transaction);
-    if (endedImageRequestId) await endImageRequest(transaction, endedImageRequestId);
     for (let request = await startNext(); request; request = await startNext()) {
       await enqueueDraw(transaction, request);
     }
@@ -44,6 +43,8 @@ async function startScripts({ database }) {
  * takes no worker slot. Runs after every step.
  */
 export async function scheduleRenders(context, { endedImageRequestId } = {}) {
-  await startImageRequestsAndPreviews(context, endedImageRequestId);
+  // On its own: holding this row while waiting for its user's would deadlock with account deletion.
+  if (endedImageRequestId) await endImageRequest(context.database, endedImageRequestId);
+  await startImageRequestsAndPreviews(context);
   await startScripts(context);
 }

@@ -15,7 +15,7 @@ export function getFailureCode(error) {
   return undefined;
 }
 
-// A 500 from the image model, or an invalid review, can mean an outage or this one request.
+// A 500 for a panel or its review, or an invalid review, can mean an outage or this one request.
 // It counts as an outage until it has lasted about 10 s.
 const AMBIGUOUS_ERROR_RETRY_COUNT = 2;
 

@@ -10,7 +10,7 @@ const MAX_RETRY_COUNT = 18;
 const FIRST_RETRY_DELAY_SECONDS = 3;
 const MAX_RETRY_DELAY_SECONDS = 15;
 // A timeout has already cost minutes.
-const MAX_TIMEOUT_RETRY_COUNT = 1;
+const MAX_TIMEOUT_COUNT = 2;
 // The queue itself repeats a job only after its process or its database connection has died.
 const MAX_JOB_ATTEMPTS = 12;
 const CANCELLATION_POLL_INTERVAL_MS = 1000;
@@ -31,7 +31,7 @@ const DEFAULT_OVERDUE_SECONDS = 90;
  *
  * @typedef {object} StepJob
  * @property {string} userId
- * @property {object} payload Has `retryCount` after an outage.
+ * @property {object} payload Has `retryCount` and `timeoutCount` after an outage.
  * @property {() => Promise<boolean>} isStillDue
  * @property {(waitReason: string | null) => Promise<void>} reportWait
  * @property {{ signal: AbortSignal, onBusy: Function }} modelOptions For each model call. The signal
@@ -79,11 +79,12 @@ async function runWatchedStep(context, step, { job, shutdownSignal }) {
 /** Returns { payload, delaySeconds } when the step must run again. */
 async function handleStepError(context, step, { job, error }) {
   const { retryCount = 0, comicId, scriptId } = job.payload;
+  const timeoutCount = (job.payload.timeoutCount ?? 0) + (error.isTimeout ? 1 : 0);
   if (!(await job.isStillDue())) return undefined;
   const failureCode = (await lacksConsent(context, step, job))
     ? 'consent_required'
     : getFailureCode(error);
-  if (failureCode || retryCount >= (error.isTimeout ? MAX_TIMEOUT_RETRY_COUNT : MAX_RETRY_COUNT)) {
+  if (failureCode || retryCount >= MAX_RETRY_COUNT || timeoutCount >= MAX_TIMEOUT_COUNT) {
     context.logger[failureCode ? 'warn' : 'error']({ error, comicId, scriptId }, 'Step abandoned');
     await step.abandon(context, job, failureCode ?? 'render_failed');
     return undefined;
@@ -91,7 +92,7 @@ async function handleStepError(context, step, { job, error }) {
   context.logger.warn({ error, comicId, scriptId, retryCount }, 'Step delayed');
   await job.reportWait('outage');
   return {
-    payload: { ...job.payload, retryCount: retryCount + 1 },
+    payload: { ...job.payload, retryCount: retryCount + 1, timeoutCount },
     delaySeconds: Math.min(FIRST_RETRY_DELAY_SECONDS * 2 ** retryCount, MAX_RETRY_DELAY_SECONDS),
   };
 }

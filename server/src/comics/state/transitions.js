@@ -1,6 +1,7 @@
 // This directory makes every change of a comic's state. Its functions take a transaction and the
 // comic that the transaction has locked, and queue the jobs that the new state needs.
 import { updateComic } from '../comic-repository.js';
+import { WAITING_PANELS } from '../schedule-repository.js';
 
 const RUNNING_STAGES = ['queue', 'script', 'script_check', 'panels', 'page'];
 
@@ -34,4 +35,14 @@ export function applyTransition(transaction, comic, { transition, ...changes }) 
 
 export async function setWaitReason(transaction, comic, waitReason) {
   if (comic.waitReason !== waitReason) await updateComic(transaction, comic.id, { waitReason });
+}
+
+/** Marks the comics that wait for an image slot. Whatever has locked one schedules again. */
+export async function markWaitingComics(transaction) {
+  await transaction.raw(
+    `update comics set wait_reason = 'queue', revision = revision + 1 where id in (
+       select comics.id from ${WAITING_PANELS} and wait_reason is null
+       for no key update of comics skip locked
+     )`,
+  );
 }
