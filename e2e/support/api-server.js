@@ -39,7 +39,8 @@ export async function startApiServer(settings) {
   }
 
   try {
-    return { ...(await readAddresses(child, exitPromise)), stop };
+    const addresses = await readAddresses(child, exitPromise);
+    return { ...addresses, databaseUrl: environment.settings.DATABASE_URL, stop };
   } catch (error) {
     await stop();
     throw error;

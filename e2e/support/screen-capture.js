@@ -2,17 +2,16 @@ import { join } from 'node:path';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
 const IMAGE_URL_PATTERN = /\.(webp|jpg|png)\b/;
 
 /** Runs in the browser. */
 async function waitForPaint() {
   await document.fonts.ready;
-  // `decode` never settles for a lazy image that is off screen.
-  for (const image of document.images) image.loading = 'eager';
+  // `decode` may never settle for an image that is lazy, or that is removed while it loads.
+  do {
+    for (const image of document.images) image.loading = 'eager';
+    await new Promise(requestAnimationFrame);
+  } while ([...document.images].some((image) => !image.complete));
   await Promise.allSettled([...document.images].map((image) => image.decode()));
   for (let frameCount = 0; frameCount < 3; frameCount += 1)
     await new Promise(requestAnimationFrame);
@@ -40,8 +39,8 @@ function trackImageRequests(page) {
   };
 }
 
-/** Returns `capture(name, options)`, which saves the page at every size in VIEWPORTS. */
-export function createScreenCapture(page, outputDirectory) {
+/** Returns `capture(name, options)`, which saves the page at every size in `viewports`. */
+export function createScreenCapture(page, outputDirectory, viewports) {
   const waitForImageRequests = trackImageRequests(page);
 
   async function takeStableScreenshot(prepare) {
@@ -60,8 +59,8 @@ export function createScreenCapture(page, outputDirectory) {
 
   return async function capture(name, { isScrolledToEnd = false } = {}) {
     // Starting at the current size saves one layout.
-    const isSmall = page.viewportSize().width === VIEWPORTS[0].width;
-    for (const viewport of isSmall ? VIEWPORTS : VIEWPORTS.toReversed()) {
+    const isAtFirstSize = page.viewportSize().width === viewports[0].width;
+    for (const viewport of isAtFirstSize ? viewports : viewports.toReversed()) {
       await page.setViewportSize(viewport);
       const image = await takeStableScreenshot(
         () => isScrolledToEnd && page.evaluate(scrollListsToEnd),
