@@ -38,7 +38,7 @@ export function ConfirmationDialog({
       {details && (
         <View style={styles.details}>
           {details.map((detail) => (
-            <IconListItem key={detail.icon} {...detail} />
+            <IconListItem key={detail.icon} variant="caption" {...detail} />
           ))}
         </View>
       )}

@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   outline: { borderWidth: 1.5, borderColor: COLORS.borderStrong },
   danger: { backgroundColor: COLORS.danger },
   light: { backgroundColor: COLORS.text },
-  disabled: { borderWidth: 1.5, borderColor: COLORS.border, backgroundColor: COLORS.surface },
+  // A border would change the width, and rewrap a row of buttons when one becomes enabled.
+  disabled: { boxShadow: `inset 0 0 0 1.5px ${COLORS.border}`, backgroundColor: COLORS.surface },
 });

@@ -5,11 +5,11 @@ import { SPACING } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function IconListItem({ icon, text }) {
+export function IconListItem({ icon, text, variant = 'label' }) {
   return (
     <View style={styles.row}>
       <Icon name={icon} color="accent" />
-      <Text variant="label" style={styles.text}>
+      <Text variant={variant} style={styles.text}>
         {text}
       </Text>
     </View>

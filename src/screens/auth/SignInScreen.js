@@ -39,8 +39,8 @@ export function SignInScreen({ navigation, route }) {
           style={styles.forgotPassword}
         />
       </CredentialsForm>
-      <ProviderButtons />
       <TermsNotice />
+      <ProviderButtons />
     </AuthLayout>
   );
 }

@@ -26,8 +26,8 @@ export function SignUpScreen({ navigation, route }) {
         submitLabel={t('signUp.submit')}
         isNewPassword
       />
-      <ProviderButtons />
       <TermsNotice />
+      <ProviderButtons />
       <PromptLink
         prompt={t('signUp.existingUser')}
         label={t('common:signIn')}

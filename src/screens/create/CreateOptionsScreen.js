@@ -121,11 +121,15 @@ export function CreateOptionsScreen() {
   const draft = useDraft();
   const form = useComicOptions(draft);
   const render = useStartRender(form.options);
+  // In a low window the disabled footer would cover the retry button.
+  const hasLoadError = Boolean(form.fallbackQuery?.isError);
 
   return (
     <Screen
       header={<StepHeader step="options" canStartOver={!render.isStarting} />}
-      footer={<OptionsFooter draft={draft} options={form.options} render={render} />}
+      footer={
+        !hasLoadError && <OptionsFooter draft={draft} options={form.options} render={render} />
+      }
       contentStyle={styles.content}
     >
       {form.fallbackQuery ? (

@@ -10,9 +10,10 @@ import { SPACING } from '@/constants/theme';
 import { useAnalytics } from '@/context/ServicesContext';
 import { useEntitlement } from '@/queries/entitlement';
 import { usePlansQuery } from '@/queries/subscription';
+import { CoverFan } from '@/screens/library/components/CoverFan';
 
 import { CheckoutFooter } from './components/CheckoutFooter';
-import { PaywallCloseButton, PaywallHero } from './components/PaywallHero';
+import { PaywallCloseButton, PaywallHeader, PaywallHero } from './components/PaywallHero';
 import { PaywallLinks } from './components/PaywallLinks';
 import { PlanPicker, PlanPickerSkeleton } from './components/PlanPicker';
 import { sortPlans } from './plans';
@@ -24,8 +25,7 @@ function ActiveSubscription({ onContinue }) {
   return (
     <Screen header={<Header backIcon="close" backLabel={t('common:close')} />}>
       <EmptyState
-        icon="sparkles"
-        tone="accent"
+        illustration={<CoverFan />}
         title={t('active.title')}
         message={t('active.message')}
         action={{ label: t('common:continue'), onPress: onContinue }}
@@ -86,6 +86,7 @@ export function PaywallScreen({ navigation }) {
   return (
     <>
       <Screen
+        header={<PaywallHeader />}
         contentStyle={styles.content}
         footer={hasFooter && <CheckoutFooter plan={selectedPlan} checkout={checkout} />}
       >

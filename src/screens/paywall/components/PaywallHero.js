@@ -37,25 +37,45 @@ export function PaywallCloseButton({ onPress }) {
   );
 }
 
+/** In a low window the title stays beside the close button, which would otherwise cover a price. */
+export function PaywallHeader() {
+  const { t } = useTranslation('paywall');
+  if (useIsWindowTall()) return null;
+
+  return (
+    <View style={styles.header}>
+      <Image source={HERO_IMAGE} accessible={false} style={styles.thumbnail} />
+      <Text variant="section" style={styles.text}>
+        {t('title')}
+      </Text>
+    </View>
+  );
+}
+
 export function PaywallHero() {
   const { t } = useTranslation('paywall');
   const isTall = useIsWindowTall();
 
   return (
     <View style={styles.hero}>
-      <View style={isTall ? styles.tallHeading : styles.compactHeading}>
-        <Image
-          source={HERO_IMAGE}
-          contentPosition="top"
-          accessible={false}
-          style={isTall ? styles.artwork : styles.thumbnail}
-        />
-        <Text variant={isTall ? 'title' : 'section'} style={styles.text}>
-          {t('title')}
-        </Text>
-      </View>
+      {isTall && (
+        <View style={styles.tallHeading}>
+          <Image
+            source={HERO_IMAGE}
+            contentPosition="top"
+            accessible={false}
+            style={styles.artwork}
+          />
+          <Text variant="title">{t('title')}</Text>
+        </View>
+      )}
       {BENEFITS.map(({ key, icon, allowance }) => (
-        <IconListItem key={key} icon={icon} text={t(`benefits.${key}`, allowance)} />
+        <IconListItem
+          key={key}
+          icon={icon}
+          variant={isTall ? 'label' : 'caption'}
+          text={t(`benefits.${key}`, allowance)}
+        />
       ))}
     </View>
   );
@@ -64,12 +84,13 @@ export function PaywallHero() {
 const styles = StyleSheet.create({
   hero: { gap: 6 },
   tallHeading: { gap: SPACING.lg },
-  compactHeading: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginRight: SIZES.touchTarget + SPACING.sm,
-    marginBottom: 6,
+    paddingVertical: 6,
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.gutter + SIZES.touchTarget + SPACING.sm,
   },
   artwork: { width: '100%', aspectRatio: 1.5, borderRadius: RADII.xl },
   thumbnail: { width: 64, height: 64, borderRadius: RADII.lg },

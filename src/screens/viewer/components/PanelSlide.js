@@ -17,11 +17,11 @@ function MissingArt({ isPending }) {
   return (
     <View style={styles.missingArt}>
       {isPending ? (
-        <ActivityIndicator color={COLORS.ink} />
+        <ActivityIndicator size="large" color={COLORS.primary} />
       ) : (
-        <Icon name="brush-outline" size={44} color="ink" />
+        <Icon name="brush-outline" size={44} color="warning" />
       )}
-      <Text variant="label" color="ink" align="center">
+      <Text variant="label" align="center">
         {t(isPending ? 'redo.panelPending' : 'redo.panelFailed')}
       </Text>
     </View>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
+    backgroundColor: COLORS.surface,
   },
 });

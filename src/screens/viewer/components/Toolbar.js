@@ -4,11 +4,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { useContentSize } from '@/hooks/useContentSize';
 
 const TOOL_HEIGHT = 56;
 const MIN_TOOL_WIDTH = 72;
+// In a narrower window each tool takes its label's width, so that the labels keep to one line.
+const MIN_WIDTH_FOR_EQUAL_TOOLS = 375;
 
-function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
+function ToolButton({ label, icon, isLoading, isDisabled, onPress, style }) {
   return (
     <Touchable
       aria-label={label}
@@ -16,7 +19,7 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
       isDisabled={isDisabled}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={styles.tool}
+      style={[styles.tool, style]}
     >
       <View style={styles.icon}>
         {isLoading ? <ActivityIndicator color={COLORS.text} /> : <Icon name={icon} size={22} />}
@@ -29,10 +32,13 @@ function ToolButton({ label, icon, isLoading, isDisabled, onPress }) {
 }
 
 export function Toolbar({ actions }) {
+  const { width, fontScale } = useContentSize();
+  const toolStyle = width >= MIN_WIDTH_FOR_EQUAL_TOOLS * fontScale && styles.equalWidth;
+
   return (
     <View style={styles.toolbar}>
       {actions.map((action) => (
-        <ToolButton key={action.label} {...action} />
+        <ToolButton key={action.label} {...action} style={toolStyle} />
       ))}
     </View>
   );
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surface,
   },
+  equalWidth: { flexBasis: 0 },
   icon: { height: 24, justifyContent: 'center' },
 });
