@@ -1,6 +1,7 @@
 import { submitSignIn } from '../support/accounts.js';
 import { expect } from '../support/fixtures.js';
 import { pressDialogButton } from '../support/library-flow.js';
+import { API_URL } from '../support/locations.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
 testInEachLanguage('sign-in', async ({ app, t, capture, consoleMonitor }) => {
@@ -100,4 +101,11 @@ testInEachLanguage('Pro account', async ({ app, t, capture, logIn }) => {
   await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('Paywall'));
   await app.waitForText(t('paywall:active.title'));
   await capture('paywall-active');
+});
+
+testInEachLanguage('web pages', async ({ page, capture }) => {
+  for (const pageName of ['privacy', 'terms', 'delete-account']) {
+    await page.goto(`${API_URL}/${pageName}`);
+    await capture(`web-${pageName}`);
+  }
 });

@@ -21,6 +21,7 @@ testInEachLanguage('panel editor', async ({ app, t, capture, user, locale }) => 
   await capture('editor-added-balloon', { isScrolledToEnd: true });
 
   await app.pressButton(t('close'));
+  await capture('editor-discard-dialog');
   await pressDialogButton(app, t('editor:discard.confirm'));
 });
 
@@ -43,4 +44,14 @@ testInEachLanguage('redraw', async ({ app, t, capture, user, locale, fakeModels 
   await capture('viewer-redrawn');
   await app.pressButton(t('library:offers.redraw.action'));
   await capture('versions');
+});
+
+testInEachLanguage('used free redraws', async ({ app, t, capture, user, locale }) => {
+  let comic = await user.renderComic({ captionLang: locale });
+  while (comic.redrawsLeft > 0) comic = await user.redrawPanel(comic.id);
+  await app.launch({ user, path: `/comics/${comic.id}` });
+  await app.getByRole('tab', t('library:modes.panels')).click();
+  await app.pressButton(t('library:actions.redraw'));
+  await app.getButton(t('editor:redraw.goPro')).waitFor();
+  await capture('redraw-pro-offer');
 });

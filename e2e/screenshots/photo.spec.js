@@ -4,6 +4,7 @@ import {
   readFixture,
 } from '../../server/test/support/photo-fixtures.js';
 import { addPhoto, choosePhoto, openCreate, seedCharacters } from '../support/create-flow.js';
+import { pressDialogButton } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
 const waitForSubjects = (app, count) =>
@@ -58,6 +59,9 @@ testInEachLanguage('saved characters', async ({ app, t, capture, user }) => {
   await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('Characters'));
   await app.waitForText(t('photo:characters.intro'));
   await capture('characters');
+  await app.pressButton(t('photo:characters.rename', { name: 'Mia' }));
+  await capture('characters-rename-dialog');
+  await pressDialogButton(app, t('cancel'));
   await app.pressButton(t('photo:characters.delete', { name: 'Mia' }));
   await capture('characters-delete-dialog');
 

@@ -27,6 +27,7 @@ testInEachLanguage('uncached comic', async ({ app, t, capture, user, locale, net
   await capture('library-one-comic');
 
   await network.goOffline();
+  await app.page.unrouteAll();
   await app.waitForText(t('shelf:needsConnection'));
   await capture('library-online-only');
   await app.pressItem(comic.title);

@@ -36,6 +36,7 @@ testInEachLanguage(
 
     await fakeModels.addRule({ task: 'translation', action: 'hang' });
     await chooseComicAction(app, t('library:actions.translate'));
+    await capture('viewer-languages');
     await app.getByRole('radio', /^Japan/).click();
     await app.waitForText(t('library:updateProgress.translation'));
     await capture('viewer-translating');
@@ -83,9 +84,11 @@ testInEachLanguage('link page', async ({ page, capture, user, locale, consoleMon
   await page.goto(link.url);
   await capture('link-page');
   await capture('link-page-end', { isScrolledToEnd: true });
+  await page.goto(`${link.url}/report`);
+  await capture('link-page-report');
 
   consoleMonitor.allowFailedRequests(410);
   await user.request.delete(`/comics/${comic.id}/share`);
-  await page.reload();
+  await page.goto(link.url);
   await capture('link-page-revoked');
 });

@@ -36,6 +36,8 @@ export function createLaunchOptions(hostMappings) {
     args: [
       ...OFFLINE_FLAGS,
       '--disable-gpu',
+      // Partial repaints vary the antialiasing of edges, so two screenshots would never be equal.
+      '--disable-partial-raster',
       `--host-resolver-rules=${[...rules, 'MAP * ~NOTFOUND'].join(',')}`,
     ],
   };
