@@ -143,6 +143,6 @@ export function CreateOptionsScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  scriptLine: { justifyContent: 'center' },
+  scriptLine: { justifyContent: 'center', marginBottom: SPACING.xs },
   languageRow: { marginTop: SPACING.sm },
 });

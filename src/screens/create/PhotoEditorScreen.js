@@ -91,7 +91,7 @@ function PhotoEditor({ photo, onClose }) {
       {mutation.error ? (
         <Notice message={getErrorMessage(mutation.error)} />
       ) : (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
           {t('crop.hint', { maxSubjectCount: limits.photo.maxSubjectCount })}
         </Text>
       )}
@@ -140,6 +140,7 @@ export function PhotoEditorScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   photo: { position: 'absolute' },
+  hint: { marginVertical: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
+import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNotificationPermissionQuery } from '@/queries/notifications';
 
@@ -39,4 +40,4 @@ export function RenderingFooter({ comic, isLive }) {
   );
 }
 
-const styles = StyleSheet.create({ hint: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ hint: { justifyContent: 'center', marginBottom: SPACING.xs } });
