@@ -31,6 +31,7 @@ testInEachLanguage('uncached comic', async ({ app, t, capture, user, locale, net
   await app.waitForText(t('shelf:needsConnection'));
   await capture('library-online-only');
   await app.pressItem(comic.title);
+  await app.waitForText(t('offline.title'));
   await capture('viewer-online-only');
 });
 

@@ -1,24 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { OfflineState } from './OfflineState';
 
 /** Shown while `query` has no data: the offline state, the error with a retry, or `skeleton`. */
 export function QueryFallback({ query, skeleton, style }) {
   const { t } = useTranslation();
 
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('offline.title')}
-        message={t('offline.message')}
-        style={style}
-      />
-    );
-  }
+  if (query.isPaused) return <OfflineState style={style} />;
   if (query.isError && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={query.refetch} style={style} />;
   }

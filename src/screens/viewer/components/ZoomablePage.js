@@ -4,9 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
+import { OfflineState } from '@/components/feedback/OfflineState';
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
-import { useImageUriQuery } from '@/queries/images';
+import { useImageUriQuery, useIsImageUnreachable } from '@/queries/images';
 import { getBoxStyle } from '@/utils/boxes';
 import { PAGE_ASPECT_RATIO } from '@/utils/comic-status';
 
@@ -37,6 +38,7 @@ export function ZoomablePage(props) {
   const [isZoomed, setIsZoomed] = useState(false);
   const [fullPageUrl, setFullPageUrl] = useState(null);
   const preview = useImageUriQuery(comic.previewImageUrl);
+  const isUnreachable = useIsImageUnreachable(comic.previewImageUrl);
   const requestedUrl = isZoomed || fullPageUrl === comic.pageImageUrl ? comic.pageImageUrl : null;
   const fullPage = useImageUriQuery(requestedUrl);
   const pageSize = fitInFrame(
@@ -71,6 +73,7 @@ export function ZoomablePage(props) {
     else onTap();
   }
 
+  if (isUnreachable && !preview.data) return <OfflineState style={frameStyle} />;
   if (preview.isError && !preview.data) {
     return <ErrorState error={preview.error} onRetry={preview.refetch} style={frameStyle} />;
   }
