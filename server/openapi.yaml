@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Panelkin API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Text lengths count code points after trimming and NFC normalization. Image URLs are relative
     to the server's root. Another user's resource answers 404. Any route can also answer
