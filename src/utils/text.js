@@ -17,3 +17,9 @@ export function findUnprintableCharacter(text, ranges) {
   const characters = Array.from(normalizeText(text).replace(/\s/g, ''));
   return characters.find((character) => !isPrintable(character.codePointAt(0)));
 }
+
+const NEAR_LIMIT_RATIO = 0.8;
+
+/** Whether a field that hides its character counter shows it. */
+export const isNearLimit = (characterCount, maxLength) =>
+  characterCount >= maxLength * NEAR_LIMIT_RATIO;

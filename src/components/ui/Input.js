@@ -3,16 +3,14 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { countCharacters } from '@/utils/text';
+import { countCharacters, isNearLimit } from '@/utils/text';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const COMPACT_COUNTER_THRESHOLD = 0.8;
-
 function CharacterCounter({ text, limit, isCompact }) {
   const count = countCharacters(text);
-  if (isCompact && count < limit * COMPACT_COUNTER_THRESHOLD) return null;
+  if (isCompact && !isNearLimit(count, limit)) return null;
   return (
     <Text
       variant="caption"
