@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBannerHeight } from '@/components/feedback/OfflineBanner';
 import { BottomFade } from '@/components/ui/BottomFade';
+import { KeyboardScrollView } from '@/components/ui/KeyboardScrollView';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useBottomInset, useTabBarInset } from '@/hooks/useInsets';
 
@@ -37,14 +38,12 @@ export function Screen({
       {background}
       <View style={{ paddingTop: isFullBleed ? 0 : top }}>{header}</View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          indicatorStyle="white"
+        <KeyboardScrollView
           contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
           {...scrollProps}
         >
           {children}
-        </ScrollView>
+        </KeyboardScrollView>
       ) : (
         <View style={[styles.content, contentStyle]}>{children}</View>
       )}

@@ -7,7 +7,6 @@ import { Screen } from '@/components/navigation/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 
-import { useFocusedInputScroll } from '../useFocusedInputScroll';
 import { AuthBackdrop } from './AuthBackdrop';
 
 const MARK = require('@/assets/mark.png');
@@ -19,10 +18,9 @@ export function AuthLayout({ title, subtitle, hasCloseButton = false, children }
   const { t } = useTranslation();
   const closeProps = hasCloseButton && { backIcon: 'close', backLabel: t('close') };
   const hasMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
-  const scrollProps = useFocusedInputScroll();
 
   return (
-    <Screen background={<AuthBackdrop />} contentStyle={styles.content} {...scrollProps}>
+    <Screen background={<AuthBackdrop />} contentStyle={styles.content}>
       <View style={styles.header}>
         <Header {...closeProps} />
       </View>
