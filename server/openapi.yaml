@@ -500,8 +500,9 @@ paths:
       operationId: createScript
       summary: Queues a script preview. It costs no credit, but needs one left or Pro.
       description: >-
-        If the user has a preview with the same choices, the latest one is rewritten by `note`, or
-        without a note replaced by a different story. A failed preview is not counted.
+        The base is `scriptId` with its `scriptEdits`, or else the user's latest preview with the
+        same choices, if any. It is rewritten by `note`, or without a note replaced by a different
+        story. A failed preview is not counted.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -517,16 +518,13 @@ paths:
               schema: { $ref: '#/components/schemas/Script' }
         default:
           $ref: '#/components/responses/Error'
-          description: The errors of POST /comics.
+          description: The errors of POST /comics, except text_does_not_fit.
   /scripts/{id}:
     get:
       operationId: getScript
       summary: Returns a script preview. Polled while it is pending.
       parameters:
-        - name: id
-          in: path
-          required: true
-          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/ScriptId'
       responses:
         '200':
           description: The script.
@@ -536,6 +534,27 @@ paths:
         default:
           $ref: '#/components/responses/Error'
           description: 410 script_expired, and 404 once the expired script is deleted.
+  /scripts/{id}/panels/{index}/fit:
+    post:
+      operationId: checkScriptPanelFit
+      summary: Says whether a panel's edited words fit. Stores nothing and calls no model.
+      parameters:
+        - $ref: '#/components/parameters/ScriptId'
+        - $ref: '#/components/parameters/PanelIndex'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ScriptPanelEdits' }
+      responses:
+        '200':
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScriptPanelFit' }
+        default:
+          $ref: '#/components/responses/Error'
+          description: 409 script_mismatch unless the script is done; 410 script_expired; 422 unprintable_text.
   /comics:
     get:
       operationId: listComics
@@ -571,7 +590,8 @@ paths:
       summary: Reserves a credit and queues a render.
       description: >-
         When the story model is slow, the render checks the story and the names, and a refusal
-        fails the comic with failureCode unsafe.
+        fails the comic with failureCode unsafe. For a day after a comic's deletion, its
+        Idempotency-Key gives idempotency_key_reused.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -910,6 +930,11 @@ components:
 
   parameters:
     ComicId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    ScriptId:
       name: id
       in: path
       required: true
@@ -1484,6 +1509,8 @@ components:
         panelCount: { $ref: '#/components/schemas/PanelCount' }
         captionLang: { $ref: '#/components/schemas/LanguageCode' }
         note: { $ref: '#/components/schemas/Note' }
+        scriptId: { $ref: '#/components/schemas/Id' }
+        scriptEdits: { $ref: '#/components/schemas/ScriptEdits' }
     ScriptEdits:
       type: object
       description: Whatever is absent stays as the script has it.
@@ -1494,13 +1521,21 @@ components:
           type: array
           maxItems: 16
           description: In the order of the script's panels.
-          items:
-            type: object
-            additionalProperties: false
-            properties:
-              captionText: { $ref: '#/components/schemas/CaptionText' }
-              balloons: { $ref: '#/components/schemas/BalloonList' }
-              soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+          items: { $ref: '#/components/schemas/ScriptPanelEdits' }
+    ScriptPanelEdits:
+      type: object
+      additionalProperties: false
+      properties:
+        captionText: { $ref: '#/components/schemas/CaptionText' }
+        balloons: { $ref: '#/components/schemas/BalloonList' }
+        soundEffect: { $ref: '#/components/schemas/SoundEffect' }
+    ScriptPanelFit:
+      type: object
+      additionalProperties: false
+      required: [isFitting]
+      properties:
+        isFitting:
+          { type: boolean, description: False when POST /comics would give text_does_not_fit. }
     ScriptPanel:
       type: object
       additionalProperties: false

@@ -11,7 +11,7 @@ import { listSubjectIds } from './comic-status.js';
 import { chooseCredit, lockSpendingUser, reserveCredit } from './credits.js';
 import { assertWithinDailyLimit } from './daily-limit.js';
 import { assertSameRequest } from './idempotency.js';
-import { approveScript } from './scripts/approve-script.js';
+import { approveScript } from './scripts/script-edits.js';
 import { createSequelColumns } from './series.js';
 import { queueApprovedRender, queueRender } from './state/render-state.js';
 import { listStoryTexts, tryCheckTexts } from './text-safety.js';

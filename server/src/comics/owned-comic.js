@@ -27,6 +27,6 @@ export function changeOwnedComic(database, reference, changeComic) {
 
 export function getPanel(comic, index) {
   const panel = comic.panels.find((candidate) => candidate.index === index);
-  if (!panel) throw new ApiError(404, 'not_found', `Comic ${comic.id} has no panel ${index}.`);
+  if (!panel) throw new ApiError(404, 'not_found', `Panel ${index} does not exist.`);
   return panel;
 }

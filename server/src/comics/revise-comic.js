@@ -67,20 +67,20 @@ export function resolvePanelEdit(comic, index, changes) {
   return { panel, lettering };
 }
 
+export function createOverflowError(panelIndex) {
+  const message = `The lettering does not fit in panel ${panelIndex}.`;
+  return Object.assign(new ApiError(422, 'text_does_not_fit', message), {
+    details: { panelIndex },
+  });
+}
+
 function revisePanel(comic, index, changes) {
   const { panel, lettering } = resolvePanelEdit(comic, index, changes);
   const isSameVersion = comic.panels.includes(panel);
   if (isSameVersion && isEqual(lettering, pick(panel, LETTERING_FIELDS))) return comic;
 
   const { balloonBoxes, isFitting } = fitLettering(comic, panel, lettering);
-  if (!isFitting) {
-    const error = new ApiError(
-      422,
-      'text_does_not_fit',
-      `The lettering does not fit in panel ${index}.`,
-    );
-    throw Object.assign(error, { details: { panelIndex: index } });
-  }
+  if (!isFitting) throw createOverflowError(index);
   const panels = comic.panels.with(index, { ...panel, ...lettering, balloonBoxes });
   return { ...comic, panels, isPageStale: true };
 }

@@ -3,8 +3,9 @@ import { tryCheckInRequest } from '../models/clients/model-deadline.js';
 import { ModelRefusalError } from '../models/clients/model-errors.js';
 import { checkTextSafety } from '../models/prompts/check-text-safety.js';
 
-export const listStoryTexts = ({ storyText, detailText, note, subjectNames }) =>
-  [storyText, detailText, note, ...subjectNames].filter(Boolean);
+/** What the user typed for a comic or a script preview. */
+export const listStoryTexts = ({ storyText, detailText, note, subjectNames, editedTexts = [] }) =>
+  [storyText, detailText, note, ...subjectNames, ...editedTexts].filter(Boolean);
 
 /** The check of a job, which waits for as long as the story model takes. */
 export async function assertTextsAreSafe({ storyModel }, texts, modelOptions) {

@@ -62,6 +62,35 @@ test.each([
   },
 );
 
+test.each([
+  [true, 201, { captionText: 'At dawn' }],
+  [false, 422, { balloons: Array(4).fill(longBalloon) }],
+])(
+  'the fit check gives %s for words that POST /comics answers with %i',
+  async (isFitting, status, edits) => {
+    const { id: scriptId } = await user.writeScript();
+
+    await user.request
+      .post(`/scripts/${scriptId}/panels/1/fit`)
+      .send(edits)
+      .expect(200, { isFitting });
+
+    const response = await user.postComic({ scriptId, scriptEdits: { panels: [{}, edits] } });
+    expect(response.status).toBe(status);
+  },
+);
+
+test('the fit check accepts any words for a script that 1.1.0 stored without its choices', async () => {
+  const { id } = await user.writeScript();
+  await server.context.database('scripts').where({ id }).update({ input: null });
+
+  const response = await user.request
+    .post(`/scripts/${id}/panels/0/fit`)
+    .send({ captionText: 'Hi' });
+
+  expect(response.body).toEqual({ isFitting: true });
+});
+
 test('the comic never shows an unsafe edit whose check was deferred', async () => {
   const { id: scriptId } = await user.writeScript();
   server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unavailable' });

@@ -87,6 +87,50 @@ test('a preview with a note is written against the previous one', async () => {
   });
 });
 
+test('a preview with a scriptId is written against that version, not the latest', async () => {
+  const selected = await user.writeScript();
+  await user.writeScript();
+
+  await user.writeScript({ scriptId: selected.id, note: 'Sillier' });
+
+  expect(server.listModelRequests('script')[2].input.previousVersion).toMatchObject({
+    panels: selected.panels.map(({ summary }) => ({ summary })),
+  });
+});
+
+test('a preview with scriptEdits is written against the edited words, even if they overflow', async () => {
+  const { id: scriptId } = await user.writeScript();
+  const text = '語'.repeat(90);
+  const balloons = Array(4).fill({ speakerIndex: 0, kind: 'speech', text });
+
+  await user.writeScript({
+    scriptId,
+    scriptEdits: { title: 'Our hike', panels: [{ captionText: 'At dawn', balloons }] },
+  });
+
+  const { title, panels } = server.listModelRequests('script')[1].input.previousVersion;
+  expect(title).toBe('Our hike');
+  expect(panels[0].words).toEqual(['At dawn', text, text, text, text]);
+});
+
+test('a preview with unsafe scriptEdits gives 422', async () => {
+  const { id: scriptId } = await user.writeScript();
+
+  expect(await user.postScript({ scriptId, scriptEdits: { title: 'Gore' } })).toMatchObject(
+    createErrorResponse(422, 'unsafe'),
+  );
+});
+
+test('a preview checks its scriptEdits in the job when the story model is down', async () => {
+  const { id: scriptId } = await user.writeScript();
+  server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unavailable' });
+
+  const script = await user.writeScript({ scriptId, scriptEdits: { title: 'Gore' } });
+
+  expect(script.failureCode).toBe('unsafe');
+  expect(server.listModelRequests('script')).toHaveLength(1);
+});
+
 test('a preview with an unsafe note gives 422', async () => {
   expect(await user.postScript({ note: 'More gore' })).toMatchObject(
     createErrorResponse(422, 'unsafe'),
@@ -136,16 +180,18 @@ test('a preview gives 410 once it has expired, and is then deleted', async () =>
   expect(await selectScripts()).toEqual([]);
 });
 
-test('a preview can be neither read nor drawn by another user', async () => {
+test('a preview gives another user 404 on every route', async () => {
   const { id } = await user.writeScript();
   const otherUser = await server.signUp();
 
   const responses = [
     await otherUser.request.get(`/scripts/${id}`),
+    await otherUser.request.post(`/scripts/${id}/panels/0/fit`).send({}),
+    await otherUser.postScript({ scriptId: id }),
     await otherUser.postComic({ scriptId: id }),
   ];
 
-  expect(responses).toMatchObject(Array(2).fill(createErrorResponse(404, 'not_found')));
+  expect(responses).toMatchObject(Array(4).fill(createErrorResponse(404, 'not_found')));
 });
 
 test('a preview is deleted with the account', async () => {

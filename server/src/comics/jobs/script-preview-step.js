@@ -1,5 +1,9 @@
+import { pick } from 'es-toolkit';
 import { endScript, findScript } from '../scripts/script-repository.js';
 import { assertScriptIsSafe, checkAndWriteScript } from './script-step.js';
+
+// What checkPanelFit needs of a finished script's input.
+const LAYOUT_CHOICES = ['panelCount', 'captionLang', 'subjects', 'subjectNames'];
 
 /**
  * Writes and checks a script that no comic has yet.
@@ -26,7 +30,10 @@ export const scriptPreviewStep = {
   async run(context, { input, payload, modelOptions }) {
     const content = await checkAndWriteScript(context, input, modelOptions);
     await assertScriptIsSafe(context, content, modelOptions);
-    await endScript(context.database, payload.scriptId, { content });
+    await endScript(context.database, payload.scriptId, {
+      content,
+      input: pick(input, LAYOUT_CHOICES),
+    });
   },
 
   abandon: ({ database }, { payload }, failureCode) =>

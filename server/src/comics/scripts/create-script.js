@@ -11,6 +11,7 @@ import { enqueueScheduling } from '../enqueue-jobs.js';
 import { assertSameRequest } from '../idempotency.js';
 import { listStoryTexts, tryCheckTexts } from '../text-safety.js';
 import { assertUnexpired, hashStory } from './owned-script.js';
+import { resolveEditedScript } from './script-edits.js';
 import {
   findLatestVersion,
   findScript,
@@ -41,14 +42,15 @@ async function queueScript(transaction, request, input) {
   // Otherwise a photo could expire while its owner reads the script.
   await markSubjectPhotosUsed(transaction, { userId, subjectIds: listSubjectIds(input) });
   const storyHash = hashStory(input);
-  const latestVersion = await findLatestVersion(transaction, { userId, storyHash });
+  const previousVersion =
+    input.previousVersion ?? (await findLatestVersion(transaction, { userId, storyHash }))?.content;
   await enqueueScheduling(transaction);
   return insertScript(transaction, {
     userId,
     idempotencyKey,
     storyHash,
     requestHash: hashJson(body),
-    input: { ...input, previousVersion: latestVersion?.content },
+    input: { ...input, previousVersion },
   });
 }
 
@@ -67,7 +69,8 @@ export async function createScript(context, request) {
   assertScriptIsAllowed(user, expiryTimes);
 
   return rateLimiter.runWithinLimit('scriptByUser', userId, async () => {
-    const input = { ...choices, note: body.note };
+    const { script, editedTexts } = (await resolveEditedScript(database, request, choices)) ?? {};
+    const input = { ...choices, note: body.note, previousVersion: script, editedTexts };
     const isStoryChecked = await tryCheckTexts(context, listStoryTexts(input));
     return database.transaction((transaction) =>
       queueScript(transaction, request, { ...input, isStoryChecked }),

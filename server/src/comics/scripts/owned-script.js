@@ -27,6 +27,10 @@ export function assertUnexpired(script) {
   return script;
 }
 
+export function assertScriptIsDone({ id, status }) {
+  if (status !== 'done') throw new ApiError(409, 'script_mismatch', `Script ${id} is ${status}.`);
+}
+
 /** A missing script and another user's script both give 404. */
 export async function getOwnedScript(database, { userId, scriptId }) {
   const script = await findScript(database, { userId, id: scriptId });

@@ -6,6 +6,7 @@ import { LETTERING_FIELDS } from '../panel-lettering.js';
 import { getIdempotentRequest, NO_STORE } from '../routes.js';
 import { createScript } from './create-script.js';
 import { getOwnedScript } from './owned-script.js';
+import { checkPanelFit } from './script-edits.js';
 import { listCountedExpiryTimes } from './script-repository.js';
 
 async function serializeScript(database, script) {
@@ -35,6 +36,12 @@ export function createScriptsRouter(context) {
   router.get('/scripts/:id', async ({ userId, params }, response) => {
     const script = await getOwnedScript(database, { userId, scriptId: params.id });
     response.set(NO_STORE).json(await serializeScript(database, script));
+  });
+
+  router.post('/scripts/:id/panels/:index/fit', async ({ userId, params, body }, response) => {
+    const edit = { index: Number(params.index), changes: body };
+    const isFitting = await checkPanelFit(context, { userId, scriptId: params.id }, edit);
+    response.set(NO_STORE).json({ isFitting });
   });
 
   return router;

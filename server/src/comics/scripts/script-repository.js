@@ -38,11 +38,11 @@ export async function startNextScripts(transaction) {
   return rows.map(({ id }) => id);
 }
 
-/** `result` is { content } or { failureCode }. A script that has already ended stays as it is. */
+/** `result` is { content, input } or { failureCode }. A script that has already ended stays as it is. */
 export async function endScript(database, scriptId, result) {
   await database('scripts')
     .where({ id: scriptId, status: 'pending' })
-    .update({ ...result, status: result.content ? 'done' : 'failed', input: null });
+    .update({ input: null, ...result, status: result.content ? 'done' : 'failed' });
 }
 
 export async function deleteExpiredScripts(database) {
