@@ -10,7 +10,8 @@ import { findComic } from './comic-repository.js';
 import { listSubjectIds } from './comic-status.js';
 import { chooseCredit, lockSpendingUser, reserveCredit } from './credits.js';
 import { assertWithinDailyLimit } from './daily-limit.js';
-import { assertSameRequest } from './idempotency.js';
+import { findDeletedKey } from './deleted-key-repository.js';
+import { assertSameRequest, createKeyReusedError } from './idempotency.js';
 import { approveScript } from './scripts/script-edits.js';
 import { createSequelColumns } from './series.js';
 import { queueApprovedRender, queueRender } from './state/render-state.js';
@@ -28,7 +29,12 @@ function getInitialTitle({ templateId, storyText, previousEpisode, captionLang }
 }
 
 async function findRepeatedComic(database, { userId, idempotencyKey, body }) {
-  return assertSameRequest(await findComic(database, { userId, idempotencyKey }), body);
+  // In this order, so that a deletion between the two lookups is seen by the second.
+  const comic = await findComic(database, { userId, idempotencyKey });
+  if (!comic && (await findDeletedKey(database, { userId, idempotencyKey }))) {
+    throw createKeyReusedError('The comic of this Idempotency-Key has been deleted.');
+  }
+  return assertSameRequest(comic, body);
 }
 
 async function claimSubjects(transaction, userId, choices) {

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { enqueueJob } from '../../src/infrastructure/queue.js';
 import {
   listComicFileNames,
   listOrphanedFileNames,
@@ -114,5 +115,32 @@ describe('delete', () => {
 
     expect(await user.getCreditCount()).toBe(2);
     expect(await listComicFileNames(server, comic.id)).toEqual([]);
+  });
+});
+
+describe("the deleted comic's Idempotency-Key", () => {
+  beforeEach(async () => {
+    const { body } = await user.postComic({}, 'key');
+    await deleteComic(await user.waitForComic(body.id)).expect(204);
+  });
+
+  test('gives 409 and takes no second credit', async () => {
+    const response = await user.postComic({}, 'key');
+
+    expect(response).toMatchObject(createErrorResponse(409, 'idempotency_key_reused'));
+    expect(await user.getCreditCount()).toBe(1);
+  });
+
+  test.each([
+    [409, '23 hours'],
+    [201, '25 hours'],
+  ])('gives %i after %s', async (expectedStatus, age) => {
+    const { database } = server.context;
+    const deletedAt = database.raw('now() - ?::interval', [age]);
+    await database('deletedComicKeys').where({ userId: user.id }).update({ deletedAt });
+    await enqueueJob(database, { task: 'delete_expired_comic_keys', payload: {} });
+    await server.drainJobs();
+
+    expect((await user.postComic({}, 'key')).status).toBe(expectedStatus);
   });
 });

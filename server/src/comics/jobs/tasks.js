@@ -1,4 +1,5 @@
 import { pruneComicFiles, pruneInterruptedWrites } from '../comic-files.js';
+import { deleteExpiredKeys } from '../deleted-key-repository.js';
 import { deleteExpiredImageRequests } from '../schedule-repository.js';
 import { deleteExpiredScripts } from '../scripts/script-repository.js';
 import { drawStep } from './draw-step.js';
@@ -43,11 +44,13 @@ export function createComicWorkerPools(context) {
       prune_comic_files: (payload) => pruneComicFiles(context, payload),
       prune_interrupted_writes: () => pruneInterruptedWrites(context),
       delete_expired_image_requests: () => deleteExpiredImageRequests(context.database),
+      delete_expired_comic_keys: () => deleteExpiredKeys(context.database),
       delete_expired_scripts: () => deleteExpiredScripts(context.database),
     },
     cronItems: [
       { task: 'prune_interrupted_writes', match: '*/10 * * * *' },
       { task: 'delete_expired_image_requests', match: '41 * * * *' },
+      { task: 'delete_expired_comic_keys', match: '43 * * * *' },
       { task: 'delete_expired_scripts', match: '*/10 * * * *' },
     ],
   };

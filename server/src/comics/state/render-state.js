@@ -1,8 +1,9 @@
 import { pick } from 'es-toolkit';
 import { enqueueComicNotification } from '../../notifications/tasks.js';
-import { findComic, insertComic, updateOutfits } from '../comic-repository.js';
-import { filterPanels } from '../comic-status.js';
+import { deleteComicRow, findComic, insertComic, updateOutfits } from '../comic-repository.js';
+import { filterPanels, isInProgress } from '../comic-status.js';
 import { returnCredit } from '../credits.js';
+import { insertDeletedKey } from '../deleted-key-repository.js';
 import {
   enqueueFilePruning,
   enqueuePanelShrinking,
@@ -113,4 +114,11 @@ export async function cancelRender(transaction, comic) {
   await deletePendingPanels(transaction, comic.id);
   await stopRender(transaction, comic, { transition: 'cancelRender', status: 'canceled' });
   await enqueueScheduling(transaction);
+}
+
+/** Deletes the comic's rows. A running render is canceled first, which returns its credit. */
+export async function removeComic(transaction, comic) {
+  if (isInProgress(comic)) await cancelRender(transaction, comic);
+  await deleteComicRow(transaction, comic.id);
+  await insertDeletedKey(transaction, comic);
 }
