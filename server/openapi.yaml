@@ -1022,7 +1022,8 @@ components:
       type: [string, 'null']
       maxLength: 200
       pattern: '^[^\n]*(\n[^\n]*){0,5}$'
-      description: Up to six lines. Null or empty for none.
+      x-max-line-count: 6
+      description: Null or empty for none.
     PanelCount: { type: integer, enum: [4, 6, 9, 12, 16] }
     AppLanguage: { type: string, enum: [en, de, fr, es, it, pt, ja, ko] }
     LanguageCode:
@@ -1168,7 +1169,7 @@ components:
             type: string,
             minLength: 16,
             maxLength: 200,
-            description: "Single use. The token's nonce claim is its SHA-256 hash in hex.",
+            description: "Accepted for 60 s after its first use, so that a request can be retried. The token's nonce claim is its SHA-256 hash in hex.",
           }
         authorizationCode:
           type: string
@@ -1444,6 +1445,10 @@ components:
             maxLength: 4000,
             description: 'A JSON array of SubjectCorrection that replaces the detected list. Detected subjects that no item keeps are blurred, whatever other boxes cover them.',
           }
+        blurBoxes:
+          type: string
+          maxLength: 6000
+          description: A JSON array of up to 36 BoundingBox to blur besides, such as people who were removed before the photo was cropped. Kept faces and smaller kept bodies are spared.
     Detection:
       type: object
       additionalProperties: false
@@ -1456,6 +1461,13 @@ components:
             description: 'Left to right, by the centre of the box.',
             items: { $ref: '#/components/schemas/Subject' },
           }
+        backgroundFaces:
+          type: array
+          description: >-
+            Faces that are too small to be subjects. The upload blurs each one's blurBox. A person
+            whose boundingBox does not hold the centre of its detectedBox, such as an added one,
+            keeps sharp the one background face in that box that is nearest to the box's centre.
+          items: { $ref: '#/components/schemas/Subject' }
     Photo:
       type: object
       additionalProperties: false
