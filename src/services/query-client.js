@@ -33,17 +33,43 @@ function serializeCache(cache) {
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
+const listQueryData = (cache) =>
+  cache.clientState.queries.flatMap(({ queryHash, state }) => [queryHash, state.data]);
+
+const hasSameItems = (first, second) =>
+  first.length === second.length && first.every((item, index) => item === second[index]);
+
+/** Skips a write when no persisted data has changed: every poll and every image query asks for one. */
+function createPersister() {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    serialize: serializeCache,
+    retry: removeOldestQuery,
+  });
+  let savedData = null;
+
+  return {
+    restoreClient: persister.restoreClient,
+    async persistClient(cache) {
+      const data = listQueryData(cache);
+      if (savedData && hasSameItems(savedData, data)) return;
+      savedData = data;
+      await persister.persistClient(cache);
+    },
+    removeClient() {
+      savedData = null;
+      return persister.removeClient();
+    },
+  };
+}
+
 /**
  * A query with `meta.isPersisted: false` stays in memory only, and `meta.trimForStorage(data)`
  * returns the part of the data to store.
  */
 export function createPersistOptions() {
   return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      serialize: serializeCache,
-      retry: removeOldestQuery,
-    }),
+    persister: createPersister(),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
