@@ -17,7 +17,6 @@ export function PromptDialog({
   label,
   initialValue = '',
   limits,
-  isMultiline = false,
   onSubmit,
   onClose,
 }) {
@@ -41,7 +40,8 @@ export function PromptDialog({
         rules={{ validate: (text) => getTextError(text, limits) }}
         label={label}
         characterLimit={limits.maxLength}
-        multiline={isMultiline}
+        multiline
+        isCompact
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={handleSave}
