@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { TONE_ICONS } from './Notice';
+import { useBannerHeight } from './OfflineBanner';
 
+/** Shown below a screen's header, so that the back button stays visible. */
 export function Toast({ message, tone }) {
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + useBannerHeight() + SIZES.header + SPACING.sm;
   useAnnouncement(message);
 
   return (
@@ -18,7 +20,7 @@ export function Toast({ message, tone }) {
       role="alert"
       entering={FadeInUp}
       exiting={FadeOut}
-      style={[styles.toast, { top: top + SPACING.sm }]}
+      style={[styles.toast, { top }]}
     >
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
       <Text variant="label" style={styles.message}>
