@@ -11,23 +11,19 @@ import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { OfflineBannerLayout } from '@/components/feedback/OfflineBanner';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { COLORS, SIZES } from '@/constants/theme';
-import { ServicesContext, useServices } from '@/context/ServicesContext';
+import { ServicesContext } from '@/context/ServicesContext';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigation } from '@/navigation/AppNavigation';
 
 import { createAppServices } from './app-services';
 
 function FeedbackProviders({ children }) {
-  const { ActionSheetProvider } = useServices();
-
   return (
-    <ToastProvider>
-      <DialogProvider>
-        <ActionSheetProvider useCustomActionSheet>
-          <OfflineBannerLayout>{children}</OfflineBannerLayout>
-        </ActionSheetProvider>
-      </DialogProvider>
-    </ToastProvider>
+    <DialogProvider>
+      <OfflineBannerLayout>
+        <ToastProvider>{children}</ToastProvider>
+      </OfflineBannerLayout>
+    </DialogProvider>
   );
 }
 

@@ -4,19 +4,22 @@ import { createContext, use, useCallback, useId } from 'react';
 export const DialogContext = createContext(null);
 
 /**
- * Each function takes its dialog's props and resolves to whether the user confirmed. A dialog
- * belongs to the calling component: it closes as canceled when that component unmounts, or when
- * its screen loses the focus.
+ * Returns `showDialog(type, props)`, which resolves to whether the user confirmed. A dialog belongs
+ * to the calling component: it closes as canceled when that component unmounts, or when its screen
+ * loses the focus.
  */
-export function useDialogs() {
+export function useShowDialog() {
   const { openDialog, dismissDialog } = use(DialogContext);
   const navigation = useNavigation();
   const ownerId = useId();
 
   useFocusEffect(useCallback(() => () => dismissDialog(ownerId), [dismissDialog, ownerId]));
 
-  const showDialog = async (type, props) =>
-    navigation.isFocused() && openDialog({ ownerId, type, props });
+  return async (type, props) => navigation.isFocused() && openDialog({ ownerId, type, props });
+}
+
+export function useDialogs() {
+  const showDialog = useShowDialog();
 
   return {
     showConfirmation: (props) => showDialog('confirmation', props),

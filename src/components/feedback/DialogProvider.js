@@ -1,11 +1,18 @@
 import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DialogContext } from '@/context/DialogContext';
 
+import { ActionMenu, SystemActionMenu } from './ActionMenu';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { PromptDialog } from './PromptDialog';
 
-const DIALOG_COMPONENTS = { confirmation: ConfirmationDialog, prompt: PromptDialog };
+const DIALOG_COMPONENTS = {
+  confirmation: ConfirmationDialog,
+  prompt: PromptDialog,
+  menu: ActionMenu,
+  systemMenu: SystemActionMenu,
+};
 
 /** Shows one dialog at a time. A new one cancels the open one. */
 export function DialogProvider({ children }) {
@@ -43,8 +50,17 @@ export function DialogProvider({ children }) {
 
   return (
     <DialogContext value={actions}>
-      {children}
+      {/* A menu is no modal window, so TalkBack would reach the screen behind it. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={element?.type === ActionMenu ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
       {element}
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
