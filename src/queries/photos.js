@@ -8,7 +8,7 @@ import { AppError, getErrorCode } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { draft$, useDraft } from '@/state/draft';
 import { applyDetection, removeDraftSubject, updateDraftPhoto } from '@/state/draft-subjects';
-import { listUploadSubjects } from '@/utils/photo-subjects';
+import { listBlurBoxes, listUploadSubjects } from '@/utils/photo-subjects';
 
 import { useHasAiConsent } from './consent';
 import { createSubjectsOptions } from './subjects';
@@ -20,10 +20,11 @@ const PHOTO_QUERY_OPTIONS = {
   meta: { isPersisted: false },
 };
 
-async function postPhoto({ apiClient, photoSource }, path, { photo, corrections }) {
+async function postPhoto({ apiClient, photoSource }, path, { photo, corrections, blurBoxes = [] }) {
   const form = new FormData();
   form.append('photo', await photoSource.createUploadPart(photo));
   if (corrections) form.append('subjects', JSON.stringify(corrections));
+  if (blurBoxes.length > 0) form.append('blurBoxes', JSON.stringify(blurBoxes));
   return (await apiClient.post(path, form)).data;
 }
 
@@ -43,11 +44,13 @@ export function usePhotoUriQuery(photo) {
 /** Adds the subjects of `photo` to the draft. `no_subject` adds none, and the user can mark them. */
 function createDetectionOptions(services, photo) {
   async function detectSubjects() {
-    const { subjects } = await postPhoto(services, '/photos/detect', { photo }).catch((error) => {
+    const { subjects, backgroundFaces } = await postPhoto(services, '/photos/detect', {
+      photo,
+    }).catch((error) => {
       if (getErrorCode(error) === 'no_subject') return { subjects: [] };
       throw error;
     });
-    applyDetection(photo.fileName, subjects);
+    applyDetection(photo.fileName, subjects, backgroundFaces);
     const properties = { method: photo.method, subjectCount: subjects.length };
     if (!photo.edit) services.analytics.trackEvent('photo_selected', properties);
     return subjects;
@@ -82,13 +85,14 @@ function createUploadOptions(services, { photo, subjects }) {
     boundingBox,
     detectedBox,
   }));
+  const blurBoxes = listBlurBoxes(photo, subjects);
 
   return {
     ...PHOTO_QUERY_OPTIONS,
     // The ids belong to one account, so the session is part of the key.
     queryKey: ['photos', 'upload', services.session.token$.peek(), photo.fileName, corrections],
     queryFn: () =>
-      postPhoto(services, '/photos', { photo, corrections }).catch((error) => {
+      postPhoto(services, '/photos', { photo, corrections, blurBoxes }).catch((error) => {
         if (getErrorCode(error) === 'unsafe') updateDraftPhoto(photo.fileName, { isUnsafe: true });
         throw error;
       }),

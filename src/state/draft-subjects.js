@@ -1,12 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { isRemovedBeforeEdit, listRemovedBoxes } from '@/utils/photo-edits';
 import {
-  createDetectedFields,
-  findDuplicateSubject,
-  findPhoto,
-  listPhotoSubjects,
-} from '@/utils/photo-subjects';
+  listVisiblePreviousSubjects,
+  recordCorrections,
+  restoreCorrections,
+} from '@/utils/photo-corrections';
+import { createDetectedFields, findDuplicateSubject, findPhoto } from '@/utils/photo-subjects';
 
 import { draft$, updateDraft } from './draft';
 
@@ -22,28 +21,30 @@ function findUnusedName(kind, namedSubjects, subjects) {
 }
 
 const listNamedSubjects = (draft, photo) =>
-  [...(photo.previousSubjects ?? []), ...draft.missingSubjects].filter(({ name }) => name !== '');
+  [...listVisiblePreviousSubjects(photo), ...draft.missingSubjects].filter(
+    ({ name }) => name !== '',
+  );
 
 /** The names that the subjects of `photo` inherit from an earlier photo. */
 export const listKeptNames = (draft, photo) => [
   ...new Set(listNamedSubjects(draft, photo).map(({ name }) => name)),
 ];
 
+/** Returns the draft's subjects with those of `fieldsList` that duplicate none of them. */
 function appendSubjects(draft, photo, fieldsList) {
   const namedSubjects = listNamedSubjects(draft, photo);
   const subjects = [...draft.subjects];
   for (const fields of fieldsList) {
     const name = findUnusedName(fields.kind, namedSubjects, subjects);
-    subjects.push({ key: randomUUID(), name, ...fields });
+    const subject = { key: randomUUID(), name, ...fields };
+    if (!findDuplicateSubject(subject, subjects)) subjects.push(subject);
   }
   return subjects;
 }
 
-function keepSubjects(isKept, changes) {
-  const { subjects, leadKey } = draft$.peek();
-  const keptSubjects = subjects.filter(isKept);
-  const hasLead = keptSubjects.some(({ key }) => key === leadKey);
-  updateDraft({ subjects: keptSubjects, leadKey: hasLead ? leadKey : null, ...changes });
+function removeSubjects(isRemoved, changes) {
+  const subjects = draft$.peek().subjects.filter((subject) => !isRemoved(subject));
+  updateDraft({ subjects, ...changes });
 }
 
 const getChangedPhotos = (photoKey, changes) =>
@@ -61,7 +62,7 @@ export function addDraftPhoto(photo) {
 
 export function removeDraftPhoto(photoKey) {
   const photos = draft$.peek().photos.filter(({ fileName }) => fileName !== photoKey);
-  keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
+  removeSubjects((subject) => subject.photoKey === photoKey, { photos });
 }
 
 /** Puts `photo` at the position of the photo `photoKey`, whose subjects leave the draft. */
@@ -71,7 +72,7 @@ function replaceDraftPhoto(photoKey, photo) {
     .photos.map((other) =>
       other.fileName === photoKey ? { ...photo, detectedSubjects: null } : other,
     );
-  keepSubjects((subject) => subject.photoKey !== photoKey, { photos });
+  removeSubjects((subject) => subject.photoKey === photoKey, { photos });
 }
 
 /** Adds `photo`, or puts it at the position of the draft's `replacedPhotoKey`. */
@@ -81,38 +82,41 @@ export function applyPickedPhoto(photo) {
   else addDraftPhoto(photo);
 }
 
-/** Like `replaceDraftPhoto`, for a rotated or cropped copy, which keeps the names and removals. */
+/** Replaces `photo` with a rotated or cropped copy, whose detection restores the corrections. */
 export function replaceWithEditedPhoto(photo, editedPhoto) {
   const { fileName, mimeType, width, height } = photo.original ?? photo;
-  const subjects = listPhotoSubjects(draft$.peek().subjects, photo);
   replaceDraftPhoto(photo.fileName, {
     ...editedPhoto,
     original: { fileName, mimeType, width, height },
-    // An edit that found nobody must not lose the names.
-    previousSubjects: subjects.length > 0 ? subjects.map(getIdentity) : photo.previousSubjects,
-    removedBoxes: listRemovedBoxes(photo, subjects),
+    ...recordCorrections(photo, draft$.peek().subjects),
   });
 }
 
 /** Adds a photo's detected subjects, unless it has them already or has left the draft. */
-export function applyDetection(photoKey, detectedSubjects) {
+export function applyDetection(photoKey, detections, backgroundFaces = []) {
   const draft = draft$.peek();
   const photo = findPhoto(draft.photos, photoKey);
   if (!photo || photo.detectedSubjects) return;
-  const fieldsList = detectedSubjects
-    .filter((detected) => !isRemovedBeforeEdit(detected, photo))
-    .map((detected) => createDetectedFields(photo, detected));
+  const { restoredSubjects, newDetections, undetectedRegions } = restoreCorrections(
+    photo,
+    detections,
+  );
+  const isRestored = ({ key }) => restoredSubjects.some((subject) => subject.key === key);
+  const changes = {
+    detectedSubjects: [...detections, ...undetectedRegions],
+    backgroundFaces,
+    previousSubjects: photo.previousSubjects?.filter((subject) => !isRestored(subject)),
+  };
+  const newSubjects = newDetections.map((detection) => createDetectedFields(photo, detection));
   updateDraft({
-    photos: getChangedPhotos(photoKey, { detectedSubjects }),
-    subjects: appendSubjects(draft, photo, fieldsList),
+    photos: getChangedPhotos(photoKey, changes),
+    subjects: appendSubjects(draft, photo, [...restoredSubjects, ...newSubjects]),
   });
 }
 
 /** `fields` has the kind, the `photoKey` and both boxes. */
 export function addPhotoSubject(fields) {
   const draft = draft$.peek();
-  // A double tap adds the subject once.
-  if (findDuplicateSubject(fields, draft.subjects)) return;
   const photo = findPhoto(draft.photos, fields.photoKey);
   updateDraft({ subjects: appendSubjects(draft, photo, [fields]) });
 }
@@ -120,8 +124,8 @@ export function addPhotoSubject(fields) {
 /** `subject` comes from `createSavedSubject`. */
 export function addSavedSubject(subject) {
   const { subjects } = draft$.peek();
-  if (subjects.every(({ key }) => key !== subject.key))
-    updateDraft({ subjects: [...subjects, subject] });
+  if (subjects.some(({ key }) => key === subject.key)) return;
+  updateDraft({ subjects: [...subjects, subject] });
 }
 
 export function updateDraftSubject(key, changes) {
@@ -135,13 +139,13 @@ export function updateDraftSubject(key, changes) {
 export function swapSubjectName(key, name) {
   const { subjects } = draft$.peek();
   const formerName = subjects.find((subject) => subject.key === key).name;
-  const holder = subjects.find((subject) => subject.photoKey && subject.name === name);
-  if (holder) updateDraftSubject(holder.key, { name: formerName });
+  const subjectWithName = subjects.find((subject) => subject.photoKey && subject.name === name);
+  if (subjectWithName) updateDraftSubject(subjectWithName.key, { name: formerName });
   updateDraftSubject(key, { name });
 }
 
 export function removeDraftSubject(key) {
-  keepSubjects((subject) => subject.key !== key);
+  removeSubjects((subject) => subject.key === key);
 }
 
 /** Moves the saved subjects that are not among `savedSubjects` to `missingSubjects`. */
@@ -151,7 +155,7 @@ export function dropMissingSubjects(savedSubjects) {
     Boolean(subjectId) && savedSubjects.every(({ id }) => id !== subjectId);
   const droppedSubjects = subjects.filter(isMissing).map(getIdentity);
   if (droppedSubjects.length === 0) return;
-  keepSubjects((subject) => !isMissing(subject), {
+  removeSubjects(isMissing, {
     missingSubjects: [...missingSubjects, ...droppedSubjects],
   });
 }

@@ -11,13 +11,16 @@ import { migrateVersionOneDraft } from './draft-migration';
  *
  * @typedef {object} DraftPhoto A local file. `fileName` is its key.
  * @property {Schemas['Subject'][] | null} detectedSubjects Null until detection has run. A detected
- *   subject that no draft subject refers to is removed, and the server blurs it.
+ *   subject that no draft subject refers to is removed, and the server blurs it. One with
+ *   `isUndetected` is a region of `removedBoxes` in which the detector found nobody.
+ * @property {object[]} [backgroundFaces] The faces that the server blurs unless they are marked.
  * @property {boolean} [isUnsafe] The server has refused the photo.
  * @property {object} [original] The picked file that `edit` has turned into this one.
  * @property {{ degrees: number, cropBox: Schemas['BoundingBox'] }} [edit]
- * @property {{ kind: string, name: string }[]} [previousSubjects] The names from before `edit`.
+ * @property {Partial<DraftSubject>[]} [previousSubjects] The subjects from before `edit` that are
+ *   not restored yet, with boxes in fractions of `original`. 1.1.0 stored only `kind` and `name`.
  * @property {Schemas['BoundingBox'][]} [removedBoxes] The subjects removed before `edit`, in
- *   fractions of `original`.
+ *   fractions of `original`. Each has its `kind` too, unless 1.1.0 stored it.
  *
  * @typedef {object} DraftSubject Has `subjectId`, or else `photoKey` and both boxes.
  * @property {string} key

@@ -2,7 +2,7 @@
 
 export const FULL_BOX = { x: 0, y: 0, width: 1, height: 1 };
 
-export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
 
 export const getArea = ({ width, height }) => width * height;
 
@@ -27,11 +27,19 @@ export function getIntersectionOverUnion(first, second) {
   return intersectionArea / (getArea(first) + getArea(second) - intersectionArea);
 }
 
+/** The part of `box` that is inside the photo. */
+export function clipBox({ x, y, width, height }) {
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map((edge) =>
+    clampValue(edge, 0, 1),
+  );
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
 /** Moves `box` by `offset`, and stops at the photo's edges. */
 export const moveBox = (box, offset) => ({
   ...box,
-  x: clamp(box.x + offset.x, 0, 1 - box.width),
-  y: clamp(box.y + offset.y, 0, 1 - box.height),
+  x: clampValue(box.x + offset.x, 0, 1 - box.width),
+  y: clampValue(box.y + offset.y, 0, 1 - box.height),
 });
 
 /** A box of `size` that is as near to `center` as the photo's edges allow. */
@@ -41,8 +49,8 @@ export const createBoxAround = (center, { width, height }) =>
 /** Scales `box` about its centre, between `minSize` and the whole photo. */
 export const scaleBox = (box, factor, minSize) =>
   createBoxAround(getCenter(box), {
-    width: clamp(box.width * factor, minSize.width, 1),
-    height: clamp(box.height * factor, minSize.height, 1),
+    width: clampValue(box.width * factor, minSize.width, 1),
+    height: clampValue(box.height * factor, minSize.height, 1),
   });
 
 function resizeSpan([start, length], { isStart, offset, minLength }) {
@@ -67,7 +75,7 @@ export function resizeBox(box, { isLeft, isTop, offset }, minSize) {
   return { x, y, width, height };
 }
 
-/** The same region after the photo has turned clockwise by 90 degrees. */
+/** The same region after a clockwise rotation of the photo by 90 degrees. */
 export const rotateBox = ({ x, y, width, height }) => ({
   x: Math.max(1 - y - height, 0),
   y: x,

@@ -1,25 +1,16 @@
-import { getRelativeBox, rotateBox } from './boxes';
-import { getOriginalBox, listRemovedBoxes } from './photo-edits';
+import { getEditedBox, getOriginalBox } from './photo-edits';
 
 const BOX = { x: 0.25, y: 0.5, width: 0.125, height: 0.25 };
+const CROP_BOX = { x: 0.125, y: 0.25, width: 0.5, height: 0.25 };
 
-test('getOriginalBox undoes a rotation and a crop', () => {
-  const edit = { degrees: 90, cropBox: { x: 0.125, y: 0.25, width: 0.5, height: 0.25 } };
+test('getEditedBox rotates before it crops', () => {
+  const photo = { edit: { degrees: 90, cropBox: CROP_BOX } };
 
-  expect(getOriginalBox(getRelativeBox(rotateBox(BOX), edit.cropBox), { edit })).toEqual(BOX);
+  expect(getEditedBox(BOX, photo)).toEqual({ x: 0.25, y: 0, width: 0.5, height: 0.5 });
 });
 
-describe('a subject that was removed before an edit', () => {
-  const photo = { fileName: 'a.jpeg', removedBoxes: [BOX] };
+test.each([0, 90, 180, 270])('getOriginalBox inverts getEditedBox at %i degrees', (degrees) => {
+  const photo = { edit: { degrees, cropBox: CROP_BOX } };
 
-  test('stays removed through an edit that does not show it', () => {
-    expect(listRemovedBoxes({ ...photo, detectedSubjects: [] }, [])).toEqual([BOX]);
-  });
-
-  test('is no longer removed once the user has restored it', () => {
-    const detectedSubjects = [{ boundingBox: BOX }];
-    const subjects = [{ photoKey: 'a.jpeg', detectedBox: BOX }];
-
-    expect(listRemovedBoxes({ ...photo, detectedSubjects }, subjects)).toEqual([]);
-  });
+  expect(getOriginalBox(getEditedBox(BOX, photo), photo)).toEqual(BOX);
 });

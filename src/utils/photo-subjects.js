@@ -2,6 +2,7 @@ import limits from '@/services/api/limits.json';
 
 import {
   areBoxesEqual,
+  containsPoint,
   createBoxAround,
   getArea,
   getCenter,
@@ -81,11 +82,49 @@ export const findDuplicateSubject = (subject, subjects) =>
         limits.photo.maxSubjectOverlap,
   );
 
-/** The blurred and the spared regions of `photo`, bottom to top, as the server composes them. */
+/** The regions of `photo` that the upload must ask the server to blur. */
+export const listBlurBoxes = (photo, subjects) =>
+  listRemovedSubjects(photo, subjects)
+    .filter(({ isUndetected }) => isUndetected)
+    .map(({ blurBox }) => blurBox);
+
+/** A person who is marked, or moved off their detection, keeps the most central face in the box. */
+function findKeptFace({ kind, boundingBox, detectedBox }, faces) {
+  if (kind !== 'person') return undefined;
+  if (detectedBox && containsPoint(boundingBox, getCenter(detectedBox))) return undefined;
+  const center = getCenter(boundingBox);
+  const getDistance = (face) => {
+    const { x, y } = getCenter(face.boundingBox);
+    return Math.hypot(x - center.x, y - center.y);
+  };
+  return faces
+    .filter((face) => containsPoint(boundingBox, getCenter(face.boundingBox)))
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+/** The background faces of `photo` that none of `subjects` keeps. */
+export function listBlurredFaces(photo, subjects) {
+  const faces = photo.backgroundFaces ?? [];
+  const blurBoxes = listBlurBoxes(photo, subjects);
+  const keepableFaces = faces.filter(
+    ({ boundingBox }) => !blurBoxes.some((box) => containsPoint(box, getCenter(boundingBox))),
+  );
+  const keptFaces = listPhotoSubjects(subjects, photo).map((subject) =>
+    findKeptFace(subject, keepableFaces),
+  );
+  return faces.filter((face) => !keptFaces.includes(face));
+}
+
+/** The blurred and the sharp regions of `photo`, bottom to top, as the server composes them. */
 export function listBlurLayers(photo, subjects) {
-  const removedSubjects = listRemovedSubjects(photo, subjects);
+  const removedSubjects = [
+    ...listRemovedSubjects(photo, subjects),
+    ...listBlurredFaces(photo, subjects),
+  ];
   if (removedSubjects.length === 0) return [];
-  const keptSubjects = photo.detectedSubjects.filter((other) => !removedSubjects.includes(other));
+  const keptSubjects = [...photo.detectedSubjects, ...(photo.backgroundFaces ?? [])].filter(
+    (detected) => !removedSubjects.includes(detected),
+  );
   const createLayer = (detected) => ({
     box: detected.boundingBox,
     isBlurred: removedSubjects.includes(detected),

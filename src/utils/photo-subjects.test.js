@@ -35,7 +35,7 @@ test('a moved subject is cropped to exactly its box', () => {
   expect(getCropBox(subject, PHOTO)).toEqual(boundingBox);
 });
 
-test('the blur spares a kept face, and covers a removed face last', () => {
+test('the blur excludes a kept face, and a removed face is the top layer', () => {
   expect(listBlurLayers(PHOTO, [createDetectedFields(PHOTO, LEFT_FACE)])).toEqual([
     { box: RIGHT_FACE.blurBox, isBlurred: true },
     { box: LEFT_FACE.boundingBox, isBlurred: false },
@@ -43,10 +43,26 @@ test('the blur spares a kept face, and covers a removed face last', () => {
   ]);
 });
 
-test('a marked subject uncovers nobody', () => {
+test('a marked subject does not change the blur of removed subjects', () => {
   const subject = createMarkedFields(PHOTO, 'pet', { x: 0.35, y: 0.3 });
 
   expect(listBlurLayers(PHOTO, [subject])).toEqual(listBlurLayers(PHOTO, []));
+});
+
+describe('a background face', () => {
+  const photo = { ...PHOTO, detectedSubjects: [], backgroundFaces: [LEFT_FACE, RIGHT_FACE] };
+  const listBlurredBoxes = (kind) =>
+    listBlurLayers(photo, [createMarkedFields(photo, kind, { x: 0.38, y: 0.3 })])
+      .filter(({ isBlurred }) => isBlurred)
+      .map(({ box }) => box);
+
+  test('is sharp when it is the most central one in the box of a marked person', () => {
+    expect(listBlurredBoxes('person')).toEqual([RIGHT_FACE.blurBox, RIGHT_FACE.boundingBox]);
+  });
+
+  test('stays blurred in the box of a marked pet', () => {
+    expect(listBlurredBoxes('pet')).toContainEqual(LEFT_FACE.boundingBox);
+  });
 });
 
 test("a marked subject's box and avatar are squares inside any photo", () => {

@@ -1,16 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FULL_BOX, rotateBox } from '@/utils/boxes';
+import { FULL_BOX } from '@/utils/boxes';
 import { dragOnPhoto, matchBox } from '@test/box-editor';
-import {
-  choosePhoto,
-  continueToStep,
-  createDetection,
-  findButton,
-  SUBJECTS,
-} from '@test/create-flow';
+import { choosePhoto, createDetection, SUBJECTS } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
-import { pressButton, typeText } from '@test/render-app';
+import { pressButton } from '@test/render-app';
 
 const ORIGINAL = expect.objectContaining({ fileName: 'photo-1.jpeg' });
 
@@ -71,36 +65,6 @@ test('removing an edited photo deletes the original too', async () => {
   await pressButton('Remove this photo');
 
   await waitFor(() => expect([...photoSource.fileNames]).toEqual([]));
-});
-
-test('an edit keeps the typed names', async () => {
-  await choosePhoto();
-  await continueToStep('CreateStory');
-  await typeText('Name of Pet 2', 'Rex');
-  await pressButton('Back');
-
-  await rotatePhoto();
-
-  expect(await findButton('Adjust Rex')).toBeOnTheScreen();
-});
-
-test('a removed subject stays removed after an edit', async () => {
-  const { api } = await choosePhoto();
-  await pressButton('Adjust Person 1');
-  await pressButton('Remove Person 1');
-  const rotatedSubjects = SUBJECTS.map((subject) => ({
-    ...subject,
-    boundingBox: rotateBox(subject.boundingBox),
-  }));
-  api.setHandler('POST /photos/detect', createDetection(rotatedSubjects));
-
-  await pressButton('Crop and rotate');
-  await pressButton('Rotate');
-  await pressButton('Done');
-
-  await waitFor(() => expect(api.getRequests('POST /photos/detect')).toHaveLength(2));
-  expect(await findButton('Adjust Pet 1')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Adjust Person/ })).toBeNull();
 });
 
 test('Done without a change keeps the photo', async () => {

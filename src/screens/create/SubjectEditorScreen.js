@@ -69,6 +69,7 @@ function SubjectEditor({ photo, initialSubject, onClose }) {
   const changeSubject = (changes) => setSubject({ ...subject, ...changes });
 
   const cropBox = getCropBox(subject, photo);
+  const previewSubjects = [...draft.subjects.filter((other) => other.key !== key), subject];
   const keptNames = listKeptNames(draft, photo);
   const isDuplicate = Boolean(findDuplicateSubject(subject, draft.subjects));
   const canReset = Boolean(detectedBox) && !areBoxesEqual(boundingBox, detectedBox);
@@ -114,7 +115,7 @@ function SubjectEditor({ photo, initialSubject, onClose }) {
       <View style={[styles.row, styles.previewRow]}>
         <CropPreview
           photo={photo}
-          subjects={draft.subjects}
+          subjects={previewSubjects}
           box={cropBox}
           label={t('editor.preview')}
         />
@@ -159,7 +160,9 @@ function SubjectEditor({ photo, initialSubject, onClose }) {
     <Screen isScrollable={false} header={header} footer={footer}>
       <BoxEditor
         imageSize={photo}
-        renderImage={(size) => <PhotoRegion photo={photo} subjects={draft.subjects} style={size} />}
+        renderImage={(size) => (
+          <PhotoRegion photo={photo} subjects={previewSubjects} style={size} />
+        )}
         box={cropBox}
         minSize={getSquareSize(photo, MIN_BOX_SIDE)}
         onChange={(box) => changeSubject({ boundingBox: box })}

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import limits from '@/services/api/limits.json';
 import { useDraft } from '@/state/draft';
 import { removeDraftPhoto } from '@/state/draft-subjects';
-import { listPhotoSubjects } from '@/utils/photo-subjects';
+import { listBlurredFaces, listPhotoSubjects } from '@/utils/photo-subjects';
 
 import { useSubjectEditing } from '../hooks/useSubjectEditing';
 import { METHOD_ICONS } from '../photo-methods';
@@ -51,7 +51,7 @@ export function PhotoReview({ photoIndex, statuses, picker, onSelectPhoto }) {
   const editing = useSubjectEditing(photo);
   const isReady = status.name === 'ready';
   const hasSubjects = listPhotoSubjects(subjects, photo).length > 0;
-  const hasRoom = subjects.length < maxSubjectCount;
+  const isBelowLimit = subjects.length < maxSubjectCount;
   const openPhotoEditor = () => navigation.navigate('PhotoEditor', { photoKey: photo.fileName });
 
   return (
@@ -83,9 +83,12 @@ export function PhotoReview({ photoIndex, statuses, picker, onSelectPhoto }) {
       {isReady ? (
         <>
           <SubjectSummary photo={photo} editing={editing} onEditPhoto={openPhotoEditor} />
-          <SubjectList editing={editing} canMark={hasRoom && hasSubjects} />
+          <SubjectList editing={editing} canMark={isBelowLimit && hasSubjects} />
           {editing.removedSubjects.length > 0 && (
             <Footnote icon="eye-off-outline" text={t('step.blurNote')} />
+          )}
+          {listBlurredFaces(photo, subjects).length > 0 && (
+            <Footnote icon="eye-off-outline" text={t('step.backgroundNote')} />
           )}
         </>
       ) : (
@@ -95,7 +98,7 @@ export function PhotoReview({ photoIndex, statuses, picker, onSelectPhoto }) {
           onEditPhoto={openPhotoEditor}
         />
       )}
-      {hasSubjects && hasRoom && !status.isRefused && <AddPhotoButton picker={picker} />}
+      {hasSubjects && isBelowLimit && !status.isRefused && <AddPhotoButton picker={picker} />}
     </>
   );
 }
