@@ -3,6 +3,7 @@ import {
   consumeNonce,
   findIdentityUser,
   insertIdentity,
+  isNonceRetryAllowed,
   lockIdentity,
 } from './identity-repository.js';
 import { enqueueCodeExchange } from './provider-tokens.js';
@@ -22,6 +23,14 @@ async function upsertUser(transaction, identity, { email, locale }) {
   return user;
 }
 
+/** Serves the retry of a request whose response was lost. It never restores a deleted account. */
+async function repeatLogin(transaction, identity, nonceHash) {
+  const isAllowed = await isNonceRetryAllowed(transaction, nonceHash);
+  const user = isAllowed && (await findIdentityUser(transaction, identity));
+  if (!user) throw new ApiError(401, 'invalid_identity_token', 'nonce was already used.');
+  return { user, token: await createSession(transaction, user.id) };
+}
+
 export async function logInWithIdentity(context, credentials) {
   const { provider, idToken, nonce, authorizationCode, locale } = credentials;
   const identityProvider = context.identityProviders[provider];
@@ -30,11 +39,12 @@ export async function logInWithIdentity(context, credentials) {
   }
   const nonceHash = hashToken(nonce);
   const { subject, email } = await identityProvider.verifyIdToken(idToken, nonceHash);
+  const identity = { provider, subject };
   return context.database.transaction(async (transaction) => {
     if (!(await consumeNonce(transaction, nonceHash))) {
-      throw new ApiError(401, 'invalid_identity_token', 'nonce was already used.');
+      return repeatLogin(transaction, identity, nonceHash);
     }
-    const user = await upsertUser(transaction, { provider, subject }, { email, locale });
+    const user = await upsertUser(transaction, identity, { email, locale });
     if (authorizationCode && identityProvider.tokenClient) {
       await enqueueCodeExchange(transaction, { provider, authorizationCode });
     }

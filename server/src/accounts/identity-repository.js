@@ -1,4 +1,6 @@
 const IDENTITY_LOCK_NAMESPACE = 4;
+// Covers the app's three attempts of up to 15 s each.
+const NONCE_RETRY_INTERVAL = "interval '60 seconds'";
 
 /** Returns false when the nonce was used before. The row outlives any token that carries it. */
 export async function consumeNonce(database, nonceHash) {
@@ -8,6 +10,14 @@ export async function consumeNonce(database, nonceHash) {
     .ignore()
     .returning('nonceHash');
   return rows.length > 0;
+}
+
+export async function isNonceRetryAllowed(database, nonceHash) {
+  const usedNonce = await database('usedNonces')
+    .where({ nonceHash })
+    .whereRaw(`used_at > now() - ${NONCE_RETRY_INTERVAL}`)
+    .first();
+  return Boolean(usedNonce);
 }
 
 /** An advisory lock, since a first sign-in has no row to lock. */

@@ -59,7 +59,7 @@ async function logIn({ isCodeValid = true } = {}) {
   const idToken = await signIdToken({ iss: issuer, aud: CLIENT.clientId, sub, nonce: nonceHash });
   const credentials = { idToken, nonce, authorizationCode };
   const { body } = await server.request.post('/auth/apple').send(credentials).expect(200);
-  return { ...createUserClient(server.url, body), refreshToken: `refresh-${sub}` };
+  return { ...createUserClient(server.url, body), credentials, refreshToken: `refresh-${sub}` };
 }
 
 const deleteAccount = (user) => user.request.delete('/account').expect(204);
@@ -96,6 +96,15 @@ test('a code that is exchanged only after the deletion is revoked too', async ()
   await server.drainJobs();
 
   expect(apple.revokedTokens).toEqual([user.refreshToken]);
+});
+
+test('a repeated sign-in request does not exchange its code again', async () => {
+  const { credentials } = await logIn();
+
+  await server.request.post('/auth/apple').send(credentials).expect(200);
+  await server.drainJobs();
+
+  expect(apple.requestCount).toBe(1);
 });
 
 test('a code that Apple refuses is tried once, and the user stays signed in', async () => {
