@@ -60,13 +60,3 @@ export async function deleteOldOwnerlessPurchases(database) {
     .whereRaw(`reported_at < now() - ${OWNERLESS_RETENTION}`)
     .delete();
 }
-
-/** Counts today for the user, unless `maximumDayCount` other days are counted already. */
-export async function claimTestPurchaseDay(transaction, { userId, maximumDayCount }) {
-  const earlierDays = await transaction('testPurchaseDays')
-    .where({ userId })
-    .whereRaw('granted_on <> current_date');
-  if (earlierDays.length >= maximumDayCount) return false;
-  await transaction('testPurchaseDays').insert({ userId }).onConflict().ignore();
-  return true;
-}

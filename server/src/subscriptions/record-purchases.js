@@ -18,6 +18,7 @@ import { limitTestPurchase } from './test-purchases.js';
  * @typedef {object} Purchase A store's verified report on one subscription.
  * @property {string} purchaseId Stable across renewals.
  * @property {string} [userId] The account that the app named at the time of purchase.
+ * @property {string} [subscriberId] Stable across the purchases of one store account.
  * @property {'weekly' | 'monthly' | 'annual'} plan
  * @property {Date | null} expiresAt Null when the purchase grants nothing.
  * @property {Date} purchasedAt

@@ -1,7 +1,6 @@
-import { claimTestPurchaseDay } from './purchase-repository.js';
+import { claimSubscriberTestDay, claimUserTestDay } from './test-day-repository.js';
 
-const MAXIMUM_DAY_COUNT = 10;
-const MAXIMUM_GRANT_MS = 24 * 60 * 60 * 1000;
+const MAX_GRANT_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Returns `purchase` with the expiry that it may grant `userId`. App Review buys in the sandbox
@@ -10,9 +9,10 @@ const MAXIMUM_GRANT_MS = 24 * 60 * 60 * 1000;
 export async function limitTestPurchase(transaction, purchase, userId) {
   const isActive = purchase.expiresAt > new Date();
   if (!isActive) return purchase;
+  const { subscriberId } = purchase;
   const isGranted =
-    !userId ||
-    (await claimTestPurchaseDay(transaction, { userId, maximumDayCount: MAXIMUM_DAY_COUNT }));
-  const expiresAt = new Date(Math.min(purchase.expiresAt, Date.now() + MAXIMUM_GRANT_MS));
+    (!userId || (await claimUserTestDay(transaction, userId))) &&
+    (!subscriberId || (await claimSubscriberTestDay(transaction, subscriberId)));
+  const expiresAt = new Date(Math.min(purchase.expiresAt, Date.now() + MAX_GRANT_MS));
   return { ...purchase, expiresAt: isGranted ? expiresAt : null };
 }

@@ -12,12 +12,13 @@ export function createAppStore({ testPurchasePolicy, ...options }) {
     const transaction = await verifier.verifyTransaction(signedTransaction);
     if (!transaction) return undefined;
     const plan = PLANS_BY_PRODUCT_ID.get(transaction.productId);
-    const userId = parseUserId(transaction.appAccountToken);
     if (!plan) return undefined;
+    const userId = parseUserId(transaction.appAccountToken);
     const isEnded = transaction.revocationDate || transaction.isUpgraded;
     return {
       // originalTransactionId stays the same when an Apple account subscribes again for another user.
       purchaseId: `${transaction.originalTransactionId}:${userId ?? ''}`,
+      subscriberId: transaction.originalTransactionId,
       userId,
       plan,
       isTest: transaction.environment === 'Sandbox',

@@ -11,6 +11,7 @@ const ANONYMOUS_TABLES = [
   'knex_migrations',
   'knex_migrations_lock',
   'rate_limits',
+  'test_subscriber_days',
   'used_nonces',
   'worker_heartbeats',
 ];
