@@ -4,6 +4,7 @@ const CREDENTIAL_TABLES = [
   'passwordResets',
   'usedNonces',
   'deletionTokens',
+  'deviceCookies',
 ];
 
 /** An SQL expression for an `expiresAt` column, by the database's clock. */

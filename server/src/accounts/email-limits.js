@@ -1,8 +1,11 @@
 /**
  * Counts one `action` against its limit by email and address, and then against its limit by email.
  * In this order, a call that one address's limit refuses does not count against the owner.
+ * A `trustedDeviceId` replaces the address, and exempts the call from the limit by email.
  */
-export async function consumeEmailLimits(rateLimiter, action, { email, clientAddress }) {
-  await rateLimiter.consume(`${action}ByEmailAndAddress`, `${email} ${clientAddress}`);
-  await rateLimiter.consume(`${action}ByEmail`, email);
+export async function consumeEmailLimits(rateLimiter, action, caller) {
+  const { email, clientAddress, trustedDeviceId } = caller;
+  const clientKey = trustedDeviceId ?? clientAddress;
+  await rateLimiter.consume(`${action}ByEmailAndAddress`, `${email} ${clientKey}`);
+  if (!trustedDeviceId) await rateLimiter.consume(`${action}ByEmail`, email);
 }

@@ -3,11 +3,12 @@ import { API_SCHEMAS } from '../http/api-contract.js';
 import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { MAX_DELIVERY_ATTEMPTS } from '../notifications/delivery-task.js';
+import { deleteUserDeviceCookies } from './device-cookie-repository.js';
+import { createPasswordSession } from './password-login.js';
 import { claimResetAttempt, consumeResetCode, saveResetCode } from './password-reset-repository.js';
 import { createResetMail } from './reset-mail.js';
 import { hashSecret, verifySecret } from './secret-hashing.js';
 import { deleteUserSessions } from './session-repository.js';
-import { createSession } from './sessions.js';
 import { findPasswordUser, findUser, lockUser, updateUser } from './user-repository.js';
 
 const CODE_LIFETIME_MINUTES = 15;
@@ -51,6 +52,7 @@ export async function confirmPasswordReset({ database }, { email, code, password
     if (!(await consumeResetCode(transaction, reset))) throw createCodeError();
     const user = await updateUser(transaction, reset.userId, { passwordHash });
     await deleteUserSessions(transaction, user.id);
-    return { user, token: await createSession(transaction, user.id) };
+    await deleteUserDeviceCookies(transaction, user.id);
+    return createPasswordSession(transaction, user);
   });
 }

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { getClientAddress } from '../http/client-address.js';
 import { findRequestedLanguage, negotiateLanguage } from '../http/localization.js';
 import { deleteAccount } from './delete-account.js';
+import { findTrustedDeviceId, setDeviceCookie } from './device-cookies.js';
 import { parseEmailAddress, parseNewEmailAddress } from './email-address.js';
 import { consumeEmailLimits } from './email-limits.js';
 import { logInWithIdentity } from './identity-login.js';
@@ -17,18 +18,22 @@ const APP_REDIRECT_URL = 'panelkin://auth';
 
 const getEmail = (request) => parseEmailAddress(request.body.email);
 
-function sendSession(response, { token, user }) {
+function sendSession(response, { token, user, deviceCookie }) {
+  if (deviceCookie) setDeviceCookie(response, deviceCookie);
   response.set('Cache-Control', 'no-store').json({ token, user: serializeUser(user) });
 }
 
 function addPasswordRoutes(router, context) {
-  const { rateLimiter } = context;
+  const { database, rateLimiter } = context;
 
-  const consumeLimits = (action, request) =>
-    consumeEmailLimits(rateLimiter, action, {
-      email: getEmail(request),
+  async function consumeLimits(action, request) {
+    const email = getEmail(request);
+    await consumeEmailLimits(rateLimiter, action, {
+      email,
       clientAddress: getClientAddress(request),
+      trustedDeviceId: await findTrustedDeviceId(database, request, email),
     });
+  }
 
   router.post('/auth/signup', async (request, response) => {
     await rateLimiter.consume('signUpByAddress', getClientAddress(request));

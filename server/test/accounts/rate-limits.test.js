@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { RATE_LIMITS } from '../../src/http/rate-limiter.js';
 import { TEST_PASSWORD } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
@@ -93,6 +93,70 @@ test('reset requests and wrong codes from one address do not block a reset from 
   const response = await postFrom(2, '/auth/password-reset/confirm', { ...confirmation, code });
 
   expect(response.status).toBe(200);
+});
+
+describe('after many addresses have exhausted the limits of an email', () => {
+  const getCookie = ({ headers }) => headers['set-cookie'][0].split(';')[0];
+  const postWithCookie = (cookie, path, body) => postFrom(200, path, body).set('Cookie', cookie);
+
+  async function signUpDevice() {
+    const credentials = { email: createEmail(), password: TEST_PASSWORD };
+    return { credentials, cookie: getCookie(await postFrom(200, '/auth/signup', credentials)) };
+  }
+
+  const exhaustLimit = (limitName, email) =>
+    repeatRequest(RATE_LIMITS[limitName].points, () =>
+      server.context.rateLimiter.consume(limitName, email),
+    );
+
+  async function resetPassword(cookie, email) {
+    await postWithCookie(cookie, '/auth/password-reset', { email }).expect(204);
+    await server.drainJobs();
+    const [code] = mails.at(-1).text.match(/\d{6}/);
+    const confirmation = { email, code, password: TEST_PASSWORD };
+    return postWithCookie(cookie, '/auth/password-reset/confirm', confirmation);
+  }
+
+  test('a device with its cookie logs in', async () => {
+    const { credentials, cookie } = await signUpDevice();
+    await exhaustLimit('logInByEmail', credentials.email);
+
+    expect((await postWithCookie(cookie, '/auth/login', credentials)).status).toBe(200);
+  });
+
+  test('a device with its cookie resets the password', async () => {
+    const { credentials, cookie } = await signUpDevice();
+    await exhaustLimit('resetRequestByEmail', credentials.email);
+    await exhaustLimit('resetAttemptByEmail', credentials.email);
+
+    expect((await resetPassword(cookie, credentials.email)).status).toBe(200);
+  });
+
+  test("another account's cookie gets 429", async () => {
+    const [{ credentials }, { cookie }] = [await signUpDevice(), await signUpDevice()];
+    await exhaustLimit('logInByEmail', credentials.email);
+
+    expect((await postWithCookie(cookie, '/auth/login', credentials)).status).toBe(429);
+  });
+
+  test('a cookie from before a password reset gets 429', async () => {
+    const { credentials, cookie } = await signUpDevice();
+    await resetPassword(cookie, credentials.email);
+    await exhaustLimit('logInByEmail', credentials.email);
+
+    expect((await postWithCookie(cookie, '/auth/login', credentials)).status).toBe(429);
+  });
+
+  test('one cookie sent from many addresses has the limit of one address', async () => {
+    const { credentials, cookie } = await signUpDevice();
+    await exhaustLimit('logInByEmail', credentials.email);
+
+    const responses = await repeatRequest(RATE_LIMITS.logInByEmailAndAddress.points + 1, (index) =>
+      postFrom(index, '/auth/login', { ...credentials, password }).set('Cookie', cookie),
+    );
+
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+  });
 });
 
 test('a purchase that fails on the server uses no rate limit', async () => {
