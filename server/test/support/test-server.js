@@ -14,6 +14,7 @@ const singlePersonDetector = {
     { kind: 'person', boundingBox: { x: 0.35, y: 0.12, width: 0.18, height: 0.22 } },
   ],
   detectDrawnFaces: async () => [],
+  detectPhotoFaces: async () => [],
   waitUntilReady: async () => {},
   close: async () => {},
 };
