@@ -23,7 +23,10 @@ function extractLimits(document) {
     captionText: getLengthRange(schemas.CaptionText),
     balloonText: getLengthRange(schemas.BalloonText),
     soundEffect: getLengthRange(schemas.SoundEffect),
-    dedication: getLengthRange(schemas.Dedication),
+    dedication: {
+      ...getLengthRange(schemas.Dedication),
+      maxLineCount: schemas.Dedication['x-max-line-count'],
+    },
     reportComment: getLengthRange(schemas.ReportRequest.properties.comment),
     reportReasons: schemas.ReportRequest.properties.reason.enum,
     balloonKinds: schemas.BalloonKind.enum,
