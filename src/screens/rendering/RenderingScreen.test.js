@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { findButton, renderCreateApp } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
-import { COMIC_ID, createComic, JPEG_BYTES } from '@test/fixtures/comic';
+import { COMIC_ID, createComic, JPEG_BYTES, updatePanel } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import {
   finishTransition,
@@ -45,10 +45,18 @@ describe('progress', () => {
     ['Panel 3 of 4', createRender(['done', 'failed'])],
     ['Putting the page together', createRender(Array(4).fill('done'))],
     ["Didn't work out", createRender(['failed'])],
-  ])('the matching comic shows "%s"', async (text, comic) => {
+  ])('the stage text is "%s"', async (text, comic) => {
     await openRendering(comic);
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test('a script with balloons and no captions is in the drawing stage', async () => {
+    const balloons = [{ speakerIndex: 0, kind: 'speech', text: 'This way.', box: null }];
+
+    await openRendering(updatePanel(removeScript(createRender([])), 0, { balloons }));
+
+    expect(await screen.findByText('Panel 1 of 4')).toBeOnTheScreen();
   });
 
   test('a poll adds the finished panel', async () => {
@@ -93,7 +101,7 @@ describe('the time left', () => {
   test.each([
     ['queue', 'Waiting in the queue'],
     ['outage', 'Drawing is delayed'],
-  ])('gives way to the waitReason %s', async (waitReason, text) => {
+  ])('is replaced by the waitReason %s', async (waitReason, text) => {
     const { api } = await openRendering(createRender(['done'], { estimatedSecondsLeft: 30 }));
     await screen.findByText(/sec left/);
 
@@ -159,7 +167,7 @@ describe('ending', () => {
     await waitForRoute('Home');
   });
 
-  test('a confirmed cancel says that the free comic was returned', async () => {
+  test('a confirmed cancellation reports the credit refund', async () => {
     const { api } = await openRendering(createRender(['done']));
     api.setHandler(CANCEL_ROUTE, () => {
       const canceledComic = createComic({
@@ -197,7 +205,7 @@ describe('failures', () => {
     expect(await findButton('Cancel')).toBeDisabled();
   });
 
-  test('a failed poll keeps the panels and says so', async () => {
+  test('a failed poll keeps the panels and shows a notice', async () => {
     const { api } = await openRendering(createRender(['done']));
     await screen.findByText('Panel 2 of 4');
 

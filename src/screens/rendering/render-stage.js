@@ -1,9 +1,18 @@
 import { filterPanels } from '@/utils/comic-status';
 
+// The progress bar is not empty while the script is written.
+const INITIAL_STEP_FRACTION = 0.3;
+
+// A panel that was cached in format 1 has no `balloons`.
+const isBlank = ({ status, captionText, balloons = [] }) =>
+  status === 'pending' && captionText === '' && balloons.length === 0;
+
+export const hasScript = (comic) => comic.status !== 'queued' && !comic.panels.every(isBlank);
+
 /** Returns 'queued', 'writing', 'drawing' or 'composing' for a comic in progress. */
 export function getRenderStage(comic) {
   if (comic.status === 'queued') return 'queued';
-  if (comic.panels.every(({ captionText }) => captionText === '')) return 'writing';
+  if (!hasScript(comic)) return 'writing';
   return filterPanels(comic, 'pending').length > 0 ? 'drawing' : 'composing';
 }
 
@@ -14,7 +23,8 @@ export function getActivePanelIndex(comic) {
 
 /** From 0 to 1. The script and the page each count as one more step beside the panels. */
 export function getProgress(comic) {
-  const hasScript = ['drawing', 'composing'].includes(getRenderStage(comic));
   const finishedPanelCount = comic.panelCount - filterPanels(comic, 'pending').length;
-  return (finishedPanelCount + (hasScript ? 1 : 0.3)) / (comic.panelCount + 2);
+  return (
+    (finishedPanelCount + (hasScript(comic) ? 1 : INITIAL_STEP_FRACTION)) / (comic.panelCount + 2)
+  );
 }
