@@ -106,7 +106,7 @@ export function useRestoreVersionMutation(comicId, index) {
 
 /**
  * The panel as `request`, the body of its PATCH, would letter it. The previous preview stays until
- * the next one arrives. `data.balloonKeys` tells which balloons it was made for.
+ * the next one arrives. `data.balloonKeys` identifies the balloons that it was made for.
  */
 export function useLetteringPreviewQuery({ comicId, panel, request, balloonKeys }) {
   const apiClient = useApiClient();

@@ -7,8 +7,8 @@ const STORAGE_KEY = 'comicUpdates';
 const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
 
 /**
- * A change to a finished comic that the user has begun. It outlives its screen and a restart, so
- * that its outcome is reported and its typed text is kept.
+ * A change to a finished comic that the user has begun. It is persisted, so that its outcome is
+ * reported and its typed text is kept after its screen closes or the app restarts.
  *
  * @typedef {object} ComicUpdate
  * @property {string} comicId
@@ -17,7 +17,8 @@ const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
  * @property {*} [value] The title, the lettering, the language code, the redraw's note, or the
  *   book's `{ dedication, coverPanelIndex }`, which is only ever a draft.
  * @property {'draft' | 'sent' | 'pending' | 'ready'} status `draft`: unsent or refused. `sent`: no
- *   reply has arrived. `pending`: the server works on it. `ready`: a new picture awaits a choice.
+ *   reply has arrived. `pending`: the server is processing it. `ready`: a redraw has finished and
+ *   the user has not chosen a version.
  * @property {string} [failureCode] Why the server abandoned the update that is now a draft.
  */
 
@@ -35,15 +36,17 @@ function storeUpdates(updates) {
 const listOtherUpdates = (target) =>
   updates$.peek().filter((update) => !hasSameTarget(update, target));
 
-/** @returns {ComicUpdate[]} */
-export const useComicUpdates = () => useSelector(updates$);
+/** Returns `select(updates)`. The component re-renders only when that result changes. */
+export const useComicUpdates = (select = (updates) => updates) =>
+  useSelector(() => select(updates$.get()));
+
+const findByTarget = (updates, target) => updates.find((update) => hasSameTarget(update, target));
 
 /** `target` is `{ comicId, kind, index? }`, which identifies an update. */
 export const useComicUpdate = (target) =>
-  useComicUpdates().find((update) => hasSameTarget(update, target));
+  useComicUpdates((updates) => findByTarget(updates, target));
 
-export const findComicUpdate = (target) =>
-  updates$.peek().find((update) => hasSameTarget(update, target));
+export const findComicUpdate = (target) => findByTarget(updates$.peek(), target);
 
 export function saveComicUpdate(update) {
   storeUpdates([...listOtherUpdates(update), update]);

@@ -5,6 +5,9 @@ import { i18n } from '@/services/i18n';
 /** A comic that was cached in format 1 has only the bare art. */
 export const getPanelImageUrl = (panel) => panel.letteredImageUrl ?? panel.imageUrl;
 
+/** A comic that was cached in format 1 has no `subjects`. */
+export const countSubjects = (comic) => (comic.subjects ?? comic.subjectNames).length;
+
 export function getSpeakerName(speakerIndex, subjectNames) {
   if (speakerIndex === null) return i18n.t('library:lettering.otherSpeaker');
   return (

@@ -10,7 +10,8 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { useSession } from '@/hooks/useSession';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
-import { isInProgress, PAGE_ASPECT_RATIO } from '@/utils/comic-status';
+import { PAGE_ASPECT_RATIO } from '@/utils/aspect-ratios';
+import { isInProgress } from '@/utils/comic-status';
 
 function UnavailableComic({ reason, icon, action }) {
   const { t } = useTranslation('library');
@@ -58,7 +59,7 @@ function SignedInComic({ comicId, renderComic }) {
   return renderComic(comic, wasRendering);
 }
 
-/** Shows `renderComic(comic, wasRendering)` once the comic's render has ended, or else why not. */
+/** Shows `renderComic(comic, wasRendering)` once the comic's render has ended, or else a fallback. */
 export function ComicLoader(props) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,22 +2,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import limits from '@/services/api/limits.json';
+import { splitIntoRows } from '@/utils/rows';
 
 const GAP = 2;
 
 /** A miniature of the page's grid. `cellColors` has one key of COLORS for each panel. */
 export function GridGlyph({ cellColors, isRightToLeft = false }) {
-  const { columnCount, rowCount } = limits.pageGrids[cellColors.length];
+  const { columnCount } = limits.pageGrids[cellColors.length];
 
   return (
     <View aria-hidden style={styles.page}>
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
+      {splitIntoRows(cellColors, columnCount).map((rowColors, rowIndex) => (
         <View key={rowIndex} style={[styles.row, isRightToLeft && styles.mirroredRow]}>
-          {cellColors
-            .slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
-            .map((color, index) => (
-              <View key={index} style={[styles.cell, { backgroundColor: COLORS[color] }]} />
-            ))}
+          {rowColors.map((color, index) => (
+            <View key={index} style={[styles.cell, { backgroundColor: COLORS[color] }]} />
+          ))}
         </View>
       ))}
     </View>

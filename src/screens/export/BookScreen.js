@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import { SPACING } from '@/constants/theme';
 import { useContentSize } from '@/hooks/useContentSize';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
 import limits from '@/services/api/limits.json';
 
 import { ImagePreview } from './components/ImagePreview';
@@ -80,21 +79,20 @@ function BookForm({ comic }) {
   const form = useBookForm(comic);
   const [layout, setLayout] = useState('book');
   const [paperSize, setPaperSize] = useState(getDevicePaperSize);
-  const { scrollProps, getFieldProps } = useKeyboardScroll();
-  const { onLayout, onFocus } = getFieldProps('dedication');
   const coverHeight = Math.round(useContentSize().height * COVER_TO_WINDOW_HEIGHT);
-  const { dedication, coverPanelIndex } = form.values;
+  const { values, setValue } = form;
+  const { dedication, coverPanelIndex } = values;
+  const selectCover = useCallback((index) => setValue('coverPanelIndex', index), [setValue]);
   const isBusy = form.isSaving || form.isExporting;
 
-  const createOptions = (values, keyPrefix) =>
-    values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
+  const createOptions = (optionValues, keyPrefix) =>
+    optionValues.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
 
   return (
     <Screen
       header={<Header title={t('book.title')} />}
       footer={<BookFooter form={form} pdfOptions={{ layout, paperSize }} />}
       contentStyle={styles.content}
-      {...scrollProps}
     >
       {comic.episodeCount > 1 && (
         <View style={styles.field}>
@@ -118,23 +116,21 @@ function BookForm({ comic }) {
           label={t('book.cover')}
           value={coverPanelIndex}
           isDisabled={isBusy}
-          onChange={(panelIndex) => form.setValue('coverPanelIndex', panelIndex)}
+          onChange={selectCover}
         />
       </Field>
-      <View onLayout={onLayout}>
-        <Input
-          label={t('book.dedication')}
-          placeholder={t('book.dedicationPlaceholder')}
-          hint={t('book.dedicationHint')}
-          error={form.dedicationError}
-          characterLimit={limits.dedication.maxLength}
-          multiline
-          readOnly={isBusy}
-          value={dedication}
-          onChangeText={(text) => form.setValue('dedication', text)}
-          onFocus={onFocus}
-        />
-      </View>
+
+      <Input
+        label={t('book.dedication')}
+        placeholder={t('book.dedicationPlaceholder')}
+        hint={t('book.dedicationHint')}
+        error={form.dedicationError}
+        characterLimit={limits.dedication.maxLength}
+        multiline
+        readOnly={isBusy}
+        value={dedication}
+        onChangeText={(text) => setValue('dedication', text)}
+      />
       <Field label={t('book.paper')}>
         <SegmentedControl
           options={createOptions(Object.keys(PAPER_ASPECT_RATIOS), 'paperSizes')}

@@ -24,8 +24,8 @@ const renderBook = (fields, handlers) =>
 
 const selectOption = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
-/** Saves a dedication whose safety check outlasts the request. */
-async function saveWithSlowCheck() {
+/** Saves a dedication that the server accepts with status 202. */
+async function startDeferredSave() {
   const book = await renderBook();
   book.api.setHandler(EDIT_ROUTE, () => createAcceptedReply(book.setComic({ isUpdating: true })));
   await typeText(DEDICATION_LABEL, 'For Mia');
@@ -36,7 +36,7 @@ async function saveWithSlowCheck() {
 
 beforeEach(() => setDeviceLanguages(['en-GB']));
 
-test('choosing a panel previews its cover and saves nothing yet', async () => {
+test('selecting a panel previews its cover without a PATCH request', async () => {
   const { api } = await renderBook();
 
   await selectOption('radio', 'Panel 2');
@@ -76,7 +76,7 @@ test('a dedication can be saved without a PDF', async () => {
   expect(listQueries(PDF_ROUTE)).toEqual([]);
 });
 
-test('a device in the United States gets US Letter, and can choose A4', async () => {
+test("the paper size defaults to the region's and can be changed", async () => {
   setDeviceLanguages(['en-US']);
   const { listQueries } = await renderBook();
   await pressButton('Save as PDF');
@@ -92,7 +92,7 @@ test('a device in the United States gets US Letter, and can choose A4', async ()
   );
 });
 
-test('each save downloads the book afresh', async () => {
+test('each export downloads the PDF again', async () => {
   const { listQueries } = await renderBook();
 
   await pressButton('Save as PDF');
@@ -123,8 +123,8 @@ test('a comic that was cached without the newer fields offers a single book', as
   expect(screen.queryByRole('tab', { name: 'Whole series' })).toBeNull();
 });
 
-test('the book waits for a slow safety check', async () => {
-  const { setComic, listQueries, waitForSharedFile } = await saveWithSlowCheck();
+test('the PDF request waits for a deferred edit', async () => {
+  const { setComic, listQueries, waitForSharedFile } = await startDeferredSave();
   expect(listQueries(PDF_ROUTE)).toEqual([]);
 
   setComic({ isUpdating: false, dedication: 'For Mia' });
@@ -132,8 +132,8 @@ test('the book waits for a slow safety check', async () => {
   expect((await waitForSharedFile()).mimeType).toBe('application/pdf');
 });
 
-test('a late refusal keeps the typed dedication and makes no book', async () => {
-  const { setComic, listQueries } = await saveWithSlowCheck();
+test('a deferred refusal keeps the typed dedication and requests no PDF', async () => {
+  const { setComic, listQueries } = await startDeferredSave();
 
   setComic({ isUpdating: false, updateFailureCode: 'unsafe' });
 
@@ -142,7 +142,7 @@ test('a late refusal keeps the typed dedication and makes no book', async () => 
   expect(listQueries(PDF_ROUTE)).toEqual([]);
 });
 
-test('an unsaved dedication survives an expired session', async () => {
+test('an unsaved dedication is restored after an expired session', async () => {
   await renderBook(
     {},
     {
@@ -159,7 +159,7 @@ test('an unsaved dedication survives an expired session', async () => {
   expect(await screen.findByDisplayValue('For Mia')).toBeOnTheScreen();
 });
 
-test('an unsaved dedication survives a restart', async () => {
+test('an unsaved dedication is restored after a restart', async () => {
   const { restartApp } = await renderBook();
   await typeText(DEDICATION_LABEL, 'For Mia');
   await finishTransition();
@@ -210,7 +210,7 @@ test('saving is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Save as PDF' })).toBeDisabled();
 });
 
-test('a comic that was deleted elsewhere says so', async () => {
+test('a comic that returns 404 shows the not-found state', async () => {
   await renderBook({}, { 'GET /comics/:id': createErrorReply(404, 'not_found') });
 
   expect(await screen.findByText('This comic is no longer here')).toBeOnTheScreen();

@@ -17,7 +17,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePreventBack } from '@/hooks/usePreventBack';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useReportComicMutation } from '@/queries/sharing';
-import { useKeyboardScroll } from '@/screens/create/hooks/useKeyboardScroll';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { normalizeText } from '@/utils/text';
@@ -47,11 +46,9 @@ export function ReportScreen({ navigation, route }) {
   const { t } = useTranslation('export');
   const { showConfirmation } = useDialogs();
   const isOnline = useIsOnline();
-  const report = useReportComicMutation(route.params.comicId);
+  const mutation = useReportComicMutation(route.params.comicId);
   const [reason, setReason] = useState(null);
   const [commentText, setCommentText] = useState('');
-  const { scrollProps, getFieldProps } = useKeyboardScroll();
-  const { onLayout, onFocus } = getFieldProps('comment');
   const comment = normalizeText(commentText) || undefined;
   const commentError = getLengthError(commentText, limits.reportComment);
   const header = <Header title={t('report.title')} />;
@@ -59,10 +56,10 @@ export function ReportScreen({ navigation, route }) {
   const handleSend = useSingleFlight(async () => {
     Keyboard.dismiss();
     // The footer shows the error.
-    await report.mutateAsync({ reason, comment }).catch(() => {});
+    await mutation.mutateAsync({ reason, comment }).catch(() => {});
   });
 
-  usePreventBack(Boolean(comment) && !report.isSuccess, async (goBack) => {
+  usePreventBack(Boolean(comment) && !mutation.isSuccess, async (goBack) => {
     const isConfirmed = await showConfirmation({
       title: t('report.discard.title'),
       message: t('report.discard.message'),
@@ -73,7 +70,7 @@ export function ReportScreen({ navigation, route }) {
     if (isConfirmed) goBack();
   });
 
-  if (report.isSuccess) {
+  if (mutation.isSuccess) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -89,10 +86,10 @@ export function ReportScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {report.isError && <Notice message={getErrorMessage(report.error)} />}
+      {mutation.isError && <Notice message={getErrorMessage(mutation.error)} />}
       <Button
         label={t('report.send')}
-        isLoading={report.isPending}
+        isLoading={mutation.isPending}
         isDisabled={!isOnline || !reason || Boolean(commentError)}
         onPress={handleSend}
       />
@@ -100,7 +97,7 @@ export function ReportScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content} {...scrollProps}>
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.introduction}>
         <Text variant="section">{t('report.question')}</Text>
         <Text variant="caption" color="textSecondary">
@@ -108,17 +105,15 @@ export function ReportScreen({ navigation, route }) {
         </Text>
       </View>
       <ReasonPicker value={reason} onChange={setReason} />
-      <View onLayout={onLayout}>
-        <Input
-          label={t('report.comment')}
-          error={commentError}
-          characterLimit={limits.reportComment.maxLength}
-          multiline
-          value={commentText}
-          onChangeText={setCommentText}
-          onFocus={onFocus}
-        />
-      </View>
+
+      <Input
+        label={t('report.comment')}
+        error={commentError}
+        characterLimit={limits.reportComment.maxLength}
+        multiline
+        value={commentText}
+        onChangeText={setCommentText}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ async function sendReport(reasonName, comment) {
   await pressButton('Send report');
 }
 
-test('a report needs a reason', async () => {
+test('Send report is disabled without a reason', async () => {
   await renderReport();
 
   expect(await screen.findByRole('button', { name: 'Send report' })).toBeDisabled();
@@ -51,7 +51,7 @@ test('a failure is shown and keeps the comment', async () => {
   expect(screen.getByDisplayValue('Wrong names')).toBeOnTheScreen();
 });
 
-test('going back asks before it discards a comment', async () => {
+test('going back with a comment requires a confirmation', async () => {
   await renderReport();
   await typeText(COMMENT_LABEL, 'Wrong names');
 

@@ -31,16 +31,16 @@ function SocialImageForm({ comic }) {
   const aspectRatio = FORMAT_ASPECT_RATIOS[format];
 
   const getUrl = (currentComic) => getSocialImageUrl(currentComic, { format, panelIndex });
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => shareImage(getUrl, t(`fileQualifiers.${format}`)),
   });
-  const handleShare = useSingleFlight(() => sharing.mutateAsync().catch(showError));
+  const handleShare = useSingleFlight(() => shareMutation.mutateAsync().catch(showError));
 
   const shareButton = (
     <Button
       label={t('social.share')}
       icon="share-outline"
-      isLoading={sharing.isPending}
+      isLoading={shareMutation.isPending}
       isDisabled={!isOnline}
       onPress={handleShare}
     />

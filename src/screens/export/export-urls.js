@@ -8,11 +8,7 @@ const createImageUrl = (comic, routeName, parameters) =>
   `${createUrl(comic, routeName, parameters)}#${comic.pageImageUrl.split('/').at(-1)}`;
 
 export const getCoverUrl = (comic, { layout, paperSize, panelIndex }) =>
-  createImageUrl(comic, 'cover', {
-    layout,
-    paperSize,
-    panelIndex,
-  });
+  createImageUrl(comic, 'cover', { layout, paperSize, panelIndex });
 
 /** A null `panelIndex` selects the whole page. */
 export const getSocialImageUrl = (comic, { format, panelIndex }) =>

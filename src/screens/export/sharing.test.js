@@ -46,7 +46,7 @@ test('Share link opens the share sheet in one tap', async () => {
   );
 });
 
-test('a link that arrives after the user has left opens no share sheet', async () => {
+test('a link that arrives after the screen has lost the focus opens no share sheet', async () => {
   let sendReply;
   const reply = new Promise((resolve) => (sendReply = resolve));
   const { services } = await renderViewer({}, { 'POST /comics/:id/share': () => reply });
@@ -69,7 +69,7 @@ test('a failed request is reported and opens no share sheet', async () => {
   expect(services.sharing.shareLink).not.toHaveBeenCalled();
 });
 
-test('Copy link puts the link on the clipboard', async () => {
+test('Copy link writes the link to the clipboard', async () => {
   await renderViewer();
 
   await chooseShareAction('Copy link');

@@ -8,26 +8,30 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
-import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useScrollPosition } from '@/hooks/useScrollPosition';
-import { useCatalog } from '@/queries/catalog';
+import { ACCOUNT_QUERY_KEY } from '@/queries/account';
+import { CATALOG_QUERY_KEY, useCatalog } from '@/queries/catalog';
 import { useCatalogPrefetch } from '@/queries/catalog-prefetch';
+import { COMIC_LIST_QUERY_KEY } from '@/queries/comic-cache';
 import { Section } from '@/screens/catalog/components/Section';
+import { usePullToRefresh } from '@/screens/library/hooks/usePullToRefresh';
 
 import { ActiveRenders } from './components/ActiveRenders';
 import { CatalogSections } from './components/CatalogSections';
 import { COLLAPSE_DISTANCE, HomeHeader } from './components/HomeHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
 import { LatestComics } from './components/LatestComics';
-import { useRefresh } from './hooks/useRefresh';
+
+const REFRESHED_QUERY_KEYS = [CATALOG_QUERY_KEY, ACCOUNT_QUERY_KEY, COMIC_LIST_QUERY_KEY];
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('catalog');
   const { templates, artStyles, fallbackQuery } = useCatalog();
   const { position, scrollProps } = useScrollPosition('y', COLLAPSE_DISTANCE);
   const scrollViewRef = useRef(null);
-  const refreshProps = useRefresh();
+  const refreshProps = usePullToRefresh(REFRESHED_QUERY_KEYS);
   const paddingTop = useSafeAreaInsets().top + SIZES.header + COLLAPSE_DISTANCE;
   const paddingBottom = useTabBarInset();
 
@@ -41,15 +45,7 @@ export function HomeScreen({ navigation }) {
         ref={scrollViewRef}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
-        refreshControl={
-          <RefreshControl
-            tintColor={COLORS.primary}
-            colors={[COLORS.primary]}
-            progressBackgroundColor={COLORS.surface}
-            progressViewOffset={paddingTop}
-            {...refreshProps}
-          />
-        }
+        refreshControl={<RefreshControl progressViewOffset={paddingTop} {...refreshProps} />}
         {...scrollProps}
       >
         <Section style={styles.createSection}>

@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { updatePreferences } from '@/state/preferences';
 import { createErrorReply } from '@test/fakes/api';
 import { CATALOG_HANDLERS, STYLES, TEMPLATES } from '@test/fixtures/catalog';
 import { COMIC_ID, createComic, createComicPage } from '@test/fixtures/comic';
@@ -10,9 +12,7 @@ import {
   renderApp,
   setOnline,
 } from '@test/render-app';
-import { RefreshControl } from 'react-native';
-
-import { updatePreferences } from '@/state/preferences';
+import { pullToRefresh } from '@test/render-library';
 
 const SERVER_ERROR = createErrorReply(500, 'internal_error');
 
@@ -24,8 +24,6 @@ async function renderLoadedHome() {
   await screen.findByText('Best Friends');
   return app;
 }
-
-const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
 describe('navigation', () => {
   test.each([
@@ -77,7 +75,7 @@ test('a render in progress shows its panel number and opens the Rendering screen
   expect(getCurrentRoute()).toMatchObject({ name: 'Rendering', params: { comicId: COMIC_ID } });
 });
 
-test('a delayed render says so in place of its panel number', async () => {
+test('a render with the waitReason outage shows the delay', async () => {
   const comic = createComic({
     status: 'rendering',
     panelStatuses: Array(4).fill('pending'),
@@ -95,7 +93,7 @@ describe('with two renders', () => {
     createComic({ id, title: id, status: 'rendering', panelStatuses: Array(4).fill('pending') }),
   );
 
-  const renderBusyHome = () =>
+  const renderHomeWithRenders = () =>
     renderHome({
       account: createUser({ freeCreditsLeft: 0 }),
       handlers: {
@@ -106,13 +104,13 @@ describe('with two renders', () => {
     });
 
   test('both are shown', async () => {
-    await renderBusyHome();
+    await renderHomeWithRenders();
 
     expect(await screen.findAllByText('Drawing panel 1 of 4')).toHaveLength(2);
   });
 
-  test('a failure of the older one shows, and so does its returned credit', async () => {
-    const { api } = await renderBusyHome();
+  test('a failure of the older one updates its card and the credit count', async () => {
+    const { api } = await renderHomeWithRenders();
     await screen.findByText('0 free left');
 
     api.setHandler('GET /account', createUser({ freeCreditsLeft: 1 }));
@@ -145,7 +143,7 @@ describe('the latest comics', () => {
     expect(getCurrentRoute().name).toBe(routeName);
   });
 
-  test('a user without comics sees no empty section', async () => {
+  test('the section is hidden without comics', async () => {
     await renderHome({ account: createUser() });
 
     await screen.findByText('Best Friends');
@@ -192,7 +190,7 @@ describe('loading', () => {
     expect(screen.getByText('Best Friends')).toBeOnTheScreen();
   });
 
-  test('a failure of the store does not fail a refresh', async () => {
+  test('a billing failure does not fail a refresh', async () => {
     const { services } = await renderHome({ account: createUser() });
     await screen.findByText('Best Friends');
     services.billing.setOutcome('failed');
@@ -215,7 +213,7 @@ describe('loading', () => {
 });
 
 describe('offline', () => {
-  test('a first launch explains itself, then loads when the connection returns', async () => {
+  test('a first launch shows the offline state, then loads on reconnection', async () => {
     await renderHome({ isOnline: false });
     await screen.findByText('No connection');
 
@@ -233,7 +231,7 @@ describe('offline', () => {
     expect(await screen.findByText('Best Friends')).toBeOnTheScreen();
   });
 
-  test('art that Home does not show is stored ahead of time', async () => {
+  test('art that Home does not show is prefetched', async () => {
     const { services } = await renderLoadedHome();
 
     await waitFor(() =>

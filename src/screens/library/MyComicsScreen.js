@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useComicsQuery } from '@/queries/comics';
 
-import { ComicShelf, ComicShelfSkeleton } from './components/ComicShelf';
+import { ComicList, ComicListSkeleton } from './components/ComicList';
 import { CoverFan } from './components/CoverFan';
 
 export function MyComicsScreen({ navigation }) {
@@ -31,8 +31,8 @@ export function MyComicsScreen({ navigation }) {
         />
       );
     }
-    if (!query.data) return <QueryFallback query={query} skeleton={<ComicShelfSkeleton />} />;
-    if (hasComics) return <ComicShelf query={query} />;
+    if (!query.data) return <QueryFallback query={query} skeleton={<ComicListSkeleton />} />;
+    if (hasComics) return <ComicList query={query} />;
     return (
       <EmptyState
         illustration={<CoverFan />}

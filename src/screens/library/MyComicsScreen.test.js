@@ -3,7 +3,13 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
 import { CATALOG_HANDLERS } from '@test/fixtures/catalog';
 import { createComic, createComicPage, JPEG_BYTES } from '@test/fixtures/comic';
-import { getCurrentRoute, pressButton, setOnline, waitForRoute } from '@test/render-app';
+import {
+  advanceTime,
+  getCurrentRoute,
+  pressButton,
+  setOnline,
+  waitForRoute,
+} from '@test/render-app';
 import { createNumberedComics, pullToRefresh, renderLibrary } from '@test/render-library';
 
 const RENDERING_COMIC = createComic({
@@ -11,7 +17,7 @@ const RENDERING_COMIC = createComic({
   panelStatuses: ['done', 'pending', 'pending', 'pending'],
 });
 
-test('a guest is invited to sign in', async () => {
+test('a guest is offered Sign in', async () => {
   await renderLibrary(createComicPage([]), { account: undefined });
 
   await pressButton('Sign in');
@@ -19,7 +25,7 @@ test('a guest is invited to sign in', async () => {
   await waitForRoute('SignIn');
 });
 
-test('an empty library leads to Create', async () => {
+test('an empty library opens Create', async () => {
   await renderLibrary(createComicPage([]));
   await screen.findByText('No comics yet – create your first');
 
@@ -46,6 +52,16 @@ test('a done comic has a mark beside its date, and nothing on its cover', async 
 
   expect(within(card).UNSAFE_getByProps({ name: 'checkmark-circle' })).toBeTruthy();
   expect(within(card).queryByText('Done')).toBeNull();
+});
+
+test("a comic's date changes from Today to Yesterday at midnight", async () => {
+  jest.setSystemTime(new Date(2026, 2, 14, 23, 59));
+  await renderLibrary(createComicPage([createComic({ createdAt: new Date().toISOString() })]));
+  await screen.findByText('Today');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test("a comic without a finished panel shows its style's art", async () => {
@@ -77,7 +93,7 @@ test('a comic in progress opens its render', async () => {
   expect(getCurrentRoute().name).toBe('Rendering');
 });
 
-test('a badge follows the render without another request for the list', async () => {
+test('a poll updates the badge without another list request', async () => {
   const handlers = { 'GET /comics/:id': RENDERING_COMIC };
   const { api } = await renderLibrary(createComicPage([RENDERING_COMIC]), { handlers });
   await screen.findByText('Drawing 2/4');
@@ -88,11 +104,11 @@ test('a badge follows the render without another request for the list', async ()
   expect(api.getRequests('GET /comics')).toHaveLength(1);
 });
 
-test('pulling down shows a comic made on another device', async () => {
-  const [first, second] = createNumberedComics(2);
-  const { api } = await renderLibrary(createComicPage([first]));
+test('pulling to refresh shows a comic made on another device', async () => {
+  const [firstComic, secondComic] = createNumberedComics(2);
+  const { api } = await renderLibrary(createComicPage([firstComic]));
   await screen.findByText('Comic 0');
-  api.setHandler('GET /comics', createComicPage([second, first]));
+  api.setHandler('GET /comics', createComicPage([secondComic, firstComic]));
 
   await pullToRefresh();
 
@@ -120,7 +136,7 @@ test('a list that failed to load offers a retry', async () => {
   expect(await screen.findByText('The Shortcut')).toBeOnTheScreen();
 });
 
-test('a list that was never loaded appears by itself when the network returns', async () => {
+test('a list that was never loaded is fetched on reconnection', async () => {
   await renderLibrary(createComicPage([createComic()]), { isOnline: false });
   await screen.findByText('No connection');
 

@@ -13,7 +13,7 @@ const STATUS_TONES = {
   outage: 'warning',
 };
 
-/** Returns the props of the comic's Badge. A comic that is simply done has no `tone`. */
+/** Returns the props of the comic's Badge. The status `done` has no `tone`. */
 export function getStatusBadge(comic) {
   if (comic.isTakenDown) return { label: i18n.t('shelf:status.takenDown'), tone: 'danger' };
   if (comic.waitReason) {

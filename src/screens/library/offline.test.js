@@ -100,7 +100,7 @@ test('on a cellular connection only covers are downloaded', async () => {
   expect(listRequestedImages()).toEqual(['/comics/id-0/images/thumbnail.jpg']);
 });
 
-test('joining a Wi-Fi network stores the rest', async () => {
+test('a change from cellular to Wi-Fi downloads the panels', async () => {
   const { waitForStoredFile } = await renderPagedLibrary(1, { connectionType: 'CELLULAR' });
 
   await act(async () => setNetworkState({ isConnected: true, type: 'WIFI' }));
@@ -121,7 +121,7 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
-test('the stored page follows an edit, without the comic being opened', async () => {
+test('a list refresh replaces the stored page of an edited comic', async () => {
   const { api, services, waitForStoredFile } = await renderPagedLibrary(1);
   await waitForStoredFile(/lettered-3/);
   api.setHandler('GET /comics', createComicPage([createComic({ id: 'id-0', pageVersion: 2 })]));

@@ -5,25 +5,25 @@ import { createComic, createComicPage } from '@test/fixtures/comic';
 import { setOnline } from '@test/render-app';
 import { createNumberedComics, pullToRefresh, renderLibrary } from '@test/render-library';
 
-test('the end of the shelf loads the next page', async () => {
-  const [first, second] = createNumberedComics(2);
+test('the end of the list loads the next page', async () => {
+  const [firstComic, secondComic] = createNumberedComics(2);
   await renderLibrary(({ query }) =>
-    query.cursor === '7' ? createComicPage([second]) : createComicPage([first], '7'),
+    query.cursor === '7' ? createComicPage([secondComic]) : createComicPage([firstComic], '7'),
   );
 
-  fireEvent(await screen.findByTestId('comic-shelf'), 'endReached');
+  fireEvent(await screen.findByTestId('comic-list'), 'endReached');
 
   expect(await screen.findByText('Comic 1')).toBeOnTheScreen();
 });
 
 test('a page that failed to load can be requested again', async () => {
-  const [first, second] = createNumberedComics(2);
+  const [firstComic, secondComic] = createNumberedComics(2);
   const { api } = await renderLibrary(({ query }) =>
-    query.cursor ? createErrorReply(500, 'internal_error') : createComicPage([first], '7'),
+    query.cursor ? createErrorReply(500, 'internal_error') : createComicPage([firstComic], '7'),
   );
-  fireEvent(await screen.findByTestId('comic-shelf'), 'endReached');
+  fireEvent(await screen.findByTestId('comic-list'), 'endReached');
   const retryButton = await screen.findByRole('button', { name: 'Load more comics' });
-  api.setHandler('GET /comics', createComicPage([second]));
+  api.setHandler('GET /comics', createComicPage([secondComic]));
 
   await userEvent.press(retryButton);
 
@@ -37,15 +37,15 @@ test('with 500 comics only those near the visible area are mounted', async () =>
 });
 
 test('paging that failed resumes when the network returns', async () => {
-  const [first, second] = createNumberedComics(2);
+  const [firstComic, secondComic] = createNumberedComics(2);
   const { api } = await renderLibrary(({ query }) =>
-    query.cursor ? createErrorReply(500, 'internal_error') : createComicPage([first], '7'),
+    query.cursor ? createErrorReply(500, 'internal_error') : createComicPage([firstComic], '7'),
   );
   await screen.findByRole('button', { name: 'Load more comics' });
   await setOnline(false);
   await screen.findByText(/Older comics load/);
   api.setHandler('GET /comics', ({ query }) =>
-    query.cursor ? createComicPage([second]) : createComicPage([first], '7'),
+    query.cursor ? createComicPage([secondComic]) : createComicPage([firstComic], '7'),
   );
 
   await setOnline(true);
@@ -57,7 +57,7 @@ test('a layout event that arrives after its row was deleted causes no error', as
   const comics = createNumberedComics(3);
   const { api } = await renderLibrary(createComicPage(comics));
   await screen.findByText('Comic 2');
-  const { onLayout } = screen.getAllByTestId('shelf-cell').at(-1).props;
+  const { onLayout } = screen.getAllByTestId('list-cell').at(-1).props;
   api.setHandler('GET /comics', createComicPage(comics.slice(1)));
   await pullToRefresh();
   await waitFor(() => expect(screen.queryByText('Comic 0')).toBeNull());
@@ -67,7 +67,7 @@ test('a layout event that arrives after its row was deleted causes no error', as
   expect(sendLayoutEvent).not.toThrow();
 });
 
-test("a series' episodes stand together, also when one is on a later page", async () => {
+test("a series' episodes are grouped across pages", async () => {
   const series = { seriesId: 'series', seriesTitle: 'Comet', episodeCount: 2 };
   const sequel = createComic({ id: 'second', episodeNumber: 2, ...series });
   const firstEpisode = createComic({ id: 'first', ...series });

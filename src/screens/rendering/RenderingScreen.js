@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { useCaptionLanguagesQuery } from '@/queries/catalog';
 import { isNotFoundError, useComicQuery } from '@/queries/comics';
+import { PAGE_ASPECT_RATIO } from '@/utils/aspect-ratios';
 import { isInProgress } from '@/utils/comic-status';
 
 import { LivePage } from './components/LivePage';
@@ -68,4 +69,6 @@ export function RenderingScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { aspectRatio: 0.72, marginTop: SPACING.xxl } });
+const styles = StyleSheet.create({
+  skeleton: { aspectRatio: PAGE_ASPECT_RATIO, marginTop: SPACING.xxl },
+});

@@ -37,7 +37,7 @@ export function TourScreen({ navigation }) {
 
   function closeTour() {
     markTourSeen();
-    // A replayed tour lies over Settings. The first one is the only screen, and Home replaces it.
+    // A replayed tour is above the tabs in the stack. The first one is the only route, and is replaced.
     navigation.popTo('Tabs');
   }
 

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { SIZES } from '@/constants/theme';
 import { CATALOG_HANDLERS } from '@test/fixtures/catalog';
 import {
   finishTransition,
@@ -7,8 +9,6 @@ import {
   pressButton,
   renderApp,
 } from '@test/render-app';
-
-import { SIZES } from '@/constants/theme';
 
 const renderFirstLaunch = (options) =>
   renderApp({ isTourSeen: false, handlers: CATALOG_HANDLERS, ...options });
@@ -48,7 +48,7 @@ test('Get started opens Home with the templates and the free comics', async () =
   expect(screen.getByText('2 free left')).toBeOnTheScreen();
 });
 
-test('a skipped tour does not return at the next launch', async () => {
+test('a skipped tour is not shown at the next launch', async () => {
   const { restartApp } = await renderFirstLaunch();
   await pressButton('Skip');
   await finishTransition();

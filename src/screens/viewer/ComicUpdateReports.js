@@ -22,9 +22,9 @@ function UpdateReport({ update }) {
   const isCurrent = Boolean(comic) && isFetchedAfterMount && !error;
   const { state, failureCode } = isCurrent ? getUpdateOutcome(update, comic) : {};
 
-  function showOutcome(name, tone) {
+  function showOutcome(outcomeKey, tone) {
     const values = { title: comic.title, number: update.index + 1 };
-    showToast(t([`${update.kind}.${name}`, `${update.kind}.failed`], values), tone);
+    showToast(t([`${update.kind}.${outcomeKey}`, `${update.kind}.failed`], values), tone);
   }
 
   function handleSuccess() {
@@ -49,7 +49,7 @@ function UpdateReport({ update }) {
   return null;
 }
 
-/** Reports how each translation, redo, redraw and deferred edit ends, on whichever screen. */
+/** Reports the outcome of each translation, redo, redraw and deferred edit, on any screen. */
 export function ComicUpdateReports() {
   const { isSignedIn } = useSession();
   const updates = useComicUpdates();

@@ -18,9 +18,9 @@ import { LetteringForm } from './editor/LetteringForm';
 import { LetteringPreview } from './editor/LetteringPreview';
 import { useLetteringDraft } from './editor/useLetteringDraft';
 import { useLetteringPreview } from './editor/useLetteringPreview';
-import { useIsEditingDisabled } from './hooks/useEditActions';
+import { useIsEditingDisabled } from './hooks/useIsEditingDisabled';
 
-// In a lower window, the keyboard leaves room for the field alone.
+// In a shorter window, only the field fits above the keyboard.
 const MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD = 640;
 
 const listFields = ({ captionText, balloons, soundEffect }) => [
@@ -37,7 +37,7 @@ function useLetteringCheck() {
 }
 
 /** The props of a Notice about the whole panel, or undefined. */
-function useProblem(draft, preview) {
+function useEditorNotice(draft, preview) {
   const { t } = useTranslation('editor');
 
   if (draft.saveError) return { message: getErrorMessage(draft.saveError, 'text') };
@@ -51,7 +51,7 @@ function useProblem(draft, preview) {
 function PanelEditor({ comic, panel }) {
   const { t } = useTranslation('editor');
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isWindowLow = useWindowDimensions().height < MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD;
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_PREVIEW_ABOVE_KEYBOARD;
   const isEditingDisabled = useIsEditingDisabled(comic);
   const getTextError = useLetteringCheck();
   const draft = useLetteringDraft(comic.id, panel);
@@ -59,7 +59,7 @@ function PanelEditor({ comic, panel }) {
   const lettering = editedLettering ?? getPanelLettering(panel);
   const isValid = listFields(lettering).every((field) => !getTextError(...field));
   const preview = useLetteringPreview({ comicId: comic.id, panel, editedLettering, isValid });
-  const problem = useProblem(draft, preview);
+  const notice = useEditorNotice(draft, preview);
   const isRefused = !isValid || (preview.isCurrent && preview.isOverflowing);
 
   const saveButton = (
@@ -89,14 +89,14 @@ function PanelEditor({ comic, panel }) {
       }
       isScrollable={false}
     >
-      {!(isKeyboardVisible && isWindowLow) && (
+      {!(isKeyboardVisible && isShortWindow) && (
         <PanelStage
           comic={comic}
           renderPanel={renderPreview}
-          style={[styles.stage, isKeyboardVisible && styles.lowStage]}
+          style={[styles.stage, isKeyboardVisible && styles.shortStage]}
         />
       )}
-      {problem && <Notice {...problem} style={styles.notice} />}
+      {notice && <Notice {...notice} style={styles.notice} />}
       <LetteringForm
         comic={comic}
         panel={panel}
@@ -118,7 +118,7 @@ export function PanelEditorScreen({ route }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 0.9, marginHorizontal: SPACING.gutter },
-  lowStage: { flex: 0.7 },
+  shortStage: { flex: 0.7 },
   notice: {
     marginHorizontal: SPACING.gutter,
     marginBottom: SPACING.sm,

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '@test/fakes/api';
-import { pressButton, typeText } from '@test/render-app';
+import { finishTransition, pressButton, typeText } from '@test/render-app';
 import {
   BALLOON,
   BOX,
@@ -68,7 +68,7 @@ describe('editing', () => {
     expect((await saveAndGetRequest(api)).balloons).toEqual([{ ...BALLOON, text: 'Or that way.' }]);
   });
 
-  test('a balloon without words is no change', async () => {
+  test('an empty balloon leaves Save disabled', async () => {
     await openEditor();
 
     await pressButton('Add a balloon');
@@ -76,7 +76,7 @@ describe('editing', () => {
     expect(getSaveButton()).toBeDisabled();
   });
 
-  test('quick typing gives one preview, of the last text', async () => {
+  test('previews are debounced to one request with the last text', async () => {
     const { api } = await openEditor();
 
     await userEvent.type(screen.getByLabelText('Caption'), '!!!');
@@ -84,6 +84,17 @@ describe('editing', () => {
     const preview = await screen.findByTestId('lettering-preview', HIDDEN);
     expect(JSON.stringify(preview.props.source)).toContain(btoa('Caption 1!!!'));
     expect(api.getRequests(PREVIEW_ROUTE)).toHaveLength(1);
+  });
+
+  test("a keystroke does not re-render a balloon's controls", async () => {
+    await openEditor();
+    const getSpeakerProps = () => screen.getByRole('radio', { name: 'Someone' }).props;
+    await finishTransition();
+    const speakerProps = getSpeakerProps();
+
+    await typeText('Balloon 1', 'Stop!');
+
+    expect(getSpeakerProps() === speakerProps).toBe(true);
   });
 
   test('a failed preview does not prevent saving', async () => {
@@ -100,7 +111,7 @@ describe('editing', () => {
     ['an unprintable character', 'Hello 𒀀', /can't print “𒀀”/],
     ['a 91st character', 'a'.repeat(91), 'Use up to 90 characters'],
     ['text that does not fit', 'A long caption', /doesn't fit in the panel/],
-  ])('%s is refused as it is typed', async (_, text, message) => {
+  ])('%s is refused as it is typed', async (_description, text, message) => {
     await openEditor();
 
     await typeText('Caption', text);
@@ -111,12 +122,28 @@ describe('editing', () => {
 });
 
 describe('moving a balloon', () => {
-  test('a drag pins it, inside the panel', async () => {
+  const CORNER_DRAG = { translationX: -2000, translationY: 2000 };
+  const dragToCorner = () => fireGesture('balloon-drag-1', Array(4).fill(CORNER_DRAG));
+
+  test('a drag pins it, clamped to the panel', async () => {
     const { api } = await openEditor();
 
-    await fireGesture('balloon-drag-1', [{ translationX: -2000, translationY: 2000 }]);
+    await dragToCorner();
 
     expect((await saveAndGetRequest(api)).balloons[0].box).toEqual({ ...BOX, x: 0, y: 0.75 });
+  });
+
+  test('a drag that is clamped to the current box resets the handle', async () => {
+    await openEditor();
+    await dragToCorner();
+    await screen.findByTestId('lettering-preview', HIDDEN);
+
+    await dragToCorner();
+    await finishTransition();
+
+    expect(screen.getByTestId('balloon-handle-1', HIDDEN)).toHaveAnimatedStyle({
+      transform: [{ translateX: 0 }, { translateY: 0 }],
+    });
   });
 
   test('a button moves it by one step', async () => {
@@ -127,7 +154,7 @@ describe('moving a balloon', () => {
     expect((await saveAndGetRequest(api)).balloons[0].box).toEqual({ ...BOX, y: 0.33 });
   });
 
-  test('a pinned balloon stays pinned through another edit', async () => {
+  test('a caption edit keeps the box of a pinned balloon', async () => {
     const { api } = await openEditor(createLetteredComic({ isPinned: true }));
 
     await typeText('Caption', 'Later.');
@@ -135,7 +162,7 @@ describe('moving a balloon', () => {
     expect((await saveAndGetRequest(api)).balloons[0].box).toEqual(BOX);
   });
 
-  test('a pinned balloon can be handed back to the layout', async () => {
+  test('a pinned balloon can be unpinned', async () => {
     const { api } = await openEditor(createLetteredComic({ isPinned: true }));
 
     await pressButton('Place balloon 1 automatically');

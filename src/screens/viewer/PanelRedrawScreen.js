@@ -87,8 +87,9 @@ function PanelRedraw({ comic, index }) {
 
   function renderControls() {
     if (!canDraw(comic)) return <Notice tone="warning" message={t('errors:photo_expired')} />;
-    if (comic.redrawsLeft === 0 && !panel.isRedrawing)
+    if (comic.redrawsLeft === 0 && !panel.isRedrawing) {
       return <ExhaustedAllowance comicId={comic.id} />;
+    }
     return <RedrawControls comic={comic} redraw={redraw} />;
   }
 

@@ -59,14 +59,14 @@ async function finishRedraw() {
 const listKeys = (api) =>
   api.getRequests(REDRAW_ROUTE).map(({ headers }) => headers['Idempotency-Key']);
 
-describe('requesting', () => {
+describe('the redraw request', () => {
   test('the allowance is shown', async () => {
     await openRedraw();
 
     expect(await screen.findByText(/^3 redraws left/)).toBeOnTheScreen();
   });
 
-  test('the note is sent, and the user is back in the viewer', async () => {
+  test('the note is sent and the screen closes', async () => {
     const { api } = await startRedraw();
 
     expect(api.getRequests(REDRAW_ROUTE).map(({ body }) => body)).toEqual([{ note: 'Four paws' }]);
@@ -90,7 +90,7 @@ describe('requesting', () => {
     await waitForRoute('Paywall');
   });
 
-  test('an expired photo leaves no Redraw', async () => {
+  test('Redraw is hidden once the photo has expired', async () => {
     await renderViewer({ ...COMIC, canRedraw: false });
 
     await showPanels();
@@ -99,7 +99,7 @@ describe('requesting', () => {
     expect(screen.queryByRole('button', { name: 'Redraw' })).toBeNull();
   });
 
-  test('a refused note stays in its field', async () => {
+  test('a refused note is kept in its field', async () => {
     const { api } = await openRedraw();
     api.setHandler(REDRAW_ROUTE, createErrorReply(422, 'unsafe'));
     await typeText(NOTE_LABEL, 'Something rude');
@@ -110,7 +110,7 @@ describe('requesting', () => {
     expect(screen.getByDisplayValue('Something rude')).toBeOnTheScreen();
   });
 
-  test('a note is kept when the user leaves', async () => {
+  test('a note is restored when the screen reopens', async () => {
     await openRedraw();
     await typeText(NOTE_LABEL, 'Four paws');
 
@@ -122,7 +122,7 @@ describe('requesting', () => {
 });
 
 describe('a lost reply', () => {
-  test('shows the redraw that the server did start', async () => {
+  test('closes the screen when a refetch shows the running redraw', async () => {
     const { api, setComic } = await openRedraw();
     api.setHandler(REDRAW_ROUTE, () => setComic(REDRAWING_COMIC) && NETWORK_FAILURE);
 
@@ -132,7 +132,7 @@ describe('a lost reply', () => {
     expect(screen.getByText('Drawing a new picture…')).toBeOnTheScreen();
   });
 
-  test('is repeated with the same key, also after a restart', async () => {
+  test('is retried with the same idempotency key after a restart', async () => {
     const { api, restartApp } = await openRedraw();
     api.setHandler(REDRAW_ROUTE, NETWORK_FAILURE);
     await pressButton('Redraw this panel');
@@ -161,7 +161,7 @@ describe('a failed redraw', () => {
     expect(await screen.findByText(/Nothing changed, and it wasn't counted/)).toBeOnTheScreen();
   });
 
-  test('is tried again with its note and a new key', async () => {
+  test('is retried with its note and a new idempotency key', async () => {
     const { api, setComic } = await startRedraw();
     setComic(FAILED_COMIC);
     await screen.findByText(/couldn't redraw panel 2/);
@@ -175,8 +175,8 @@ describe('a failed redraw', () => {
   });
 });
 
-describe('choosing', () => {
-  test('keeping the new picture ends the offer without a request', async () => {
+describe('version selection', () => {
+  test('keeping the new version removes the notice without a request', async () => {
     const { api } = await finishRedraw();
     await pressButton('Compare');
     expect(screen.getByRole('radio', { name: 'New' })).toBeChecked();
@@ -188,7 +188,7 @@ describe('choosing', () => {
     expect(api.getRequests(PATCH_ROUTE)).toEqual([]);
   });
 
-  test('the earlier picture is shown, and restored', async () => {
+  test('the previous version is previewed and restored', async () => {
     const { api, setComic } = await finishRedraw();
     api.setHandler(PATCH_ROUTE, () => setComic(createRedrawnComic(OLD_VERSION)));
     await pressButton('Compare');
@@ -201,7 +201,7 @@ describe('choosing', () => {
     expect(api.getRequests(PATCH_ROUTE)[0].body).toEqual({ versionId: OLD_VERSION.id });
   });
 
-  test('a redraw that finished while the app was closed is offered', async () => {
+  test('a redraw that finished while the app was closed shows its notice', async () => {
     const { setComic, restartApp } = await startRedraw();
     setComic(REDRAWN_COMIC);
 

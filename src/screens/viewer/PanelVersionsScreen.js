@@ -12,15 +12,15 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useRefreshComic, useRestoreVersionMutation } from '@/queries/comic-edits';
 import { removeComicUpdate, useComicUpdate } from '@/state/comic-updates';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 
 import { PanelHeader } from './components/PanelHeader';
 import { PanelStage } from './components/PanelStage';
 import { VersionPicker } from './components/VersionPicker';
 import { useCloseWhen } from './hooks/useCloseWhen';
 
-/** After a redraw, the labels tell the new picture from the one that it replaced. */
-function getLabelName(id, panel, readyRedraw) {
+/** After a redraw, the labels distinguish the new version from the one that it replaced. */
+function getLabelKey(id, panel, readyRedraw) {
   if (readyRedraw && id === panel.versions.at(-1).id) return 'new';
   if (id === readyRedraw?.previousVersionId) return 'before';
   return id === panel.versionId ? 'current' : 'numbered';
@@ -30,7 +30,7 @@ function PanelVersions({ comic, index }) {
   const { t } = useTranslation('editor', { keyPrefix: 'versions' });
   const { showError } = useToast();
   const isOnline = useIsOnline();
-  const restoration = useRestoreVersionMutation(comic.id, index);
+  const restoreMutation = useRestoreVersionMutation(comic.id, index);
   const refreshComic = useRefreshComic(comic.id);
   const update = useComicUpdate({ comicId: comic.id, kind: 'redraw', index });
   const [readyRedraw] = useState(update?.status === 'ready' ? update : undefined);
@@ -42,7 +42,7 @@ function PanelVersions({ comic, index }) {
 
   const chooseVersion = useSingleFlight(async () => {
     try {
-      if (!isCurrent) await restoration.mutateAsync(selectedId);
+      if (!isCurrent) await restoreMutation.mutateAsync(selectedId);
       if (update?.status === 'ready') removeComicUpdate(update);
       setIsChosen(true);
     } catch (error) {
@@ -53,7 +53,7 @@ function PanelVersions({ comic, index }) {
 
   const options = panel.versions.map((version, versionIndex) => ({
     ...version,
-    label: t(getLabelName(version.id, panel, readyRedraw), { number: versionIndex + 1 }),
+    label: t(getLabelKey(version.id, panel, readyRedraw), { number: versionIndex + 1 }),
   }));
   const selectedPanel = { ...panel, ...panel.versions.find(({ id }) => id === selectedId) };
 
@@ -63,7 +63,7 @@ function PanelVersions({ comic, index }) {
   const footer = (
     <Button
       label={t(isCurrent ? 'keep' : 'use')}
-      isLoading={restoration.isPending}
+      isLoading={restoreMutation.isPending}
       isDisabled={!isOnline && !isCurrent}
       onPress={chooseVersion}
     />

@@ -19,7 +19,7 @@ test('the page opens as its preview, without the print-size image', async () => 
   expect(api.getRequests(FULL_PAGE_ROUTE)).toHaveLength(0);
 });
 
-test('in a low frame the panel keeps the aspect ratio of its cell', async () => {
+test('in a short frame the panel keeps the aspect ratio of its cell', async () => {
   await renderViewer(createComic());
   await showPanels();
   const layout = { x: 0, y: 120, width: 320, height: 300 };
@@ -41,7 +41,7 @@ test("a private image stays out of the image library's disk cache", async () => 
 test.each([
   ['a double tap', 'doubleTap', [{ x: 100, y: 100 }]],
   ['a pinch', 'pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]],
-])('%s loads the print-size page', async (_, testId, events) => {
+])('%s loads the print-size page', async (_description, testId, events) => {
   const { api } = await renderViewer(createComic());
   await screen.findByLabelText('Comic page: The Shortcut');
 
@@ -62,7 +62,7 @@ test('a page that failed to load offers a retry', async () => {
   expect(await screen.findByLabelText('Comic page: The Shortcut')).toBeOnTheScreen();
 });
 
-test('a screen reader finds only the words of the current panel', async () => {
+test('only the current panel is exposed to screen readers', async () => {
   await renderViewer(createComic());
 
   await showPanels();
@@ -71,7 +71,7 @@ test('a screen reader finds only the words of the current panel', async () => {
   expect(screen.queryByLabelText(/Caption 2/)).toBeNull();
 });
 
-test('a screen reader hears the caption, who says what, and the sound effect', async () => {
+test('a panel label has the caption, the speakers with their text, and the sound effect', async () => {
   const comic = createComic({ subjectNames: ['Mia', ''] });
   const balloons = [
     { speakerIndex: 0, kind: 'speech', text: 'This way.' },
@@ -93,7 +93,7 @@ test.each([
   ['a quick flick left shows the next panel', [-40, -2000], 'Panel 2 of 4'],
   ['a short drag stays on the panel', [-40], 'Panel 1 of 4'],
   ['a swipe right stays on the first panel', [500], 'Panel 1 of 4'],
-])('%s', async (_, swipeArguments, expectedPosition) => {
+])('%s', async (_description, swipeArguments, expectedPosition) => {
   await renderViewer(createComic());
   await showPanels();
 
@@ -102,7 +102,7 @@ test.each([
   expect(await screen.findByText(expectedPosition)).toBeOnTheScreen();
 });
 
-test('the next panel announces its words', async () => {
+test('selecting the next panel announces its label', async () => {
   await renderViewer(createComic());
   await showPanels();
 
@@ -111,7 +111,7 @@ test('the next panel announces its words', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Panel 2\nCaption 2');
 });
 
-test('a tap hides the controls, and another brings them back', async () => {
+test('a tap toggles the controls', async () => {
   await renderViewer(createComic());
   await showPanels();
 
@@ -128,7 +128,7 @@ test('a comic in progress is redirected to its render', async () => {
   await waitForRoute('Rendering');
 });
 
-test('a comic that no longer exists says so and leads to My Comics', async () => {
+test('a comic that returns 404 shows the not-found state, which opens My Comics', async () => {
   await renderViewer(createComic(), { 'GET /comics/:id': createErrorReply(404, 'not_found') });
   await screen.findByText('This comic is no longer here');
 
@@ -137,7 +137,7 @@ test('a comic that no longer exists says so and leads to My Comics', async () =>
   await waitForRoute('MyComics');
 });
 
-test('a guest who follows a link to a comic is asked to sign in', async () => {
+test('the viewer offers Sign in to a guest', async () => {
   await renderApp();
   await navigateTo('Viewer', { comicId: COMIC_ID });
 

@@ -1,4 +1,4 @@
-import { hasSameWords } from './editor/lettering';
+import { hasSameText } from './editor/lettering';
 
 const hasNewVersion = ({ panel, update }) => panel.versions?.length > update.versionCount;
 const getEditFailureCode = ({ comic }) => comic.updateFailureCode;
@@ -6,14 +6,14 @@ const getEditFailureCode = ({ comic }) => comic.updateFailureCode;
 const isEditRunning = ({ comic, update }) => update.status === 'pending' && comic.isUpdating;
 
 // The server normalizes typed text, so an edit without a failure code counts as applied.
-const RULES = {
+const OUTCOME_RULES = {
   title: {
     isApplied: ({ comic, update }) => comic.title === update.value,
     isRunning: isEditRunning,
     getFailureCode: getEditFailureCode,
   },
   lettering: {
-    isApplied: ({ panel, update }) => hasSameWords(panel, update.value),
+    isApplied: ({ panel, update }) => hasSameText(panel, update.value),
     isRunning: isEditRunning,
     getFailureCode: getEditFailureCode,
   },
@@ -28,7 +28,7 @@ const RULES = {
     getFailureCode: () => 'failed',
   },
   redraw: {
-    // The page follows the new picture a moment later.
+    // The server recomposes the page after it has added the version.
     isApplied: (context) => hasNewVersion(context) && !context.comic.isUpdating,
     isRunning: (context) => context.panel.isRedrawing || hasNewVersion(context),
     getFailureCode: ({ panel }) => panel.redrawFailureCode ?? 'failed',
@@ -36,11 +36,11 @@ const RULES = {
 };
 
 /**
- * What `comic` shows of a sent or pending `update`.
+ * Derives the outcome of a sent or pending `update` from `comic`.
  * @returns {{ state: 'applied' | 'running' | 'failed' | 'unknown', failureCode?: string }}
  */
 export function getUpdateOutcome(update, comic) {
-  const rule = RULES[update.kind];
+  const rule = OUTCOME_RULES[update.kind];
   const context = { update, comic, panel: comic.panels[update.index] };
   if (rule.isApplied(context)) return { state: 'applied' };
   if (rule.isRunning(context)) return { state: 'running' };

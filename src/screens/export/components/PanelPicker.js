@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,8 @@ const OPTION_SIZE = 68;
 const OPTION_INTERVAL = OPTION_SIZE + SPACING.xs;
 
 /** Selects a finished panel by its index. With `pageLabel`, the whole page is an option too: null. */
-export function PanelPicker({ comic, label, pageLabel, value, onChange, isDisabled }) {
+export const PanelPicker = memo(function PanelPicker(props) {
+  const { comic, label, pageLabel, value, onChange, isDisabled } = props;
   const { t } = useTranslation('export');
   const scrollRef = useRef(null);
   const panelOptions = filterPanels(comic, 'done').map((panel) => ({
@@ -25,7 +26,7 @@ export function PanelPicker({ comic, label, pageLabel, value, onChange, isDisabl
   const pageOption = { panelIndex: null, url: comic.previewImageUrl, name: pageLabel };
   const options = pageLabel ? [pageOption, ...panelOptions] : panelOptions;
 
-  function revealSelection() {
+  function scrollToSelection() {
     const selectedIndex = options.findIndex(({ panelIndex }) => panelIndex === value);
     const x = Math.max(selectedIndex - 2, 0) * OPTION_INTERVAL;
     scrollRef.current.scrollTo({ x, animated: false });
@@ -39,7 +40,7 @@ export function PanelPicker({ comic, label, pageLabel, value, onChange, isDisabl
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealSelection}
+      onContentSizeChange={scrollToSelection}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -70,7 +71,7 @@ export function PanelPicker({ comic, label, pageLabel, value, onChange, isDisabl
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/context/ToastContext';
@@ -8,13 +9,15 @@ import { useSaveBookChanges } from '@/queries/book';
 import { useTextCheck } from '@/queries/printable-characters';
 import { getErrorMessage } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
-import { removeComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
+import {
+  findComicUpdate,
+  removeComicUpdate,
+  saveComicUpdate,
+  useComicUpdate,
+} from '@/state/comic-updates';
 import { normalizeText } from '@/utils/text';
 
 import { useFileExport } from './useFileExport';
-
-// The pattern of the API's Dedication schema.
-const MAX_LINE_COUNT = 6;
 
 /** The book's cover panel and dedication. They stay in the draft until the server has them. */
 export function useBookForm(comic) {
@@ -22,7 +25,7 @@ export function useBookForm(comic) {
   const navigation = useNavigation();
   const { showToast, showError } = useToast();
   const getTextError = useTextCheck();
-  const target = { comicId: comic.id, kind: 'book' };
+  const target = useMemo(() => ({ comicId: comic.id, kind: 'book' }), [comic.id]);
   const draft = useComicUpdate(target)?.value;
   const saveBookChanges = useSaveBookChanges(comic.id);
   const { sharePdf } = useFileExport(comic.id);
@@ -35,42 +38,50 @@ export function useBookForm(comic) {
   const newValues = { ...values, dedication: normalizeText(values.dedication) };
   const changes = Object.entries(newValues).filter(([name, value]) => value !== savedValues[name]);
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () => saveBookChanges(Object.fromEntries(changes)),
     onSuccess: () => removeComicUpdate(target),
-    // The screen shows the error, unless the user has left it.
-    onError: (error) =>
-      navigation.isFocused() || showToast(getErrorMessage(error, 'text'), 'danger'),
+    onError(error) {
+      // While the screen has the focus, its footer shows the error.
+      if (!navigation.isFocused()) showToast(getErrorMessage(error, 'text'), 'danger');
+    },
   });
-  const exporting = useMutation({ mutationFn: sharePdf, onError: showError });
+  const exportMutation = useMutation({ mutationFn: sharePdf, onError: showError });
+  const { reset: resetSaveMutation } = saveMutation;
 
-  function findDedicationError() {
-    if (newValues.dedication.split('\n').length > MAX_LINE_COUNT) {
-      return t('book.tooManyLines', { maxLineCount: MAX_LINE_COUNT });
+  function getDedicationError() {
+    const { maxLineCount } = limits.dedication;
+    if (newValues.dedication.split('\n').length > maxLineCount) {
+      return t('book.tooManyLines', { maxLineCount });
     }
     return getTextError(values.dedication, limits.dedication);
   }
 
-  function setValue(name, value) {
-    saving.reset();
-    saveComicUpdate({ ...target, status: 'draft', value: { ...draft, [name]: value } });
-  }
+  // Stable, so that a keystroke does not re-render the memoized PanelPicker.
+  const setValue = useCallback(
+    (name, fieldValue) => {
+      resetSaveMutation();
+      const value = { ...findComicUpdate(target)?.value, [name]: fieldValue };
+      saveComicUpdate({ ...target, status: 'draft', value });
+    },
+    [resetSaveMutation, target],
+  );
 
   /** Without `pdfOptions` it only saves the changes. */
   async function saveAndExport(pdfOptions) {
-    if (changes.length > 0) await saving.mutateAsync();
+    if (changes.length > 0) await saveMutation.mutateAsync();
     if (!pdfOptions) showToast(t('book.changesSaved'));
-    else if (navigation.isFocused()) await exporting.mutateAsync(pdfOptions);
+    else if (navigation.isFocused()) await exportMutation.mutateAsync(pdfOptions);
   }
 
   return {
     values,
     setValue,
     hasChanges: changes.length > 0,
-    dedicationError: findDedicationError(),
-    saveError: saving.error && getErrorMessage(saving.error, 'text'),
-    isSaving: saving.isPending,
-    isExporting: exporting.isPending,
+    dedicationError: getDedicationError(),
+    saveError: saveMutation.error && getErrorMessage(saveMutation.error, 'text'),
+    isSaving: saveMutation.isPending,
+    isExporting: exportMutation.isPending,
     // Each mutation reports its own error.
     submitBook: useSingleFlight((pdfOptions) => saveAndExport(pdfOptions).catch(() => {})),
   };

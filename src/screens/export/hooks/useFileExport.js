@@ -16,7 +16,7 @@ export function useFileExport(comicId) {
 
   async function shareFile({ url, event, ...file }) {
     const uri = await fileCache.getUri(url);
-    // A share sheet must not open over a screen that the user has gone to meanwhile.
+    // A share sheet must not open over a screen that has taken the focus during the download.
     if (!navigation.isFocused()) return;
     await sharing.shareFile({ uri, ...file });
     analytics.trackEvent(event.name, { method: event.method });

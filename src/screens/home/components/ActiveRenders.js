@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { SegmentBar } from '@/components/comic/SegmentBar';
+import { SPACING } from '@/constants/theme';
 import { useComicsQuery } from '@/queries/comics';
 import { CatalogRow } from '@/screens/catalog/components/CatalogRow';
 import { Section } from '@/screens/catalog/components/Section';
 import { filterPanels, getCurrentPanelNumber, isInProgress } from '@/utils/comic-status';
 
-const SEGMENT_COLORS = { done: COLORS.accent, failed: COLORS.warning, pending: COLORS.border };
+const SEGMENT_COLORS = { done: 'accent', failed: 'warning', pending: 'border' };
 
 function RenderRow({ comic, artStyles }) {
   const { t } = useTranslation('catalog');
@@ -27,16 +28,14 @@ function RenderRow({ comic, artStyles }) {
       description={t(descriptionKey, progress)}
       onPress={() => navigation.navigate('Rendering', { comicId: comic.id })}
     >
-      <View style={styles.segments}>
-        {comic.panels.map(({ index, status }) => (
-          <View key={index} style={[styles.segment, { backgroundColor: SEGMENT_COLORS[status] }]} />
-        ))}
-      </View>
+      <SegmentBar
+        colors={comic.panels.map(({ status }) => SEGMENT_COLORS[status])}
+        style={styles.segments}
+      />
     </CatalogRow>
   );
 }
 
-/** Shows every render in progress. */
 export function ActiveRenders({ artStyles }) {
   const comics = useComicsQuery().data?.filter(isInProgress) ?? [];
   if (comics.length === 0) return null;
@@ -52,6 +51,5 @@ export function ActiveRenders({ artStyles }) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  segments: { flexDirection: 'row', gap: 3, marginTop: SPACING.sm },
-  segment: { flex: 1, height: 5, borderRadius: RADII.pill },
+  segments: { marginTop: SPACING.sm },
 });

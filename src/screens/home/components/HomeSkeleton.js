@@ -5,11 +5,11 @@ import { RADII, SPACING } from '@/constants/theme';
 
 import { CARD_GAP, useCardSize } from '../hooks/useCardSize';
 
-const PLATE_HEIGHT = 80;
+const CARD_TEXT_HEIGHT = 80;
 
 export function HomeSkeleton() {
   const { width, artHeight } = useCardSize();
-  const card = <Skeleton width={width} height={artHeight + PLATE_HEIGHT} radius={RADII.xl} />;
+  const card = <Skeleton width={width} height={artHeight + CARD_TEXT_HEIGHT} radius={RADII.xl} />;
   const tile = <Skeleton radius={RADII.lg} style={styles.tile} />;
 
   return (

@@ -13,7 +13,7 @@ import { isInProgress } from '@/utils/comic-status';
 
 const MAX_COMIC_COUNT = 8;
 
-// A failed comic is included, so that a render that fails does not just vanish from Home.
+// A failed comic is included, so that Home shows the outcome of every render that was not canceled.
 const selectLatestComics = (list) =>
   flattenComicList(list)
     .filter((comic) => !isInProgress(comic) && comic.status !== 'canceled')

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { StyleRow } from '@/screens/catalog/components/StyleRow';
+import { splitIntoRows } from '@/utils/rows';
 
 const COLUMN_COUNT = 3;
 
@@ -28,9 +29,7 @@ function StyleTile({ artStyle }) {
 /** Styles that would leave the last row incomplete get a full-width row each. */
 export function StyleGrid({ artStyles }) {
   const tileCount = artStyles.length - (artStyles.length % COLUMN_COUNT);
-  const tileRows = Array.from({ length: tileCount / COLUMN_COUNT }, (_, rowIndex) =>
-    artStyles.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-  );
+  const tileRows = splitIntoRows(artStyles.slice(0, tileCount), COLUMN_COUNT);
 
   return (
     <>

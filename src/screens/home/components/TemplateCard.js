@@ -13,7 +13,7 @@ const PARALLAX_WIDTH_RATIO = 0.06;
 const TITLE_SIZE_RATIO = 0.084;
 const SIDE_CARD_SCALE_DROP = 0.06;
 
-/** The title has its own plate under the art, so that it never covers a face. */
+/** The title is below the art, so that it never covers a face. */
 export function TemplateCard({ template, index, position }) {
   const navigation = useNavigation();
   const { width, artHeight } = useCardSize();
@@ -25,7 +25,7 @@ export function TemplateCard({ template, index, position }) {
     const distance = Math.min(1, Math.abs(position.get() - index)) * motionFactor;
     return { transform: [{ scale: 1 - distance * SIDE_CARD_SCALE_DROP }] };
   });
-  const artStyle = useAnimatedStyle(() => ({
+  const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: clamp(position.get() - index, -1, 1) * overscan * motionFactor }],
   }));
 
@@ -36,10 +36,10 @@ export function TemplateCard({ template, index, position }) {
         onPress={() => navigation.navigate('TemplateDetail', { templateId: template.id })}
         style={styles.card}
       >
-        <Animated.View style={[{ height: artHeight, marginHorizontal: -overscan }, artStyle]}>
+        <Animated.View style={[{ height: artHeight, marginHorizontal: -overscan }, parallaxStyle]}>
           <ApiImage url={template.coverUrl} contentPosition="top" style={styles.art} />
         </Animated.View>
-        <View style={styles.plate}>
+        <View style={styles.textArea}>
           <Text
             variant="comicTitle"
             color="ink"
@@ -66,7 +66,7 @@ export function TemplateCard({ template, index, position }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: RADII.xl },
   art: { flex: 1, backgroundColor: COLORS.surfaceRaised },
-  plate: {
+  textArea: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,

@@ -9,8 +9,10 @@ export const CARD_GAP = SPACING.md;
 
 /** Sizes a carousel card so that the next card shows, and its title too on a short screen. */
 export function useCardSize() {
-  const window = useContentSize();
-  const availableWidth = window.width - SPACING.gutter - CARD_GAP - NEXT_CARD_VISIBLE_WIDTH;
-  const width = Math.round(Math.min(availableWidth, window.height * MAX_WIDTH_TO_WINDOW_HEIGHT));
+  const contentSize = useContentSize();
+  const availableWidth = contentSize.width - SPACING.gutter - CARD_GAP - NEXT_CARD_VISIBLE_WIDTH;
+  const width = Math.round(
+    Math.min(availableWidth, contentSize.height * MAX_WIDTH_TO_WINDOW_HEIGHT),
+  );
   return { width, artHeight: Math.round(width / ART_ASPECT_RATIO) };
 }

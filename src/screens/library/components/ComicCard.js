@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
+import { useRenderAt } from '@/hooks/useRenderAt';
 import { useIsImageUnreachable } from '@/queries/images';
 import { isInProgress } from '@/utils/comic-status';
 
@@ -24,6 +26,8 @@ export const ComicCard = memo(function ComicCard({ comic, isEpisode = false, sty
   const connectionBadge = { label: t('needsConnection'), icon: 'cloud-offline', tone: 'neutral' };
   const episodeName = isEpisode && t('episodeNumber', { number: comic.episodeNumber });
   const date = formatCreationDate(comic.createdAt);
+  // The date is relative to the current day.
+  useRenderAt(dayjs().add(1, 'day').startOf('day').toISOString());
   const labels = [
     comic.title,
     episodeName,

@@ -5,7 +5,7 @@ import { ApiImage } from '@/components/ui/ApiImage';
 import { Badge } from '@/components/ui/Badge';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useCatalog } from '@/queries/catalog';
-import { hasPage, isInProgress } from '@/utils/comic-status';
+import { isAborted, isInProgress } from '@/utils/comic-status';
 
 export const COVER_ASPECT_RATIO = 2 / 3;
 
@@ -28,12 +28,11 @@ function CatalogArt({ comic }) {
 
 function CoverArt({ comic, isDimmed }) {
   if (!comic.thumbnailUrl) return <CatalogArt comic={comic} />;
-  const isAbandoned = !hasPage(comic) && !isInProgress(comic);
   return (
     <ApiImage
       url={comic.thumbnailUrl}
       recyclingKey={comic.id}
-      style={[StyleSheet.absoluteFill, (isDimmed || isAbandoned) && styles.dimmed]}
+      style={[StyleSheet.absoluteFill, (isDimmed || isAborted(comic)) && styles.dimmed]}
     />
   );
 }
@@ -47,7 +46,7 @@ function ProgressBar({ comic }) {
   );
 }
 
-/** The lettered cover. A `badge` sits along the bottom edge, away from the title and the faces. */
+/** The lettered cover. A `badge` is at the bottom edge, clear of the title and the faces. */
 export function ComicCover({ comic, badge, isDimmed }) {
   return (
     <View style={styles.cover}>

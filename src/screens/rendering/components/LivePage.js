@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { LightSweep } from '@/components/ui/LightSweep';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII } from '@/constants/theme';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
+import { splitIntoRows } from '@/utils/rows';
 
-import { getActivePanelIndex, getRenderStage } from '../render-stage';
+import { getActivePanelIndex, getRenderStage, hasScript } from '../render-stage';
 import { LivePanel } from './LivePanel';
 
 const PAGE_PADDING = 10;
@@ -23,15 +24,10 @@ const SWEEP_COLORS = [
 
 /** Calls `onActiveRowChange` with the layout of the row that is being drawn. */
 export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
-  const { panels, panelCount } = comic;
   const [rowLayouts, setRowLayouts] = useState({});
-  const stage = getRenderStage(comic);
-  const hasScript = stage === 'drawing' || stage === 'composing';
   const activeIndex = getActivePanelIndex(comic);
   const activeLayout = rowLayouts[Math.floor(activeIndex / COLUMN_COUNT)];
-  const rows = Array.from({ length: Math.ceil(panelCount / COLUMN_COUNT) }, (_, rowIndex) =>
-    panels.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-  );
+  const rows = splitIntoRows(comic.panels, COLUMN_COUNT);
 
   const reportActiveRow = useEffectEvent(onActiveRowChange);
   useEffect(() => {
@@ -40,7 +36,7 @@ export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
 
   return (
     <View style={styles.page}>
-      {hasScript ? (
+      {hasScript(comic) ? (
         <Text
           role="heading"
           variant="comicTitle"
@@ -74,7 +70,7 @@ export function LivePage({ comic, isRightToLeft, onActiveRowChange }) {
           {row.length < COLUMN_COUNT && <View style={styles.emptyCell} />}
         </View>
       ))}
-      {stage !== 'drawing' && <LightSweep colors={SWEEP_COLORS} />}
+      {getRenderStage(comic) !== 'drawing' && <LightSweep colors={SWEEP_COLORS} />}
     </View>
   );
 }

@@ -23,7 +23,6 @@ function FailedPanel() {
   );
 }
 
-/** The caption tells what is being drawn. */
 function ActivePanel({ captionText, isRightToLeft }) {
   return (
     <View style={[styles.placeholder, styles.active]}>
@@ -42,9 +41,9 @@ function ActivePanel({ captionText, isRightToLeft }) {
   );
 }
 
-function WaitingPanel({ number }) {
+function PendingPanel({ number }) {
   return (
-    <View aria-hidden style={[styles.placeholder, styles.waiting]}>
+    <View aria-hidden style={[styles.placeholder, styles.pending]}>
       <Text variant="comicTitle" style={styles.number}>
         {number}
       </Text>
@@ -63,9 +62,10 @@ export const LivePanel = memo(function LivePanel({
 }) {
   function renderContent() {
     if (panel.status === 'failed') return <FailedPanel />;
-    if (isActive)
+    if (isActive) {
       return <ActivePanel captionText={panel.captionText} isRightToLeft={isRightToLeft} />;
-    if (panel.status === 'pending') return <WaitingPanel number={panel.index + 1} />;
+    }
+    if (panel.status === 'pending') return <PendingPanel number={panel.index + 1} />;
     return (
       <LetteredPanel
         panel={panel}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   },
   failed: { borderColor: COLORS.ink, backgroundColor: `${COLORS.ink}14` },
   active: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },
-  waiting: {
+  pending: {
     borderStyle: 'dashed',
     borderColor: `${COLORS.ink}26`,
     backgroundColor: `${COLORS.ink}0A`,

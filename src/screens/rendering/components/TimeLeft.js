@@ -17,7 +17,7 @@ export function TimeLeft({ estimatedSeconds, pendingCount }) {
   }, []);
 
   // A slow panel pauses the countdown, so that the next estimate does not jump back up.
-  const panelSeconds = estimatedSeconds / Math.max(pendingCount, 1);
+  const panelSeconds = estimatedSeconds / pendingCount;
   const seconds = Math.round(estimatedSeconds - Math.min(elapsedSeconds, panelSeconds));
 
   function getText() {

@@ -5,7 +5,7 @@ import { useAnalytics } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useCancelComicMutation } from '@/queries/comics';
 
-/** Returns a function that asks first. Its dialog closes when the calling component unmounts. */
+/** Returns `confirmCancellation()`. Its dialog closes when the calling component unmounts. */
 export function useCancelRender({ id, creditUsed, panelCount }) {
   const { t } = useTranslation('create', { keyPrefix: 'rendering.cancel' });
   const { showConfirmation } = useDialogs();

@@ -10,7 +10,7 @@ import Animated, {
 const REVEAL_SPRING = { damping: 15, stiffness: 140, mass: 0.9 };
 
 /**
- * Springs from the pose `from` to its layout position, turned by `angle` degrees, when `isActive`
+ * Animates from the values in `from` to its layout position, rotated by `angle` degrees, when `isActive`
  * becomes true. With reduced motion, Reanimated skips both the delay and the spring.
  */
 export function Reveal({ isActive, delayMs = 0, from = {}, angle = 0, style, children }) {

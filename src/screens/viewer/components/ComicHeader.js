@@ -6,15 +6,15 @@ import { Header } from '@/components/navigation/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { useEditActions } from '../hooks/useEditActions';
+import { useComicActions } from '../hooks/useComicActions';
 
-/** The title, and a menu of the rarer actions. `translate` is the menu action of a finished comic. */
-export function ComicHeader({ comic, translate }) {
+/** The title, and a menu of secondary actions. Only a finished comic has a `translateAction`. */
+export function ComicHeader({ comic, translateAction }) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const showActionMenu = useActionMenu();
-  const { rename, deleteComic } = useEditActions(comic);
+  const { renameAction, deleteAction } = useComicActions(comic);
   const hasArt = comic.panelsDone > 0;
   const isEpisode = comic.episodeNumber > 1 || comic.episodeCount > 1;
 
@@ -22,13 +22,13 @@ export function ComicHeader({ comic, translate }) {
     isEpisode && t('episode', { number: comic.episodeNumber }),
     hasArt && t('aiMade'),
   ];
-  const report = hasArt && {
+  const reportAction = hasArt && {
     label: t('export:report.action'),
     icon: 'flag-outline',
     isDisabled: !isOnline,
     onPress: () => navigation.navigate('Report', { comicId: comic.id }),
   };
-  const actions = [rename, translate, report, deleteComic].filter(Boolean);
+  const actions = [renameAction, translateAction, reportAction, deleteAction].filter(Boolean);
   const openMenu = () => showActionMenu({ actions });
 
   return (

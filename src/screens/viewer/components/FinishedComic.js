@@ -11,18 +11,20 @@ import { useServices } from '@/context/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { listReadingUrls } from '@/queries/comic-cache';
 
+import { useComicNotice } from '../hooks/useComicNotice';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useLanguageChange } from '../hooks/useLanguageChange';
 import { usePanelActions } from '../hooks/usePanelActions';
 import { useReaderState } from '../hooks/useReaderState';
 import { useReveal } from '../hooks/useReveal';
 import { listLocatedPanels } from '../reader-geometry';
 import { ComicHeader } from './ComicHeader';
+import { ComicNotice } from './ComicNotice';
 import { PageControls } from './PageControls';
 import { PanelControls } from './PanelControls';
 import { PanelPager } from './PanelPager';
 import { ReaderLayout } from './ReaderLayout';
 import { Toolbar } from './Toolbar';
-import { UpdateStatus } from './UpdateStatus';
 import { ZoomablePage } from './ZoomablePage';
 
 const MODES = ['page', 'panels'];
@@ -52,7 +54,11 @@ export function FinishedComic({ comic, isNew }) {
   const revealProgress = useReveal(comic, isNew);
   const languageChange = useLanguageChange(comic);
   const panelActions = usePanelActions(comic);
+  const notice = useComicNotice(comic, panelActions);
+  const isShortWindow = useIsShortWindow();
   const isPageMode = mode === 'page';
+  // In a short window the panel mode has height only for the progress of an update.
+  const isNoticeVisible = Boolean(notice) && (isPageMode || !isShortWindow || notice.isBusy);
 
   // A comic that was opened once can be read offline, however old it is.
   useEffect(() => {
@@ -70,7 +76,7 @@ export function FinishedComic({ comic, isNew }) {
   }
 
   function openPanelMenu(panel) {
-    const readPanel = {
+    const readAction = {
       label: t('actions.readFromHere'),
       icon: 'expand-outline',
       onPress() {
@@ -81,13 +87,15 @@ export function FinishedComic({ comic, isNew }) {
     setIsChoosingPanel(false);
     showActionMenu({
       title: t('panelLabel', { number: panel.index + 1 }),
-      actions: [...panelActions.listPanelActions(panel), readPanel],
+      actions: [...panelActions.listPanelActions(panel), readAction],
     });
   }
 
   function renderControls() {
     if (isChoosingPanel) return <PanelChoiceControls onCancel={() => setIsChoosingPanel(false)} />;
-    if (isPageMode) return <PageControls comic={comic} onEdit={startEditing} />;
+    if (isPageMode) {
+      return <PageControls comic={comic} hasNotice={isNoticeVisible} onEdit={startEditing} />;
+    }
     return (
       <>
         <PanelControls comic={comic} {...reader.slideProps} />
@@ -118,7 +126,7 @@ export function FinishedComic({ comic, isNew }) {
 
   const header = (
     <>
-      <ComicHeader comic={comic} translate={languageChange.action} />
+      <ComicHeader comic={comic} translateAction={languageChange.action} />
       <SegmentedControl
         options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
         value={mode}
@@ -129,7 +137,7 @@ export function FinishedComic({ comic, isNew }) {
   );
   const footer = (
     <>
-      <UpdateStatus comic={comic} panelActions={panelActions} />
+      {isNoticeVisible && <ComicNotice {...notice} />}
       {renderControls()}
     </>
   );

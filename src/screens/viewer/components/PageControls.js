@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/theme';
 import { useStartNextEpisode } from '@/queries/draft-actions';
-import { useShareActions } from '@/screens/export/useShareActions';
+import { useShareActions } from '@/screens/export/hooks/useShareActions';
 
-import { useIsEditingDisabled } from '../hooks/useEditActions';
+import { useIsEditingDisabled } from '../hooks/useIsEditingDisabled';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { Toolbar } from './Toolbar';
 
-// In a lower window the page needs the space.
-const MIN_HEIGHT_FOR_LARGE_BUTTON = 700;
-
-export function PageControls({ comic, onEdit }) {
+/** In a short window, `hasNotice` collapses the controls to one row, so the page keeps its size. */
+export function PageControls({ comic, hasNotice, onEdit }) {
   const { t } = useTranslation('library');
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const sharing = useShareActions(comic);
   const startNextEpisode = useStartNextEpisode();
   const isEditingDisabled = useIsEditingDisabled(comic);
@@ -39,17 +39,31 @@ export function PageControls({ comic, onEdit }) {
     },
   ];
 
+  const linkButtonProps = {
+    label: t('export:actions.shareLink'),
+    isCompact: isShortWindow,
+    isLoading: sharing.isSharingLink,
+    isDisabled: sharing.isDisabled,
+    onPress: sharing.shareLink,
+  };
+
+  if (isShortWindow && hasNotice) {
+    return (
+      <View style={styles.row}>
+        <Toolbar actions={actions} isIconOnly />
+        <Button {...linkButtonProps} style={styles.linkButton} />
+      </View>
+    );
+  }
   return (
     <>
       <Toolbar actions={actions} />
-      <Button
-        label={t('export:actions.shareLink')}
-        icon="link"
-        isCompact={height < MIN_HEIGHT_FOR_LARGE_BUTTON}
-        isLoading={sharing.isSharingLink}
-        isDisabled={sharing.isDisabled}
-        onPress={sharing.shareLink}
-      />
+      <Button {...linkButtonProps} icon="link" />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  linkButton: { flex: 1 },
+});

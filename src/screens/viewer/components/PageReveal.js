@@ -6,8 +6,8 @@ import { getBoxStyle } from '@/utils/boxes';
 
 import { listLocatedPanels } from '../reader-geometry';
 
-// In fractions of the reveal.
-const LANDING_STEPS = [0, 0.22, 0.32];
+// In fractions of the animation's duration.
+const ENTRY_KEYFRAMES = [0, 0.22, 0.32];
 const FIRST_PANEL_START = 0.15;
 const PANEL_DURATION = 0.25;
 
@@ -18,18 +18,18 @@ function PanelCover({ box, start, progress }) {
   return <Animated.View testID="panel-cover" style={[styles.cover, getBoxStyle(box), fadeStyle]} />;
 }
 
-/** The sheet of paper. As `progress` goes from 0 to 1, it lands and its panels appear in order. */
+/** The page's container. As `progress` goes from 0 to 1, it scales in and its panels fade in. */
 export function PageReveal({ comic, progress, style, children }) {
   const interval = (1 - FIRST_PANEL_START - PANEL_DURATION) / comic.panelCount;
-  const landingStyle = useAnimatedStyle(() => ({
+  const entryStyle = useAnimatedStyle(() => ({
     transform: [
-      { scale: interpolate(progress.get(), LANDING_STEPS, [0.82, 1.03, 1], 'clamp') },
-      { rotate: `${interpolate(progress.get(), LANDING_STEPS, [-5, 0.8, 0], 'clamp')}deg` },
+      { scale: interpolate(progress.get(), ENTRY_KEYFRAMES, [0.82, 1.03, 1], 'clamp') },
+      { rotate: `${interpolate(progress.get(), ENTRY_KEYFRAMES, [-5, 0.8, 0], 'clamp')}deg` },
     ],
   }));
 
   return (
-    <Animated.View style={[styles.page, style, landingStyle]}>
+    <Animated.View style={[styles.page, style, entryStyle]}>
       {children}
       <View style={styles.covers}>
         {listLocatedPanels(comic).map(({ index, pageBox }) => (

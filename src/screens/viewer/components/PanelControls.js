@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SegmentBar } from '@/components/comic/SegmentBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useContentSize } from '@/hooks/useContentSize';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 
 import { Filmstrip } from './Filmstrip';
 
@@ -13,8 +14,8 @@ import { Filmstrip } from './Filmstrip';
 const CONTROLS_HEIGHT = 400;
 
 function getSegmentColor(panel, isCurrent) {
-  if (isCurrent) return COLORS.accent;
-  return panel.status === 'failed' ? COLORS.warning : COLORS.borderStrong;
+  if (isCurrent) return 'accent';
+  return panel.status === 'failed' ? 'warning' : 'borderStrong';
 }
 
 function PanelPosition({ panels, panelCount, slideIndex, onSelect }) {
@@ -32,17 +33,9 @@ function PanelPosition({ panels, panelCount, slideIndex, onSelect }) {
         <Text variant="label" align="center">
           {t('panelPosition', { number: panels[slideIndex].index + 1, total: panelCount })}
         </Text>
-        <View style={styles.segments}>
-          {panels.map((panel, index) => (
-            <View
-              key={panel.index}
-              style={[
-                styles.segment,
-                { backgroundColor: getSegmentColor(panel, index === slideIndex) },
-              ]}
-            />
-          ))}
-        </View>
+        <SegmentBar
+          colors={panels.map((panel, index) => getSegmentColor(panel, index === slideIndex))}
+        />
       </View>
       <IconButton
         icon="arrow-forward"
@@ -55,7 +48,7 @@ function PanelPosition({ panels, panelCount, slideIndex, onSelect }) {
 }
 
 /**
- * The position in the comic, between buttons that do what a swipe does. A filmstrip takes the
+ * The position in the comic, between the previous and next buttons. A filmstrip takes the
  * height that a full-width panel leaves free.
  */
 export function PanelControls({ comic, ...slideProps }) {
@@ -74,6 +67,4 @@ export function PanelControls({ comic, ...slideProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   position: { flex: 1, gap: SPACING.sm },
-  segments: { flexDirection: 'row', gap: 3 },
-  segment: { flex: 1, height: 4, borderRadius: RADII.pill },
 });

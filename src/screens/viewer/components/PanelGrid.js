@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 import { describePanel } from '@/utils/panels';
 
 /** The finished `panels` of `comic`, on a sheet of paper. */

@@ -1,19 +1,19 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/navigation/Header';
+import { usePreventBack } from '@/hooks/usePreventBack';
 
 import { useReaderState } from '../hooks/useReaderState';
 import { PanelControls } from './PanelControls';
 import { PanelPager } from './PanelPager';
 import { ReaderLayout } from './ReaderLayout';
 
-/** Reads the finished `panels` of a comic that has no page. */
+/** A pager for the finished `panels` of a comic that has no page. */
 export function PanelReader({ comic, panels, initialSlideIndex, onClose }) {
   const { t } = useTranslation();
   const reader = useReaderState(comic, panels, initialSlideIndex);
   // The system's back action closes the reader before it leaves the comic.
-  usePreventRemove(true, onClose);
+  usePreventBack(true, onClose);
 
   return (
     <ReaderLayout

@@ -5,7 +5,7 @@ import { LetteredPanel } from '@/components/comic/LetteredPanel';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 
 import { useStaleImageRefresh } from '../hooks/useStaleImageRefresh';
 import { fitInFrame } from '../reader-geometry';

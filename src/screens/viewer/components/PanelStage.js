@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
 import { useContentSize } from '@/hooks/useContentSize';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 
 import { fitInFrame } from '../reader-geometry';
 
-/** Fills its share of the screen with the largest panel that fits: `renderPanel(size)`. */
+/** Calls `renderPanel(size)` with the largest panel size that fits in the available space. */
 export function PanelStage({ comic, renderPanel, style }) {
   const { width } = useContentSize();
   const [frame, setFrame] = useState({ width: width / 2, height: width / 2 });

@@ -9,7 +9,7 @@ import { useComicUpdate } from '@/state/comic-updates';
 
 const SWEEP_COLORS = [`${COLORS.primary}00`, `${COLORS.primary}88`, `${COLORS.primary}00`];
 
-/** Lies over a panel that is being redrawn, or whose new picture awaits the user's choice. */
+/** An overlay for a panel that is being redrawn, or whose redraw has the status `ready`. */
 export function RedrawMark({ comicId, panel, style }) {
   const { t } = useTranslation('editor');
   const update = useComicUpdate({ comicId, kind: 'redraw', index: panel.index });

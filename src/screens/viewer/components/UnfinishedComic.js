@@ -10,15 +10,16 @@ import { SPACING } from '@/constants/theme';
 import { useReviseStory } from '@/queries/draft-actions';
 import { filterPanels } from '@/utils/comic-status';
 
+import { useProgressNotice } from '../hooks/useComicNotice';
 import { ComicHeader } from './ComicHeader';
+import { ComicNotice } from './ComicNotice';
 import { PanelGrid } from './PanelGrid';
 import { PanelReader } from './PanelReader';
-import { UpdateProgress } from './UpdateStatus';
 
-// The same choices cannot succeed after these.
-const FINAL_CODES = ['unsafe', 'photo_expired'];
+// A retry with the same choices would fail again.
+const PERMANENT_FAILURE_CODES = ['unsafe', 'photo_expired'];
 
-const OUTCOME_MARKS = {
+const OUTCOME_ICONS = {
   canceled: { icon: 'stop-circle-outline', tone: 'primary' },
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
   photo_expired: { icon: 'image-outline', tone: 'warning' },
@@ -29,11 +30,11 @@ const OUTCOME_MARKS = {
 function RetryControls({ comic }) {
   const { t } = useTranslation('library');
   const reviseStory = useReviseStory();
-  const isFinal = FINAL_CODES.includes(comic.failureCode);
+  const isPermanent = PERMANENT_FAILURE_CODES.includes(comic.failureCode);
 
   return (
     <>
-      {!isFinal && (
+      {!isPermanent && (
         <Button
           label={t('common:retry')}
           icon="refresh"
@@ -44,19 +45,20 @@ function RetryControls({ comic }) {
         label={t(
           comic.failureCode === 'photo_expired' ? 'actions.choosePhoto' : 'actions.changeStory',
         )}
-        variant={isFinal ? 'primary' : 'secondary'}
+        variant={isPermanent ? 'primary' : 'secondary'}
         onPress={() => reviseStory(comic)}
       />
     </>
   );
 }
 
-/** A failed or canceled comic: what happened, the panels that were finished, and what to do. */
+/** A failed or canceled comic: its outcome, its finished panels and the retry buttons. */
 export function UnfinishedComic({ comic }) {
   const { t } = useTranslation('library');
   const [openSlideIndex, setOpenSlideIndex] = useState(null);
+  const progressNotice = useProgressNotice(comic);
   const panels = filterPanels(comic, 'done');
-  const outcome = comic.failureCode in OUTCOME_MARKS ? comic.failureCode : comic.status;
+  const outcome = comic.failureCode in OUTCOME_ICONS ? comic.failureCode : comic.status;
 
   if (openSlideIndex !== null) {
     return (
@@ -74,14 +76,14 @@ export function UnfinishedComic({ comic }) {
       header={<ComicHeader comic={comic} />}
       footer={
         <>
-          {comic.isUpdating && <UpdateProgress comic={comic} />}
+          {progressNotice && <ComicNotice {...progressNotice} />}
           <RetryControls comic={comic} />
         </>
       }
       contentStyle={styles.content}
     >
       <EmptyState
-        {...OUTCOME_MARKS[outcome]}
+        {...OUTCOME_ICONS[outcome]}
         illustration={panels.length > 0 ? <View /> : undefined}
         title={t(`outcomes.${outcome}.title`)}
         message={t(`outcomes.${outcome}.message`)}

@@ -8,8 +8,8 @@ import { OfflineState } from '@/components/feedback/OfflineState';
 import { ApiImage } from '@/components/ui/ApiImage';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useImageUriQuery, useIsImageUnreachable } from '@/queries/images';
+import { PAGE_ASPECT_RATIO } from '@/utils/aspect-ratios';
 import { getBoxStyle } from '@/utils/boxes';
-import { PAGE_ASPECT_RATIO } from '@/utils/comic-status';
 
 import { useStaleImageRefresh } from '../hooks/useStaleImageRefresh';
 import { findPanelAt, fitInFrame, listLocatedPanels } from '../reader-geometry';

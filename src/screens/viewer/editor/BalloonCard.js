@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,12 +10,42 @@ import limits from '@/services/api/limits.json';
 
 import { BalloonMover } from './BalloonMover';
 import { SpeakerPicker } from './SpeakerPicker';
+import { useStableCallback } from './useStableCallback';
 
-/** `previewBox` is where the preview has the balloon. `onChange` takes the changed fields. */
+// Memoized, because each keystroke re-renders the form, which has up to 60 of these buttons.
+const BalloonControls = memo(function BalloonControls(props) {
+  const { comic, panel, number, speakerIndex, kind, box, isPinned, onChange } = props;
+  const { t } = useTranslation('editor', { keyPrefix: 'balloon' });
+  const kindOptions = limits.balloonKinds.map((value) => ({ value, label: t(`kinds.${value}`) }));
+
+  return (
+    <>
+      <SpeakerPicker
+        comic={comic}
+        panel={panel}
+        value={speakerIndex}
+        onChange={(value) => onChange({ speakerIndex: value })}
+      />
+      <SegmentedControl
+        options={kindOptions}
+        value={kind}
+        onChange={(value) => onChange({ kind: value })}
+      />
+      <BalloonMover
+        number={number}
+        box={box}
+        isPinned={isPinned}
+        onChange={(value) => onChange({ box: value })}
+      />
+    </>
+  );
+});
+
+/** `previewBox` is the balloon's box in the preview. `onChange` takes the changed fields. */
 export function BalloonCard(props) {
   const { comic, panel, balloon, number, previewBox, inputProps, onChange, onRemove } = props;
   const { t } = useTranslation('editor', { keyPrefix: 'balloon' });
-  const kindOptions = limits.balloonKinds.map((value) => ({ value, label: t(`kinds.${value}`) }));
+  const handleChange = useStableCallback(onChange);
 
   const removeButton = (
     <IconButton
@@ -33,22 +64,15 @@ export function BalloonCard(props) {
         trailing={removeButton}
         {...inputProps}
       />
-      <SpeakerPicker
+      <BalloonControls
         comic={comic}
         panel={panel}
-        value={balloon.speakerIndex}
-        onChange={(speakerIndex) => onChange({ speakerIndex })}
-      />
-      <SegmentedControl
-        options={kindOptions}
-        value={balloon.kind}
-        onChange={(kind) => onChange({ kind })}
-      />
-      <BalloonMover
         number={number}
+        speakerIndex={balloon.speakerIndex}
+        kind={balloon.kind}
         box={balloon.box ?? previewBox}
         isPinned={Boolean(balloon.box)}
-        onChange={(box) => onChange({ box })}
+        onChange={handleChange}
       />
     </View>
   );

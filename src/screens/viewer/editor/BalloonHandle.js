@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -16,13 +16,16 @@ const GRIP_SIZE = 22;
 export function BalloonHandle({ number, box, panelSize, onMove }) {
   const offset = useSharedValue(NO_OFFSET);
   const isDragging = useSharedValue(false);
+  const [dropCount, setDropCount] = useState(0);
   const shortSide = Math.min(box.width * panelSize.width, box.height * panelSize.height);
 
-  // The offset lasts until `box` includes it, so that the outline does not jump back meanwhile.
-  useLayoutEffect(() => offset.set(NO_OFFSET), [offset, box]);
+  // The offset resets in the render that applies the drop to `box`, so the outline does not flicker.
+  // A clamped drop can leave `box` unchanged, so the effect depends on `dropCount`.
+  useLayoutEffect(() => offset.set(NO_OFFSET), [offset, dropCount]);
 
   function dropBalloon({ x, y }) {
     Haptics.selectionAsync();
+    setDropCount((count) => count + 1);
     onMove(moveBox(box, { x: x / panelSize.width, y: y / panelSize.height }));
   }
 

@@ -14,7 +14,7 @@ const DIRECTIONS = {
   right: { icon: 'arrow-forward', offset: { x: STEP, y: 0 } },
 };
 
-/** Buttons that do what a drag does. `onChange(null)` lets the server position the balloon. */
+/** Buttons that move a balloon without a drag. `onChange(null)` lets the server position the balloon. */
 export function BalloonMover({ number, box, isPinned, onChange }) {
   const { t } = useTranslation('editor', { keyPrefix: 'move' });
 

@@ -1,28 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { Input } from '@/components/ui/Input';
+import { KeyboardScrollView } from '@/components/ui/KeyboardScrollView';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useInsets';
 import limits from '@/services/api/limits.json';
+import { countSubjects } from '@/utils/panels';
 
 import { BalloonCard } from './BalloonCard';
 import { changeBalloon, createBalloon } from './lettering';
-import { useFieldScroll } from './useFieldScroll';
 
 /** `getTextError(text, textLimits)` gives a field's message, or undefined. */
 export function LetteringForm(props) {
   const { comic, panel, lettering, previewBoxes, getTextError, isLocked, onChange } = props;
   const { t } = useTranslation('editor');
   const paddingBottom = useBottomInset();
-  const { scrollProps, storeOffset, getFocusProps } = useFieldScroll();
   const [addedKey, setAddedKey] = useState(null);
   const { balloons } = lettering;
 
-  const getInputProps = (name, value, textLimits) => ({
+  const getInputProps = (value, textLimits) => ({
     value,
     error: getTextError(value, textLimits),
     characterLimit: textLimits.maxLength,
@@ -31,24 +31,21 @@ export function LetteringForm(props) {
     isCompact: true,
     returnKeyType: 'done',
     submitBehavior: 'blurAndSubmit',
-    ...getFocusProps(name),
   });
 
   function addBalloon() {
-    const balloon = createBalloon(lettering, (comic.subjects ?? comic.subjectNames).length);
+    const balloon = createBalloon(lettering, countSubjects(comic));
     setAddedKey(balloon.key);
     onChange({ ...lettering, balloons: [...balloons, balloon] });
   }
 
   const renderTextField = (name) => (
-    <View onLayout={(event) => storeOffset(name, event)}>
-      <Input
-        label={t(`${name}.label`)}
-        placeholder={t(`${name}.placeholder`)}
-        onChangeText={(text) => onChange({ ...lettering, [name]: text })}
-        {...getInputProps(name, lettering[name], limits[name])}
-      />
-    </View>
+    <Input
+      label={t(`${name}.label`)}
+      placeholder={t(`${name}.placeholder`)}
+      onChangeText={(text) => onChange({ ...lettering, [name]: text })}
+      {...getInputProps(lettering[name], limits[name])}
+    />
   );
 
   function renderBalloon(balloon, index) {
@@ -56,32 +53,28 @@ export function LetteringForm(props) {
     const applyChanges = (changes) => onChange(changeBalloon(lettering, key, changes));
     const otherBalloons = balloons.filter((other) => other !== balloon);
     return (
-      <View key={key} onLayout={(event) => storeOffset(key, event)}>
-        <BalloonCard
-          comic={comic}
-          panel={panel}
-          balloon={balloon}
-          number={index + 1}
-          previewBox={previewBoxes.get(key)}
-          inputProps={{
-            ...getInputProps(key, text, limits.balloonText),
-            autoFocus: key === addedKey,
-            onChangeText: (nextText) => applyChanges({ text: nextText }),
-          }}
-          onChange={applyChanges}
-          onRemove={() => onChange({ ...lettering, balloons: otherBalloons })}
-        />
-      </View>
+      <BalloonCard
+        key={key}
+        comic={comic}
+        panel={panel}
+        balloon={balloon}
+        number={index + 1}
+        previewBox={previewBoxes.get(key)}
+        inputProps={{
+          ...getInputProps(text, limits.balloonText),
+          autoFocus: key === addedKey,
+          onChangeText: (nextText) => applyChanges({ text: nextText }),
+        }}
+        onChange={applyChanges}
+        onRemove={() => onChange({ ...lettering, balloons: otherBalloons })}
+      />
     );
   }
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
+    <KeyboardScrollView
       style={styles.form}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      {...scrollProps}
     >
       {balloons.length > 0 && <Footnote icon="move" text={t('move.hint')} style={styles.hint} />}
       {renderTextField('captionText')}
@@ -96,7 +89,7 @@ export function LetteringForm(props) {
         />
       )}
       {renderTextField('soundEffect')}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -15,7 +15,7 @@ export function LetteringPreview({ comic, panel, balloons, preview, size, onMove
       <BalloonHandle
         key={key}
         number={index + 1}
-        // The server moves a balloon off a head, and its preview shows where to.
+        // The server moves a balloon that covers a head, so a current preview takes precedence.
         box={preview.isCurrent ? previewBox : (pinnedBox ?? previewBox)}
         panelSize={size}
         onMove={(box) => onMoveBalloon(key, box)}

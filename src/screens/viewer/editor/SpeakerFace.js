@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ApiImage } from '@/components/ui/ApiImage';
 import { Icon } from '@/components/ui/Icon';
 import { COLORS, RADII } from '@/constants/theme';
-import { getPanelAspectRatio } from '@/utils/comic-status';
+import { getPanelAspectRatio } from '@/utils/aspect-ratios';
 
 const FACE_SIZE = 36;
 
@@ -32,7 +32,7 @@ function getIconName(comic, speakerIndex) {
   return comic.subjects?.[speakerIndex]?.kind === 'pet' ? 'paw' : 'person';
 }
 
-/** A speaker's face as it is drawn, which outlives the photo. */
+/** A crop of the speaker's head from the panel art, which remains after the photo expires. */
 export function SpeakerFace({ comic, panel, speakerIndex }) {
   const head = speakerIndex !== null && findHead(comic, panel, speakerIndex);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
-import { getSpeakerName } from '@/utils/panels';
+import { countSubjects, getSpeakerName } from '@/utils/panels';
 
 import { SpeakerFace } from './SpeakerFace';
 
@@ -39,7 +39,7 @@ export function SpeakerPicker({ comic, panel, value, onChange }) {
 
   return (
     <View role="radiogroup" aria-label={t('balloon.speaker')} style={styles.speakers}>
-      {[...(comic.subjects ?? comic.subjectNames).keys(), null].map(renderSpeaker)}
+      {[...Array(countSubjects(comic)).keys(), null].map(renderSpeaker)}
     </View>
   );
 }

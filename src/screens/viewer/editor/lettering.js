@@ -31,7 +31,7 @@ export function getPanelLettering({ balloons = [], ...panel }) {
 /** The server sets the line breaks. */
 export const normalizeLine = (text) => normalizeText(text.replace(/\s+/g, ' '));
 
-/** A balloon without words is not printed. */
+/** A balloon with empty text is not printed. */
 export const listFilledBalloons = ({ balloons }) =>
   balloons.filter(({ text }) => normalizeLine(text) !== '');
 
@@ -58,17 +58,17 @@ const unpinBalloons = (lettering) => ({
 });
 
 /** Ignores the boxes, which the server adjusts. */
-export const hasSameWords = (panel, request) =>
+export const hasSameText = (panel, request) =>
   isSameLettering(unpinBalloons(getPanelLettering(panel)), unpinBalloons(request));
 
-/** The first subject who has no balloon yet gets the new one. */
+/** The speaker is the first subject without a balloon, or else subject 0. */
 export function createBalloon({ balloons }, subjectCount) {
-  const silentIndex = Array.from({ length: subjectCount }).findIndex((_, index) =>
+  const unusedSpeakerIndex = Array.from({ length: subjectCount }).findIndex((_, index) =>
     balloons.every(({ speakerIndex }) => speakerIndex !== index),
   );
   return {
     key: Math.max(-1, ...balloons.map(({ key }) => key)) + 1,
-    speakerIndex: Math.max(silentIndex, 0),
+    speakerIndex: Math.max(unusedSpeakerIndex, 0),
     kind: 'speech',
     text: '',
     box: null,

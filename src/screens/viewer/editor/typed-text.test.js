@@ -22,7 +22,7 @@ describe('typed text', () => {
     return app;
   }
 
-  test('stays when the user declines to discard it', async () => {
+  test('is kept when the discard dialog is canceled', async () => {
     await editCaption();
 
     await pressButton('Close');
@@ -31,7 +31,7 @@ describe('typed text', () => {
     expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
   });
 
-  test('is gone once it is discarded', async () => {
+  test('is reset once it is discarded', async () => {
     await editCaption();
 
     await pressButton('Close');
@@ -44,7 +44,7 @@ describe('typed text', () => {
   test.each([
     ['a refusal', createErrorReply(422, 'unsafe')],
     ['a lost reply', NETWORK_FAILURE],
-  ])('stays after %s, with the reason', async (_, reply) => {
+  ])('is kept after %s, with the error', async (_description, reply) => {
     await editCaption(reply);
 
     await pressButton('Save');
@@ -63,7 +63,7 @@ describe('typed text', () => {
     expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
   });
 
-  test('survives an expired session', async () => {
+  test('is restored after an expired session', async () => {
     const { api } = await editCaption(createErrorReply(401, 'unauthenticated'));
     api.setHandler('POST /auth/login', { token: 'next-token', user: createUser() });
     await pressButton('Save');
@@ -84,7 +84,7 @@ describe('typed text', () => {
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
-  test('survives a restart', async () => {
+  test('is restored after a restart', async () => {
     const { restartApp } = await editCaption();
 
     await restartApp();
@@ -94,7 +94,7 @@ describe('typed text', () => {
     expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
   });
 
-  test('survives a late refusal that arrives after the user has left the viewer', async () => {
+  test('is restored after a deferred refusal that arrives on another screen', async () => {
     const { api, setComic } = await editCaption();
     api.setHandler(PATCH_ROUTE, () => setComic({ ...COMIC, isUpdating: true }));
     await saveAndGetRequest(api);

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/context/DialogContext';
+import { usePreventBack } from '@/hooks/usePreventBack';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useEditLetteringMutation } from '@/queries/comic-edits';
 import { removeComicUpdate, saveComicUpdate, useComicUpdate } from '@/state/comic-updates';
@@ -22,7 +22,6 @@ import {
 export function useLetteringDraft(comicId, panel) {
   const { index } = panel;
   const { t } = useTranslation('editor', { keyPrefix: 'discard' });
-  const navigation = useNavigation();
   const { showConfirmation } = useDialogs();
   const mutation = useEditLetteringMutation(comicId);
   const target = { comicId, kind: 'lettering', index };
@@ -40,7 +39,7 @@ export function useLetteringDraft(comicId, panel) {
   // After a lost reply, a refetch can show that the server has the edit.
   const isSaved = mutation.isSuccess || (mutation.isError && !isDirty);
 
-  usePreventRemove((isDirty || Boolean(update)) && !isSaved, async ({ data }) => {
+  usePreventBack((isDirty || Boolean(update)) && !isSaved, async (goBack) => {
     // The server would apply the running request, whatever the user answered.
     if (mutation.isPending) return;
     const isConfirmed =
@@ -54,9 +53,9 @@ export function useLetteringDraft(comicId, panel) {
       }));
     if (!isConfirmed) return;
     if (!isSavePending) removeComicUpdate(target);
-    navigation.dispatch(data.action);
+    goBack();
   });
-  // After usePreventRemove, whose effect must have lifted the guard.
+  // Must follow usePreventBack, whose effect removes the guard.
   useCloseWhen(isSaved);
 
   function editLettering(lettering) {

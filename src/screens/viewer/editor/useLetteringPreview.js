@@ -26,7 +26,7 @@ const listBalloonKeys = (lettering) => listFilledBalloons(lettering).map(({ key 
 
 /**
  * The server's rendering of `editedLettering`, which is null until the first edit. While that is
- * invalid, or its preview is on the way, the previous preview stays and `isCurrent` is false.
+ * invalid, or its preview is loading, the previous preview stays and `isCurrent` is false.
  *
  * @returns {{ imageUri?: string, boxes: Map<number, object>, isCurrent: boolean,
  *   isLoading: boolean, isOverflowing: boolean, isUnavailable: boolean }} `boxes` is by balloon key.

@@ -8,9 +8,9 @@ import { useRedoPanelMutation } from '@/queries/comic-edits';
 import { useEnsureAiConsent } from '@/queries/consent';
 import { canDraw } from '@/utils/comic-status';
 
-import { useIsEditingDisabled } from './useEditActions';
+import { useIsEditingDisabled } from './useIsEditingDisabled';
 
-/** What can be done to the panels of `comic`, each as the props of a button or a menu action. */
+/** The actions on the panels of `comic`, each as the props of a button or a menu action. */
 export function usePanelActions(comic) {
   const { t } = useTranslation('library', { keyPrefix: 'actions' });
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function usePanelActions(comic) {
   const isOnline = useIsOnline();
   const isEditingDisabled = useIsEditingDisabled(comic);
   const ensureAiConsent = useEnsureAiConsent();
-  const redo = useRedoPanelMutation(comic.id);
+  const redoMutation = useRedoPanelMutation(comic.id);
 
   const openPanelScreen = (routeName, index) =>
     navigation.navigate(routeName, { comicId: comic.id, index });
@@ -26,7 +26,7 @@ export function usePanelActions(comic) {
   const redoPanels = useSingleFlight(async (panels) => {
     if (!(await ensureAiConsent())) return;
     try {
-      for (const { index } of panels) await redo.mutateAsync({ index });
+      for (const { index } of panels) await redoMutation.mutateAsync({ index });
     } catch (error) {
       showError(error);
     }
@@ -35,7 +35,7 @@ export function usePanelActions(comic) {
   const createRedoAction = (panels) => ({
     label: t('redo'),
     icon: 'refresh',
-    isLoading: redo.isPending,
+    isLoading: redoMutation.isPending,
     isDisabled: !isOnline,
     onPress: () => redoPanels(panels),
   });

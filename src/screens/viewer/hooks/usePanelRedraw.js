@@ -28,41 +28,41 @@ function getAttempt(update, panel) {
   return { idempotencyKey, previousVersionId, versionCount };
 }
 
-/** The note, which is kept when the user leaves, and the request. The screen closes once it runs. */
+/** The persisted note and the redraw request. The screen closes once the redraw has started. */
 export function usePanelRedraw(comic, panel) {
   const { t } = useTranslation('editor', { keyPrefix: 'redraw' });
   const navigation = useNavigation();
   const { showError } = useToast();
   const ensureAiConsent = useEnsureAiConsent();
-  const redraw = useRedrawPanelMutation(comic.id);
+  const mutation = useRedrawPanelMutation(comic.id);
   const target = { comicId: comic.id, kind: 'redraw', index: panel.index };
   const update = useComicUpdate(target);
   const [note, setNote] = useState(update?.value ?? '');
   // After a lost reply, a refetch shows that the redraw has started or even finished.
-  const isConfirmed = redraw.isError && ['pending', 'ready'].includes(update?.status);
-  useCloseWhen(redraw.isSuccess || Boolean(panel.isRedrawing) || isConfirmed);
+  const isConfirmed = mutation.isError && ['pending', 'ready'].includes(update?.status);
+  useCloseWhen(mutation.isSuccess || Boolean(panel.isRedrawing) || isConfirmed);
 
   function changeNote(value) {
     setNote(value);
     saveComicUpdate({ ...target, status: 'draft', ...update, value });
-    if (redraw.isError) redraw.reset();
+    if (mutation.isError) mutation.reset();
   }
 
   const startRedraw = useSingleFlight(async () => {
     if (!(await ensureAiConsent())) return;
     const attempt = getAttempt(findComicUpdate(target), panel);
     try {
-      await redraw.mutateAsync({ index: panel.index, value: normalizeText(note), ...attempt });
+      await mutation.mutateAsync({ index: panel.index, value: normalizeText(note), ...attempt });
     } catch (error) {
       if (!navigation.isFocused()) showError(error);
     }
   });
 
-  const failureCode = redraw.error ? getErrorCode(redraw.error) : update?.failureCode;
+  const failureCode = mutation.error ? getErrorCode(mutation.error) : update?.failureCode;
 
   function getFailureMessage() {
     if (failureCode === 'unsafe') return t('unsafe');
-    if (redraw.error) return getErrorMessage(redraw.error);
+    if (mutation.error) return getErrorMessage(mutation.error);
     return failureCode && t('failed');
   }
 
@@ -71,7 +71,7 @@ export function usePanelRedraw(comic, panel) {
     setNote: changeNote,
     noteError: getLengthError(note, limits.note),
     failureMessage: getFailureMessage(),
-    isPending: redraw.isPending,
+    isPending: mutation.isPending,
     startRedraw,
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createShelfRows } from './shelf-rows';
+import { createListRows } from './list-rows';
 
 const createEpisode = (id, seriesId, fields) => ({ id, seriesId, status: 'done', ...fields });
 
@@ -10,11 +10,11 @@ test('a series is at the position of its newest episode, and leaves no gap above
   const seriesIds = { a: 'a', b: 'series', c: 'c', d: 'd', e: 'series' };
   const comics = Object.entries(seriesIds).map(([id, seriesId]) => createEpisode(id, seriesId));
 
-  expect(listRowIds(createShelfRows(comics, false))).toEqual(['ac', 'be', 'd']);
+  expect(listRowIds(createListRows(comics, false))).toEqual(['ac', 'be', 'd']);
 });
 
 test('comics that were cached without a seriesId are not one series', () => {
-  const rows = createShelfRows([createEpisode('a'), createEpisode('b')], true);
+  const rows = createListRows([createEpisode('a'), createEpisode('b')], true);
 
   expect(rows).toMatchObject([{ type: 'comics' }]);
 });
@@ -22,11 +22,11 @@ test('comics that were cached without a seriesId are not one series', () => {
 test('a failed attempt is not counted as an episode', () => {
   const comics = [createEpisode('a', 'series', { status: 'failed' }), createEpisode('b', 'series')];
 
-  expect(createShelfRows(comics, false)).toMatchObject([{ type: 'series', episodeCount: 1 }]);
+  expect(createListRows(comics, false)).toMatchObject([{ type: 'series', episodeCount: 1 }]);
 });
 
-test('the last remaining episode is an ordinary comic, whatever its cached count', () => {
-  const rows = createShelfRows([createEpisode('a', 'series', { episodeCount: 2 })], false);
+test('the last remaining episode is in a grid row, whatever its cached count', () => {
+  const rows = createListRows([createEpisode('a', 'series', { episodeCount: 2 })], false);
 
   expect(rows).toMatchObject([{ type: 'comics' }]);
 });
@@ -35,7 +35,7 @@ test('every comic is in exactly one row', () => {
   const property = fc.property(fc.array(fc.nat(8)), fc.boolean(), (seriesIds, hasNextPage) => {
     const comics = seriesIds.map((seriesId, index) => createEpisode(index, seriesId));
 
-    const shownComics = createShelfRows(comics, hasNextPage).flatMap((row) => row.comics);
+    const shownComics = createListRows(comics, hasNextPage).flatMap((row) => row.comics);
 
     expect(shownComics.sort((first, second) => first.id - second.id)).toEqual(comics);
   });

@@ -11,8 +11,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useCreateShareLinkMutation, useStopSharingMutation } from '@/queries/sharing';
 
-import { useFileExport } from './hooks/useFileExport';
-import { getDevicePaperSize } from './paper-size';
+import { getDevicePaperSize } from '../paper-size';
+import { useFileExport } from './useFileExport';
 
 /** Returns `[runTask, isPending]`. `runTask(task)` runs one task at a time and reports its error. */
 function useTaskRunner() {
@@ -21,7 +21,7 @@ function useTaskRunner() {
   return [useSingleFlight((task) => mutateAsync(task).catch(showError)), isPending];
 }
 
-/** The viewer's two share buttons: the link in one tap, and a menu of every other way. */
+/** The viewer's two share buttons: the link in one tap, and a menu of the other exports. */
 export function useShareActions(comic) {
   const { t } = useTranslation('export');
   const navigation = useNavigation();
@@ -30,21 +30,21 @@ export function useShareActions(comic) {
   const { showConfirmation } = useDialogs();
   const showActionMenu = useActionMenu();
   const isOnline = useIsOnline();
-  const linkCreation = useCreateShareLinkMutation(comic.id);
-  const linkRevocation = useStopSharingMutation(comic.id);
+  const createLinkMutation = useCreateShareLinkMutation(comic.id);
+  const stopSharingMutation = useStopSharingMutation(comic.id);
   const { shareImage, sharePdf } = useFileExport(comic.id);
   const [runLinkTask, isSharingLink] = useTaskRunner();
   const [runMenuTask, isPreparing] = useTaskRunner();
 
   async function shareLink() {
-    const { url } = await linkCreation.mutateAsync();
+    const { url } = await createLinkMutation.mutateAsync();
     if (!navigation.isFocused()) return;
     await sharing.shareLink({ url, title: comic.title });
     analytics.trackEvent('comic_shared', { method: 'link' });
   }
 
   async function copyLink() {
-    const { url } = await linkCreation.mutateAsync();
+    const { url } = await createLinkMutation.mutateAsync();
     await setStringAsync(url);
     showToast(t('linkCopied'));
     analytics.trackEvent('comic_shared', { method: 'link' });
@@ -57,7 +57,7 @@ export function useShareActions(comic) {
       confirmLabel: t('actions.stopSharing'),
       isDestructive: true,
       async onConfirm() {
-        await linkRevocation.mutateAsync();
+        await stopSharingMutation.mutateAsync();
         showToast(t('stopSharing.done'));
       },
     });

@@ -1,14 +1,16 @@
+import { isAborted } from '@/utils/comic-status';
+
 export const COLUMN_COUNT = 2;
 
 // A comic that was cached in format 1 has no `seriesId`.
 const getSeriesId = (comic) => comic.seriesId ?? comic.id;
 
-const isAbandoned = ({ status }) => status === 'failed' || status === 'canceled';
-
 function groupBySeries(comics) {
   const groups = new Map();
   for (const comic of comics) {
-    groups.set(getSeriesId(comic), [...(groups.get(getSeriesId(comic)) ?? []), comic]);
+    const seriesId = getSeriesId(comic);
+    if (!groups.has(seriesId)) groups.set(seriesId, []);
+    groups.get(seriesId).push(comic);
   }
   return [...groups.values()];
 }
@@ -17,13 +19,13 @@ function groupBySeries(comics) {
  * Arranges `comics`, newest first, in rows. A series has a row of its own, at the position of its
  * newest episode; `isComplete` is false while some episodes are on pages that are not loaded.
  */
-export function createShelfRows(comics, hasNextPage) {
+export function createListRows(comics, hasNextPage) {
   const rows = [];
-  let openRow;
+  let lastGridRow;
 
   for (const group of groupBySeries(comics)) {
     const [newestComic] = group;
-    const loadedCount = group.filter((comic) => !isAbandoned(comic)).length;
+    const loadedCount = group.filter((comic) => !isAborted(comic)).length;
     const isComplete = !hasNextPage || loadedCount >= newestComic.episodeCount;
 
     if (group.length > 1 || (newestComic.episodeCount > 1 && !isComplete)) {
@@ -35,12 +37,12 @@ export function createShelfRows(comics, hasNextPage) {
         episodeCount: isComplete ? loadedCount : newestComic.episodeCount,
         isComplete,
       });
-    } else if (openRow?.comics.length < COLUMN_COUNT) {
+    } else if (lastGridRow?.comics.length < COLUMN_COUNT) {
       // Also across a series, so that only the last row has a gap.
-      openRow.comics.push(newestComic);
+      lastGridRow.comics.push(newestComic);
     } else {
-      openRow = { type: 'comics', key: newestComic.id, comics: [newestComic] };
-      rows.push(openRow);
+      lastGridRow = { type: 'comics', key: newestComic.id, comics: [newestComic] };
+      rows.push(lastGridRow);
     }
   }
   return rows;

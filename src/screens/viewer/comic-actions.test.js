@@ -71,7 +71,7 @@ test('a title of 61 characters is refused without a request', async () => {
   expect(api.getRequests(RENAME_ROUTE)).toHaveLength(0);
 });
 
-test('a refused title stays in the field, with the reason', async () => {
+test('a refused title is kept in the field, with the error', async () => {
   await renderViewer(createComic(), { [RENAME_ROUTE]: createErrorReply(422, 'unsafe') });
 
   await renameComic('Something rude');
@@ -152,13 +152,13 @@ describe('translating', () => {
     expect(await screen.findByText(/couldn't translate “The Shortcut”/)).toBeOnTheScreen();
   });
 
-  test('editing is disabled meanwhile', async () => {
+  test('Edit is disabled during a translation', async () => {
     await renderViewer(TRANSLATING_COMIC);
 
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeDisabled();
   });
 
-  test('a translation that waits says why', async () => {
+  test('a queued translation shows its waitReason', async () => {
     await renderViewer({ ...TRANSLATING_COMIC, waitReason: 'queue' });
 
     expect(await screen.findByText('Waiting in the queue')).toBeOnTheScreen();

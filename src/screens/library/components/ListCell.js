@@ -5,7 +5,7 @@ import { View } from 'react-native';
  * The container of a FlashList item. A layout event can arrive after its item has moved or has been
  * removed, and FlashList then throws for the old index. So only the current handler gets it.
  */
-export function ShelfCell({ index, onLayout, ...props }) {
+export function ListCell({ index, onLayout, ...props }) {
   const onLayoutRef = useRef(null);
 
   useLayoutEffect(() => {
@@ -13,5 +13,5 @@ export function ShelfCell({ index, onLayout, ...props }) {
     return () => (onLayoutRef.current = null);
   }, [onLayout]);
 
-  return <View testID="shelf-cell" onLayout={(event) => onLayoutRef.current?.(event)} {...props} />;
+  return <View testID="list-cell" onLayout={(event) => onLayoutRef.current?.(event)} {...props} />;
 }

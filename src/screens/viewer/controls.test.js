@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createErrorReply } from '@test/fakes/api';
 import { COMIC_ID, createComic, updatePanel } from '@test/fixtures/comic';
@@ -47,7 +48,7 @@ test("Next episode opens the story step with the comic's characters", async () =
   expect(screen.getByDisplayValue('Mia')).toBeOnTheScreen();
 });
 
-test('the menu leads to reporting the comic', async () => {
+test('the menu opens Report', async () => {
   await renderViewer(createComic());
 
   await chooseMoreAction(/^Report/);
@@ -65,7 +66,7 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test('a comic that was taken down says so, and cannot be shared', async () => {
+test('a comic that was taken down shows a notice and disables sharing', async () => {
   await renderViewer(createComic({ isTakenDown: true }));
 
   await screen.findByText(/was taken down after a report/);
@@ -96,6 +97,33 @@ test('a thumbnail of the filmstrip shows its panel', async () => {
   fireEvent.press(screen.getAllByTestId('filmstrip-thumbnail', HIDDEN)[4]);
 
   expect(screen.getByText('Panel 5 of 6')).toBeOnTheScreen();
+});
+
+describe('in a short window with a notice', () => {
+  const PARTIAL_COMIC = createComic({
+    status: 'partial',
+    panelStatuses: ['failed', 'done', 'done', 'done'],
+  });
+
+  const defaultWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('the tools are icon buttons', async () => {
+    await renderViewer(PARTIAL_COMIC);
+
+    expect(await screen.findByRole('button', { name: 'Next episode' })).toBeOnTheScreen();
+    expect(screen.queryByText('Next episode')).toBeNull();
+  });
+
+  test("the panel mode offers only the panel's own Redo", async () => {
+    await renderViewer(PARTIAL_COMIC);
+
+    await showPanels();
+
+    expect(screen.getAllByRole('button', { name: 'Redo' })).toHaveLength(1);
+  });
 });
 
 describe('after an edit on another device', () => {

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 
-import { COLUMN_COUNT } from '../shelf-rows';
+import { COLUMN_COUNT } from '../list-rows';
 import { ComicCard, ComicCardSkeleton } from './ComicCard';
 import { CoverStrip } from './CoverStrip';
 

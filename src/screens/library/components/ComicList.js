@@ -8,14 +8,15 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { COLORS, SPACING } from '@/constants/theme';
-import { useToast } from '@/context/ToastContext';
 import { useTabBarInset } from '@/hooks/useInsets';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { COMIC_LIST_QUERY_KEY } from '@/queries/comic-cache';
 import { useNextPages } from '@/queries/comics';
 
-import { createShelfRows } from '../shelf-rows';
-import { ShelfCell } from './ShelfCell';
-import { ComicsRow, SeriesRow, SkeletonRow } from './ShelfRows';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { createListRows } from '../list-rows';
+import { ListCell } from './ListCell';
+import { ComicsRow, SeriesRow, SkeletonRow } from './ListRows';
 
 const ANIMATED_ROW_COUNT = 3;
 const STAGGER_MS = 80;
@@ -56,59 +57,41 @@ function NextPageStatus({ query }) {
   );
 }
 
-export function ComicShelf({ query }) {
-  const { showError } = useToast();
-  const isOnline = useIsOnline();
+export function ComicList({ query }) {
   const paddingBottom = useTabBarInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh([COMIC_LIST_QUERY_KEY]);
   // State, so that an end that is reached offline or during a refresh still loads the next page.
   const [rowCountAtEnd, setRowCountAtEnd] = useState(0);
   const listRef = useRef(null);
   const { data: comics, hasNextPage } = query;
-  const rows = useMemo(() => createShelfRows(comics, hasNextPage), [comics, hasNextPage]);
+  const rows = useMemo(() => createListRows(comics, hasNextPage), [comics, hasNextPage]);
   const hasIncompleteSeries = rows.some((row) => row.isComplete === false);
 
   useScrollToTop(listRef);
   useNextPages(query, rowCountAtEnd >= rows.length || hasIncompleteSeries);
 
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    const { error } = await query.refetch();
-    setIsRefreshing(false);
-    if (error) showError(error);
-  }
-
   return (
     <FlashList
       ref={listRef}
-      testID="comic-shelf"
+      testID="comic-list"
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
-      CellRendererComponent={ShelfCell}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={() => setRowCountAtEnd(rows.length)}
       onEndReachedThreshold={2}
       ListFooterComponent={<NextPageStatus query={query} />}
       ListFooterComponentStyle={styles.footer}
-      refreshControl={
-        <RefreshControl
-          // An offline refresh is paused, and would spin until the network returns.
-          refreshing={isRefreshing && isOnline}
-          onRefresh={handleRefresh}
-          tintColor={COLORS.accent}
-          colors={[COLORS.accent]}
-          progressBackgroundColor={COLORS.surfaceRaised}
-        />
-      }
+      refreshControl={<RefreshControl {...refreshProps} />}
       indicatorStyle="white"
       contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );
 }
 
-export function ComicShelfSkeleton() {
+export function ComicListSkeleton() {
   return (
     <>
       <SkeletonRow />

@@ -8,19 +8,18 @@ import { useDeleteComicMutation, useRenameComicMutation } from '@/queries/comic-
 import limits from '@/services/api/limits.json';
 import { findComicUpdate, removeComicUpdate } from '@/state/comic-updates';
 
-/** The server refuses an edit that a running translation would overwrite. */
-export const useIsEditingDisabled = (comic) => !useIsOnline() || Boolean(comic.pendingCaptionLang);
+import { useIsEditingDisabled } from './useIsEditingDisabled';
 
 /** Renaming and deletion, as menu actions. */
-export function useEditActions(comic) {
+export function useComicActions(comic) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { showConfirmation, showPrompt } = useDialogs();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const isEditingDisabled = useIsEditingDisabled(comic);
-  const rename = useRenameComicMutation(comic.id);
-  const deletion = useDeleteComicMutation(comic.id);
+  const renameMutation = useRenameComicMutation(comic.id);
+  const deleteMutation = useDeleteComicMutation(comic.id);
 
   async function promptForTitle() {
     const target = { comicId: comic.id, kind: 'title' };
@@ -29,15 +28,15 @@ export function useEditActions(comic) {
       label: t('rename.label'),
       initialValue: findComicUpdate(target)?.value ?? comic.title,
       limits: limits.title,
-      onSubmit: (value) => rename.mutateAsync({ value }),
+      onSubmit: (value) => renameMutation.mutateAsync({ value }),
     });
-    // A dialog also closes when its screen loses the focus, which is no decision to discard.
+    // A dialog also closes when its screen loses the focus, which must not discard the text.
     const isDiscarded = !isSaved && navigation.isFocused();
     if (isDiscarded && findComicUpdate(target)?.status !== 'pending') removeComicUpdate(target);
   }
 
   async function deleteComic() {
-    await deletion.mutateAsync();
+    await deleteMutation.mutateAsync();
     showToast(t('deletion.done'));
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'MyComics' });
   }
@@ -55,13 +54,13 @@ export function useEditActions(comic) {
   }
 
   return {
-    rename: {
+    renameAction: {
       label: t('actions.rename'),
       icon: 'text-outline',
       isDisabled: isEditingDisabled,
       onPress: promptForTitle,
     },
-    deleteComic: {
+    deleteAction: {
       label: t('common:delete'),
       icon: 'trash-outline',
       isDestructive: true,
