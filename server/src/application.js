@@ -31,6 +31,7 @@ import { getModelConfiguration, modelSettingsShape } from './models/clients/mode
 import { createStoryModel } from './models/clients/story-model.js';
 import { createNotificationsRouter } from './notifications/routes.js';
 import { createNotificationTasks } from './notifications/tasks.js';
+import { startRenderPool } from './pages/render-pool.js';
 import { createSubjectDetector } from './photos/detection/subject-detector.js';
 import { createPhotosRouter } from './photos/routes.js';
 import { createPhotoTasks, PHOTO_CRON_ITEMS } from './photos/tasks.js';
@@ -132,6 +133,7 @@ function createWorkerPools(context) {
  */
 export async function startApplication({ configuration, services, httpOptions }) {
   const context = createContext(configuration, services);
+  startRenderPool();
   // An upload that arrived before the detector had loaded would miss its deadline.
   await Promise.all([migrateDatabase(context), context.subjectDetector.waitUntilReady()]);
   await assertStorageIsWritable(context);

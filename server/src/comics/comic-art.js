@@ -3,9 +3,7 @@ import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { hashJson } from '../infrastructure/hash-json.js';
-import { composePage } from '../pages/compose-page.js';
-import { createThumbnail } from '../pages/create-thumbnail.js';
-import { letterPanel } from '../pages/letter-panel.js';
+import { runRenderTask } from '../pages/render-pool.js';
 import { restoreFile } from './comic-files.js';
 import { isRefunded } from './comic-status.js';
 import { LETTERING_FIELDS } from './panel-lettering.js';
@@ -29,7 +27,7 @@ const imageCache = new LRUCache({
 });
 
 /** Simultaneous calls with one `cacheKey` share one call of `renderImage`. */
-const readCachedImage = (cacheKey, renderImage) =>
+export const readCachedImage = (cacheKey, renderImage) =>
   imageCache.fetch(cacheKey, { context: renderImage });
 
 const getWidthLimit = (comic) => (isRefunded(comic) ? REFUNDED_PANEL_WIDTH : undefined);
@@ -74,7 +72,9 @@ export async function loadComicArt(context, comic) {
 
 /** Resolves to an image for each of PAGE_IMAGE_KINDS. */
 export async function composePageImages(context, comic) {
-  return composePage(await loadComicArt(context, comic), { scale: context.pageScale });
+  return runRenderTask('composePage', await loadComicArt(context, comic), {
+    scale: context.pageScale,
+  });
 }
 
 export function readPanelImage({ storage }, comic, panel) {
@@ -90,14 +90,16 @@ export function readPanelImage({ storage }, comic, panel) {
 export function readLetteredPanel(context, comic, panel) {
   const options = { width: getWidthLimit(comic), scale: context.pageScale };
   return readCachedImage(getLetteredFileName(comic, panel), async () =>
-    letterPanel(comic, await loadPanelArt(context, panel), options),
+    runRenderTask('letterPanel', comic, await loadPanelArt(context, panel), options),
   );
 }
 
 /** For a comic that has no stored thumbnail, because it has no page. */
 export function readPanelThumbnail(context, comic, panel) {
   return readCachedImage(getThumbnailFileName(comic, panel), async () =>
-    createThumbnail(comic, await loadPanelArt(context, panel), { scale: context.pageScale }),
+    runRenderTask('createThumbnail', comic, await loadPanelArt(context, panel), {
+      scale: context.pageScale,
+    }),
   );
 }
 

@@ -51,7 +51,7 @@ export async function editComic(context, reference, edit) {
   if ('index' in edit) assertHasPage(comic);
 
   return rateLimiter.runWithinLimit('editByUser', reference.userId, async () => {
-    const revisedComic = applyEdit(comic, edit);
+    const revisedComic = await applyEdit(comic, edit);
     const texts = listNewTexts(comic, revisedComic);
     assertPrintableText(texts.flatMap((text) => text.split('\n')));
     // An edit never overtakes an earlier one.

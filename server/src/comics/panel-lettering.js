@@ -1,4 +1,4 @@
-import { layOutPanel } from '../pages/letter-panel.js';
+import { runRenderTask } from '../pages/render-pool.js';
 
 export const LETTERING_FIELDS = ['captionText', 'balloons', 'soundEffect'];
 
@@ -8,23 +8,27 @@ export function listPanelTexts({ captionText, balloons, soundEffect }) {
 
 const getTextLength = (panel) => listPanelTexts(panel).join('').length;
 
-const listBalloonBoxes = (layout) => layout.balloons.map(({ box }) => box);
+const measureLettering = (comic, panel) => runRenderTask('measureLettering', comic, panel);
 
-/** Returns the box of each of the panel's balloons. */
-export const layOutBalloons = (comic, panel) => listBalloonBoxes(layOutPanel(comic, panel));
+/** Resolves to the box of each of the panel's balloons. */
+export async function layOutBalloons(comic, panel) {
+  return (await measureLettering(comic, panel)).balloonBoxes;
+}
+
+/** A script, a translation or other art can overflow a panel, which must not block a shorter text. */
+export async function isOverflowAccepted(comic, panel, lettering) {
+  if (getTextLength(lettering) > getTextLength(panel)) return false;
+  return !(await measureLettering(comic, panel)).isFitting;
+}
 
 /**
- * Lays `panel` out with a user's `lettering`. Returns { layout, balloonBoxes, isFitting }, where
+ * Lays `panel` out with a user's `lettering`. Resolves to { balloonBoxes, isFitting }, where
  * `isFitting` says whether the edit is accepted.
  */
-export function fitLettering(comic, panel, lettering) {
-  const layout = layOutPanel(comic, { ...panel, ...lettering });
-  // A script, a translation or other art can overflow a panel, which must not block a shorter text.
-  const isNoWorse = () =>
-    getTextLength(lettering) <= getTextLength(panel) && !layOutPanel(comic, panel).isFitting;
+export async function fitLettering(comic, panel, lettering) {
+  const { balloonBoxes, isFitting } = await measureLettering(comic, { ...panel, ...lettering });
   return {
-    layout,
-    balloonBoxes: listBalloonBoxes(layout),
-    isFitting: layout.isFitting || isNoWorse(),
+    balloonBoxes,
+    isFitting: isFitting || (await isOverflowAccepted(comic, panel, lettering)),
   };
 }

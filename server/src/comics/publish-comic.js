@@ -28,7 +28,7 @@ export async function publishComic(context, { loadComic, reviseComic = identity,
   while (!isCommitted) {
     const comic = await loadComic();
     if (!comic) return;
-    const revisedComic = reviseComic(comic);
+    const revisedComic = await reviseComic(comic);
     const page = needsNewPage(revisedComic) ? await createPageFiles(context, revisedComic) : null;
     isCommitted = await commitChange(context, comic, {
       files: page?.files,

@@ -1,4 +1,4 @@
-// Pure functions that return a revised copy of a comic, for publishComic.
+// Functions that resolve to a revised copy of a comic, for publishComic.
 import { difference, isEqual, isNil, omit, pick } from 'es-toolkit';
 import { ApiError, assertValid } from '../http/api-error.js';
 import { filterPanels, listPanelVersions } from './comic-status.js';
@@ -74,26 +74,26 @@ export function createOverflowError(panelIndex) {
   });
 }
 
-function revisePanel(comic, index, changes) {
+async function revisePanel(comic, index, changes) {
   const { panel, lettering } = resolvePanelEdit(comic, index, changes);
   const isSameVersion = comic.panels.includes(panel);
   if (isSameVersion && isEqual(lettering, pick(panel, LETTERING_FIELDS))) return comic;
 
-  const { balloonBoxes, isFitting } = fitLettering(comic, panel, lettering);
+  const { balloonBoxes, isFitting } = await fitLettering(comic, panel, lettering);
   if (!isFitting) throw createOverflowError(index);
   const panels = comic.panels.with(index, { ...panel, ...lettering, balloonBoxes });
   return { ...comic, panels, isPageStale: true };
 }
 
 /** Applies `changes` to panel `index`, or without one to the comic. Throws a 4xx for a bad edit. */
-export function applyEdit(comic, { index, changes }) {
+export async function applyEdit(comic, { index, changes }) {
   return index === undefined ? reviseDetails(comic, changes) : revisePanel(comic, index, changes);
 }
 
 /** Translated text has other lengths, so every balloon is positioned again. */
-export function applyTranslation(comic, { captionLang, title, panels }) {
+export async function applyTranslation(comic, { captionLang, title, panels }) {
   const translatedComic = { ...comic, captionLang, title, isPageStale: true };
-  translatedComic.panels = comic.panels.map((panel, index) => {
+  const translatedPanels = comic.panels.map(async (panel, index) => {
     const { captionText, balloons, soundEffect } = panels[index];
     const translatedPanel = {
       ...panel,
@@ -101,8 +101,8 @@ export function applyTranslation(comic, { captionLang, title, panels }) {
       balloons: balloons.map((balloon) => omit(balloon, ['box'])),
       soundEffect,
     };
-    const balloonBoxes = layOutBalloons(translatedComic, translatedPanel);
+    const balloonBoxes = await layOutBalloons(translatedComic, translatedPanel);
     return { ...translatedPanel, balloonBoxes };
   });
-  return translatedComic;
+  return { ...translatedComic, panels: await Promise.all(translatedPanels) };
 }

@@ -15,7 +15,7 @@ import { drawMasthead } from './title.js';
 const FOOTER_FONT_SIZE = 40;
 
 // A panel takes two of libuv's four threads. The queue lets file and network requests in between
-// panels, and the event loop run between their layouts.
+// panels, and the thread's other tasks between their layouts.
 const panelQueue = new PQueue({ concurrency: 2 });
 
 /** SVG `content`, in the page's coordinates, as the full-width strip from `top` to `bottom`. */

@@ -37,7 +37,7 @@ export function layOutPanel({ captionLang, subjectNames, panelCount }, panel) {
   });
 }
 
-/** The comic's panels, each with its `layout`. The event loop runs between two layouts. */
+/** The comic's panels, each with its `layout`. The thread's other tasks run between two layouts. */
 export async function layOutPanels(comic) {
   const panels = [];
   for (const panel of comic.panels) {
@@ -45,6 +45,15 @@ export async function layOutPanels(comic) {
     await setImmediate();
   }
   return panels;
+}
+
+function summarizeLayout({ balloons, isFitting }) {
+  return { balloonBoxes: balloons.map(({ box }) => box), isFitting };
+}
+
+/** @returns {{ balloonBoxes: Box[], isFitting: boolean }} The boxes are in fractions of the cell. */
+export function measureLettering(comic, panel) {
+  return summarizeLayout(layOutPanel(comic, panel));
 }
 
 function openVisibleArt(image, { art, frame, palette }) {
@@ -84,6 +93,13 @@ export async function rasterizePanel(comic, panel, width) {
 export async function letterPanel(comic, panel, { width = SCREEN_WIDTH, scale = 1 } = {}) {
   const raster = await rasterizePanel(comic, panel, Math.round(width * scale));
   return openRaster(raster).jpeg({ quality: 86 }).toBuffer();
+}
+
+/** The result of measureLettering and the `image` of letterPanel, from one layout. */
+export async function previewLettering(comic, panel, options) {
+  const layout = layOutPanel(comic, panel);
+  const image = await letterPanel(comic, { ...panel, layout }, options);
+  return { ...summarizeLayout(layout), image };
 }
 
 /** The lettered panel as SVG elements that fill `rectangle`, with the lettering as outlines. */

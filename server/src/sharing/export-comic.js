@@ -1,17 +1,10 @@
 import { loadComicArt, loadPanelArt, readPageImage } from '../comics/comic-art.js';
 import { listSeriesEpisodes } from '../comics/comic-repository.js';
 import { ApiError } from '../http/api-error.js';
-import {
-  createBookPdfInWorker,
-  streamSeriesBookPdf,
-  warmUpBookThread,
-} from '../pages/book/book-pool.js';
 import { findCoverPanel } from '../pages/cover-panel.js';
-import { createCoverImage } from '../pages/cover.js';
-import { createSocialPageImage, createSocialPanelImage } from '../pages/create-social-image.js';
 import { PAPER_SIZES } from '../pages/page-layout.js';
-import { createPagePdf } from '../pages/pdf/page-pdf.js';
 import { getPrintedStrings } from '../pages/printed-strings.js';
+import { runRenderTask, streamSeriesBookPdf } from '../pages/render-pool.js';
 import { createFileName } from './file-name.js';
 
 // Each export takes a comic that has a page, and returns `{ fileName, content }`. The content is a
@@ -36,7 +29,7 @@ export async function exportPage(context, comic, { paperSize }) {
   const pageImage = await readPageImage(context, comic, 'page');
   return {
     fileName: createFileName(comic.title, 'pdf'),
-    content: await createPagePdf(comic, pageImage, paperSize),
+    content: await runRenderTask('createPagePdf', comic, pageImage, paperSize),
   };
 }
 
@@ -44,7 +37,7 @@ export async function exportBook(context, comic, { paperSize }) {
   const book = { ...(await loadComicArt(context, comic)), ...getEpisodeFields(comic) };
   return {
     fileName: createFileName(comic.title, 'pdf', getBookLabel(comic)),
-    content: await createBookPdfInWorker(book, paperSize),
+    content: await runRenderTask('createBookPdf', book, paperSize),
   };
 }
 
@@ -81,11 +74,7 @@ export async function exportCover(context, comic, { layout, paperSize, panelInde
   const series = layout === 'series' ? await findSeries(context, comic) : undefined;
   const book = { ...comic, ...(series?.frontFields ?? getEpisodeFields(comic)) };
   const options = { size: PAPER_SIZES[paperSize], width: COVER_PREVIEW_WIDTH };
-  const content = await createCoverImage(book, panel, options);
-  // Not awaited: the app shows the cover for some seconds before it requests the book.
-  warmUpBookThread({ ...book, panels: [panel] }).catch((error) =>
-    context.logger.warn({ error }, 'The book thread failed to warm up'),
-  );
+  const content = await runRenderTask('createCoverImage', book, panel, options);
   return { fileName: createFileName(comic.title, 'jpg', getBookLabel(comic)), content };
 }
 
@@ -95,12 +84,12 @@ export async function exportSocialImage(context, comic, { format, panelIndex }) 
     const pageImage = await readPageImage(context, comic, 'preview');
     return {
       fileName: createFileName(comic.title, 'jpg', label),
-      content: await createSocialPageImage(comic, pageImage, format),
+      content: await runRenderTask('createSocialPageImage', comic, pageImage, format),
     };
   }
   const panel = await loadDrawnPanel(context, comic, panelIndex);
   return {
     fileName: createFileName(comic.title, 'jpg', `${panelIndex + 1}, ${label}`),
-    content: await createSocialPanelImage(comic, panel, format),
+    content: await runRenderTask('createSocialPanelImage', comic, panel, format),
   };
 }

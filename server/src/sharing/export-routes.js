@@ -1,9 +1,10 @@
+import { finished } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { assertHasPage } from '../comics/comic-status.js';
 import { getOwnedComic } from '../comics/owned-comic.js';
 import { getComicReference } from '../comics/routes.js';
-import { BOOK_THREAD_COUNT, SERIES_CONCURRENCY } from '../pages/book/book-pool.js';
+import { createRequestQueue } from '../pages/request-queue.js';
 import {
   exportBook,
   exportCover,
@@ -11,13 +12,18 @@ import {
   exportSeriesBook,
   exportSocialImage,
 } from './export-comic.js';
-import { createExportQueue } from './export-queue.js';
 import { assertNotTakenDown } from './takedown.js';
 
-// The last in either queue gets its file well within the app's 15-second timeout.
-export const BOOK_QUEUE_LIMITS = { concurrency: BOOK_THREAD_COUNT, maximumWaitingCount: 8 };
-const SHEET_QUEUE_LIMITS = { concurrency: 2, maximumWaitingCount: 24 };
-const SERIES_QUEUE_LIMITS = { concurrency: SERIES_CONCURRENCY, maximumWaitingCount: 2 };
+const EXPORT_QUEUE_OPTIONS = { concurrency: 2, retryAfterSeconds: 5 };
+export const BOOK_QUEUE_OPTIONS = { ...EXPORT_QUEUE_OPTIONS, maxWaitingCount: 8 };
+const SHEET_QUEUE_OPTIONS = { ...EXPORT_QUEUE_OPTIONS, maxWaitingCount: 24 };
+// A series keeps its slot for as long as the client takes to download it.
+export const SERIES_QUEUE_OPTIONS = {
+  ...EXPORT_QUEUE_OPTIONS,
+  concurrency: 4,
+  maxWaitingCount: 2,
+  maxCountPerUser: 2,
+};
 
 const STALLED_DOWNLOAD_TIMEOUT_MS = 30_000;
 
@@ -35,29 +41,37 @@ async function sendFile(response, { fileName, content }) {
   });
 }
 
-export function createExportRouter(context) {
-  const runBookExport = createExportQueue(BOOK_QUEUE_LIMITS);
-  const runSeriesExport = createExportQueue(SERIES_QUEUE_LIMITS);
-  const runSheetExport = createExportQueue(SHEET_QUEUE_LIMITS);
+/** Aborts when the response ends or the client disconnects. */
+function createCloseSignal(response) {
+  const controller = new AbortController();
+  finished(response, () => controller.abort());
+  return controller.signal;
+}
 
-  function createHandler(exportFile, { limitName, runExport = runSheetExport }) {
+export function createExportRouter(context) {
+  const runInBookQueue = createRequestQueue(BOOK_QUEUE_OPTIONS);
+  const runInSeriesQueue = createRequestQueue(SERIES_QUEUE_OPTIONS);
+  const runInSheetQueue = createRequestQueue(SHEET_QUEUE_OPTIONS);
+
+  function createHandler(exportFile, { limitName, runInQueue = runInSheetQueue }) {
     return async (request, response) => {
-      const reference = getComicReference(request);
-      const comic = await getOwnedComic(context.database, reference);
+      const { userId, query } = request;
+      const comic = await getOwnedComic(context.database, getComicReference(request));
       assertHasPage(comic);
       assertNotTakenDown(comic);
-      await context.rateLimiter.runWithinLimit(limitName, reference.userId, () =>
-        runExport(async () => sendFile(response, await exportFile(context, comic, request.query))),
+      const sendExport = async () => sendFile(response, await exportFile(context, comic, query));
+      await context.rateLimiter.runWithinLimit(limitName, userId, () =>
+        runInQueue({ userId, signal: createCloseSignal(response) }, sendExport),
       );
     };
   }
 
   const pdfHandlers = {
     page: createHandler(exportPage, { limitName: 'exportByUser' }),
-    book: createHandler(exportBook, { limitName: 'exportByUser', runExport: runBookExport }),
+    book: createHandler(exportBook, { limitName: 'exportByUser', runInQueue: runInBookQueue }),
     series: createHandler(exportSeriesBook, {
       limitName: 'exportByUser',
-      runExport: runSeriesExport,
+      runInQueue: runInSeriesQueue,
     }),
   };
   return Router()

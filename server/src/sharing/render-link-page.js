@@ -1,12 +1,12 @@
 import { basename } from 'node:path/posix';
 import { PAGE_GRIDS } from '../http/api-contract.js';
 import { isRightToLeft } from '../lettering/typography/languages.js';
+import { getLinkPanelSize, LINK_MASTHEAD_SIZES } from '../pages/create-link-images.js';
 import { LINK_PREVIEW } from '../pages/create-link-preview.js';
 import { formatCredits } from '../pages/credits.js';
 import { formatEpisodeLabel } from '../pages/episode-badge.js';
 import { listPanelTexts } from '../pages/panel-transcript.js';
 import { createPageRenderer } from '../web/render-page.js';
-import { getPanelImageSize, MASTHEAD_SIZES } from './link-images.js';
 import { getLinkPath } from './share-links.js';
 
 export const renderPage = createPageRenderer('sharing');
@@ -37,8 +37,8 @@ function createComicView(comic, publicUrl) {
     url: publicUrl + path,
     direction: isRightToLeft(captionLang) ? 'rtl' : 'ltr',
     columnCount: PAGE_GRIDS[panelCount].columnCount,
-    imageSize: getPanelImageSize(panelCount),
-    mastheadSizes: MASTHEAD_SIZES,
+    imageSize: getLinkPanelSize(panelCount),
+    mastheadSizes: LINK_MASTHEAD_SIZES,
     preview: { ...LINK_PREVIEW, url: `${publicUrl}${path}/preview.jpg?version=${previewVersion}` },
   };
 }

@@ -3,10 +3,11 @@ import { readPageImage } from '../comics/comic-art.js';
 import { getComicReference } from '../comics/routes.js';
 import { ApiError } from '../http/api-error.js';
 import { negotiateLanguage } from '../http/localization.js';
+import { LINK_MASTHEAD_SIZES } from '../pages/create-link-images.js';
 import { parseForm } from '../web/forms.js';
 import { setContentSecurityPolicy } from '../web/middleware.js';
 import { createFileName } from './file-name.js';
-import { createLinkImageReader, MASTHEAD_SIZES } from './link-images.js';
+import { readLinkMastheadImage, readLinkPanelImage } from './link-images.js';
 import { renderComicPage, renderRevokedPage } from './render-link-page.js';
 import { createReportFormHandler, showReportForm } from './report-page.js';
 import { findSharedComic, shareComic, stopSharingComic } from './share-links.js';
@@ -37,7 +38,6 @@ function createLinkGuard({ configuration, database }) {
 }
 
 export function createLinkPageRouter(context) {
-  const { readPanelImage, readMastheadImage } = createLinkImageReader(context);
   const guards = [setContentSecurityPolicy, createLinkGuard(context)];
   const router = Router().use('/s/static', createStylesheetRouter());
 
@@ -65,13 +65,13 @@ export function createLinkPageRouter(context) {
     const { comic } = response.locals;
     const panel = comic.panels.find(({ index }) => String(index) === request.params.index);
     if (!panel) throw new ApiError(404, 'not_found', 'The comic has no panel at this index.');
-    const image = await readPanelImage(comic, panel);
+    const image = await readLinkPanelImage(context, comic, panel);
     response.type('webp').send(image);
   });
 
-  for (const sizeName of Object.keys(MASTHEAD_SIZES)) {
+  for (const sizeName of Object.keys(LINK_MASTHEAD_SIZES)) {
     router.get(`/s/:slug/masthead-${sizeName}.webp`, guards, async (request, response) => {
-      const image = await readMastheadImage(response.locals.comic, sizeName);
+      const image = await readLinkMastheadImage(response.locals.comic, sizeName);
       response.type('webp').send(image);
     });
   }

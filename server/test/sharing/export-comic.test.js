@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { BOOK_QUEUE_LIMITS } from '../../src/sharing/export-routes.js';
+import { BOOK_QUEUE_OPTIONS } from '../../src/sharing/export-routes.js';
 import { parsePdf } from '../pages/parse-pdf.js';
 import { renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
@@ -99,12 +99,12 @@ describe('the book layout', () => {
   });
 
   test('answers 503 at once when its queue is full', async () => {
-    const { concurrency, maximumWaitingCount } = BOOK_QUEUE_LIMITS;
+    const { concurrency, maxWaitingCount } = BOOK_QUEUE_OPTIONS;
     let failReads;
     const stalledRead = new Promise((resolve, reject) => (failReads = reject));
     const readFile = vi.spyOn(server.context.storage, 'readFile').mockReturnValue(stalledRead);
     onTestFinished(() => readFile.mockRestore());
-    const requests = Array.from({ length: concurrency + maximumWaitingCount + 1 }, () =>
+    const requests = Array.from({ length: concurrency + maxWaitingCount + 1 }, () =>
       user.request.get(`/comics/${comic.id}/pdf?layout=book`).then(),
     );
 

@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { SERIES_CONCURRENCY } from '../../src/pages/book/book-pool.js';
+import { SERIES_QUEUE_OPTIONS } from '../../src/sharing/export-routes.js';
 import { reinstateComic, takeDownComic } from '../../src/sharing/takedown.js';
 import { parsePdf } from '../pages/parse-pdf.js';
 import { grantPro } from '../support/comic-scenarios.js';
@@ -53,7 +53,7 @@ test('leaves out an episode that was taken down', async ({ onTestFinished }) => 
 
 test('is still served after more downloads were abandoned than can run at once', async () => {
   const url = `${server.url}/comics/${episodes[0].id}/pdf?layout=series`;
-  for (let count = 0; count <= SERIES_CONCURRENCY; count += 1) {
+  for (let count = 0; count <= SERIES_QUEUE_OPTIONS.concurrency; count += 1) {
     const response = await fetch(url, { headers: { Authorization: `Bearer ${user.token}` } });
     await response.body.cancel();
   }

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { encodePanelImage } from '../../src/sharing/link-images.js';
+import { createLinkPanelImage } from '../../src/pages/create-link-images.js';
 import { renderComicPage, renderRevokedPage } from '../../src/sharing/render-link-page.js';
 import { findSharedComic } from '../../src/sharing/share-links.js';
 import { createComicArt, createNoiseImage } from '../pages/test-images.js';
@@ -196,7 +196,7 @@ test.each([4, 16])('%i panels of noise total at most 480 kB', async (panelCount)
     panelFields: { image: await createNoiseImage() },
   });
 
-  const image = await encodePanelImage(comic, comic.panels[0]);
+  const image = await createLinkPanelImage(comic, comic.panels[0]);
 
   expect(image.length * panelCount).toBeLessThanOrEqual(480_000);
 });

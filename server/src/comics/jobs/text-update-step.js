@@ -8,7 +8,8 @@ import { assertTextsAreSafe } from '../text-safety.js';
 
 /** Checks the edit, and resolves to a function that applies it. */
 async function prepareEdit(context, { comic, modelOptions }, edit) {
-  await assertTextsAreSafe(context, listNewTexts(comic, applyEdit(comic, edit)), modelOptions);
+  const texts = listNewTexts(comic, await applyEdit(comic, edit));
+  await assertTextsAreSafe(context, texts, modelOptions);
   return (currentComic) => applyEdit(currentComic, edit);
 }
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { isEqual, omit, pick } from 'es-toolkit';
 import { ApiError, assertValid } from '../../http/api-error.js';
 import { assertPrintableText } from '../../photos/printable-text.js';
@@ -33,11 +32,11 @@ function applyScriptEdits(draft, { title = draft.title, panels = [] }) {
   };
 }
 
-function isLetteringFitting(draft, index, lettering) {
+async function isLetteringFitting(draft, index, lettering) {
   const panel = draft.panels[index];
   return (
     isEqual(pick(lettering, LETTERING_FIELDS), pick(panel, LETTERING_FIELDS)) ||
-    fitLettering(draft, panel, lettering).isFitting
+    (await fitLettering(draft, panel, lettering)).isFitting
   );
 }
 
@@ -66,11 +65,9 @@ export async function resolveEditedScript(database, { userId, body }, choices) {
 export async function approveScript(database, request, choices) {
   const editedScript = await resolveEditedScript(database, request, choices);
   for (const panel of editedScript?.script.panels ?? []) {
-    if (!isLetteringFitting(editedScript.draft, panel.index, panel)) {
+    if (!(await isLetteringFitting(editedScript.draft, panel.index, panel))) {
       throw createOverflowError(panel.index);
     }
-    // A layout runs on the event loop.
-    await setImmediate();
   }
   return editedScript;
 }

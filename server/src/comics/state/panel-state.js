@@ -52,7 +52,7 @@ async function settlePanel(transaction, comic, { index, failureCode }) {
     await updatePanel(transaction, panelReference, {
       status: 'done',
       versionId: version.id,
-      balloonBoxes: layOutBalloons(comic, { ...comic.panels[index], ...version }),
+      balloonBoxes: await layOutBalloons(comic, { ...comic.panels[index], ...version }),
       unreviewedImageKey: null,
       failureCode: null,
       redraw: null,

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import drawSvg from 'svg-to-pdfkit';
 import { createSvg } from '../../lettering/svg.js';
@@ -51,6 +52,8 @@ export async function* generatePdf({ title, captionLang }, pages, options) {
   for await (const page of pages) {
     addPage(document, page, options);
     yield document.read();
+    // Lets the thread's other tasks run.
+    await setImmediate();
   }
   document.end();
   yield* document;
