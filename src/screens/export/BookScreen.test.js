@@ -115,6 +115,20 @@ test("the series book has the series' title", async () => {
   expect(listQueries(COVER_ROUTE).at(-1)).toContain('layout=series');
 });
 
+test.each([{ episodeCount: 2 }, { seriesTitle: 'Comet' }])(
+  'the cover is downloaded again after the series changes to %j',
+  async (changes) => {
+    const { setComic, listQueries } = await renderBook();
+    await screen.findByLabelText("The book's cover");
+    await pressButton('Back');
+    setComic(changes);
+
+    await navigateTo('Book', { comicId: COMIC_ID });
+
+    await waitFor(() => expect(listQueries(COVER_ROUTE)).toHaveLength(2));
+  },
+);
+
 test('a comic that was cached without the newer fields offers a single book', async () => {
   await renderBook({ episodeCount: undefined, dedication: undefined, coverPanelIndex: undefined });
 
