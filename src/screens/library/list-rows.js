@@ -25,14 +25,16 @@ export function createListRows(comics, hasNextPage) {
 
   for (const group of groupBySeries(comics)) {
     const [newestComic] = group;
-    const loadedCount = group.filter((comic) => !isAborted(comic)).length;
+    const episodes = group.filter((comic) => !isAborted(comic));
+    const loadedCount = episodes.length;
     const isComplete = !hasNextPage || loadedCount >= newestComic.episodeCount;
 
     if (group.length > 1 || (newestComic.episodeCount > 1 && !isComplete)) {
       rows.push({
         type: 'series',
         key: `series-${newestComic.seriesId}`,
-        title: newestComic.seriesTitle,
+        // A rename of the first episode updates only that comic in the cache.
+        title: (episodes.at(-1) ?? newestComic).seriesTitle,
         comics: group,
         episodeCount: isComplete ? loadedCount : newestComic.episodeCount,
         isComplete,

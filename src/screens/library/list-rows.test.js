@@ -25,6 +25,15 @@ test('a failed attempt is not counted as an episode', () => {
   expect(createListRows(comics, false)).toMatchObject([{ type: 'series', episodeCount: 1 }]);
 });
 
+test('a series has the seriesTitle of its first episode, which a rename updates', () => {
+  const comics = [
+    createEpisode('b', 'series', { seriesTitle: 'Old title' }),
+    createEpisode('a', 'series', { seriesTitle: 'New title' }),
+  ];
+
+  expect(createListRows(comics, false)).toMatchObject([{ title: 'New title' }]);
+});
+
 test('the last remaining episode is in a grid row, whatever its cached count', () => {
   const rows = createListRows([createEpisode('a', 'series', { episodeCount: 2 })], false);
 
