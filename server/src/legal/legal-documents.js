@@ -1,7 +1,7 @@
 import { fillPlaceholders, readTexts } from '../http/localization.js';
 
 /** The date of each document's last change in substance. */
-const UPDATE_DATES = { privacy: '2027-01-10', terms: '2027-01-10' };
+const UPDATE_DATES = { privacy: '2027-01-11', terms: '2027-01-10' };
 
 export const DOCUMENT_NAMES = Object.keys(UPDATE_DATES);
 export const DELETION_PATH = '/delete-account';

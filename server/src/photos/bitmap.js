@@ -11,6 +11,10 @@ export function renderBitmap(pipeline) {
   return pipeline.raw().toBuffer({ resolveWithObject: true });
 }
 
+export function encodeJpeg(pipeline) {
+  return pipeline.jpeg({ quality: 90 }).toBuffer();
+}
+
 export function limitLongSide(pipeline, maxLongSide) {
   return pipeline.resize(maxLongSide, maxLongSide, { fit: 'inside', withoutEnlargement: true });
 }

@@ -1,6 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 import { openBitmap, renderBitmap } from './bitmap.js';
-import { convertToPixelRegion, getArea } from './box-geometry.js';
+import { convertToPixelRegion, FULL_BOX, getArea, getRelativeBox } from './box-geometry.js';
 import { getCoreBox } from './subject-regions.js';
 
 // A region is reduced to this many pixels a side and enlarged again, which hides any size of face.
@@ -37,8 +37,7 @@ const listBoxes = (subjects) => subjects.map(({ boundingBox }) => boundingBox);
 
 /**
  * Lists the regions from bottom to top. Heads and bodies lie in order of size, the smallest on top;
- * then come kept faces, and removed faces last. Every box is the detector's, so no box that a user
- * draws can uncover anyone.
+ * then come kept faces, and removed faces last. No other box can therefore uncover a removed face.
  */
 function listLayers({ keptDetections, removedDetections }) {
   const [keptFaces, keptBodies] = partition(keptDetections, ({ isFace }) => isFace);
@@ -54,17 +53,26 @@ function listLayers({ keptDetections, removedDetections }) {
   ];
 }
 
-export async function blurRemovedSubjects(bitmap, detections) {
+/** Converts `layers` to fractions of `visibleBox`, and drops those that lie outside it. */
+function clipLayers(layers, visibleBox) {
+  return layers
+    .map((layer) => ({ ...layer, box: getRelativeBox(layer.box, visibleBox) }))
+    .filter(({ box }) => getArea(box) > 0);
+}
+
+/** `bitmap` shows the region `visibleBox` of the photo. It is returned if nothing in it is blurred. */
+export async function blurRemovedSubjects(bitmap, detections, visibleBox = FULL_BOX) {
   // Where two overlap, the larger box comes last, since its blur is the coarser.
   const removedBoxes = sortBy(detections.removedDetections.map(getCoreBox), [getArea]);
-  if (removedBoxes.length === 0) return bitmap;
+  const blurredLayers = clipLayers(removedBoxes.map(createBlurredLayer), visibleBox);
+  if (blurredLayers.length === 0) return bitmap;
   const blurredBitmap = await applyOverlays(
     bitmap,
-    removedBoxes.map((box) => createBlurredOverlay(bitmap, box)),
+    blurredLayers.map(({ box }) => createBlurredOverlay(bitmap, box)),
   );
   return applyOverlays(
     bitmap,
-    listLayers(detections).map(({ box, isBlurred }) =>
+    clipLayers(listLayers(detections), visibleBox).map(({ box, isBlurred }) =>
       createOverlay(isBlurred ? blurredBitmap : bitmap, box),
     ),
   );

@@ -4,6 +4,8 @@ import { clamp, mapValues, round, sortBy } from 'es-toolkit';
 
 const BOX_DECIMAL_COUNT = 4;
 
+export const FULL_BOX = { x: 0, y: 0, width: 1, height: 1 };
+
 export function getEdges({ x, y, width, height }) {
   return { left: x, top: y, right: x + width, bottom: y + height };
 }
@@ -24,6 +26,17 @@ export function getArea(box) {
 
 export function getCenter(box) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+export function getCenterDistance(firstBox, secondBox) {
+  const [first, second] = [getCenter(firstBox), getCenter(secondBox)];
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function containsCenter(outerBox, innerBox) {
+  const { left, top, right, bottom } = getEdges(outerBox);
+  const { x, y } = getCenter(innerBox);
+  return x >= left && x <= right && y >= top && y <= bottom;
 }
 
 export function getIntersectionArea(firstBox, secondBox) {
@@ -51,6 +64,17 @@ export function expandBox(box, { horizontal, top, bottom }) {
     top: edges.top - top * box.height,
     right: edges.right + horizontal * box.width,
     bottom: edges.bottom + bottom * box.height,
+  });
+}
+
+/** Returns `box` in fractions of `outerBox`, clipped to it. */
+export function getRelativeBox(box, outerBox) {
+  const { left, top, right, bottom } = getEdges(box);
+  return createBox({
+    left: (left - outerBox.x) / outerBox.width,
+    top: (top - outerBox.y) / outerBox.height,
+    right: (right - outerBox.x) / outerBox.width,
+    bottom: (bottom - outerBox.y) / outerBox.height,
   });
 }
 

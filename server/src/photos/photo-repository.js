@@ -21,7 +21,7 @@ export async function upsertPhoto(database, photo) {
   return storedPhoto;
 }
 
-/** The user's uploads of the same image with other corrections that no comic has used. */
+/** Lists the user's uploads of the same image with other corrections that no comic has used. */
 export function listUnusedCopyIds(database, { userId, photoId }) {
   const usedSubjects = database('subjects')
     .whereRaw('subjects.photo_id = photos.id')
@@ -31,6 +31,12 @@ export function listUnusedCopyIds(database, { userId, photoId }) {
     .whereNot({ id: photoId })
     .whereNotExists(usedSubjects)
     .pluck('id');
+}
+
+export async function saveUnassignedFaces(database, photoId, faceBoxes) {
+  await database('photos')
+    .where({ id: photoId })
+    .update({ unassignedFaces: JSON.stringify(faceBoxes) });
 }
 
 export async function deletePhotoRow(database, photoId) {

@@ -1,16 +1,12 @@
 import { PHOTO_LIMITS } from '../http/api-contract.js';
-import { decodeImage, limitLongSide, openBitmap } from './bitmap.js';
+import { decodeImage, encodeJpeg, limitLongSide, openBitmap } from './bitmap.js';
 import { blurRemovedSubjects } from './blur-subjects.js';
 import { convertToPixelRegion } from './box-geometry.js';
 
 const REFERENCE_LONG_SIDE = 1024;
 const CROP_LONG_SIDE = 512;
 
-function encodeJpeg(pipeline) {
-  return pipeline.jpeg({ quality: 90 }).toBuffer();
-}
-
-function createCrop(bitmap, cropBox) {
+export function createCrop(bitmap, cropBox) {
   return encodeJpeg(
     openBitmap(bitmap)
       .extract(convertToPixelRegion(cropBox, bitmap.info))

@@ -2,8 +2,9 @@ import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { assertValid } from '../http/api-error.js';
 import { roundBox } from './box-geometry.js';
-import { applyCorrections, parseCorrections } from './corrections.js';
+import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';
+import { parseBlurBoxes, parseCorrections } from './parse-corrections.js';
 import { assertAnySubject } from './photo-errors.js';
 import { deleteSubject, readSubjectImage, renameSubject } from './saved-subjects.js';
 import { getCoreBox } from './subject-regions.js';
@@ -17,13 +18,12 @@ function getImageBuffer({ files = [] }) {
   return file.buffer;
 }
 
-function serializeDetection(detectedSubjects) {
-  const subjects = applyCorrections(detectedSubjects).subjects.map((subject) => ({
+function serializeDetectedSubject(subject) {
+  return {
     ...pick(subject, ['kind', 'boundingBox', 'isFace']),
-    cropBox: roundBox(subject.cropBox),
+    cropBox: subject.cropBox && roundBox(subject.cropBox),
     blurBox: roundBox(getCoreBox(subject)),
-  }));
-  return { subjectCount: subjects.length, subjects };
+  };
 }
 
 function serializePhoto(photo) {
@@ -41,23 +41,29 @@ function serializeSavedSubject({ id, photoId, kind, name, expiresAt }) {
   return { id, photoId, kind, name, imageUrl, expiresAt: expiresAt.toISOString() };
 }
 
-const getSubjectReference = ({ userId, params }) => ({ userId, subjectId: params.id });
+const getSubjectKey = ({ userId, params }) => ({ userId, subjectId: params.id });
 
 export function createPhotosRouter(context) {
   const router = Router();
 
   router.post('/photos/detect', async (request, response) => {
-    const subjects = await detectPhotoSubjects(context, getImageBuffer(request));
+    const detections = await detectPhotoSubjects(context, getImageBuffer(request));
+    const { subjects, removedDetections: backgroundFaces } = applyCorrections(detections);
     assertAnySubject(subjects);
-    response.json(serializeDetection(subjects));
+    response.json({
+      subjectCount: subjects.length,
+      subjects: subjects.map(serializeDetectedSubject),
+      backgroundFaces: backgroundFaces.map(serializeDetectedSubject),
+    });
   });
 
   router.post('/photos', async (request, response) => {
-    const { subjects: subjectsJson } = request.body;
+    const { subjects: subjectsJson, blurBoxes: blurBoxesJson = '[]' } = request.body;
     const photo = await uploadPhoto(context, {
       userId: request.userId,
       imageBuffer: getImageBuffer(request),
       corrections: subjectsJson === undefined ? undefined : parseCorrections(subjectsJson),
+      blurBoxes: parseBlurBoxes(blurBoxesJson),
     });
     response.status(201).json(serializePhoto(photo));
   });
@@ -74,17 +80,17 @@ export function createPhotosRouter(context) {
   });
 
   router.patch('/subjects/:id', async (request, response) => {
-    const subject = await renameSubject(context, getSubjectReference(request), request.body.name);
+    const subject = await renameSubject(context, getSubjectKey(request), request.body.name);
     response.json(serializeSavedSubject(subject));
   });
 
   router.delete('/subjects/:id', async (request, response) => {
-    await deleteSubject(context, getSubjectReference(request));
+    await deleteSubject(context, getSubjectKey(request));
     response.status(204).end();
   });
 
   router.get('/subjects/:id/image', async (request, response) => {
-    const image = await readSubjectImage(context, getSubjectReference(request));
+    const image = await readSubjectImage(context, getSubjectKey(request));
     response.type('jpeg').send(image);
   });
 

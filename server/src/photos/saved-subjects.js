@@ -12,8 +12,8 @@ async function getOwnedSubject(database, { userId, subjectId }) {
 }
 
 /** Only the owner sees the name until a comic uses it, and that comic's safety check covers it. */
-export async function renameSubject({ database }, subjectReference, name) {
-  const subject = await getOwnedSubject(database, subjectReference);
+export async function renameSubject({ database }, subjectKey, name) {
+  const subject = await getOwnedSubject(database, subjectKey);
   assertPrintableText([name]);
   await updateSubject(database, subject.id, { name });
   return { ...subject, name };
@@ -23,8 +23,8 @@ export async function renameSubject({ database }, subjectReference, name) {
  * Deletes the photo too, since it shows the subject, and with it that photo's other subjects. Its
  * unused copies are deleted as well, because no list shows them to the owner.
  */
-export async function deleteSubject(context, subjectReference) {
-  const subject = await getOwnedSubject(context.database, subjectReference);
+export async function deleteSubject(context, subjectKey) {
+  const subject = await getOwnedSubject(context.database, subjectKey);
   const copyIds = await listUnusedCopyIds(context.database, subject);
   // The subject's own photo comes last, so that a failed request can be repeated.
   for (const photoId of [...copyIds, subject.photoId]) {
@@ -32,8 +32,8 @@ export async function deleteSubject(context, subjectReference) {
   }
 }
 
-export async function readSubjectImage({ database, storage }, subjectReference) {
-  const { id, cropKey } = await getOwnedSubject(database, subjectReference);
+export async function readSubjectImage({ database, storage }, subjectKey) {
+  const { id, cropKey } = await getOwnedSubject(database, subjectKey);
   const image = await storage.readFileIfExists(cropKey);
   if (!image) throw new ApiError(404, 'not_found', `The image of subject ${id} is missing.`);
   return image;

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { pick } from 'es-toolkit';
 import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../infrastructure/queue.js';
 import { getPhotoPrefix } from '../infrastructure/storage.js';
 import { getCropKey, getReferenceKey } from './photo-files.js';
 import { findPhoto, removeCleanupJob, upsertPhoto } from './photo-repository.js';
-import { insertSubjects, listPhotoSubjects } from './subject-repository.js';
+import { listPhotoSubjects, upsertSubjects } from './subject-repository.js';
 
 const CLEANUP_DELAY_SECONDS = 15 * 60;
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -12,16 +13,12 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const getCleanupJobKey = (photo) => `photo_cleanup:${photo.id}`;
 
 function createSubjectRows({ userId, id: photoId }, subjects) {
-  return subjects.map(({ kind, boundingBox, isFace, headBox, noun, description }, index) => ({
+  return subjects.map((subject, index) => ({
+    ...pick(subject, ['kind', 'isFace', 'headBox', 'cropBox', 'noun', 'description']),
     userId,
     photoId,
     index,
-    kind,
-    box: boundingBox,
-    isFace,
-    headBox,
-    noun,
-    description,
+    box: subject.boundingBox,
     cropKey: getCropKey({ userId, photoId }, index),
   }));
 }
@@ -38,7 +35,7 @@ function commitRows(database, photo, subjectRows) {
   return database.transaction(async (transaction) => {
     const { id, userId } = await upsertPhoto(transaction, photo);
     if (id === photo.id) {
-      await insertSubjects(transaction, subjectRows);
+      await upsertSubjects(transaction, subjectRows);
       await removeCleanupJob(transaction, getCleanupJobKey(photo));
     }
     return { id, subjects: await listPhotoSubjects(transaction, { userId, photoId: id }) };

@@ -19,6 +19,14 @@ export function getCoreBox({ boundingBox, isFace }) {
   return isFace ? expandBox(boundingBox, HEAD_MARGINS) : boundingBox;
 }
 
+/** The inverse of `getCoreBox` for a face. */
+export function getFaceBox(headBox) {
+  const { horizontal, top, bottom } = HEAD_MARGINS;
+  const width = headBox.width / (1 + 2 * horizontal);
+  const height = headBox.height / (1 + top + bottom);
+  return { x: headBox.x + horizontal * width, y: headBox.y + top * height, width, height };
+}
+
 function getCropMargins({ isFace, isApproximate }) {
   if (isFace) return FACE_CROP_MARGINS;
   return isApproximate ? APPROXIMATE_CROP_MARGINS : BODY_CROP_MARGINS;

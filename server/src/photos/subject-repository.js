@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { RETENTION_DAYS } from './photo-repository.js';
 
 function selectWithExpiry(database, userId) {
@@ -14,17 +15,22 @@ export function findSubject(database, { userId, subjectId }) {
   return selectWithExpiry(database, userId).where('subjects.id', subjectId).first();
 }
 
-/** Resolves to the rows in the order of `subjectIds`, or to undefined if one does not exist. */
+/**
+ * Resolves to the `subjects` in the order of `subjectIds`, and to the `omittedSubjects` that their
+ * photos show besides. Resolves to undefined if one of `subjectIds` does not exist.
+ */
 export async function findSubjects(database, subjectIds) {
-  const rows = await database('subjects').whereIn('id', subjectIds);
+  const photoIds = database('subjects').select('photoId').whereIn('id', subjectIds);
+  const rows = await database('subjects').whereIn('photoId', photoIds);
   // PostgreSQL accepts a UUID in either letter case, and returns it in lower case.
   const subjects = subjectIds.map((id) => rows.find((row) => row.id === id?.toLowerCase()));
-  return subjects.every(Boolean) ? subjects : undefined;
+  if (!subjects.every(Boolean)) return undefined;
+  return { subjects, omittedSubjects: difference(rows, subjects) };
 }
 
 /** Resolves to the rows in the order of `subjectIds`; to none unless `userId` owns them all. */
 export async function findOwnedSubjects(database, { userId, subjectIds }) {
-  const subjects = (await findSubjects(database, subjectIds)) ?? [];
+  const subjects = (await findSubjects(database, subjectIds))?.subjects ?? [];
   return subjects.every((subject) => subject.userId === userId) ? subjects : [];
 }
 
@@ -44,9 +50,12 @@ export function listSavedSubjects(database, userId) {
     .orderByRaw('subjects.last_used_at desc nulls last, photos.uploaded_at desc, subjects.index');
 }
 
-/** Keeps the rows that the photo already has. */
-export async function insertSubjects(database, subjects) {
-  await database('subjects').insert(subjects).onConflict(['photoId', 'index']).ignore();
+/** An existing row keeps its id, name and description, and gets the regions of the new files. */
+export async function upsertSubjects(database, subjects) {
+  await database('subjects')
+    .insert(subjects)
+    .onConflict(['photoId', 'index'])
+    .merge(['isFace', 'headBox', 'cropBox']);
 }
 
 export async function updateSubject(database, subjectId, fields) {

@@ -3,6 +3,8 @@ import { getPhotoPrefix } from '../infrastructure/storage.js';
 import { deleteExpiredPhotos } from './photo-repository.js';
 
 const BATCH_SIZE = 200;
+// A higher number runs later, so mail and push jobs go first.
+const FILE_DELETION_PRIORITY = 100;
 
 // The file deletions commit with the row deletions, so a storage outage only delays them.
 function deleteExpiredBatch(database) {
@@ -10,7 +12,11 @@ function deleteExpiredBatch(database) {
     const photos = await deleteExpiredPhotos(transaction, { limit: BATCH_SIZE });
     for (const photo of photos) {
       const payload = { prefix: getPhotoPrefix(photo) };
-      await enqueueJob(transaction, { task: 'delete_files', payload });
+      await enqueueJob(transaction, {
+        task: 'delete_files',
+        payload,
+        priority: FILE_DELETION_PRIORITY,
+      });
     }
     return photos.length;
   });

@@ -12,7 +12,7 @@ import { prepareImages } from './prepare-images.js';
 import { storePhoto } from './store-photo.js';
 import { listPhotoSubjects } from './subject-repository.js';
 
-// Changes with the rules of blurring, so that a retry never returns files made by earlier rules.
+// Part of the stored hashes. It separates them from those of 1.0.0, whose corrections meant otherwise.
 const CORRECTION_RULES_VERSION = 2;
 
 // The asynchronous digest keeps up to 15 MB of hashing off the event loop.
@@ -20,8 +20,11 @@ async function hashBytes(bytes) {
   return Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
 }
 
-function hashContent(imageBuffer, corrections) {
-  const prefix = JSON.stringify(corrections ? [CORRECTION_RULES_VERSION, corrections] : null);
+function hashContent({ imageBuffer, corrections, blurBoxes }) {
+  const correctionsJson = JSON.stringify(
+    corrections ? [CORRECTION_RULES_VERSION, corrections] : null,
+  );
+  const prefix = correctionsJson + (blurBoxes.length > 0 ? JSON.stringify(blurBoxes) : '');
   return hashBytes(Buffer.concat([Buffer.from(prefix), imageBuffer]));
 }
 
@@ -30,6 +33,11 @@ async function findRepeatedPhoto(database, { userId, contentHash }) {
   if (!photo) return undefined;
   const subjects = await listPhotoSubjects(database, { userId, photoId: photo.id });
   return subjects.length > 0 ? { id: photo.id, subjects } : undefined;
+}
+
+// A row without a cropBox was stored before background faces were blurred.
+async function hasCurrentFiles(storage, { subjects }) {
+  return subjects.every(({ cropBox }) => cropBox) && hasAllFiles(storage, subjects);
 }
 
 /** Adds each subject's noun and description, unless the check is left to the first render. */
@@ -46,8 +54,9 @@ async function describeSubjects({ storyModel, logger }, subjects, { reference, c
   return subjects.map((subject, index) => ({ ...subject, ...inspection.subjects[index] }));
 }
 
-async function preparePhoto(context, imageBuffer, corrections) {
-  const selection = applyCorrections(await detectPhotoSubjects(context, imageBuffer), corrections);
+async function preparePhoto(context, { imageBuffer, corrections, blurBoxes }) {
+  const detections = await detectPhotoSubjects(context, imageBuffer);
+  const selection = applyCorrections(detections, corrections, blurBoxes);
   assertAnySubject(selection.subjects);
   const images = await prepareImages(imageBuffer, selection);
   const subjects = await describeSubjects(context, selection.subjects, images);
@@ -55,10 +64,10 @@ async function preparePhoto(context, imageBuffer, corrections) {
 }
 
 /** `corrections`, when given, replaces the detected subjects. Resolves to { id, subjects }. */
-export async function uploadPhoto(context, { userId, imageBuffer, corrections }) {
-  const contentHash = await hashContent(imageBuffer, corrections);
+export async function uploadPhoto(context, { userId, imageBuffer, corrections, blurBoxes = [] }) {
+  const contentHash = await hashContent({ imageBuffer, corrections, blurBoxes });
   const repeatedPhoto = await findRepeatedPhoto(context.database, { userId, contentHash });
-  if (repeatedPhoto && (await hasAllFiles(context.storage, repeatedPhoto.subjects))) {
+  if (repeatedPhoto && (await hasCurrentFiles(context.storage, repeatedPhoto))) {
     return repeatedPhoto;
   }
 
@@ -70,7 +79,7 @@ export async function uploadPhoto(context, { userId, imageBuffer, corrections })
   }));
   return context.rateLimiter.runWithinLimit('photoUploadByUser', userId, async () => {
     const [photo, imageHash] = await Promise.all([
-      preparePhoto(context, imageBuffer, corrections ?? storedSubjects),
+      preparePhoto(context, { imageBuffer, corrections: corrections ?? storedSubjects, blurBoxes }),
       hashBytes(imageBuffer),
     ]);
     return storePhoto(context, { ...photo, id: repeatedPhoto?.id, userId, contentHash, imageHash });

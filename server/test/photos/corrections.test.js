@@ -1,20 +1,21 @@
 import { mean, once } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { convertToPixelRegion, expandBox } from '../../src/photos/box-geometry.js';
+import { convertToPixelRegion, expandBox, FULL_BOX } from '../../src/photos/box-geometry.js';
 import { createGroupPhoto, readFixture } from '../support/photo-fixtures.js';
 import {
+  keepSubject,
+  MAX_BLURRED_SHARPNESS,
+  measureReferenceSharpness,
   measureSharpness,
+  MIN_INTACT_SHARPNESS,
   postDetection,
   postPhoto,
   readStoredImage,
   useDetectingServer,
 } from './photo-requests.js';
 
-const MAX_BLURRED_SHARPNESS = 0.5;
-const MIN_INTACT_SHARPNESS = 1.5;
 const MAX_JPEG_ERROR = 5;
-const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
 const ADDED_PET = { kind: 'pet', boundingBox: { x: 0, y: 0.6, width: 0.2, height: 0.3 } };
 
 const server = useDetectingServer();
@@ -23,15 +24,10 @@ const couple = await createGroupPhoto(2);
 const detectCouple = once(
   async () => (await postDetection(server, couple).expect(200)).body.subjects,
 );
-const keepSubject = ({ kind, boundingBox }) => ({ kind, boundingBox, detectedBox: boundingBox });
 
 async function uploadCouple(subjects) {
   const user = await server.signUp();
   return user.uploadPhoto(couple, subjects);
-}
-
-async function measureReferenceSharpness(photo, { boundingBox }) {
-  return measureSharpness(await readStoredImage(server, photo, 'reference.jpg'), boundingBox);
 }
 
 /** Returns the mean difference, 0 to 255, between `crop` and the couple's region at `box`. */
@@ -73,14 +69,18 @@ test('a removed face is blurred and the kept face stays sharp', async () => {
 
   const photo = await uploadCouple([kept]);
 
-  expect(await measureReferenceSharpness(photo, removed)).toBeLessThan(MAX_BLURRED_SHARPNESS);
-  expect(await measureReferenceSharpness(photo, kept)).toBeGreaterThan(MIN_INTACT_SHARPNESS);
+  expect(await measureReferenceSharpness(server, photo, removed)).toBeLessThan(
+    MAX_BLURRED_SHARPNESS,
+  );
+  expect(await measureReferenceSharpness(server, photo, kept)).toBeGreaterThan(
+    MIN_INTACT_SHARPNESS,
+  );
 });
 
 test("a removed face is blurred inside another subject's crop", async () => {
   const [kept, removed] = await detectCouple();
 
-  const photo = await uploadCouple([kept, { kind: 'pet', boundingBox: WHOLE_PHOTO }]);
+  const photo = await uploadCouple([kept, { kind: 'pet', boundingBox: FULL_BOX }]);
 
   const petCrop = await readStoredImage(server, photo, 'subject-1.jpg');
   expect(await measureSharpness(petCrop, removed.boundingBox)).toBeLessThan(MAX_BLURRED_SHARPNESS);
@@ -92,7 +92,9 @@ test('a removed face stays blurred under an added pet', async () => {
 
   const photo = await uploadCouple([kept, { kind: 'pet', boundingBox }]);
 
-  expect(await measureReferenceSharpness(photo, removed)).toBeLessThan(MAX_BLURRED_SHARPNESS);
+  expect(await measureReferenceSharpness(server, photo, removed)).toBeLessThan(
+    MAX_BLURRED_SHARPNESS,
+  );
 });
 
 test('a subject whose kind was switched stays sharp', async () => {
@@ -101,7 +103,9 @@ test('a subject whose kind was switched stays sharp', async () => {
   const photo = await uploadCouple([first, { kind: 'pet', boundingBox: second.boundingBox }]);
 
   expect(photo.subjects[1].kind).toBe('pet');
-  expect(await measureReferenceSharpness(photo, second)).toBeGreaterThan(MIN_INTACT_SHARPNESS);
+  expect(await measureReferenceSharpness(server, photo, second)).toBeGreaterThan(
+    MIN_INTACT_SHARPNESS,
+  );
 });
 
 test('a subject whose box was enlarged stays sharp', async () => {
@@ -110,7 +114,9 @@ test('a subject whose box was enlarged stays sharp', async () => {
 
   const photo = await uploadCouple([first, { ...keepSubject(second), kind: 'pet', boundingBox }]);
 
-  expect(await measureReferenceSharpness(photo, second)).toBeGreaterThan(MIN_INTACT_SHARPNESS);
+  expect(await measureReferenceSharpness(server, photo, second)).toBeGreaterThan(
+    MIN_INTACT_SHARPNESS,
+  );
 });
 
 test("a box from an earlier release's detector, narrower and taller, keeps its face", async () => {
@@ -119,7 +125,9 @@ test("a box from an earlier release's detector, narrower and taller, keeps its f
 
   const photo = await uploadCouple([first, { kind: 'person', boundingBox }]);
 
-  expect(await measureReferenceSharpness(photo, second)).toBeGreaterThan(MIN_INTACT_SHARPNESS);
+  expect(await measureReferenceSharpness(server, photo, second)).toBeGreaterThan(
+    MIN_INTACT_SHARPNESS,
+  );
 });
 
 test('an unedited subject is cropped to the cropBox of its detection', async () => {
@@ -170,7 +178,7 @@ test('a box thinner than a pixel still gives a crop', async () => {
   expect(await sharp(crop).metadata()).toMatchObject({ format: 'jpeg', height: 512 });
 });
 
-test('removing subjects does not rescue a photo of too many people', async () => {
+test('a photo with too many people is refused even if corrections remove them', async () => {
   const user = await server.signUp();
 
   const { body } = await postPhoto(user, await createGroupPhoto(8), [ADDED_PET]).expect(422);
@@ -190,7 +198,7 @@ test.each([
 });
 
 const stringifyBox = (fields) =>
-  JSON.stringify([{ kind: 'pet', boundingBox: { ...WHOLE_PHOTO, ...fields } }]);
+  JSON.stringify([{ kind: 'pet', boundingBox: { ...FULL_BOX, ...fields } }]);
 
 test.each([
   ['invalid JSON', '[{', 'subjects: Expected a JSON array'],

@@ -34,6 +34,20 @@ test('30 days after its last use, a photo loses its row, its subjects and every 
   expect(await server.context.database('subjects').where({ userId: user.id })).toEqual([]);
 });
 
+test('the deletion of expired files has a lower priority than other jobs', async () => {
+  await createUserWithPhoto(30);
+
+  // The worker cannot take a job that is not committed.
+  const transaction = await server.context.database.transaction();
+  await createPhotoTasks({ database: transaction }).delete_expired_photos();
+  const priorities = await transaction('graphile_worker.jobs')
+    .where({ taskIdentifier: 'delete_files' })
+    .pluck('priority');
+  await transaction.commit();
+
+  expect(priorities).toEqual([100]);
+});
+
 test('29 days after its last use, a photo is kept', async () => {
   const { user } = await createUserWithPhoto(29);
 

@@ -3,6 +3,15 @@ import { convertToPixelRegion } from '../../src/photos/box-geometry.js';
 import { createSubjectDetector } from '../../src/photos/detection/subject-detector.js';
 import { useTestServer } from '../support/test-server.js';
 
+export const MAX_BLURRED_SHARPNESS = 0.5;
+export const MIN_INTACT_SHARPNESS = 1.5;
+
+export const keepSubject = ({ kind, boundingBox }) => ({
+  kind,
+  boundingBox,
+  detectedBox: boundingBox,
+});
+
 export function useDetectingServer() {
   return useTestServer(() => ({
     services: { subjectDetector: createSubjectDetector({ threadCount: 2 }) },
@@ -39,4 +48,8 @@ export async function measureSharpness(image, box) {
   const region = convertToPixelRegion(box, await sharp(image).metadata());
   const patch = await sharp(image).extract(region).png().toBuffer();
   return (await sharp(patch).stats()).sharpness;
+}
+
+export async function measureReferenceSharpness(server, photo, { boundingBox }) {
+  return measureSharpness(await readStoredImage(server, photo, 'reference.jpg'), boundingBox);
 }

@@ -4,12 +4,15 @@ import { selectSubjects } from '../../src/photos/detection/select-subjects.js';
 const BODY_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.8 };
 const FACE_BOX = { x: 0.2, y: 0.15, width: 0.15, height: 0.2 };
 const DISTANT_FACE_BOX = { x: 0.8, y: 0.2, width: 0.04, height: 0.05 };
+const DISTANT_BODY_BOX = { x: 0.75, y: 0.18, width: 0.15, height: 0.4 };
 
 const createBody = (label, score) => ({ label, score, box: BODY_BOX });
 const createFace = (score, box = FACE_BOX) => ({ score, box });
 
 function selectKinds(faceCandidates, objectCandidates) {
-  return selectSubjects({ faceCandidates, objectCandidates }).map(({ kind }) => kind);
+  return selectSubjects({ faceCandidates, objectCandidates }).map(({ kind, isBackground }) =>
+    isBackground ? 'background' : kind,
+  );
 }
 
 test('a low-scoring face alone is dropped', () => {
@@ -44,6 +47,22 @@ test('a teddy bear is not a pet', () => {
   expect(selectKinds([], [createBody('teddyBear', 0.6), createBody('dog', 0.4)])).toEqual([]);
 });
 
-test('a small face in the background is dropped', () => {
-  expect(selectKinds([createFace(0.9), createFace(0.9, DISTANT_FACE_BOX)], [])).toEqual(['person']);
+test('a much smaller face is background', () => {
+  const faces = [createFace(0.9), createFace(0.9, DISTANT_FACE_BOX)];
+
+  expect(selectKinds(faces, [])).toEqual(['person', 'background']);
+});
+
+test('the small face of a subject that was detected by its body is not background', () => {
+  const faces = [createFace(0.9), createFace(0.9, DISTANT_FACE_BOX)];
+  const child = { label: 'person', score: 0.7, box: DISTANT_BODY_BOX };
+
+  expect(selectKinds(faces, [child])).toEqual(['person', 'person']);
+});
+
+test('the face of a pet that is too small to be a subject is not background', () => {
+  const faces = [createFace(0.9), createFace(0.9, DISTANT_FACE_BOX)];
+  const pet = { label: 'dog', score: 0.7, box: { ...DISTANT_BODY_BOX, height: 0.1 } };
+
+  expect(selectKinds(faces, [pet])).toEqual(['person']);
 });

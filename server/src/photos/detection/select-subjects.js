@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import {
   getArea,
   getContainment,
@@ -49,16 +49,14 @@ function selectProminentBodies(detections, { minScore, minArea, minRelativeArea 
   );
 }
 
-function selectPets(objects) {
-  const nonPets = objects.filter(({ label }) => !PET_LABELS.includes(label));
+function selectPets(petCandidates, nonPets) {
   const isOutscored = (pet) =>
     nonPets.some(
       ({ score, box }) =>
         score > pet.score && getIntersectionOverUnion(box, pet.box) > PET.maxNonPetIou,
     );
-  const candidates = objects.filter(({ label }) => PET_LABELS.includes(label));
   return selectProminentBodies(
-    candidates.filter((pet) => !isOutscored(pet)),
+    petCandidates.filter((pet) => !isOutscored(pet)),
     PET,
   );
 }
@@ -71,28 +69,33 @@ function isHumanFace(face, { people, pets }) {
   return face.score >= (isOnPerson ? FACE.minScoreOnPerson : FACE.minScore);
 }
 
-function dropBystanders(faces) {
+/** Returns the faces that are large enough to be subjects, and the others. */
+function partitionFacesBySize(faces) {
   const tallestHeight = Math.max(...faces.map(({ box }) => box.height));
   const minHeight = Math.max(FACE.minHeight, FACE.minRelativeHeight * tallestHeight);
-  return faces.filter(({ box }) => box.height >= minHeight);
+  return partition(faces, ({ box }) => box.height >= minHeight);
 }
 
-function createSubjects(detections, fields) {
+function createDetections(detections, fields) {
   return detections.map(({ box }) => ({ ...fields, boundingBox: roundBox(box) }));
 }
 
-/** Combines the two networks' candidates into the photo's subjects, left to right. */
+/**
+ * Combines the two networks' candidates into the photo's subjects, left to right, followed by the
+ * faces of the background, which have `isBackground`.
+ */
 export function selectSubjects({ faceCandidates, objectCandidates }) {
   const objects = Object.values(groupBy(objectCandidates, ({ label }) => label)).flatMap(
     (candidates) => suppressByIou(candidates, MAX_OBJECT_IOU),
   );
-  const pets = selectPets(objects);
+  const [petCandidates, nonPets] = partition(objects, ({ label }) => PET_LABELS.includes(label));
+  const pets = selectPets(petCandidates, nonPets);
   const people = objects.filter(
     ({ label, box }) =>
       label === 'person' &&
       !pets.some((pet) => getIntersectionOverUnion(box, pet.box) > SAME_BODY.minIou),
   );
-  const faces = dropBystanders(
+  const [faces, smallFaces] = partitionFacesBySize(
     suppressByIou(faceCandidates, MAX_FACE_IOU).filter((face) =>
       isHumanFace(face, { people, pets }),
     ),
@@ -100,11 +103,26 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
   const facelessPeople = selectProminentBodies(people, FACELESS_PERSON).filter(
     (person) => !faces.some((face) => containsFace(person, face)),
   );
-  return sortLeftToRight([
-    ...createSubjects(faces, { kind: 'person', isFace: true }),
-    ...createSubjects(facelessPeople, { kind: 'person', isFace: false }),
-    ...createSubjects(pets, { kind: 'pet', isFace: false }),
+  // A small face can belong to a subject that was detected by its body, or to a small pet.
+  const backgroundFaces = smallFaces.filter(
+    (face) =>
+      ![...faces, ...facelessPeople].some((subject) => containsFace(subject, face)) &&
+      isHumanFace(face, { people, pets: petCandidates }),
+  );
+  const subjects = sortLeftToRight([
+    ...createDetections(faces, { kind: 'person', isFace: true }),
+    ...createDetections(facelessPeople, { kind: 'person', isFace: false }),
+    ...createDetections(pets, { kind: 'pet', isFace: false }),
   ]);
+  const backgroundFields = { kind: 'person', isFace: true, isBackground: true };
+  return [...subjects, ...createDetections(backgroundFaces, backgroundFields)];
+}
+
+/** Returns the box of each face that scores high enough to be human without a body around it. */
+export function selectHumanFaces(faceCandidates) {
+  return suppressByIou(faceCandidates, MAX_FACE_IOU)
+    .filter(({ score }) => score >= FACE.minScore)
+    .map(({ box }) => roundBox(box));
 }
 
 /** Returns one box for each face of a drawing, padded to the whole head. */

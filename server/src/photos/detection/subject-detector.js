@@ -2,7 +2,7 @@ import { Semaphore } from 'es-toolkit';
 import { decodeImage } from '../bitmap.js';
 import { throwServerBusyError } from '../photo-errors.js';
 import { createNetworkPool } from './network-pool.js';
-import { selectDrawnHeads, selectSubjects } from './select-subjects.js';
+import { selectDrawnHeads, selectHumanFaces, selectSubjects } from './select-subjects.js';
 
 const FACE_NETWORK = { workerFile: 'face-network.js', exportName: 'detectFaces' };
 const OBJECT_NETWORK = { workerFile: 'object-network.js', exportName: 'detectObjects' };
@@ -19,7 +19,7 @@ export const MAX_PENDING_PHOTOS_PER_THREAD_PAIR = 8;
 /**
  * Runs the face network and the object network at the same time, in one thread each, so
  * `threadCount` is rounded up to whole pairs. With `acceptsPhotos` false, the object network is not
- * loaded and only `detectDrawnFaces` works.
+ * loaded and `detectSubjects` does not work.
  */
 export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
   const pairCount = Math.ceil(threadCount / 2);
@@ -38,8 +38,13 @@ export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
     return { faceCandidates, objectCandidates };
   }
 
+  // Bypasses the photos' queue and its limit.
+  async function detectFaceCandidates(imageBuffer, options) {
+    return facePool.detectCandidates(await decodeImage(imageBuffer, DECODED_LONG_SIDE), options);
+  }
+
   return {
-    /** Resolves to [{ kind, boundingBox, isFace }], left to right. Other boxes hold a body. */
+    /** Resolves to [{ kind, boundingBox, isFace, isBackground }]. A box holds a face or a body. */
     async detectSubjects(imageBuffer) {
       if (pendingPhotoCount >= MAX_PENDING_PHOTOS_PER_THREAD_PAIR * pairCount) {
         throwServerBusyError();
@@ -53,10 +58,13 @@ export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
         pendingPhotoCount -= 1;
       }
     },
-    /** Resolves to the head boxes of a panel's art. It bypasses the photos' queue and its limit. */
+    /** Resolves to the face boxes of a stored photo. */
+    async detectPhotoFaces(imageBuffer) {
+      return selectHumanFaces(await detectFaceCandidates(imageBuffer, PHOTO_FACE_OPTIONS));
+    },
+    /** Resolves to the head boxes of a panel's art. */
     async detectDrawnFaces(imageBuffer) {
-      const bitmap = await decodeImage(imageBuffer, DECODED_LONG_SIDE);
-      return selectDrawnHeads(await facePool.detectCandidates(bitmap, DRAWN_FACE_OPTIONS));
+      return selectDrawnHeads(await detectFaceCandidates(imageBuffer, DRAWN_FACE_OPTIONS));
     },
     waitUntilReady: () =>
       Promise.all([facePool.warmUp(DRAWN_FACE_OPTIONS), objectPool?.warmUp(OBJECT_OPTIONS)]),
