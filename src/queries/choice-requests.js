@@ -23,16 +23,16 @@ export function useSendChoices() {
   const resolveSubjectIds = useResolveSubjectIds();
 
   return async function sendChoices(options, sendRequest) {
-    async function uploadAndSend({ isExpired }) {
+    async function sendWithUploads({ isExpired }) {
       const subjectIds = await resolveSubjectIds({ isExpired });
       return sendRequest({ subjectIds, ...getComicChoices(draft$.peek(), options) });
     }
 
     try {
-      return await uploadAndSend({ isExpired: false });
+      return await sendWithUploads({ isExpired: false });
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === 'photo_not_found') return uploadAndSend({ isExpired: true });
+      if (code === 'photo_not_found') return sendWithUploads({ isExpired: true });
       if (STALE_ACCOUNT_CODES.includes(code)) {
         queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
       }

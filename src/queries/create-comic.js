@@ -52,7 +52,7 @@ function recordRequest(body) {
 }
 
 /** Returns a function that opens a started comic, and clears the draft that it came from. */
-function useFinishStart() {
+function useHandleStartedComic() {
   const { t } = useTranslation('create');
   const { getRoutes, setRoutes } = useRootStack();
   const comicCache = useComicCache();
@@ -63,16 +63,16 @@ function useFinishStart() {
 
   function openComic(comic) {
     const routes = getRoutes();
-    const isBusyElsewhere = routes.at(-1).name !== 'Tabs' && !routes.some(isCreateRoute);
-    if (isBusyElsewhere) return showToast(t('recovery.found'));
+    const isOtherScreenOpen = routes.at(-1).name !== 'Tabs' && !routes.some(isCreateRoute);
+    if (isOtherScreenOpen) return showToast(t('recovery.found'));
     const tabsRoute = routes.find(({ name }) => name === 'Tabs') ?? { name: 'Tabs' };
     return setRoutes([tabsRoute, { name: 'Rendering', params: { comicId: comic.id } }]);
   }
 
-  return function finishStart({ comic, idempotencyKey, isRecovered }) {
+  return function handleStartedComic({ comic, idempotencyKey, isRecovered }) {
     const draft = draft$.peek();
     const { lastRequest, scriptPreview } = draft;
-    // A reply and a lookup can both bring the comic.
+    // A reply and a lookup can both return the comic.
     if (lastRequest?.idempotencyKey !== idempotencyKey) return;
 
     comicCache.addComic(comic);
@@ -93,7 +93,7 @@ function useFinishStart() {
 /** Takes the body of `POST /comics` for the draft, and opens the comic. */
 export function useCreateComicMutation() {
   const apiClient = useApiClient();
-  const finishStart = useFinishStart();
+  const handleStartedComic = useHandleStartedComic();
 
   async function createComic(body) {
     const isFirstRequest = !draft$.peek().lastRequest;
@@ -103,10 +103,16 @@ export function useCreateComicMutation() {
       const { data: comic } = await apiClient.post('/comics', body, { headers });
       return { comic, idempotencyKey, isRecovered: false };
     } catch (error) {
-      if (isOutcomeUnknown(error) || getErrorCode(error) === 'idempotency_key_reused') {
+      const isKeyReused = !isFirstRequest && getErrorCode(error) === 'idempotency_key_reused';
+      if (isOutcomeUnknown(error) || isKeyReused) {
         // After a failed lookup, useLostRenderRecovery keeps trying.
-        const comic = await findComicByKey(apiClient, idempotencyKey).catch(() => null);
+        const comic = await findComicByKey(apiClient, idempotencyKey).catch(() => undefined);
         if (comic) return { comic, idempotencyKey, isRecovered: true };
+        // The comic of this key was deleted, so the request needs a new key.
+        if (isKeyReused && comic === null) {
+          updateDraft({ lastRequest: null });
+          return createComic(body);
+        }
       } else if (isFirstRequest) {
         updateDraft({ lastRequest: null });
       }
@@ -117,7 +123,7 @@ export function useCreateComicMutation() {
   return useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: createComic,
-    onSuccess: finishStart,
+    onSuccess: handleStartedComic,
   });
 }
 
@@ -127,7 +133,7 @@ export function useLostRenderRecovery() {
   const { isSignedIn } = useSession();
   const { idempotencyKey, sentAt } = useDraft().lastRequest ?? {};
   const isSending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const finishStart = useFinishStart();
+  const handleStartedComic = useHandleStartedComic();
 
   const { data: comic } = useQuery({
     queryKey: ['started-comic', idempotencyKey],
@@ -141,7 +147,7 @@ export function useLostRenderRecovery() {
   });
 
   const openFoundComic = useEffectEvent(() =>
-    finishStart({ comic, idempotencyKey, isRecovered: true }),
+    handleStartedComic({ comic, idempotencyKey, isRecovered: true }),
   );
 
   useEffect(() => {

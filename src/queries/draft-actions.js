@@ -17,7 +17,7 @@ const STEP_ROUTE_NAMES = {
 const listSubjects = ({ subjects, subjectNames }) =>
   subjects ?? subjectNames.map((name) => ({ id: null, kind: 'person', name }));
 
-function getCastAndOptions(comic) {
+function getSubjectsAndOptions(comic) {
   const subjects = listSubjects(comic);
   return {
     subjects: subjects.filter(({ id }) => id).map(createSavedSubject),
@@ -33,7 +33,7 @@ function startSequelDraft(comic) {
   // A sequel of an earlier episode is numbered after the later ones.
   const nextEpisodeNumber = Math.max(episodeNumber, episodeCount) + 1;
   resetDraft({
-    ...getCastAndOptions(comic),
+    ...getSubjectsAndOptions(comic),
     previousComic: { id, title, styleId, nextEpisodeNumber },
   });
 }
@@ -46,7 +46,7 @@ const getPreviousComic = ({ previousComicId, seriesTitle, episodeNumber, styleId
 function startRevisionDraft(comic) {
   const { submittedScript } = draft$.peek();
   resetDraft({
-    ...getCastAndOptions(comic),
+    ...getSubjectsAndOptions(comic),
     revisedComicId: comic.id,
     templateId: comic.templateId,
     storyText: comic.storyText ?? '',

@@ -35,8 +35,8 @@ export const createSubjectsOptions = ({ apiClient, fileCache }) =>
     staleTime: 0,
   });
 
-// The stored list can outlast a subject while the device is offline.
-const selectUnexpired = (subjects) =>
+// Offline, the cached list can contain expired subjects.
+const selectUnexpiredSubjects = (subjects) =>
   subjects.filter(({ expiresAt }) => Date.parse(expiresAt) > Date.now());
 
 /** The people and pets of earlier comics, last used first. */
@@ -44,7 +44,7 @@ export function useSubjectsQuery() {
   const options = createSubjectsOptions(useServices());
   const { isSignedIn } = useSession();
 
-  return useQuery({ ...options, select: selectUnexpired, enabled: isSignedIn });
+  return useQuery({ ...options, select: selectUnexpiredSubjects, enabled: isSignedIn });
 }
 
 /** Applies a change that the server has confirmed, ahead of any list that is still loading. */

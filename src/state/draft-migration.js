@@ -1,4 +1,4 @@
-// Version 1 stored no crop or blur region, so the subject's box stands in for both on screen.
+// Version 1 stored no crop or blur region, so the previews use the subject's box for both.
 const createDetectedSubject = ({ kind, boundingBox, isFace }) => ({
   kind,
   boundingBox,

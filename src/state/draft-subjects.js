@@ -65,7 +65,7 @@ export function removeDraftPhoto(photoKey) {
   removeSubjects((subject) => subject.photoKey === photoKey, { photos });
 }
 
-/** Puts `photo` at the position of the photo `photoKey`, whose subjects leave the draft. */
+/** Puts `photo` at the index of the photo `photoKey`, whose subjects leave the draft. */
 function replaceDraftPhoto(photoKey, photo) {
   const photos = draft$
     .peek()
@@ -75,7 +75,7 @@ function replaceDraftPhoto(photoKey, photo) {
   removeSubjects((subject) => subject.photoKey === photoKey, { photos });
 }
 
-/** Adds `photo`, or puts it at the position of the draft's `replacedPhotoKey`. */
+/** Adds `photo`, or puts it at the index of the draft's `replacedPhotoKey`. */
 export function applyPickedPhoto(photo) {
   const { photos, replacedPhotoKey } = draft$.peek();
   if (findPhoto(photos, replacedPhotoKey)) replaceDraftPhoto(replacedPhotoKey, photo);

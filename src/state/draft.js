@@ -1,6 +1,7 @@
 import { observable } from '@legendapp/state';
 import { useSelector } from '@legendapp/state/react';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 import limits from '@/services/api/limits.json';
 
@@ -15,7 +16,7 @@ import { migrateVersionOneDraft } from './draft-migration';
  *   `isUndetected` is a region of `removedBoxes` in which the detector found nobody.
  * @property {object[]} [backgroundFaces] The faces that the server blurs unless they are marked.
  * @property {boolean} [isUnsafe] The server has refused the photo.
- * @property {object} [original] The picked file that `edit` has turned into this one.
+ * @property {object} [original] The picked file to which `edit` was applied.
  * @property {{ degrees: number, cropBox: Schemas['BoundingBox'] }} [edit]
  * @property {Partial<DraftSubject>[]} [previousSubjects] The subjects from before `edit` that are
  *   not restored yet, with boxes in fractions of `original`. 1.1.0 stored only `kind` and `name`.
@@ -37,14 +38,16 @@ const STORAGE_KEY = 'draft';
 // A new field only needs a default below. Any other change needs a new version and a migration.
 const DRAFT_VERSION = 2;
 
+const TYPING_PAUSE_MS = 500;
+
 const createEmptyDraft = () => ({
   /** @type {DraftPhoto[]} */
   photos: [],
   /** @type {DraftSubject[]} In the comic's order. */
   subjects: [],
-  // The { kind, name } of saved subjects whose photo is gone. New subjects take these names.
+  // The { kind, name } of saved subjects whose photo is deleted. New subjects take these names.
   missingSubjects: [],
-  // The photo that the open picker replaces. Android can end the app meanwhile.
+  // The photo that the open picker replaces. Android can terminate the app meanwhile.
   replacedPhotoKey: null,
   leadKey: null,
   // Null selects `storyText`.
@@ -70,11 +73,31 @@ const createEmptyDraft = () => ({
 
 export const draft$ = observable(createEmptyDraft());
 
-export const useDraft = () => useSelector(draft$);
+/** Re-renders when the draft is saved, which for typed text is at a pause in typing. */
+export function useDraft() {
+  // Legend-State's deep comparison misses a change from null to [], but sees the new revision.
+  useSelector(draft$.revision);
+  return draft$.peek();
+}
+
+/** Re-renders whenever `selectValue(draft)` changes, so also on a keystroke. */
+export const useDraftValue = (selectValue) => useSelector(() => selectValue(draft$.get()));
+
+let pendingSave = null;
+
+function cancelPendingSave() {
+  clearTimeout(pendingSave?.timeoutId);
+  pendingSave?.appStateSubscription.remove();
+  pendingSave = null;
+}
+
+function setDraft(draft) {
+  cancelPendingSave();
+  draft$.set({ ...draft, revision: draft$.peek().revision + 1 });
+}
 
 function saveDraft(draft) {
-  // Legend-State's deep comparison misses a change from null to [], but sees the new revision.
-  draft$.set({ ...draft, revision: draft$.peek().revision + 1 });
+  setDraft(draft);
   // After a failed write the draft still works from memory, and the next change writes it again.
   AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: DRAFT_VERSION, draft })).catch(
     () => {},
@@ -83,6 +106,17 @@ function saveDraft(draft) {
 
 export function updateDraft(changes) {
   saveDraft({ ...draft$.peek(), ...changes });
+}
+
+/** Applies `changes` at once, and saves the draft when typing pauses or the user leaves the app. */
+export function updateDraftText(changes) {
+  draft$.set({ ...draft$.peek(), ...changes });
+  cancelPendingSave();
+  const saveCurrentDraft = () => saveDraft(draft$.peek());
+  pendingSave = {
+    timeoutId: setTimeout(saveCurrentDraft, TYPING_PAUSE_MS),
+    appStateSubscription: AppState.addEventListener('change', saveCurrentDraft),
+  };
 }
 
 /** Starts a new draft that has only `initialValues`. */
@@ -97,7 +131,7 @@ export function suspendDraft(accountId) {
 }
 
 /**
- * Brings back the suspended draft of `accountId`, unless the guest has chosen a photo since, and
+ * Restores the suspended draft of `accountId`, unless the guest has chosen a photo since, and
  * discards any other.
  */
 export function resumeDraft(accountId) {
@@ -121,5 +155,5 @@ function readStoredDraft(stored) {
 /** Runs once at startup, before the first screen. */
 export async function restoreDraft() {
   const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
-  draft$.set({ ...createEmptyDraft(), ...readStoredDraft(stored) });
+  setDraft({ ...createEmptyDraft(), ...readStoredDraft(stored) });
 }

@@ -2,7 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { listRemovedSubjects } from '@/utils/photo-subjects';
 
-import { draft$, listDraftFileNames, restoreDraft, resumeDraft, updateDraft } from './draft';
+import {
+  draft$,
+  listDraftFileNames,
+  restoreDraft,
+  resetDraft,
+  resumeDraft,
+  updateDraft,
+  updateDraftText,
+} from './draft';
 
 const PHOTO = { fileName: 'photo.jpeg', mimeType: 'image/jpeg', width: 2000, height: 1000 };
 
@@ -40,8 +48,37 @@ test('a change from null to an empty list notifies listeners', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+describe('typed text', () => {
+  const listStoredStories = () =>
+    AsyncStorage.setItem.mock.calls.map(([, json]) => JSON.parse(json).draft.storyText);
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    AsyncStorage.setItem.mockClear();
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('is written once, when typing pauses', () => {
+    for (const storyText of ['W', 'We']) updateDraftText({ storyText });
+
+    jest.runOnlyPendingTimers();
+
+    expect(listStoredStories()).toEqual(['We']);
+  });
+
+  test('is not written after the draft is reset', () => {
+    updateDraftText({ storyText: 'Private' });
+
+    resetDraft();
+    jest.runOnlyPendingTimers();
+
+    expect(listStoredStories()).toEqual(['']);
+  });
+});
+
 describe('a version 1 draft', () => {
-  test('keeps a removed subject removed, under a marked one too', async () => {
+  test('keeps a subject removed when a marked one has the same box', async () => {
     const removed = createVersionOneSubject(0.3, { isRemoved: true });
     const marked = createVersionOneSubject(0.3, { id: 'marked', name: 'Rex', isManual: true });
 

@@ -1,11 +1,12 @@
 import { createIdempotencyKey } from '@/utils/idempotency-key';
 
-import { draft$, updateDraft } from './draft';
+import { draft$, updateDraft, updateDraftText } from './draft';
 
 /**
  * @typedef {object} ScriptPreview The draft's `scriptPreview`.
  * @property {string} fingerprint The choices that its scripts are written for.
- * @property {object[]} versions The finished scripts, oldest first, with the user's edits.
+ * @property {object[]} versions The finished scripts, oldest first, with the user's edits. An
+ *   edited script and each of its edited panels have `isEdited`.
  * @property {number} versionIndex The selected version.
  * @property {number | null} previewsLeft
  * @property {string} note What the next version should change, as typed.
@@ -14,10 +15,10 @@ import { draft$, updateDraft } from './draft';
  */
 
 /** Does nothing when the draft has no preview, as after a late reply. */
-function changePreview(getChanges) {
+function changePreview(getChanges, applyChanges = updateDraft) {
   const { scriptPreview } = draft$.peek();
   if (!scriptPreview) return;
-  updateDraft({ scriptPreview: { ...scriptPreview, ...getChanges(scriptPreview) } });
+  applyChanges({ scriptPreview: { ...scriptPreview, ...getChanges(scriptPreview) } });
 }
 
 export const updateScriptPreview = (changes) => changePreview(() => changes);
@@ -50,22 +51,25 @@ export function addScriptVersion({ id, title, panels, expiresAt, previewsLeft })
   }));
 }
 
-function changeScript(scriptId, getChanges) {
-  changePreview(({ versions }) => ({
-    versions: versions.map((script) =>
-      script.id === scriptId ? { ...script, ...getChanges(script) } : script,
-    ),
-  }));
+export const findScript = ({ scriptPreview }, scriptId) =>
+  scriptPreview?.versions.find(({ id }) => id === scriptId);
+
+function changeScript(scriptId, getChanges, applyChanges) {
+  const changeVersion = (script) =>
+    script.id === scriptId ? { ...script, ...getChanges(script) } : script;
+  changePreview(({ versions }) => ({ versions: versions.map(changeVersion) }), applyChanges);
 }
 
 export const dropScript = (scriptId, dropReason) => changeScript(scriptId, () => ({ dropReason }));
 
+export const editScriptNote = (note) => changePreview(() => ({ note }), updateDraftText);
+
 export const editScriptTitle = (scriptId, title) =>
-  changeScript(scriptId, () => ({ title, isEdited: true }));
+  changeScript(scriptId, () => ({ title, isEdited: true }), updateDraftText);
 
 export function editScriptPanel(scriptId, panelIndex, changes) {
-  changeScript(scriptId, ({ panels }) => ({
-    panels: panels.map((panel, index) => (index === panelIndex ? { ...panel, ...changes } : panel)),
-    isEdited: true,
-  }));
+  const editPanel = (panel, index) =>
+    index === panelIndex ? { ...panel, ...changes, isEdited: true } : panel;
+  const getChanges = ({ panels }) => ({ panels: panels.map(editPanel), isEdited: true });
+  changeScript(scriptId, getChanges, updateDraftText);
 }

@@ -30,7 +30,7 @@ test.each([
   );
 });
 
-test('rotateBox turns the top left region into the top right one', () => {
+test('rotateBox maps the top left region to the top right one', () => {
   expect(rotateBox({ x: 0, y: 0, width: 0.5, height: 0.25 })).toEqual({
     x: 0.75,
     y: 0,

@@ -68,7 +68,8 @@ export function getScriptState(draft, options) {
   return { script, dropReason: isExpired ? 'expired' : (script.dropReason ?? null) };
 }
 
-const getPanelEdits = ({ captionText, balloons, soundEffect }) => ({
+/** The text of a script's panel, as the API takes it. An emptied balloon is omitted. */
+export const getPanelEdits = ({ captionText, balloons, soundEffect }) => ({
   captionText: normalizeText(captionText),
   balloons: balloons
     .map(({ speakerIndex, kind, text }) => ({ speakerIndex, kind, text: normalizeText(text) }))
@@ -76,7 +77,7 @@ const getPanelEdits = ({ captionText, balloons, soundEffect }) => ({
   soundEffect: normalizeText(soundEffect ?? '') || null,
 });
 
-/** The fields of `POST /comics` that draw `script`. An emptied balloon is left out. */
+/** The fields of `POST /comics` and `POST /scripts` that refer to a script with its edits. */
 export const getScriptFields = ({ id, title, panels, isEdited }) => ({
   scriptId: id,
   scriptEdits: isEdited

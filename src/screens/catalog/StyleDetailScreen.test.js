@@ -17,7 +17,7 @@ test('a guest sees the name, the description and the sample panels', async () =>
   expect(screen.getAllByLabelText(/^Sample panel \d of Anime$/)).toHaveLength(3);
 });
 
-test('Use this on a global style starts the Create flow and leaves the story open', async () => {
+test('Use this on a global style starts the Create flow without a template', async () => {
   await openStyle('manga-ink');
 
   await pressButton('Use this');

@@ -62,7 +62,7 @@ test('an unknown template records no view', async () => {
   expect(api.getRequests('POST /analytics/events')).toEqual([]);
 });
 
-test('an unknown template leads back to Home', async () => {
+test('an unknown template links to Home', async () => {
   await openTemplate('retired-template');
 
   await pressButton('Go to Home');
@@ -70,7 +70,7 @@ test('an unknown template leads back to Home', async () => {
   expect(getCurrentRoute().name).toBe('Home');
 });
 
-test('with no connection and no stored catalog, the screen says so', async () => {
+test('with no connection and no cached catalog, the offline state is shown', async () => {
   await openTemplate('best-friends', { isOnline: false });
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();

@@ -17,7 +17,7 @@ import { useCharacterActions } from './useCharacterActions';
 
 const SKELETON_HEIGHTS = [150, 76, 150];
 
-function groupByPhoto(subjects) {
+function groupSubjectsByPhoto(subjects) {
   const photoIds = [...new Set(subjects.map(({ photoId }) => photoId))];
   return photoIds.map((id) => ({ id, subjects: subjects.filter(({ photoId }) => photoId === id) }));
 }
@@ -39,7 +39,7 @@ function CharacterList({ subjects }) {
 
   return (
     <FlatList
-      data={groupByPhoto(subjects)}
+      data={groupSubjectsByPhoto(subjects)}
       renderItem={({ item }) => <PhotoGroup subjects={item.subjects} actions={actions} />}
       ListHeaderComponent={<Text color="textSecondary">{t('characters.intro')}</Text>}
       indicatorStyle="white"

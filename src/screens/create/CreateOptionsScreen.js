@@ -21,7 +21,7 @@ import { StepHeader } from './components/StepHeader';
 import { useComicOptions } from './hooks/useComicOptions';
 import { useRequestScript } from './hooks/useRequestScript';
 import { useStartRender } from './hooks/useStartRender';
-import { useSubjectLabel } from './hooks/useSubjectLabel';
+import { useSubjectName } from './hooks/useSubjectLabel';
 
 const SKELETON_HEIGHTS = [190, 110, 58, 96];
 
@@ -37,14 +37,13 @@ function OptionsSkeleton() {
 
 function useStoryLines(draft, template) {
   const { t } = useTranslation('create');
-  const getSubjectLabel = useSubjectLabel(draft.subjects);
+  const getSubjectName = useSubjectName(draft.subjects);
   const { subjects, previousComic, storyText, detailText } = draft;
   const episode = previousComic && t('sequel.episode', { number: previousComic.nextEpisodeNumber });
   if (!template) return [episode, normalizeText(storyText)];
 
   const lead = template.leadQuestion && subjects.length > 1 && subjects[getLeadIndex(draft)];
-  const leadLine =
-    lead && `${template.leadQuestion} ${normalizeText(lead.name) || getSubjectLabel(lead)}`;
+  const leadLine = lead && `${template.leadQuestion} ${getSubjectName(lead)}`;
   return [episode, template.title, leadLine, normalizeText(detailText)];
 }
 
@@ -52,13 +51,16 @@ function OptionFields({ draft, form, isLocked }) {
   const { t } = useTranslation('create');
   const { template, styleChoices, style, language, panelCount } = form;
   const storyLines = useStoryLines(draft, template);
-  const setValue = (name, value) => isLocked || form.setValue(name, value);
   const styleOptions = styleChoices.map(({ id, name, thumbUrl, kind }) => ({
     id,
     label: name,
     imageUrl: thumbUrl,
     badge: kind === 'template' ? t('options.look') : undefined,
   }));
+
+  function setValue(name, value) {
+    if (!isLocked) form.setValue(name, value);
+  }
 
   return (
     <>
@@ -121,7 +123,7 @@ export function CreateOptionsScreen() {
   const draft = useDraft();
   const form = useComicOptions(draft);
   const render = useStartRender(form.options);
-  // In a low window the disabled footer would cover the retry button.
+  // In a short window the disabled footer would cover the retry button.
   const hasLoadError = Boolean(form.fallbackQuery?.isError);
 
   return (

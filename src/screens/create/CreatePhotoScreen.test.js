@@ -27,7 +27,7 @@ const DETECT_ROUTE = 'POST /photos/detect';
 
 const choosePhotoWithReply = (reply) => choosePhoto({ handlers: { [DETECT_ROUTE]: reply } });
 
-async function failPick(buttonName, code) {
+async function rejectPhotoPick(buttonName, code) {
   const app = await openPhotoStep();
   app.services.photoSource.pickPhoto.mockRejectedValueOnce(new AppError(code, code));
   await pressButton(buttonName);
@@ -35,7 +35,7 @@ async function failPick(buttonName, code) {
 }
 
 describe('picking', () => {
-  test('the step promises that photos train no model', async () => {
+  test('the step shows the privacy notice', async () => {
     await openPhotoStep();
 
     expect(
@@ -44,7 +44,7 @@ describe('picking', () => {
   });
 
   test('a denied camera offers the system settings', async () => {
-    const { services } = await failPick('Take a photo', 'permission_denied');
+    const { services } = await rejectPhotoPick('Take a photo', 'permission_denied');
 
     await pressButton('Open settings');
 
@@ -52,7 +52,7 @@ describe('picking', () => {
   });
 
   test('after a denied camera the library still works', async () => {
-    await failPick('Take a photo', 'permission_denied');
+    await rejectPhotoPick('Take a photo', 'permission_denied');
     await screen.findByText('Camera access is off');
 
     await pressButton('Choose a photo');
@@ -65,12 +65,12 @@ describe('picking', () => {
     ['payload_too_large', /up to 15 MB/],
     ['photo_too_narrow', /Crop the panorama/],
   ])('the refusal %s names its cause', async (code, message) => {
-    await failPick('Choose a photo', code);
+    await rejectPhotoPick('Choose a photo', code);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('a refused second pick says that the new photo was not used', async () => {
+  test('a refused second pick shows that the new photo was not used', async () => {
     const { services } = await choosePhoto();
     await screen.findByText('2 characters found');
     services.photoSource.pickPhoto.mockRejectedValueOnce(new AppError('photo_too_small', ''));
@@ -107,7 +107,7 @@ describe('picking', () => {
     await waitFor(() => expect([...services.photoSource.fileNames]).toEqual(['photo-2.jpeg']));
   });
 
-  test('a photo taken while Android had ended the app opens the Photo step', async () => {
+  test('a photo taken while Android had terminated the app opens the Photo step', async () => {
     const photoSource = createFakePhotoSource({ hasPendingPhoto: true });
 
     await renderCreateApp({ services: { photoSource } });
@@ -116,7 +116,7 @@ describe('picking', () => {
     expect(await screen.findByText('2 characters found')).toBeOnTheScreen();
   });
 
-  test('a photo taken while Android had ended the app replaces the shown one', async () => {
+  test('a photo taken while Android had terminated the app replaces the shown one', async () => {
     const { services, restartApp } = await choosePhoto();
     const { photoSource } = services;
     await screen.findByText('2 characters found');
@@ -160,7 +160,7 @@ describe('detection', () => {
     expect(await findButton('Next')).toBeDisabled();
   });
 
-  test('a busy server can be retried', async () => {
+  test('detection can be retried after server_busy', async () => {
     const { api } = await choosePhotoWithReply(createErrorReply(503, 'server_busy'));
     await screen.findByText(/very busy/);
     api.setHandler(DETECT_ROUTE, createDetection(SUBJECTS));
@@ -202,7 +202,7 @@ describe('uploading', () => {
     expect(api.getRequests('POST /photos')).toEqual([]);
   });
 
-  test('a photo that was refused as unsafe says so and disables Next, after a restart too', async () => {
+  test('a photo that was refused as unsafe still disables Next after a restart', async () => {
     const { api, restartApp } = await choosePhoto({
       account: createUser(),
       handlers: { 'POST /photos': createErrorReply(422, 'unsafe') },

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useBackgroundUpload } from '@/queries/photos';
-import { draft$, useDraft } from '@/state/draft';
+import { draft$, updateDraftText, useDraft } from '@/state/draft';
 
 import { NameField } from './components/NameField';
 import { OptionalHeading } from './components/OptionalHeading';
@@ -18,7 +19,6 @@ import { SequelBanner } from './components/SequelBanner';
 import { StepHeader } from './components/StepHeader';
 import { TemplateField } from './components/TemplateField';
 import { useDraftForm } from './hooks/useDraftForm';
-import { useKeyboardScroll } from './hooks/useKeyboardScroll';
 import { useSubjectLabel } from './hooks/useSubjectLabel';
 
 const MODES = ['template', 'own'];
@@ -28,13 +28,13 @@ function getFormValues({ templateId, storyText, detailText, leadKey }) {
   return { mode, templateId, storyText, detailText, leadKey, names: {} };
 }
 
-function getDraftChanges({ mode, templateId, names, ...values }) {
+function saveFormValues({ mode, templateId, names, ...values }) {
   const applyName = (subject) => ({ ...subject, name: names[subject.key] ?? subject.name });
-  return {
+  updateDraftText({
     ...values,
     templateId: mode === 'template' ? templateId : null,
     subjects: draft$.peek().subjects.map(applyName),
-  };
+  });
 }
 
 export function CreateStoryScreen({ navigation }) {
@@ -43,10 +43,10 @@ export function CreateStoryScreen({ navigation }) {
   const { subjects, previousComic } = draft;
   const { control, formState, handleSubmit, setFocus, setValue } = useDraftForm(
     getFormValues(draft),
-    getDraftChanges,
+    saveFormValues,
   );
   const mode = useWatch({ control, name: 'mode' });
-  const { scrollProps, getFieldProps } = useKeyboardScroll();
+  const scrollRef = useRef(null);
   const getSubjectLabel = useSubjectLabel(subjects);
   const templateError = mode === 'template' && formState.errors.templateId;
 
@@ -67,10 +67,10 @@ export function CreateStoryScreen({ navigation }) {
 
   return (
     <Screen
+      ref={scrollRef}
       header={<StepHeader step="story" />}
       footer={footer}
       contentStyle={styles.content}
-      {...scrollProps}
     >
       {previousComic && <SequelBanner previousComic={previousComic} />}
       <Text variant="title">{t(previousComic ? 'sequel.heading' : 'story.heading')}</Text>
@@ -83,15 +83,10 @@ export function CreateStoryScreen({ navigation }) {
         <TemplateField
           control={control}
           subjects={subjects}
-          detailProps={getFieldProps('detailText')}
-          onSelect={() => scrollProps.ref.current.scrollTo({ y: 0, animated: false })}
+          onSelect={() => scrollRef.current.scrollTo({ y: 0, animated: false })}
         />
       ) : (
-        <OwnStoryField
-          control={control}
-          isSequel={Boolean(previousComic)}
-          {...getFieldProps('storyText')}
-        />
+        <OwnStoryField control={control} isSequel={Boolean(previousComic)} />
       )}
       {subjects.length > 0 && <OptionalHeading title={t('story.namesHeading')} />}
       {subjects.map((subject, index) => {
@@ -103,7 +98,6 @@ export function CreateStoryScreen({ navigation }) {
             subject={subject}
             subjectLabel={getSubjectLabel(subject)}
             onNext={nextSubject && (() => setFocus(`names.${nextSubject.key}`))}
-            {...getFieldProps(subject.key)}
           />
         );
       })}

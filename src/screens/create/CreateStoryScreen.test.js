@@ -11,7 +11,13 @@ import {
   STORY_TEXT,
 } from '@test/create-flow';
 import { createUser } from '@test/fixtures/user';
-import { getCurrentRoute, navigateTo, pressButton, typeText } from '@test/render-app';
+import {
+  changeAppState,
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  typeText,
+} from '@test/render-app';
 
 const getStoryText = () => screen.getByLabelText('Your story').props.value;
 
@@ -104,7 +110,7 @@ describe('typed text', () => {
     expect(getStoryText()).toBe(STORY_TEXT);
   });
 
-  test('the story survives a visit to the Template tab', async () => {
+  test('the story is kept when the tab changes', async () => {
     await openStoryStep();
     await typeText('Your story', STORY_TEXT);
 
@@ -114,11 +120,12 @@ describe('typed text', () => {
     expect(getStoryText()).toBe(STORY_TEXT);
   });
 
-  test('the story and the names survive a restart', async () => {
+  test('the story and the names persist across a restart', async () => {
     const { restartApp } = await openStoryStep();
     await typeText('Your story', STORY_TEXT);
     await typeText('Name of Pet 2', 'Rex');
 
+    await changeAppState('background');
     await restartApp();
     await navigateTo('CreatePhoto');
     await continueToStep('CreateStory');

@@ -32,7 +32,7 @@ const rotateEdit = ({ degrees, cropBox }) => ({
   cropBox: rotateBox(cropBox),
 });
 
-/** Fills `size` with `photo` turned clockwise by `degrees`. */
+/** Fills `size` with `photo` rotated clockwise by `degrees`. */
 function RotatedPhoto({ photo, degrees, size }) {
   const rotationStyle = {
     ...getRotatedSize(size, degrees),

@@ -1,4 +1,4 @@
-import { Fragment, useEffect } from 'react';
+import { Fragment, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,6 @@ import { ScriptPanel } from './components/script/ScriptPanel';
 import { ScriptTitle } from './components/script/ScriptTitle';
 import { VersionPager } from './components/script/VersionPager';
 import { useComicOptions } from './hooks/useComicOptions';
-import { useKeyboardScroll } from './hooks/useKeyboardScroll';
 import { useScriptWriting } from './hooks/useScriptWriting';
 import { useStartRender } from './hooks/useStartRender';
 
@@ -36,7 +35,7 @@ function DroppedFooter({ onWrite }) {
   );
 }
 
-function Script({ script, draft, writing, isLocked, getFieldProps }) {
+function Script({ script, draft, writing, isLocked }) {
   const { t } = useTranslation('create');
   const { scriptPreview: preview, subjects } = draft;
 
@@ -44,31 +43,25 @@ function Script({ script, draft, writing, isLocked, getFieldProps }) {
     <>
       {preview.versions.length > 1 && <VersionPager preview={preview} isLocked={isLocked} />}
       <Fragment key={script.id}>
-        <ScriptTitle
-          script={script}
-          draft={draft}
-          isLocked={isLocked}
-          {...getFieldProps('title')}
-        />
+        <ScriptTitle script={script} draft={draft} isLocked={isLocked} />
         <Footnote icon="pencil" text={t('script.hint')} />
         {script.panels.map((panel, index) => (
           <ScriptPanel
             key={index}
             scriptId={script.id}
-            panel={panel}
+            savedPanel={panel}
             panelCount={script.panels.length}
             index={index}
             subjects={subjects}
             isLocked={isLocked}
-            getFieldProps={getFieldProps}
           />
         ))}
       </Fragment>
       <RewriteForm
-        preview={preview}
+        script={script}
+        previewsLeft={preview.previewsLeft}
         writing={writing}
         isLocked={isLocked}
-        {...getFieldProps('note')}
       />
     </>
   );
@@ -81,15 +74,14 @@ export function ScriptPreviewScreen() {
   const render = useStartRender(options);
   const writing = useScriptWriting(options, { isEnabled: !render.isStarting });
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { scrollProps, getFieldProps } = useKeyboardScroll();
-  const { ref: scrollRef } = scrollProps;
+  const scrollRef = useRef(null);
   const { script, dropReason } = getScriptState(draft, options);
   const isBeingReplaced = Boolean(dropReason && draft.scriptPreview.request);
   const hasScript = Boolean(script) && !isBeingReplaced;
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [scrollRef, script?.id]);
+  }, [script?.id]);
 
   const footer = dropReason ? (
     <DroppedFooter onWrite={writing.writeScript} />
@@ -99,19 +91,13 @@ export function ScriptPreviewScreen() {
 
   return (
     <Screen
+      ref={scrollRef}
       header={<Header title={t('script.title')} />}
       footer={hasScript && !isKeyboardVisible && footer}
       contentStyle={styles.content}
-      {...scrollProps}
     >
       {hasScript ? (
-        <Script
-          script={script}
-          draft={draft}
-          writing={writing}
-          isLocked={render.isStarting}
-          getFieldProps={getFieldProps}
-        />
+        <Script script={script} draft={draft} writing={writing} isLocked={render.isStarting} />
       ) : (
         <ScriptFallback subjects={draft.subjects} writing={writing} />
       )}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   findButton,
@@ -9,11 +9,11 @@ import {
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
+import { advanceTime, navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
 import { createScript, editWords, openScript, requestScript } from '@test/script-flow';
 
 describe('reading', () => {
-  test('shows what happens, the caption, who says what, and the sound', async () => {
+  test('shows the title, the captions, the balloons and the sound effects', async () => {
     await openScript();
 
     for (const name of [
@@ -47,7 +47,7 @@ describe('reading', () => {
 });
 
 describe('editing', () => {
-  test('the comic is requested with the edited words', async () => {
+  test('the comic is requested with the edited text', async () => {
     const { api } = await openScript();
 
     await editWords('Title', ' Lost Again ');
@@ -66,7 +66,7 @@ describe('editing', () => {
     });
   });
 
-  test('an emptied balloon is left out', async () => {
+  test('an emptied balloon is omitted', async () => {
     const { api } = await openScript();
 
     await editWords('Panel 1, Person 1 says', ' ');
@@ -79,18 +79,19 @@ describe('editing', () => {
     ['Caption of panel 3', 'a'.repeat(91), /Use up to 90 characters/],
     ['Panel 1, Person 1 says', 'Hi 𒀀', /can't print “𒀀”/],
     ['Title', ' ', /can't be empty/],
-  ])('invalid words in "%s" are named as typed, and disable Render', async (label, text, error) => {
+  ])('invalid text in "%s" shows an error and disables Render', async (label, text, error) => {
     await openScript();
 
     await editWords(label, text);
 
     expect(await screen.findByText(error)).toBeOnTheScreen();
-    expect(await findButton('Render')).toBeDisabled();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Render' })).toBeDisabled());
   });
 
-  test('edits survive a restart, and Render on Options uses them', async () => {
+  test('edits persist across a restart, and Render on Options uses them', async () => {
     const { api, restartApp } = await openScript();
     await editWords('Title', 'Lost Again');
+    await advanceTime(1000);
 
     await restartApp();
     await navigateTo('CreateOptions');
@@ -99,7 +100,16 @@ describe('editing', () => {
     expect((await renderComic(api)).scriptEdits.title).toBe('Lost Again');
   });
 
-  test('words that the server cannot fit are kept, and their panel is named', async () => {
+  test('text that does not fit its panel disables Render when typing pauses', async () => {
+    await openScript({ handlers: { 'POST /scripts/script-1/panels/2/fit': { isFitting: false } } });
+
+    await editWords('Caption of panel 3', 'A long caption');
+
+    expect(await screen.findByText("The words in panel 3 don't fit. Try fewer.")).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Render' })).toBeDisabled());
+  });
+
+  test('text that Render refuses as too long is kept, and its panel is named', async () => {
     const refusal = createErrorReply(422, 'text_does_not_fit', { panelIndex: 2 });
     await openScript({ handlers: { 'POST /comics': refusal } });
     await editWords('Caption of panel 3', 'A long caption');
@@ -119,7 +129,7 @@ describe('changed choices', () => {
     return app;
   }
 
-  test('another panel count drops the script, and says so', async () => {
+  test('another panel count drops the script, and shows a warning', async () => {
     const { api } = await changeChoice('6 panels');
 
     await screen.findByText(/the script you previewed won't be used/);
@@ -159,7 +169,7 @@ describe('a script that can no longer be drawn', () => {
     expect(api.getRequests('POST /comics')).toHaveLength(1);
   });
 
-  test('Options says that it has expired', async () => {
+  test('Options shows the expiry warning', async () => {
     const script = createScript({ expiresAt: '2020-01-01T00:00:00.000Z' });
     await openScript({ handlers: { 'POST /scripts': script } });
 

@@ -33,7 +33,7 @@ import { CropPreview } from './components/CropPreview';
 import { HorizontalList } from './components/HorizontalList';
 import { MissingPhotoRedirect } from './components/MissingPhotoRedirect';
 import { PhotoRegion } from './components/PhotoRegion';
-import { useSubjectLabel } from './hooks/useSubjectLabel';
+import { useSubjectName } from './hooks/useSubjectLabel';
 
 const KINDS = ['person', 'pet'];
 
@@ -63,7 +63,7 @@ function NameChips({ names, value, onChange }) {
 function SubjectEditor({ photo, initialSubject, onClose }) {
   const { t } = useTranslation('photo');
   const draft = useDraft();
-  const getLabel = useSubjectLabel(draft.subjects);
+  const getSubjectName = useSubjectName(draft.subjects);
   const [subject, setSubject] = useState(initialSubject);
   const { key, kind, name, boundingBox, detectedBox } = subject;
   const changeSubject = (changes) => setSubject({ ...subject, ...changes });
@@ -76,7 +76,7 @@ function SubjectEditor({ photo, initialSubject, onClose }) {
   const hasBlur = listRemovedSubjects(photo, draft.subjects).some(
     ({ blurBox }) => getIntersectionArea(blurBox, cropBox) > 0,
   );
-  const subjectName = key && (initialSubject.name.trim() || getLabel(subject));
+  const subjectName = key && getSubjectName({ ...subject, name: initialSubject.name });
 
   function saveSubject() {
     onClose();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { dragOnPhoto, matchBox } from '@test/box-editor';
@@ -29,7 +29,7 @@ async function tapPhotoCorner() {
   await screen.findByText(/characters? found/);
   const photo = screen.getByLabelText('Your photo');
   fireEvent(photo, 'pressIn', { nativeEvent: { locationX: 0, locationY: 0 } });
-  fireEvent.press(photo);
+  await act(async () => fireEvent.press(photo));
 }
 
 async function removeSubject(label) {
@@ -43,7 +43,7 @@ async function openMarkEditor(menuItem) {
 }
 
 describe('removing', () => {
-  test('a removed subject is left out of the upload', async () => {
+  test('a removed subject is omitted from the upload', async () => {
     const { api } = await choosePhotoAsUser();
 
     await removeSubject('Person 1');
@@ -51,7 +51,7 @@ describe('removing', () => {
     expect(await waitForCorrections(api)).toEqual([PET]);
   });
 
-  test('removing a subject says that they are blurred', async () => {
+  test('removing a subject shows the blur notice', async () => {
     await choosePhotoAsUser();
 
     await removeSubject('Person 1');
@@ -139,7 +139,7 @@ describe('marking', () => {
     expect(subjectIds).toEqual(['photo-1.jpeg:1', 'photo-1.jpeg:2', 'photo-1.jpeg:0']);
   });
 
-  test('when nobody was found, a pet can be marked at once', async () => {
+  test('a pet can be marked in a photo without detected subjects', async () => {
     await choosePhotoAsUser(createErrorReply(422, 'no_subject'));
 
     await pressButton('Mark a pet');

@@ -73,7 +73,7 @@ describe('after a lost reply', () => {
     expect(draft$.peek().storyText).toBe('');
   });
 
-  test('the comic opens by itself once the server is reachable', async () => {
+  test('the comic opens automatically when the server is reachable', async () => {
     const server = createServer();
     await loseReply(server);
 
@@ -134,7 +134,7 @@ describe('after a lost reply', () => {
 });
 
 describe('Back while a render starts', () => {
-  async function startWithHeldRoute(route, getReply) {
+  async function startRenderWithDelayedReply(route, getReply) {
     let resolve;
     const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
     const { api } = await openStoryStep({
@@ -150,7 +150,10 @@ describe('Back while a render starts', () => {
   }
 
   test('abandons it during the upload', async () => {
-    const { api, releaseReply } = await startWithHeldRoute('POST /photos', createUploadReply);
+    const { api, releaseReply } = await startRenderWithDelayedReply(
+      'POST /photos',
+      createUploadReply,
+    );
 
     await pressButton('Back');
     await releaseReply();
@@ -161,7 +164,7 @@ describe('Back while a render starts', () => {
   });
 
   test('waits for a request that is already sent', async () => {
-    const { releaseReply } = await startWithHeldRoute('POST /comics', () => QUEUED_COMIC);
+    const { releaseReply } = await startRenderWithDelayedReply('POST /comics', () => QUEUED_COMIC);
 
     await pressButton('Back');
 

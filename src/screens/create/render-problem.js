@@ -49,7 +49,7 @@ const createRefusal = (error, step) => ({
 });
 
 /**
- * A transient `uploadError` is left out, because the next request repeats the upload.
+ * A transient `uploadError` is ignored, because the next request repeats the upload.
  * @returns {Problem | null}
  */
 export function getPhotoProblem({ photos }, uploadError) {
@@ -74,7 +74,7 @@ function getChoicesProblem(error, draft) {
 function getScriptEditMessage(error) {
   const panelIndex = error.response?.data.error.panelIndex;
   return getErrorCode(error) === 'text_does_not_fit' && panelIndex !== undefined
-    ? i18n.t('create:script.tooFull', { number: panelIndex + 1 })
+    ? i18n.t('create:script.overflow', { number: panelIndex + 1 })
     : getErrorMessage(error, 'text');
 }
 
@@ -93,10 +93,10 @@ export function getRenderProblem(error, draft, script) {
 /** @returns {Problem} For an `error` of writing a script. */
 export function getScriptProblem(error, draft) {
   const code = getErrorCode(error);
-  const getOwnMessage = () => i18n.t(`create:script.errors.${code}`);
-  if (code === 'daily_limit_reached') return { message: getOwnMessage(), isFinal: true };
-  if (code === 'script_failed') return { message: getOwnMessage() };
-  // The script that was being written is gone, which says nothing about the choices.
+  const getScriptMessage = () => i18n.t(`create:script.errors.${code}`);
+  if (code === 'daily_limit_reached') return { message: getScriptMessage(), isFinal: true };
+  if (code === 'script_failed') return { message: getScriptMessage() };
+  // The pending script was deleted, which does not make the choices invalid.
   if (code === 'not_found' && draft.scriptPreview.request.scriptId) {
     return { message: i18n.t('errors:script_expired') };
   }

@@ -19,7 +19,7 @@ import { createErrorReply } from '@test/fakes/api';
 import { createUser } from '@test/fixtures/user';
 import { navigateTo, pressButton, typeText } from '@test/render-app';
 
-const openWithSavedSubjects = (subjects = SAVED_SUBJECTS, handlers = {}) =>
+const openPhotoStepWithSubjects = (subjects = SAVED_SUBJECTS, handlers = {}) =>
   openPhotoStep({
     account: createUser(),
     handlers: { 'GET /subjects': { subjects }, ...handlers },
@@ -30,7 +30,7 @@ const toggleSubject = async (name) =>
 
 describe('choosing', () => {
   test('a comic of saved subjects needs no photo and no typed name', async () => {
-    const { api } = await openWithSavedSubjects();
+    const { api } = await openPhotoStepWithSubjects();
     await toggleSubject('Rex');
     await toggleSubject('Mia');
 
@@ -43,8 +43,8 @@ describe('choosing', () => {
     expect(api.getRequests('POST /photos')).toEqual([]);
   });
 
-  test('a second tap takes the subject out again', async () => {
-    await openWithSavedSubjects();
+  test('a second tap deselects the subject', async () => {
+    await openPhotoStepWithSubjects();
     await toggleSubject('Mia');
 
     await toggleSubject('Mia');
@@ -53,8 +53,8 @@ describe('choosing', () => {
     expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
   });
 
-  test('a saved subject joins the subjects of a new photo', async () => {
-    const { api } = await openWithSavedSubjects();
+  test('a saved subject is combined with the subjects of a new photo', async () => {
+    const { api } = await openPhotoStepWithSubjects();
     await toggleSubject('Mia');
     await pressButton('Choose a photo');
     await screen.findByText('3 of 6 characters');
@@ -65,7 +65,7 @@ describe('choosing', () => {
   });
 
   test('a photo that is picked again does not repeat its saved subject', async () => {
-    const { api } = await openWithSavedSubjects([
+    const { api } = await openPhotoStepWithSubjects([
       createSavedSubjectReply(SUBJECT_IDS[0], { name: 'Mia' }),
     ]);
     await toggleSubject('Mia');
@@ -78,7 +78,7 @@ describe('choosing', () => {
 
   test('a seventh subject is refused', async () => {
     const detection = createDetection([0.1, 0.2, 0.3, 0.4, 0.5, 0.6].map((x) => createSubject(x)));
-    await openWithSavedSubjects(SAVED_SUBJECTS, { 'POST /photos/detect': detection });
+    await openPhotoStepWithSubjects(SAVED_SUBJECTS, { 'POST /photos/detect': detection });
     await pressButton('Choose a photo');
     await screen.findByText('6 characters found');
 
@@ -89,7 +89,7 @@ describe('choosing', () => {
   });
 
   test('a list that failed to load can be retried', async () => {
-    const { api } = await openWithSavedSubjects([], {
+    const { api } = await openPhotoStepWithSubjects([], {
       'GET /subjects': createErrorReply(500, 'internal_error'),
     });
     await findButton(/didn't load/);
@@ -101,18 +101,18 @@ describe('choosing', () => {
   });
 });
 
-describe('a subject whose photo is gone', () => {
+describe('a subject whose photo is deleted', () => {
   test('is not offered after its expiry', async () => {
     const expiresAt = '2020-01-01T00:00:00.000Z';
-    await openWithSavedSubjects([{ ...SAVED_SUBJECTS[0], expiresAt }, SAVED_SUBJECTS[1]]);
+    await openPhotoStepWithSubjects([{ ...SAVED_SUBJECTS[0], expiresAt }, SAVED_SUBJECTS[1]]);
 
     await screen.findByRole('checkbox', { name: 'Rex' });
 
     expect(screen.queryByRole('checkbox', { name: 'Mia' })).toBeNull();
   });
 
-  test('leaves a stored draft, with a notice', async () => {
-    const { api, restartApp } = await openWithSavedSubjects();
+  test('is removed from a stored draft, with a notice', async () => {
+    const { api, restartApp } = await openPhotoStepWithSubjects();
     await toggleSubject('Mia');
     api.setHandler('GET /subjects', { subjects: [] });
 
@@ -124,7 +124,7 @@ describe('a subject whose photo is gone', () => {
   });
 
   test('is named on the Photo step when Render finds it deleted', async () => {
-    const { api } = await openWithSavedSubjects();
+    const { api } = await openPhotoStepWithSubjects();
     await toggleSubject('Mia');
     await continueToStep('CreateStory');
     await typeText('Your story', STORY_TEXT);
@@ -142,13 +142,13 @@ describe('a subject whose photo is gone', () => {
 describe('the names of missing subjects', () => {
   async function chooseNewPhoto(missingSubjects, handlers) {
     resetDraft({ missingSubjects });
-    const app = await openWithSavedSubjects([], handlers);
+    const app = await openPhotoStepWithSubjects([], handlers);
     await pressButton('Choose a photo');
     await screen.findByText(/We kept the names/);
     return app;
   }
 
-  test('go to the new subjects of the same kind', async () => {
+  test('are assigned to the new subjects of the same kind', async () => {
     const { api } = await chooseNewPhoto([
       { kind: 'pet', name: 'Rex' },
       { kind: 'person', name: 'Mia' },

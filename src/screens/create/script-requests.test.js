@@ -23,7 +23,7 @@ const SECOND_SCRIPT = createScript({ id: 'script-2', title: 'Second Take', previ
 
 const findText = (text) => screen.findByText(text, {}, { timeout: 10_000 });
 
-const countKeys = (api) =>
+const countIdempotencyKeys = (api) =>
   new Set(api.getRequests(ROUTE).map(({ headers }) => headers['Idempotency-Key'])).size;
 
 describe('the first version', () => {
@@ -54,10 +54,10 @@ describe('the first version', () => {
     await pressEnabledButton('Preview script');
 
     await findText('Summary 1');
-    expect(countKeys(api)).toBe(1);
+    expect(countIdempotencyKeys(api)).toBe(1);
   });
 
-  test('is requested anew after a failure', async () => {
+  test('is requested with a new key after a failure', async () => {
     const failedScript = { ...PENDING_SCRIPT, status: 'failed', failureCode: 'render_failed' };
     const { api } = await requestScript({ handlers: { [ROUTE]: failedScript } });
     await findText(/couldn't write this script/);
@@ -66,10 +66,10 @@ describe('the first version', () => {
     await pressButton('Try again');
 
     await findText('Summary 1');
-    expect(countKeys(api)).toBe(2);
+    expect(countIdempotencyKeys(api)).toBe(2);
   });
 
-  test('leads back to the Story step when the story is unsafe', async () => {
+  test('links to the Story step when the story is unsafe', async () => {
     const failedScript = { ...PENDING_SCRIPT, status: 'failed', failureCode: 'unsafe' };
     await requestScript({ handlers: { [ROUTE]: failedScript } });
 
@@ -109,6 +109,31 @@ describe('another version', () => {
     expect((await renderComic(api)).scriptId).toBe('script-2');
   });
 
+  test('is based on the selected version with its edits', async () => {
+    const { api } = await requestRewrite(SECOND_SCRIPT);
+    await pressButton('Previous version');
+    api.setHandler(ROUTE, createScript({ id: 'script-3', title: 'Third Take' }));
+
+    await pressButton('Write another version');
+
+    await findText('Third Take');
+    expect(api.getRequests(ROUTE).at(-1).body).toMatchObject({
+      scriptId: 'script-1',
+      scriptEdits: { title: 'My Title' },
+    });
+  });
+
+  test('is retried without a base version that has expired', async () => {
+    const { api } = await requestRewrite(createErrorReply(410, 'script_expired'));
+    await findText('No script this time');
+    api.setHandler(ROUTE, SECOND_SCRIPT);
+
+    await pressButton('Try again');
+
+    await findText('Second Take');
+    expect(api.getRequests(ROUTE).at(-1).body).not.toHaveProperty('scriptId');
+  });
+
   test('leaves the earlier version and its edits available', async () => {
     const { api } = await requestRewrite(SECOND_SCRIPT);
 
@@ -129,7 +154,7 @@ describe('another version', () => {
     expect(screen.getByText('My Title')).toBeOnTheScreen();
   });
 
-  test('takes one preview when its reply is lost', async () => {
+  test('reuses its idempotency key after a lost reply', async () => {
     const { api } = await requestRewrite(NETWORK_FAILURE);
     await findText(/can't reach Panelkin/);
     api.setHandler(ROUTE, SECOND_SCRIPT);
@@ -137,10 +162,10 @@ describe('another version', () => {
     await pressButton('Try again');
 
     await findText('Second Take');
-    expect(countKeys(api)).toBe(2);
+    expect(countIdempotencyKeys(api)).toBe(2);
   });
 
-  test('is not drawn unseen when it arrives after the user has left', async () => {
+  test('is not selected when its reply arrives after Back', async () => {
     let sendReply;
     const { api } = await requestRewrite(() => new Promise((resolve) => (sendReply = resolve)));
     await findText('Writing…');

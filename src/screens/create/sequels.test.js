@@ -15,7 +15,7 @@ import { getCurrentRoute, navigateTo, pressButton, typeText, waitForRoute } from
 import { editWords, openScript } from '@test/script-flow';
 
 const SUBJECTS = SAVED_SUBJECTS.map(({ id, kind, name }) => ({ id, kind, name }));
-const CAST_AND_OPTIONS = {
+const SUBJECTS_AND_OPTIONS = {
   subjectNames: ['Mia', 'Rex'],
   styleId: 'neon-noir',
   panelCount: 6,
@@ -30,7 +30,7 @@ const createEpisode = (overrides) =>
     panelStatuses: Array(6).fill('done'),
     subjects: SUBJECTS,
     storyText: null,
-    ...CAST_AND_OPTIONS,
+    ...SUBJECTS_AND_OPTIONS,
     ...STORY,
     ...overrides,
   });
@@ -45,20 +45,20 @@ async function openComic(comic, draft) {
   return app;
 }
 
-async function renderFromStory(api) {
+async function renderFromStoryStep(api) {
   await waitForRoute('CreateStory');
   await continueToStep('CreateOptions');
   return renderComic(api);
 }
 
 describe('Next episode', () => {
-  test('keeps the characters, names, look and language, and needs no line', async () => {
+  test('keeps the characters, names, look and language, and needs no story text', async () => {
     const { api } = await openComic(createEpisode());
 
     await pressEnabledButton('Next episode');
 
-    expect(await renderFromStory(api)).toEqual({
-      ...CAST_AND_OPTIONS,
+    expect(await renderFromStoryStep(api)).toEqual({
+      ...SUBJECTS_AND_OPTIONS,
       subjectIds: ['mia-id', 'rex-id'],
       previousComicId: COMIC_ID,
     });
@@ -72,13 +72,13 @@ describe('Next episode', () => {
     expect(await screen.findByText('Episode 4')).toBeOnTheScreen();
   });
 
-  test('takes a new line', async () => {
+  test('accepts a story text', async () => {
     const { api } = await openComic(createEpisode());
     await pressEnabledButton('Next episode');
 
     await typeText('Your story', 'The kitten returns');
 
-    expect((await renderFromStory(api)).storyText).toBe('The kitten returns');
+    expect((await renderFromStoryStep(api)).storyText).toBe('The kitten returns');
   });
 
   test('asks for a new photo when the old one has expired, and keeps the rest', async () => {
@@ -89,8 +89,8 @@ describe('Next episode', () => {
     await pressButton('Choose a photo');
     await continueToStep('CreateStory');
 
-    expect(await renderFromStory(api)).toMatchObject({
-      ...CAST_AND_OPTIONS,
+    expect(await renderFromStoryStep(api)).toMatchObject({
+      ...SUBJECTS_AND_OPTIONS,
       previousComicId: COMIC_ID,
     });
   });
@@ -102,7 +102,7 @@ describe('Next episode', () => {
     await pressButton('Make this a separate story');
     await typeText('Your story', 'Something new');
 
-    expect(await renderFromStory(api)).not.toHaveProperty('previousComicId');
+    expect(await renderFromStoryStep(api)).not.toHaveProperty('previousComicId');
   });
 
   test('keeps an unfinished draft when the user declines to replace it', async () => {
@@ -147,20 +147,20 @@ describe('changing the story of an unfinished comic', () => {
 
     await pressEnabledButton('Change the story');
 
-    expect(await renderFromStory(api)).toEqual({
-      ...CAST_AND_OPTIONS,
+    expect(await renderFromStoryStep(api)).toEqual({
+      ...SUBJECTS_AND_OPTIONS,
       ...STORY,
       subjectIds: ['mia-id', 'rex-id'],
     });
   });
 
-  test('keeps it a sequel', async () => {
+  test('keeps previousComicId', async () => {
     const sequelFields = { previousComicId: QUEUED_COMIC.id, episodeNumber: 2 };
     const { api } = await openComic(createEpisode({ status: 'canceled', ...sequelFields }));
 
     await pressEnabledButton('Change the story');
 
-    expect((await renderFromStory(api)).previousComicId).toBe(QUEUED_COMIC.id);
+    expect((await renderFromStoryStep(api)).previousComicId).toBe(QUEUED_COMIC.id);
   });
 
   test('keeps the edited script', async () => {

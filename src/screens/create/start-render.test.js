@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigation-ref';
 import { draft$ } from '@/state/draft';
 import {
   continueToStep,
   createUploadReply,
-  findButton,
   openOptionsStep,
   openStoryStep,
   pressEnabledButton,
@@ -18,20 +17,26 @@ import {
 } from '@test/create-flow';
 import { createErrorReply } from '@test/fakes/api';
 import { createUser } from '@test/fixtures/user';
-import { navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
+import {
+  navigateTo,
+  pressButton,
+  pressButtonTwice,
+  typeText,
+  waitForRoute,
+} from '@test/render-app';
 
 const COMICS_ROUTE = 'POST /comics';
 const UPLOAD_ROUTE = 'POST /photos';
 
-const openSignedIn = (handlers) => openOptionsStep({ account: createUser(), handlers });
+const openOptionsAsUser = (handlers) => openOptionsStep({ account: createUser(), handlers });
 
 const createStoredPhoto = (id) => ({ id, subjects: [{ id: `${id}:0` }, { id: `${id}:1` }] });
 
-const countKeys = (api) =>
+const countIdempotencyKeys = (api) =>
   new Set(api.getRequests(COMICS_ROUTE).map(({ headers }) => headers['Idempotency-Key'])).size;
 
 async function failFirstRender() {
-  const app = await openSignedIn({ [COMICS_ROUTE]: createErrorReply(500, 'internal_error') });
+  const app = await openOptionsAsUser({ [COMICS_ROUTE]: createErrorReply(500, 'internal_error') });
   await pressEnabledButton('Render');
   await screen.findByText('Something went wrong on our side. Please try again.');
   app.api.setHandler(COMICS_ROUTE, QUEUED_COMIC);
@@ -40,7 +45,7 @@ async function failFirstRender() {
 
 describe('a started render', () => {
   test('removes the Create screens from the stack', async () => {
-    const { api } = await openSignedIn();
+    const { api } = await openOptionsAsUser();
 
     await renderComic(api);
 
@@ -51,7 +56,7 @@ describe('a started render', () => {
   });
 
   test('resets the draft and deletes its photo', async () => {
-    const { api, services } = await openSignedIn();
+    const { api, services } = await openOptionsAsUser();
 
     await renderComic(api);
 
@@ -60,7 +65,7 @@ describe('a started render', () => {
   });
 
   test('opens while the notification prompt is still unanswered', async () => {
-    const { api, services } = await openSignedIn();
+    const { api, services } = await openOptionsAsUser();
     services.push.requestPermission = jest.fn(() => new Promise(() => {}));
 
     await renderComic(api);
@@ -69,7 +74,7 @@ describe('a started render', () => {
   });
 
   test('is tracked without its story', async () => {
-    const { api } = await openSignedIn();
+    const { api } = await openOptionsAsUser();
 
     await renderComic(api);
 
@@ -84,14 +89,10 @@ describe('a started render', () => {
 
 describe('idempotency', () => {
   test('a double tap sends one request', async () => {
-    const { api } = await openSignedIn();
+    const { api } = await openOptionsAsUser();
     await screen.findByText('Cartoon · 4 panels · English');
-    const button = await findButton('Render');
 
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice('Render');
 
     await waitForRoute('Rendering');
     expect(api.getRequests(COMICS_ROUTE)).toHaveLength(1);
@@ -102,7 +103,7 @@ describe('idempotency', () => {
 
     await renderComic(api);
 
-    expect(countKeys(api)).toBe(1);
+    expect(countIdempotencyKeys(api)).toBe(1);
   });
 
   test('a retry after a restart keeps the key', async () => {
@@ -114,7 +115,21 @@ describe('idempotency', () => {
 
     await renderComic(api);
 
-    expect(countKeys(api)).toBe(1);
+    expect(countIdempotencyKeys(api)).toBe(1);
+  });
+
+  test('a retry replaces the key of a comic that was deleted', async () => {
+    const { api } = await failFirstRender();
+    const usedKey = api.getRequests(COMICS_ROUTE)[0].headers['Idempotency-Key'];
+    api.setHandler(COMICS_ROUTE, ({ headers }) =>
+      headers['Idempotency-Key'] === usedKey
+        ? createErrorReply(409, 'idempotency_key_reused')
+        : QUEUED_COMIC,
+    );
+
+    await renderComic(api);
+
+    expect(countIdempotencyKeys(api)).toBe(2);
   });
 
   test('changed choices keep the key of a request that may have been applied', async () => {
@@ -123,7 +138,7 @@ describe('idempotency', () => {
 
     await renderComic(api);
 
-    expect(countKeys(api)).toBe(1);
+    expect(countIdempotencyKeys(api)).toBe(1);
   });
 });
 
@@ -139,7 +154,7 @@ describe('the photo', () => {
   });
 
   test('is uploaded by Render after the background upload failed', async () => {
-    const { api } = await openSignedIn({
+    const { api } = await openOptionsAsUser({
       [UPLOAD_ROUTE]: createErrorReply(503, 'server_busy'),
     });
     await screen.findByText('Cartoon · 4 panels · English');
@@ -149,7 +164,7 @@ describe('the photo', () => {
   });
 
   test('is uploaded again when its id has expired', async () => {
-    const { api } = await openSignedIn({
+    const { api } = await openOptionsAsUser({
       [COMICS_ROUTE]: ({ body }) =>
         body.subjectIds[0] === 'new:0' ? QUEUED_COMIC : createErrorReply(404, 'photo_not_found'),
     });
@@ -165,7 +180,7 @@ describe('the photo', () => {
   });
 
   test('gets a new id in a new session', async () => {
-    const { api } = await openSignedIn({
+    const { api } = await openOptionsAsUser({
       [UPLOAD_ROUTE]: ({ headers }) => createStoredPhoto(headers.Authorization),
       [COMICS_ROUTE]: createErrorReply(401, 'unauthenticated'),
       'POST /auth/login': { token: 'next-token', user: createUser() },
@@ -179,8 +194,8 @@ describe('the photo', () => {
 });
 
 describe('unsafe content', () => {
-  test('an unsafe story leads back to the Story step', async () => {
-    await openSignedIn({ [COMICS_ROUTE]: createErrorReply(422, 'unsafe') });
+  test('an unsafe story links to the Story step', async () => {
+    await openOptionsAsUser({ [COMICS_ROUTE]: createErrorReply(422, 'unsafe') });
     await pressEnabledButton('Render');
     await screen.findByText("This story can't be drawn");
 
@@ -189,8 +204,8 @@ describe('unsafe content', () => {
     await waitForRoute('CreateStory');
   });
 
-  test('an unsafe photo leads back to the Photo step', async () => {
-    await openSignedIn({ [UPLOAD_ROUTE]: createErrorReply(422, 'unsafe') });
+  test('an unsafe photo links to the Photo step', async () => {
+    await openOptionsAsUser({ [UPLOAD_ROUTE]: createErrorReply(422, 'unsafe') });
     await screen.findByText("This story can't be drawn");
 
     await pressButton('Change photo');
@@ -199,8 +214,8 @@ describe('unsafe content', () => {
   });
 });
 
-test('a character that the server cannot print is named, and leads back to the Story step', async () => {
-  await openSignedIn({
+test('a character that the server cannot print is named, and links to the Story step', async () => {
+  await openOptionsAsUser({
     [COMICS_ROUTE]: createErrorReply(422, 'unprintable_text', { character: '𒀀' }),
   });
   await pressEnabledButton('Render');
@@ -212,7 +227,7 @@ test('a character that the server cannot print is named, and leads back to the S
 });
 
 test('the daily limit is explained', async () => {
-  await openSignedIn({ [COMICS_ROUTE]: createErrorReply(429, 'daily_limit_reached') });
+  await openOptionsAsUser({ [COMICS_ROUTE]: createErrorReply(429, 'daily_limit_reached') });
 
   await pressEnabledButton('Render');
 

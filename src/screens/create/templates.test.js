@@ -24,7 +24,7 @@ async function chooseTemplate(title, draft) {
   return app;
 }
 
-async function renderFromStory(api) {
+async function renderFromStoryStep(api) {
   await continueToStep('CreateOptions');
   return renderComic(api);
 }
@@ -44,7 +44,7 @@ describe('the lead', () => {
 
     await pressRadio('Pet 2');
 
-    expect((await renderFromStory(api)).leadIndex).toBe(1);
+    expect((await renderFromStoryStep(api)).leadIndex).toBe(1);
   });
 
   test('is in the summary', async () => {
@@ -71,7 +71,7 @@ describe('the lead', () => {
     await pressButton(/Change template/);
     await pressRadio('Best Friends');
 
-    expect(await renderFromStory(api)).not.toHaveProperty('leadIndex');
+    expect(await renderFromStoryStep(api)).not.toHaveProperty('leadIndex');
   });
 });
 
@@ -81,7 +81,7 @@ describe('the personal detail', () => {
 
     await typeText('A personal detail', ' Mia hates geese ');
 
-    expect((await renderFromStory(api)).detailText).toBe('Mia hates geese');
+    expect((await renderFromStoryStep(api)).detailText).toBe('Mia hates geese');
   });
 
   test('is not requested with an own story', async () => {
@@ -90,7 +90,7 @@ describe('the personal detail', () => {
 
     await pressTab('My own story');
 
-    expect(await renderFromStory(api)).not.toHaveProperty('detailText');
+    expect(await renderFromStoryStep(api)).not.toHaveProperty('detailText');
   });
 
   test('is refused above its limit', async () => {
@@ -104,7 +104,7 @@ describe('the personal detail', () => {
   });
 });
 
-test("a style from the catalog outlasts its template, even as that template's default", async () => {
+test("a style from the catalog is kept when the template changes, even if it was that template's default", async () => {
   const { api } = await openStoryStep({ account: createUser() });
   await navigateTo('TemplateDetail', { templateId: 'tokyo-detective' });
   await pressButton('Use this');
@@ -115,7 +115,7 @@ test("a style from the catalog outlasts its template, even as that template's de
   await pressButton(/Change template/);
   await pressRadio('Best Friends');
 
-  expect(await renderFromStory(api)).toMatchObject({
+  expect(await renderFromStoryStep(api)).toMatchObject({
     templateId: 'best-friends',
     styleId: 'manga-ink',
   });

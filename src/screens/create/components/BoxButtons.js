@@ -29,13 +29,13 @@ const ADJUSTMENTS = [
   },
 ];
 
-const toPercent = (fraction) => Math.round(fraction * 100);
+const convertToPercent = (fraction) => Math.round(fraction * 100);
 
 const getEdgePercents = ({ x, y, width, height }) => ({
-  left: toPercent(x),
-  right: toPercent(x + width),
-  top: toPercent(y),
-  bottom: toPercent(y + height),
+  left: convertToPercent(x),
+  right: convertToPercent(x + width),
+  top: convertToPercent(y),
+  bottom: convertToPercent(y + height),
 });
 
 /** Moves and resizes `box` in steps, for screen readers and for anyone who cannot drag. */

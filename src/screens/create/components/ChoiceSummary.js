@@ -8,13 +8,13 @@ import { AvatarRow } from './AvatarRow';
 
 const joinTexts = (texts) => texts.filter(Boolean).join(' · ');
 
-/** `storyLines` and `details` are lists of texts, of which the empty ones are left out. */
+/** `storyLines` and `details` are lists of texts, of which the empty ones are omitted. */
 export function ChoiceSummary({ subjects, storyLines, details }) {
   const [headline, ...otherLines] = storyLines.filter(Boolean);
 
   return (
     <View accessible style={styles.card}>
-      <View style={styles.cast}>
+      <View style={styles.subjects}>
         <AvatarRow subjects={subjects} size={40} />
         <Text variant="caption" color="accent" style={styles.names}>
           {joinTexts(subjects.map(({ name }) => normalizeText(name)))}
@@ -35,7 +35,7 @@ export function ChoiceSummary({ subjects, storyLines, details }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: 14, borderRadius: RADII.lg, backgroundColor: COLORS.surface },
-  cast: {
+  subjects: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -5,14 +5,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { getLeadIndex } from '@/utils/draft-choices';
-import { normalizeText } from '@/utils/text';
 
-import { useSubjectLabel } from '../hooks/useSubjectLabel';
+import { useSubjectName } from '../hooks/useSubjectLabel';
 import { SubjectAvatar } from './SubjectAvatar';
 
 export function LeadPicker({ control, question, subjects }) {
   const { field } = useController({ control, name: 'leadKey' });
-  const getSubjectLabel = useSubjectLabel(subjects);
+  const getSubjectName = useSubjectName(subjects);
   const leadIndex = getLeadIndex({ subjects, leadKey: field.value });
 
   return (
@@ -21,7 +20,7 @@ export function LeadPicker({ control, question, subjects }) {
       <View role="radiogroup" aria-label={question} style={styles.options}>
         {subjects.map((subject, index) => {
           const isSelected = index === leadIndex;
-          const label = normalizeText(subject.name) || getSubjectLabel(subject);
+          const label = getSubjectName(subject);
           return (
             <Touchable
               key={subject.key}

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
 
-/** Stands in for an editor whose photo has left the draft, and closes it. */
+/** Replaces an editor whose photo has left the draft, and closes it. */
 export function MissingPhotoRedirect() {
   const navigation = useNavigation();
   useFocusEffect(useCallback(() => navigation.goBack(), [navigation]));

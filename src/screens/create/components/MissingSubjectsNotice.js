@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { useDraft } from '@/state/draft';
 
-/** Asks for a photo of saved subjects whose own is gone, and then for a check of their names. */
+/** Asks for a new photo of saved subjects whose photo is deleted, and then for a check of their names. */
 export function MissingSubjectsNotice() {
   const { t } = useTranslation('photo');
   const { photos, subjects, missingSubjects } = useDraft();
@@ -24,7 +24,7 @@ export function MissingSubjectsNotice() {
   return (
     <Notice
       tone="warning"
-      message={t('missing.photoGone', { names: names.join(t('nameSeparator')) })}
+      message={t('missing.photoDeleted', { names: names.join(t('nameSeparator')) })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useTextField } from '../hooks/useTextField';
 import { SubjectAvatar } from './SubjectAvatar';
 
 /** Without `onNext`, the return key closes the keyboard. */
-export function NameField({ control, subject, subjectLabel, onNext, onLayout, onFocus }) {
+export function NameField({ control, subject, subjectLabel, onNext }) {
   const { t } = useTranslation('create');
   const inputProps = useTextField({
     control,
@@ -19,7 +19,7 @@ export function NameField({ control, subject, subjectLabel, onNext, onLayout, on
   });
 
   return (
-    <View onLayout={onLayout} style={styles.row}>
+    <View style={styles.row}>
       <SubjectAvatar subject={subject} />
       <Input
         {...inputProps}
@@ -31,7 +31,6 @@ export function NameField({ control, subject, subjectLabel, onNext, onLayout, on
         returnKeyType={onNext ? 'next' : 'done'}
         submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={onNext}
-        onFocus={onFocus}
         style={styles.input}
       />
     </View>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Input } from '@/components/ui/Input';
@@ -11,8 +10,8 @@ import { normalizeText } from '@/utils/text';
 import { useTextField } from '../hooks/useTextField';
 import { HorizontalList } from './HorizontalList';
 
-/** A sequel needs no line of its own. */
-export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
+/** The story text is optional for a sequel. */
+export function OwnStoryField({ control, isSequel }) {
   const { t } = useTranslation('create');
   const { showConfirmation } = useDialogs();
   const { data: ideas = [] } = useStoryIdeasQuery();
@@ -27,29 +26,26 @@ export function OwnStoryField({ control, isSequel, onLayout, onFocus }) {
   async function applyIdea({ storyText }) {
     const hasTypedText =
       normalizeText(value) !== '' && ideas.every((idea) => idea.storyText !== value);
-    const question = {
+    const confirmation = {
       title: t('story.replaceTitle'),
       message: storyText,
       confirmLabel: t('story.replace'),
     };
-    if (!hasTypedText || (await showConfirmation(question))) onChangeText(storyText);
+    if (!hasTypedText || (await showConfirmation(confirmation))) onChangeText(storyText);
   }
 
   return (
     <>
-      <View onLayout={onLayout}>
-        <Input
-          {...inputProps}
-          label={t('story.label')}
-          isLabelHidden
-          placeholder={t(isSequel ? 'sequel.placeholder' : 'story.placeholder')}
-          multiline
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          characterLimit={limits.storyText.maxLength}
-          onFocus={onFocus}
-        />
-      </View>
+      <Input
+        {...inputProps}
+        label={t('story.label')}
+        isLabelHidden
+        placeholder={t(isSequel ? 'sequel.placeholder' : 'story.placeholder')}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        characterLimit={limits.storyText.maxLength}
+      />
       {ideas.length > 0 && (
         <HorizontalList>
           {ideas.map((idea) => (

@@ -33,7 +33,7 @@ function PickErrorNotice({ error, isDraftEmpty }) {
   return <Notice message={isDraftEmpty ? reason : t('step.notUsed', { reason })} />;
 }
 
-/** Says why Next is disabled, where the shown photo does not. */
+/** Explains why Next is disabled when the cause is not the shown photo. */
 function BlockerNotice({ subjectCount, statuses, photoIndex }) {
   const { t } = useTranslation('photo');
   const refusedIndex = statuses.findIndex(({ isRefused }) => isRefused);
@@ -48,7 +48,7 @@ function BlockerNotice({ subjectCount, statuses, photoIndex }) {
   return <Notice tone="warning" message={t('photos.refused', { number: refusedIndex + 1 })} />;
 }
 
-/** Both sources stay available. Once there is a photo or a subject, they make room for Next. */
+/** Both sources stay available. With a photo or a subject in the draft, they are icons beside Next. */
 export function PhotoFooter({ statuses, photoIndex, picker, onNext }) {
   const { t } = useTranslation('photo');
   const { photos, subjects } = useDraft();

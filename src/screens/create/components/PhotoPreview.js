@@ -22,11 +22,11 @@ const SCAN_COLORS = [`${COLORS.accent}00`, `${COLORS.accent}66`, COLORS.accent];
 const SCAN_LOCATIONS = [0, 0.96, 1];
 
 function usePreviewSize(photo, isCompact) {
-  const window = useContentSize();
-  const maxWidth = window.width - 2 * SPACING.gutter;
+  const contentSize = useContentSize();
+  const maxWidth = contentSize.width - 2 * SPACING.gutter;
   const maxHeight = Math.min(
-    window.height * MAX_HEIGHT_FRACTION,
-    isCompact ? Math.max(window.height - MESSAGE_LAYOUT_HEIGHT, MIN_HEIGHT) : Infinity,
+    contentSize.height * MAX_HEIGHT_FRACTION,
+    isCompact ? Math.max(contentSize.height - MESSAGE_LAYOUT_HEIGHT, MIN_HEIGHT) : Infinity,
   );
   return fitSize(photo, { width: maxWidth, height: maxHeight });
 }

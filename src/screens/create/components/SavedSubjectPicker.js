@@ -13,18 +13,18 @@ import { useSubjectLimit } from '../hooks/useSubjectLimit';
 import { SubjectAvatar } from './SubjectAvatar';
 import { AVATAR_SIZE, SubjectTile } from './SubjectTile';
 
-/** The draft's own copy of a subject wins, and shows even before the list has loaded. */
+/** The draft's copy of a subject takes precedence, and shows before the list has loaded. */
 function mergeSubjects(savedSubjects, selectedSubjects) {
   const subjects = [...savedSubjects.map(createSavedSubject), ...selectedSubjects];
   return [...new Map(subjects.map((subject) => [subject.key, subject])).values()];
 }
 
-/** The people and pets of earlier comics. A tap adds one to the draft or takes it out again. */
+/** The people and pets of earlier comics. A tap adds one to the draft or removes it. */
 export function SavedSubjectPicker() {
   const { t } = useTranslation('photo');
   const { isSignedIn } = useSession();
   const query = useSubjectsQuery();
-  const runWithinLimit = useSubjectLimit();
+  const runActionWithinLimit = useSubjectLimit();
   const selectedSubjects = useDraft().subjects.filter(({ subjectId }) => subjectId);
   const subjects = mergeSubjects((isSignedIn && query.data) || [], selectedSubjects);
 
@@ -32,7 +32,9 @@ export function SavedSubjectPicker() {
     const isSelected = selectedSubjects.includes(subject);
     const name = subject.name.trim() || t(`kind.${subject.kind}`);
     const toggleSubject = () =>
-      isSelected ? removeDraftSubject(subject.key) : runWithinLimit(() => addSavedSubject(subject));
+      isSelected
+        ? removeDraftSubject(subject.key)
+        : runActionWithinLimit(() => addSavedSubject(subject));
 
     return (
       <SubjectTile
@@ -50,7 +52,7 @@ export function SavedSubjectPicker() {
     );
   }
 
-  // Most users have none at first, so the list takes no room while it loads.
+  // Most users have none at first, so there is no skeleton while the list loads.
   if (subjects.length === 0) {
     return query.isError && isSignedIn ? (
       <Button

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES } from '@/constants/theme';
 import { useDialogs } from '@/context/DialogContext';
-import { resetDraft, useDraft } from '@/state/draft';
+import { draft$, resetDraft, useDraft } from '@/state/draft';
 import { hasUserContent } from '@/utils/draft-choices';
 
 /** Discards the draft and returns to the Photo step. An empty draft has no button. */
@@ -17,22 +17,22 @@ export function StartOverButton({ style }) {
   const draft = useDraft();
   if (!hasUserContent(draft) && !draft.templateId && !draft.styleId) return null;
 
-  async function startOver() {
-    const question = {
+  async function discardDraft() {
+    const confirmation = {
       title: t('title'),
       message: t('message'),
       confirmLabel: t('confirm'),
       cancelLabel: t('keep'),
       isDestructive: true,
     };
-    if (hasUserContent(draft) && !(await showConfirmation(question))) return;
+    if (hasUserContent(draft$.peek()) && !(await showConfirmation(confirmation))) return;
     navigation.popTo('CreatePhoto');
-    // An expired session's draft is not this user's to discard.
+    // An expired session's draft belongs to another user, so it is kept.
     resetDraft({ suspension: draft.suspension });
   }
 
   return (
-    <Touchable onPress={startOver} style={[styles.button, style]}>
+    <Touchable onPress={discardDraft} style={[styles.button, style]}>
       <Text variant="badge" color="primary" align="right" numberOfLines={2}>
         {t('button')}
       </Text>

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, RADII } from '@/constants/theme';
 import { getBoxStyle } from '@/utils/boxes';
 
-// The outline and its tag stand off from the box, so that they do not cover a small face.
+// The outline and its tag are offset from the box, so that they do not cover a small face.
 const OUTLINE_OFFSET = 6;
 const TAG_SIZE = 20;
 

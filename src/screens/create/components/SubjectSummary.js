@@ -26,7 +26,7 @@ function SubjectCount({ message }) {
   );
 }
 
-/** The ways to continue with a photo that has no subject: mark one, or turn the photo upright. */
+/** The ways to continue with a photo that has no subject: mark one, or rotate the photo. */
 function EmptyPhotoActions({ editing, onEditPhoto }) {
   const { t } = useTranslation('photo');
   const hasRemovedSubjects = editing.removedSubjects.length > 0;

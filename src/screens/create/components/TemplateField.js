@@ -13,8 +13,8 @@ import { DetailField } from './DetailField';
 import { LeadPicker } from './LeadPicker';
 import { TemplateGrid } from './TemplateGrid';
 
-/** The grid of templates, which gives way to the chosen template and its questions. */
-export function TemplateField({ control, subjects, detailProps, onSelect }) {
+/** The grid of templates, or the chosen template with its fields. */
+export function TemplateField({ control, subjects, onSelect }) {
   const { t } = useTranslation('create');
   const query = useTemplatesQuery();
   const [isChanging, setIsChanging] = useState(false);
@@ -57,9 +57,7 @@ export function TemplateField({ control, subjects, detailProps, onSelect }) {
       {template?.leadQuestion && subjects.length > 1 && (
         <LeadPicker control={control} question={template.leadQuestion} subjects={subjects} />
       )}
-      {template && (
-        <DetailField control={control} placeholder={template.detailPlaceholder} {...detailProps} />
-      )}
+      {template && <DetailField control={control} placeholder={template.detailPlaceholder} />}
     </>
   );
 }

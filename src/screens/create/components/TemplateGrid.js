@@ -12,7 +12,7 @@ const GAP = SPACING.xs;
 const MIN_TILE_SIZE = 88;
 
 /** A template that was cached in format 1 has no occasion. */
-function groupByOccasion(templates) {
+function groupTemplatesByOccasion(templates) {
   const occasionIds = new Set(templates.map(({ occasion }) => occasion?.id));
   return [...occasionIds].map((id) => templates.filter(({ occasion }) => occasion?.id === id));
 }
@@ -27,7 +27,7 @@ function useTileSize() {
 export function TemplateGrid({ templates, selectedId, onSelect }) {
   const tileSize = useTileSize();
 
-  return groupByOccasion(templates).map((group) => {
+  return groupTemplatesByOccasion(templates).map((group) => {
     const [{ id: firstId, occasion }] = group;
     return (
       <View key={firstId} style={styles.group}>

@@ -1,19 +1,18 @@
 import { useWatch } from 'react-hook-form';
 
 import { useCaptionLanguagesQuery, useCatalog } from '@/queries/catalog';
+import { updateDraft } from '@/state/draft';
 import { getDeviceCaptionCode } from '@/utils/caption-languages';
 
 import { findValidStyle, listStyleChoices } from '../style-choice';
 import { useDraftForm } from './useDraftForm';
-
-const getDraftChanges = (values) => values;
 
 /**
  * The Options form, with its defaults resolved. `options` is null until the catalog is loaded, and
  * `fallbackQuery` is the query that blocks the form meanwhile.
  */
 export function useComicOptions({ templateId, previousComic, styleId, panelCount, captionLang }) {
-  const { control, setValue } = useDraftForm({ styleId, panelCount, captionLang }, getDraftChanges);
+  const { control, setValue } = useDraftForm({ styleId, panelCount, captionLang }, updateDraft);
   const values = useWatch({ control });
   const { templates = [], artStyles = [], fallbackQuery } = useCatalog();
   const languagesQuery = useCaptionLanguagesQuery();

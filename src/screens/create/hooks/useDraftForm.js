@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { updateDraft } from '@/state/draft';
-
-/** A form that saves every change, valid or not, as `getDraftChanges(values)`. */
-export function useDraftForm(defaultValues, getDraftChanges) {
+/** A form that calls `saveValues(values)` on every change, valid or not. */
+export function useDraftForm(defaultValues, saveValues) {
   const form = useForm({ defaultValues });
   const { subscribe } = form;
 
@@ -13,9 +11,9 @@ export function useDraftForm(defaultValues, getDraftChanges) {
       subscribe({
         formState: { values: true },
         // Other notifications, such as validation, have no field name.
-        callback: ({ name, values }) => name && updateDraft(getDraftChanges(values)),
+        callback: ({ name, values }) => name && saveValues(values),
       }),
-    [subscribe, getDraftChanges],
+    [subscribe, saveValues],
   );
 
   return form;

@@ -14,7 +14,7 @@ export function useModelAccess() {
   const { canRender } = useEntitlement();
   const ensureAiConsent = useEnsureAiConsent();
 
-  return async function ensureAccess({ mayHaveCredit = false, paywallParams }) {
+  return async function ensureModelAccess({ mayHaveCredit = false, paywallParams }) {
     if (!isSignedIn) navigation.navigate('SignIn');
     else if (!canRender && !mayHaveCredit) navigation.navigate('Paywall', paywallParams);
     else return ensureAiConsent();

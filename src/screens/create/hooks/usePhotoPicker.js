@@ -25,13 +25,13 @@ export function usePhotoPicker({ shownPhoto, onPick }) {
 
   const { mutateAsync, isPending, error, variables } = useMutation({ mutationFn: pickPhoto });
   // `error` reports the failure.
-  const startPick = useSingleFlight((request) => mutateAsync(request).catch(() => {}));
+  const startPhotoPick = useSingleFlight((request) => mutateAsync(request).catch(() => {}));
   const isDenied = getErrorCode(error) === 'permission_denied';
 
   return {
-    addPhoto: (method) => startPick({ method }),
+    addPhoto: (method) => startPhotoPick({ method }),
     /** Replaces `shownPhoto`, or adds the first photo. */
-    changePhoto: (method) => startPick({ method, replacedPhoto: shownPhoto }),
+    changePhoto: (method) => startPhotoPick({ method, replacedPhoto: shownPhoto }),
     pendingMethod: isPending ? variables.method : null,
     deniedMethod: isDenied ? variables.method : null,
     error: isDenied ? null : error,

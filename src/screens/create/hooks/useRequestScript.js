@@ -10,16 +10,16 @@ import { useModelAccess } from './useModelAccess';
 // A purchase for a preview must not start a render.
 const PAYWALL_PARAMS = { isReturnOnly: true };
 
-/** `requestScript` asks for a version. `openScript` opens the preview, and asks if it needs one. */
+/** `requestScript` requests a version. `openScript` opens the preview, with a request if needed. */
 export function useRequestScript(options) {
   const navigation = useNavigation();
-  const ensureAccess = useModelAccess();
+  const ensureModelAccess = useModelAccess();
 
   const hasCurrentPreview = (draft) =>
     draft.scriptPreview?.fingerprint === getChoicesFingerprint(draft, options);
 
   const requestScript = useSingleFlight(async () => {
-    if (!(await ensureAccess({ paywallParams: PAYWALL_PARAMS }))) return false;
+    if (!(await ensureModelAccess({ paywallParams: PAYWALL_PARAMS }))) return false;
     const draft = draft$.peek();
     if (!hasCurrentPreview(draft)) resetScriptPreview(getChoicesFingerprint(draft, options));
     requestScriptVersion();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTextCheck } from '@/queries/printable-characters';
 import limits from '@/services/api/limits.json';
 
-// An emptied balloon is left out of the comic.
+// An emptied balloon is omitted from the comic.
 const FIELD_LIMITS = { ...limits, balloonText: { ...limits.balloonText, minLength: 0 } };
 
 /** `getFieldError` takes a text and its name in limits.json. Both give a message or undefined. */
@@ -13,7 +13,7 @@ export function useScriptCheck() {
 
   const getFieldError = (text, fieldName) => getTextError(text, FIELD_LIMITS[fieldName]);
 
-  const hasError = ({ captionText, balloons, soundEffect }) =>
+  const getPanelError = ({ captionText, balloons, soundEffect }) =>
     getFieldError(captionText, 'captionText') ||
     getFieldError(soundEffect ?? '', 'soundEffect') ||
     balloons.some(({ text }) => getFieldError(text, 'balloonText'));
@@ -21,7 +21,7 @@ export function useScriptCheck() {
   function getScriptError({ title, panels, isEdited }) {
     if (!isEdited) return undefined;
     if (getFieldError(title, 'title')) return t('script.invalidTitle');
-    const panelIndex = panels.findIndex(hasError);
+    const panelIndex = panels.findIndex(getPanelError);
     return panelIndex < 0 ? undefined : t('script.invalidPanel', { number: panelIndex + 1 });
   }
 

@@ -7,7 +7,7 @@ import { useDraft } from '@/state/draft';
 import { getScriptProblem } from '../render-problem';
 import { useRequestScript } from './useRequestScript';
 
-/** The state of the version that is being written. `writeScript` asks for one, or asks again. */
+/** The state of the version that is being written. `writeScript` requests one, or retries. */
 export function useScriptWriting(options, { isEnabled }) {
   const draft = useDraft();
   const isFocused = useIsFocused();

@@ -8,23 +8,17 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useSendChoices } from '@/queries/choice-requests';
 import { useCreateComicMutation } from '@/queries/create-comic';
 import { useBackgroundUpload } from '@/queries/photos';
+import { dropRefusedScript, useOverflowingPanelIndex } from '@/queries/scripts';
 import { getErrorCode } from '@/services/api/errors';
-import { useDraft } from '@/state/draft';
-import { dropScript } from '@/state/script-preview';
+import { draft$, useDraft } from '@/state/draft';
+import { findScript } from '@/state/script-preview';
 import { getScriptFields, getScriptState } from '@/utils/draft-choices';
 
 import { getPhotoProblem, getRenderProblem } from '../render-problem';
 import { useModelAccess } from './useModelAccess';
 import { useScriptCheck } from './useScriptCheck';
 
-// The server deletes an expired script after a while.
-const DROP_REASONS = {
-  script_expired: 'expired',
-  not_found: 'expired',
-  script_mismatch: 'mismatch',
-};
-
-/** A request that is sent cannot be taken back, so Back waits for its reply. */
+/** A sent request cannot be canceled, so Back waits for its reply. */
 function useBlockBack(isBlocked) {
   const { t } = useTranslation('create');
   const { showToast } = useToast();
@@ -38,46 +32,62 @@ function useRenderAfterPurchase(isReady, startRender) {
   const { params } = useRoute();
   const shouldRender = isReady && params?.shouldRender;
 
-  const renderOnce = useEffectEvent(() => {
+  const startPurchasedRender = useEffectEvent(() => {
     navigation.setParams({ shouldRender: false });
     startRender({ isPurchased: true });
   });
 
   useEffect(() => {
-    if (shouldRender) renderOnce();
+    if (shouldRender) startPurchasedRender();
   }, [shouldRender]);
+}
+
+/** The message that names the first invalid or overflowing text of `script`, if any. */
+function useScriptError(script) {
+  const { t } = useTranslation('create');
+  const { getScriptError } = useScriptCheck();
+  const overflowingIndex = useOverflowingPanelIndex(script);
+
+  if (!script) return undefined;
+  if (overflowingIndex < 0) return getScriptError(script);
+  return t('script.invalidPanel', { number: overflowingIndex + 1 });
 }
 
 /** Renders the draft with `options`, from its previewed script unless that is dropped. */
 export function useStartRender(options) {
   const navigation = useNavigation();
   const draft = useDraft();
-  const ensureAccess = useModelAccess();
+  const ensureModelAccess = useModelAccess();
   const sendChoices = useSendChoices();
   const creation = useCreateComicMutation();
   const upload = useBackgroundUpload();
-  const { getScriptError } = useScriptCheck();
   const [isStarting, setIsStarting] = useState(false);
   const [error, setError] = useState(null);
   const { script, dropReason } = getScriptState(draft, options);
   const approvedScript = dropReason ? null : script;
+  const scriptError = useScriptError(approvedScript);
 
   async function postComic(choices) {
     // Leaving during the upload abandons the render.
     if (!navigation.isFocused()) return;
-    await creation.mutateAsync({ ...choices, ...(approvedScript && getScriptFields(script)) });
+    // `approvedScript` lacks the text that was typed since the draft was last saved.
+    const currentScript = findScript(draft$.peek(), approvedScript?.id);
+    await creation.mutateAsync({
+      ...choices,
+      ...(currentScript && getScriptFields(currentScript)),
+    });
   }
 
   function handleError(renderError) {
-    const code = getErrorCode(renderError);
-    if (code === 'no_credit' && navigation.isFocused()) navigation.navigate('Paywall');
-    if (approvedScript && DROP_REASONS[code]) dropScript(script.id, DROP_REASONS[code]);
-    else setError(renderError);
+    const hasNoCredit = getErrorCode(renderError) === 'no_credit';
+    if (hasNoCredit && navigation.isFocused()) navigation.navigate('Paywall');
+    if (!dropRefusedScript(approvedScript?.id, renderError)) setError(renderError);
   }
 
   const startRender = useSingleFlight(async ({ isPurchased }) => {
-    // An unanswered request may have taken the last credit for this very comic.
-    if (!(await ensureAccess({ mayHaveCredit: isPurchased || Boolean(draft.lastRequest) }))) return;
+    // An unanswered request may have taken the last credit for this comic.
+    if (!(await ensureModelAccess({ mayHaveCredit: isPurchased || Boolean(draft.lastRequest) })))
+      return;
     setError(null);
     setIsStarting(true);
     await sendChoices(options, postComic).catch(handleError);
@@ -89,7 +99,6 @@ export function useStartRender(options) {
   // The next screen can remove the error's cause.
   useEffect(() => navigation.addListener('blur', () => setError(null)), [navigation]);
 
-  const scriptError = approvedScript && getScriptError(approvedScript);
   return {
     startRender: () => startRender({ isPurchased: false }),
     isStarting,

@@ -13,7 +13,7 @@ import {
   listRemovedSubjects,
 } from '@/utils/photo-subjects';
 
-import { useSubjectLabel } from './useSubjectLabel';
+import { useSubjectName } from './useSubjectLabel';
 import { useSubjectLimit } from './useSubjectLimit';
 
 const KIND_ICONS = { pet: 'paw-outline', person: 'person-add-outline' };
@@ -26,17 +26,16 @@ export function useSubjectEditing(photo) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const showActionMenu = useActionMenu();
-  const runWithinLimit = useSubjectLimit();
+  const runActionWithinLimit = useSubjectLimit();
   const { subjects } = useDraft();
-  const getLabel = useSubjectLabel(subjects);
-  const getName = (subject) => subject.name.trim() || getLabel(subject);
+  const getName = useSubjectName(subjects);
 
   const openEditor = ({ photoKey, key }) =>
     navigation.navigate('SubjectEditor', { photoKey, subjectKey: key });
 
   function restoreSubject(fields) {
     if (findDuplicateSubject(fields, subjects)) showToast(t('editor.duplicate'), 'warning');
-    else runWithinLimit(() => addPhotoSubject(fields));
+    else runActionWithinLimit(() => addPhotoSubject(fields));
   }
 
   const getEditAction = (subject) => ({
@@ -68,7 +67,7 @@ export function useSubjectEditing(photo) {
       label: t(`mark.${kind}`),
       icon,
       onPress: () =>
-        runWithinLimit(() =>
+        runActionWithinLimit(() =>
           navigation.navigate('SubjectEditor', { photoKey: photo.fileName, kind, point }),
         ),
     }));

@@ -6,12 +6,12 @@ import { draft$ } from '@/state/draft';
 
 const { maxSubjectCount } = limits.photo;
 
-/** Returns a function that runs `action` if the draft has room for a subject, and else says why not. */
+/** Returns a function that runs `action` below the subject limit, and otherwise shows a toast. */
 export function useSubjectLimit() {
   const { t } = useTranslation('photo');
   const { showToast } = useToast();
 
-  return function runWithinLimit(action) {
+  return function runActionWithinLimit(action) {
     if (draft$.peek().subjects.length < maxSubjectCount) action();
     else showToast(t('step.limitReached', { maxSubjectCount }), 'warning');
   };

@@ -8,15 +8,18 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import limits from '@/services/api/limits.json';
-import { updateScriptPreview } from '@/state/script-preview';
+import { useDraftValue } from '@/state/draft';
+import { editScriptNote } from '@/state/script-preview';
 
 import { useScriptCheck } from '../../hooks/useScriptCheck';
 
-/** Asks for another version with a note. `writing` comes from useScriptWriting. */
-export function RewriteForm({ preview, writing, isLocked, onLayout, onFocus }) {
+/** Requests another version of `script` with a note. `writing` comes from useScriptWriting. */
+export function RewriteForm({ script, previewsLeft, writing, isLocked }) {
   const { t } = useTranslation('create');
   const isOnline = useIsOnline();
-  const noteError = useScriptCheck().getFieldError(preview.note, 'note');
+  const note = useDraftValue(({ scriptPreview }) => scriptPreview?.note ?? '');
+  const { getFieldError, getScriptError } = useScriptCheck();
+  const noteError = getFieldError(note, 'note');
   const { isWriting, isUnanswered, problem, writeScript } = writing;
 
   function getButtonLabel() {
@@ -30,7 +33,7 @@ export function RewriteForm({ preview, writing, isLocked, onLayout, onFocus }) {
   }
 
   return (
-    <View onLayout={onLayout} style={styles.card}>
+    <View style={styles.card}>
       <View>
         <Text variant="section">{t('script.rewrite.heading')}</Text>
         <Text variant="caption" color="textSecondary">
@@ -45,12 +48,11 @@ export function RewriteForm({ preview, writing, isLocked, onLayout, onFocus }) {
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         characterLimit={limits.note.maxLength}
-        // The request that is under way holds this note.
+        // The pending request contains this note.
         readOnly={isWriting || isUnanswered}
-        value={preview.note}
+        value={note}
         error={noteError}
-        onChangeText={(note) => updateScriptPreview({ note })}
-        onFocus={onFocus}
+        onChangeText={editScriptNote}
       />
       {problem && <Notice message={problem.message} />}
       <Button
@@ -59,11 +61,11 @@ export function RewriteForm({ preview, writing, isLocked, onLayout, onFocus }) {
         isCompact
         label={getButtonLabel()}
         isLoading={isWriting}
-        isDisabled={!isOnline || isLocked || Boolean(noteError)}
+        isDisabled={!isOnline || isLocked || Boolean(noteError || getScriptError(script))}
         onPress={submitNote}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('script.rewrite.left', { total: preview.previewsLeft })}
+        {t('script.rewrite.left', { total: previewsLeft })}
       </Text>
     </View>
   );

@@ -6,23 +6,25 @@ import { GridGlyph } from '@/components/comic/GridGlyph';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { editScriptPanel } from '@/state/script-preview';
-import { normalizeText } from '@/utils/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsPanelOverflowing } from '@/queries/scripts';
+import { useDraftValue } from '@/state/draft';
+import { editScriptPanel, findScript } from '@/state/script-preview';
 
-import { useSubjectLabel } from '../../hooks/useSubjectLabel';
+import { useSubjectName } from '../../hooks/useSubjectLabel';
 import { SubjectAvatar } from '../SubjectAvatar';
-import { EditableWords } from './EditableWords';
-import { PAPER_COLORS, paperStyles } from './paper';
+import { EditableText } from './EditableText';
+import { PAPER_COLORS, paperStyles } from './paper-styles';
 
 const AVATAR_SIZE = 44;
 
 /** `subject` is undefined for a speaker who is not in the photo. */
-function SpokenLine({ balloon, subject, name, panelNumber, onLayout, ...props }) {
+function BalloonField({ balloon, subject, name, panelNumber, ...props }) {
   const { t } = useTranslation('create', { keyPrefix: 'script' });
   const speaker = t(`speaker.${balloon.kind}`, { name });
 
   return (
-    <View onLayout={onLayout} style={styles.line}>
+    <View style={styles.line}>
       {subject ? (
         <SubjectAvatar subject={subject} size={AVATAR_SIZE} style={paperStyles.avatar} />
       ) : (
@@ -34,7 +36,7 @@ function SpokenLine({ balloon, subject, name, panelNumber, onLayout, ...props })
         <Text aria-hidden variant="badge" style={paperStyles.secondaryText}>
           {speaker}
         </Text>
-        <EditableWords
+        <EditableText
           label={t('balloonLabel', { number: panelNumber, speaker })}
           fieldName="balloonText"
           value={balloon.text}
@@ -47,26 +49,34 @@ function SpokenLine({ balloon, subject, name, panelNumber, onLayout, ...props })
   );
 }
 
-// Memoized, because each keystroke changes the script, which has up to 16 panels.
+function OverflowError({ panelNumber }) {
+  const { t } = useTranslation('create');
+  const message = t('script.overflow', { number: panelNumber });
+  useAnnouncement(message);
+
+  return (
+    <Text role="alert" variant="caption" style={styles.error}>
+      {message}
+    </Text>
+  );
+}
+
+/** `savedPanel` changes only at a pause in typing, which debounces the check of its fit. */
 export const ScriptPanel = memo(function ScriptPanel({
   scriptId,
-  panel,
+  savedPanel,
   index,
   panelCount,
   subjects,
   isLocked,
-  getFieldProps,
 }) {
   const { t } = useTranslation('create', { keyPrefix: 'script' });
-  const getSubjectLabel = useSubjectLabel(subjects);
+  const getSubjectName = useSubjectName(subjects);
+  const panel = useDraftValue((draft) => findScript(draft, scriptId)?.panels[index] ?? savedPanel);
+  const isOverflowing = useIsPanelOverflowing({ scriptId, panel: savedPanel, index });
   const { summary, captionText, balloons, soundEffect } = panel;
   const number = index + 1;
   const editPanel = (changes) => editScriptPanel(scriptId, index, changes);
-  const panelName = `panel${index}`;
-  const getWordsProps = (name) => ({
-    isLocked,
-    ...getFieldProps(`${panelName}.${name}`, panelName),
-  });
 
   const editBalloon = (editedBalloon, text) =>
     editPanel({
@@ -75,11 +85,10 @@ export const ScriptPanel = memo(function ScriptPanel({
       ),
     });
 
-  const getSpeakerName = (subject) =>
-    subject ? normalizeText(subject.name) || getSubjectLabel(subject) : t('otherSpeaker');
+  const getSpeakerName = (subject) => (subject ? getSubjectName(subject) : t('otherSpeaker'));
 
   return (
-    <View onLayout={getFieldProps(panelName).onLayout} style={paperStyles.sheet}>
+    <View style={paperStyles.sheet}>
       <View style={styles.scene}>
         <View style={styles.sceneTexts}>
           <Text role="heading" variant="comicTitle" color="ink" style={styles.number}>
@@ -90,33 +99,33 @@ export const ScriptPanel = memo(function ScriptPanel({
           </Text>
         </View>
         <GridGlyph
-          cellColors={Array.from({ length: panelCount }, (_, cell) =>
-            cell === index ? 'primary' : 'textSecondary',
+          cellColors={Array.from({ length: panelCount }, (_value, cellIndex) =>
+            cellIndex === index ? 'primary' : 'textSecondary',
           )}
         />
       </View>
-      <EditableWords
+      <EditableText
         label={t('captionLabel', { number })}
         fieldName="captionText"
         value={captionText}
         emptyText={t('noCaption')}
         onChange={(text) => editPanel({ captionText: text })}
         style={styles.caption}
-        {...getWordsProps('caption')}
+        isLocked={isLocked}
       />
       {balloons.map((balloon, balloonIndex) => (
-        <SpokenLine
+        <BalloonField
           key={balloonIndex}
           balloon={balloon}
           subject={subjects[balloon.speakerIndex]}
           name={getSpeakerName(subjects[balloon.speakerIndex])}
           panelNumber={number}
           onChange={(text) => editBalloon(balloon, text)}
-          {...getWordsProps(balloonIndex)}
+          isLocked={isLocked}
         />
       ))}
       {soundEffect !== null && (
-        <EditableWords
+        <EditableText
           label={t('soundLabel', { number })}
           fieldName="soundEffect"
           variant="comicTitle"
@@ -124,9 +133,10 @@ export const ScriptPanel = memo(function ScriptPanel({
           emptyText={t('noSound')}
           onChange={(text) => editPanel({ soundEffect: text })}
           style={styles.sound}
-          {...getWordsProps('sound')}
+          isLocked={isLocked}
         />
       )}
+      {isOverflowing && <OverflowError panelNumber={number} />}
     </View>
   );
 });
@@ -135,6 +145,7 @@ const styles = StyleSheet.create({
   scene: { flexDirection: 'row', gap: SPACING.md },
   sceneTexts: { flex: 1, gap: 2 },
   number: { fontSize: 20, lineHeight: 26 },
+  error: { color: PAPER_COLORS.danger },
   caption: { backgroundColor: COLORS.captionFill },
   line: { flexDirection: 'row', gap: SPACING.sm },
   otherSpeaker: {

@@ -3,37 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
-import { editScriptTitle } from '@/state/script-preview';
+import { useDraftValue } from '@/state/draft';
+import { editScriptTitle, findScript } from '@/state/script-preview';
 
 import { AvatarRow } from '../AvatarRow';
-import { EditableWords } from './EditableWords';
-import { paperStyles } from './paper';
+import { EditableText } from './EditableText';
+import { paperStyles } from './paper-styles';
 
-export function ScriptTitle({ script, draft, isLocked, onLayout, onFocus }) {
+export function ScriptTitle({ script, draft, isLocked }) {
   const { t } = useTranslation('create');
   const { subjects, previousComic } = draft;
+  const title = useDraftValue((current) => (findScript(current, script.id) ?? script).title);
   const details = [
     previousComic && t('sequel.episode', { number: previousComic.nextEpisodeNumber }),
     t('common:panelCount', { count: script.panels.length }),
   ];
 
   return (
-    <View onLayout={onLayout} style={[paperStyles.sheet, styles.sheet]}>
-      <View style={styles.cast}>
+    <View style={[paperStyles.sheet, styles.sheet]}>
+      <View style={styles.header}>
         <AvatarRow subjects={subjects} size={40} avatarStyle={paperStyles.avatar} />
         <Text variant="badge" style={paperStyles.secondaryText}>
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <EditableWords
+      <EditableText
         label={t('script.titleLabel')}
         fieldName="title"
         variant="comicTitle"
-        value={script.title}
+        value={title}
         emptyText={t('script.titleLabel')}
         isLocked={isLocked}
-        onChange={(title) => editScriptTitle(script.id, title)}
-        onFocus={onFocus}
+        onChange={(text) => editScriptTitle(script.id, text)}
         style={styles.title}
       />
     </View>
@@ -42,7 +43,7 @@ export function ScriptTitle({ script, draft, isLocked, onLayout, onFocus }) {
 
 const styles = StyleSheet.create({
   sheet: { gap: SPACING.xs, paddingBottom: SPACING.sm },
-  cast: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

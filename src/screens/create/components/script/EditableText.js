@@ -8,12 +8,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, MAX_FONT_SCALE, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import limits from '@/services/api/limits.json';
-import { countCharacters, normalizeText } from '@/utils/text';
+import { countCharacters, isNearLimit, normalizeText } from '@/utils/text';
 
 import { useScriptCheck } from '../../hooks/useScriptCheck';
-import { PAPER_COLORS, paperStyles } from './paper';
+import { PAPER_COLORS, paperStyles } from './paper-styles';
 
-const COUNTER_THRESHOLD = 0.8;
 const PENCIL_SIZE = 14;
 
 function FieldStatus({ error, counter }) {
@@ -35,7 +34,7 @@ function FieldStatus({ error, counter }) {
  * Lettering that becomes a text field when it is tapped, so that scrolling never opens the
  * keyboard. `fieldName` is its name in limits.json, and `style` draws its box.
  */
-export function EditableWords({
+export function EditableText({
   label,
   fieldName,
   value,
@@ -44,23 +43,21 @@ export function EditableWords({
   isLocked,
   style,
   onChange,
-  onLayout,
-  onFocus,
 }) {
   const { t } = useTranslation('create');
   const [isEditing, setIsEditing] = useState(false);
   const error = useScriptCheck().getFieldError(value, fieldName);
-  const count = countCharacters(value);
+  const characterCount = countCharacters(value);
   const { maxLength } = limits[fieldName];
-  const isNearLimit = isEditing && count >= maxLength * COUNTER_THRESHOLD;
-  const words = normalizeText(value);
+  const hasCounter = isEditing && isNearLimit(characterCount, maxLength);
+  const normalizedText = normalizeText(value);
   const boxStyle = [styles.box, style, Boolean(error) && styles.invalid];
 
   return (
-    <View onLayout={onLayout} style={styles.field}>
+    <View style={styles.field}>
       {isEditing && !isLocked ? (
         <View style={[boxStyle, !error && styles.focused]}>
-          <View style={styles.words}>
+          <View style={styles.text}>
             {/* Keeps the box at the size that it has for reading, so that nothing moves. */}
             <Text aria-hidden variant={variant} style={styles.sizer}>
               {value || emptyText}
@@ -77,7 +74,6 @@ export function EditableWords({
               placeholderTextColor={PAPER_COLORS.secondary}
               value={value}
               onChangeText={onChange}
-              onFocus={onFocus}
               onBlur={() => setIsEditing(false)}
               style={[TYPOGRAPHY[variant], styles.input]}
             />
@@ -85,7 +81,7 @@ export function EditableWords({
         </View>
       ) : (
         <Touchable
-          aria-label={`${label}: ${words || emptyText}`}
+          aria-label={`${label}: ${normalizedText || emptyText}`}
           accessibilityHint={t('script.editHint')}
           disabled={isLocked}
           pressedScale={0.98}
@@ -93,17 +89,17 @@ export function EditableWords({
           style={boxStyle}
         >
           <Text
-            variant={words ? variant : 'caption'}
+            variant={normalizedText ? variant : 'caption'}
             color="ink"
-            style={[styles.words, !words && paperStyles.secondaryText]}
+            style={[styles.text, !normalizedText && paperStyles.secondaryText]}
           >
-            {words || emptyText}
+            {normalizedText || emptyText}
           </Text>
           <Icon name="pencil" size={PENCIL_SIZE} color="ink" style={styles.pencil} />
         </Touchable>
       )}
-      {(isNearLimit || Boolean(error)) && (
-        <FieldStatus error={error} counter={`${count}/${maxLength}`} />
+      {(hasCounter || Boolean(error)) && (
+        <FieldStatus error={error} counter={`${characterCount}/${maxLength}`} />
       )}
     </View>
   );
@@ -125,7 +121,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: COLORS.primary },
   invalid: { borderColor: PAPER_COLORS.danger },
-  words: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   sizer: { marginRight: PENCIL_SIZE + SPACING.sm, opacity: 0 },
   input: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
-// The theme's secondary and danger colours are made for a dark ground.
+// The theme's secondary and danger colours are made for a dark background.
 export const PAPER_COLORS = { secondary: '#5B5566', danger: '#B3202A', rule: `${COLORS.ink}24` };
 
 export const paperStyles = StyleSheet.create({
