@@ -65,5 +65,5 @@ export function PageControls({ comic, hasNotice, onEdit }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  linkButton: { flex: 1 },
+  linkButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });
