@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
+import { loadConfiguration, startApplication } from '../../src/application.js';
 import { enqueueJob } from '../../src/infrastructure/queue.js';
 import {
   listComicFileNames,
@@ -12,21 +13,47 @@ import { waitUntil } from '../support/wait-until.js';
 
 const server = useTestServer(() => ({ settings: { PROCESS_ROLE: 'api' } }));
 
-async function startWorkerProcess(settings) {
-  const worker = await startServerProcess({
-    ...server.settings,
-    PROCESS_ROLE: 'worker',
-    ...settings,
-  });
+const PAGE_COMMIT_LOCK_KEY = 1000;
+
+async function startWorkerProcess() {
+  const worker = await startServerProcess({ ...server.settings, PROCESS_ROLE: 'worker' });
   onTestFinished(() => worker.stop());
   return worker;
+}
+
+/** For a worker that gets no signal, because a process takes seconds to load its modules. */
+async function startInProcessWorker(settings) {
+  const worker = await startApplication({
+    configuration: loadConfiguration({ ...server.settings, PROCESS_ROLE: 'worker', ...settings }),
+    services: omit(server.context, ['configuration', 'database', 'imageModel', 'storyModel']),
+  });
+  onTestFinished(() => worker.stop());
 }
 
 /** Replaces a killed worker without waiting for its heartbeat to expire. */
 async function killAndReplaceWorker(worker) {
   await worker.stop('SIGKILL');
-  await server.context.database('workerHeartbeats').update({ recordedAt: new Date(0) });
-  await startWorkerProcess();
+  await server.context.database.raw(
+    'select graphile_worker.force_unlock_workers(array_agg(pool_id)) from worker_heartbeats',
+  );
+  await startInProcessWorker();
+}
+
+/** Blocks the commit of every finished page until the returned transaction ends. */
+async function blockPageCommits() {
+  const { database } = server.context;
+  await database.raw(`
+    create function wait_for_lock() returns trigger language plpgsql
+      as 'begin perform pg_advisory_xact_lock(${PAGE_COMMIT_LOCK_KEY}); return new; end';
+    create trigger block_finish before update of status on comics
+      for each row when (new.status = 'done') execute function wait_for_lock()`);
+  const transaction = await database.transaction();
+  await transaction.raw('select pg_advisory_xact_lock(?)', [PAGE_COMMIT_LOCK_KEY]);
+  onTestFinished(async () => {
+    if (!transaction.isCompleted()) await transaction.commit();
+    await database.raw('drop function wait_for_lock cascade');
+  });
+  return transaction;
 }
 
 /** Runs the periodic job that deletes what a killed process was writing. */
@@ -50,16 +77,18 @@ async function expectCompletedOnce(user, comicId, expectedImageRequestCount) {
 test('a worker killed after panel 2 of 4 is resumed at panel 3 when its heartbeat expires', async () => {
   const worker = await startWorkerProcess();
   const user = await server.signUp();
-  const before = await startStalledComic(server, user, { panelsDone: 2 });
+  const stalledComic = await startStalledComic(server, user, { panelsDone: 2 });
 
   await worker.stop('SIGKILL');
-  await startWorkerProcess();
+  await startInProcessWorker();
 
-  await expectCompletedOnce(user, before.id, 5);
+  await expectCompletedOnce(user, stalledComic.id, 5);
   // A panel gets its pageBox with the page.
   const listFirstPanels = ({ panels }) =>
     panels.slice(0, 2).map((panel) => omit(panel, ['pageBox']));
-  expect(listFirstPanels(await user.getComic(before.id))).toEqual(listFirstPanels(before));
+  expect(listFirstPanels(await user.getComic(stalledComic.id))).toEqual(
+    listFirstPanels(stalledComic),
+  );
 });
 
 test('a worker killed during the script is resumed', async () => {
@@ -87,13 +116,7 @@ test('a worker killed during a review is resumed without drawing again', async (
 });
 
 test('a worker killed between storing the page and committing it is resumed', async () => {
-  const { database } = server.context;
-  await database.raw(`
-    create function delay_update() returns trigger language plpgsql
-      as 'begin perform pg_sleep(2); return new; end';
-    create trigger delay_finish before update of status on comics
-      for each row when (new.status = 'done') execute function delay_update()`);
-  onTestFinished(() => database.raw('drop function delay_update cascade'));
+  const blockingTransaction = await blockPageCommits();
   const worker = await startWorkerProcess();
   const user = await server.signUp();
   const { id } = await user.startComic();
@@ -102,6 +125,7 @@ test('a worker killed between storing the page and committing it is resumed', as
   );
 
   await killAndReplaceWorker(worker);
+  await blockingTransaction.commit();
 
   await expectCompletedOnce(user, id, 4);
 });
@@ -117,12 +141,12 @@ test('a worker that gets SIGTERM unlocks its job and exits with code 0', async (
     .database('graphile_worker.jobs')
     .where({ taskIdentifier: 'draw_panel' });
   expect(jobs).toMatchObject([{ lockedAt: null, attempts: 0 }]);
-  await startWorkerProcess();
+  await startInProcessWorker();
   await expectCompletedOnce(user, id, 5);
 });
 
 test('IMAGE_MODEL_CONCURRENCY bounds image requests across workers', async () => {
-  await Promise.all([1, 2].map(() => startWorkerProcess({ IMAGE_MODEL_CONCURRENCY: '1' })));
+  await Promise.all([1, 2].map(() => startInProcessWorker({ IMAGE_MODEL_CONCURRENCY: '1' })));
   const user = await server.signUp();
   const stalled = await startStalledComic(server, user);
   const waiting = await user.startComic();
