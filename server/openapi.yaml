@@ -554,7 +554,7 @@ paths:
               schema: { $ref: '#/components/schemas/ScriptPanelFit' }
         default:
           $ref: '#/components/responses/Error'
-          description: 409 script_mismatch unless the script is done; 410 script_expired; 422 unprintable_text.
+          description: 409 script_mismatch unless the script is done; 410 script_expired; 422 unprintable_text; 503 server_busy.
   /comics:
     get:
       operationId: listComics

@@ -1,6 +1,7 @@
 import { isEqual, omit, pick } from 'es-toolkit';
 import { ApiError, assertValid } from '../../http/api-error.js';
 import { assertPrintableText } from '../../photos/printable-text.js';
+import { runInLayoutQueue } from '../layout-queue.js';
 import { fitLettering, LETTERING_FIELDS, listPanelTexts } from '../panel-lettering.js';
 import { createOverflowError, listNewTexts, resolvePanelEdit } from '../revise-comic.js';
 import { assertScriptIsDone, getOwnedScript, hashStory } from './owned-script.js';
@@ -82,5 +83,5 @@ export async function checkPanelFit({ database, rateLimiter }, reference, { inde
   const draft = createDraft(script.content, script.input);
   const lettering = resolveLettering(draft, index, changes);
   assertPrintableText(listPanelTexts(lettering));
-  return isLetteringFitting(draft, index, lettering);
+  return runInLayoutQueue(reference, () => isLetteringFitting(draft, index, lettering));
 }
