@@ -12,7 +12,7 @@ import {
   listLiveKeys,
 } from './file-repository.js';
 
-// Far longer than a write can take, so an older row was left by a process that died.
+// Far longer than a write can take, so an older row was left by a terminated process.
 const MAX_PENDING_MINUTES = 10;
 
 export function createFileKey(comic, name, extension = 'jpg') {
@@ -21,7 +21,7 @@ export function createFileKey(comic, name, extension = 'jpg') {
 
 async function writeFiles(storage, files) {
   const writes = Object.entries(files).map(([key, content]) => storage.writeFile(key, content));
-  // A write that outlived a failed one could end after the pruning.
+  // Otherwise a write could still be running when another's failure triggers the pruning.
   await Promise.allSettled(writes);
   await Promise.all(writes);
 }
@@ -40,13 +40,13 @@ function discardFiles(database, comic, keys) {
 }
 
 /**
- * Writes `files` ({ [key]: content }), and then runs `change(transaction, lockedComic)` if
+ * Writes `files` ({ [key]: content }), and then runs `applyChange(transaction, lockedComic)` if
  * `isCurrent(lockedComic)`. Returns whether it ran. The files are pruned if it did not.
  */
 export async function commitChange(
   { database, storage },
   comic,
-  { files = {}, isCurrent = () => true, change },
+  { files = {}, isCurrent = () => true, applyChange },
 ) {
   const keys = Object.keys(files);
   let isCommitted = false;
@@ -57,7 +57,7 @@ export async function commitChange(
       const lockedComic = await lockComic(transaction, comic.id);
       if (!lockedComic || !isCurrent(lockedComic)) return false;
       await claimFiles(transaction, keys);
-      await change(transaction, lockedComic);
+      await applyChange(transaction, lockedComic);
       return true;
     });
     return isCommitted;

@@ -17,7 +17,7 @@ import { createSequelColumns } from './series.js';
 import { queueApprovedRender, queueRender } from './state/render-state.js';
 import { listStoryTexts, tryCheckTexts } from './text-safety.js';
 
-/** The title until the script brings its own. */
+/** The title until the script's title replaces it. */
 function getInitialTitle({ templateId, storyText, previousEpisode, captionLang }) {
   if (templateId) return getTemplateTitle(templateId, captionLang);
   if (!storyText) return previousEpisode.title;
@@ -89,7 +89,7 @@ export async function createComic(context, request) {
 
   return rateLimiter.runWithinLimit('renderByUser', userId, async () => {
     const { script, editedTexts } = (await approveScript(database, request, choices)) ?? {};
-    // The preview has checked the story and the script's own words.
+    // The preview has checked the story and the script's unedited text.
     const isChecked = await tryCheckTexts(context, editedTexts ?? listStoryTexts(choices));
     const dailyLimit = configuration.dailyImageRequestLimit;
     const checkedRequest = { ...request, choices, previousComic, script, isChecked, dailyLimit };

@@ -16,7 +16,7 @@ export function createDailyLimitError(message, retryTime) {
 /**
  * Throws 429 unless a user without Pro has enough image requests left today for `panelCount` more
  * panels. Every attempt that a pending panel may need is counted here, so that work that was
- * admitted never meets the limit.
+ * admitted never exceeds the limit.
  */
 export async function assertWithinDailyLimit(database, { user, panelCount, limit }) {
   if (hasActivePro(user)) return;

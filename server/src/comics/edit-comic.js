@@ -11,7 +11,7 @@ import { tryCheckTexts } from './text-safety.js';
 import { assertCaptionLanguageExists } from './valid-choices.js';
 
 // A running script or translation would overwrite the edit.
-function assertEditable(comic) {
+function assertComicIsEditable(comic) {
   if (isInProgress(comic)) {
     throw new ApiError(409, 'comic_not_finished', `The comic's status is ${comic.status}.`);
   }
@@ -25,9 +25,10 @@ function assertEditable(comic) {
 async function publishEdit(context, reference, edit) {
   await runInEditQueue(reference.comicId, () =>
     publishComic(context, {
-      loadComic: async () => assertEditable(await getOwnedComic(context.database, reference)),
+      loadComic: async () =>
+        assertComicIsEditable(await getOwnedComic(context.database, reference)),
       reviseComic: (comic) => applyEdit(comic, edit),
-      change: clearUpdateFailure,
+      applyChange: clearUpdateFailure,
     }),
   );
   return getOwnedComic(context.database, reference);
@@ -35,7 +36,7 @@ async function publishEdit(context, reference, edit) {
 
 function deferEdit(database, reference, edit) {
   return changeOwnedComic(database, reference, async (transaction, comic) => {
-    assertEditable(comic);
+    assertComicIsEditable(comic);
     const isRepeated = isEqual(comic.pendingUpdates.at(-1)?.edit, edit);
     if (!isRepeated) await queueTextUpdate(transaction, comic, { edit });
   });
@@ -47,14 +48,14 @@ function deferEdit(database, reference, edit) {
  */
 export async function editComic(context, reference, edit) {
   const { database, rateLimiter } = context;
-  const comic = assertEditable(await getOwnedComic(database, reference));
+  const comic = assertComicIsEditable(await getOwnedComic(database, reference));
   if ('index' in edit) assertHasPage(comic);
 
   return rateLimiter.runWithinLimit('editByUser', reference.userId, async () => {
     const revisedComic = await applyEdit(comic, edit);
     const texts = listNewTexts(comic, revisedComic);
     assertPrintableText(texts.flatMap((text) => text.split('\n')));
-    // An edit never overtakes an earlier one.
+    // Edits are applied in request order, so a pending update defers this one.
     if (comic.pendingUpdates.length > 0 || !(await tryCheckTexts(context, texts))) {
       return { comic: await deferEdit(database, reference, edit), isDeferred: true };
     }
@@ -69,7 +70,7 @@ export function requestTranslation({ database, rateLimiter }, reference, caption
     changeOwnedComic(database, reference, async (transaction, comic) => {
       assertHasPage(comic);
       if (captionLang === (getPendingCaptionLang(comic) ?? comic.captionLang)) return;
-      assertEditable(comic);
+      assertComicIsEditable(comic);
       await queueTextUpdate(transaction, comic, { captionLang });
     }),
   );

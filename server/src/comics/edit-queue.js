@@ -6,8 +6,8 @@ const MAX_WAITING_EDITS = 8;
 const queuesByComicId = new Map();
 
 /**
- * Runs this process's edits of one comic in turn. Side by side, each would compose a page and all
- * but one would start again.
+ * Serializes this process's edits of one comic. Run concurrently, each would compose a page, and
+ * all but one would have to retry.
  */
 export async function runInEditQueue(comicId, runEdit) {
   if (!queuesByComicId.has(comicId)) {

@@ -3,7 +3,7 @@ import { enqueueJob } from '../infrastructure/queue.js';
 // Lets a request that has just read a replaced page's key finish reading the file.
 const PRUNE_DELAY_SECONDS = 3;
 
-// A script is the longest reply, so reviews and edits go ahead of a waiting one.
+// A script is the longest reply, so reviews and edits have priority over it.
 const SCRIPT_PRIORITY = 1;
 const CLEANUP_PRIORITY = 1;
 

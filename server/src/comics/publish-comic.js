@@ -19,11 +19,11 @@ async function createPageFiles(context, comic) {
 }
 
 /**
- * Commits the text of `reviseComic(comic)`, its page and `change(transaction, comic)` together.
+ * Commits the text of `reviseComic(comic)`, its page and `applyChange(transaction, comic)` together.
  * The page is composed under no lock, so this starts again whenever the comic changed meanwhile.
  * `loadComic()` resolves to the current comic, or to undefined to stop.
  */
-export async function publishComic(context, { loadComic, reviseComic = identity, change }) {
+export async function publishComic(context, { loadComic, reviseComic = identity, applyChange }) {
   let isCommitted = false;
   while (!isCommitted) {
     const comic = await loadComic();
@@ -33,10 +33,10 @@ export async function publishComic(context, { loadComic, reviseComic = identity,
     isCommitted = await commitChange(context, comic, {
       files: page?.files,
       isCurrent: ({ revision }) => revision === comic.revision,
-      async change(transaction) {
+      async applyChange(transaction) {
         await saveText(transaction, comic, revisedComic);
         if (page) await savePage(transaction, comic, page.imageKeys);
-        await change(transaction, comic);
+        await applyChange(transaction, comic);
       },
     });
   }

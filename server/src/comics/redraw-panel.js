@@ -10,7 +10,7 @@ import { admitExtraPanel } from './redo-panel.js';
 import { startRedraw } from './state/panel-state.js';
 import { tryCheckTexts } from './text-safety.js';
 
-function assertRedrawable(comic, index) {
+function assertPanelIsRedrawable(comic, index) {
   assertHasPage(comic);
   const { status, redraw } = getPanel(comic, index);
   if (status !== 'done') {
@@ -24,15 +24,15 @@ function assertRedrawable(comic, index) {
   }
 }
 
-async function isRepeated(database, { comicId, idempotencyKey, index, note }) {
-  const row = await findRedrawRequest(database, { comicId, idempotencyKey });
-  return Boolean(assertSameRequest(row, { index, note }));
+async function isRepeatedRequest(database, { comicId, idempotencyKey, index, note }) {
+  const storedRequest = await findRedrawRequest(database, { comicId, idempotencyKey });
+  return Boolean(assertSameRequest(storedRequest, { index, note }));
 }
 
 async function queueRedraw(transaction, comic, request) {
   const { comicId, idempotencyKey, index, note, isNoteChecked, dailyLimit } = request;
-  if (await isRepeated(transaction, request)) return;
-  assertRedrawable(comic, index);
+  if (await isRepeatedRequest(transaction, request)) return;
+  assertPanelIsRedrawable(comic, index);
   await admitExtraPanel(transaction, comic, dailyLimit);
   const requestHash = hashJson({ index, note });
   await insertRedrawRequest(transaction, { comicId, idempotencyKey, requestHash });
@@ -45,10 +45,10 @@ export async function redrawPanel(context, request) {
   const { userId, index, note } = request;
   // Read before the key's lookup: a duplicate that commits in between must not cause a refusal.
   const comic = await getOwnedComic(database, request);
-  if (await isRepeated(database, request)) return getOwnedComic(database, request);
+  if (await isRepeatedRequest(database, request)) return getOwnedComic(database, request);
 
   // These refusals need no model, so they come before the safety check.
-  assertRedrawable(comic, index);
+  assertPanelIsRedrawable(comic, index);
   await assertAiConsent(database, userId);
 
   return rateLimiter.runWithinLimit('editByUser', userId, async () => {

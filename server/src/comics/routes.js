@@ -16,6 +16,8 @@ export const getComicReference = ({ userId, params }) => ({ userId, comicId: par
 
 const getPanelIndex = (request) => Number(request.params.index);
 
+export const getPanelEdit = (request) => ({ index: getPanelIndex(request), changes: request.body });
+
 export const getIdempotentRequest = (request) => ({
   userId: request.userId,
   idempotencyKey: request.get('Idempotency-Key'),
@@ -46,12 +48,12 @@ function createPanelsRouter(context) {
   const router = Router();
 
   router.patch('/comics/:id/panels/:index', async (request, response) => {
-    const edit = { index: getPanelIndex(request), changes: request.body };
+    const edit = getPanelEdit(request);
     sendEditResult(response, await editComic(context, getComicReference(request), edit));
   });
 
   router.post('/comics/:id/panels/:index/preview', async (request, response) => {
-    const edit = { index: getPanelIndex(request), changes: request.body };
+    const edit = getPanelEdit(request);
     response.set(NO_STORE).json(await previewPanel(context, getComicReference(request), edit));
   });
 

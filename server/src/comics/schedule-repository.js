@@ -15,8 +15,8 @@ export async function lockSchedule(transaction) {
 
 /**
  * Starts a request if fewer than `slotCount` are running, and returns
- * { imageRequestId, comicId, index, attempts }. The turn goes to the user with the fewest running
- * requests, then to the one whose last turn was longest ago, and there to the oldest comic.
+ * { imageRequestId, comicId, index, attempts }. Panels are ordered by their user's count of running
+ * requests, then by that user's latest request, then by the comic's age.
  */
 export async function startNextImageRequest(transaction, slotCount) {
   const { rows } = await transaction.raw(

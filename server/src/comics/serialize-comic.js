@@ -119,7 +119,7 @@ function serializePanel(comic, panel) {
   };
 }
 
-// A failed or canceled comic is no episode, so its series can be empty.
+// A failed or canceled comic is not an episode, so its series can be empty.
 function serializeSeries({ title, previousComicId, series }) {
   return {
     previousComicId: series.hasPreviousComic ? previousComicId : null,

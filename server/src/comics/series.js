@@ -1,6 +1,6 @@
 import { listEpisodeNumbers } from './comic-repository.js';
 
-/** What a sequel's script is told. A comic from before summaries existed has only captions. */
+/** The `previousEpisode` of a sequel's script. A comic that 1.0.0 stored has no summaries. */
 export function summarizeEpisode({ title, panels, episodeNumber }) {
   const summaries = panels.map(({ script, captionText }) => script?.summary || captionText);
   return { title, summaries: summaries.filter(Boolean), episodeNumber };
@@ -8,7 +8,7 @@ export function summarizeEpisode({ title, panels, episodeNumber }) {
 
 /**
  * The columns that make a new comic continue `previousComic`. It gets the first free number after
- * that comic's, so another try at a failed or deleted episode gets the same number. The
+ * that comic's, so a retry of a failed or deleted episode gets the same number. The
  * transaction must have locked the user.
  */
 export async function createSequelColumns(transaction, previousComic) {

@@ -10,7 +10,7 @@ const user = useSignedUpUser(server);
 const postEdits = async (scriptEdits) =>
   user.postComic({ scriptId: (await user.writeScript()).id, scriptEdits });
 
-test("the comic has the script's words, in any style, with no further script or check", async () => {
+test("the comic has the script's text, in any style, with no further script or check", async () => {
   const script = await user.writeScript();
   server.fakeModels.reset();
 
@@ -66,7 +66,7 @@ test.each([
   [true, 201, { captionText: 'At dawn' }],
   [false, 422, { balloons: Array(4).fill(longBalloon) }],
 ])(
-  'the fit check gives %s for words that POST /comics answers with %i',
+  'the fit check gives %s for text that POST /comics answers with %i',
   async (isFitting, status, edits) => {
     const { id: scriptId } = await user.writeScript();
 
@@ -80,7 +80,7 @@ test.each([
   },
 );
 
-test('the fit check accepts any words for a script that 1.1.0 stored without its choices', async () => {
+test('the fit check accepts any text for a script that 1.1.0 stored without its choices', async () => {
   const { id } = await user.writeScript();
   await server.context.database('scripts').where({ id }).update({ input: null });
 

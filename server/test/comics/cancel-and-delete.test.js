@@ -57,7 +57,7 @@ describe('cancel', () => {
     expect(await user.getCreditCount()).toBe(2);
   });
 
-  test('of a finished comic is refused and returns nothing', async () => {
+  test('of a finished comic gives 409 and returns no credit', async () => {
     const response = await cancelComic(await user.renderComic());
 
     expect(response).toMatchObject(createErrorResponse(409, 'comic_already_finished'));

@@ -76,7 +76,7 @@ test.each([
   ['both photoId and subjectIds', (id) => ({ subjectIds: [id], photoId: id })],
   ['neither photoId nor subjectIds', () => ({ photoId: undefined })],
   ['a leadIndex without a subject', (id) => ({ subjectIds: [id], leadIndex: 1 })],
-])('%s gives 400', async (name, createChoices) => {
+])('%s gives 400', async (_, createChoices) => {
   const choices = createChoices(await uploadSubject(user));
 
   expect(await user.postComic(choices)).toMatchObject(createErrorResponse(400, 'invalid_request'));
@@ -116,14 +116,4 @@ test('an unsafe detail whose check was deferred fails the comic', async () => {
   const comic = await user.renderComic({ detailText: 'Loves gore' });
 
   expect(comic).toMatchObject({ status: 'failed', failureCode: 'unsafe' });
-});
-
-test('a comic is found by its idempotency key, by its owner only', async () => {
-  const { body: comic } = await user.postComic({}, 'lost-reply');
-  await user.startComic();
-  const listComics = async (client) =>
-    (await client.request.get('/comics?idempotencyKey=lost-reply')).body.comics;
-
-  expect(await listComics(user)).toMatchObject([{ id: comic.id }]);
-  expect(await listComics(await server.signUp())).toEqual([]);
 });

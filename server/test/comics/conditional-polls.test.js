@@ -49,7 +49,7 @@ test.each([
   expect(await getPollStatus(user)).toBe(200);
 });
 
-test('one ETag never stands for two responses during a render', async () => {
+test('one ETag never identifies two different responses during a render', async () => {
   server.fakeModels.addRule({ task: 'review', times: 1, action: 'poor-likeness' });
   const { id } = await user.startComic();
   const bodiesByEtag = new Map();

@@ -24,7 +24,7 @@ describe('credits', () => {
     expect(await user.getCreditCount()).toBe(1);
   });
 
-  test('a user without credits gets 402 before any model is asked', async () => {
+  test('a user without credits gets 402 before any model request', async () => {
     await updateUser({ freeCreditsLeft: 0 });
 
     expect(await user.postComic()).toMatchObject(createErrorResponse(402, 'no_credit'));
@@ -167,7 +167,7 @@ describe('validation', () => {
 });
 
 test.each(['styleId', 'panelCount', 'captionLang'])(
-  'a comic that is no sequel needs %s',
+  'a comic that is not a sequel requires %s',
   async (field) => {
     expect(await user.postComic({ [field]: undefined })).toMatchObject(
       createErrorResponse(400, 'invalid_request'),

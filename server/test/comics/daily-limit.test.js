@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { enqueueJob } from '../../src/infrastructure/queue.js';
 import { grantPro, renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
 import { createErrorResponse } from '../support/error-response.js';
 import { useSignedUpUser } from '../support/signed-up-user.js';
@@ -35,7 +36,7 @@ test('requests stop counting after a day', async () => {
   expect((await user.postComic()).status).toBe(201);
 });
 
-test('what a running render may still need is reserved for it', async () => {
+test('the remaining attempts of a running render count toward the limit', async () => {
   server.fakeModels.addRule({ task: 'review', action: 'poor-likeness' });
   const { id } = await user.startComic();
 
@@ -69,4 +70,20 @@ test('a Pro user has no limit', async () => {
   await grantPro(server, user);
 
   expect((await user.postComic({ panelCount: 6 })).status).toBe(201);
+});
+
+test('the hourly job deletes the requests that are older than a day', async () => {
+  const { database } = server.context;
+  await user.renderComic();
+  await server.drainJobs();
+  const selectRequests = () => database('imageRequests').where({ userId: user.id });
+  const { id } = await selectRequests().first();
+  await selectRequests()
+    .where({ id })
+    .update({ startedAt: new Date(0) });
+
+  await enqueueJob(database, { task: 'delete_expired_image_requests', payload: {} });
+  await server.drainJobs();
+
+  expect(await selectRequests()).toHaveLength(3);
 });

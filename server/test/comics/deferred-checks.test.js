@@ -41,7 +41,7 @@ test.each([
 });
 
 describe("the script's text", () => {
-  test('is checked while panels are drawn, and nothing shows before that', async () => {
+  test('is checked while panels are drawn, and is not returned until the check passes', async () => {
     addRule({ task: 'safety', skip: 1, times: 1, action: 'hang' });
     const { id, title } = await user.startComic({
       templateId: 'best-friends',

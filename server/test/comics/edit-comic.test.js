@@ -8,7 +8,7 @@ const UNPRINTABLE_CHARACTER = '𓀀';
 const server = useTestServer();
 let user, path, comic;
 
-// The tests edit one comic in turn, and each starts from its current state.
+// The tests edit one comic sequentially, and each starts from its current state.
 beforeAll(async () => {
   user = await server.signUp();
   path = `/comics/${(await user.renderComic()).id}`;
@@ -23,7 +23,7 @@ const editDetails = (changes) => user.request.patch(path).send(changes);
 const editPanel = (changes, index = 1) =>
   user.request.patch(`${path}/panels/${index}`).send(changes);
 const createBalloon = (text, fields) => ({ speakerIndex: 0, kind: 'speech', text, ...fields });
-const download = async (url) => (await user.request.get(url).expect(200)).body;
+const downloadImage = async (url) => (await user.request.get(url).expect(200)).body;
 const getComic = () => user.getComic(comic.id);
 
 describe.each([
@@ -43,12 +43,12 @@ describe.each([
   const createText = (suffix) => `${name.slice(0, 5)} ${suffix}`;
 
   test('saves the text as typed and recomposes the page', async () => {
-    const originalPage = await download(comic.pageImageUrl);
+    const originalPage = await downloadImage(comic.pageImageUrl);
 
     const { body } = await editText(` ${createText('& <3')} `).expect(200);
 
     expect(getText(body)).toBe(createText('& <3'));
-    expect((await download(body.pageImageUrl)).equals(originalPage)).toBe(false);
+    expect((await downloadImage(body.pageImageUrl)).equals(originalPage)).toBe(false);
   });
 
   test('makes no image request and takes no credit', async () => {
@@ -75,7 +75,7 @@ describe.each([
 });
 
 describe('a panel', () => {
-  test('can lose its caption, balloons and sound effect', async () => {
+  test('accepts an empty caption, balloon list and sound effect', async () => {
     const { body } = await editPanel({ captionText: '', balloons: [], soundEffect: '' }).expect(
       200,
     );
@@ -98,7 +98,7 @@ describe('a panel', () => {
     expect(body.panels[1].balloons[0].box.width).toBeGreaterThan(0);
   });
 
-  test('keeps a moved balloon where it was put, without a safety check', async () => {
+  test('keeps the position of a moved balloon, without a safety check', async () => {
     const { body } = await editPanel({ captionText: '', balloons: [createBalloon('Hi')] });
     const [balloon] = body.panels[1].balloons;
     const box = { ...balloon.box, x: 0.6, y: 0.08 };
@@ -192,7 +192,7 @@ describe('when the safety check cannot answer in the request', () => {
     expect(await finishChecks()).toMatchObject({ title: 'Later', isUpdating: false });
   });
 
-  test('a later edit does not overtake it', async () => {
+  test('a later edit is applied after it', async () => {
     delayChecks();
     await editDetails({ title: 'First' }).expect(202);
     server.fakeModels.reset();

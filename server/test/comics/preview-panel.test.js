@@ -17,7 +17,7 @@ beforeAll(async () => {
 const previewPanel = (changes, index = 0) =>
   user.request.post(`/comics/${comic.id}/panels/${index}/preview`).send(changes);
 
-test('gives a JPEG, stores nothing and calls no model', async () => {
+test('a panel preview gives a JPEG, stores nothing and calls no model', async () => {
   const before = await user.getComic(comic.id);
 
   const { body } = await previewPanel({ captionText: 'Later' }).expect(200);
@@ -28,7 +28,7 @@ test('gives a JPEG, stores nothing and calls no model', async () => {
   expect(server.fakeModels.requests).toEqual([]);
 });
 
-test('positions the balloons as the edit then does', async () => {
+test('a panel preview positions the balloons as the edit then does', async () => {
   const changes = { balloons: [{ ...BALLOON, box: BOX }, BALLOON] };
 
   const { body: preview } = await previewPanel(changes, 1);
@@ -38,13 +38,13 @@ test('positions the balloons as the edit then does', async () => {
   expect(preview.balloons.map(({ isPinned }) => isPinned)).toEqual([true, false]);
 });
 
-test('reports text that does not fit', async () => {
+test('a panel preview reports text that does not fit', async () => {
   const balloons = Array(4).fill({ ...BALLOON, text: '語'.repeat(90) });
 
   expect((await previewPanel({ balloons })).body.isFitting).toBe(false);
 });
 
-test('refuses an unprintable character', async () => {
+test('a panel preview refuses an unprintable character', async () => {
   expect(await previewPanel({ captionText: '\u{13000}' })).toMatchObject(
     createErrorResponse(422, 'unprintable_text'),
   );

@@ -50,3 +50,13 @@ test('an image that awaits its review is not served', async () => {
 
   expect(status).toBe(404);
 });
+
+test('a comic is found by its idempotency key, by its owner only', async () => {
+  const { body: comic } = await user.postComic({}, 'lost-reply');
+  await user.startComic();
+  const listComics = async (client) =>
+    (await client.request.get('/comics?idempotencyKey=lost-reply')).body.comics;
+
+  expect(await listComics(user)).toMatchObject([{ id: comic.id }]);
+  expect(await listComics(await server.signUp())).toEqual([]);
+});

@@ -40,7 +40,7 @@ test('a redo that fails leaves the comic partial and its credit spent', async ()
   expect(await user.getCreditCount()).toBe(1);
 });
 
-test('a redo that fails says so and keeps the stored page', async () => {
+test('a failed redo sets updateFailureCode and keeps the stored page', async () => {
   const partial = await renderWithFailedPanels(server, user);
   server.fakeModels.addRule({ task: 'image', action: 'no-image' });
 
@@ -86,7 +86,7 @@ test('a panel of a failed comic cannot be redone', async () => {
   expect(await redoPanel(failed, 0)).toMatchObject(createErrorResponse(409, 'panel_not_redoable'));
 });
 
-test('a redo after the photo has expired says so', async () => {
+test('a redo gives 410 after the photo has expired', async () => {
   const partial = await renderWithFailedPanels(server, user);
   await server.context.database('photos').where({ id: partial.photoId }).delete();
 

@@ -2,6 +2,7 @@ import { omit, range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   grantPro,
+  listComicFileNames,
   listOrphanedFileNames,
   renderWithFailedPanels,
 } from '../support/comic-scenarios.js';
@@ -68,10 +69,9 @@ test("another panel's version gives 400", async () => {
   );
 });
 
-test('the panel keeps its picture meanwhile, and refuses a second redraw', async () => {
+test('a panel keeps its image during a redraw', async () => {
   const { isUpdating, panels } = await startStalledRedraw();
 
-  const response = await user.postRedraw(comic.id);
   server.fakeModels.releaseOldest();
 
   expect(isUpdating).toBe(true);
@@ -80,6 +80,14 @@ test('the panel keeps its picture meanwhile, and refuses a second redraw', async
     isRedrawing: true,
     imageUrl: comic.panels[0].imageUrl,
   });
+});
+
+test('a second redraw of a panel gives 409 while the first runs', async () => {
+  await startStalledRedraw();
+
+  const response = await user.postRedraw(comic.id);
+  server.fakeModels.releaseOldest();
+
   expect(response).toMatchObject(createErrorResponse(409, 'comic_busy'));
 });
 
@@ -97,18 +105,21 @@ test.each([
   { task: 'image', action: 'no-image', failureCode: 'render_failed' },
   { task: 'review', action: 'unsafe', failureCode: 'unsafe' },
   { task: 'scene', action: 'refuse', failureCode: 'unsafe' },
-])(' from the  model changes nothing and is not counted', async ({ failureCode, ...rule }) => {
-  server.fakeModels.addRule(rule);
+])(
+  'a redraw with $action in the $task request changes nothing and is not counted',
+  async ({ failureCode, ...rule }) => {
+    server.fakeModels.addRule(rule);
 
-  const result = await user.redrawPanel(comic.id, { note: NOTE });
-  await server.drainJobs();
+    const result = await user.redrawPanel(comic.id, { note: NOTE });
+    await server.drainJobs();
 
-  expect(result).toMatchObject({
-    ...omit(comic, ['updatedAt']),
-    panels: comic.panels.with(0, { ...comic.panels[0], redrawFailureCode: failureCode }),
-  });
-  expect(await listOrphanedFileNames(server, result)).toEqual([]);
-});
+    expect(result).toMatchObject({
+      ...omit(comic, ['updatedAt']),
+      panels: comic.panels.with(0, { ...comic.panels[0], redrawFailureCode: failureCode }),
+    });
+    expect(await listOrphanedFileNames(server, result)).toEqual([]);
+  },
+);
 
 describe('a note', () => {
   test('changes the scene, and is not in the image prompt', async () => {
@@ -147,12 +158,12 @@ describe('a note', () => {
 });
 
 describe('the allowance', () => {
-  test('is spent once by simultaneous and late copies of a request', async () => {
-    const postCopy = () => user.postRedraw(comic.id, { idempotencyKey: 'key' }).expect(202);
-    await Promise.all(range(3).map(postCopy));
+  test('is spent once by simultaneous and late duplicates of a request', async () => {
+    const postDuplicate = () => user.postRedraw(comic.id, { idempotencyKey: 'key' }).expect(202);
+    await Promise.all(range(3).map(postDuplicate));
     await user.waitForComic(comic.id);
 
-    expect((await postCopy()).body).toMatchObject({ redrawsLeft: 2, isUpdating: false });
+    expect((await postDuplicate()).body).toMatchObject({ redrawsLeft: 2, isUpdating: false });
   });
 
   test('is 3, also for simultaneous requests', async () => {
@@ -195,6 +206,15 @@ test('a comic whose photo is deleted cannot be redrawn', async () => {
   });
 });
 
+test('a late duplicate of a redraw request gives 404 once the comic is deleted', async () => {
+  await user.redrawPanel(comic.id, { idempotencyKey: 'key' });
+  await user.request.delete(`/comics/${comic.id}`).expect(204);
+
+  expect(await user.postRedraw(comic.id, { idempotencyKey: 'key' })).toMatchObject(
+    createErrorResponse(404, 'not_found'),
+  );
+});
+
 test('deleting the comic during a redraw leaves no file', async () => {
   await startStalledRedraw();
 
@@ -202,5 +222,5 @@ test('deleting the comic during a redraw leaves no file', async () => {
   server.fakeModels.releaseOldest();
   await server.drainJobs();
 
-  expect((await server.listStoredKeys()).filter((key) => key.includes(comic.id))).toEqual([]);
+  expect(await listComicFileNames(server, comic.id)).toEqual([]);
 });

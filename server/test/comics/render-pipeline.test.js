@@ -40,7 +40,7 @@ test('later panels are drawn while the first is reviewed', async () => {
   expect(comic.status).toBe('rendering');
 });
 
-test('finished panels and the time left show while the render runs', async () => {
+test('a running render returns its finished panels and estimatedSecondsLeft', async () => {
   const comic = await startStalledComic(server, user, { panelsDone: 2 });
   await user.request.post(`/comics/${comic.id}/cancel`);
 

@@ -9,24 +9,35 @@ const server = useTestServer(() => ({
 }));
 const user = useSignedUpUser(server);
 
-const waitForScript = (owner, { id }) =>
+const waitForLettering = (owner, { id }) =>
   owner.waitForComic(id, ({ panels }) => panels[0].captionText !== '');
 
-test("users take turns, also when one user's comics outnumber the worker slots", async () => {
+test("image slots are assigned round-robin, also when one user's comics outnumber the worker slots", async () => {
   await grantPro(server, user);
   await startStalledComic(server, user);
-  for (let count = 0; count < 2; count += 1) await waitForScript(user, await user.startComic());
+  for (let count = 0; count < 2; count += 1) await waitForLettering(user, await user.startComic());
   const otherUser = await server.signUp();
-  await waitForScript(otherUser, await otherUser.startComic({ styleId: 'anime' }));
+  await waitForLettering(otherUser, await otherUser.startComic({ styleId: 'anime' }));
 
   server.fakeModels.releaseOldest();
   await waitUntil(() => server.listModelRequests('image').length >= 8);
 
-  const turns = server.listModelRequests('image').map(({ prompt }) => /anime/i.test(prompt));
-  expect(turns.slice(0, 8)).toEqual([false, true, false, true, false, true, false, true]);
+  const isOtherUserByRequest = server
+    .listModelRequests('image')
+    .map(({ prompt }) => /anime/i.test(prompt));
+  expect(isOtherUserByRequest.slice(0, 8)).toEqual([
+    false,
+    true,
+    false,
+    true,
+    false,
+    true,
+    false,
+    true,
+  ]);
 });
 
-test("one user's scripts are written one at a time, beside another user's", async () => {
+test("one user's scripts are written one at a time, concurrently with another user's", async () => {
   server.fakeModels.addRule({ task: 'script', times: 1, action: 'hang' });
   await user.startComic();
   await waitUntil(() => server.listModelRequests('script').length === 1);
@@ -39,9 +50,9 @@ test("one user's scripts are written one at a time, beside another user's", asyn
   expect((await user.waitForComic(id)).status).toBe('done');
 });
 
-test('a comic says that it waits for an image slot, and the one in the slot does not', async () => {
+test('waitReason is queue for a comic that waits for an image slot, and null for its holder', async () => {
   const drawing = await startStalledComic(server, user);
-  const { id } = await waitForScript(user, await user.startComic());
+  const { id } = await waitForLettering(user, await user.startComic());
 
   const waiting = await user.waitForComic(id, ({ waitReason }) => waitReason);
 
@@ -68,7 +79,7 @@ test.each([
 ])('deleting the %s that holds the image slot frees it', async (_, sendDeletion) => {
   const owner = await server.signUp();
   const stalledComic = await startStalledComic(server, owner);
-  const { id } = await waitForScript(user, await user.startComic());
+  const { id } = await waitForLettering(user, await user.startComic());
 
   await sendDeletion(owner, stalledComic).expect(204);
 

@@ -14,7 +14,7 @@ const selectScripts = () => server.context.database('scripts').where({ userId: u
 const setCreditCount = (freeCreditsLeft) =>
   server.context.database('users').where({ id: user.id }).update({ freeCreditsLeft });
 
-test('a preview has a title and the words of each panel, and costs no credit and no image', async () => {
+test('a preview has a title and the lettering of each panel, and costs no credit and no image', async () => {
   const script = await user.writeScript();
 
   const panel = { summary: expect.any(String), captionText: expect.any(String) };
@@ -63,7 +63,7 @@ test('a preview is limited to 10 a day, also for simultaneous requests', async (
   expect(Number(refusals[0].headers['retry-after'])).toBeGreaterThan(23 * 3600);
 });
 
-test('a preview with unsafe words fails, shows none and is not counted', async () => {
+test('a preview with unsafe text fails, returns no text and is not counted', async () => {
   server.fakeModels.addRule({ task: 'script', action: 'unsafe' });
 
   expect(await user.writeScript()).toMatchObject({
@@ -98,7 +98,7 @@ test('a preview with a scriptId is written against that version, not the latest'
   });
 });
 
-test('a preview with scriptEdits is written against the edited words, even if they overflow', async () => {
+test('a preview with scriptEdits is written against the edited text, even if it overflows', async () => {
   const { id: scriptId } = await user.writeScript();
   const text = '語'.repeat(90);
   const balloons = Array(4).fill({ speakerIndex: 0, kind: 'speech', text });
@@ -144,7 +144,7 @@ test('a preview checks its note in the job when the story model is down', async 
   expect(server.listModelRequests('script')).toEqual([]);
 });
 
-test('a preview outlasts an outage of the story model', async () => {
+test('a preview is retried after an outage of the story model', async () => {
   server.fakeModels.addRule({ task: 'script', times: 2, action: 'unavailable' });
   const { body } = await user.postScript();
 

@@ -7,11 +7,11 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 const user = useSignedUpUser(server);
-let first;
+let firstEpisode;
 
 beforeEach(async () => {
   await grantPro(server, user);
-  first = await user.renderComic({
+  firstEpisode = await user.renderComic({
     templateId: 'tokyo-detective',
     styleId: 'neon-noir',
     subjectNames: ['Mia'],
@@ -22,15 +22,15 @@ beforeEach(async () => {
 const renderSequel = ({ id }, choices) => user.renderComic({ previousComicId: id, ...choices });
 
 test('a sequel keeps the subjects, their names and the look', async () => {
-  expect(await renderSequel(first, { styleId: 'neon-noir' })).toMatchObject({
+  expect(await renderSequel(firstEpisode, { styleId: 'neon-noir' })).toMatchObject({
     status: 'done',
-    subjects: first.subjects,
+    subjects: firstEpisode.subjects,
     styleId: 'neon-noir',
-    previousComicId: first.id,
+    previousComicId: firstEpisode.id,
     episodeNumber: 2,
     episodeCount: 2,
-    seriesId: first.seriesId,
-    seriesTitle: first.title,
+    seriesId: firstEpisode.seriesId,
+    seriesTitle: firstEpisode.title,
   });
 });
 
@@ -38,7 +38,7 @@ test("a request with only previousComicId has that comic's choices", async () =>
   const { body } = await user.request
     .post('/comics')
     .set('Idempotency-Key', 'sequel')
-    .send({ previousComicId: first.id })
+    .send({ previousComicId: firstEpisode.id })
     .expect(201);
 
   expect(await user.waitForComic(body.id)).toMatchObject({
@@ -49,13 +49,13 @@ test("a request with only previousComicId has that comic's choices", async () =>
   });
 });
 
-test('the script gets what happened, and the new line', async () => {
-  await renderSequel(first, { storyText: 'The case moves to the beach' });
+test('the script request has the previous episode and the new storyText', async () => {
+  await renderSequel(firstEpisode, { storyText: 'The case moves to the beach' });
 
   expect(server.listModelRequests('script')[0].input).toMatchObject({
     story: 'The case moves to the beach',
     previousEpisode: {
-      title: first.title,
+      title: firstEpisode.title,
       episodeNumber: 1,
       summaries: Array(4).fill(expect.any(String)),
     },
@@ -63,52 +63,56 @@ test('the script gets what happened, and the new line', async () => {
 });
 
 test('concurrent sequels get consecutive numbers', async () => {
-  const sequels = await Promise.all([first, first, first].map((comic) => renderSequel(comic)));
+  const sequels = await Promise.all(
+    [firstEpisode, firstEpisode, firstEpisode].map((comic) => renderSequel(comic)),
+  );
 
   expect(sequels.map(({ episodeNumber }) => episodeNumber).sort()).toEqual([2, 3, 4]);
 });
 
 test('a failed episode frees its number, and is not in the series', async () => {
   server.fakeModels.addRule({ task: 'script', times: 1, action: 'refuse' });
-  await renderSequel(first);
+  await renderSequel(firstEpisode);
 
-  const sequel = await renderSequel(first);
+  const sequel = await renderSequel(firstEpisode);
 
   expect(sequel).toMatchObject({ episodeNumber: 2, episodeCount: 2 });
   expect(await listSeriesEpisodes(server.context.database, sequel)).toMatchObject([
-    { id: first.id },
+    { id: firstEpisode.id },
     { id: sequel.id },
   ]);
 });
 
-test('a series outlives its first episode', async () => {
-  const second = await renderSequel(first);
-  await user.request.delete(`/comics/${first.id}`).expect(204);
+test('a series continues after its first episode is deleted', async () => {
+  const secondEpisode = await renderSequel(firstEpisode);
+  await user.request.delete(`/comics/${firstEpisode.id}`).expect(204);
 
-  const third = await renderSequel(second);
+  const thirdEpisode = await renderSequel(secondEpisode);
 
-  expect(third).toMatchObject({
+  expect(thirdEpisode).toMatchObject({
     episodeNumber: 3,
-    seriesId: first.seriesId,
-    seriesTitle: second.title,
+    seriesId: firstEpisode.seriesId,
+    seriesTitle: secondEpisode.title,
   });
-  expect((await user.getComic(second.id)).previousComicId).toBeNull();
+  expect((await user.getComic(secondEpisode.id)).previousComicId).toBeNull();
 });
 
 test('a sequel changes the ETag of the earlier episode', async () => {
-  const { headers } = await user.request.get(`/comics/${first.id}`);
-  await user.startComic({ previousComicId: first.id });
+  const { headers } = await user.request.get(`/comics/${firstEpisode.id}`);
+  await user.startComic({ previousComicId: firstEpisode.id });
 
-  const { body } = await user.request.get(`/comics/${first.id}`).set('If-None-Match', headers.etag);
+  const { body } = await user.request
+    .get(`/comics/${firstEpisode.id}`)
+    .set('If-None-Match', headers.etag);
 
   expect(body.episodeCount).toBe(2);
 });
 
 test('after the photo is deleted, a sequel needs a new one', async () => {
-  await user.request.delete(`/subjects/${first.subjects[0].id}`).expect(204);
+  await user.request.delete(`/subjects/${firstEpisode.subjects[0].id}`).expect(204);
 
-  const response = await user.postComic({ previousComicId: first.id });
-  const sequel = await renderSequel(first, { photoId: (await user.uploadPhoto()).id });
+  const response = await user.postComic({ previousComicId: firstEpisode.id });
+  const sequel = await renderSequel(firstEpisode, { photoId: (await user.uploadPhoto()).id });
 
   expect(response).toMatchObject(createErrorResponse(410, 'photo_expired'));
   expect(sequel).toMatchObject({ status: 'done', episodeNumber: 2 });
@@ -126,8 +130,8 @@ test('a comic without a page has no sequel', async () => {
 test('another user can neither continue nor list the series', async () => {
   const otherUser = await server.signUp();
 
-  const response = await otherUser.postComic({ previousComicId: first.id });
-  const list = await otherUser.request.get('/comics').query({ seriesId: first.seriesId });
+  const response = await otherUser.postComic({ previousComicId: firstEpisode.id });
+  const list = await otherUser.request.get('/comics').query({ seriesId: firstEpisode.seriesId });
 
   expect(response).toMatchObject(createErrorResponse(404, 'not_found'));
   expect(list.body.comics).toEqual([]);

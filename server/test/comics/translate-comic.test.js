@@ -21,14 +21,14 @@ const listFields = (comic, field) => comic.panels.map((panel) => panel[field]);
 const listBalloonFields = (comic, field) =>
   comic.panels.flatMap(({ balloons }) => balloons.map((balloon) => balloon[field]));
 
-test('is queued, and the language changes only when it is finished', async () => {
+test('a translation is queued, and the language changes only when it is finished', async () => {
   const { body } = await translateComic('de').expect(202);
 
   expect(body).toMatchObject({ captionLang: 'en', pendingCaptionLang: 'de', isUpdating: true });
   expect((await user.waitForComic(comicId)).captionLang).toBe('de');
 });
 
-test('replaces the lettering and the page, and keeps the art and the speakers', async () => {
+test('a translation replaces the lettering and the page, and keeps the art and the speakers', async () => {
   await translateComic('ja');
 
   const comic = await user.waitForComic(comicId);
@@ -47,20 +47,23 @@ test.each([
   ['too-few-panels', 'update_failed'],
   ['unavailable', 'update_failed'],
   ['unsafe', 'unsafe'],
-])('that ends in %s changes nothing and reports %s', async (action, updateFailureCode) => {
-  server.fakeModels.addRule({ task: 'translation', action });
+])(
+  'a translation that ends in %s changes nothing and reports %s',
+  async (action, updateFailureCode) => {
+    server.fakeModels.addRule({ task: 'translation', action });
 
-  await translateComic('fr');
-  await server.drainJobs();
+    await translateComic('fr');
+    await server.drainJobs();
 
-  expect(await user.getComic(comicId)).toEqual({
-    ...original,
-    updateFailureCode,
-    updatedAt: expect.any(String),
-  });
-});
+    expect(await user.getComic(comicId)).toEqual({
+      ...original,
+      updateFailureCode,
+      updatedAt: expect.any(String),
+    });
+  },
+);
 
-test('blocks an edit that it would overwrite', async () => {
+test('a translation blocks an edit that it would overwrite', async () => {
   server.fakeModels.addRule({ task: 'translation', action: 'unavailable' });
   await translateComic('es');
 

@@ -4,7 +4,7 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer(() => ({ settings: { WORKER_CONCURRENCY: '1' } }));
 
-test('a reset mail goes out while every render slot waits for the image model', async () => {
+test('sends a reset mail while every render slot waits for the image model', async () => {
   const user = await server.signUp();
   await startStalledComic(server, user);
 

@@ -21,7 +21,7 @@ const getComicId = (path) => path.split('/').at(-1);
 
 // `index` also selects an idempotency key, so that some requests are repeated.
 const OPERATIONS = {
-  create: (state) => createComic(state),
+  createComic: (state) => createComic(state),
   createSequel: (state, path) => createComic(state, { previousComicId: getComicId(path) }),
   createFromScript: (state, path, index) =>
     createComic(state, { scriptId: state.scriptId, scriptEdits: { title: `Title ${index}` } }),
@@ -30,30 +30,37 @@ const OPERATIONS = {
     if (response.status === 201) scriptKeys.add(index);
     return response;
   },
-  redraw: ({ user }, path, index) =>
+  redrawPanel: ({ user }, path, index) =>
     user.postRedraw(getComicId(path), {
       index,
       note: index % 2 === 0 ? '' : 'More snow',
       idempotencyKey: `redraw-${index}`,
     }),
-  cancel: ({ user }, path) => user.request.post(`${path}/cancel`),
-  delete: ({ user }, path) => user.request.delete(path),
-  redo: ({ user }, path, index) => user.request.post(`${path}/panels/${index}/redo`),
-  edit: ({ user }, path, index) =>
+  cancelComic: ({ user }, path) => user.request.post(`${path}/cancel`),
+  deleteComic: ({ user }, path) => user.request.delete(path),
+  redoPanel: ({ user }, path, index) => user.request.post(`${path}/panels/${index}/redo`),
+  editPanel: ({ user }, path, index) =>
     user.request.patch(`${path}/panels/${index}`).send({ captionText: `Edit ${index}` }),
   failImages: (state, path, index) =>
     server.fakeModels.addRule({ task: 'image', times: 2 * index + 1, action: 'no-image' }),
   failScript: () => server.fakeModels.addRule({ task: 'script', times: 1, action: 'refuse' }),
-  translate: ({ user }, path) => user.request.post(`${path}/translate`).send({ captionLang: 'de' }),
+  translateComic: ({ user }, path) =>
+    user.request.post(`${path}/translate`).send({ captionLang: 'de' }),
   deferCheck: () => server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unavailable' }),
   refuseCheck: () => server.fakeModels.addRule({ task: 'safety', times: 1, action: 'unsafe' }),
   failReviews: (state, path, index) =>
     server.fakeModels.addRule({ task: 'review', times: 2 * index + 1, action: 'unsafe' }),
-  wait: (state, path, index) => sleep(100 * index),
+  delayBatch: (state, path, index) => sleep(100 * index),
 };
 
 const operationArbitrary = fc.record({
-  name: fc.constantFrom('create', 'wait', 'redraw', 'redraw', ...Object.keys(OPERATIONS)),
+  name: fc.constantFrom(
+    'createComic',
+    'delayBatch',
+    'redrawPanel',
+    'redrawPanel',
+    ...Object.keys(OPERATIONS),
+  ),
   comicIndex: fc.nat(7),
   index: fc.nat(3),
 });

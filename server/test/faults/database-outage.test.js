@@ -27,7 +27,7 @@ afterAll(async () => {
   await environment.remove();
 });
 
-test('four renders outlive a database outage and use one credit each', async () => {
+test('four renders resume after a database outage and use one credit each', async () => {
   const users = await Promise.all([1, 2, 3, 4].map(() => signUp(server.url)));
   const comics = await Promise.all(users.map((user) => user.startComic()));
   await users[0].waitForComic(comics[0].id, (comic) => comic.panelsDone >= 1);

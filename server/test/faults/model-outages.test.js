@@ -116,20 +116,20 @@ test.each(['truncated-json', 'server-error'])(
   },
 );
 
-test('an outage shows in the comic, in place of the time left, until it ends', async () => {
+test('an outage sets waitReason and clears estimatedSecondsLeft until it ends', async () => {
   const { id } = await startStalledComic(server, user, { panelsDone: 1 });
   server.fakeModels.addRule({ task: 'review', action: 'unavailable' });
   server.fakeModels.releaseOldest();
 
-  const delayed = await user.waitForComic(id, ({ waitReason }) => waitReason === 'outage');
+  const delayedComic = await user.waitForComic(id, ({ waitReason }) => waitReason === 'outage');
   server.fakeModels.reset();
   await server.drainJobs();
 
-  expect(delayed.estimatedSecondsLeft).toBeNull();
+  expect(delayedComic.estimatedSecondsLeft).toBeNull();
   expect(await user.getComic(id)).toMatchObject({ status: 'done', waitReason: null });
 });
 
-test('an image that is overdue shows as an outage before its request times out', async () => {
+test('an overdue image sets waitReason to outage before its request times out', async () => {
   vi.spyOn(drawStep, 'getOverdueSeconds').mockReturnValue(0);
   const { id } = await startStalledComic(server, user);
 
@@ -139,7 +139,7 @@ test('an image that is overdue shows as an outage before its request times out',
   expect(server.listModelRequests('image')).toHaveLength(1);
 });
 
-test('a busy image model shows as a queue, and is asked again without an attempt', async () => {
+test('a busy image model sets waitReason to queue, and the retry uses no attempt', async () => {
   server.fakeModels.addRule({ task: 'image', skip: 1, times: 2, action: 'busy' });
   const { id } = await user.startComic();
 

@@ -10,18 +10,21 @@ const user = useSignedUpUser(server);
 
 afterEach(() => vi.restoreAllMocks());
 
-/** Makes the next write of a file with this name prefix wait for `release`. */
+/** Makes the next write of a file with this name prefix wait for `releaseWrite`. */
 function blockWrite(fileNamePrefix) {
   const { storage } = server.context;
   const { writeFile } = storage;
-  let releaseWrite;
+  let resolveWrite;
   vi.spyOn(storage, 'writeFile').mockImplementation(async (key, content) => {
-    if (key.includes(`/${fileNamePrefix}-`) && !releaseWrite) {
-      await new Promise((resolve) => (releaseWrite = resolve));
+    if (key.includes(`/${fileNamePrefix}-`) && !resolveWrite) {
+      await new Promise((resolve) => (resolveWrite = resolve));
     }
     return writeFile(key, content);
   });
-  return { waitUntilBlocked: () => waitUntil(() => releaseWrite), release: () => releaseWrite() };
+  return {
+    waitUntilBlocked: () => waitUntil(() => resolveWrite),
+    releaseWrite: () => resolveWrite(),
+  };
 }
 
 // A supertest request is sent only once something waits for it.
@@ -30,12 +33,12 @@ const startRename = async (id, title) => user.request.patch(`/comics/${id}`).sen
 test.each(['unreviewed', 'panel', 'page'])(
   'the API answers while a job waits to store the %s image',
   async (fileNamePrefix) => {
-    const write = blockWrite(fileNamePrefix);
+    const blocker = blockWrite(fileNamePrefix);
     const { id } = await user.startComic();
-    await write.waitUntilBlocked();
+    await blocker.waitUntilBlocked();
 
     expect((await user.getComic(id)).status).toBe('rendering');
-    write.release();
+    blocker.releaseWrite();
   },
 );
 
@@ -43,9 +46,9 @@ test.each([
   ['comic', (id) => `/comics/${id}`],
   ['account', () => '/account'],
 ])('a file that is written after its %s was deleted is deleted too', async (_, getPath) => {
-  const write = blockWrite('page');
+  const blocker = blockWrite('page');
   const { id } = await user.startComic();
-  await write.waitUntilBlocked();
+  await blocker.waitUntilBlocked();
   await user.request.delete(getPath(id)).expect(204);
   await waitUntil(
     async () =>
@@ -55,7 +58,7 @@ test.each([
         .first()),
   );
 
-  write.release();
+  blocker.releaseWrite();
   await server.drainJobs();
 
   expect(await listComicFileNames(server, id)).toEqual([]);
@@ -64,12 +67,12 @@ test.each([
 test('pruning keeps the files of a page that is not committed yet', async () => {
   const { id } = await user.renderComic();
   await startRename(id, 'Queues a pruning');
-  const write = blockWrite('page');
+  const blocker = blockWrite('page');
   const renaming = startRename(id, 'Slow');
-  await write.waitUntilBlocked();
+  await blocker.waitUntilBlocked();
 
   await server.drainJobs();
-  write.release();
+  blocker.releaseWrite();
 
   const { body } = await renaming;
   expect((await listComicFileNames(server, id)).join()).toContain(
@@ -79,12 +82,12 @@ test('pruning keeps the files of a page that is not committed yet', async () => 
 
 test('a page whose comic changed during its composition is composed again', async () => {
   const { id } = await user.renderComic();
-  const write = blockWrite('page');
+  const blocker = blockWrite('page');
   const renaming = startRename(id, 'Slow');
-  await write.waitUntilBlocked();
+  await blocker.waitUntilBlocked();
 
   await user.request.post(`/comics/${id}/share`).expect(200);
-  write.release();
+  blocker.releaseWrite();
   const { body } = await renaming;
   await server.drainJobs();
 
@@ -93,10 +96,10 @@ test('a page whose comic changed during its composition is composed again', asyn
   expect(await listOrphanedFileNames(server, body)).toEqual([]);
 });
 
-test('of 40 simultaneous renames a few wait and the rest are refused, and others are served', async () => {
+test('of 40 simultaneous renames 9 are applied and 31 get 409, without blocking other users', async () => {
   const { id } = await user.renderComic();
   const otherUser = await server.signUp();
-  const write = blockWrite('page');
+  const blocker = blockWrite('page');
   const statuses = [];
   const renames = Array.from({ length: 40 }, async (_, index) =>
     statuses.push((await startRename(id, `Title ${index}`)).status),
@@ -105,7 +108,7 @@ test('of 40 simultaneous renames a few wait and the rest are refused, and others
 
   expect((await otherUser.getAccount()).id).toBe(otherUser.id);
 
-  write.release();
+  blocker.releaseWrite();
   await Promise.all(renames);
   expect(statuses).toEqual([...Array(31).fill(409), ...Array(9).fill(200)]);
 });

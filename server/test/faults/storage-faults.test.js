@@ -15,8 +15,8 @@ function failWrites(fileNamePrefix, failureCount = Infinity) {
   const { writeFile } = storage;
   let remainingCount = failureCount;
   vi.spyOn(storage, 'writeFile').mockImplementation(async (key, content) => {
-    if (!key.includes(`/${fileNamePrefix}-`) || remainingCount === 0)
-      return writeFile(key, content);
+    const isFailing = key.includes(`/${fileNamePrefix}-`) && remainingCount > 0;
+    if (!isFailing) return writeFile(key, content);
     remainingCount -= 1;
     await writeFile(key, Buffer.alloc(0));
     throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
@@ -31,8 +31,8 @@ async function renderUntilIdle() {
 
 test.each(['unreviewed', 'panel', 'preview'])(
   'a transient failure to store the %s image is retried',
-  async (name) => {
-    failWrites(name, 2);
+  async (fileNamePrefix) => {
+    failWrites(fileNamePrefix, 2);
 
     const comic = await renderUntilIdle();
 
@@ -43,8 +43,8 @@ test.each(['unreviewed', 'panel', 'preview'])(
 
 test.each(['unreviewed', 'panel', 'preview'])(
   'a persistent failure to store the %s image returns the credit',
-  async (name) => {
-    failWrites(name);
+  async (fileNamePrefix) => {
+    failWrites(fileNamePrefix);
 
     const comic = await renderUntilIdle();
 

@@ -64,7 +64,7 @@ describe('the report form of a link', () => {
     expect(text).not.toContain('<script');
   });
 
-  test('stores a report and leaves the link working', async () => {
+  test('stores a report and keeps the link active', async () => {
     await postLinkReport({ reason: 'privacy', comment: ' That is me\0 ' }).expect(200);
 
     expect(await listReports()).toMatchObject([{ source: 'link', comment: 'That is me' }]);
@@ -81,7 +81,7 @@ describe('the report form of a link', () => {
     expect(await listReports()).toEqual([]);
   });
 
-  test('names the wait past the limit for one address', async () => {
+  test('states the retry delay past the limit for one address', async () => {
     for (let count = 0; count < RATE_LIMITS.reportByAddress.points; count += 1) {
       await postLinkReport({ reason: 'other' }).expect(200);
     }
@@ -91,7 +91,7 @@ describe('the report form of a link', () => {
     expect(text).toContain('Try again in 60 minutes.');
   });
 
-  test('takes no report once the link is revoked', async () => {
+  test('gives 410 once the link is revoked', async () => {
     await user.request.delete(`/comics/${comic.id}/share`).expect(204);
 
     expect((await postLinkReport({ reason: 'other' })).status).toBe(410);
@@ -184,7 +184,7 @@ describe('a comic that was taken down', () => {
     },
   );
 
-  test('says so to its owner', async () => {
+  test('has isTakenDown and no shareSlug', async () => {
     expect(await user.getComic(comic.id)).toMatchObject({ isTakenDown: true, shareSlug: null });
   });
 

@@ -8,8 +8,8 @@ import { setWaitReason } from '../state/transitions.js';
  * @typedef {object} ComicJob
  * @property {object} comic The comic when the job started.
  * @property {() => Promise<object | undefined>} loadComic The current comic, if the step is still due.
- * @property {(change: Function, files?: object) => Promise<boolean>} commit Stores `files`, and runs
- *   `change(transaction, comic)` under the comic's row lock if the step is still due.
+ * @property {(applyChange: Function, files?: object) => Promise<boolean>} commitChange Stores `files`,
+ *   and runs `applyChange(transaction, comic)` under the comic's row lock if the step is still due.
  */
 
 /** Resolves to undefined when `step` is not due. */
@@ -22,16 +22,18 @@ export async function loadComicJob(context, step, payload) {
 
   const comic = await loadComic();
   if (!comic) return undefined;
-  const commit = (change, files) =>
-    commitChange(context, comic, { files, isCurrent: isDue, change });
+  const commitIfDue = (applyChange, files) =>
+    commitChange(context, comic, { files, isCurrent: isDue, applyChange });
   return {
     comic,
     payload,
-    commit,
     loadComic,
+    commitChange: commitIfDue,
     userId: comic.userId,
     isStillDue: async () => Boolean(await loadComic()),
     reportWait: (waitReason) =>
-      commit((transaction, lockedComic) => setWaitReason(transaction, lockedComic, waitReason)),
+      commitIfDue((transaction, lockedComic) =>
+        setWaitReason(transaction, lockedComic, waitReason),
+      ),
   };
 }

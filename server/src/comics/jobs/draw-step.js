@@ -6,7 +6,7 @@ import { getScriptToDraw, needsImage } from '../comic-status.js';
 import { countDrawingUsers } from '../schedule-repository.js';
 import { abandonPanels, recordAttempt, saveUnreviewedImage } from '../state/panel-state.js';
 import { loadComicReferences } from './comic-references.js';
-import { getFailureCode, hasAmbiguousErrorLasted } from './step-errors.js';
+import { getFailureCode, isAmbiguousErrorPersistent } from './step-errors.js';
 
 const FIRST_IMAGE_OVERDUE_SECONDS = 45;
 const MIN_OVERDUE_SECONDS = 15;
@@ -26,16 +26,16 @@ async function drawImage(context, job) {
     });
     return { image };
   } catch (error) {
-    const isLastingServerError = error.status === 500 && hasAmbiguousErrorLasted(job);
-    const failureCode = isLastingServerError ? 'render_failed' : getFailureCode(error);
+    const isPersistentServerError = error.status === 500 && isAmbiguousErrorPersistent(job);
+    const failureCode = isPersistentServerError ? 'render_failed' : getFailureCode(error);
     if (!failureCode) throw error;
     context.logger.warn({ error, comicId: comic.id, index: payload.index }, 'Panel attempt failed');
     return { failureCode };
   }
 }
 
-/** How many image requests' time each of a user's images takes while users take turns. */
-async function getTurnFactor({ configuration, database }) {
+/** The factor by which sharing the image slots with other users lengthens each image's duration. */
+async function getSlotContentionFactor({ configuration, database }) {
   return Math.max(1, (await countDrawingUsers(database)) / configuration.imageModelConcurrency);
 }
 
@@ -56,31 +56,31 @@ export const drawStep = {
       ? Math.max(MIN_OVERDUE_SECONDS, OVERDUE_FACTOR * secondsPerImage)
       : FIRST_IMAGE_OVERDUE_SECONDS,
 
-  async run(context, job) {
+  async runJob(context, job) {
     const { index } = job.payload;
     if (job.comic.waitReason === 'queue') await job.reportWait(null);
     const startTime = performance.now();
     const { image, failureCode } = await drawImage(context, job);
     if (!image) {
-      await job.commit((transaction, comic) =>
+      await job.commitChange((transaction, comic) =>
         recordAttempt(transaction, comic, { index, failureCode }),
       );
       return;
     }
 
     const seconds = (performance.now() - startTime) / 1000;
-    const secondsPerImage = seconds * (await getTurnFactor(context));
+    const secondsPerImage = seconds * (await getSlotContentionFactor(context));
     const imageKey = createFileKey(job.comic, `unreviewed-${index}`, 'bin');
-    await job.commit(
+    await job.commitChange(
       (transaction, comic) =>
         saveUnreviewedImage(transaction, comic, { index, imageKey, secondsPerImage }),
       { [imageKey]: image },
     );
   },
 
-  // The outage would hold up each later panel just as long, so they all end here.
-  abandon: (context, job, failureCode) =>
-    job.commit((transaction, comic) =>
+  // The outage would delay each later panel equally, so all panels that need an image fail.
+  abandonJob: (context, job, failureCode) =>
+    job.commitChange((transaction, comic) =>
       abandonPanels(transaction, comic, { panels: comic.panels.filter(needsImage), failureCode }),
     ),
 };

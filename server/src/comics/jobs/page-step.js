@@ -3,17 +3,17 @@ import { publishComic } from '../publish-comic.js';
 import { failRender, finishRender } from '../state/render-state.js';
 
 const publishPage = (context, { loadComic }) =>
-  publishComic(context, { loadComic, change: finishRender });
+  publishComic(context, { loadComic, applyChange: finishRender });
 
 /** @type {import('./step-task.js').Step} */
 export const pageStep = {
   isDue: (comic) => comic.stage === 'page',
 
-  run: publishPage,
+  runJob: publishPage,
 
-  // A redone comic keeps its earlier page and its spent credit, so the queue goes on retrying.
-  abandon: (context, job, failureCode) =>
+  // A redone comic keeps its earlier page and its spent credit, so the queue keeps retrying.
+  abandonJob: (context, job, failureCode) =>
     hasPage(job.comic)
       ? publishPage(context, job)
-      : job.commit((transaction, comic) => failRender(transaction, comic, failureCode)),
+      : job.commitChange((transaction, comic) => failRender(transaction, comic, failureCode)),
 };

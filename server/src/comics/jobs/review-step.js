@@ -8,7 +8,7 @@ import { createFileKey } from '../comic-files.js';
 import { getScriptToDraw, isUnsettled } from '../comic-status.js';
 import { abandonPanels, recordAttempt } from '../state/panel-state.js';
 import { loadComicReferences } from './comic-references.js';
-import { hasAmbiguousErrorLasted } from './step-errors.js';
+import { isAmbiguousErrorPersistent } from './step-errors.js';
 
 function logFailedAttempt({ logger }, { payload: { comicId, index } }, error) {
   logger.warn({ error, comicId, index }, 'Panel attempt failed');
@@ -39,13 +39,13 @@ async function requestReview(context, job, { image, subjects }) {
   } catch (error) {
     if (!(error instanceof ModelResponseError) && error.status !== 500) throw error;
     // As a plain Error, it is retried like an outage.
-    if (!hasAmbiguousErrorLasted(job)) throw new Error(error.message, { cause: error });
+    if (!isAmbiguousErrorPersistent(job)) throw new Error(error.message, { cause: error });
     return logFailedAttempt(context, job, error);
   }
 }
 
 /** Resolves to the outcome that recordAttempt takes, and the `files` to store with it. */
-async function judgeImage(context, job) {
+async function evaluateImage(context, job) {
   const { comic, payload } = job;
   const subjects = await loadComicReferences(context, comic);
   const aspectRatio = getPanelAspectRatio(comic.panelCount);
@@ -83,17 +83,20 @@ export const reviewStep = {
   isDue: (comic, { imageKey }) =>
     comic.panels.some((panel) => panel.unreviewedImageKey === imageKey),
 
-  async run(context, job) {
+  async runJob(context, job) {
     const startTime = performance.now();
-    const { files, ...outcome } = await judgeImage(context, job);
+    const { files, ...outcome } = await evaluateImage(context, job);
     const secondsPerReview = (performance.now() - startTime) / 1000;
     const attempt = { ...outcome, index: job.payload.index, secondsPerReview };
-    await job.commit((transaction, comic) => recordAttempt(transaction, comic, attempt), files);
+    await job.commitChange(
+      (transaction, comic) => recordAttempt(transaction, comic, attempt),
+      files,
+    );
   },
 
   // No other panel could be reviewed either.
-  abandon: (context, job, failureCode) =>
-    job.commit((transaction, comic) =>
+  abandonJob: (context, job, failureCode) =>
+    job.commitChange((transaction, comic) =>
       abandonPanels(transaction, comic, { panels: comic.panels.filter(isUnsettled), failureCode }),
     ),
 };

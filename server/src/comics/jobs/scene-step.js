@@ -5,7 +5,7 @@ import { assertTextsAreSafe } from '../text-safety.js';
 import { loadComicReferences } from './comic-references.js';
 
 /**
- * Turns the note of a redraw into a scene. The panel then takes its turn at the image model.
+ * Converts the note of a redraw into a scene. The scheduler then queues the panel's draw.
  * @type {import('./step-task.js').Step}
  */
 export const sceneStep = {
@@ -16,7 +16,7 @@ export const sceneStep = {
     return redraw?.id === redrawId && !redraw.script;
   },
 
-  async run(context, { comic, payload: { index }, commit, modelOptions }) {
+  async runJob(context, { comic, payload: { index }, commitChange, modelOptions }) {
     const panel = comic.panels[index];
     const { note, isNoteChecked } = panel.redraw;
     if (!isNoteChecked) await assertTextsAreSafe(context, [note], modelOptions);
@@ -27,13 +27,13 @@ export const sceneStep = {
       subjects: await loadComicReferences(context, comic),
       ...modelOptions,
     });
-    await commit((transaction, lockedComic) =>
+    await commitChange((transaction, lockedComic) =>
       saveRedrawScript(transaction, lockedComic, { index, script }),
     );
   },
 
-  abandon: (context, { commit, payload }, failureCode) =>
-    commit((transaction, comic) =>
+  abandonJob: (context, { commitChange, payload }, failureCode) =>
+    commitChange((transaction, comic) =>
       abandonPanels(transaction, comic, { panels: [comic.panels[payload.index]], failureCode }),
     ),
 };

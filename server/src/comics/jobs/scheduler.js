@@ -18,9 +18,10 @@ async function startScriptPreviews(transaction) {
 
 function startImageRequestsAndPreviews({ configuration, database }) {
   return database.transaction(async (transaction) => {
-    const startNext = () => startNextImageRequest(transaction, configuration.imageModelConcurrency);
+    const startNextRequest = () =>
+      startNextImageRequest(transaction, configuration.imageModelConcurrency);
     await lockSchedule(transaction);
-    for (let request = await startNext(); request; request = await startNext()) {
+    for (let request = await startNextRequest(); request; request = await startNextRequest()) {
       await enqueueDraw(transaction, request);
     }
     await markWaitingComics(transaction);
@@ -38,12 +39,12 @@ async function startScripts({ database }) {
 }
 
 /**
- * Gives free image slots to the users whose turn it is, and lets each user have one comic's script
- * and one preview written at a time. A job is queued only once it may call its model, so waiting
+ * Assigns free image slots to users round-robin, and starts at most one comic's script and one
+ * preview for each user. A job is queued only once it may call its model, so waiting
  * takes no worker slot. Runs after every step.
  */
 export async function scheduleRenders(context, { endedImageRequestId } = {}) {
-  // On its own: holding this row while waiting for its user's would deadlock with account deletion.
+  // Outside the transaction: locking this row before its user's would deadlock with account deletion.
   if (endedImageRequestId) await endImageRequest(context.database, endedImageRequestId);
   await startImageRequestsAndPreviews(context);
   await startScripts(context);

@@ -13,21 +13,22 @@ export const scriptPreviewStep = {
   usesPhotos: true,
 
   async loadJob({ database }, step, payload) {
-    const findPending = () => findScript(database, { id: payload.scriptId, status: 'pending' });
-    const script = await findPending();
+    const findPendingScript = () =>
+      findScript(database, { id: payload.scriptId, status: 'pending' });
+    const script = await findPendingScript();
     return (
       script && {
         payload,
         input: script.input,
         userId: script.userId,
-        isStillDue: async () => Boolean(await findPending()),
+        isStillDue: async () => Boolean(await findPendingScript()),
         // A preview has no waitReason.
         reportWait: async () => {},
       }
     );
   },
 
-  async run(context, { input, payload, modelOptions }) {
+  async runJob(context, { input, payload, modelOptions }) {
     const content = await checkAndWriteScript(context, input, modelOptions);
     await assertScriptIsSafe(context, content, modelOptions);
     await endScript(context.database, payload.scriptId, {
@@ -36,6 +37,6 @@ export const scriptPreviewStep = {
     });
   },
 
-  abandon: ({ database }, { payload }, failureCode) =>
+  abandonJob: ({ database }, { payload }, failureCode) =>
     endScript(database, payload.scriptId, { failureCode }),
 };

@@ -21,7 +21,7 @@ const SCRIPT_OPTIONS = [
 ];
 
 /**
- * Runs the checks that the upload and the request had no time for, and then writes the script.
+ * Runs the safety checks that the upload and the request deferred, and then writes the script.
  * `input` is a comic, or the input of a preview.
  */
 export async function checkAndWriteScript(context, input, modelOptions) {
@@ -44,8 +44,8 @@ export async function assertScriptIsSafe({ storyModel }, script, modelOptions) {
   }
 }
 
-const abandon = (context, job, failureCode) =>
-  job.commit((transaction, comic) => failRender(transaction, comic, failureCode));
+const abandonJob = (context, job, failureCode) =>
+  job.commitChange((transaction, comic) => failRender(transaction, comic, failureCode));
 
 /** @type {import('./step-task.js').Step} */
 export const scriptStep = {
@@ -53,13 +53,13 @@ export const scriptStep = {
 
   isDue: (comic) => comic.stage === 'script',
 
-  async run(context, job) {
+  async runJob(context, job) {
     if (job.comic.waitReason === 'queue') await job.reportWait(null);
     const script = await checkAndWriteScript(context, job.comic, job.modelOptions);
-    await job.commit((transaction, comic) => saveScript(transaction, comic, script));
+    await job.commitChange((transaction, comic) => saveScript(transaction, comic, script));
   },
 
-  abandon,
+  abandonJob,
 };
 
 /**
@@ -69,10 +69,10 @@ export const scriptStep = {
 export const scriptCheckStep = {
   isDue: (comic) => comic.stage === 'script_check',
 
-  async run(context, { comic, commit, modelOptions }) {
+  async runJob(context, { comic, commitChange, modelOptions }) {
     await assertScriptIsSafe(context, comic.uncheckedScript, modelOptions);
-    await commit(publishScript);
+    await commitChange(publishScript);
   },
 
-  abandon,
+  abandonJob,
 };

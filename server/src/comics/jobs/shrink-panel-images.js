@@ -25,6 +25,6 @@ export async function shrinkPanelImages(context, { comicId }) {
   if (versions.length === 0) return;
   await commitChange(context, comic, {
     files,
-    change: (transaction) => saveImageKeys(transaction, comic, versions),
+    applyChange: (transaction) => saveImageKeys(transaction, comic, versions),
   });
 }

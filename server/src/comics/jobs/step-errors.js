@@ -19,5 +19,5 @@ export function getFailureCode(error) {
 // It counts as an outage until it has lasted about 10 s.
 const AMBIGUOUS_ERROR_RETRY_COUNT = 2;
 
-export const hasAmbiguousErrorLasted = ({ payload }) =>
+export const isAmbiguousErrorPersistent = ({ payload }) =>
   payload.retryCount >= AMBIGUOUS_ERROR_RETRY_COUNT;

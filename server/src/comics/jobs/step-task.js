@@ -11,23 +11,23 @@ const FIRST_RETRY_DELAY_SECONDS = 3;
 const MAX_RETRY_DELAY_SECONDS = 15;
 // A timeout has already cost minutes.
 const MAX_TIMEOUT_COUNT = 2;
-// The queue itself repeats a job only after its process or its database connection has died.
+// The queue itself repeats a job only after its process or its database connection has failed.
 const MAX_JOB_ATTEMPTS = 12;
 const CANCELLATION_POLL_INTERVAL_MS = 1000;
 const DEFAULT_OVERDUE_SECONDS = 90;
 
 /**
- * A step of a render, an update or a script preview. Its job may run twice, or after a cancel, so
- * it acts only while it is due.
+ * A step of a render, an update or a script preview. Its job may run twice or after a cancellation,
+ * so it acts only while it is due.
  *
  * @typedef {object} Step
  * @property {(comic: object, payload: object) => boolean} [isDue]
  * @property {Function} [loadJob] Replaces loadComicJob and `isDue` in a step that has no comic.
  * @property {boolean} [usesPhotos] It sends photos or their descriptions, and so needs consent.
- * @property {(context: object, job: StepJob) => Promise<void>} run Throws on an outage or a failure.
- * @property {(context: object, job: StepJob, failureCode: string) => Promise<void>} abandon Ends the
- *   step after a failure, or when an outage has used up the retries.
- * @property {(comic: object) => number} [getOverdueSeconds] When a silent step shows as an outage.
+ * @property {(context: object, job: StepJob) => Promise<void>} runJob Throws on an outage or a failure.
+ * @property {(context: object, job: StepJob, failureCode: string) => Promise<void>} abandonJob Ends the
+ *   step after a failure, or when an outage has exhausted the retries.
+ * @property {(comic: object) => number} [getOverdueSeconds] The delay until waitReason is 'outage'.
  *
  * @typedef {object} StepJob
  * @property {string} userId
@@ -42,16 +42,16 @@ async function lacksConsent({ database }, step, job) {
   return step.usesPhotos && isAiConsentWithdrawn(database, job.userId);
 }
 
-/** Runs the step while watching for a cancel, a shutdown and a model that does not answer. */
-async function runWatchedStep(context, step, { job, shutdownSignal }) {
+/** Runs the step while monitoring for a cancellation, a shutdown and an overdue response. */
+async function runMonitoredStep(context, step, { job, shutdownSignal }) {
   const controller = new AbortController();
   const abortStep = () => controller.abort();
-  const logError = (error) => context.logger.warn({ error }, 'Watching a step failed');
-  async function abortIfCanceled() {
+  const logError = (error) => context.logger.warn({ error }, 'Monitoring a step failed');
+  async function abortStepIfCanceled() {
     if (!(await job.isStillDue()) || (await lacksConsent(context, step, job))) abortStep();
   }
   const cancellationTimer = setInterval(
-    () => abortIfCanceled().catch(logError),
+    () => abortStepIfCanceled().catch(logError),
     CANCELLATION_POLL_INTERVAL_MS,
   );
   const overdueTimer = setTimeout(
@@ -68,7 +68,7 @@ async function runWatchedStep(context, step, { job, shutdownSignal }) {
   shutdownSignal.addEventListener('abort', abortStep);
   try {
     shutdownSignal.throwIfAborted();
-    await step.run(context, { ...job, modelOptions: { signal: controller.signal, onBusy } });
+    await step.runJob(context, { ...job, modelOptions: { signal: controller.signal, onBusy } });
   } finally {
     clearInterval(cancellationTimer);
     clearTimeout(overdueTimer);
@@ -86,7 +86,7 @@ async function handleStepError(context, step, { job, error }) {
     : getFailureCode(error);
   if (failureCode || retryCount >= MAX_RETRY_COUNT || timeoutCount >= MAX_TIMEOUT_COUNT) {
     context.logger[failureCode ? 'warn' : 'error']({ error, comicId, scriptId }, 'Step abandoned');
-    await step.abandon(context, job, failureCode ?? 'render_failed');
+    await step.abandonJob(context, job, failureCode ?? 'render_failed');
     return undefined;
   }
   context.logger.warn({ error, comicId, scriptId, retryCount }, 'Step delayed');
@@ -102,18 +102,18 @@ async function runStep(context, step, { payload, jobAttempts, shutdownSignal }) 
   const job = await (step.loadJob ?? loadComicJob)(context, step, payload);
   if (!job) return undefined;
   if (await lacksConsent(context, step, job)) {
-    await step.abandon(context, job, 'consent_required');
+    await step.abandonJob(context, job, 'consent_required');
     return undefined;
   }
   if (jobAttempts > MAX_JOB_ATTEMPTS) {
-    await step.abandon(context, job, 'render_failed');
+    await step.abandonJob(context, job, 'render_failed');
     return undefined;
   }
   try {
-    await runWatchedStep(context, step, { job, shutdownSignal });
+    await runMonitoredStep(context, step, { job, shutdownSignal });
     return undefined;
   } catch (error) {
-    // Another worker takes over at once.
+    // Requeued without delay, for another worker.
     if (shutdownSignal.aborted) return { payload, delaySeconds: 0 };
     return handleStepError(context, step, { job, error });
   }

@@ -32,14 +32,18 @@ async function prepareTranslation({ storyModel }, { comic, modelOptions }, capti
 export const textUpdateStep = {
   isDue: (comic, { updateId }) => comic.pendingUpdates[0]?.id === updateId,
 
-  async run(context, job) {
+  async runJob(context, job) {
     const [{ edit, captionLang }] = job.comic.pendingUpdates;
     const reviseComic = edit
       ? await prepareEdit(context, job, edit)
       : await prepareTranslation(context, job, captionLang);
-    await publishComic(context, { loadComic: job.loadComic, reviseComic, change: endTextUpdate });
+    await publishComic(context, {
+      loadComic: job.loadComic,
+      reviseComic,
+      applyChange: endTextUpdate,
+    });
   },
 
-  abandon: (context, job, failureCode) =>
-    job.commit((transaction, comic) => endTextUpdate(transaction, comic, failureCode)),
+  abandonJob: (context, job, failureCode) =>
+    job.commitChange((transaction, comic) => endTextUpdate(transaction, comic, failureCode)),
 };

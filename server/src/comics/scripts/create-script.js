@@ -10,7 +10,7 @@ import { createDailyLimitError } from '../daily-limit.js';
 import { enqueueScheduling } from '../enqueue-jobs.js';
 import { assertSameRequest } from '../idempotency.js';
 import { listStoryTexts, tryCheckTexts } from '../text-safety.js';
-import { assertUnexpired, hashStory } from './owned-script.js';
+import { assertScriptIsUnexpired, hashStory } from './owned-script.js';
 import { resolveEditedScript } from './script-edits.js';
 import {
   findLatestVersion,
@@ -21,7 +21,7 @@ import {
 
 async function findRepeatedScript(database, { userId, idempotencyKey, body }) {
   const script = assertSameRequest(await findScript(database, { userId, idempotencyKey }), body);
-  return script && assertUnexpired(script);
+  return script && assertScriptIsUnexpired(script);
 }
 
 function assertScriptIsAllowed(user, expiryTimes) {

@@ -20,7 +20,7 @@ const STORY_FIELDS = [
 export const hashStory = (choices) =>
   hashJson({ ...pick(choices, STORY_FIELDS), subjectIds: listSubjectIds(choices) });
 
-export function assertUnexpired(script) {
+export function assertScriptIsUnexpired(script) {
   if (script.expiresAt <= new Date()) {
     throw new ApiError(410, 'script_expired', `Script ${script.id} has expired.`);
   }
@@ -35,5 +35,5 @@ export function assertScriptIsDone({ id, status }) {
 export async function getOwnedScript(database, { userId, scriptId }) {
   const script = await findScript(database, { userId, id: scriptId });
   if (!script) throw new ApiError(404, 'not_found', `Script ${scriptId} does not exist.`);
-  return assertUnexpired(script);
+  return assertScriptIsUnexpired(script);
 }

@@ -3,11 +3,13 @@ import { Router } from 'express';
 import { findUser } from '../../accounts/user-repository.js';
 import { getDailyScriptLimit } from '../allowances.js';
 import { LETTERING_FIELDS } from '../panel-lettering.js';
-import { getIdempotentRequest, NO_STORE } from '../routes.js';
+import { getIdempotentRequest, getPanelEdit, NO_STORE } from '../routes.js';
 import { createScript } from './create-script.js';
 import { getOwnedScript } from './owned-script.js';
 import { checkPanelFit } from './script-edits.js';
 import { listCountedExpiryTimes } from './script-repository.js';
+
+const getScriptReference = ({ userId, params }) => ({ userId, scriptId: params.id });
 
 async function serializeScript(database, script) {
   const { userId, content } = script;
@@ -33,14 +35,17 @@ export function createScriptsRouter(context) {
     response.json(await serializeScript(database, script));
   });
 
-  router.get('/scripts/:id', async ({ userId, params }, response) => {
-    const script = await getOwnedScript(database, { userId, scriptId: params.id });
+  router.get('/scripts/:id', async (request, response) => {
+    const script = await getOwnedScript(database, getScriptReference(request));
     response.set(NO_STORE).json(await serializeScript(database, script));
   });
 
-  router.post('/scripts/:id/panels/:index/fit', async ({ userId, params, body }, response) => {
-    const edit = { index: Number(params.index), changes: body };
-    const isFitting = await checkPanelFit(context, { userId, scriptId: params.id }, edit);
+  router.post('/scripts/:id/panels/:index/fit', async (request, response) => {
+    const isFitting = await checkPanelFit(
+      context,
+      getScriptReference(request),
+      getPanelEdit(request),
+    );
     response.set(NO_STORE).json({ isFitting });
   });
 

@@ -2,12 +2,12 @@ export function findScript(database, columnValues) {
   return database('scripts').where(columnValues).first();
 }
 
-function selectUnexpired(database, userId) {
+function selectUnexpiredScripts(database, userId) {
   return database('scripts').where({ userId }).whereRaw('expires_at > now()');
 }
 
 export function findLatestVersion(database, { userId, storyHash }) {
-  return selectUnexpired(database, userId)
+  return selectUnexpiredScripts(database, userId)
     .where({ storyHash, status: 'done' })
     .orderBy('expiresAt', 'desc')
     .first();
@@ -15,7 +15,7 @@ export function findLatestVersion(database, { userId, storyHash }) {
 
 /** When each script that counts toward the user's daily limit stops counting, earliest first. */
 export async function listCountedExpiryTimes(database, userId) {
-  const scripts = await selectUnexpired(database, userId)
+  const scripts = await selectUnexpiredScripts(database, userId)
     .whereNot({ status: 'failed' })
     .orderBy('expiresAt')
     .select('expiresAt');
@@ -38,7 +38,7 @@ export async function startNextScripts(transaction) {
   return rows.map(({ id }) => id);
 }
 
-/** `result` is { content, input } or { failureCode }. A script that has already ended stays as it is. */
+/** `result` is { content, input } or { failureCode }. Only a pending script is changed. */
 export async function endScript(database, scriptId, result) {
   await database('scripts')
     .where({ id: scriptId, status: 'pending' })

@@ -51,13 +51,13 @@ async function storeScript(transaction, comic, { title, outfits, panels }) {
   });
 }
 
-/** Drawing can start. The script's words stay unpublished until they are checked. */
+/** Drawing can start. The script's text stays unpublished until it is checked. */
 export async function saveScript(transaction, comic, script) {
   await storeScript(transaction, comic, script);
   await enqueueScriptCheck(transaction, comic.id);
 }
 
-/** Shows the script's words, and reviews the images that were drawn during their check. */
+/** Publishes the script's text, and queues reviews of the images drawn during its check. */
 export async function publishScript(transaction, comic) {
   const { title, panels } = comic.uncheckedScript;
   for (const { index, unreviewedImageKey: imageKey } of comic.panels) {
@@ -88,7 +88,7 @@ export async function finishRender(transaction, comic) {
   await applyTransition(transaction, comic, { transition: 'finishRender', status });
   const hasNewArt = comic.isPageStale;
   if (hasNewArt) await notifyOwner(transaction, comic, status);
-  // Otherwise no new page has had the rejected images pruned.
+  // Without a new page, savePage has not queued the pruning of the rejected images.
   else await enqueueFilePruning(transaction, comic);
 }
 

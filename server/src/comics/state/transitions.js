@@ -37,7 +37,7 @@ export async function setWaitReason(transaction, comic, waitReason) {
   if (comic.waitReason !== waitReason) await updateComic(transaction, comic.id, { waitReason });
 }
 
-/** Marks the comics that wait for an image slot. Whatever has locked one schedules again. */
+/** Marks the comics that wait for an image slot. A skipped comic's lock holder reschedules. */
 export async function markWaitingComics(transaction) {
   await transaction.raw(
     `update comics set wait_reason = 'queue', revision = revision + 1 where id in (
