@@ -41,7 +41,6 @@ export function PromptDialog({
         label={label}
         characterLimit={limits.maxLength}
         multiline
-        isCompact
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={handleSave}
