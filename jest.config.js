@@ -9,6 +9,18 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+// In Jest's sandbox every read of a global is slow, and React reads these for each element.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'String',
+  'Symbol',
+];
+
 const createProject = (platform, options) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -16,6 +28,7 @@ const createProject = (platform, options) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/console-guard.js', '<rootDir>/test/setup.js'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
@@ -28,10 +41,11 @@ const createProject = (platform, options) => ({
 module.exports = {
   projects: [
     createProject('ios', { testPathIgnorePatterns: ['\\.android\\.test\\.js$'] }),
-    // Of the screens' tests, only those of Android's own behaviour are repeated.
+    // Only the launch and the services, which call native modules, run under both presets.
     createProject('android', {
-      testPathIgnorePatterns: ['<rootDir>/src/screens/.*(?<!\\.android)\\.test\\.js$'],
+      testMatch: ['**/*.android.test.js', '**/src/App.test.js', '**/src/services/*.test.js'],
     }),
   ],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -3,9 +3,13 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// React and Reanimated capture a stack for each element and worklet, and Jest's limit is 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+notifyManager.setBatchNotifyFunction((notifyAll) => act(() => void notifyAll()));
 // A query's garbage collection timer would keep Jest alive for minutes after the last test.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
