@@ -76,7 +76,7 @@ AppState.addEventListener.mockImplementation((eventName, listener) => {
 export const changeAppState = (state) =>
   act(async () => appStateListeners.forEach((listener) => listener(state)));
 
-/** Leaves the app for a minute, in which no timer runs. */
+/** Moves the app to the background for 60 s, in which no timer runs, and back. */
 export async function returnToApp() {
   await changeAppState('background');
   jest.setSystemTime(Date.now() + 60_000);
@@ -115,21 +115,19 @@ export async function pressButtonTwice(name) {
   });
 }
 
-/** The open menu comes after the screen, which can have a button of the same name. */
 export async function pressMenuItem(name) {
-  await screen.findAllByRole('button', { name });
   // The sheet ignores a press while it opens.
   await finishTransition();
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  fireEvent.press(await screen.findByRole('button', { name }));
   await finishTransition();
 }
 
 export const typeText = async (label, text) =>
   userEvent.paste(await screen.findByLabelText(label), text);
 
-export async function submitCredentials() {
-  await typeText('Email', 'reader@example.com');
-  await typeText('Password', 'correct horse');
+export async function submitCredentials(email = 'reader@example.com', password = 'correct horse') {
+  await typeText('Email', email);
+  await typeText('Password', password);
   await pressButton('Sign in');
 }
 

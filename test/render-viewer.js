@@ -5,9 +5,11 @@ import { createComicPage, JPEG_BYTES } from './fixtures/comic';
 import { createUser } from './fixtures/user';
 import { navigateTo, pressButton, pressMenuItem, renderApp } from './render-app';
 
-/** Opens the viewer on `comic`. `setComic` changes what the server returns from then on. */
-export async function renderViewer(comic, handlers, account = createUser()) {
+/** Opens the screen `routeName` on `comic`. `setComic` replaces the comic that the API returns. */
+export async function renderComicScreen(routeName, comic, { handlers, account = createUser() }) {
   let currentComic = comic;
+  const setComic = (nextComic) => (currentComic = nextComic);
+  const patchComic = (changes) => setComic({ ...currentComic, ...changes });
   const app = await renderApp({
     account,
     handlers: {
@@ -17,15 +19,12 @@ export async function renderViewer(comic, handlers, account = createUser()) {
       ...handlers,
     },
   });
-  await navigateTo('Viewer', { comicId: comic.id });
-
-  function setComic(nextComic) {
-    currentComic = nextComic;
-    return nextComic;
-  }
-
-  return { ...app, setComic };
+  await navigateTo(routeName, { comicId: comic.id });
+  return { ...app, setComic, patchComic };
 }
+
+export const renderViewer = (comic, handlers, account) =>
+  renderComicScreen('Viewer', comic, { handlers, account });
 
 export async function showPanels() {
   await userEvent.press(await screen.findByRole('tab', { name: 'Panels' }));

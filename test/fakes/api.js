@@ -17,6 +17,12 @@ class TaggedReply {
   }
 }
 
+class AcceptedReply {
+  constructor(data) {
+    this.data = data;
+  }
+}
+
 export const createErrorReply = (status, code, details) => new ErrorReply(status, code, details);
 
 export function createRateLimitReply(retryAfterSeconds) {
@@ -25,16 +31,10 @@ export function createRateLimitReply(retryAfterSeconds) {
   return reply;
 }
 
-/** Answers 304 without a body when the request's If-None-Match is `etag`. */
+/** Responds with 304 without a body when the request's If-None-Match is `etag`. */
 export const createTaggedReply = (etag, data) => new TaggedReply(etag, data);
 
-class AcceptedReply {
-  constructor(data) {
-    this.data = data;
-  }
-}
-
-/** Answers with status 202. */
+/** Responds with status 202. */
 export const createAcceptedReply = (data) => new AcceptedReply(data);
 
 export const NETWORK_FAILURE = Symbol('network failure');
@@ -59,10 +59,10 @@ const parseRequest = (config) => ({
 });
 
 /**
- * An axios adapter that answers from `handlers`, keyed like 'GET /comics/:id'. A handler is a
+ * An axios adapter that responds from `handlers`, keyed like 'GET /comics/:id'. A handler is a
  * reply or a function from the request to a reply. A reply is a body, createErrorReply(...),
- * createTaggedReply(...), NETWORK_FAILURE or CAPTIVE_PORTAL_PAGE.
- * The handler added last wins, and a route without one answers 404.
+ * createTaggedReply(...), createAcceptedReply(...), NETWORK_FAILURE or CAPTIVE_PORTAL_PAGE.
+ * The handler added last takes precedence, and a route without one responds with 404.
  */
 export function createFakeApi(handlers) {
   const routes = Object.entries(handlers);
