@@ -15,6 +15,7 @@ const CONTENT_COLORS = {
   plain: 'primary',
 };
 
+/** A button without a `label` needs an `aria-label`. */
 export function Button({
   label,
   icon,
@@ -38,14 +39,16 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={COLORS[color]} />}
       {icon && !isLoading && <Icon name={icon} color={color} size={isCompact ? 18 : 20} />}
-      <Text
-        variant={isCompact ? 'label' : 'heading'}
-        color={color}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {Boolean(label) && (
+        <Text
+          variant={isCompact ? 'label' : 'heading'}
+          color={color}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

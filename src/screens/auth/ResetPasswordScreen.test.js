@@ -80,13 +80,13 @@ test('a code whose reply was lost signs in with the new password', async () => {
 describe('a rate-limited request', () => {
   const handlers = { 'POST /auth/password-reset': createRateLimitReply(20 * 60 * 60) };
 
-  test('shows the real wait', async () => {
+  test('shows the Retry-After delay', async () => {
     await requestCode(handlers);
 
     expect(await screen.findByText('Too many attempts. Try again in 20 hours.')).toBeOnTheScreen();
   });
 
-  test('does not keep the user from entering an earlier code', async () => {
+  test('still allows an earlier code to be entered', async () => {
     await requestCode(handlers);
 
     await pressButton('I have a code');

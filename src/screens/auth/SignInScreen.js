@@ -17,14 +17,19 @@ export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const mutation = useSignInMutation();
-  const openWithEmail = (name) => navigation.navigate(name, { email: form.getValues('email') });
+  const navigateWithEmail = (name) => navigation.navigate(name, { email: form.getValues('email') });
 
   return (
-    <AuthLayout hasCloseButton title={t('common:signIn')} subtitle={t('signIn.subtitle')}>
+    <AuthLayout
+      hasCloseButton
+      isCollapsible
+      title={t('common:signIn')}
+      subtitle={t('signIn.subtitle')}
+    >
       <PromptLink
         prompt={t('signIn.newUser')}
         label={t('signIn.createAccount')}
-        onPress={() => openWithEmail('SignUp')}
+        onPress={() => navigateWithEmail('SignUp')}
         style={styles.signUpLink}
       />
       {route.params?.isSessionExpired && (
@@ -35,7 +40,7 @@ export function SignInScreen({ navigation, route }) {
           variant="plain"
           isCompact
           label={t('signIn.forgotPassword')}
-          onPress={() => openWithEmail('ResetPassword')}
+          onPress={() => navigateWithEmail('ResetPassword')}
           style={styles.forgotPassword}
         />
       </CredentialsForm>

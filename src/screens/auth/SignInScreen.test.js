@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
 import { createIdentityProvider } from '@test/fixtures/identity';
 import { createUser, SESSION_TOKEN } from '@test/fixtures/user';
@@ -7,9 +7,10 @@ import {
   navigateTo,
   pressButton,
   renderApp,
-  typeText,
+  submitCredentials,
   waitForRoute,
 } from '@test/render-app';
+import { Dimensions } from 'react-native';
 
 const SESSION = { token: SESSION_TOKEN, user: createUser() };
 
@@ -28,21 +29,11 @@ async function openSignIn({ handlers, services } = {}) {
   return app;
 }
 
-async function submitCredentials(
-  buttonName,
-  email = 'reader@example.com',
-  password = 'correct horse',
-) {
-  await typeText('Email', email);
-  await typeText('Password', password);
-  await pressButton(buttonName);
-}
-
 describe('sign in', () => {
   test('valid credentials store the token and return to the previous screen', async () => {
     const { services } = await openSignIn();
 
-    await submitCredentials('Sign in');
+    await submitCredentials();
 
     await waitForRoute('Credits');
     expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN);
@@ -51,7 +42,7 @@ describe('sign in', () => {
   test('the email is normalized and the password is sent as typed', async () => {
     const { api } = await openSignIn();
 
-    await submitCredentials('Sign in', ' Reader＠Example.com ', ' correct horse ');
+    await submitCredentials(' Reader＠Example.com ', ' correct horse ');
 
     await waitForRoute('Credits');
     expect(api.getRequests('POST /auth/login')[0].body).toEqual({
@@ -63,7 +54,7 @@ describe('sign in', () => {
   test('a malformed email shows its error and sends no request', async () => {
     const { api } = await openSignIn();
 
-    await submitCredentials('Sign in', 'reader@example');
+    await submitCredentials('reader@example');
 
     expect(await screen.findByText('Enter an email like name@example.com')).toBeOnTheScreen();
     expect(api.getRequests('POST /auth/login')).toEqual([]);
@@ -72,7 +63,7 @@ describe('sign in', () => {
   test('an email with an accent before the @ names the character', async () => {
     await openSignIn();
 
-    await submitCredentials('Sign in', 'jürgen@müller.de');
+    await submitCredentials('jürgen@müller.de');
 
     expect(await screen.findByText(/with “ü” before the @/)).toBeOnTheScreen();
   });
@@ -80,7 +71,7 @@ describe('sign in', () => {
   test('an email with an international domain signs in', async () => {
     await openSignIn();
 
-    await submitCredentials('Sign in', 'juergen@müller.de');
+    await submitCredentials('juergen@müller.de');
 
     await waitForRoute('Credits');
   });
@@ -90,7 +81,7 @@ describe('sign in', () => {
       handlers: { 'POST /auth/login': createErrorReply(401, 'invalid_credentials') },
     });
 
-    await submitCredentials('Sign in');
+    await submitCredentials();
 
     expect(await screen.findByText("That email and password don't match.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('reader@example.com');
@@ -156,5 +147,18 @@ describe('identity providers', () => {
     await screen.findByRole('button', { name: 'Continue with Apple' });
 
     expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
+  });
+});
+
+describe('in a window of 320 x 568', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...initialWindow, width: 320, height: 568 } }));
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test("a provider's logo button keeps its accessible name", async () => {
+    await openSignIn();
+
+    expect(await screen.findByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
+    expect(screen.queryByText('Continue with Apple')).toBeNull();
   });
 });

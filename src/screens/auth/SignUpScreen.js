@@ -17,6 +17,7 @@ export function SignUpScreen({ navigation, route }) {
 
   return (
     <AuthLayout
+      isCollapsible
       title={t('signUp.title')}
       subtitle={t('signUp.subtitle', { creditCount: limits.initialFreeCredits })}
     >

@@ -27,7 +27,7 @@ async function fillSignUpForm({ password = 'correct horse', handlers } = {}) {
   return app;
 }
 
-test('the email typed on Sign in is carried over', async () => {
+test('the email typed on Sign in is prefilled', async () => {
   await fillSignUpForm();
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('reader@example.com');
@@ -74,7 +74,7 @@ test('an account whose reply was lost is signed in', async () => {
   await waitForRoute('Credits');
 });
 
-test('Terms opened during the request stays open, and leads back past the auth screens', async () => {
+test('Terms opened during the request stays open, and Back skips the auth screens', async () => {
   let sendReply;
   await fillSignUpForm({
     handlers: { 'POST /auth/signup': () => new Promise((resolve) => (sendReply = resolve)) },

@@ -13,7 +13,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
-test('the back button leaves Sign up for Sign in', async () => {
+test('the back button returns from Sign up to Sign in', async () => {
   await renderApp();
   await navigateTo('SignIn');
   await pressButton('Create an account');

@@ -11,30 +11,40 @@ import { AuthBackdrop } from './AuthBackdrop';
 
 const MARK = require('@/assets/mark.png');
 
-// In a lower window the mark would push the main button out of view.
-const MIN_HEIGHT_FOR_MARK = 640;
+// In a lower window the mark would push the buttons out of view.
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
-export function AuthLayout({ title, subtitle, hasCloseButton = false, children }) {
+/** With `isCollapsible`, a low window shows the title in the header, and no subtitle. */
+export function AuthLayout({
+  title,
+  subtitle,
+  hasCloseButton = false,
+  isCollapsible = false,
+  children,
+}) {
   const { t } = useTranslation();
   const closeProps = hasCloseButton && { backIcon: 'close', backLabel: t('close') };
-  const hasMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isCollapsed = isCollapsible && !isWindowTall;
 
   return (
     <Screen background={<AuthBackdrop />} contentStyle={styles.content}>
       <View style={styles.header}>
-        <Header {...closeProps} />
+        <Header title={isCollapsed && title} {...closeProps} />
       </View>
-      <View style={styles.introduction}>
-        {hasMark && (
-          <Image source={MARK} contentFit="contain" accessible={false} style={styles.mark} />
-        )}
-        <Text variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {subtitle}
-        </Text>
-      </View>
+      {!isCollapsed && (
+        <View style={styles.introduction}>
+          {isWindowTall && (
+            <Image source={MARK} contentFit="contain" accessible={false} style={styles.mark} />
+          )}
+          <Text variant="title" align="center">
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {subtitle}
+          </Text>
+        </View>
+      )}
       {children}
     </Screen>
   );

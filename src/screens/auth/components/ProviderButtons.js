@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +12,23 @@ import { useSubmitSession } from '../useSubmitSession';
 
 const BUTTON_VARIANTS = { apple: 'light', google: 'secondary' };
 
+// In a lower window, two labelled buttons would need a scroll.
+const MIN_WINDOW_HEIGHT_FOR_LABELS = 780;
+
+function Divider() {
+  const { t } = useTranslation('auth');
+
+  return (
+    <View style={styles.divider}>
+      <View style={styles.line} />
+      <Text variant="caption" color="textSecondary">
+        {t('or')}
+      </Text>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
 /** Offers only the providers that the server is configured for. */
 export function ProviderButtons() {
   const { t } = useTranslation('auth');
@@ -19,6 +36,7 @@ export function ProviderButtons() {
   const providers = query.data ?? [];
   const mutation = useProviderSignInMutation();
   const submitSession = useSubmitSession(mutation);
+  const isLogoOnly = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_LABELS;
 
   if (!query.data && (query.isPaused || query.errorUpdateCount > 0)) {
     return (
@@ -37,31 +55,36 @@ export function ProviderButtons() {
   }
   if (providers.length === 0) return null;
 
+  function renderButton(provider) {
+    const label = t(`providers.${provider.id}`);
+    const labelProps = isLogoOnly
+      ? { 'aria-label': label, isCompact: true, style: styles.logoButton }
+      : { label };
+    return (
+      <Button
+        key={provider.id}
+        variant={BUTTON_VARIANTS[provider.id]}
+        icon={`logo-${provider.id}`}
+        isLoading={mutation.isPending && mutation.variables.id === provider.id}
+        onPress={() => submitSession(provider)}
+        {...labelProps}
+      />
+    );
+  }
+
   return (
     <>
-      <View style={styles.divider}>
-        <View style={styles.rule} />
-        <Text variant="caption" color="textSecondary">
-          {t('or')}
-        </Text>
-        <View style={styles.rule} />
-      </View>
+      {!isLogoOnly && <Divider />}
       {mutation.isError && <Notice message={getErrorMessage(mutation.error)} />}
-      {providers.map((provider) => (
-        <Button
-          key={provider.id}
-          variant={BUTTON_VARIANTS[provider.id]}
-          icon={`logo-${provider.id}`}
-          label={t(`providers.${provider.id}`)}
-          isLoading={mutation.isPending && mutation.variables.id === provider.id}
-          onPress={() => submitSession(provider)}
-        />
-      ))}
+      <View style={[styles.buttons, isLogoOnly && styles.row]}>{providers.map(renderButton)}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   divider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rule: { flex: 1, height: 1, backgroundColor: COLORS.border },
+  line: { flex: 1, height: 1, backgroundColor: COLORS.border },
+  buttons: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  logoButton: { flex: 1 },
 });
