@@ -1,4 +1,4 @@
-/** Makes a browser act as a phone does: no second focus ring, no dragged images, balanced headings. */
+/** Matches a phone: disables the focus outline and image dragging, and balances headings. */
 export function disableBrowserDefaults() {
   const style = document.createElement('style');
   style.textContent = `

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** Grants the permission when asked. `openNotification(comicId)` simulates a tap. */
+/** Grants the permission on request. `openNotification(comicId)` simulates a tap. */
 export function createFakePush() {
   let permissionStatus = 'undetermined';
   let pendingComicId = null;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '@test/fakes/api';
-import { createComic, createComicPage } from '@test/fixtures/comic';
+import { COMIC_ID, createComic, createComicPage } from '@test/fixtures/comic';
 import { createProUser, createUser, SESSION_TOKEN } from '@test/fixtures/user';
 import {
   getCurrentRoute,
@@ -18,8 +18,6 @@ import { draft$, updateDraft } from '@/state/draft';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { createFakePush } from '../dev/push.fake';
-
-const COMIC_ID = '0b9d1c52-7f0e-4d0b-8a51-3f1f0c6f7a11';
 
 const openSettings = () => selectTab('Settings');
 const readStoredQueries = async () =>
@@ -110,7 +108,7 @@ describe("a device that has an account's data and no token", () => {
   });
 });
 
-test('the offline banner follows the connection', async () => {
+test('the offline banner is hidden when the connection returns', async () => {
   await renderApp({ isOnline: false });
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
@@ -183,7 +181,7 @@ describe('notifications', () => {
     await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
   });
 
-  test('the launch does not ask for the permission', async () => {
+  test('the launch does not request the permission', async () => {
     const { services } = await renderApp({ account: createUser() });
 
     expect(await services.push.getPermissionStatus()).toBe('undetermined');

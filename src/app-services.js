@@ -50,7 +50,7 @@ export function createAppServices(platformServices) {
   /** Restored queries are shown at once and refreshed at every launch. */
   async function handleQueriesRestored() {
     queryClient.invalidateQueries({ refetchType: 'none' });
-    // The token can be unreadable, or the app can have ended before it had cleared the data.
+    // The token can be unreadable, or the process can have exited before it cleared the data.
     const hasAccountData = Boolean(queryClient.getQueryData(ACCOUNT_QUERY_KEY));
     if (hasAccountData && !session.token$.peek()) await expireSession();
   }

@@ -24,7 +24,7 @@ async function openOffline() {
 }
 
 describe('the cached catalog', () => {
-  test('stays after a change of language and a restart', async () => {
+  test('persists after a change of language and a restart', async () => {
     const { restartApp } = await openOffline();
     await navigateTo('Language');
     await userEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
@@ -34,7 +34,7 @@ describe('the cached catalog', () => {
     expect(await screen.findAllByText(TEMPLATE_NAME)).not.toHaveLength(0);
   });
 
-  test('stays after a sign-out and a restart', async () => {
+  test('persists after a sign-out and a restart', async () => {
     const { restartApp } = await openOffline();
     await selectTab('Settings');
     await pressButton('Sign out');
@@ -53,7 +53,7 @@ describe('a connection that returns without an event', () => {
     setNetworkStateSilently({ isConnected: true });
   }
 
-  test('is noticed when the app becomes active', async () => {
+  test('is detected when the app becomes active', async () => {
     await reconnectSilently();
 
     await changeAppState('active');
@@ -61,7 +61,7 @@ describe('a connection that returns without an event', () => {
     expect(screen.queryByText("You're offline")).toBeNull();
   });
 
-  test('is noticed within three seconds', async () => {
+  test('is detected within three seconds', async () => {
     await reconnectSilently();
 
     await advanceTime(3000);

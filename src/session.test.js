@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { createUser } from '@test/fixtures/user';
 import {
@@ -145,6 +145,6 @@ describe('deleting the account', () => {
     await confirmDeletion();
 
     await waitForRoute('SignIn');
-    await waitFor(() => expect(screen.queryByText(DELETED_MESSAGE)).toBeNull());
+    expect(screen.queryByText(DELETED_MESSAGE)).toBeNull();
   });
 });

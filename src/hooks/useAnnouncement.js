@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak each new `message`. iOS ignores `aria-live`. */
+/** Announces each new `message` to the screen reader. iOS ignores `aria-live`. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

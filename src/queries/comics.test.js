@@ -40,7 +40,7 @@ async function renderQueryHook(useHook, handlers) {
   return { result, api, services };
 }
 
-const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const useOpenComic = () => useComicQuery(COMIC_ID).data;
 
@@ -111,7 +111,10 @@ test('a poll replaces only the panel that changed', async () => {
 });
 
 test('the account shows the credit that a failed render returns', async () => {
-  const useCredits = () => [useAccountQuery().data?.freeCreditsLeft, useOpenComic()][0];
+  function useCredits() {
+    useOpenComic();
+    return useAccountQuery().data?.freeCreditsLeft;
+  }
   const { result, api } = await renderQueryHook(useCredits, {
     'GET /account': createUser({ freeCreditsLeft: 1 }),
     [COMIC_ROUTE]: createRenderingComic(1),

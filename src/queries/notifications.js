@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/hooks/useSession';
 
 const NOTIFICATION_PERMISSION_QUERY_KEY = ['notification-permission'];
 
@@ -19,8 +20,9 @@ export function useNotificationPermissionQuery() {
 }
 
 /** Registers the device once a session and the permission both exist, and retries on reconnect. */
-export function useDeviceTokenRegistration(isSignedIn) {
+export function useDeviceTokenRegistration() {
   const { push, apiClient } = useServices();
+  const { isSignedIn } = useSession();
   const { data: permissionStatus } = useNotificationPermissionQuery();
 
   useQuery({

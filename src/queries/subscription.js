@@ -24,10 +24,10 @@ function callStore(promise, code) {
   });
 }
 
-/** For the store's calls that do not wait for the user. */
+/** Rejects after STORE_TIMEOUT_MS. Only for store calls that show no prompt. */
 function addTimeout(promise) {
   return new Promise((resolve, reject) => {
-    const message = `The store did not answer in ${STORE_TIMEOUT_MS} ms.`;
+    const message = `The store did not respond within ${STORE_TIMEOUT_MS} ms.`;
     const timer = setTimeout(() => reject(new Error(message)), STORE_TIMEOUT_MS);
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
@@ -45,7 +45,7 @@ async function verifyEntitlement({ apiClient, queryClient, session }, entitlemen
  * Sends the store's active purchase to the server. Resolves to 'subscribed', to 'notFound', or to
  * 'unconfirmed' when the user has paid and the account does not have Pro yet.
  */
-async function synchronizePurchase(services) {
+async function syncPurchase(services) {
   const entitlement = await addTimeout(services.billing.getEntitlement());
   if (!entitlement) return 'notFound';
   services.queryClient.setQueryData(PENDING_PURCHASE_QUERY_KEY, null);
@@ -59,7 +59,7 @@ async function synchronizePurchase(services) {
 
 /** The user has paid by now, so a failure is reported as 'unconfirmed' and never as failed. */
 async function confirmPurchase(services) {
-  const status = await synchronizePurchase(services).catch((error) => {
+  const status = await syncPurchase(services).catch((error) => {
     if (getErrorCode(error) === 'receipt_in_use') throw error;
   });
   return status === 'subscribed' ? status : 'unconfirmed';
@@ -76,7 +76,7 @@ export function usePlansQuery() {
   });
 }
 
-/** The result of synchronizePurchase. Without Pro, it is read again at each return to the app. */
+/** The result of syncPurchase. Without Pro, it is read again at each return to the app. */
 export function useStoreStatusQuery({ refetchInterval } = {}) {
   const services = useServices();
   const { isSignedIn } = useSession();
@@ -84,7 +84,7 @@ export function useStoreStatusQuery({ refetchInterval } = {}) {
 
   return useQuery({
     queryKey: STORE_STATUS_QUERY_KEY,
-    queryFn: () => synchronizePurchase(services),
+    queryFn: () => syncPurchase(services),
     enabled: isSignedIn,
     staleTime: isPro ? PRO_STALE_TIME_MS : 0,
     refetchInterval,
@@ -130,7 +130,7 @@ export function usePurchaseMutation() {
 
   async function purchasePlan(planId) {
     // The store would sell a second plan beside one that the server does not know of yet.
-    const storeStatus = await callStore(synchronizePurchase(services), 'purchase_failed');
+    const storeStatus = await callStore(syncPurchase(services), 'purchase_failed');
     if (storeStatus !== 'notFound') return storeStatus;
 
     // The account may have bought Pro on another device, in the other store too.

@@ -4,7 +4,7 @@ import { createPrefetcher } from './file-prefetch';
 
 const DEFAULT_MAX_BYTES = 200 * 1024 * 1024;
 
-// The rest is for the catalog, for exports, and for older comics that the user opens.
+// The remaining capacity is for the catalog, for exports, and for older comics that the user opens.
 const FILL_FRACTION = 0.85;
 
 // JPEG, WebP and PDF.
@@ -87,7 +87,7 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
     return downloads.get(name).promise;
   }
 
-  const { prefetchFiles, fillCache, dropUrls } = createPrefetcher({
+  const { prefetchFiles, fillCache, removeUrls } = createPrefetcher({
     getUri,
     renewFile,
     fillBytes: maxBytes * FILL_FRACTION,
@@ -95,11 +95,11 @@ export function createFileCache({ apiClient, fileStore, maxBytes = DEFAULT_MAX_B
 
   function deleteObsoleteFiles(isObsolete) {
     downloads.forEach(({ controller }, name) => isObsolete(name) && controller.abort());
-    dropUrls((url) => isObsolete(getFileName(url)));
+    removeUrls((url) => isObsolete(getFileName(url)));
     return deleteFiles((index) => index.listNames().filter(isObsolete));
   }
 
-  /** Deletes the files, and ends the downloads, under `prefix` that are not in `keptUrls`. */
+  /** Deletes the files, and aborts the downloads, under `prefix` that are not in `keptUrls`. */
   function pruneFiles({ prefix, keptUrls = [] }) {
     const namePrefix = getFileName(prefix);
     const keptNames = new Set(keptUrls.map(getFileName));

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { createFakeFileStore } from '@test/fakes/file-store';
 import { AppError } from './api/errors';
@@ -19,8 +18,8 @@ function setUpCache({ fileStore = createFakeFileStore(), maxBytes = 3 * FILE_SIZ
   return { fileCache, fileStore, requestImage, listNames };
 }
 
-/** Holds the next response until `respond` is called. */
-function holdResponse(requestImage) {
+/** Resolves at the next request, to a function that sends its response. */
+function deferResponse(requestImage) {
   return new Promise((resolveRequest) => {
     requestImage.mockImplementationOnce(
       () => new Promise((resolve) => resolveRequest(() => resolve(createJpegResponse()))),
@@ -28,10 +27,7 @@ function holdResponse(requestImage) {
   });
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  await AsyncStorage.clear();
-});
+beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.useRealTimers());
 
@@ -60,7 +56,7 @@ test('a full cache evicts the least recently used file', async () => {
   expect(listNames()).toEqual(['a', 'c', 'd']);
 });
 
-test('the order of use survives a restart', async () => {
+test('the eviction order persists across a restart', async () => {
   const { fileCache, fileStore } = setUpCache();
   for (const url of ['a', 'b', 'c', 'a']) await fileCache.getUri(url);
   await jest.runAllTimersAsync();
@@ -85,7 +81,7 @@ test('stored bytes stay within the limit for any sizes, requested all at once', 
   await fc.assert(property, { seed: 1, numRuns: 30 });
 });
 
-test('a failed download is not stored, and is tried again on the next request', async () => {
+test('a failed download is not stored, and is retried on the next request', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   requestImage.mockRejectedValueOnce(new Error('Request failed with status code 500'));
 
@@ -115,12 +111,12 @@ test('pruning deletes the files under the prefix that are not kept', async () =>
 test('signing out deletes stored files and discards running and queued downloads', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   await fileCache.getUri('stored');
-  const request = holdResponse(requestImage);
+  const request = deferResponse(requestImage);
   const prefetch = fileCache.prefetchFiles(['running', 'queued']);
-  const respond = await request;
+  const sendResponse = await request;
 
   await fileCache.deletePrivateFiles();
-  respond();
+  sendResponse();
   await prefetch;
 
   expect(listNames()).toEqual([]);
@@ -128,12 +124,12 @@ test('signing out deletes stored files and discards running and queued downloads
 
 test('a pruned image that waits in a prefetch is not requested', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
-  const request = holdResponse(requestImage);
+  const request = deferResponse(requestImage);
   const prefetch = fileCache.prefetchFiles(['first', 'obsolete', 'last']);
-  const respond = await request;
+  const sendResponse = await request;
 
   await fileCache.pruneFiles({ prefix: 'obsolete' });
-  respond();
+  sendResponse();
   await prefetch;
 
   expect(listNames()).toEqual(['first', 'last']);
@@ -159,7 +155,7 @@ test('a prefetch continues past an image that no longer exists', async () => {
 
 test('simultaneous prefetches make one request at a time', async () => {
   const { fileCache, requestImage } = setUpCache();
-  holdResponse(requestImage);
+  deferResponse(requestImage);
 
   fileCache.prefetchFiles(['a']);
   fileCache.fillCache(['b']);

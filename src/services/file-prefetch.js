@@ -13,7 +13,7 @@ export function createPrefetcher({ getUri, renewFile, fillBytes }) {
     const download = lastDownload.then(() => batch.has(url) && getUri(url));
     lastDownload = download.catch(() => {});
     return download.catch((error) => {
-      // After any other failure the rest would probably fail too.
+      // After any other failure the remaining downloads would probably fail too.
       if (batch.has(url) && getErrorCode(error) !== 'not_found') batch.clear();
     });
   }
@@ -21,7 +21,7 @@ export function createPrefetcher({ getUri, renewFile, fillBytes }) {
   async function downloadBatch(batch, maxBytes) {
     batches.add(batch);
     // Renewed first, so that a download evicts none of the batch before any other file. In reverse,
-    // so that the last URL is the first to go.
+    // so that the last URL is evicted first.
     for (const url of [...batch].reverse()) await renewFile(url);
     let byteCount = 0;
     for (const url of batch) {
@@ -33,17 +33,17 @@ export function createPrefetcher({ getUri, renewFile, fillBytes }) {
   }
 
   return {
-    /** Never rejects: an image that is shown loads by itself. */
+    /** Never rejects: a displayed image requests its own download. */
     prefetchFiles: (urls) => downloadBatch(new Set(urls), Infinity),
 
-    /** Stores `urls` in order until they take `fillBytes`. It ends the previous call's work. */
+    /** Stores `urls` in order until they take `fillBytes`. It cancels the previous call's downloads. */
     fillCache(urls) {
       fillBatch.clear();
       fillBatch = new Set(urls);
       return downloadBatch(fillBatch, fillBytes);
     },
 
-    dropUrls(isObsolete) {
+    removeUrls(isObsolete) {
       batches.forEach((batch) => batch.forEach((url) => isObsolete(url) && batch.delete(url)));
     },
   };

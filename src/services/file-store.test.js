@@ -70,7 +70,7 @@ describe('a download', () => {
     expect(headers.Authorization).toBe('Bearer token');
   });
 
-  test('may take minutes while it makes progress', async () => {
+  test('does not time out while it makes progress', async () => {
     const chunks = Array(20).fill(IMAGE_CHUNKS[0]);
     const { fileCache } = setUpNativeCache(() => ({ chunks, delayMs: 14_000 }));
 
@@ -87,7 +87,7 @@ describe('a download', () => {
     expect(download).toHaveBeenCalledTimes(1);
   });
 
-  test('is retried when the connection ends midway', async () => {
+  test('is retried after a connection reset', async () => {
     const responses = [{ chunks: [IMAGE_CHUNKS[0], new Error('reset')] }, { chunks: IMAGE_CHUNKS }];
     const { fileCache } = setUpNativeCache(() => responses.shift());
 
@@ -95,8 +95,8 @@ describe('a download', () => {
   });
 
   test.each([
-    ['network', 'a broken connection', { chunks: [IMAGE_CHUNKS[0], new Error('reset')] }],
-    ['network', 'a Wi-Fi login page', { chunks: [Buffer.from('<html>Log in</html>')] }],
+    ['network', 'a connection reset', { chunks: [IMAGE_CHUNKS[0], new Error('reset')] }],
+    ['network', 'a captive portal page', { chunks: [Buffer.from('<html>Log in</html>')] }],
     ['not_found', 'status 404', { status: 404 }],
     ['server_busy', 'status 503', { status: 503 }],
     ['internal_error', 'status 500', { status: 500 }],

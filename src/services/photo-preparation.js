@@ -32,14 +32,17 @@ function assertAssetLimits(asset) {
 
 function getStoredSize({ width, height }) {
   if (Math.min(width, height) < minShortSide) {
-    throw new AppError('photo_too_small', `${width} x ${height} has a side under ${minShortSide}.`);
+    throw new AppError(
+      'photo_too_small',
+      `${width} x ${height} has a side shorter than ${minShortSide}.`,
+    );
   }
   const scale = Math.min(1, maxStoredLongSide / Math.max(width, height));
   const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
   if (Math.min(size.width, size.height) < minShortSide) {
     throw new AppError(
       'photo_too_narrow',
-      `${width} x ${height} scales to a side under ${minShortSide}.`,
+      `${width} x ${height} scales to a side shorter than ${minShortSide}.`,
     );
   }
   return size;
@@ -75,7 +78,7 @@ async function saveImage(image, mimeType) {
   }
 }
 
-/** Turns a picker asset into an upright, reduced JPEG or PNG in the cache, without metadata. */
+/** Converts a picker asset to an upright, reduced JPEG or PNG in the cache, without metadata. */
 export async function preparePhoto(asset) {
   assertAssetLimits(asset);
   return saveImage(await renderStoredImage(asset), asset.mimeType);
@@ -94,7 +97,7 @@ function getPixelSpan(start, length, imageLength) {
   return [Math.min(Math.round(start * imageLength), imageLength - pixelLength), pixelLength];
 }
 
-/** Turns a prepared photo clockwise by `degrees`, and crops the result to the fractions `cropBox`. */
+/** Rotates a prepared photo clockwise by `degrees`, and crops the result to the fractions `cropBox`. */
 export async function prepareEditedPhoto(photo, { degrees, cropBox }) {
   const size = getRotatedSize(photo, degrees);
   const [originX, width] = getPixelSpan(cropBox.x, cropBox.width, size.width);

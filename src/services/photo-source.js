@@ -20,20 +20,20 @@ const CAMERA_OPTIONS = { ...PICKER_OPTIONS, quality: 0.9 };
 const PICKERS = {
   camera: {
     requestPermission: () => ImagePicker.requestCameraPermissionsAsync(),
-    launch: () => ImagePicker.launchCameraAsync(CAMERA_OPTIONS),
+    launchPicker: () => ImagePicker.launchCameraAsync(CAMERA_OPTIONS),
   },
   library: {
     requestPermission: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
-    launch: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
+    launchPicker: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
   },
 };
 
-async function launchPicker(method) {
+async function pickAsset(method) {
   const deniedError = new AppError('permission_denied', `Permission for ${method} was denied.`);
   const { granted } = await PICKERS[method].requestPermission();
   if (!granted) throw deniedError;
 
-  return PICKERS[method].launch().catch((error) => {
+  return PICKERS[method].launchPicker().catch((error) => {
     // Before Android 10 the camera also asks for the storage permission.
     throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? deniedError : error;
   });
@@ -60,9 +60,9 @@ export function createPhotoSource(store = createPhotoStore()) {
 
   return {
     /** Takes a PhotoMethod. Resolves to null when the user cancels. */
-    pickPhoto: async (method) => importResult(await launchPicker(method)),
+    pickPhoto: async (method) => importResult(await pickAsset(method)),
 
-    /** The photo that was taken while Android had ended the app, or null. */
+    /** The photo that was taken while Android had terminated the app's process, or null. */
     getPendingPhoto: async () => importResult(await ImagePicker.getPendingResultAsync()),
 
     /** Stores a rotated and cropped copy of a PhotoFile. `edit` is `{ degrees, cropBox }`. */

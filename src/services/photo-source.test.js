@@ -195,7 +195,7 @@ describe('the picker', () => {
     });
   });
 
-  test('canceling gives null', async () => {
+  test('canceling resolves to null', async () => {
     ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await createPhotoSource().pickPhoto('camera')).toBeNull();
@@ -208,7 +208,7 @@ describe('the picker', () => {
   });
 
   test.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(
-    'the pending result %j gives null',
+    'the pending result %j resolves to null',
     async (result) => {
       ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 

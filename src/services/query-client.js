@@ -39,7 +39,7 @@ const listQueryData = (cache) =>
 const hasSameItems = (first, second) =>
   first.length === second.length && first.every((item, index) => item === second[index]);
 
-/** Skips a write when no persisted data has changed: every poll and every image query asks for one. */
+/** Skips a write when no persisted data has changed: every poll and image query triggers one. */
 function createPersister() {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,

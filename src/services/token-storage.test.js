@@ -16,11 +16,11 @@ beforeEach(async () => {
   await createTokenStorage().setToken('token');
 });
 
-test('the token survives a restart', async () => {
+test('the token persists across a restart', async () => {
   expect(await createTokenStorage().getToken()).toBe('token');
 });
 
-test('the token does not survive a reinstall', async () => {
+test('the token is deleted after a reinstall', async () => {
   await AsyncStorage.clear();
 
   expect(await createTokenStorage().getToken()).toBeNull();

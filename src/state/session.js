@@ -12,7 +12,7 @@ export function createSession({ tokenStorage, clearAccountData }) {
     token$.set(await tokenStorage.getToken());
   }
 
-  /** What an expired session has left on the device goes back to its account, and to no other. */
+  /** Restores an expired session's unsaved work if it is that of `accountId`, else deletes it. */
   async function startSession(token, accountId) {
     if (draft$.peek().suspension?.accountId !== accountId) resetComicUpdates();
     // Before the token is set, which starts the upload of the draft's photos.

@@ -9,7 +9,7 @@ const UNSAFE_CHARACTERS =
 
 /**
  * A file name that keeps the letters of `title`, in any script, and is valid on every system. A long
- * title is shortened to make room for `qualifier`, which tells one comic's files apart.
+ * title is truncated to fit `qualifier`, which distinguishes one comic's files.
  */
 export function createFileName(title, extension, qualifier) {
   const suffix = qualifier ? ` (${qualifier})` : '';

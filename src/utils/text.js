@@ -3,7 +3,7 @@ const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
 export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_CHARACTER_PATTERN, '');
 
-/** Text that shows nothing is empty, as on the server. */
+/** Invisible text is empty, as on the server. */
 export const normalizeText = (text) =>
   text.normalize('NFC').replace(INVISIBLE_TEXT_PATTERN, '').trim();
 
@@ -20,6 +20,6 @@ export function findUnprintableCharacter(text, ranges) {
 
 const NEAR_LIMIT_RATIO = 0.8;
 
-/** Whether a field that hides its character counter shows it. */
+/** Whether `characterCount` is close enough to `maxLength` to show a counter. */
 export const isNearLimit = (characterCount, maxLength) =>
   characterCount >= maxLength * NEAR_LIMIT_RATIO;

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardScrollView } from '@/components/ui/KeyboardScrollView';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 
@@ -18,10 +19,7 @@ export function Dialog({ title, message, onShow, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, insetStyle]}
-        >
+        <KeyboardScrollView contentContainerStyle={[styles.content, insetStyle]}>
           <View aria-modal onAccessibilityEscape={onDismiss} style={styles.card}>
             <Text variant="section" align="center">
               {title}
@@ -33,7 +31,7 @@ export function Dialog({ title, message, onShow, onDismiss, children }) {
             )}
             <View style={styles.body}>{children}</View>
           </View>
-        </ScrollView>
+        </KeyboardScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

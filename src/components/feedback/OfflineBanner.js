@@ -14,7 +14,7 @@ const BannerHeightContext = createContext(0);
 /** The distance by which the banner moves the screens down. */
 export const useBannerHeight = () => use(BannerHeightContext);
 
-/** Shows the banner above `children`, which then no longer touch the status bar. */
+/** Shows the banner above `children`, whose top inset is then 0. */
 export function OfflineBannerLayout({ children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

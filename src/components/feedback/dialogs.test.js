@@ -118,7 +118,7 @@ test("a prompt's field takes the focus once the modal is shown", async () => {
   expect(focus).toHaveBeenCalled();
 });
 
-test('refused text is not called a story', async () => {
+test('an unsafe text shows the message for text instead of for a story', async () => {
   const response = { data: { error: { code: 'unsafe' } } };
   renderOwner({ onSubmit: () => Promise.reject(new AxiosError('', '', {}, null, response)) });
   await pressText('Prompt');

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useSession } from '@/hooks/useSession';
 import { useChangingComicPolls } from '@/queries/comics';
 import { useLostRenderRecovery } from '@/queries/create-comic';
 import { useDeviceTokenRegistration } from '@/queries/notifications';
@@ -18,7 +17,6 @@ import { useSessionEndNavigation } from './useSessionEndNavigation';
 /** Runs the work that belongs to no screen. Mount it once the navigator is ready. */
 export function AppEffects() {
   const { push } = useServices();
-  const { isSignedIn } = useSession();
 
   useDeviceLanguageSync();
   usePreferenceSync();
@@ -26,7 +24,7 @@ export function AppEffects() {
   useLostRenderRecovery();
   useSessionEndNavigation();
   useEntitlementRefresh();
-  useDeviceTokenRegistration(isSignedIn);
+  useDeviceTokenRegistration();
   useChangingComicPolls();
   useOfflineLibrary();
 

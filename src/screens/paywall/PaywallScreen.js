@@ -44,7 +44,7 @@ export function PaywallScreen({ navigation }) {
 
   const plans = sortPlans(plansQuery.data ?? []);
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
-  const isPurchaseOpen = ['pending', 'unconfirmed'].includes(checkout.outcome);
+  const isPurchaseUnfinished = ['pending', 'unconfirmed'].includes(checkout.outcome);
   const hasFooter = Boolean(selectedPlan || checkout.outcome || checkout.error);
   const handleClose = () => navigation.goBack();
 
@@ -55,8 +55,9 @@ export function PaywallScreen({ navigation }) {
   if (isPro) return <ActiveSubscription onContinue={checkout.returnToOpener} />;
 
   function renderContent() {
-    if (!plansQuery.data)
+    if (!plansQuery.data) {
       return <QueryFallback query={plansQuery} skeleton={<PlanPickerSkeleton />} />;
+    }
     if (!selectedPlan) {
       const action = {
         label: t('unavailable.dismiss'),
@@ -77,7 +78,7 @@ export function PaywallScreen({ navigation }) {
       <PlanPicker
         plans={plans}
         selectedPlanId={selectedPlan.id}
-        isDisabled={checkout.isPurchasing || checkout.isRestoring || isPurchaseOpen}
+        isDisabled={checkout.isPurchasing || checkout.isRestoring || isPurchaseUnfinished}
         onSelect={setSelectedPlanId}
       />
     );

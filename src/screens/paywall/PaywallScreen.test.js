@@ -63,7 +63,7 @@ test('a purchase sends the receipt of the selected plan and returns', async () =
   });
 });
 
-test('a purchase names the account to the store', async () => {
+test('a purchase passes the account id to the store', async () => {
   const { services } = await openPaywall();
   const purchase = jest.spyOn(services.billing, 'purchase');
 
@@ -89,7 +89,7 @@ test.each([
   ['pending', /waiting for approval/],
   ['canceled', /You weren't charged/],
   ['failed', /didn't go through/],
-])('a %s purchase is explained and sends no receipt', async (outcome, expectedMessage) => {
+])('a %s purchase shows its message and sends no receipt', async (outcome, expectedMessage) => {
   const { api, services } = await openPaywall();
   await screen.findAllByRole('radio');
   services.billing.setOutcome(outcome);

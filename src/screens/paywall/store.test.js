@@ -33,7 +33,7 @@ function createStoreModule() {
   return store;
 }
 
-/** The server grants Pro for any receipt, and remembers it. */
+/** The server grants Pro for any receipt, and stores it. */
 async function renderWithStore(account = FREE_USER) {
   const store = createStoreModule();
   const server = { account };
@@ -123,7 +123,7 @@ describe('pending approval', () => {
     return app;
   }
 
-  test('an approval in the background starts Pro on return', async () => {
+  test('an approval in the background activates Pro on return', async () => {
     const { store } = await requestApproval();
     await pressButton('Close');
     store.activePurchase = { token: 'approved', expiresAt: null };
@@ -133,7 +133,7 @@ describe('pending approval', () => {
     expect(await screen.findByText('Manage Pro')).toBeOnTheScreen();
   });
 
-  test('an approval while the paywall is open starts Pro', async () => {
+  test('an approval while the paywall is open activates Pro', async () => {
     const { store } = await requestApproval();
 
     store.activePurchase = { token: 'approved', expiresAt: null };
@@ -141,7 +141,7 @@ describe('pending approval', () => {
     expect(await screen.findByText('You have Pro')).toBeOnTheScreen();
   });
 
-  test('the paywall still waits after a restart', async () => {
+  test('the pending state persists across a restart', async () => {
     const { restartApp } = await requestApproval();
 
     await restartApp();
@@ -207,7 +207,7 @@ describe('restore', () => {
     expect(api.getRequests('POST /subscription')[0].body.token).toBe('earlier-transaction');
   });
 
-  test('plans that never load end in an error, beside Restore', async () => {
+  test('a timeout of the plans shows an error and keeps Restore', async () => {
     const { store } = await renderWithStore();
     store.getProducts = () => new Promise(() => {});
     await navigateTo('Paywall');

@@ -57,7 +57,7 @@ export function useCheckout() {
     return isAwaitingApproval ? 'pending' : latestMutation.data;
   }
 
-  function chooseAgain() {
+  function resetPurchase() {
     discardPendingPurchase();
     purchaseMutation.reset();
   }
@@ -65,7 +65,7 @@ export function useCheckout() {
   return {
     purchasePlan: (planId) => runMutation(purchaseMutation, planId),
     restorePurchases: () => runMutation(restoreMutation),
-    chooseAgain,
+    resetPurchase,
     returnToOpener,
     outcome: getOutcome(),
     error: latestMutation.error,

@@ -31,7 +31,7 @@ async function selectGerman() {
   await userEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
 }
 
-test('a guest is invited to sign in and has no account actions', async () => {
+test('a guest has a Sign in button and no account actions', async () => {
   await openSettings({ account: undefined });
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
@@ -92,7 +92,7 @@ test('allowing notifications registers the device token', async () => {
 });
 
 describe('app language', () => {
-  test('the selected language survives a restart', async () => {
+  test('the selected language persists across a restart', async () => {
     const { restartApp } = await openSettings();
     await selectGerman();
 
@@ -141,7 +141,7 @@ describe('sign out', () => {
     );
   });
 
-  test('revokes the device token when the server cannot be told', async () => {
+  test('revokes the device token when the logout request fails', async () => {
     const { services } = await openSettings({
       handlers: { 'POST /auth/logout': createErrorReply(500, 'internal_error') },
     });
@@ -173,7 +173,7 @@ describe('delete account', () => {
     expect(api.getRequests('DELETE /account')).toEqual([]);
   });
 
-  test('a subscriber is told that billing continues', async () => {
+  test('warns a subscriber that billing continues', async () => {
     await openSettings({ account: createProUser() });
     await screen.findByText('Manage Pro');
 

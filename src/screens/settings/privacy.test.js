@@ -24,7 +24,7 @@ describe('legal documents', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('a document that was read before opens offline', async () => {
+  test('a cached document opens offline', async () => {
     const { restartApp } = await renderApp({ handlers });
     await navigateTo('Terms');
     await screen.findByText('Operator');
@@ -36,7 +36,7 @@ describe('legal documents', () => {
     expect(screen.getByText('Operator')).toBeOnTheScreen();
   });
 
-  test('any other document needs a connection', async () => {
+  test('an uncached document shows the offline state', async () => {
     await renderApp({ handlers, isOnline: false });
 
     await navigateTo('Terms');
@@ -93,7 +93,7 @@ describe('consent', () => {
     expect(api.getRequests('PATCH /account')[0].body).toEqual({ hasAiConsent: false });
   });
 
-  test('a withdrawal on another device is learned from a refused request', async () => {
+  test('a withdrawal on another device is detected from a consent_required response', async () => {
     await renderApp({
       account: createUser(),
       handlers: { 'GET /subjects': createErrorReply(403, 'consent_required') },

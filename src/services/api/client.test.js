@@ -43,7 +43,7 @@ test('a request has the token and the language', async () => {
   });
 });
 
-test('a network error is retried twice with a growing delay', async () => {
+test('a network error is retried twice with an increasing delay', async () => {
   const requestTimes = [];
   const { client } = createClient(() => {
     requestTimes.push(Date.now());
@@ -86,7 +86,7 @@ test.each([
   ['no_subject', "We couldn't find anyone in this photo"],
   ['unsafe', "This story can't be drawn"],
   ['code_of_a_newer_server', 'Something went wrong. Please try again.'],
-])('the code %s reads "%s"', async (code, expectedMessage) => {
+])('the code %s has the message "%s"', async (code, expectedMessage) => {
   const { client } = createClient(createErrorReply(422, code));
 
   expect(getErrorMessage(await requestUntilFailure(client))).toBe(expectedMessage);

@@ -30,7 +30,7 @@ function formatRetryTime(error) {
   return delaySeconds > 0 ? dayjs().add(delaySeconds, 'second').fromNow() : undefined;
 }
 
-/** With the `context` 'text', the message is about typed words and not about a whole story. */
+/** With the `context` 'text', the message is about an edited text instead of a story. */
 export function getErrorMessage(error, context) {
   const retryTime = formatRetryTime(error);
   return i18n.t([`errors:${getErrorCode(error)}`, 'errors:unknown'], {

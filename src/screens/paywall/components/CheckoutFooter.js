@@ -37,7 +37,7 @@ function CheckoutAction({ plan, checkout }) {
   }
   if (checkout.outcome === 'pending') {
     return (
-      <Button variant="plain" isCompact label={t('chooseAgain')} onPress={checkout.chooseAgain} />
+      <Button variant="plain" isCompact label={t('chooseAgain')} onPress={checkout.resetPurchase} />
     );
   }
   if (!plan) return null;

@@ -21,7 +21,7 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 
 const useIsWindowTall = () => useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
-/** Lies over the hero's corner, and stays there when the content scrolls. */
+/** Positioned over the hero's corner, outside the scroll view. */
 export function PaywallCloseButton({ onPress }) {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + SPACING.lg;
