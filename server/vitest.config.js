@@ -5,10 +5,12 @@ export default defineConfig({
     include: ['test/**/*.test.js'],
     // Loading the server's modules takes seconds, and no test replaces one.
     isolate: false,
+    // Node runs the product's modules itself: Vite's transform slows their loading and their calls.
+    server: { deps: { external: [/\/server\/(src|dev|migrations)\//] } },
     globalSetup: 'test/support/template-database.js',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Each test file runs a whole server with its own database connections.
-    maxWorkers: 3,
+    maxWorkers: 4,
   },
 });

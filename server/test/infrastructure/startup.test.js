@@ -2,7 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { mapValues, omit } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
+import { loadConfiguration } from '../../src/application.js';
+import { assertStorageIsWritable, createStorage } from '../../src/infrastructure/storage.js';
 import { PRODUCTION_ENTRY, startServerProcess } from '../support/server-process.js';
 import { createTestEnvironment } from '../support/test-environment.js';
 
@@ -30,15 +33,24 @@ function runProductionEntry(settings) {
   return spawnSync(process.execPath, [PRODUCTION_ENTRY], { env, encoding: 'utf8' });
 }
 
-test.each(Object.keys(REQUIRED_SETTINGS))('production refuses to start without %s', (name) => {
-  const { status, stderr } = runProductionEntry({ [name]: '' });
+test('production refuses to start without its server settings, and names each one', () => {
+  const emptySettings = mapValues(omit(REQUIRED_SETTINGS, ['SMTP_URL']), () => '');
+
+  const { status, stderr } = runProductionEntry(emptySettings);
 
   expect(status).toBe(1);
-  expect(stderr).toContain(`${name} is required`);
+  for (const name of Object.keys(emptySettings)) expect(stderr).toContain(`${name} is required`);
+});
+
+test('production refuses to start without SMTP_URL', () => {
+  const { status, stderr } = runProductionEntry({ SMTP_URL: '' });
+
+  expect(status).toBe(1);
+  expect(stderr).toContain('SMTP_URL is required');
 });
 
 test('a bucket without its credentials names the missing setting', () => {
-  expect(runProductionEntry({ S3_BUCKET: 'comics' }).stderr).toContain(
+  expect(() => loadConfiguration({ ...REQUIRED_SETTINGS, S3_BUCKET: 'comics' })).toThrow(
     'S3_ACCESS_KEY_ID is required',
   );
 });
@@ -50,32 +62,44 @@ test('an unreachable database says to set DATABASE_URL, without printing its pas
   expect(stderr).not.toContain('secret-password');
 });
 
-test.each([
-  ['STORAGE_DIRECTORY', { STORAGE_DIRECTORY: join(PRODUCTION_ENTRY, 'storage') }],
-  [
-    'S3_ENDPOINT',
-    {
-      S3_BUCKET: 'comics',
-      S3_REGION: 'eu',
-      S3_ENDPOINT: `http://${unusedAddress}`,
-      S3_ACCESS_KEY_ID: 'test',
-      S3_SECRET_ACCESS_KEY: 'test',
-    },
-  ],
-])('unwritable storage stops the start and names %s', async (name, settings) => {
+test('an unwritable directory stops the start and names STORAGE_DIRECTORY', async () => {
   const environment = await createTestEnvironment();
   onTestFinished(environment.remove);
 
-  const { status, stderr } = runProductionEntry({ ...environment.settings, ...settings });
+  const { status, stderr } = runProductionEntry({
+    ...environment.settings,
+    STORAGE_DIRECTORY: join(PRODUCTION_ENTRY, 'storage'),
+  });
 
   expect(status).toBe(1);
-  expect(stderr).toMatch(new RegExp(`Cannot write.*${name}`));
+  expect(stderr).toMatch(/Cannot write.*STORAGE_DIRECTORY/);
+});
+
+test('an unreachable bucket fails the storage check and names S3_ENDPOINT', async () => {
+  const configuration = loadConfiguration({
+    ...REQUIRED_SETTINGS,
+    S3_BUCKET: 'comics',
+    S3_REGION: 'eu',
+    S3_ENDPOINT: `http://${unusedAddress}`,
+    S3_ACCESS_KEY_ID: 'test',
+    S3_SECRET_ACCESS_KEY: 'test',
+  });
+  const storage = createStorage(configuration.storage);
+
+  await expect(assertStorageIsWritable({ configuration, storage })).rejects.toThrow(
+    /Cannot write.*S3_ENDPOINT/,
+  );
 });
 
 test('processes that start together on an empty database all migrate and run', async () => {
   const environment = await createTestEnvironment({ isMigrated: false });
-  const settings = { ...REQUIRED_SETTINGS, ...environment.settings, PROCESS_ROLE: 'worker' };
   onTestFinished(environment.remove);
+  const settings = {
+    ...REQUIRED_SETTINGS,
+    ...environment.settings,
+    PROCESS_ROLE: 'worker',
+    WORKER_CONCURRENCY: '1',
+  };
 
   const workers = await Promise.all([1, 2, 3].map(() => startServerProcess(settings)));
 

@@ -26,16 +26,13 @@ const singlePersonDetector = {
  */
 export async function startTestServer({ settings, services, environment: givenEnvironment } = {}) {
   const environment = givenEnvironment ?? (await createTestEnvironment());
-  const fakeModels = await startFakeModelServer({
-    port: 0,
-    storyDelayMs: 0,
-    imageDelayMs: 0,
-    isIllustrated: false,
-  });
+  const fakeModels = await startFakeModelServer();
   const allSettings = {
     ...environment.settings,
     STORY_MODEL_URL: fakeModels.url,
     IMAGE_MODEL_URL: fakeModels.url,
+    // The servers of all Vitest workers share PostgreSQL's default of 100 connections.
+    DATABASE_POOL_SIZE: '5',
     WORKER_CONCURRENCY: '4',
     ...settings,
   };
@@ -55,12 +52,13 @@ export async function startTestServer({ settings, services, environment: givenEn
   });
   const url = `http://127.0.0.1:${port}`;
 
-  /** Makes every delayed job due now, in place of waiting out its backoff. */
+  /** Makes every delayed job due now. Notifies only when a job waits, as every idle worker then queries. */
   const skipJobDelays = () =>
     context.database.raw(`
       select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
       from graphile_worker.jobs where run_at > now() and locked_at is null;
-      notify "jobs:insert", '{"count": 4}'`);
+      select pg_notify('jobs:insert', '{"count": 4}')
+      from graphile_worker.jobs where locked_at is null limit 1`);
 
   return {
     url,
