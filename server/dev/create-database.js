@@ -8,7 +8,7 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
 }
 
 /** Runs `callback(client, name)` on the server of `databaseUrl`, outside the database it names. */
-async function useMaintenanceDatabase(databaseUrl, callback) {
+async function runOnMaintenanceDatabase(databaseUrl, callback) {
   const client = await connectToDatabase(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     await callback(client, decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
@@ -18,7 +18,7 @@ async function useMaintenanceDatabase(databaseUrl, callback) {
 }
 
 export function createDatabaseIfMissing(databaseUrl, templateName = 'template0') {
-  return useMaintenanceDatabase(databaseUrl, async (client, name) => {
+  return runOnMaintenanceDatabase(databaseUrl, async (client, name) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount > 0) return;
     const [identifier, template] = [name, templateName].map(pg.escapeIdentifier);
@@ -27,7 +27,7 @@ export function createDatabaseIfMissing(databaseUrl, templateName = 'template0')
 }
 
 export function dropDatabase(databaseUrl) {
-  return useMaintenanceDatabase(databaseUrl, (client, name) =>
+  return runOnMaintenanceDatabase(databaseUrl, (client, name) =>
     client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
   );
 }

@@ -47,16 +47,7 @@ function createFakeStore() {
   };
 }
 
-function createFakePushSender() {
-  const sentMessages = [];
-  return {
-    sentMessages,
-    async sendPush(message) {
-      sentMessages.push(message);
-      return { isTokenExpired: false };
-    },
-  };
-}
+const FAKE_PUSH_SENDER = { sendPush: async () => ({ isTokenExpired: false }) };
 
 /** Has the shape of `createVendorServices`, and contacts nothing. */
 export function createFakeVendorServices() {
@@ -67,6 +58,6 @@ export function createFakeVendorServices() {
       google: createFakeIdentityProvider('google'),
     },
     stores: { fake: createFakeStore() },
-    pushSenders: { ios: createFakePushSender(), android: createFakePushSender() },
+    pushSenders: { ios: FAKE_PUSH_SENDER, android: FAKE_PUSH_SENDER },
   };
 }

@@ -9,7 +9,7 @@ export const TEST_LOGINS = [
   { email: 'pro@panelkin.test', proPlan: 'annual', proExpiresAt: new Date('2099-01-01') },
 ];
 
-/** Leaves an existing test account as it is. */
+/** Does not change an existing test account. */
 export async function seedTestLogins({ database }) {
   const passwordHash = await hashSecret(TEST_PASSWORD);
   for (const login of TEST_LOGINS) await insertUser(database, { ...login, passwordHash });

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Router } from 'express';
 import { createChatCompletion } from './chat-replies.js';
 import { createPanelImage } from './image-replies.js';
@@ -37,7 +37,7 @@ export function createModelRouter({
       const pendingReply = ERROR_STATUSES[action]
         ? createErrorReply(ERROR_STATUSES[action], action)
         : createReply(request, action);
-      const [{ status = 200, body }] = await Promise.all([pendingReply, delay(minDurationMs)]);
+      const [{ status = 200, body }] = await Promise.all([pendingReply, sleep(minDurationMs)]);
       if (action === 'busy') response.set('Retry-After', '1');
       response.status(status).json(body);
     };

@@ -16,7 +16,7 @@ import { findUser, updateUser } from './user-repository.js';
 export const CALLBACK_PATH = '/auth/callback';
 const APP_REDIRECT_URL = 'panelkin://auth';
 
-const getEmail = (request) => parseEmailAddress(request.body.email);
+const parseRequestEmail = (request) => parseEmailAddress(request.body.email);
 
 function sendSession(response, { token, user, deviceCookie }) {
   if (deviceCookie) setDeviceCookie(response, deviceCookie);
@@ -27,7 +27,7 @@ function addPasswordRoutes(router, context) {
   const { database, rateLimiter } = context;
 
   async function consumeLimits(action, request) {
-    const email = getEmail(request);
+    const email = parseRequestEmail(request);
     await consumeEmailLimits(rateLimiter, action, {
       email,
       clientAddress: getClientAddress(request),
@@ -43,14 +43,14 @@ function addPasswordRoutes(router, context) {
   });
 
   router.post('/auth/login', async (request, response) => {
-    const email = getEmail(request);
+    const email = parseRequestEmail(request);
     await rateLimiter.consume('logInByAddress', getClientAddress(request));
     await consumeLimits('logIn', request);
     sendSession(response, await logIn(context, { ...request.body, email }));
   });
 
   router.post('/auth/password-reset', async (request, response) => {
-    const email = getEmail(request);
+    const email = parseRequestEmail(request);
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
     await consumeLimits('resetRequest', request);
     await requestPasswordReset(context, { email, language: findRequestedLanguage(request) });
@@ -60,7 +60,7 @@ function addPasswordRoutes(router, context) {
   router.post('/auth/password-reset/confirm', async (request, response) => {
     await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
     await consumeLimits('resetAttempt', request);
-    const confirmation = { ...request.body, email: getEmail(request) };
+    const confirmation = { ...request.body, email: parseRequestEmail(request) };
     sendSession(response, await confirmPasswordReset(context, confirmation));
   });
 }

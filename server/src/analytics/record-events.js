@@ -1,7 +1,7 @@
 import { findCaptionLanguage } from '../catalog/caption-languages.js';
 import { findStyle } from '../catalog/styles.js';
 import { findTemplate } from '../catalog/templates.js';
-import { ApiError } from '../http/api-error.js';
+import { assertValid } from '../http/api-error.js';
 import { insertEvents } from './event-repository.js';
 
 // openapi.yaml restricts every other property to a number or an enumeration.
@@ -13,9 +13,8 @@ const CATALOG_LOOKUPS = {
 
 function assertCatalogIds({ properties = {} }) {
   for (const [name, findEntry] of Object.entries(CATALOG_LOOKUPS)) {
-    if (name in properties && !findEntry(properties[name])) {
-      throw new ApiError(400, 'invalid_request', `properties.${name} is not in the catalog.`);
-    }
+    const isValid = !(name in properties) || findEntry(properties[name]);
+    assertValid(isValid, `properties.${name} is not in the catalog.`);
   }
 }
 

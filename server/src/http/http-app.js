@@ -5,7 +5,7 @@ import { OPENAPI_PATH, PHOTO_LIMITS } from './api-contract.js';
 import { ApiError } from './api-error.js';
 import { getClientAddress } from './client-address.js';
 import { correctValidatorError, createErrorHandler } from './error-handler.js';
-import { normalizeTextFields } from '../infrastructure/normalize-text.js';
+import { normalizeTextFields } from './normalize-text-fields.js';
 import { createRequestLogger } from './request-logger.js';
 
 const PRIVATE_PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];

@@ -10,7 +10,7 @@ export function createRequestLogger(logger) {
     logger,
     quietReqLogger: true,
     quietResLogger: true,
-    // An unchanged poll, once a second for each render, is not worth a line.
+    // Each render is polled once a second, so an unchanged poll is not logged.
     customLogLevel: (request, response) => (response.statusCode === 304 ? 'silent' : 'info'),
     customSuccessObject: describeRequest,
     customErrorObject: (request, response) => describeRequest(request, response, {}),

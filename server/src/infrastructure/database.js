@@ -10,7 +10,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 const CONNECTION_TIMEOUT_MS = 5000;
 const MIGRATION_LOCK_KEY = 1;
 
-/** Returns a knex instance that takes and gives camelCase column names. */
+/** Returns a knex instance that accepts and returns camelCase column names. */
 export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
   return knex({
     client: 'pg',

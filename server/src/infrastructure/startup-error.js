@@ -1,4 +1,4 @@
-/** A mistake in the settings. Entry points print its message without a stack trace. */
+/** An invalid or unusable setting. Entry points print its message without a stack trace. */
 export class StartupError extends Error {
   name = 'StartupError';
 }

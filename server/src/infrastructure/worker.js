@@ -32,8 +32,8 @@ function startRunner({ configuration, logger }, { concurrency, taskList, cronIte
 /** graphile-worker 0.17 may never finish stopping after it has failed to record a job's result. */
 async function stopRunner(runner, logger) {
   // Rejects when the runner has begun to stop by itself.
-  const stopping = runner.stop().catch(() => {});
-  await withTimeout(() => Promise.all([stopping, runner.promise]), POOL_STOP_TIMEOUT_MS).catch(
+  const stopPromise = runner.stop().catch(() => {});
+  await withTimeout(() => Promise.all([stopPromise, runner.promise]), POOL_STOP_TIMEOUT_MS).catch(
     (error) => logger.warn({ error }, 'Worker pool abandoned: it did not stop cleanly'),
   );
 }
@@ -42,7 +42,7 @@ async function stopRunner(runner, logger) {
 async function runWorkerPool(context, poolDefinition, stopSignal) {
   const events = new EventEmitter();
   const requestStop = () => events.emit('stop');
-  const ending = new Promise((resolve) => {
+  const poolEnded = new Promise((resolve) => {
     POOL_ENDING_EVENTS.forEach((eventName) => events.on(eventName, resolve));
   });
   let stopHeartbeat;
@@ -53,7 +53,7 @@ async function runWorkerPool(context, poolDefinition, stopSignal) {
   stopSignal.addEventListener('abort', requestStop);
   try {
     const runner = await startRunner(context, poolDefinition, events);
-    await ending;
+    await poolEnded;
     await stopRunner(runner, context.logger);
   } finally {
     stopSignal.removeEventListener('abort', requestStop);
@@ -74,11 +74,11 @@ export function startWorker(context, poolDefinitions) {
     }
   }
 
-  const running = Promise.all(poolDefinitions.map(runUntilStopped));
+  const poolsStopped = Promise.all(poolDefinitions.map(runUntilStopped));
   return {
     async stop() {
       stopController.abort();
-      await running;
+      await poolsStopped;
     },
   };
 }

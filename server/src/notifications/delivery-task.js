@@ -1,8 +1,8 @@
 export const MAX_DELIVERY_ATTEMPTS = 5;
 
 /**
- * Wraps a task that sends a push or a mail. A job that fails its last attempt would stay in the job
- * table with the user's id, so that failure is logged and the job ends.
+ * Wraps a task that calls an external service. A job that fails its last attempt would stay in the job
+ * table with a user's id or token, so that failure is logged and the job ends.
  */
 export function createDeliveryTask(logger, deliverMessage) {
   return (payload, { job }) =>

@@ -21,7 +21,7 @@ export async function findPurchaseOwnerId(database, reference) {
 
 /**
  * Stores a report unless a newer one is stored. The billing period decides first, so the refund of
- * an old period leaves the current one alone.
+ * an old period does not change the current one.
  */
 export async function savePurchase(database, store, purchase) {
   const { purchaseId, isGracePeriod = false, plan, expiresAt, purchasedAt, reportedAt } = purchase;
@@ -39,7 +39,7 @@ export async function setPurchaseOwner(database, reference, userId) {
   await database('purchases').where(getKey(reference)).update({ userId });
 }
 
-/** Leaves a purchase alone that does not belong to `userId`. */
+/** Does not change a purchase that belongs to another user than `userId`. */
 export async function endPurchase(database, reference, { userId, reportedAt }) {
   await database('purchases')
     .where({ ...getKey(reference), userId })

@@ -24,7 +24,7 @@ import { limitTestPurchase } from './test-purchases.js';
  * @property {Date} purchasedAt
  * @property {Date} reportedAt
  * @property {boolean} [isGracePeriod] Stored beside the paid period of the same `purchaseId`.
- * @property {boolean} [isTest] Made in the store's test environment, where nobody pays.
+ * @property {boolean} [isTest] Made in the store's test environment, which is free of charge.
  * @property {string} [previousPurchaseId] The purchase that this one continues or replaces.
  * @property {() => Promise<void>} [acknowledge] Tells the store that Pro was granted.
  */

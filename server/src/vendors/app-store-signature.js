@@ -13,8 +13,9 @@ const OTHER_APP_STATUSES = [
 function getPinnedRoot(signedData, rootFingerprint) {
   const root = Buffer.from(decodeProtectedHeader(signedData).x5c.at(-1), 'base64');
   const fingerprint = createHash('sha256').update(root).digest('hex').toUpperCase();
-  if (fingerprint !== rootFingerprint)
+  if (fingerprint !== rootFingerprint) {
     throw new Error('the root certificate is not the pinned one');
+  }
   return root;
 }
 

@@ -4,17 +4,17 @@ import { VENDOR_TIMEOUT_MS } from './vendor-endpoints.js';
 
 export const createIdTokenError = (message) => new ApiError(401, 'invalid_identity_token', message);
 
-/** Returns a function that checks signature, issuer, audience and age, and gives the claims. */
+/** Returns a function that checks signature, issuer, audience and age, and returns the claims. */
 export function createIdTokenVerifier({ keySetUrl, issuer, audience }) {
   const keySet = createRemoteJWKSet(new URL(keySetUrl), { timeoutDuration: VENDOR_TIMEOUT_MS });
 
-  // An outage of the provider must not read as a bad token.
+  // An outage of the provider must not be reported as an invalid token.
   const getKey = (header, token) =>
     keySet(header, token).catch((error) => {
-      const isTokenAtFault =
+      const isInvalidKeyId =
         error instanceof errors.JWKSNoMatchingKey ||
         error instanceof errors.JWKSMultipleMatchingKeys;
-      if (isTokenAtFault) throw error;
+      if (isInvalidKeyId) throw error;
       throw new ApiError(503, 'provider_unavailable', `Cannot read the key set ${keySetUrl}.`);
     });
 

@@ -20,7 +20,7 @@ test('both spellings of an international domain name one account', async () => {
   expect(body.user.id).toBe(user.id);
 });
 
-test.each(['/auth/signup', '/auth/login'])('%s names an accent before the @', async (path) => {
+test.each(['/auth/signup', '/auth/login'])('%s refuses a local part beyond ASCII', async (path) => {
   const response = await postCredentials(path, 'jürgen@müller.test');
 
   expect(response).toMatchObject(createErrorResponse(422, 'unsupported_email'));

@@ -102,7 +102,7 @@ describe('development test logins', () => {
     ['free@panelkin.test', { freeCreditsLeft: 2, isPro: false }],
     ['empty@panelkin.test', { freeCreditsLeft: 0, isPro: false }],
     ['pro@panelkin.test', { isPro: true }],
-  ])('lets %s log in, however often they are seeded', async (email, expectedUser) => {
+  ])('%s logs in after repeated seeding', async (email, expectedUser) => {
     await seedTestLogins(server.context);
     await seedTestLogins(server.context);
 

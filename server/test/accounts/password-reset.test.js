@@ -38,7 +38,7 @@ describe('requesting a reset', () => {
     expect((await requestMail(await server.signUp())).from).toBe('no-reply@comics.test');
   });
 
-  test.each(APP_LANGUAGES)('writes to a user with locale %s in that language', async (locale) => {
+  test.each(APP_LANGUAGES)('sends the mail in the account locale %s', async (locale) => {
     const user = await server.signUp();
     await user.request.patch('/account').send({ locale });
 
@@ -49,15 +49,18 @@ describe('requesting a reset', () => {
     ['ja-JP', 'ja'],
     ['*', 'de'],
     ['sv', 'de'],
-  ])('with Accept-Language %s writes to a German account in %s', async (header, language) => {
-    const user = await server.signUp();
-    await user.request.patch('/account').send({ locale: 'de' });
+  ])(
+    'with Accept-Language %s and the account locale de sends the mail in %s',
+    async (header, language) => {
+      const user = await server.signUp();
+      await user.request.patch('/account').send({ locale: 'de' });
 
-    await postReset(user.email).set('Accept-Language', header).expect(204);
-    await server.drainJobs();
+      await postReset(user.email).set('Accept-Language', header).expect(204);
+      await server.drainJobs();
 
-    expect(inbox.messages.at(-1).text).toContain(RESET_MAIL_TEXTS[language].instruction);
-  });
+      expect(inbox.messages.at(-1).text).toContain(RESET_MAIL_TEXTS[language].instruction);
+    },
+  );
 
   test('delivers to an international domain', async () => {
     await server.signUp('info@müller.test');
@@ -67,7 +70,7 @@ describe('requesting a reset', () => {
     expect(inbox.messages.at(-1).to).toMatch(/^info@(müller|xn--mller-kva)\.test$/);
   });
 
-  test('logs a mail that the SMTP server keeps refusing, and leaves no job behind', async () => {
+  test('logs a mail that the SMTP server keeps refusing, and deletes its job', async () => {
     const user = await server.signUp();
     inbox.refusalCount = MAX_DELIVERY_ATTEMPTS;
 

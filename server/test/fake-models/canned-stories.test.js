@@ -64,9 +64,9 @@ describe('any script', () => {
     captionLang: fc.constantFrom(...CANNED_LANGUAGES),
   });
 
-  function assertForAnyScript(check) {
+  function assertForAnyScript(assertScript) {
     const property = fc.asyncProperty(options, async ({ story, ...rest }) => {
-      check(await writeComic({ ...story, ...rest }), rest);
+      assertScript(await writeComic({ ...story, ...rest }), rest);
     });
     return fc.assert(property, { seed: 1, numRuns: 100 });
   }

@@ -7,11 +7,11 @@ import { reviewPanel } from '../../src/models/prompts/review-panel.js';
 import { writeScript } from '../../src/models/prompts/write-script.js';
 import { createModelClients } from '../support/model-clients.js';
 
-const fake = await startFakeModelServer();
-const { storyModel, imageModel } = createModelClients(fake.url);
-const controlUrl = new URL('/control/rules', fake.url);
-afterEach(fake.reset);
-afterAll(fake.close);
+const fakeModels = await startFakeModelServer();
+const { storyModel, imageModel } = createModelClients(fakeModels.url);
+const controlUrl = new URL('/control/rules', fakeModels.url);
+afterEach(fakeModels.reset);
+afterAll(fakeModels.close);
 
 const checkText = (text = 'A picnic') => checkTextSafety(storyModel, { texts: [text] });
 const postRule = (rule) => fetch(controlUrl, { method: 'POST', body: JSON.stringify(rule) });
@@ -25,7 +25,7 @@ test.each([
 });
 
 test('a rule applies to `times` requests after `skip`', async () => {
-  fake.addRule({ task: 'safety', action: 'unsafe', skip: 1, times: 2 });
+  fakeModels.addRule({ task: 'safety', action: 'unsafe', skip: 1, times: 2 });
 
   const verdicts = [await checkText(), await checkText(), await checkText(), await checkText()];
 
@@ -38,7 +38,7 @@ test.each([
   ['refuse', { name: 'ModelRefusalError' }],
   ['no-image', { name: 'ModelResponseError' }],
 ])('the image action %s gives %j', async (action, expected) => {
-  fake.addRule({ task: 'image', action });
+  fakeModels.addRule({ task: 'image', action });
 
   const request = { prompt: 'A park.', references: [], size: { width: 64, height: 64 } };
   await expect(imageModel.generateImage(request)).rejects.toMatchObject(expected);
@@ -47,7 +47,7 @@ test.each([
 test.each(['truncated-json', 'too-few-panels', 'too-many-panels'])(
   'the script action %s causes a retry',
   async (action) => {
-    fake.addRule({ task: 'script', action, times: 1 });
+    fakeModels.addRule({ task: 'script', action, times: 1 });
 
     const subjects = [{ kind: 'pet', description: 'beagle' }];
     await writeScript(storyModel, {
@@ -57,22 +57,22 @@ test.each(['truncated-json', 'too-few-panels', 'too-many-panels'])(
       captionLang: 'en',
     });
 
-    expect(fake.requests.filter(({ task }) => task === 'script')).toHaveLength(2);
+    expect(fakeModels.requests.filter(({ task }) => task === 'script')).toHaveLength(2);
   },
 );
 
 test('the action hang sends no response', async () => {
-  fake.addRule({ task: 'safety', action: 'hang' });
+  fakeModels.addRule({ task: 'safety', action: 'hang' });
 
   const options = { texts: ['A picnic'], signal: AbortSignal.timeout(300) };
   await expect(checkTextSafety(storyModel, options)).rejects.toThrow('aborted by the caller');
 });
 
 test('a hanging request is answered after its release', async () => {
-  fake.addRule({ task: 'safety', action: 'hang' });
+  fakeModels.addRule({ task: 'safety', action: 'hang' });
   const pendingVerdict = checkText();
 
-  const releaseUrl = new URL('/control/releases', fake.url);
+  const releaseUrl = new URL('/control/releases', fakeModels.url);
   await expect
     .poll(async () => (await fetch(releaseUrl, { method: 'POST' })).status, { timeout: 30_000 })
     .toBe(204);
@@ -87,7 +87,7 @@ test('a rule can be added over HTTP', async () => {
 });
 
 test('rules can be reset over HTTP', async () => {
-  fake.addRule({ task: 'safety', action: 'unsafe' });
+  fakeModels.addRule({ task: 'safety', action: 'unsafe' });
 
   await fetch(controlUrl, { method: 'DELETE' });
 
@@ -103,13 +103,13 @@ test.each([
   ['tiny-image', '64 x 64'],
   ['unchanged-photo', 'unchanged'],
 ])('the image action %s gives an image that is rejected', async (action, reason) => {
-  fake.addRule({ task: 'image', action });
+  fakeModels.addRule({ task: 'image', action });
 
   await expect(drawPanel(imageModel, { ...PANEL_REQUEST, aspectRatio: 1 })).rejects.toThrow(reason);
 });
 
 test('the review action missing-subjects makes a panel unusable', async () => {
-  fake.addRule({ task: 'review', action: 'missing-subjects' });
+  fakeModels.addRule({ task: 'review', action: 'missing-subjects' });
 
   const review = await reviewPanel(storyModel, { ...PANEL_REQUEST, image: PHOTO });
 
@@ -117,7 +117,7 @@ test('the review action missing-subjects makes a panel unusable', async () => {
 });
 
 test('the action busy asks the client to wait', async () => {
-  fake.addRule({ task: 'safety', action: 'busy' });
+  fakeModels.addRule({ task: 'safety', action: 'busy' });
   const onBusy = () => Promise.reject(new Error('busy'));
 
   await expect(checkTextSafety(storyModel, { texts: ['A picnic'], onBusy })).rejects.toThrow(

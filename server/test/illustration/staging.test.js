@@ -31,18 +31,23 @@ const HEAD = {
   mouth: { x: 0, y: 55 },
 };
 
-const keyOf = (vocabulary) => fc.constantFrom(...Object.keys(vocabulary));
+const createKeyArbitrary = (vocabulary) => fc.constantFrom(...Object.keys(vocabulary));
 const propName = fc.constantFrom('tiered-cake', 't-rex', 'goose', 'magnifying-glass-tilted-right');
 const figure = fc.record(
-  { pose: keyOf(POSES), reaction: keyOf(REACTIONS), handProp: propName, headProp: propName },
+  {
+    pose: createKeyArbitrary(POSES),
+    reaction: createKeyArbitrary(REACTIONS),
+    handProp: propName,
+    headProp: propName,
+  },
   { requiredKeys: ['pose'] },
 );
 const scene = fc.record(
   {
-    backdrop: keyOf(BACKDROPS),
-    effect: keyOf(EFFECTS),
-    foreground: keyOf(FOREGROUNDS),
-    outfit: keyOf(OUTFITS),
+    backdrop: createKeyArbitrary(BACKDROPS),
+    effect: createKeyArbitrary(EFFECTS),
+    foreground: createKeyArbitrary(FOREGROUNDS),
+    outfit: createKeyArbitrary(OUTFITS),
     groundProp: propName,
     giantProp: propName,
     skyProp: propName,
@@ -57,7 +62,7 @@ const panel = fc
     scene,
     kinds: fc.array(fc.constantFrom('person', 'pet'), { minLength: 6, maxLength: 6 }),
     size: fc.constantFrom([760, 1000], [1000, 971], [1000, 855]),
-    shotType: keyOf(SHOT_DIRECTIONS),
+    shotType: createKeyArbitrary(SHOT_DIRECTIONS),
     seed: fc.nat(),
   })
   .map(({ scene, kinds, size: [width, height], shotType, seed }) =>

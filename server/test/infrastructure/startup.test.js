@@ -94,14 +94,10 @@ test('an unreachable bucket fails the storage check and names S3_ENDPOINT', asyn
 test('processes that start together on an empty database all migrate and run', async () => {
   const environment = await createTestEnvironment({ isMigrated: false });
   onTestFinished(environment.remove);
-  const settings = {
-    ...REQUIRED_SETTINGS,
-    ...environment.settings,
-    PROCESS_ROLE: 'worker',
-    WORKER_CONCURRENCY: '1',
-  };
+  const startProcess = (role) =>
+    startServerProcess({ ...REQUIRED_SETTINGS, ...environment.settings, PROCESS_ROLE: role });
 
-  const workers = await Promise.all([1, 2, 3].map(() => startServerProcess(settings)));
+  const servers = await Promise.all(['api', 'api', 'worker'].map(startProcess));
 
-  expect(await Promise.all(workers.map((worker) => worker.stop()))).toEqual([0, 0, 0]);
+  expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0, 0]);
 });

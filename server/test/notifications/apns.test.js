@@ -20,7 +20,7 @@ const certificate = await X509CertificateGenerator.createSelfSigned({
   extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: '127.0.0.1' }])],
 }).then((generated) => generated.toString('pem'));
 
-const respondWith = (status, reason) => (stream) => {
+const createResponder = (status, reason) => (stream) => {
   stream.respond({ ':status': status });
   stream.end(reason && JSON.stringify({ reason }));
 };
@@ -37,7 +37,7 @@ async function startApnsMock(...responders) {
     .on('request', async (request) => {
       const { headers, stream } = request;
       requests.push({ headers, payload: await json(request) });
-      (responders.shift() ?? respondWith(200))(stream);
+      (responders.shift() ?? createResponder(200))(stream);
     })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -96,13 +96,13 @@ test('uses one connection and one provider token for several pushes', async () =
 });
 
 test('reports a token as expired on 410', async () => {
-  const { sendPush } = await startApnsMock(respondWith(410, 'Unregistered'));
+  const { sendPush } = await startApnsMock(createResponder(410, 'Unregistered'));
 
   expect(await sendPush(MESSAGE)).toEqual({ isTokenExpired: true });
 });
 
 test('throws on BadDeviceToken, which a wrong environment also causes', async () => {
-  const { sendPush } = await startApnsMock(respondWith(400, 'BadDeviceToken'));
+  const { sendPush } = await startApnsMock(createResponder(400, 'BadDeviceToken'));
 
   await expect(sendPush(MESSAGE)).rejects.toThrow('BadDeviceToken');
 });

@@ -40,8 +40,8 @@ test('reports a token as expired on UNREGISTERED', async () => {
 test.each(['other-sender', 'unknown-project', 'overloaded'])(
   'throws on the failure %s',
   async (name) => {
-    const sending = sendPush({ ...MESSAGE, deviceToken: name });
+    const resultPromise = sendPush({ ...MESSAGE, deviceToken: name });
 
-    await expect(sending).rejects.toThrow(`status ${FAILURES[name].code}`);
+    await expect(resultPromise).rejects.toThrow(`status ${FAILURES[name].code}`);
   },
 );

@@ -86,9 +86,9 @@ describe('a genuine transaction', () => {
 
 describe('a forged transaction is refused', () => {
   test('when its chain ends in another root', async () => {
-    const sign = await createSigner(otherRoot);
+    const signTransaction = await createSigner(otherRoot);
 
-    expect(await postReceipt(user, await sign(createTransaction(user)))).toMatchObject(
+    expect(await postReceipt(user, await signTransaction(createTransaction(user)))).toMatchObject(
       INVALID_RECEIPT,
     );
   });
@@ -104,9 +104,9 @@ describe('a forged transaction is refused', () => {
     ['the leaf lacks its extension', { leaf: { oid: undefined } }],
     ['the leaf had expired at signedDate', { leaf: { notAfter: new Date(getTime(-30)) } }],
   ])('when %s', async (description, overrides) => {
-    const sign = await createSigner(root, overrides);
+    const signTransaction = await createSigner(root, overrides);
 
-    expect(await postReceipt(user, await sign(createTransaction(user)))).toMatchObject(
+    expect(await postReceipt(user, await signTransaction(createTransaction(user)))).toMatchObject(
       INVALID_RECEIPT,
     );
   });

@@ -30,7 +30,7 @@ export async function createRoot() {
   return { ...root, fingerprint };
 }
 
-/** Returns a function that signs like the App Store. `overrides` spoil one certificate. */
+/** Returns a function that signs like the App Store. `overrides` make one certificate invalid. */
 export async function createSigner(root, overrides = {}) {
   const intermediate = await issueCertificate({
     name: 'CN=Test Intermediate',

@@ -5,8 +5,8 @@ import { createFakeVendorServices } from '../../dev/fake-vendor-services.js';
 import { loadConfiguration, startApplication } from '../../src/application.js';
 import { createLogger } from '../../src/infrastructure/logger.js';
 import { signUp } from './api-client.js';
+import { drainJobs } from './drain-jobs.js';
 import { createTestEnvironment } from './test-environment.js';
-import { waitUntil } from './wait-until.js';
 
 // The real detector takes seconds to load, so only the photo tests pass it in.
 const singlePersonDetector = {
@@ -52,39 +52,17 @@ export async function startTestServer({ settings, services, environment: givenEn
   });
   const url = `http://127.0.0.1:${port}`;
 
-  /** Makes every delayed job due now. Notifies only when a job waits, as every idle worker then queries. */
-  const skipJobDelays = () =>
-    context.database.raw(`
-      select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
-      from graphile_worker.jobs where run_at > now() and locked_at is null;
-      select pg_notify('jobs:insert', '{"count": 4}')
-      from graphile_worker.jobs where locked_at is null limit 1`);
-
   return {
     url,
     settings: allSettings,
     context,
     fakeModels,
     logLines,
-    skipJobDelays,
     request: supertest(url),
     listStoredKeys: environment.listStoredKeys,
     signUp: (email) => signUp(url, email),
     listModelRequests: (task) => fakeModels.requests.filter((request) => request.task === task),
-
-    /** Runs every queued job, retries included, until the queue is empty. */
-    async drainJobs() {
-      const listJobs = () =>
-        context
-          .database('graphile_worker.jobs')
-          .select('taskIdentifier', 'attempts', 'lockedBy', 'lastError');
-      await waitUntil(async () => {
-        await skipJobDelays();
-        return (await listJobs()).length === 0;
-      }).catch(async (cause) => {
-        throw new Error(`Jobs remain: ${JSON.stringify(await listJobs())}`, { cause });
-      });
-    },
+    drainJobs: () => drainJobs(context.database),
 
     async stop() {
       await stop();

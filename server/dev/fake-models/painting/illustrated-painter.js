@@ -4,7 +4,7 @@ import { createImageIndex } from './image-index.js';
 
 /** Paints each subject's own head on a drawn body, in the scene of the request. */
 export function createIllustratedPainter() {
-  // One thread that never idles out, because it holds the cache of heads.
+  // One thread that has no idle timeout, because it holds the cache of heads.
   const pool = new Piscina({
     filename: new URL('paint-worker.js', import.meta.url).href,
     name: 'paintPanel',

@@ -51,10 +51,10 @@ export function getBounds(indexes) {
 
 /** The mean color of the pixels at `indexes` that are lit but not highlights. */
 export function getLitColor(pixels, indexes) {
-  const sorted = indexes.toSorted(
-    (a, b) => getLuminance(pixels, a * 4) - getLuminance(pixels, b * 4),
+  const sortedIndexes = indexes.toSorted(
+    (first, second) => getLuminance(pixels, first * 4) - getLuminance(pixels, second * 4),
   );
-  const litIndexes = sorted.slice(sorted.length * 0.55, Math.ceil(sorted.length * 0.85));
+  const litIndexes = sortedIndexes.slice(indexes.length * 0.55, Math.ceil(indexes.length * 0.85));
   const channels = range(3).map((channel) =>
     meanBy(litIndexes, (index) => pixels[index * 4 + channel]),
   );
@@ -121,7 +121,9 @@ export async function renderHeadFrame(crop, view, size) {
 /** The head coordinates of a point of the crop, as `renderHeadFrame` maps it for `view`. */
 export function convertToHeadPoint(point, { x, y, faceSize, angle = 0 }) {
   const radians = (-angle * Math.PI) / 180;
-  const [offsetX, offsetY] = [point.x - x, point.y - y].map((it) => (it * FACE_SIZE) / faceSize);
+  const [offsetX, offsetY] = [point.x - x, point.y - y].map(
+    (offset) => (offset * FACE_SIZE) / faceSize,
+  );
   return {
     x: offsetX * Math.cos(radians) - offsetY * Math.sin(radians),
     y: offsetX * Math.sin(radians) + offsetY * Math.cos(radians),
