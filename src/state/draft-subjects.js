@@ -82,13 +82,16 @@ export function applyPickedPhoto(photo) {
   else addDraftPhoto(photo);
 }
 
-/** Replaces `photo` with a rotated or cropped copy, whose detection restores the corrections. */
-export function replaceWithEditedPhoto(photo, editedPhoto) {
+/** Replaces a photo with a rotated or cropped copy, whose detection restores the corrections. */
+export function replaceWithEditedPhoto(photoKey, editedPhoto) {
+  const { photos, subjects } = draft$.peek();
+  const photo = findPhoto(photos, photoKey);
+  if (!photo) return;
   const { fileName, mimeType, width, height } = photo.original ?? photo;
-  replaceDraftPhoto(photo.fileName, {
+  replaceDraftPhoto(photoKey, {
     ...editedPhoto,
     original: { fileName, mimeType, width, height },
-    ...recordCorrections(photo, draft$.peek().subjects),
+    ...recordCorrections(photo, subjects),
   });
 }
 

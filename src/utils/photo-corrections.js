@@ -24,6 +24,9 @@ const areOverlapping = (first, second) =>
   getIntersectionArea(first, second) >
   MIN_OVERLAP_FRACTION * Math.min(getArea(first), getArea(second));
 
+const overlapsAny = (box, otherBoxes) =>
+  otherBoxes.some((otherBox) => areOverlapping(box, otherBox));
+
 const getMaxIou = (box, otherBoxes) =>
   Math.max(0, ...otherBoxes.map((otherBox) => getIntersectionOverUnion(box, otherBox)));
 
@@ -31,6 +34,11 @@ const getMaxIou = (box, otherBoxes) =>
 function findVisibleBox(originalBox, photo) {
   const box = originalBox && getEditedBox(originalBox, photo);
   return box && areOverlapping(box, FULL_BOX) ? clipBox(box) : null;
+}
+
+function isBlurNeeded(removedBox, photo) {
+  const box = getEditedBox(removedBox, photo);
+  return getIntersectionArea(box, FULL_BOX) >= MIN_BLURRED_FRACTION * getArea(box);
 }
 
 function listPreviousSubjects(photo, subjects) {
@@ -56,14 +64,15 @@ function listRemovedBoxes(photo, subjects) {
   const keptBoxes = subjects.flatMap(({ detectedBox }) =>
     detectedBox ? getOriginalBox(detectedBox, photo) : [],
   );
+  const currentBoxes = listRemovedSubjects(photo, subjects).map(({ kind, blurBox }) => ({
+    kind,
+    ...getOriginalBox(blurBox, photo),
+  }));
+  const isUndone = (box) =>
+    isBlurNeeded(box, photo) && overlapsAny(box, keptBoxes) && !overlapsAny(box, currentBoxes);
+  const earlierBoxes = (photo.removedBoxes ?? []).filter((box) => !isUndone(box));
   // An earlier box takes precedence, because the crop of `photo` may have clipped the current one.
-  const earlierBoxes = (photo.removedBoxes ?? []).filter(
-    (box) => !keptBoxes.some((keptBox) => areOverlapping(box, keptBox)),
-  );
-  const newBoxes = listRemovedSubjects(photo, subjects)
-    .map(({ kind, blurBox }) => ({ kind, ...getOriginalBox(blurBox, photo) }))
-    .filter((box) => !earlierBoxes.some((earlierBox) => areOverlapping(box, earlierBox)));
-  return [...earlierBoxes, ...newBoxes];
+  return [...earlierBoxes, ...currentBoxes.filter((box) => !overlapsAny(box, earlierBoxes))];
 }
 
 /** The `previousSubjects` and `removedBoxes` of an edited copy of `photo`. */
@@ -84,11 +93,8 @@ export const listVisiblePreviousSubjects = (photo) =>
 /** A detection for each of the photo's `removedBoxes` that the photo still shows. */
 const listRemovedRegions = (photo) =>
   (photo.removedBoxes ?? []).flatMap(({ kind = 'person', ...originalBox }) => {
-    const editedBox = getEditedBox(originalBox, photo);
-    if (getIntersectionArea(editedBox, FULL_BOX) < MIN_BLURRED_FRACTION * getArea(editedBox)) {
-      return [];
-    }
-    const box = clipBox(editedBox);
+    if (!isBlurNeeded(originalBox, photo)) return [];
+    const box = clipBox(getEditedBox(originalBox, photo));
     return { kind, boundingBox: box, cropBox: box, blurBox: box, isUndetected: true };
   });
 

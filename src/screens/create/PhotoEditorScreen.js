@@ -65,7 +65,7 @@ function PhotoEditor({ photo, onClose }) {
     mutation.mutate(undefined, {
       onSuccess(editedPhoto) {
         onClose();
-        replaceWithEditedPhoto(photo, { ...editedPhoto, edit });
+        replaceWithEditedPhoto(photo.fileName, { ...editedPhoto, edit });
       },
     });
   }

@@ -149,6 +149,20 @@ describe('marking', () => {
     expect(await findButton('Next')).toBeEnabled();
   });
 
+  test('marking a person in the background removes the blur notice', async () => {
+    await choosePhotoAsUser({
+      ...createDetection(SUBJECTS),
+      backgroundFaces: [createSubject(0.45)],
+    });
+    await screen.findByText(/in the background are blurred/);
+
+    await openMarkEditor('Mark a person');
+    await pressButton('Done');
+
+    await screen.findByText('3 characters found');
+    expect(screen.queryByText(/in the background are blurred/)).toBeNull();
+  });
+
   test('a second pet at the same position is refused', async () => {
     await choosePhotoAsUser();
     await openMarkEditor('Mark a pet');
