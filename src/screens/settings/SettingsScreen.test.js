@@ -45,6 +45,18 @@ test('a free account shows its email and its free comics', async () => {
   expect(screen.getByRole('button', { name: /Go Pro/ })).toHaveTextContent(/1 free left/);
 });
 
+test('an account that fails to load can be retried', async () => {
+  const { api } = await openSettings({
+    handlers: { 'GET /account': createErrorReply(500, 'internal_error') },
+  });
+  await screen.findByText(/went wrong on our side/);
+  api.setHandler('GET /account', createUser());
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('reader@example.com')).toBeOnTheScreen();
+});
+
 test("a subscriber's row opens the store's subscription page", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await openSettings({ account: createProUser() });

@@ -84,6 +84,17 @@ describe('consent', () => {
     expect(api.getRequests('PATCH /account')).toEqual([]);
   });
 
+  test('is not shown as refused while the account is unknown', async () => {
+    await renderApp({
+      account: createUser(),
+      handlers: { 'GET /account': createErrorReply(500, 'internal_error') },
+    });
+
+    await selectTab('Settings');
+
+    expect(screen.queryByText('Not allowed')).toBeNull();
+  });
+
   test('can be withdrawn', async () => {
     const { api } = await openConsentDialog(true);
 

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useAccountQuery } from '@/queries/account';
+import { getErrorMessage } from '@/services/api/errors';
 
 const AVATAR_SIZE = 52;
 
@@ -41,6 +42,29 @@ function ProfileCard({ title, description, children }) {
   );
 }
 
+/** The full-size offline and error states would push the settings out of view. */
+function AccountFallback({ query }) {
+  const { t } = useTranslation();
+
+  if (query.isPaused)
+    return <ProfileCard title={t('offline.title')} description={t('offline.message')} />;
+  if (query.isError && !query.isFetching) {
+    return (
+      <ProfileCard title={t('errorTitle')} description={getErrorMessage(query.error)}>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="refresh"
+          label={t('retry')}
+          onPress={() => query.refetch()}
+        />
+      </ProfileCard>
+    );
+  }
+  const skeleton = <Skeleton height={AVATAR_SIZE + 2 * SPACING.lg} radius={RADII.lg} />;
+  return <QueryFallback query={query} skeleton={skeleton} />;
+}
+
 export function AccountCard() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
@@ -55,10 +79,7 @@ export function AccountCard() {
       </ProfileCard>
     );
   }
-  if (!user) {
-    const skeleton = <Skeleton height={AVATAR_SIZE + 2 * SPACING.lg} radius={RADII.lg} />;
-    return <QueryFallback query={accountQuery} skeleton={skeleton} style={styles.card} />;
-  }
+  if (!user) return <AccountFallback query={accountQuery} />;
   return (
     <ProfileCard
       title={user.email ?? t('account.untitled')}

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { useDialogs } from '@/context/DialogContext';
-import { useUpdateAccountMutation } from '@/queries/account';
-import { useEnsureAiConsent, useHasAiConsent } from '@/queries/consent';
+import { useAccountQuery, useUpdateAccountMutation } from '@/queries/account';
+import { useEnsureAiConsent } from '@/queries/consent';
 
 /** The settings about a signed-in user's photos. */
 export function PhotoGroup() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { showConfirmation } = useDialogs();
-  const hasAiConsent = useHasAiConsent();
+  const { data: user } = useAccountQuery();
   const ensureAiConsent = useEnsureAiConsent();
   const { mutateAsync: updateAccount } = useUpdateAccountMutation();
 
@@ -32,12 +32,14 @@ export function PhotoGroup() {
         label={t('photo:characters.title')}
         onPress={() => navigation.navigate('Characters')}
       />
-      <SettingsRow
-        icon="color-wand"
-        label={t('consent.label')}
-        value={t(hasAiConsent ? 'consent.allowed' : 'consent.notAllowed')}
-        onPress={hasAiConsent ? confirmWithdrawal : ensureAiConsent}
-      />
+      {user && (
+        <SettingsRow
+          icon="color-wand"
+          label={t('consent.label')}
+          value={t(user.hasAiConsent ? 'consent.allowed' : 'consent.notAllowed')}
+          onPress={user.hasAiConsent ? confirmWithdrawal : ensureAiConsent}
+        />
+      )}
     </SettingsGroup>
   );
 }
