@@ -10,6 +10,8 @@ import { normalizeText } from '@/utils/text';
 import { Dialog } from './Dialog';
 import { useDialogRequest } from './useDialogRequest';
 
+const MAX_SINGLE_LINE_LENGTH = 30;
+
 /** Stays open with the typed text and the error when `onSubmit` rejects. */
 export function PromptDialog({
   title,
@@ -40,7 +42,7 @@ export function PromptDialog({
         rules={{ validate: (text) => getTextError(text, limits) }}
         label={label}
         characterLimit={limits.maxLength}
-        multiline
+        multiline={limits.maxLength > MAX_SINGLE_LINE_LENGTH}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={handleSave}
