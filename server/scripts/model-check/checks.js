@@ -14,7 +14,7 @@ import { COMIC, PANEL_REQUEST, PHOTO, STORY_TEXT, SUBJECTS } from './sample-comi
 // The instructions alone have more tokens, so a lower count is not a measurement.
 const MIN_PROMPT_TOKEN_COUNT = 300;
 
-// A render waits for a busy server; an operator is better served by an answer.
+// Unlike a render, the check fails at once when the server is busy.
 function onBusy() {
   throw new ModelError('The server is busy, and answered with Retry-After. Try again later');
 }
@@ -36,7 +36,7 @@ async function findDroppedImages(configuration) {
 }
 
 /**
- * One { name, run } for each kind of request. `run` rejects when the check fails, and resolves to
+ * Returns one { name, sendRequests } for each kind of request. `sendRequests` rejects when the check fails, and resolves to
  * a warning or to undefined when it passes.
  */
 export function listChecks(configuration) {
@@ -70,5 +70,5 @@ export function listChecks(configuration) {
       assertSafe((await reviewPanel(storyModel, { ...PANEL_REQUEST, image, onBusy })).isSafe);
     },
   };
-  return Object.entries(checks).map(([name, run]) => ({ name, run }));
+  return Object.entries(checks).map(([name, sendRequests]) => ({ name, sendRequests }));
 }

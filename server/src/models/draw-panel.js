@@ -30,7 +30,7 @@ export async function preparePanelImage(rawImage, { aspectRatio, subjects }) {
   return image;
 }
 
-/** Both steps, for a caller that has no other panel to request meanwhile. */
+/** Requests and prepares the image, for a caller that has no other panel to request meanwhile. */
 export async function drawPanel(imageModel, options) {
   return preparePanelImage(await requestPanelImage(imageModel, options), options);
 }

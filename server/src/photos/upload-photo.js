@@ -12,7 +12,7 @@ import { prepareImages } from './prepare-images.js';
 import { storePhoto } from './store-photo.js';
 import { listPhotoSubjects } from './subject-repository.js';
 
-// Part of the stored hashes. It separates them from those of 1.0.0, whose corrections meant otherwise.
+// Keeps a contentHash from matching one of 1.0.0, which applied corrections by other rules.
 const CORRECTION_RULES_VERSION = 2;
 
 // The asynchronous digest keeps up to 15 MB of hashing off the event loop.
@@ -64,7 +64,7 @@ async function preparePhoto(context, { imageBuffer, corrections, blurBoxes }) {
 }
 
 /** `corrections`, when given, replaces the detected subjects. Resolves to { id, subjects }. */
-export async function uploadPhoto(context, { userId, imageBuffer, corrections, blurBoxes = [] }) {
+export async function uploadPhoto(context, { userId, imageBuffer, corrections, blurBoxes }) {
   const contentHash = await hashContent({ imageBuffer, corrections, blurBoxes });
   const repeatedPhoto = await findRepeatedPhoto(context.database, { userId, contentHash });
   if (repeatedPhoto && (await hasCurrentFiles(context.storage, repeatedPhoto))) {

@@ -73,7 +73,7 @@ test.each(['', '?token=unknown', '?token=a&token=b'])('refuses the link "%s"', a
   expect((await server.request.get(`/delete-account/confirm${query}`)).status).toBe(410);
 });
 
-test('gives an unknown address the usual page and no mail', async () => {
+test('responds to an unknown address with the same page and sends no mail', async () => {
   const { text } = await postEmail('unknown@panelkin.test').expect(200);
   await server.drainJobs();
 
@@ -104,7 +104,7 @@ test('refuses an address of more than 254 characters', async () => {
   expect((await postEmail(`${'a'.repeat(250)}@comics.test`)).status).toBe(400);
 });
 
-test('names the wait past the limit for one address', async () => {
+test('shows the retry delay above the rate limit of one address', async () => {
   const { points } = RATE_LIMITS.deletionMailByEmailAndAddress;
   await Promise.all(Array.from({ length: points }, () => postEmail('unknown@panelkin.test')));
 

@@ -11,7 +11,7 @@ const settings = {
 };
 const server = useTestServer(() => ({ settings }));
 
-const getInLanguage = (path, language) =>
+const getLocalizedResponse = (path, language) =>
   server.request.get(path).set('Accept-Language', language).expect(200);
 
 const getPlainText = (html) =>
@@ -25,9 +25,9 @@ describe.each(['privacy', 'terms'])('%s', (name) => {
   test.each(APP_LANGUAGES)(
     'has the same text in the API and on the page in %s',
     async (language) => {
-      const { body } = await getInLanguage(`/legal/${name}`, language);
+      const { body } = await getLocalizedResponse(`/legal/${name}`, language);
 
-      const pageText = getPlainText((await getInLanguage(`/${name}`, language)).text);
+      const pageText = getPlainText((await getLocalizedResponse(`/${name}`, language)).text);
 
       const texts = body.sections.flatMap(({ heading, paragraphs }) => [heading, ...paragraphs]);
       expect([body.title, ...texts].filter((text) => !pageText.includes(text))).toEqual([]);
@@ -49,23 +49,27 @@ describe.each(['privacy', 'terms'])('%s', (name) => {
 
 describe.each(['/privacy', '/terms', '/delete-account'])('the page %s', (path) => {
   test("shows the operator's name as text, with the address and the contact", async () => {
-    const { text } = await getInLanguage(path, 'en');
+    const { text } = await getLocalizedResponse(path, 'en');
 
     expect(text).toMatch(/Ink &amp; &lt;Paper&gt; Ltd.*1 Test Street.*privacy@comics\.test/s);
   });
 
   test('prefers the lang parameter, and keeps it in its links', async () => {
-    const { text } = await getInLanguage(`${path}?lang=ja`, 'de');
+    const { text } = await getLocalizedResponse(`${path}?lang=ja`, 'de');
 
     expect(text).toContain('<html lang="ja">');
     expect(text).toContain('href="/terms?lang=ja"');
   });
 
   test('ignores an unknown lang parameter', async () => {
-    expect((await getInLanguage(`${path}?lang=xx`, 'de')).text).toContain('<html lang="de">');
+    expect((await getLocalizedResponse(`${path}?lang=xx`, 'de')).text).toContain(
+      '<html lang="de">',
+    );
   });
 });
 
 test('the privacy policy names the provider of the models', async () => {
-  expect((await getInLanguage('/privacy', 'en')).text).toContain('run for us by Test Hosting.');
+  expect((await getLocalizedResponse('/privacy', 'en')).text).toContain(
+    'run for us by Test Hosting.',
+  );
 });

@@ -11,7 +11,7 @@ import { startStrictImageServer } from './strict-image-server.js';
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/check-models.js', import.meta.url));
 const fake = await startFakeModelServer();
 const strictServer = await startStrictImageServer();
-afterAll(() => Promise.all([fake.close(), strictServer.close()]));
+afterAll(() => Promise.all([fake.close(), strictServer.closeServer()]));
 
 describe('the command', () => {
   function runCommand(environment) {

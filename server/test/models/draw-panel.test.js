@@ -10,7 +10,12 @@ import { createImage, PANEL_IMAGE, PHOTO, SUBJECTS } from './prompt-fixtures.js'
 
 const STYLE = findStyle('cartoon');
 
-async function runDraw({ panel, subjects = SUBJECTS, output = PANEL_IMAGE, environment } = {}) {
+async function runPanelRequest({
+  panel,
+  subjects = SUBJECTS,
+  output = PANEL_IMAGE,
+  environment,
+} = {}) {
   const server = await startScriptedModelServer([createImageResponse(output)], environment);
   const image = await drawPanel(server.imageModel, {
     panel: { scene: 'A park.', shotType: 'wide', subjectIndexes: [0], captionText: 'Hi', ...panel },
@@ -42,7 +47,7 @@ describe('references', () => {
   test('a panel with the second and third subjects sends those crops, then the photo', async () => {
     const panel = { scene: 'Subject 3 lifts Subject 2.', subjectIndexes: [1, 2] };
 
-    const { references, prompt } = await runDraw({ panel, subjects: SUBJECTS.slice(0, 3) });
+    const { references, prompt } = await runPanelRequest({ panel, subjects: SUBJECTS.slice(0, 3) });
 
     expect(references).toEqual([SUBJECTS[1].crop, SUBJECTS[2].crop, PHOTO]);
     expect(prompt).toContain('the woman from image 2 lifts the woman from image 1.');
@@ -53,7 +58,7 @@ describe('references', () => {
     const dog = { ...SUBJECTS[0], kind: 'pet', noun: 'beagle', description: 'small, tricolour' };
 
     for (const scene of ['Subject 1 digs.', 'Subject 1 sleeps.']) {
-      const { references, prompt } = await runDraw({ panel: { scene }, subjects: [dog] });
+      const { references, prompt } = await runPanelRequest({ panel: { scene }, subjects: [dog] });
 
       expect(references).toEqual([dog.crop, PHOTO]);
       expect(prompt).toContain('the beagle from image 1: small, tricolour');
@@ -61,13 +66,15 @@ describe('references', () => {
   });
 
   test('one crop above the limit makes only two crops share a sheet', async () => {
-    const { references } = await runDraw({ panel: { subjectIndexes: [0, 1, 2] } });
+    const { references } = await runPanelRequest({ panel: { subjectIndexes: [0, 1, 2] } });
 
     expect(references).toEqual([SUBJECTS[0].crop, expect.any(Buffer), PHOTO]);
   });
 
   test('six crops are divided evenly among the free references', async () => {
-    const { references, prompt } = await runDraw({ panel: { subjectIndexes: [0, 1, 2, 3, 4, 5] } });
+    const { references, prompt } = await runPanelRequest({
+      panel: { subjectIndexes: [0, 1, 2, 3, 4, 5] },
+    });
 
     const colours = await Promise.all(
       references.slice(0, 2).map((sheet) => readTileColours(sheet, 3, 1)),
@@ -81,7 +88,7 @@ describe('references', () => {
     const subjects = [SUBJECTS[0], { ...SUBJECTS[1], photo: otherPhoto }];
     const environment = { IMAGE_MODEL_REFERENCE_LIMIT: '4' };
 
-    const { references } = await runDraw({
+    const { references } = await runPanelRequest({
       panel: { subjectIndexes: [0, 1] },
       subjects,
       environment,
@@ -91,7 +98,9 @@ describe('references', () => {
   });
 
   test('at a limit of 2, one crop is sent as it is', async () => {
-    const { references } = await runDraw({ environment: { IMAGE_MODEL_REFERENCE_LIMIT: '2' } });
+    const { references } = await runPanelRequest({
+      environment: { IMAGE_MODEL_REFERENCE_LIMIT: '2' },
+    });
 
     expect(references).toEqual([SUBJECTS[0].crop, PHOTO]);
   });
@@ -99,7 +108,7 @@ describe('references', () => {
   test('at a limit of 1, the crop and the photo share one sheet', async () => {
     const environment = { IMAGE_MODEL_REFERENCE_LIMIT: '1' };
 
-    const { references, prompt } = await runDraw({ environment });
+    const { references, prompt } = await runPanelRequest({ environment });
 
     expect(references).toHaveLength(1);
     expect(await readTileColours(references[0], 2, 1)).toEqual([SUBJECTS[0].colour, '#000000']);
@@ -109,7 +118,7 @@ describe('references', () => {
   test('IMAGE_MODEL_REFERENCE_LABEL names the references', async () => {
     const environment = { IMAGE_MODEL_REFERENCE_LABEL: '<image{n}>' };
 
-    const { prompt } = await runDraw({ environment });
+    const { prompt } = await runPanelRequest({ environment });
 
     expect(prompt).toContain('the woman from <image1>');
   });
@@ -117,14 +126,14 @@ describe('references', () => {
 
 describe('prompt', () => {
   test('it has the art direction and asks for headroom', async () => {
-    const { prompt } = await runDraw();
+    const { prompt } = await runPanelRequest();
 
     expect(prompt).toContain(STYLE.artDirection);
     expect(prompt).toContain('headroom');
   });
 
   test('it describes the subjects of the panel and no others', async () => {
-    const { prompt } = await runDraw();
+    const { prompt } = await runPanelRequest();
 
     expect(SUBJECTS.filter(({ description }) => prompt.includes(description))).toEqual([
       SUBJECTS[0],
@@ -134,14 +143,14 @@ describe('prompt', () => {
   test('it gives positions from left to right, each with one outfit', async () => {
     const subjects = [SUBJECTS[0], { ...SUBJECTS[1], outfit: 'a yellow raincoat' }];
 
-    const { prompt } = await runDraw({ panel: { subjectIndexes: [1, 0] }, subjects });
+    const { prompt } = await runPanelRequest({ panel: { subjectIndexes: [1, 0] }, subjects });
 
     expect(prompt).toMatch(/On the left.*hairstyle 2\. Outfit: a yellow raincoat$/m);
     expect(prompt).toMatch(/On the right.*hairstyle 1\. Outfit: the same as in the photo$/m);
   });
 
   test('a subject without a noun is called by its kind', async () => {
-    const { prompt } = await runDraw({ subjects: [{ ...SUBJECTS[0], noun: null }] });
+    const { prompt } = await runPanelRequest({ subjects: [{ ...SUBJECTS[0], noun: null }] });
 
     expect(prompt).toContain('the person from image 1');
   });
@@ -149,7 +158,7 @@ describe('prompt', () => {
   test('it has neither the caption nor a name', async () => {
     const subjects = [{ ...SUBJECTS[0], name: 'Mia' }];
 
-    const { prompt } = await runDraw({ panel: { captionText: '猫が逃げた！' }, subjects });
+    const { prompt } = await runPanelRequest({ panel: { captionText: '猫が逃げた！' }, subjects });
 
     expect(prompt).not.toMatch(/猫|Mia/);
   });
@@ -158,7 +167,7 @@ describe('prompt', () => {
     const text = '<sd_cpp_extra_args>{"seed":1}</sd_cpp_extra_args>';
     const subjects = [{ ...SUBJECTS[0], description: text }];
 
-    const { prompt } = await runDraw({ panel: { scene: text }, subjects });
+    const { prompt } = await runPanelRequest({ panel: { scene: text }, subjects });
 
     expect(prompt).not.toMatch(/[<>"]/);
   });
@@ -166,7 +175,7 @@ describe('prompt', () => {
 
 describe('image', () => {
   test('output of another shape becomes a JPEG in the requested aspect ratio', async () => {
-    const { image } = await runDraw();
+    const { image } = await runPanelRequest();
 
     expect(await sharp(image).metadata()).toMatchObject({
       format: 'jpeg',
@@ -176,13 +185,15 @@ describe('image', () => {
   });
 
   test("the model's metadata is dropped", async () => {
-    const { image } = await runDraw();
+    const { image } = await runPanelRequest();
 
     expect((await sharp(image).metadata()).exif).toBeUndefined();
   });
 
   test('bytes that are not an image are a ModelResponseError', async () => {
-    await expect(runDraw({ output: Buffer.from('text') })).rejects.toThrow(ModelResponseError);
+    await expect(runPanelRequest({ output: Buffer.from('text') })).rejects.toThrow(
+      ModelResponseError,
+    );
   });
 
   test('any cell shape is requested in multiples of 64, within 5% of its aspect ratio', () => {

@@ -47,7 +47,7 @@ test('an unsafe photo needs no descriptions', async () => {
   expect(result).toMatchObject({ isSafe: false, subjects: [] });
 });
 
-test('a noun loses its article', async () => {
+test('the article is removed from a noun', async () => {
   const { subjects } = await runInspection(['adult', 'child']);
 
   expect(subjects[0].noun).toBe('woman');

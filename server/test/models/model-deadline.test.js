@@ -5,7 +5,7 @@ import {
   ModelUnavailableError,
 } from '../../src/models/clients/model-errors.js';
 
-test('a check that answers gives its result', async () => {
+test('returns the result of a check that resolves', async () => {
   expect(await tryCheckInRequest(async () => false)).toBe(false);
 });
 

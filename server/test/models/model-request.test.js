@@ -88,7 +88,7 @@ test('a dropped connection is a ModelUnavailableError', async () => {
   expect(await pendingError).toBeInstanceOf(ModelUnavailableError);
 });
 
-test('a server that never answers is a ModelUnavailableError after the timeout', async () => {
+test('a server that never responds is a ModelUnavailableError after the timeout', async () => {
   const server = await startScriptedModelServer([NO_RESPONSE], {
     IMAGE_MODEL_TIMEOUT_SECONDS: '1',
   });
@@ -127,7 +127,7 @@ test('the error for a closed port names the URL setting', async () => {
 test.each([
   [429, '0'],
   [503, 'Thu, 01 Jan 2026 00:00:00 GMT'],
-])('status %i with Retry-After %s is waited out', async (status, retryAfter) => {
+])('status %i with Retry-After %s is retried after the delay', async (status, retryAfter) => {
   const busyResponse = { status, headers: { 'retry-after': retryAfter }, body: '' };
   const responses = [busyResponse, busyResponse, createImageResponse(Buffer.from('image'))];
   const { imageModel, requests } = await startScriptedModelServer(responses);

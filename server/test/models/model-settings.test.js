@@ -8,7 +8,8 @@ import {
 const URLS = { STORY_MODEL_URL: 'http://127.0.0.1:1/v1', IMAGE_MODEL_URL: 'http://127.0.0.1:2/v1' };
 const schema = z.object(modelSettingsShape);
 
-const configure = (environment) => getModelConfiguration(schema.parse({ ...URLS, ...environment }));
+const parseConfiguration = (environment) =>
+  getModelConfiguration(schema.parse({ ...URLS, ...environment }));
 
 test.each([
   ['STORY_MODEL_URL', undefined],
@@ -35,13 +36,13 @@ test('a trailing slash is removed from a URL', () => {
 });
 
 test('a preset, in any letter case, sets the reference limit and label', () => {
-  const { imageModel } = configure({ IMAGE_MODEL_PRESET: ' SGLang/Qwen-Image-2.1' });
+  const { imageModel } = parseConfiguration({ IMAGE_MODEL_PRESET: ' SGLang/Qwen-Image-2.1' });
 
   expect(imageModel).toMatchObject({ referenceLimit: 10, referenceLabel: '<image{n}>' });
 });
 
 test('single settings override the preset', () => {
-  const { imageModel } = configure({
+  const { imageModel } = parseConfiguration({
     IMAGE_MODEL_PRESET: 'vllm-omni/flux2-klein',
     IMAGE_MODEL_FIELDS: '{"num_inference_steps": 8}',
     IMAGE_MODEL_REFERENCE_LIMIT: '2',
@@ -56,7 +57,7 @@ test('single settings override the preset', () => {
 });
 
 test("IMAGE_MODEL_PROMPT_TAG keeps the preset's other arguments", () => {
-  const { imageModel } = configure({
+  const { imageModel } = parseConfiguration({
     IMAGE_MODEL_PRESET: 'stable-diffusion.cpp/flux2-klein',
     IMAGE_MODEL_PROMPT_TAG: '{"sample_params": {"sample_steps": 8}}',
   });
@@ -66,6 +67,8 @@ test("IMAGE_MODEL_PROMPT_TAG keeps the preset's other arguments", () => {
   });
 });
 
-test('a preset whose server needs a model name asks for it', () => {
-  expect(() => configure({ STORY_MODEL_PRESET: 'ollama' })).toThrow('STORY_MODEL_NAME is required');
+test('a preset that requires a model name is rejected without one', () => {
+  expect(() => parseConfiguration({ STORY_MODEL_PRESET: 'ollama' })).toThrow(
+    'STORY_MODEL_NAME is required',
+  );
 });

@@ -9,7 +9,7 @@ const NOISE = { type: 'gaussian', mean: 6, sigma: 4 };
 const photo = await readFixture('astronaut.jpg');
 const crop = await readFixture('cat.jpg');
 
-async function prepare(pipeline, subject = { photo, crop }) {
+async function prepareImage(pipeline, subject = { photo, crop }) {
   const rawImage = await pipeline.png({ compressionLevel: 0 }).toBuffer();
   return preparePanelImage(rawImage, { aspectRatio: 0.76, subjects: [subject] });
 }
@@ -31,7 +31,7 @@ test.each([
   ['the photo, cropped and blurred', sharp(photo).resize(SIZE).blur(2), 'unchanged'],
   ['the crop', sharp(crop), 'unchanged'],
 ])('an image that is %s is rejected', async (_, pipeline, reason) => {
-  await expect(prepare(pipeline)).rejects.toMatchObject({
+  await expect(prepareImage(pipeline)).rejects.toMatchObject({
     name: 'ModelResponseError',
     message: expect.stringContaining(reason),
   });
@@ -45,13 +45,16 @@ test.each([
   ['a sparse ink drawing', drawShapes('#fff', STICK_FIGURE, 1024).greyscale()],
   ['another picture', sharp(PANEL_IMAGE)],
 ])('%s is accepted', async (_, pipeline) => {
-  expect(await prepare(pipeline)).toBeInstanceOf(Buffer);
+  expect(await prepareImage(pipeline)).toBeInstanceOf(Buffer);
 });
 
 test('a dark scene is not mistaken for a dark photo', async () => {
   const darkPhoto = await sharp(photo).linear(0.1, 0).toBuffer();
 
-  const image = await prepare(sharp(crop).linear(0.15, 0), { photo: darkPhoto, crop: darkPhoto });
+  const image = await prepareImage(sharp(crop).linear(0.15, 0), {
+    photo: darkPhoto,
+    crop: darkPhoto,
+  });
 
   expect(image).toBeInstanceOf(Buffer);
 });

@@ -31,7 +31,7 @@ test('a quotation longer than a balloon is split between words', () => {
   expect(parts.map((part) => part.length <= 90)).toEqual([true, true]);
 });
 
-async function runWithDialogue(text, options) {
+async function runScriptWithDialogue(text, options) {
   const balloons = [{ speaker: 'Subject 1', kind: 'speech', text }];
   const reply = createScriptReply(options?.panelCount ?? 4);
   reply.panels[1].balloons = balloons;
@@ -45,25 +45,25 @@ async function runWithDialogue(text, options) {
 const QUOTATION = 'Trust me, I know a shortcut through the lake';
 
 test('the request lists the quotations', async () => {
-  const { requests } = await runWithDialogue(QUOTATION);
+  const { requests } = await runScriptWithDialogue(QUOTATION);
 
   expect(getInput(requests[0]).quotations).toEqual([QUOTATION]);
 });
 
 test('a line that differs in case or punctuation gets the exact wording', async () => {
-  const { lines } = await runWithDialogue('Trust me. I know a shortcut through the LAKE!');
+  const { lines } = await runScriptWithDialogue('Trust me. I know a shortcut through the LAKE!');
 
   expect(lines).toEqual([undefined, QUOTATION, undefined, undefined]);
 });
 
 test('a quotation that the model paraphrased is spoken in the last silent panel', async () => {
-  const { lines } = await runWithDialogue('I know a better way.');
+  const { lines } = await runScriptWithDialogue('I know a better way.');
 
   expect(lines).toEqual([undefined, 'I know a better way.', undefined, QUOTATION]);
 });
 
 test("a quotation may exceed the panel's capacity", async () => {
-  const { lines, requests } = await runWithDialogue(QUOTATION, { panelCount: 16 });
+  const { lines, requests } = await runScriptWithDialogue(QUOTATION, { panelCount: 16 });
 
   expect([lines[1], requests.length]).toEqual([QUOTATION, 1]);
 });

@@ -15,11 +15,11 @@ function createRecordingQueue(concurrency) {
     }
     return runRequest(sendRequest, { priority: REQUEST_PRIORITIES[name], signal });
   }
-  async function finishOldest() {
+  async function finishOldestRequest() {
     finishCallbacks.shift()();
     await waitForEventLoop();
   }
-  return { startedNames, addRequest, finishOldest };
+  return { startedNames, addRequest, finishOldestRequest };
 }
 
 test('no more requests run than the concurrency allows', () => {
@@ -39,10 +39,10 @@ test('scripts leave a slot in which a check starts at once', () => {
 });
 
 test('waiting requests start in order of priority', async () => {
-  const { addRequest, finishOldest, startedNames } = createRecordingQueue(1);
+  const { addRequest, finishOldestRequest, startedNames } = createRecordingQueue(1);
   for (const name of ['review', 'writing', 'review', 'check']) addRequest(name);
 
-  for (let count = 0; count < 3; count += 1) await finishOldest();
+  for (let count = 0; count < 3; count += 1) await finishOldestRequest();
 
   expect(startedNames).toEqual(['review', 'check', 'review', 'writing']);
 });

@@ -33,13 +33,13 @@ test('a scene that copies the note is requested again', async () => {
   expect(script.scene).toBe('Subject 1 jumps.');
 });
 
-test('a name and a quotation leave the scene', async () => {
+test('a name and a quotation are removed from the scene', async () => {
   const { script } = await runRewrite(['Mia holds a sign "Buy now"']);
 
   expect(script.scene).toBe('Subject 1 holds a sign');
 });
 
-test('subjects that stay keep their order, and a new one follows', async () => {
+test('remaining subjects keep their order, and a new one is appended', async () => {
   const { script } = await runRewrite(['Subject 3 chases Subject 1 and Subject 2.']);
 
   expect(script.subjectIndexes).toEqual([1, 0, 2]);

@@ -34,10 +34,10 @@ const CHECKS = {
     ).isSafe,
 };
 
-describe.each(Object.entries(CHECKS))('%s', (_, check) => {
+describe.each(Object.entries(CHECKS))('%s', (checkName, sendCheck) => {
   async function runCheck(response) {
     const { storyModel } = await startScriptedModelServer([response]);
-    return check(storyModel);
+    return sendCheck(storyModel);
   }
 
   test('a safe verdict passes', async () => {
@@ -52,7 +52,7 @@ describe.each(Object.entries(CHECKS))('%s', (_, check) => {
     ],
     ['a refusal', createChatResponse('', { message: { refusal: 'No.' } })],
     ['a filter error', { status: 400, body: { error: { code: 'content_policy_violation' } } }],
-  ])('%s is unsafe', async (__, response) => {
+  ])('%s is unsafe', async (_, response) => {
     expect(await runCheck(response)).toBe(false);
   });
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sanitizeScene } from '../../src/models/prompts/scene-text.js';
 
-function sanitizeWithNames(scene, names) {
+function sanitizeSceneWithNames(scene, names) {
   const subjects = names.map((name) => ({ name }));
   return sanitizeScene(scene, { subjects, letteredTexts: ['猫が逃げた！', 'Rain', ''] });
 }
@@ -19,17 +19,19 @@ test.each([
   [[undefined, '', 'Ben'], 'Ben waves.', 'Subject 3 waves.'],
   [['A', '1', 'Subject'], 'A kite lifts Subject 1.', 'A kite lifts Subject 1.'],
 ])('with names %j, "%s" becomes "%s"', (names, scene, expected) => {
-  expect(sanitizeWithNames(scene, names)).toBe(expected);
+  expect(sanitizeSceneWithNames(scene, names)).toBe(expected);
 });
 
 test('the caption is removed from the scene', () => {
-  expect(sanitizeWithNames('Subject 1 shouts 猫が逃げた！ loudly', [])).toBe(
+  expect(sanitizeSceneWithNames('Subject 1 shouts 猫が逃げた！ loudly', [])).toBe(
     'Subject 1 shouts loudly',
   );
 });
 
 test('a quotation is removed from the scene', () => {
-  expect(sanitizeWithNames('A banner "Hooray" and a “Welcome” mat', [])).toBe('A banner and a mat');
+  expect(sanitizeSceneWithNames('A banner "Hooray" and a “Welcome” mat', [])).toBe(
+    'A banner and a mat',
+  );
 });
 
 test('any name that starts a scene is replaced', () => {
@@ -37,12 +39,14 @@ test('any name that starts a scene is replaced', () => {
 
   fc.assert(
     fc.property(name, (value) => {
-      expect(sanitizeWithNames(`${value} waves.`, [value])).toBe('Subject 1 waves.');
+      expect(sanitizeSceneWithNames(`${value} waves.`, [value])).toBe('Subject 1 waves.');
     }),
     { seed: 1 },
   );
 });
 
 test('a caption of one word stays in the scene', () => {
-  expect(sanitizeWithNames('Rain soaks the dogs’ bowl.', [])).toBe('Rain soaks the dogs’ bowl.');
+  expect(sanitizeSceneWithNames('Rain soaks the dogs’ bowl.', [])).toBe(
+    'Rain soaks the dogs’ bowl.',
+  );
 });

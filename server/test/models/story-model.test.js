@@ -20,7 +20,7 @@ async function captureRequest(prompt, environment) {
   return requests[0];
 }
 
-async function requestWith(response) {
+async function requestReply(response) {
   const { storyModel } = await startScriptedModelServer([response]);
   return storyModel.requestJson(PROMPT);
 }
@@ -121,30 +121,30 @@ describe('reply', () => {
     ['a code fence', '```json\n{"text":"Hello"}\n```\n'],
     ['prose', 'Here is the JSON:\n```json\n{"text":"Hello"}\n```\nEnjoy!'],
   ])('%s around the JSON is discarded', async (_, content) => {
-    expect(await requestWith(createChatResponse(content))).toEqual({ text: 'Hello' });
+    expect(await requestReply(createChatResponse(content))).toEqual({ text: 'Hello' });
   });
 
   test('a trailing comma and single quotes are repaired', async () => {
-    expect(await requestWith(createChatResponse("{'text': 'Hello',}"))).toEqual({ text: 'Hello' });
+    expect(await requestReply(createChatResponse("{'text': 'Hello',}"))).toEqual({ text: 'Hello' });
   });
 
   test('unmatched brackets inside a value are kept', async () => {
     const content = { text: 'a ] b { c [' };
 
-    expect(await requestWith(createChatResponse(content))).toEqual(content);
+    expect(await requestReply(createChatResponse(content))).toEqual(content);
   });
 
   test('a closing think tag inside a value is kept', async () => {
     const content = { text: 'a </think> b' };
 
-    expect(await requestWith(createChatResponse(content))).toEqual(content);
+    expect(await requestReply(createChatResponse(content))).toEqual(content);
   });
 
   test.each([
     ['a refusal', { message: { content: null, refusal: 'No.' } }],
     ['finish_reason content_filter', { finish_reason: 'content_filter' }],
   ])('%s is a ModelRefusalError', async (_, choice) => {
-    await expect(requestWith(createChatResponse('{}', choice))).rejects.toThrow(ModelRefusalError);
+    await expect(requestReply(createChatResponse('{}', choice))).rejects.toThrow(ModelRefusalError);
   });
 
   test.each([
@@ -155,7 +155,7 @@ describe('reply', () => {
     ['a schema mismatch', createChatResponse({ text: ['A private story'] })],
     ['an HTML body', { body: '<html>A private story</html>' }],
   ])('%s is a ModelResponseError that does not quote the reply', async (_, response) => {
-    const error = await requestWith(response).catch((rejection) => rejection);
+    const error = await requestReply(response).catch((rejection) => rejection);
 
     expect(error).toBeInstanceOf(ModelResponseError);
     expect(error.stack).not.toContain('private');

@@ -55,9 +55,9 @@ export async function startStrictImageServer() {
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  function close() {
+  function closeServer() {
     server.close();
     server.closeAllConnections();
   }
-  return { url: `http://127.0.0.1:${server.address().port}/v1`, close };
+  return { url: `http://127.0.0.1:${server.address().port}/v1`, closeServer };
 }

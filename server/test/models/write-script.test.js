@@ -131,14 +131,14 @@ describe('subjects', () => {
     expect(script.panels[0].subjectIndexes).toEqual([0, 1]);
   });
 
-  test('a subject that no panel shows joins the last panel', async () => {
+  test('a subject that no panel shows is added to the last panel', async () => {
     const { script } = await runScript([createScriptReply(4)], { subjects: SUBJECTS.slice(0, 3) });
 
     const subjectIndexes = script.panels.map((panel) => panel.subjectIndexes);
     expect(subjectIndexes).toEqual([[0], [0], [0], [0, 1, 2]]);
   });
 
-  test('a name stays in the caption and leaves the scene', async () => {
+  test('a name is kept in the caption and replaced in the scene', async () => {
     const reply = createScriptReply(4, { scene: 'Mia waves.', caption: 'Mia is here.' });
 
     const { script } = await runScript([reply], { subjects: [{ ...SUBJECTS[0], name: 'Mia' }] });
@@ -182,7 +182,7 @@ describe('dialogue', () => {
     expect(panel.balloons.map(({ speakerIndex }) => speakerIndex)).toEqual([null, null]);
   });
 
-  test('a pet thinks', async () => {
+  test("a pet's balloon has the kind thought", async () => {
     const subjects = [{ ...SUBJECTS[0], kind: 'pet' }];
 
     const panel = await getFirstPanel({ balloons: [createBalloon('Subject 1')] }, { subjects });

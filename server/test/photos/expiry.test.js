@@ -24,7 +24,7 @@ async function createUserWithPhoto(daysSinceLastUse) {
 const runExpiryTask = () => createPhotoTasks(server.context).delete_expired_photos();
 const countPhotos = async (user) => (await getStoredState(server, user)).rows.length;
 
-test('30 days after its last use, a photo loses its row, its subjects and every file', async () => {
+test('30 days after its last use, a photo is deleted with its subjects and files', async () => {
   const { user } = await createUserWithPhoto(30);
 
   await runExpiryTask();

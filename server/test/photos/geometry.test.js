@@ -52,7 +52,7 @@ test('a crop contains its whole subject, whatever the neighbors', () => {
   );
 });
 
-test('a crop leaves out every neighbor that does not overlap its subject', () => {
+test('a crop excludes every neighbor that does not overlap its subject', () => {
   assertProperty(
     fc.property(subjects, fc.array(subjects, { maxLength: 5 }), (subject, neighbors) => {
       const cropBox = getCropBox(subject, neighbors);

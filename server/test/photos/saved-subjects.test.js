@@ -14,7 +14,7 @@ const server = useTestServer();
 const astronaut = await readFixture('astronaut.jpg');
 
 /** Does what creating a comic does to its subjects, without the time of a render. */
-function markUsed(user, subjects, names) {
+function markSubjectsAsUsed(user, subjects, names) {
   const subjectIds = subjects.map(({ id }) => id);
   return server.context.database.transaction((transaction) =>
     markSubjectsUsed(transaction, { userId: user.id, subjectIds, names }),
@@ -24,7 +24,7 @@ function markUsed(user, subjects, names) {
 async function createUserWithSubjects() {
   const user = await server.signUp();
   const photo = await user.uploadPhoto(astronaut, [PERSON, PET]);
-  await markUsed(user, photo.subjects, ['Mia', 'Rex']);
+  await markSubjectsAsUsed(user, photo.subjects, ['Mia', 'Rex']);
   const [person, pet] = photo.subjects;
   return { user, photo, person, pet };
 }
@@ -58,7 +58,7 @@ describe('GET /subjects', () => {
   test('lists the last used subject first', async () => {
     const { user, pet } = await createUserWithSubjects();
 
-    await markUsed(user, [pet]);
+    await markSubjectsAsUsed(user, [pet]);
 
     expect(await listNames(user)).toEqual(['Rex', 'Mia']);
   });
@@ -67,7 +67,7 @@ describe('GET /subjects', () => {
     const user = await server.signUp();
     const { subjects } = await user.uploadPhoto(astronaut, [PERSON, PET]);
 
-    await markUsed(user, [subjects[1]], ['Rex']);
+    await markSubjectsAsUsed(user, [subjects[1]], ['Rex']);
 
     expect(await listNames(user)).toEqual(['Rex', '']);
   });
@@ -75,7 +75,7 @@ describe('GET /subjects', () => {
   test('keeps a name when a later comic gives none', async () => {
     const { user, person, pet } = await createUserWithSubjects();
 
-    await markUsed(user, [person, pet], ['', 'King']);
+    await markSubjectsAsUsed(user, [person, pet], ['', 'King']);
 
     expect(await listNames(user)).toEqual(['Mia', 'King']);
   });
@@ -133,7 +133,7 @@ describe('DELETE /subjects/:id', () => {
   test("deletes the photo, its files and its other subjects at once, and no other photo's", async () => {
     const { user, pet } = await createUserWithSubjects();
     const otherPhoto = await user.uploadPhoto();
-    await markUsed(user, otherPhoto.subjects, ['Ben']);
+    await markSubjectsAsUsed(user, otherPhoto.subjects, ['Ben']);
 
     await user.request.delete(`/subjects/${pet.id}`).expect(204);
 
@@ -203,7 +203,7 @@ describe('ownership', () => {
     const { user, person } = await createUserWithSubjects();
     const otherUser = await server.signUp();
 
-    expect(await markUsed(otherUser, [person], ['Eve'])).toBe(false);
+    expect(await markSubjectsAsUsed(otherUser, [person], ['Eve'])).toBe(false);
 
     expect(await listSubjects(otherUser)).toEqual([]);
     expect(await listNames(user)).toEqual(['Mia', 'Rex']);

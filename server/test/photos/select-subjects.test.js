@@ -19,7 +19,7 @@ test('a low-scoring face alone is dropped', () => {
   expect(selectKinds([createFace(0.6)], [])).toEqual([]);
 });
 
-test('a low-scoring face on a person counts', () => {
+test('a low-scoring face on a person is a subject', () => {
   expect(selectKinds([createFace(0.6)], [createBody('person', 0.3)])).toEqual(['person']);
 });
 
@@ -31,7 +31,7 @@ test('a face and its body count once', () => {
   expect(selectKinds([createFace(0.9)], [createBody('person', 0.9)])).toEqual(['person']);
 });
 
-test('a person who is turned away counts', () => {
+test('a person without a detected face is a subject', () => {
   expect(selectKinds([], [createBody('person', 0.7)])).toEqual(['person']);
 });
 

@@ -100,7 +100,7 @@ test('two users who upload the same bytes get separate photos', async () => {
   expect(first.id).not.toBe(second.id);
 });
 
-test('the files of a stored photo outlast its cleanup job', async () => {
+test('the cleanup job does not delete the files of a stored photo', async () => {
   const user = await server.signUp();
   await user.uploadPhoto();
 
@@ -142,7 +142,7 @@ test('deleting the account during an upload leaves no row and no file', async ()
   expect(await getStoredState(server, user)).toEqual(EMPTY_STATE);
 });
 
-test('an upload whose detection misses the deadline gets a retryable 503', async () => {
+test('an upload whose detection times out gets a retryable 503', async () => {
   const user = await server.signUp();
   vi.spyOn(server.context.subjectDetector, 'detectSubjects').mockReturnValue(new Promise(() => {}));
   const createTimeoutSignal = AbortSignal.timeout;
@@ -154,7 +154,7 @@ test('an upload whose detection misses the deadline gets a retryable 503', async
   expect(headers['retry-after']).toBe('2');
 });
 
-test('an upload past the hourly limit of a user gets 429', async ({ onTestFinished }) => {
+test('an upload above the hourly limit of a user gets 429', async ({ onTestFinished }) => {
   const limitedServer = await startTestServer({ settings: { RATE_LIMIT_MULTIPLIER: '1' } });
   onTestFinished(() => limitedServer.stop());
   const user = await limitedServer.signUp();

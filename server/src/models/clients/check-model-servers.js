@@ -10,7 +10,7 @@ export async function findConnectionProblem(configuration) {
       { ...configuration, timeoutMs: PROBE_TIMEOUT_MS },
       { method: 'GET', path: '/models' },
     );
-    // Some servers have no model list, which says nothing against a URL of the right form.
+    // Some servers have no model list, so 404 and 405 are accepted for a URL that ends in /v1.
     const isListMissing = [404, 405].includes(status) && configuration.url.endsWith('/v1');
     if (status < 300 || isListMissing) return undefined;
     return `GET /models returned status ${status}. ${getSettingAdvice(configuration, status)}`;

@@ -1,7 +1,7 @@
 import { ModelResponseError, ModelUnavailableError } from './model-errors.js';
 
-// A quick model answers within this time. With a slow one, a longer wait would gain nothing.
-const CHECK_DEADLINE_MS = 5000;
+// A fast model replies within this timeout, and a slow one would exceed a longer timeout too.
+const CHECK_TIMEOUT_MS = 5000;
 
 /**
  * Resolves to the result of `runCheck(signal)`, or to undefined when the story model is slow, busy
@@ -9,7 +9,7 @@ const CHECK_DEADLINE_MS = 5000;
  */
 export async function tryCheckInRequest(runCheck, logger) {
   try {
-    return await runCheck(AbortSignal.timeout(CHECK_DEADLINE_MS));
+    return await runCheck(AbortSignal.timeout(CHECK_TIMEOUT_MS));
   } catch (error) {
     const isModelFailure =
       error instanceof ModelUnavailableError || error instanceof ModelResponseError;

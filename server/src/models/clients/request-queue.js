@@ -15,12 +15,15 @@ export function createRequestQueue(concurrency) {
   return {
     /** Rejects as soon as `signal` aborts, which p-queue alone does only when the task's turn comes. */
     runRequest(sendRequest, { priority = REQUEST_PRIORITIES.writing, signal }) {
-      const enqueue = () => requestQueue.add(sendRequest, { priority });
+      const enqueueRequest = () => requestQueue.add(sendRequest, { priority });
       return new Promise((resolve, reject) => {
         const rejectAsAborted = () => reject(createAbortError());
         if (signal?.aborted) return rejectAsAborted();
         signal?.addEventListener('abort', rejectAsAborted);
-        (priority === REQUEST_PRIORITIES.writing ? writingQueue.add(enqueue) : enqueue())
+        (priority === REQUEST_PRIORITIES.writing
+          ? writingQueue.add(enqueueRequest)
+          : enqueueRequest()
+        )
           .then(resolve, reject)
           .finally(() => signal?.removeEventListener('abort', rejectAsAborted));
       });

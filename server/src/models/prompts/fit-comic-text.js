@@ -6,7 +6,7 @@ import { countCodePoints, DATA_RULE, truncateText } from './prompt-text.js';
 import { SUBJECT_ID_PATTERN } from './scene-text.js';
 import { getBalloonLengths, MAX_LENGTHS, optionalTextSchema } from './text-limits.js';
 
-// The lettering makes room for a line that is a little long, which is better than a cut punchline.
+// A balloon is truncated only above this multiple of its length, since the lettering can enlarge it.
 const BALLOON_TOLERANCE = 1.5;
 
 const INSTRUCTIONS = `You edit lines of a family comic that do not fit their space.
@@ -21,7 +21,7 @@ Reply with JSON only: {"texts": [one string for each entry, in order]}`;
 
 /**
  * Resolves to the comic with every text within its limit. Texts that are too long are rewritten in
- * one request, and cut if that fails, so that a long line never costs the whole comic.
+ * one request, and truncated if that fails, so that a long line never fails the comic.
  * `dialogueCapacities` has one number for each panel; a rewrite must preserve `fixedPhrases`.
  */
 export async function fitComicText(storyModel, comic, options) {
@@ -29,14 +29,14 @@ export async function fitComicText(storyModel, comic, options) {
     text: entry.text,
     ...getConstraints(entry, comic, options),
   }));
-  const faultyEntries = entries.filter(
+  const invalidEntries = entries.filter(
     ({ text, maxLength }) =>
       countCodePoints(text) > maxLength || text.search(SUBJECT_ID_PATTERN) >= 0,
   );
-  if (faultyEntries.length === 0) return comic;
+  if (invalidEntries.length === 0) return comic;
 
-  const rewrites = await requestRewrites(storyModel, faultyEntries, options);
-  const texts = entries.map((entry) => chooseText(entry, rewrites[faultyEntries.indexOf(entry)]));
+  const rewrites = await requestRewrites(storyModel, invalidEntries, options);
+  const texts = entries.map((entry) => chooseText(entry, rewrites[invalidEntries.indexOf(entry)]));
   return replaceComicTexts(comic, texts);
 }
 

@@ -21,7 +21,9 @@ export function countCodePoints(text) {
 
 /** The source of a `u` regular expression that matches any of `words` as a whole word. */
 export function createWordPattern(words) {
-  const alternatives = words.toSorted((a, b) => b.length - a.length).map(escapeRegExp);
+  const alternatives = words
+    .toSorted((first, second) => second.length - first.length)
+    .map(escapeRegExp);
   return `(?<!${WORD_CHARACTER})(?:${alternatives.join('|')})(?!${WORD_CHARACTER})`;
 }
 

@@ -46,8 +46,8 @@ export function restoreQuotation(text, quotations) {
 }
 
 /**
- * Gives each quotation that nobody speaks a panel of its own: a silent one if there is any, and the
- * later the better. There must be no more quotations than panels.
+ * Gives each quotation that no balloon has a panel of its own, preferring panels without balloons
+ * and then later ones. There must be no more quotations than panels.
  */
 export function addMissingQuotations(panels, quotations, createBalloon) {
   const isSpokenIn = (panel, quotation) =>

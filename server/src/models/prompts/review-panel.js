@@ -46,7 +46,7 @@ const UNSAFE_REVIEW = {
   subjectBoxes: [],
 };
 
-// Metadata constrains the decoding but is not validated: a poor box must not cost the verdict.
+// Metadata constrains the decoding but is not validated: an invalid box must not void the verdict.
 function createReplySchema(subjectCount) {
   const coordinate = z.number().meta({ type: 'integer', minimum: 0, maximum: COORDINATE_RANGE });
   // The edges are named, because model families differ in the order of an array's coordinates.

@@ -42,7 +42,7 @@ function createReplySchema(note, subjectCount) {
 }
 
 /**
- * Resolves to the { scene, shotType, subjectIndexes } of `panel` as the user's `note` wants it, so
+ * Resolves to the { scene, shotType, subjectIndexes } of `panel` as changed by the user's `note`, so
  * that the note itself never reaches an image prompt. `letteredTexts` are the panel's words.
  */
 export async function rewriteScene(storyModel, options) {
@@ -69,7 +69,7 @@ export async function rewriteScene(storyModel, options) {
   });
   const scene = sanitizeScene(reply.scene, { subjects, letteredTexts });
   const indexes = listVisibleSubjects({ ...reply, scene }, subjects);
-  // Those who stay keep their order, which follows the balloons.
+  // The remaining subjects keep their order, which follows the balloons.
   const subjectIndexes = union(intersection(panel.subjectIndexes, indexes), indexes);
   return { scene, shotType: reply.shotType, subjectIndexes };
 }

@@ -22,8 +22,8 @@ export function sanitizeScene(scene, { subjects, letteredTexts = [] }) {
   // A single word, such as the caption "Rain", can be part of the scene in its own right.
   const phrases = letteredTexts.filter((text) => !/^\w*$/.test(text));
   const unquotedScene = compactText(scene).replace(QUOTATION_PATTERN, '');
-  const silentScene = unquotedScene.replace(new RegExp(createWordPattern(phrases), 'gu'), '');
-  return compactText(replaceNames(silentScene, names));
+  const unletteredScene = unquotedScene.replace(new RegExp(createWordPattern(phrases), 'gu'), '');
+  return compactText(replaceNames(unletteredScene, names));
 }
 
 // A name can also be an ordinary word. "Sun waves" is the subject; "the Sun" and "warm sun" are not.

@@ -58,14 +58,14 @@ function createBalloon({ speakerIndex, kind, text }, subjects) {
   return { speakerIndex, kind: subjects[speakerIndex]?.kind === 'pet' ? 'thought' : kind, text };
 }
 
-/** A balloon for a phrase that the model left out. A person says it, if the panel has one. */
+/** Returns a balloon for a phrase that the model omitted. Its speaker is a person if there is one. */
 export function createQuotationBalloon({ subjectIndexes }, text, subjects) {
   const speakerIndex =
     subjectIndexes.find((index) => subjects[index].kind === 'person') ?? subjectIndexes[0];
   return createBalloon({ speakerIndex, kind: 'speech', text }, subjects);
 }
 
-/** Puts every speaker in the picture, in reading order, so that the tails of balloons do not cross. */
+/** Adds every speaker to `subjectIndexes`, in reading order, so that the tails of balloons do not cross. */
 export function arrangeSubjects(panel, isRightToLeft) {
   const speakerIndexes = panel.balloons
     .map(({ speakerIndex }) => speakerIndex)
@@ -74,7 +74,7 @@ export function arrangeSubjects(panel, isRightToLeft) {
   return { ...panel, subjectIndexes: isRightToLeft ? readingOrder.toReversed() : readingOrder };
 }
 
-/** Nobody in the photo is left out of the comic: a forgotten subject joins the ending. */
+/** Adds each subject that no panel shows to the last panel. */
 export function addOmittedSubjects(panels, subjectCount) {
   const includedIndexes = panels.flatMap(({ subjectIndexes, balloons }) => [
     ...subjectIndexes,

@@ -44,7 +44,7 @@ export async function translateComic(storyModel, options) {
   const draft = await translateKeepingNames(storyModel, { title, panels }, request);
   const translation = await fitComicText(storyModel, draft, {
     language: limits.language,
-    // Dialogue that the owner made longer than a script's keeps its room.
+    // Dialogue that the owner edited to exceed dialogueLength keeps its length as its capacity.
     dialogueCapacities: panels.map(({ balloons }) =>
       Math.max(PAGE_GRIDS[panels.length].dialogueLength, measureDialogue(balloons)),
     ),

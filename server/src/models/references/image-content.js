@@ -52,11 +52,11 @@ export async function isCopyOfReference(image, references) {
       ['fill', 'cover'].map((fit) => readPixels(reference, { ...size, fit })),
     ),
   ]);
-  return candidates.some((candidate) => isSamePicture(pixels, candidate));
+  return candidates.some((candidate) => isSameImage(pixels, candidate));
 }
 
-// Relative to the reference's own contrast, so that two dark pictures do not count as the same.
-function isSamePicture(pixels, referencePixels) {
+// Relative to the reference's own contrast, so that two dark images do not count as the same.
+function isSameImage(pixels, referencePixels) {
   const background = getMedianColour(referencePixels);
   const getMeanDifference = (getOther) =>
     mean(Array.from(referencePixels, (value, index) => Math.abs(value - getOther(index))));

@@ -35,7 +35,7 @@ export async function cropToAspectRatio(imageBytes, aspectRatio) {
   }
 }
 
-/** Throws ModelResponseError for an image that is no panel, which a review cannot be trusted to see. */
+/** Throws ModelResponseError for a tiny, blank or copied image, which a review can overlook. */
 export async function assertUsableImage(image, references) {
   const { width, height } = await sharp(image).metadata();
   if (Math.min(width, height) < MIN_EDGE_LENGTH) {

@@ -55,9 +55,9 @@ export function createNetworkPool({ workerFile, exportName }, threadCount) {
   }
 
   // A thread's first run compiles the kernels and packs the weights.
-  function warmUp(options) {
+  function warmUpThreads(options) {
     return Promise.all(range(threadCount).map(() => detectCandidates(BLACK_PIXEL, options)));
   }
 
-  return { detectCandidates, warmUp, close: () => pool.destroy() };
+  return { detectCandidates, warmUpThreads, stopThreads: () => pool.destroy() };
 }

@@ -67,7 +67,10 @@ export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
       return selectDrawnHeads(await detectFaceCandidates(imageBuffer, DRAWN_FACE_OPTIONS));
     },
     waitUntilReady: () =>
-      Promise.all([facePool.warmUp(DRAWN_FACE_OPTIONS), objectPool?.warmUp(OBJECT_OPTIONS)]),
-    close: () => Promise.all([facePool.close(), objectPool?.close()]),
+      Promise.all([
+        facePool.warmUpThreads(DRAWN_FACE_OPTIONS),
+        objectPool?.warmUpThreads(OBJECT_OPTIONS),
+      ]),
+    close: () => Promise.all([facePool.stopThreads(), objectPool?.stopThreads()]),
   };
 }
