@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { selectSubjects } from '../../src/photos/detection/select-subjects.js';
+import { selectHumanFaces, selectSubjects } from '../../src/photos/detection/select-subjects.js';
 
 const BODY_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.8 };
 const FACE_BOX = { x: 0.2, y: 0.15, width: 0.15, height: 0.2 };
@@ -65,4 +65,10 @@ test('the face of a pet that is too small to be a subject is not background', ()
   const pet = { label: 'dog', score: 0.7, box: { ...DISTANT_BODY_BOX, height: 0.1 } };
 
   expect(selectKinds(faces, [pet])).toEqual(['person']);
+});
+
+test('without body detection, a face in profile is human and the face of a dog is not', () => {
+  const [profile, dog] = [createFace(0.73), createFace(0.52, DISTANT_FACE_BOX)];
+
+  expect(selectHumanFaces([profile, dog])).toEqual([FACE_BOX]);
 });

@@ -20,6 +20,8 @@ const MIN_FACE_CONTAINMENT = 0.7;
 const PET = { minScore: 0.3, minArea: 0.02, minRelativeArea: 0.15, maxNonPetIou: 0.7 };
 const FACE = { minScore: 0.8, minScoreOnPerson: 0.55, minHeight: 0.03, minRelativeHeight: 0.4 };
 const FACELESS_PERSON = { minScore: 0.6, minArea: 0.02, minRelativeArea: 0.25 };
+// For use without NanoDet. In 20 photos, human faces scored from 0.73 and pets' up to 0.52.
+const MIN_HUMAN_FACE_SCORE = 0.65;
 
 function suppressByIou(detections, maxIou) {
   return suppressOverlaps(
@@ -118,10 +120,10 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
   return [...subjects, ...createDetections(backgroundFaces, backgroundFields)];
 }
 
-/** Returns the box of each face that scores high enough to be human without a body around it. */
+/** Returns the box of each human face, judged by its score alone. */
 export function selectHumanFaces(faceCandidates) {
   return suppressByIou(faceCandidates, MAX_FACE_IOU)
-    .filter(({ score }) => score >= FACE.minScore)
+    .filter(({ score }) => score >= MIN_HUMAN_FACE_SCORE)
     .map(({ box }) => roundBox(box));
 }
 
