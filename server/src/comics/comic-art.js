@@ -16,6 +16,8 @@ const PANEL_ART_FIELDS = ['index', 'artAspectRatio', 'heads', ...LETTERING_FIELD
 // A refunded comic costs no credit, so its panels are not served in print quality.
 const REFUNDED_PANEL_WIDTH = 384;
 
+// One page keeps two cores busy. More at a time would take CPU time from the event loop.
+const pageQueue = new PQueue({ concurrency: 1 });
 const renderQueue = new PQueue({ concurrency: 2 });
 const imageCache = new LRUCache({
   maxSize: 32_000_000,
@@ -72,9 +74,8 @@ export async function loadComicArt(context, comic) {
 
 /** Resolves to an image for each of PAGE_IMAGE_KINDS. */
 export async function composePageImages(context, comic) {
-  return runRenderTask('composePage', await loadComicArt(context, comic), {
-    scale: context.pageScale,
-  });
+  const art = await loadComicArt(context, comic);
+  return pageQueue.add(() => runRenderTask('composePage', art, { scale: context.pageScale }));
 }
 
 export function readPanelImage({ storage }, comic, panel) {
