@@ -101,10 +101,13 @@ test('a dedication follows the cover', async () => {
 test.each([
   ['For REX, from Mia', null, 1],
   ['For Miabella', null, 3],
+  ['Für Mias Geburtstag', 1, 0],
+  ['Dedicated to Rex', null, 1],
+  ['Dedicated to Ed and Mia', null, 4],
   ['Happy birthday!\nLove, Mia', 1, 1],
   ['Happy birthday!', null, 0],
 ])('the dedication %j with leadIndex %s shows subject %i', (dedication, leadIndex, expected) => {
-  const subjectNames = ['Mia', 'Rex', '', 'Miabella'];
+  const subjectNames = ['Mia', 'Rex', '', 'Miabella', 'Ed'];
 
   expect(findDedicateeIndex({ dedication, subjectNames, leadIndex })).toBe(expected);
 });
@@ -115,7 +118,7 @@ test("the dedication's portrait is from the story's ending", async () => {
   expect(findDedicationPortrait(panels, 0).panel).toBe(panels.at(-1));
 });
 
-test('a story page holds its caption, who says what, and its sound effect', async () => {
+test('a story page holds its caption, the dialogue with its speakers, and its sound effect', async () => {
   const balloons = [
     { speakerIndex: 1, kind: 'thought', text: '動くな！' },
     { speakerIndex: null, kind: 'speech', text: 'どうして？' },
