@@ -1,8 +1,8 @@
 import { runRenderTask } from '../pages/render-pool.js';
-import { createRequestQueue } from '../pages/request-queue.js';
 import { assertPrintableText } from '../photos/printable-text.js';
 import { loadPanelArt } from './comic-art.js';
 import { assertHasPage } from './comic-status.js';
+import { runInLayoutQueue } from './layout-queue.js';
 import { getOwnedComic } from './owned-comic.js';
 import { isOverflowAccepted, listPanelTexts } from './panel-lettering.js';
 import { resolvePanelEdit } from './revise-comic.js';
@@ -10,13 +10,6 @@ import { serializeBalloons } from './serialize-comic.js';
 
 // The editor loads a preview for each pause in typing.
 const PREVIEW_WIDTH = 720;
-
-// One at a time, so that slow layouts of too much text cannot occupy every render thread.
-const runInQueue = createRequestQueue({
-  concurrency: 1,
-  maxWaitingCount: 16,
-  retryAfterSeconds: 1,
-});
 
 async function renderPreview(context, comic, { panel, lettering }) {
   const editedPanel = await loadPanelArt(context, { ...panel, ...lettering });
@@ -37,5 +30,5 @@ export async function previewPanel(context, reference, { index, changes }) {
   assertHasPage(comic);
   const edit = resolvePanelEdit(comic, index, changes);
   assertPrintableText(listPanelTexts({ balloons: [], ...changes }));
-  return runInQueue(reference, () => renderPreview(context, comic, edit));
+  return runInLayoutQueue(reference, () => renderPreview(context, comic, edit));
 }

@@ -1,4 +1,5 @@
-import { lockComic, updateComic } from '../comics/comic-repository.js';
+import { lockComic } from '../comics/comic-repository.js';
+import { setTakenDown } from '../comics/state/takedown-state.js';
 import { ApiError } from '../http/api-error.js';
 import { deleteReports } from '../reports/report-repository.js';
 import { revokeShareLink } from './share-link-repository.js';
@@ -12,8 +13,8 @@ export function assertNotTakenDown(comic) {
 /** Revokes the comic's link, bars new links and exports, and closes its reports. */
 export async function takeDownComic(database, comicId) {
   await database.transaction(async (transaction) => {
-    await lockComic(transaction, comicId);
-    await updateComic(transaction, comicId, { isTakenDown: true });
+    const comic = await lockComic(transaction, comicId);
+    if (comic) await setTakenDown(transaction, comic, true);
     await revokeShareLink(transaction, comicId);
     await deleteReports(transaction, comicId);
   });
@@ -21,5 +22,8 @@ export async function takeDownComic(database, comicId) {
 
 /** The revoked link stays revoked; the owner can share a new one. */
 export async function reinstateComic(database, comicId) {
-  await updateComic(database, comicId, { isTakenDown: false });
+  await database.transaction(async (transaction) => {
+    const comic = await lockComic(transaction, comicId);
+    if (comic) await setTakenDown(transaction, comic, false);
+  });
 }
