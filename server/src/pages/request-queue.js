@@ -42,7 +42,11 @@ export function createRequestQueue({
     try {
       while (entries.indexOf(entry) >= concurrency) await once(events, 'removal', { signal });
     } catch {
-      throwServerBusyError('The request timed out or was aborted in the queue.');
+      throwServerBusyError(
+        timeout.signal.aborted
+          ? `No slot was free within ${WAIT_TIMEOUT_MS} ms.`
+          : 'The client disconnected.',
+      );
     } finally {
       clearTimeout(timer);
     }

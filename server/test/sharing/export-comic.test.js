@@ -1,9 +1,11 @@
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { BOOK_QUEUE_OPTIONS } from '../../src/sharing/export-routes.js';
 import { parsePdf } from '../pages/parse-pdf.js';
 import { renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
 import { useTestServer } from '../support/test-server.js';
+import { stallFileReads } from './stall-file-reads.js';
 
 const A4_SIZE = '595.28 841.89';
 const LETTER_SIZE = '612 792';
@@ -84,7 +86,7 @@ describe('the book layout', () => {
     ]);
   });
 
-  test('uses the requested paper for every page', () => {
+  test('uses the requested paper size for every page', () => {
     expect(parsePdf(response.body).pageSizes).toEqual(Array(8).fill(LETTER_SIZE));
   });
 
@@ -94,25 +96,38 @@ describe('the book layout', () => {
     expect(response.body.includes(art)).toBe(true);
   });
 
-  test('has a file name of its own', () => {
+  test('has a distinct file name', () => {
     expect(response.headers['content-disposition']).toContain('"Mr. & Mrs. Lost (book).pdf"');
   });
+});
 
-  test('answers 503 at once when its queue is full', async () => {
-    const { concurrency, maxWaitingCount } = BOOK_QUEUE_OPTIONS;
-    let failReads;
-    const stalledRead = new Promise((resolve, reject) => (failReads = reject));
-    const readFile = vi.spyOn(server.context.storage, 'readFile').mockReturnValue(stalledRead);
-    onTestFinished(() => readFile.mockRestore());
-    const requests = Array.from({ length: concurrency + maxWaitingCount + 1 }, () =>
-      user.request.get(`/comics/${comic.id}/pdf?layout=book`).then(),
-    );
+describe('a full book queue', () => {
+  const { concurrency, maxWaitingCount } = BOOK_QUEUE_OPTIONS;
 
-    const { status, body, headers } = await Promise.race(requests);
+  /** Sends one request more than the queue holds. Resolves to the first response. */
+  function overfillQueue(signal) {
+    stallFileReads(server);
+    const url = `${server.url}/comics/${comic.id}/pdf?layout=book`;
+    const options = { signal, headers: { Authorization: `Bearer ${user.token}` } };
+    return Promise.race(range(concurrency + maxWaitingCount + 1).map(() => fetch(url, options)));
+  }
 
-    expect([status, body.error.code, headers['retry-after']]).toEqual([503, 'server_busy', '5']);
-    failReads(new Error('The storage is unavailable.'));
-    await Promise.all(requests);
+  test('drops the waiting requests whose clients disconnect', async () => {
+    const controller = new AbortController();
+    await overfillQueue(controller.signal);
+
+    controller.abort();
+
+    const listDropLogLines = () =>
+      server.logLines.filter((line) => line.includes('The client disconnected.'));
+    await expect.poll(listDropLogLines, { timeout: 10_000 }).toHaveLength(maxWaitingCount);
+  });
+
+  test('refuses a further request with 503', async () => {
+    const response = await overfillQueue();
+
+    expect([response.status, response.headers.get('Retry-After')]).toEqual([503, '5']);
+    expect((await response.json()).error.code).toBe('server_busy');
   });
 });
 
@@ -175,7 +190,7 @@ describe('a social image', () => {
 
 describe('a title', () => {
   let otherComic;
-  const requestPdfTitled = async (title) =>
+  const requestPdfWithTitle = async (title) =>
     requestFile(await editComic(otherComic, { title }), 'pdf').expect(200);
 
   beforeAll(async () => {
@@ -183,18 +198,18 @@ describe('a title', () => {
   });
 
   test('in Japanese is kept in the metadata', async () => {
-    expect(parsePdf((await requestPdfTitled('猫が逃げた！')).body).title).toBe('猫が逃げた！');
+    expect(parsePdf((await requestPdfWithTitle('猫が逃げた！')).body).title).toBe('猫が逃げた！');
   });
 
   test('in Japanese is kept in the file name', async () => {
-    const { headers } = await requestPdfTitled('猫が逃げた！');
+    const { headers } = await requestPdfWithTitle('猫が逃げた！');
 
     const fileName = encodeURIComponent('猫が逃げた！.pdf');
     expect(headers['content-disposition']).toContain(`filename*=UTF-8''${fileName}`);
   });
 
-  test('brings no quote or path separator into the header', async () => {
-    const { headers } = await requestPdfTitled('../"Tom"/Mia; x=1');
+  test('loses its quotes and path separators in the header', async () => {
+    const { headers } = await requestPdfWithTitle('../"Tom"/Mia; x=1');
 
     expect(headers['content-disposition']).toBe('attachment; filename="Tom Mia; x=1.pdf"');
   });
