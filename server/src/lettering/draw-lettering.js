@@ -1,13 +1,13 @@
 import { drawBalloon } from './balloons/draw-balloon.js';
 import { drawBorderedBox, drawCaption } from './caption-box.js';
-import { toBox } from './panel-space.js';
+import { convertToBox } from './panel-space.js';
 import { drawSoundEffect } from './sound-effect.js';
 import { createSvg } from './svg.js';
 
 function drawPaper({ size, frame }, color) {
-  const toPath = ({ left = 0, top = 0, width, height }) =>
+  const formatPath = ({ left = 0, top = 0, width, height }) =>
     `M${left},${top}h${width}v${height}h${-width}Z`;
-  return `<path d="${toPath(size)}${toPath(frame)}" fill="${color}" fill-rule="evenodd"/>`;
+  return `<path d="${formatPath(size)}${formatPath(frame)}" fill="${color}" fill-rule="evenodd"/>`;
 }
 
 /**
@@ -23,7 +23,7 @@ export function drawLetteringElements(layout, { palette }) {
   const border = { fill: 'none', ink: palette.ink, borderWidth };
   return [
     drawPaper(layout, palette.paper),
-    drawBorderedBox(toBox(frame), border),
+    drawBorderedBox(convertToBox(frame), border),
     // A caption above lowered art would float on the paper, so the cell keeps its own border.
     caption && frame.top > 0 ? drawBorderedBox({ x: 0, y: 0, ...size }, border) : '',
     caption ? drawCaption(caption, style) : '',

@@ -19,7 +19,7 @@ const SHRINK_RATIO = 0.82;
 /** The share of the cell that its text, without balloons, can cover at most. */
 const MAX_TEXT_AREA_RATIO = 0.25;
 /** The art moves no further once its balloons cost less than this on average. */
-const GOOD_BALLOON_COST = 16;
+const ACCEPTABLE_BALLOON_COST = 16;
 /** After this many art positions without room, the search checks that the lowest one has any. */
 const LOWEST_ART_PROBE_INDEX = 4;
 /** Text that is far too long is tried at one art position in this many. */
@@ -65,18 +65,26 @@ function arrangeItems(panel, items, { artPosition, isTailOptional, toleratedCost
   if (items.soundEffects.length > 0 && !soundEffect) return undefined;
 
   const cost = artPosition.cost + balloons.cost;
-  const isGood = balloons.cost <= GOOD_BALLOON_COST * items.balloons.length + toleratedCost;
-  return { ...artPosition, caption, positions: balloons.positions, soundEffect, cost, isGood };
+  const isAcceptable =
+    balloons.cost <= ACCEPTABLE_BALLOON_COST * items.balloons.length + toleratedCost;
+  return {
+    ...artPosition,
+    caption,
+    positions: balloons.positions,
+    soundEffect,
+    cost,
+    isAcceptable,
+  };
 }
 
-/** The cheapest result of `arrange` over `artPositions`, which are in order of their cost. */
-function searchArtPositions(artPositions, arrange) {
+/** The cheapest result of `createArrangement` over `artPositions`, which are in order of their cost. */
+function searchArtPositions(artPositions, createArrangement) {
   let best;
   for (const [index, artPosition] of artPositions.entries()) {
     // What does not fit above the lowest art will not fit above higher art.
-    if (!best && index === LOWEST_ART_PROBE_INDEX && !arrange(artPositions.at(-1))) break;
-    if (best && (best.isGood || artPosition.cost >= best.cost)) break;
-    const arrangement = arrange(artPosition);
+    if (!best && index === LOWEST_ART_PROBE_INDEX && !createArrangement(artPositions.at(-1))) break;
+    if (best && (best.isAcceptable || artPosition.cost >= best.cost)) break;
+    const arrangement = createArrangement(artPosition);
     if (arrangement && (!best || arrangement.cost < best.cost)) best = arrangement;
   }
   return best;
@@ -90,19 +98,20 @@ function findArrangement(panel, { isFirstFitEnough }) {
     soundEffects: listSoundEffectShapes(panel.soundEffect ?? '', panel),
   };
   const artPositions = listArtPositions(panel, items.caption?.bounds.height ?? 0);
-  const search = (options, candidates = artPositions) =>
+  const searchArrangements = (options, candidates = artPositions) =>
     searchArtPositions(candidates, (artPosition) =>
       arrangeItems(panel, items, { artPosition, toleratedCost: 0, ...options }),
     );
   if (isFirstFitEnough) {
     const sparsePositions = artPositions.filter((_, index) => index % FIRST_FIT_STRIDE === 0);
-    return search({ isTailOptional: true, toleratedCost: Infinity }, sparsePositions);
+    return searchArrangements({ isTailOptional: true, toleratedCost: Infinity }, sparsePositions);
   }
-  if (panel.balloons.some((balloon) => balloon.box)) return search({ isTailOptional: true });
+  if (panel.balloons.some((balloon) => balloon.box))
+    return searchArrangements({ isTailOptional: true });
   const fullSizePositions = artPositions.filter(({ isShrunk }) => !isShrunk);
   return (
-    search({ isTailOptional: false }, fullSizePositions) ??
-    search({ isTailOptional: true, toleratedCost: MISSING_TAIL_COST })
+    searchArrangements({ isTailOptional: false }, fullSizePositions) ??
+    searchArrangements({ isTailOptional: true, toleratedCost: MISSING_TAIL_COST })
   );
 }
 
@@ -121,7 +130,7 @@ function createLayout(panel, { art, frame, caption, positions, soundEffect }) {
     ...positions.map(({ box }) => box),
     ...(soundEffect ? [soundEffect.bounds] : []),
   ];
-  const hasPaperToItself =
+  const isCaptionAloneOnPaper =
     caption?.bounds.height <= frame.top + borderWidth &&
     frame.width === size.width &&
     otherBoxes.every((box) => box.y >= frame.top + borderWidth);
@@ -133,7 +142,7 @@ function createLayout(panel, { art, frame, caption, positions, soundEffect }) {
     borderWidth,
     art,
     frame,
-    caption: addBox(hasPaperToItself ? stretchCaption(caption, panel, frame) : caption),
+    caption: addBox(isCaptionAloneOnPaper ? stretchCaption(caption, panel, frame) : caption),
     balloons: positions.map(({ shape, box, tail }, index) =>
       addBox({
         ...panel.balloons[index],

@@ -7,7 +7,7 @@ const GRID_COLUMN_COUNT = 22;
 /** In fractions of the art: all but the headroom that the image prompt asks for. Props are here. */
 const ACTION_BOX = { x: 0, y: 0.45, width: 1, height: 0.55 };
 
-function toPixels({ x, y, width, height }, art) {
+function convertToPixels({ x, y, width, height }, art) {
   return {
     x: art.left + x * art.width,
     y: art.top + y * art.height,
@@ -16,7 +16,7 @@ function toPixels({ x, y, width, height }, art) {
   };
 }
 
-export function toBox({ left, top, width, height }) {
+export function convertToBox({ left, top, width, height }) {
   return { x: left, y: top, width, height };
 }
 
@@ -29,11 +29,11 @@ function estimateBodyBox({ x, y, width, height }) {
  * known head, any part of the art may show one, so all of it is occupied.
  */
 export function createPanelSpace(panel, { art, frame }) {
-  const frameBox = toBox(frame);
+  const frameBox = convertToBox(frame);
   const heads = panel.heads
     .map(({ subjectIndex, box }) => ({
       subjectIndex,
-      box: intersectBoxes(toPixels(box, art), frameBox),
+      box: intersectBoxes(convertToPixels(box, art), frameBox),
     }))
     .filter(({ box }) => box.width > 0 && box.height > 0);
   return {
@@ -44,7 +44,7 @@ export function createPanelSpace(panel, { art, frame }) {
     heads,
     occupiedBoxes: heads.length > 0 ? heads.map((head) => head.box) : [frameBox],
     bodyBoxes: heads.map((head) => estimateBodyBox(head.box)),
-    actionBox: toPixels(ACTION_BOX, art),
+    actionBox: convertToPixels(ACTION_BOX, art),
   };
 }
 

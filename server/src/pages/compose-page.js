@@ -6,7 +6,7 @@ import { createThumbnail } from './create-thumbnail.js';
 import { drawCredits } from './credits.js';
 import { rasterizePanel } from './letter-panel.js';
 import { FOOTER, getPageLayout, GRID, MASTHEAD, PAGE } from './page-layout.js';
-import { copyRaster, createRaster, openDrawing, openRaster, toRaster } from './raster.js';
+import { copyRaster, createRaster, openDrawing, openRaster, renderRaster } from './raster.js';
 import { scaleRectangle } from './rectangles.js';
 import { fillRectangle, moveElements, transformElements } from './shapes.js';
 import { getTheme } from './themes/themes.js';
@@ -24,7 +24,7 @@ async function rasterizeStrip(comic, content, { top, bottom, scale }) {
   const rectangle = scaleRectangle({ top, width: PAGE.width, height: bottom - top }, scale);
   const size = { width: PAGE.width, height: rectangle.height / scale };
   const elements = transformElements(`translate(0 ${-top})`, paper + content);
-  return { rectangle, raster: await toRaster(openDrawing(comic, elements, { size, scale })) };
+  return { rectangle, raster: await renderRaster(openDrawing(comic, elements, { size, scale })) };
 }
 
 function rasterizeHeader(comic, scale) {
@@ -59,7 +59,6 @@ function rasterizeCells(comic, scale) {
   );
 }
 
-/** Copies the opaque `parts` onto the paper, which is many times faster than compositing them. */
 async function encodePage(comic, parts, scale) {
   const size = scaleRectangle(PAGE, scale);
   const raster = createRaster(size, getTheme(comic).palette.paper);

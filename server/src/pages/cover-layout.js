@@ -3,8 +3,8 @@ import { insetRectangle } from './rectangles.js';
 // In fractions of the cover's height.
 const BAND_HEIGHT = 0.085;
 const TITLE_TOP = 0.035;
-const MINIMUM_TITLE_BOTTOM = 0.19;
-const MAXIMUM_TITLE_BOTTOM = 0.32;
+const MIN_TITLE_BOTTOM = 0.19;
+const MAX_TITLE_BOTTOM = 0.32;
 const BANNER_HEIGHT = 0.24;
 const HEAD_CLEARANCE = 0.012;
 
@@ -50,13 +50,13 @@ export function layOutCover(size, { artAspectRatio: aspectRatio, heads }, { need
   const isFullBleed =
     !needsBackdrop &&
     artHeight >= bottom &&
-    headroom >= MINIMUM_TITLE_BOTTOM * height &&
+    headroom >= MIN_TITLE_BOTTOM * height &&
     headExtent.bottom * artHeight <= bottom;
   const { art, frame, titleBottom } = isFullBleed
     ? {
         art: { left: 0, top: 0, width, height: artHeight },
         frame: { left: 0, top: 0, width, height: bottom },
-        titleBottom: Math.min(headroom, MAXIMUM_TITLE_BOTTOM * height),
+        titleBottom: Math.min(headroom, MAX_TITLE_BOTTOM * height),
       }
     : layOutBelowBanner(size, { aspectRatio, headExtent, bottom });
   const titleMargin = isFullBleed ? 0 : 2 * HEAD_CLEARANCE * height;

@@ -75,13 +75,13 @@ export function drawCreditsBand(comic, rectangle) {
   const fontSize = 0.034 * rectangle.width;
   const gap = fontSize / 2;
   const line = splitRow(comic, box, { startWidth: box.width - 6.5 * fontSize, gap });
-  const sequel =
+  const badgeSplit =
     formatEpisodeLabel(comic) && splitRow(comic, line.start, { startWidth: 4.6 * fontSize, gap });
   const badgeColors = { fill: palette.bandAccent, color: palette.band };
   return (
     fillRectangle(rectangle, palette.band) +
-    (sequel && drawEpisodeBadge(comic, { box: sequel.start, ...badgeColors })) +
-    drawNames(comic, { box: sequel.end ?? line.start, fontSize, color: palette.bandText }) +
+    (badgeSplit && drawEpisodeBadge(comic, { box: badgeSplit.start, ...badgeColors })) +
+    drawNames(comic, { box: badgeSplit.end ?? line.start, fontSize, color: palette.bandText }) +
     drawStackedMarks(comic, line.end, fontSize)
   );
 }

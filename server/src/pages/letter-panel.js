@@ -12,7 +12,7 @@ import {
   createRaster,
   openRaster,
   setOutputColors,
-  toRaster,
+  renderRaster,
 } from './raster.js';
 import { scaleRectangle } from './rectangles.js';
 import { clipToRectangle, drawJpeg, moveElements } from './shapes.js';
@@ -23,7 +23,7 @@ const SCREEN_WIDTH = 1080;
 const MAX_LINEAR_KERNEL_WIDTH = 768;
 
 /** The lettering of a panel, in the pixels of its cell. Every output scales this one layout. */
-export function layOutPanel({ captionLang, subjectNames, panelCount }, panel) {
+function layOutPanel({ captionLang, subjectNames, panelCount }, panel) {
   return layOutLettering({
     size: getPageLayout(panelCount).cellSize,
     fontSize: getLetteringFontSize(panelCount),
@@ -69,7 +69,9 @@ async function rasterizeArt(image, layout, { palette, scale }) {
   const [size, art, frame] = [layout.size, layout.art, layout.frame].map((rectangle) =>
     scaleRectangle(rectangle, scale),
   );
-  const visibleArt = await toRaster(openVisibleArt(image, { art, frame, palette }).removeAlpha());
+  const visibleArt = await renderRaster(
+    openVisibleArt(image, { art, frame, palette }).removeAlpha(),
+  );
   if (frame.width === size.width && frame.height === size.height) return visibleArt;
   const cell = createRaster(size, palette.paper);
   copyRaster(cell, visibleArt, frame);
@@ -83,10 +85,10 @@ export async function rasterizePanel(comic, panel, width) {
   const style = { palette, scale: width / layout.size.width };
   const [cell, lettering] = await Promise.all([
     rasterizeArt(panel.image, layout, style),
-    toRaster(sharp(drawLettering(layout, style))),
+    renderRaster(sharp(drawLettering(layout, style))),
   ]);
   blendOverlay(cell, lettering);
-  return isMonochrome ? toRaster(setOutputColors(comic, openRaster(cell))) : cell;
+  return isMonochrome ? renderRaster(setOutputColors(comic, openRaster(cell))) : cell;
 }
 
 /** The lettered panel as a JPEG, `width * scale` pixels wide. */
@@ -106,9 +108,9 @@ export async function previewLettering(comic, panel, options) {
 export function drawPanel(comic, { image, layout }, rectangle) {
   const { palette } = getTheme(comic);
   const { size, art, frame } = layout;
-  const ground = image
+  const background = image
     ? drawJpeg(image, art)
     : moveElements(drawPlaceholder(frame, palette), frame, frame);
-  const content = clipToRectangle(frame, ground) + drawLetteringElements(layout, { palette });
+  const content = clipToRectangle(frame, background) + drawLetteringElements(layout, { palette });
   return moveElements(content, size, rectangle);
 }

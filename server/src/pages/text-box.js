@@ -1,8 +1,5 @@
 import { drawText } from '../lettering/typography/draw-text.js';
-import { isRightToLeft } from '../lettering/typography/languages.js';
-import { typesetText } from '../lettering/typography/typeset-text.js';
-
-const ALIGNMENT_RATIOS = { start: 0, center: 0.5, end: 1 };
+import { getAlignmentRatio, typesetText } from '../lettering/typography/typeset-text.js';
 
 /** Fits `text` into `box`, centered vertically. Returns the block and its top left corner. */
 export function typesetInBox(text, { box, align = 'center', typeface = 'body', ...options }) {
@@ -13,10 +10,9 @@ export function typesetInBox(text, { box, align = 'center', typeface = 'body', .
     maxWidth: box.width,
     maxHeight: box.height,
   });
-  const ratio = ALIGNMENT_RATIOS[align];
   return {
     block,
-    x: box.left + (box.width - block.width) * (isRightToLeft(options.language) ? 1 - ratio : ratio),
+    x: box.left + (box.width - block.width) * getAlignmentRatio(align, options.language),
     y: box.top + (box.height - block.height) / 2,
   };
 }

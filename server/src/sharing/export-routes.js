@@ -16,7 +16,7 @@ import { assertNotTakenDown } from './takedown.js';
 
 const EXPORT_QUEUE_OPTIONS = { concurrency: 2, retryAfterSeconds: 5 };
 export const BOOK_QUEUE_OPTIONS = { ...EXPORT_QUEUE_OPTIONS, maxWaitingCount: 8 };
-const SHEET_QUEUE_OPTIONS = { ...EXPORT_QUEUE_OPTIONS, maxWaitingCount: 24 };
+const SINGLE_PAGE_QUEUE_OPTIONS = { ...EXPORT_QUEUE_OPTIONS, maxWaitingCount: 24 };
 // A series keeps its slot for as long as the client takes to download it.
 export const SERIES_QUEUE_OPTIONS = {
   ...EXPORT_QUEUE_OPTIONS,
@@ -51,9 +51,9 @@ function createCloseSignal(response) {
 export function createExportRouter(context) {
   const runInBookQueue = createRequestQueue(BOOK_QUEUE_OPTIONS);
   const runInSeriesQueue = createRequestQueue(SERIES_QUEUE_OPTIONS);
-  const runInSheetQueue = createRequestQueue(SHEET_QUEUE_OPTIONS);
+  const runInSinglePageQueue = createRequestQueue(SINGLE_PAGE_QUEUE_OPTIONS);
 
-  function createHandler(exportFile, { limitName, runInQueue = runInSheetQueue }) {
+  function createHandler(exportFile, { limitName, runInQueue = runInSinglePageQueue }) {
     return async (request, response) => {
       const { userId, query } = request;
       const comic = await getOwnedComic(context.database, getComicReference(request));

@@ -1,6 +1,6 @@
 const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|\p{Control}\p{Bidi_Control}\s]+/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
-const MAXIMUM_BYTE_COUNT = 255;
+const MAX_BYTE_COUNT = 255;
 
 function truncateToBytes(text, byteCount) {
   return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(byteCount)).read);
@@ -17,6 +17,6 @@ export function createFileName(title, extension, label) {
     .replace(/^[. ]+|[. ]+$/g, '')
     .replace(WINDOWS_DEVICE_PATTERN, '$1_');
   return (
-    truncateToBytes(baseName || 'Panelkin', MAXIMUM_BYTE_COUNT - Buffer.byteLength(suffix)) + suffix
+    truncateToBytes(baseName || 'Panelkin', MAX_BYTE_COUNT - Buffer.byteLength(suffix)) + suffix
   );
 }

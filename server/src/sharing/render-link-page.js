@@ -5,7 +5,7 @@ import { getLinkPanelSize, LINK_MASTHEAD_SIZES } from '../pages/create-link-imag
 import { LINK_PREVIEW } from '../pages/create-link-preview.js';
 import { formatCredits } from '../pages/credits.js';
 import { formatEpisodeLabel } from '../pages/episode-badge.js';
-import { listPanelTexts } from '../pages/panel-transcript.js';
+import { listTranscriptTexts } from '../pages/panel-transcript.js';
 import { createPageRenderer } from '../web/render-page.js';
 import { getLinkPath } from './share-links.js';
 
@@ -19,7 +19,7 @@ function createComicView(comic, publicUrl) {
   const previewVersion = basename(comic.linkPreviewImageKey, '.jpg');
   const panels = comic.panels.map((panel) => ({
     index: panel.index,
-    texts: listPanelTexts(comic, panel).filter(Boolean),
+    texts: listTranscriptTexts(comic, panel).filter(Boolean),
     isDrawn: panel.status === 'done',
   }));
   const credits = formatCredits(comic);

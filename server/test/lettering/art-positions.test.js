@@ -23,7 +23,7 @@ describe('the art', () => {
     expect(layout.balloons[0].tail).toBeDefined();
   });
 
-  test('is left clear when no head is known', () => {
+  test('is not covered when no head is known', () => {
     const { frame, balloons, soundEffect } = layOutTestPanel({
       heads: [],
       balloons: [QUESTION],
@@ -40,7 +40,7 @@ describe('the art', () => {
     expect(layout.frame).toEqual({ left: 0, top: 0, ...layout.size });
   });
 
-  test('stands on the bottom edge, below a caption band, when it is much shorter', () => {
+  test('aligns with the bottom edge, below a caption band, when it is much shorter', () => {
     const { art, size, caption, borderWidth } = layOutTestPanel({
       artAspectRatio: 1.48,
       captionText: 'Later.',

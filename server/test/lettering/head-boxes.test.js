@@ -6,7 +6,7 @@ const LEFT = { x: 0.1, y: 0.3, width: 0.2, height: 0.2 };
 const NEAR_LEFT = { x: 0.13, y: 0.33, width: 0.2, height: 0.2 };
 const RIGHT = { x: 0.6, y: 0.3, width: 0.2, height: 0.2 };
 
-function combine(faceBoxes, reportedBoxes) {
+function combineBoxes(faceBoxes, reportedBoxes) {
   const subjectBoxes = reportedBoxes.map((box, subjectIndex) => ({ subjectIndex, box }));
   return combineHeadBoxes({ faceBoxes, subjectBoxes });
 }
@@ -29,12 +29,12 @@ test.for([
   ['a sliver', [], [{ ...LEFT, width: 0.02 }], [null]],
   ['an empty report', [], [{ ...LEFT, width: 0 }], []],
 ])('%s gives the expected subjects', ([, faceBoxes, reportedBoxes, expectedIndexes]) => {
-  expect(combine(faceBoxes, reportedBoxes).map((head) => head.subjectIndex)).toEqual(
+  expect(combineBoxes(faceBoxes, reportedBoxes).map((head) => head.subjectIndex)).toEqual(
     expectedIndexes,
   );
 });
 
-test('a face that is detected elsewhere does not discredit the report of a pet', () => {
+test('a face that is detected elsewhere does not invalidate the report of a pet', () => {
   const subjectBoxes = [{ subjectIndex: 0, box: RIGHT }];
 
   const heads = combineHeadBoxes({ faceBoxes: [LEFT], subjectBoxes, subjects: [{ kind: 'pet' }] });
@@ -43,20 +43,20 @@ test('a face that is detected elsewhere does not discredit the report of a pet',
 });
 
 test('a head covers both of its boxes', () => {
-  const [{ box }] = combine([LEFT], [NEAR_LEFT]);
+  const [{ box }] = combineBoxes([LEFT], [NEAR_LEFT]);
 
   expect(getCoveredRatio(LEFT, box)).toBeCloseTo(1);
   expect(getCoveredRatio(NEAR_LEFT, box)).toBeCloseTo(1);
 });
 
 test('a reported head is padded for hair, inside the art', () => {
-  const [{ box }] = combine([], [{ ...LEFT, y: 0.01 }]);
+  const [{ box }] = combineBoxes([], [{ ...LEFT, y: 0.01 }]);
 
   expect(box.y).toBe(0);
 });
 
 test('a report of a whole figure names the face in it', () => {
-  const [head] = combine([LEFT], [{ x: 0.05, y: 0.3, width: 0.35, height: 0.7 }]);
+  const [head] = combineBoxes([LEFT], [{ x: 0.05, y: 0.3, width: 0.35, height: 0.7 }]);
 
   expect(head.subjectIndex).toBe(0);
   expect(head.box.height).toBeCloseTo(LEFT.height);

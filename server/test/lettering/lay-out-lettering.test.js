@@ -94,7 +94,7 @@ describe('a balloon', () => {
     ['en', [ANSWER, QUESTION]],
     ['ar', [QUESTION, ANSWER]],
   ])(
-    'in %s is lower when its speaker stands where reading starts but speaks second',
+    'in %s is lower when its speaker is first in the reading direction but speaks second',
     (language, balloons) => {
       const [first, second] = layOutTestPanel({ language, heads: HEADS, balloons }).balloons;
 
@@ -138,7 +138,7 @@ describe('a pinned balloon', () => {
   });
 });
 
-test('a sound effect leaves the ground beside a subject to the props', () => {
+test('a sound effect avoids the area beside a subject, where props are', () => {
   const layout = layOutTestPanel({
     heads: [LEFT_HEAD],
     balloons: [QUESTION],

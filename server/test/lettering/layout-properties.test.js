@@ -29,7 +29,12 @@ const anyBox = fc
   .map(([x, y, width, height]) => ({ x: x * (1 - width), y: y * (1 - height), width, height }));
 const anyHeads = fc
   .array(fc.tuple(anyBox, fc.nat(4)), { maxLength: 6 })
-  .map((heads) => heads.map(([box, draw], index) => ({ subjectIndex: draw ? index : null, box })));
+  .map((heads) =>
+    heads.map(([box, randomInteger], index) => ({
+      subjectIndex: randomInteger ? index : null,
+      box,
+    })),
+  );
 
 function createAnyPanel({ captionText, balloonText, name }) {
   const balloon = fc.record({
@@ -73,9 +78,9 @@ function expectNoOverlap(layout, heads) {
 }
 
 function expectClearTails(layout, heads) {
-  const tailed = layout.balloons.filter((balloon) => balloon.tail);
+  const tailedBalloons = layout.balloons.filter((balloon) => balloon.tail);
   const items = [...layout.balloons, layout.caption, layout.soundEffect].filter(Boolean);
-  for (const balloon of tailed) {
+  for (const balloon of tailedBalloons) {
     const obstacles = [
       ...heads.map(({ box }) => locateHead(layout, box)),
       ...items.filter((item) => item !== balloon).map((item) => item.bounds),
@@ -86,7 +91,7 @@ function expectClearTails(layout, heads) {
     expect(hasSpeakerHead).toBe(balloon.speakerIndex !== null);
     expect(obstacles.filter((box) => isCrossingBox(balloon.tail, box))).toEqual([]);
   }
-  for (const [first, second] of listPairs(tailed)) {
+  for (const [first, second] of listPairs(tailedBalloons)) {
     expect(getSegmentDistance(first.tail, second.tail)).toBeGreaterThan(0);
   }
 }

@@ -9,12 +9,15 @@ import { anyLanguage, createAnyText, removeBreakCharacters } from './arbitraries
 
 const FONT_SIZE = 40;
 
-function typeset(text, language, options) {
+function typesetSample(text, language, options) {
   return typesetText(text, { language, fontSize: FONT_SIZE, ...options });
 }
 
-function wrap(text, language, emCount) {
-  const { lines } = typeset(text, language, { maxWidth: emCount * FONT_SIZE, isSizeFixed: true });
+function wrapText(text, language, emCount) {
+  const { lines } = typesetSample(text, language, {
+    maxWidth: emCount * FONT_SIZE,
+    isSizeFixed: true,
+  });
   return lines.map((line) => line.text);
 }
 
@@ -26,7 +29,7 @@ function listFontNames(block) {
   return uniq(listGlyphs(block).map((glyph) => glyph.fontName));
 }
 
-function rasterize(block) {
+function rasterizeBlock(block) {
   const size = { width: Math.ceil(block.width) + 20, height: Math.ceil(block.height) + 20 };
   return sharp(createSvg(size, drawText(block, { x: 10, y: 10, fill: 'black' })));
 }
@@ -53,7 +56,7 @@ describe('fonts', () => {
     ['မြင့်', 'Noto Sans Myanmar'],
     ['𝓜𝓲𝓪', 'Comic Relief'],
   ])('"%s" in an English comic is set in %s alone', (text, fontName) => {
-    expect(listFontNames(typeset(text, 'en'))).toEqual([fontName]);
+    expect(listFontNames(typesetSample(text, 'en'))).toEqual([fontName]);
   });
 
   test.each([
@@ -61,7 +64,7 @@ describe('fonts', () => {
     ['zh', 'Noto Sans SC'],
     ['zh-Hant', 'Noto Sans TC'],
   ])('an ideograph in %s has the form of %s', (language, fontName) => {
-    expect(listFontNames(typeset('直', language))).toEqual([fontName]);
+    expect(listFontNames(typesetSample('直', language))).toEqual([fontName]);
   });
 
   test.each([
@@ -69,27 +72,29 @@ describe('fonts', () => {
     ['Mia и друзья', 'ru', 'Noto Sans/900Black_Italic'],
     ['Miaの冒険', 'ja', 'Noto Sans JP/900Black'],
   ])('the display text "%s" in %s is set in %s alone', (text, language, fontName) => {
-    expect(listFontNames(typeset(text, language, { typeface: 'display' }))).toEqual([fontName]);
+    expect(listFontNames(typesetSample(text, language, { typeface: 'display' }))).toEqual([
+      fontName,
+    ]);
   });
 
   test('a Hindi conjunct is formed after a Latin name too', () => {
-    const conjunctIds = listGlyphs(typeset('क्षि', 'hi')).map((glyph) => glyph.id);
+    const conjunctIds = listGlyphs(typesetSample('क्षि', 'hi')).map((glyph) => glyph.id);
 
-    const glyphIds = listGlyphs(typeset('Mia क्षि', 'hi')).map((glyph) => glyph.id);
+    const glyphIds = listGlyphs(typesetSample('Mia क्षि', 'hi')).map((glyph) => glyph.id);
 
     expect(glyphIds.slice(3)).toEqual(conjunctIds);
   });
 
   test('a character without a font is omitted, not drawn as a box', () => {
-    expect(listGlyphs(typeset('a𓀀b', 'en'))).toHaveLength(2);
+    expect(listGlyphs(typesetSample('a𓀀b', 'en'))).toHaveLength(2);
   });
 });
 
 describe('emoji', () => {
   test.each(['👩🏽‍🚀', '👍🏿', '🇧🇷', '❤️', '1️⃣'])('%s is one glyph in colour', async (emoji) => {
-    const block = typeset(emoji, 'en');
+    const block = typesetSample(emoji, 'en');
 
-    const pixels = chunk([...(await rasterize(block).raw().toBuffer())], 4);
+    const pixels = chunk([...(await rasterizeBlock(block).raw().toBuffer())], 4);
 
     expect(listGlyphs(block)).toHaveLength(1);
     expect(pixels.some(([red, , blue]) => Math.abs(red - blue) > 20)).toBe(true);
@@ -98,13 +103,15 @@ describe('emoji', () => {
 
 describe('direction', () => {
   test('a Latin name keeps its order inside a right-to-left line', () => {
-    const glyphs = listGlyphs(typeset('אב Mia גד', 'he'));
+    const glyphs = listGlyphs(typesetSample('אב Mia גד', 'he'));
 
     expect(glyphs.map((glyph) => glyph.textIndex)).toEqual([8, 7, 3, 4, 5, 1, 0]);
   });
 
   test('right-to-left lines start at the right edge', () => {
-    const { lines, width } = typeset('שלום לכולם, מה נשמע היום', 'he', { maxWidth: 8 * FONT_SIZE });
+    const { lines, width } = typesetSample('שלום לכולם, מה נשמע היום', 'he', {
+      maxWidth: 8 * FONT_SIZE,
+    });
 
     expect(lines.map((line) => line.x + line.width)).toEqual([
       expect.closeTo(width),
@@ -124,7 +131,7 @@ describe('characters', () => {
     ['Er sagt "Hallo"', 'de', 'Er sagt „Hallo“'],
     ['"待って"', 'ja', '「待って」'],
   ])('"%s" in %s is printed as "%s"', (text, language, expectedText) => {
-    expect(typeset(text, language).text).toBe(expectedText);
+    expect(typesetSample(text, language).text).toBe(expectedText);
   });
 
   test.each([
@@ -133,13 +140,13 @@ describe('characters', () => {
     ['καλημέρα', 'el', 'ΚΑΛΗΜΕΡΑ'],
     ['Miaの冒険', 'ja', 'Miaの冒険'],
   ])('"%s" in %s capitals is "%s"', (text, language, expectedText) => {
-    expect(typeset(text, language, { isUppercase: true }).text).toBe(expectedText);
+    expect(typesetSample(text, language, { isUppercase: true }).text).toBe(expectedText);
   });
 
   test('the ink of a block fills its box', async () => {
-    const block = typeset('<b>Hi</b> & "bye"', 'en', { typeface: 'display' });
+    const block = typesetSample('<b>Hi</b> & "bye"', 'en', { typeface: 'display' });
 
-    const { info } = await rasterize(block).trim().toBuffer({ resolveWithObject: true });
+    const { info } = await rasterizeBlock(block).trim().toBuffer({ resolveWithObject: true });
 
     expect(Math.abs(info.width - block.width)).toBeLessThan(2);
     expect(Math.abs(info.height - block.height)).toBeLessThan(2);
@@ -148,7 +155,7 @@ describe('characters', () => {
 
 describe('line breaks', () => {
   test.each([3, 4, 5, 6, 7, 9, 12])('Japanese lines of %i em observe kinsoku', (emCount) => {
-    const lines = wrap('「待って！」と、ポチは走った。', 'ja', emCount);
+    const lines = wrapText('「待って！」と、ポチは走った。', 'ja', emCount);
 
     expect(lines.filter((line) => /^[、。！」っ]|「$/.test(line))).toEqual([]);
   });
@@ -162,11 +169,11 @@ describe('line breaks', () => {
     ['« Attends ! » dit-il', 'fr', 7.5, ['«\u00a0Attends\u00a0!\u00a0»', 'dit-il']],
     ['No word is left on its own', 'en', 11, ['No word is', 'left on its own']],
   ])('"%s" in %s breaks at %d em into %j', ([text, language, emCount, expectedLines]) => {
-    expect(wrap(text, language, emCount)).toEqual(expectedLines);
+    expect(wrapText(text, language, emCount)).toEqual(expectedLines);
   });
 
   test('a title shrinks a little rather than break a word', () => {
-    const { lines } = typeset('Geburtstagsüberraschung', 'de', { maxWidth: 11 * FONT_SIZE });
+    const { lines } = typesetSample('Geburtstagsüberraschung', 'de', { maxWidth: 11 * FONT_SIZE });
 
     expect(lines).toHaveLength(1);
   });

@@ -55,19 +55,19 @@ describe('layOutCover', () => {
   });
 
   test('shows every head whole and below the title, in a frame that the art covers', () => {
-    const fraction = (min, max) => fc.double({ min, max, noNaN: true });
+    const createFraction = (min, max) => fc.double({ min, max, noNaN: true });
     const head = fc
       .record({
-        x: fraction(0, 1),
-        y: fraction(0, 1),
-        width: fraction(0.05, 1),
-        height: fraction(0.05, 1),
+        x: createFraction(0, 1),
+        y: createFraction(0, 1),
+        width: createFraction(0.05, 1),
+        height: createFraction(0.05, 1),
       })
       .map((box) => ({ box: { ...box, x: box.x * (1 - box.width), y: box.y * (1 - box.height) } }));
     const input = fc.record({
       size: fc.constantFrom(...Object.values(PAPER_SIZES)),
       panel: fc.record({
-        artAspectRatio: fraction(0.66, 1.5),
+        artAspectRatio: createFraction(0.66, 1.5),
         heads: fc.array(head, { maxLength: 6 }),
       }),
       needsBackdrop: fc.boolean(),

@@ -47,11 +47,11 @@ test('every style has its own masthead and backdrop', async () => {
 test.each(STYLE_IDS)('text in the %s palette has a contrast of 4.5', (styleId) => {
   const { palette } = getTheme({ styleId });
 
-  const weakPairs = TEXT_COLOR_PAIRS.filter(
-    ([text, ground]) => getContrastRatio(palette[text], palette[ground]) < 4.5,
+  const lowContrastPairs = TEXT_COLOR_PAIRS.filter(
+    ([text, background]) => getContrastRatio(palette[text], palette[background]) < 4.5,
   );
 
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });
 
 test('Manga Ink has no color, even with colored art and emoji', async () => {

@@ -35,23 +35,26 @@ const renderSharedComic = async (choices) => shareComic(await user.renderComic(c
 const getHtml = async ({ path }) => (await server.request.get(path).expect(200)).text;
 const renameComic = ({ id }, title) =>
   user.request.patch(`/comics/${id}`).send({ title }).expect(200);
-const findAll = (html, pattern) => [...html.matchAll(pattern)].map(([, value]) => value);
+const listMatches = (html, pattern) => [...html.matchAll(pattern)].map(([, value]) => value);
 const getPreviewUrl = (html) => new URL(html.match(/property="og:image" content="(.*?)"/)[1]);
 
 describe('the page', () => {
   test('has the words of each panel as text, in order and in their language', async () => {
-    const figures = findAll(await getHtml(sharedComic), /<figcaption [^>]*lang="ja">(.*?)<\/fig/g);
+    const figures = listMatches(
+      await getHtml(sharedComic),
+      /<figcaption [^>]*lang="ja">(.*?)<\/fig/g,
+    );
 
     const expected = sharedComic.panels.map(({ captionText, balloons, soundEffect }) => [
       captionText,
       ...balloons.map(({ speakerIndex, text }) => (speakerIndex === 0 ? `Mia: ${text}` : text)),
       ...(soundEffect ? [soundEffect] : []),
     ]);
-    expect(figures.map((figure) => findAll(figure, /<p>(.*?)<\/p>/g))).toEqual(expected);
+    expect(figures.map((figure) => listMatches(figure, /<p>(.*?)<\/p>/g))).toEqual(expected);
   });
 
   test("uses the palette of the comic's style", async () => {
-    const [path] = findAll(await getHtml(sharedComic), /href="([^"]*palettes[^"]*)"/g);
+    const [path] = listMatches(await getHtml(sharedComic), /href="([^"]*palettes[^"]*)"/g);
 
     expect((await server.request.get(path)).text).toContain('--paper: #FFFFFF; --text: #000000;');
   });
@@ -115,14 +118,14 @@ describe('the page', () => {
   });
 
   test('links to both stores and to the Create flow of the app', async () => {
-    const links = findAll(await getHtml(sharedComic), /<a [^>]*href="(.*?)"/g);
+    const links = listMatches(await getHtml(sharedComic), /<a [^>]*href="(.*?)"/g);
 
     expect(links).toEqual(
       expect.arrayContaining([APP_STORE_URL, PLAY_STORE_URL, 'panelkin://create']),
     );
   });
 
-  test('invites nobody to the app without store links', async () => {
+  test('omits the app invitation when no store URL is set', async () => {
     const comic = await findSharedComic(server.context.database, sharedComic.slug);
     const configuration = { publicUrl: 'https://panelkin.test', storeUrls: {} };
 
@@ -132,12 +135,12 @@ describe('the page', () => {
     expect(html).not.toMatch(/Make your own|Your turn|panelkin:\/\//);
   });
 
-  test('says that the comic was made with AI', async () => {
+  test('has the AI label', async () => {
     expect(await getHtml(sharedComic)).toContain('>Made with AI</p>');
   });
 
   test('links to its report form and to the legal pages', async () => {
-    const links = findAll(await getHtml(sharedComic), /<a [^>]*href="(.*?)"/g);
+    const links = listMatches(await getHtml(sharedComic), /<a [^>]*href="(.*?)"/g);
 
     const expected = [`${sharedComic.path}/report`, '/privacy', '/terms', '/delete-account'];
     expect(links).toEqual(expect.arrayContaining(expected));
@@ -154,7 +157,7 @@ describe('the page', () => {
     const html = await getHtml(sharedComic);
 
     const paths = uniq(
-      findAll(html, /(?:src|srcset|href)="(?!panelkin:|#|https:..(?:apps|play))(.*?)"/g),
+      listMatches(html, /(?:src|srcset|href)="(?!panelkin:|#|https:..(?:apps|play))(.*?)"/g),
     );
     const responses = await Promise.all(paths.map((path) => server.request.get(path)));
 

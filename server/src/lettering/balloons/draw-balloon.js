@@ -109,7 +109,7 @@ function drawTrailingCircles({ start, end }, { em }) {
     .join('');
 }
 
-const PAINTERS = {
+const BALLOON_RENDERERS = {
   speech: { createPath: createSpeechPath, drawTail: drawWedge, bend: 0.13 },
   thought: { createPath: createThoughtPath, drawTail: drawTrailingCircles },
   shout: { createPath: createShoutPath, drawTail: drawWedge, bend: 0 },
@@ -126,14 +126,14 @@ function drawNameTag({ tag, height, tagHeight }, { palette, em }) {
 
 /** The SVG of one balloon of a layout. */
 export function drawBalloon({ shape, bounds, tail }, { palette, fontSize: em }) {
-  const { createPath, drawTail, bend } = PAINTERS[shape.kind];
+  const { createPath, drawTail, bend } = BALLOON_RENDERERS[shape.kind];
   const { block, radii } = shape;
   const center = {
     x: bounds.x + bounds.width / 2,
     y: bounds.y + (bounds.height + shape.tagHeight) / 2,
   };
-  const toLocal = (point) => movePoint(point, center, -1);
-  const localTail = tail && { start: toLocal(tail.start), end: toLocal(tail.end) };
+  const convertToLocal = (point) => movePoint(point, center, -1);
+  const localTail = tail && { start: convertToLocal(tail.start), end: convertToLocal(tail.end) };
   const silhouette =
     `<path d="${createPath(radii, em, localTail)}"/>` +
     (tail ? drawTail(localTail, { radii, em, bend }) : '');

@@ -55,10 +55,10 @@ function completeArrangement(placed, entries, { fontSize, isMirrored }) {
 
 /** The cheapest position of each neighbourhood. Lazy, because the search usually ends early. */
 function* generateFirstPositions({ positions }, fontSize) {
-  const toCell = (coordinate) => Math.round(coordinate / (FIRST_POSITION_SPACING * fontSize));
+  const getCellIndex = (coordinate) => Math.round(coordinate / (FIRST_POSITION_SPACING * fontSize));
   const visitedKeys = new Set();
   for (const position of positions) {
-    const key = [position.box.width, position.box.x, position.box.y].map(toCell).join();
+    const key = [position.box.width, position.box.x, position.box.y].map(getCellIndex).join();
     if (!visitedKeys.has(key)) yield position;
     if (visitedKeys.add(key).size === MAX_FIRST_POSITION_COUNT) return;
   }

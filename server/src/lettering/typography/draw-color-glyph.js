@@ -48,47 +48,47 @@ function formatLinearGeometry([x0, y0, x1, y1, x2, y2]) {
   return `x1="${x0}" y1="${y0}" x2="${x0 + ratio * normalX}" y2="${y0 + ratio * normalY}"`;
 }
 
-function createPaintFuncs() {
-  const funcs = new PaintFuncs();
+function createPaintFunctions() {
+  const paintFunctions = new PaintFuncs();
   const popStack = (canvas) => canvas.stack.pop();
-  funcs.setPushTransformFunc((...values) =>
+  paintFunctions.setPushTransformFunc((...values) =>
     values[6].stack.push({ transform: `matrix(${values.slice(0, 6)})` }),
   );
-  funcs.setPopTransformFunc(popStack);
-  funcs.setPushClipGlyphFunc((glyphId, font, canvas) =>
+  paintFunctions.setPopTransformFunc(popStack);
+  paintFunctions.setPushClipGlyphFunc((glyphId, font, canvas) =>
     canvas.stack.push({ path: font.glyphToPath(glyphId) }),
   );
-  funcs.setPushClipRectangleFunc((...values) => values[4].stack.push({}));
-  funcs.setPopClipFunc(popStack);
-  funcs.setColorFunc((isForeground, color, canvas) =>
+  paintFunctions.setPushClipRectangleFunc((...values) => values[4].stack.push({}));
+  paintFunctions.setPopClipFunc(popStack);
+  paintFunctions.setColorFunc((isForeground, color, canvas) =>
     fillOutline(canvas, () => formatColor(color)),
   );
-  funcs.setLinearGradientFunc((colorLine, ...values) =>
+  paintFunctions.setLinearGradientFunc((colorLine, ...values) =>
     fillGradient(values[6], colorLine, {
       element: 'linearGradient',
       geometry: formatLinearGeometry(values),
     }),
   );
-  funcs.setRadialGradientFunc((colorLine, ...[fx, fy, fr, cx, cy, r, canvas]) =>
+  paintFunctions.setRadialGradientFunc((colorLine, ...[fx, fy, fr, cx, cy, r, canvas]) =>
     fillGradient(canvas, colorLine, {
       element: 'radialGradient',
       geometry: `fx="${fx}" fy="${fy}" fr="${fr}" cx="${cx}" cy="${cy}" r="${r}"`,
     }),
   );
-  funcs.setPushGroupFunc((canvas) => canvas.groups.push([]));
-  funcs.setPopGroupFunc((mode, { groups }) => {
+  paintFunctions.setPushGroupFunc((canvas) => canvas.groups.push([]));
+  paintFunctions.setPopGroupFunc((mode, { groups }) => {
     const group = groups.pop();
     // The font uses the other modes only to shade the folds of flags, which print flat instead.
     if (mode === PaintCompositeMode.SRC_OVER) groups.at(-1).push(...group);
   });
-  return funcs;
+  return paintFunctions;
 }
 
-const paintFuncs = createPaintFuncs();
+const PAINT_FUNCTIONS = createPaintFunctions();
 
 /** The SVG of one glyph of the emoji font, in font units. */
 export const drawColorGlyph = memoize((glyphId) => {
   const canvas = { glyphId, stack: [], groups: [[]], definitions: [] };
-  loadFont(EMOJI_FAMILY).shaper.paintGlyph(glyphId, paintFuncs, canvas);
+  loadFont(EMOJI_FAMILY).shaper.paintGlyph(glyphId, PAINT_FUNCTIONS, canvas);
   return [...canvas.definitions, ...canvas.groups[0]].join('');
 });

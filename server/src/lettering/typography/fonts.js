@@ -15,7 +15,7 @@ const NOTO_SCRIPTS = `Arabic Hebrew Devanagari Bengali Gujarati Gurmukhi Kannada
 /** In fallback order. The large CJK fonts come last, so that only CJK text loads them. */
 export const NOTO_FAMILIES = ['Noto Sans', ...NOTO_SCRIPTS.map((script) => `Noto Sans ${script}`)];
 
-/** Corrections in em: outlined Bangers needs air, and the space of Comic Relief is wide. */
+/** Corrections in em: outlined Bangers needs wider spacing, and the space of Comic Relief is wide. */
 const SPACINGS = {
   Bangers: { letter: 0.03, word: 0.05 },
   'Comic Relief': { letter: 0, word: -0.09 },

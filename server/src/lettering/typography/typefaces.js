@@ -37,14 +37,14 @@ function getBodyTypeface(language) {
 /** `font` when it has every letter of `text`; otherwise all of `text` is in black Noto. */
 function getDisplayTypeface({ language, text, font }) {
   const displayName = font ? `${font.family}/${font.variant}` : 'Bangers';
-  const toBlack = (family) => `${family}/900Black`;
-  const fallbackNames = [...NOTO_FAMILIES.map(toBlack), ...FALLBACK_FAMILIES];
+  const getBlackFontName = (family) => `${family}/900Black`;
+  const fallbackNames = [...NOTO_FAMILIES.map(getBlackFontName), ...FALLBACK_FAMILIES];
   if (hasAllLetters(displayName, text)) {
     const lineHeight = font?.lineHeight ?? 0.95;
     return { fontNames: [displayName, ...fallbackNames], lineHeight, sizeRatio: 1 };
   }
   const { family = 'Noto Sans', lineHeight = 1.05 } = LANGUAGE_TYPEFACES[language] ?? {};
-  const fontName = family === 'Noto Sans' ? 'Noto Sans/900Black_Italic' : toBlack(family);
+  const fontName = family === 'Noto Sans' ? 'Noto Sans/900Black_Italic' : getBlackFontName(family);
   return { fontNames: uniq([fontName, ...fallbackNames]), lineHeight, sizeRatio: 0.78 };
 }
 

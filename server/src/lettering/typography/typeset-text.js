@@ -12,7 +12,8 @@ import { createParagraph, wrapParagraph } from './paragraph.js';
 /** For each break level, the share of its size that text gives up to avoid that level. */
 const LEVEL_WEIGHTS = [1, 0.75, 0.5];
 
-function getAlignmentRatio(align, language) {
+/** From 0 for the left edge to 1 for the right edge. */
+export function getAlignmentRatio(align, language) {
   const ratio = { start: 0, center: 0.5, end: 1 }[align];
   return isRightToLeft(language) ? 1 - ratio : ratio;
 }

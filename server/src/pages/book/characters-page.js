@@ -11,7 +11,7 @@ import { drawTitleStrip } from '../title.js';
 import { drawMedallion, drawPortrait, findPortrait } from './portraits.js';
 
 const HEADING_HEIGHT = 380;
-const MAXIMUM_PORTRAIT_SIDE = 1500;
+const MAX_PORTRAIT_SIDE = 1500;
 const NAME_RATIO = 0.24;
 
 /** The subjects that have a portrait or a name; none unless there are both portraits and names. */
@@ -28,7 +28,7 @@ function layOutPortraits(count, area, isMirrored) {
   const columnCount = count > 2 ? 2 : 1;
   const rows = chunk(range(count), columnCount);
   const pitch = { x: area.width / columnCount, y: area.height / rows.length };
-  const side = Math.min(MAXIMUM_PORTRAIT_SIDE, 0.82 * pitch.x, (0.92 * pitch.y) / (1 + NAME_RATIO));
+  const side = Math.min(MAX_PORTRAIT_SIDE, 0.82 * pitch.x, (0.92 * pitch.y) / (1 + NAME_RATIO));
   const rowHeight = Math.min(pitch.y, 1.45 * side);
   const firstTop =
     area.top + (area.height - rowHeight * (rows.length - 1) - side * (1 + NAME_RATIO)) / 2;

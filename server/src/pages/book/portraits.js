@@ -6,7 +6,7 @@ import { clipToRectangle, drawJpeg, fillCircle } from '../shapes.js';
 /** The sides that a portrait can have, relative to the longer side of the head. */
 const PORTRAIT_RATIOS = [1.3, 1.05];
 /** Half of another head in a portrait divides its score by six; a sliver hardly counts. */
-const INTRUSION_WEIGHT = 20;
+const OVERLAP_WEIGHT = 20;
 
 /** A square around `head`, in the art scaled to a height of 1, and how well it serves. */
 function framePortrait(panel, head, ratio) {
@@ -18,11 +18,11 @@ function framePortrait(panel, head, ratio) {
   const left = clamp(x - side / 2, 0, art.width - side);
   const top = clamp(y - side / 2, 0, art.height - side);
   const box = { x: left / art.width, y: top, width: side / art.width, height: side };
-  const intrusion = sumBy(
+  const overlap = sumBy(
     without(panel.heads, head),
     (other) => getCoveredRatio(other.box, box) ** 2,
   );
-  return { panel, left, top, side, score: side / (1 + INTRUSION_WEIGHT * intrusion) };
+  return { panel, left, top, side, score: side / (1 + OVERLAP_WEIGHT * overlap) };
 }
 
 /** The largest view of a subject's head in `panels`, alone if possible; undefined without one. */

@@ -14,12 +14,12 @@ async function readPaperColor(pageImage) {
   return `#${(await sharp(pageImage).extract(corner).raw().toBuffer()).toString('hex')}`;
 }
 
-/** One sheet that shows the whole of `pageImage`, the composed JPEG, without recompressing it. */
+/** A one-page PDF that shows the whole of `pageImage`, the composed JPEG, without recompressing it. */
 export async function createPagePdf(comic, pageImage, paperSize) {
   const size = PAPER_SIZES[paperSize];
   const page = fitRectangle(PAGE, size);
   const scale = page.width / PAGE.width;
-  const toSheet = ({ left, top, width, height }) => ({
+  const convertToPaper = ({ left, top, width, height }) => ({
     left: page.left + left * scale,
     top: page.top + top * scale,
     width: width * scale,
@@ -29,9 +29,11 @@ export async function createPagePdf(comic, pageImage, paperSize) {
   const { cells } = getPageLayout(comic.panelCount, { isMirrored });
   const panels = await layOutPanels(comic);
   const texts = [
-    { text: comic.title, box: toSheet(MASTHEAD) },
-    ...panels.flatMap((panel) => locatePanelTexts(comic, panel, toSheet(cells[panel.index]))),
-    { text: formatCreditLine(comic), box: toSheet(FOOTER) },
+    { text: comic.title, box: convertToPaper(MASTHEAD) },
+    ...panels.flatMap((panel) =>
+      locatePanelTexts(comic, panel, convertToPaper(cells[panel.index])),
+    ),
+    { text: formatCreditLine(comic), box: convertToPaper(FOOTER) },
   ];
   const content = fillRectangle(size, await readPaperColor(pageImage)) + drawJpeg(pageImage, page);
   return createPdf(comic, [{ content, texts }], paperSize);

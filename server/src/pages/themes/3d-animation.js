@@ -6,9 +6,9 @@ const WHITE = '#FFFFFF';
 const SKY_COLORS = ['#19B5F0', '#7A6BFF', '#F45FC0'];
 const BALL_COLORS = ['#FFD23F', '#5BF0C8', '#FF8A5B', '#FFB3E1'];
 
-function drawGlossyBalls(area, { count, radius: maximumRadius }) {
+function drawGlossyBalls(area, { count, radius: maxRadius }) {
   return scatterItems(area, count, ({ x, y, weight, index }) => {
-    const radius = maximumRadius * (0.3 + 0.7 * weight);
+    const radius = maxRadius * (0.3 + 0.7 * weight);
     const getDisc = (shift, ratio) => ({
       x: x - shift * radius,
       y: y - shift * radius,

@@ -12,9 +12,9 @@ function drawBrushStroke({ left, top, width, height }, color, opacity) {
   const bristles = repeatItems(BRISTLE_COUNT, (index) => {
     const start = left + 0.22 * height * (1 + Math.sin(index * 2.1 + top));
     const length = left + width - start - 0.7 * height * (1 + Math.sin(index * 4.3 + left));
-    const tip = (direction) =>
+    const createTipPath = (direction) =>
       `q${direction * 4 * thickness},${direction * 0.65 * thickness} 0,${direction * 1.3 * thickness}`;
-    return `M${start},${top + index * thickness}h${length}${tip(1)}h${-length}${tip(-1)}Z`;
+    return `M${start},${top + index * thickness}h${length}${createTipPath(1)}h${-length}${createTipPath(-1)}Z`;
   });
   return fillPath(bristles, color, opacity);
 }
