@@ -5,12 +5,12 @@ import { ErrorState } from './ErrorState';
 import { OfflineState } from './OfflineState';
 
 /** Shown while `query` has no data: the offline state, the error with a retry, or `skeleton`. */
-export function QueryFallback({ query, skeleton, style }) {
+export function QueryFallback({ query, skeleton }) {
   const { t } = useTranslation();
 
-  if (query.isPaused) return <OfflineState style={style} />;
+  if (query.isPaused) return <OfflineState />;
   if (query.isError && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} style={style} />;
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.loading}>
