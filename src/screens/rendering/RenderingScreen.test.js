@@ -59,6 +59,14 @@ describe('progress', () => {
     expect(await screen.findByText('Panel 1 of 4')).toBeOnTheScreen();
   });
 
+  test('a queued comic does not repeat its stage as a waitReason', async () => {
+    await openRendering(createRender([], { status: 'queued', waitReason: 'queue' }));
+
+    await screen.findByText('Waiting to start');
+
+    expect(screen.queryByText('Waiting in the queue')).toBeNull();
+  });
+
   test('a poll adds the finished panel', async () => {
     const { api } = await openRendering(createRender([]));
     await screen.findByText('Panel 1 of 4');

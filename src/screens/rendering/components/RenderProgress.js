@@ -31,7 +31,9 @@ export function RenderProgress({ comic, isRightToLeft, isLive }) {
   );
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, FILL_TIMING) }));
 
-  const waitText = isLive && waitReason && t(`common:waitReason.${waitReason}`);
+  // The text of the stage `queued` already names this wait.
+  const isWaitRedundant = comic.status === 'queued' && waitReason === 'queue';
+  const waitText = isLive && waitReason && !isWaitRedundant && t(`common:waitReason.${waitReason}`);
 
   useAnnouncement(stageText);
 
