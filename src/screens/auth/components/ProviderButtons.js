@@ -74,7 +74,7 @@ export function ProviderButtons() {
 
   return (
     <>
-      {!isLogoOnly && <Divider />}
+      <Divider />
       {mutation.isError && <Notice message={getErrorMessage(mutation.error)} />}
       <View style={[styles.buttons, isLogoOnly && styles.row]}>{providers.map(renderButton)}</View>
     </>
@@ -82,7 +82,13 @@ export function ProviderButtons() {
 }
 
 const styles = StyleSheet.create({
-  divider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  divider: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
   line: { flex: 1, height: 1, backgroundColor: COLORS.border },
   buttons: { gap: SPACING.md },
   row: { flexDirection: 'row' },
