@@ -20,13 +20,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    // The plain painter answers at once.
+    // The plain painter responds without delay.
     {
       name: 'acceptance',
       testDir: './acceptance',
       use: { serverSettings: { FAKE_PAINTER: 'plain' } },
     },
-    // Reduced motion ends each animation at once, so that no picture shows a transition.
+    // Reduced motion skips each animation, so that no screenshot shows a transition.
     { name: 'screenshots', testDir: './screenshots', use: { reducedMotion: 'reduce' } },
   ],
 });

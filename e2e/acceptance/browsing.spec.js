@@ -12,7 +12,7 @@ async function expectOpenDetail(app, name) {
 test('1. Welcome tour', async ({ app, page, request, apiServer }) => {
   const templates = await (await request.get(`${apiServer.url}/templates`)).json();
 
-  await app.launch({ isTourSeen: false });
+  await app.launchApp({ isTourSeen: false });
   await expect(app.getByRole('heading', 'Start with one photo')).toBeInViewport();
   await app.pressButton('Next');
   await expect(app.getByRole('heading', 'One line becomes a whole book')).toBeInViewport({
@@ -28,7 +28,7 @@ test('1. Welcome tour', async ({ app, page, request, apiServer }) => {
 });
 
 test('2. Browsing as a guest', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
 
   await app.pressItem('Best Friends');
   await expectOpenDetail(app, 'Best Friends');

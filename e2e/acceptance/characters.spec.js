@@ -13,8 +13,8 @@ import {
 import { expect, test } from '../support/fixtures.js';
 import { sharp } from '../support/server-packages.js';
 
-test('a comic from two photos', async ({ app, user }) => {
-  await app.launch({ user });
+test('renders a comic from two photos', async ({ app, user }) => {
+  await app.launchApp({ user });
   await openCreate(app);
   await choosePhoto(app, await readFixture('astronaut.jpg'));
   await addPhoto(app, await createPersonAndPetPhoto());
@@ -30,9 +30,9 @@ test('a comic from two photos', async ({ app, user }) => {
   });
 });
 
-test('a second comic from saved characters', async ({ app, user }) => {
+test('renders a second comic from saved characters', async ({ app, user }) => {
   const firstComic = await seedCharacters(user);
-  await app.launch({ user });
+  await app.launchApp({ user });
   await openCreate(app);
   await app.getByRole('checkbox', 'Mia').click();
   await app.getByRole('checkbox', 'Rex').click();
@@ -46,13 +46,13 @@ test('a second comic from saved characters', async ({ app, user }) => {
   });
 });
 
-test('a sideways group of eight is rotated and cropped to four', async ({
+test('detects four of eight subjects after a rotation and a crop', async ({
   app,
   page,
   consoleMonitor,
 }) => {
   consoleMonitor.allowFailedRequests(422);
-  await app.launch();
+  await app.launchApp();
   await openCreate(app);
   await choosePhoto(
     app,

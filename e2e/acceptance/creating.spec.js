@@ -1,5 +1,5 @@
 import { createGroupPhoto } from '../../server/test/support/photo-fixtures.js';
-import { submitSignIn } from '../support/accounts.js';
+import { submitSignIn } from '../support/account-flow.js';
 import {
   chooseCaptionLanguage,
   choosePhoto,
@@ -13,7 +13,7 @@ import {
 import { expect, test } from '../support/fixtures.js';
 
 test('3. Sign-in before render', async ({ app, page, user }) => {
-  await app.launch();
+  await app.launchApp();
   await openOptions(app);
   await app.getByRole('radio', 'Anime').click();
   await getPanelCountOption(app, 6).click();
@@ -39,7 +39,7 @@ test('3. Sign-in before render', async ({ app, page, user }) => {
 
 test('8. Too many subjects', async ({ app, user, consoleMonitor }) => {
   consoleMonitor.allowFailedRequests(422);
-  await app.launch({ user });
+  await app.launchApp({ user });
   await openCreate(app);
 
   await choosePhoto(app, await createGroupPhoto(8));

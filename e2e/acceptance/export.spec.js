@@ -3,21 +3,21 @@ import { readFile } from 'node:fs/promises';
 import { expectLoadedImage } from '../support/app-driver.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseShareAction } from '../support/library-flow.js';
-import { createTranslator } from '../support/translator.js';
+import { createTranslator } from '../support/translations.js';
 
 test.use({
   locale: 'en-US',
   t: async ({ locale }, use) => use(await createTranslator(new Intl.Locale(locale).language)),
 });
 
-test('a series book has the chosen cover and dedication, on US Letter in the US', async ({
+test('exports a series with the chosen cover and dedication, on US Letter for en-US', async ({
   app,
   page,
   user,
 }) => {
   const firstEpisode = await user.renderComic();
   const comic = await user.renderComic({ previousComicId: firstEpisode.id });
-  await app.launch({ user, path: `/comics/${comic.id}` });
+  await app.launchApp({ user, path: `/comics/${comic.id}` });
   await chooseShareAction(app, 'Make a book');
 
   await app.getByRole('tab', 'Whole series').click();

@@ -12,7 +12,7 @@ import { API_URL } from '../support/locations.js';
 
 test('10. Share link', async ({ app, page, user, consoleMonitor }) => {
   const comic = await user.renderComic();
-  await app.launch({ user });
+  await app.launchApp({ user });
   await openComic(app, comic);
 
   // The browser preview copies the link where a phone opens the share sheet.
@@ -49,7 +49,7 @@ test('10. Share link', async ({ app, page, user, consoleMonitor }) => {
 test('11. Offline', async ({ app, page, user, consoleMonitor }) => {
   const comic = await user.renderComic();
   const card = page.getByRole('button', { name: comic.title });
-  await app.launch({ user });
+  await app.launchApp({ user });
   await expectLoadedImage(app.getButton('Cartoon'));
   await app.openTab('myComics');
   await expectLoadedImage(card);
@@ -74,7 +74,7 @@ test('11. Offline', async ({ app, page, user, consoleMonitor }) => {
 });
 
 test('12. Empty library', async ({ app, user }) => {
-  await app.launch({ user });
+  await app.launchApp({ user });
 
   await app.openTab('myComics');
   await app.waitForText('No comics yet – create your first');
@@ -84,11 +84,11 @@ test('12. Empty library', async ({ app, user }) => {
   await expect(app.getButton('Choose a photo')).toBeEnabled();
 });
 
-test('Create shows without scrolling on the smallest phone', async ({ app, page, user }) => {
+test('shows Create above the tab bar at 320 x 568', async ({ app, page, user }) => {
   await user.renderComic();
   await page.setViewportSize({ width: 320, height: 568 });
 
-  await app.launch({ user });
+  await app.launchApp({ user });
 
   await app.waitForText('Your latest comics');
   const buttonBox = await app.getButton('Create').boundingBox();

@@ -1,18 +1,17 @@
 import { expectLoadedImage } from '../support/app-driver.js';
 import { expect, test } from '../support/fixtures.js';
-import { getComicPage } from '../support/library-flow.js';
-import { tapPanel } from '../support/viewer-flow.js';
+import { getComicPage, tapPanel } from '../support/library-flow.js';
 
-const getCentre = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+const getCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
 async function openFinishedComic(app, user) {
   const comic = await user.renderComic();
-  await app.launch({ user, path: `/comics/${comic.id}` });
+  await app.launchApp({ user, path: `/comics/${comic.id}` });
   await expectLoadedImage(getComicPage(app, comic));
   return comic;
 }
 
-test('a panel is redrawn, and the earlier picture restored', async ({ app, user, fakeModels }) => {
+test('redraws a panel and restores its previous version', async ({ app, user, fakeModels }) => {
   const comic = await openFinishedComic(app, user);
   const { versionId } = comic.panels[1];
   await fakeModels.holdPanels();
@@ -41,23 +40,23 @@ test('a panel is redrawn, and the earlier picture restored', async ({ app, user,
   expect(await user.getCreditCount()).toBe(1);
 });
 
-test('a dragged balloon is saved where the preview shows it', async ({ app, page, user }) => {
+test('saves a dragged balloon at its previewed position', async ({ app, page, user }) => {
   const comic = await openFinishedComic(app, user);
   const { index, balloons } = comic.panels.find((panel) => panel.balloons.length > 0);
-  const direction = getCentre(balloons[0].box).x < 0.5 ? 1 : -1;
+  const direction = getCenter(balloons[0].box).x < 0.5 ? 1 : -1;
   await tapPanel(app, comic, index);
   await app.pressButton('Edit text');
 
   const handle = page.getByTestId('balloon-handle-1');
   await handle.hover();
-  const start = getCentre(await handle.boundingBox());
-  const previewReply = page.waitForResponse(
+  const start = getCenter(await handle.boundingBox());
+  const previewResponse = page.waitForResponse(
     (response) => response.url().endsWith('/preview') && response.request().method() === 'POST',
   );
   await page.mouse.down();
   await page.mouse.move(start.x + direction * 60, start.y, { steps: 12 });
   await page.mouse.up();
-  const preview = await (await previewReply).json();
+  const preview = await (await previewResponse).json();
   await expectLoadedImage(page.getByTestId('lettering-preview'));
   await app.pressButton('Save');
 

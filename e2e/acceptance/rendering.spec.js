@@ -16,7 +16,7 @@ const getPanelImages = (app) =>
   app.getByRole('img', /^Panel \d+/).locator('xpath=descendant-or-self::img');
 
 test('4. Free render', async ({ app, page, user, fakeModels }) => {
-  await app.launch({ user });
+  await app.launchApp({ user });
   await app.waitForText('2 free left');
   await openOptions(app);
   await fakeModels.holdPanels();

@@ -2,11 +2,11 @@ import { launchOnOptions, pressNext, seedCharacters, startRender } from '../supp
 import { expect, test } from '../support/fixtures.js';
 import { openComic } from '../support/library-flow.js';
 import { API_URL } from '../support/locations.js';
-import { editWords, previewScript } from '../support/script-flow.js';
+import { editScriptText, previewScript } from '../support/script-flow.js';
 
-test('a second episode takes three taps from the first', async ({ app, user }) => {
+test('starts a second episode in three presses', async ({ app, user }) => {
   const firstEpisode = await seedCharacters(user);
-  await app.launch({ user });
+  await app.launchApp({ user });
   await openComic(app, firstEpisode);
 
   await app.pressButton('Next episode');
@@ -21,16 +21,16 @@ test('a second episode takes three taps from the first', async ({ app, user }) =
   });
 });
 
-test('a comic is drawn from an edited script, after a restart', async ({ app, page, user }) => {
+test('renders an edited script after a restart', async ({ app, page, user }) => {
   await launchOnOptions(app, user);
   await previewScript(app);
-  await editWords(app, 'Title', 'Lost Again');
-  await editWords(app, 'Caption of panel 2', 'The map was upside down.');
+  await editScriptText(app, 'Title', 'Lost Again');
+  await editScriptText(app, 'Caption of panel 2', 'The map was upside down.');
   expect(await user.getCreditCount()).toBe(2);
 
   await page.reload();
   await app.waitForText('2 free left');
-  await page.evaluate(() => globalThis.panelkin.navigation.navigate('CreateOptions'));
+  await app.openRoute('CreateOptions');
   await app.pressButton('Edit script');
   const { id } = await startRender(app);
 
@@ -39,7 +39,7 @@ test('a comic is drawn from an edited script, after a restart', async ({ app, pa
   expect(comic.panels[1].captionText).toBe('The map was upside down.');
 });
 
-test('a comic whose reply is lost opens, for one credit', async ({
+test('opens the comic and charges one credit when the response is lost', async ({
   app,
   page,
   user,

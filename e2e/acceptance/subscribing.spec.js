@@ -1,4 +1,4 @@
-import { spendFreeCredits } from '../support/accounts.js';
+import { spendFreeCredits } from '../support/account-flow.js';
 import { getRenderButton, launchOnOptions, waitForNewComic } from '../support/create-flow.js';
 import { expect, test } from '../support/fixtures.js';
 

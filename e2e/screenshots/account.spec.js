@@ -1,111 +1,139 @@
-import { submitSignIn } from '../support/accounts.js';
+import { submitSignIn } from '../support/account-flow.js';
 import { expect } from '../support/fixtures.js';
 import { pressDialogButton } from '../support/library-flow.js';
-import { API_URL } from '../support/locations.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
-testInEachLanguage('sign-in', async ({ app, t, capture, consoleMonitor }) => {
-  await app.launch();
-  await app.openTab('myComics');
-  await capture('library-guest');
-  await app.pressButton(t('signIn'));
-  await capture('sign-in');
+testInEachLanguage(
+  'shows sign-in, sign-up and password reset',
+  async ({ app, t, captureScreen, consoleMonitor }) => {
+    await app.launchApp();
+    await app.openTab('myComics');
+    await captureScreen('library-guest');
+    await app.pressButton(t('signIn'));
+    await captureScreen('sign-in');
 
-  consoleMonitor.allowFailedRequests(401);
-  await submitSignIn(app, { email: 'free@panelkin.test', password: 'wrong password' });
-  await app.waitForText(t('errors:invalid_credentials'));
-  await capture('sign-in-refused');
+    consoleMonitor.allowFailedRequests(401);
+    await submitSignIn(app, { email: 'free@panelkin.test', password: 'wrong password' });
+    await app.waitForText(t('errors:invalid_credentials'));
+    await captureScreen('sign-in-refused');
 
-  await app.pressButton(t('auth:signIn.createAccount'));
-  await capture('sign-up');
-  await app.fillField(t('auth:email'), 'name@');
-  await app.pressButton(t('auth:signUp.submit'));
-  await app.waitForText(t('auth:validation.email'));
-  await capture('sign-up-invalid');
-  await app.pressButton(t('back'));
+    await app.pressButton(t('auth:signIn.createAccount'));
+    await captureScreen('sign-up');
+    await app.fillField(t('auth:email'), 'name@');
+    await app.pressButton(t('auth:signUp.submit'));
+    await app.waitForText(t('auth:validation.email'));
+    await captureScreen('sign-up-invalid');
+    await app.pressButton(t('back'));
 
-  await app.pressButton(t('auth:signIn.forgotPassword'));
-  await capture('reset-password');
-  await app.pressButton(t('auth:reset.send'));
-  await app.waitForText(t('auth:reset.sentTitle'));
-  await capture('reset-password-code');
-});
+    await app.pressButton(t('auth:signIn.forgotPassword'));
+    await captureScreen('reset-password');
+    await app.pressButton(t('auth:reset.send'));
+    await app.waitForText(t('auth:reset.sentTitle'));
+    await captureScreen('reset-password-code');
+  },
+);
 
-testInEachLanguage('expired session', async ({ app, t, capture, consoleMonitor }) => {
-  consoleMonitor.allowFailedRequests(401);
-  await app.launch({ user: { token: 'expired' } });
-  await app.waitForText(t('auth:signIn.sessionExpired'));
-  await capture('sign-in-session-expired');
-});
+testInEachLanguage(
+  'shows an expired session',
+  async ({ app, t, captureScreen, consoleMonitor }) => {
+    consoleMonitor.allowFailedRequests(401);
+    await app.launchApp({ user: { token: 'expired' } });
+    await app.waitForText(t('auth:signIn.sessionExpired'));
+    await captureScreen('sign-in-session-expired');
+  },
+);
 
-testInEachLanguage('settings of a guest', async ({ app, t, capture }) => {
-  await app.launch();
+testInEachLanguage('shows Settings to a guest', async ({ app, t, captureScreen }) => {
+  await app.launchApp();
   await app.openTab('settings');
-  await capture('settings-guest');
+  await captureScreen('settings-guest');
 
   for (const pageName of ['language', 'privacy', 'terms', 'credits']) {
     await app.pressItem(t(`settings:${pageName}.title`));
     await expect(app.getByRole('progressbar', t('loading'))).toBeHidden();
-    await capture(`settings-${pageName}`);
+    await captureScreen(`settings-${pageName}`);
     await app.pressButton(t('back'));
   }
 });
 
-testInEachLanguage('settings of a free account', async ({ app, t, capture, logIn }) => {
-  await app.launch({ user: await logIn('free') });
+testInEachLanguage('shows a free account', async ({ app, t, captureScreen, logIn }) => {
+  await app.launchApp({ user: await logIn('free') });
   await app.openTab('myComics');
   await app.waitForText(t('shelf:empty.title'));
-  await capture('library-empty');
+  await captureScreen('library-empty');
 
   await app.openTab('settings');
   await app.waitForText(t('settings:subscription.upgrade'));
-  await capture('settings-free');
-  await capture('settings-end', { isScrolledToEnd: true });
+  await captureScreen('settings-free');
+  await captureScreen('settings-end', { isScrolledToEnd: true });
   await app.pressItem(t('settings:signOut.label'));
-  await capture('settings-sign-out-dialog');
+  await captureScreen('settings-sign-out-dialog');
 });
 
-testInEachLanguage('consent', async ({ app, t, capture, user }) => {
-  await app.launch({ user });
+testInEachLanguage('shows the consent dialogs', async ({ app, t, captureScreen, user }) => {
+  await app.launchApp({ user });
   await app.openTab('settings');
   await app.waitForText(t('settings:consent.allowed'));
   await app.pressItem(t('settings:consent.label'));
-  await capture('consent-withdrawal-dialog');
+  await captureScreen('consent-withdrawal-dialog');
 
   await app.pressButton(t('settings:consent.withdraw'));
   await app.waitForText(t('settings:consent.notAllowed'));
   await app.pressItem(t('settings:consent.label'));
-  await capture('consent-dialog');
+  await captureScreen('consent-dialog');
 });
 
-testInEachLanguage('sign-in without providers', async ({ app, t, capture, network }) => {
-  await network.failRequests('/auth/providers');
-  await app.launch();
-  await app.openTab('settings');
-  await app.pressButton(t('signIn'));
-  await app.waitForText(t('auth:providersUnavailable'));
-  await capture('sign-in-providers-failed', { isScrolledToEnd: true });
-});
+testInEachLanguage(
+  'shows sign-in without providers',
+  async ({ app, t, captureScreen, network }) => {
+    await network.failRequests('/auth/providers');
+    await app.launchApp();
+    await app.openTab('settings');
+    await app.pressButton(t('signIn'));
+    await app.waitForText(t('auth:providersUnavailable'));
+    await captureScreen('sign-in-providers-failed', { isScrolledToEnd: true });
+  },
+);
 
-testInEachLanguage('Pro account', async ({ app, t, capture, logIn }) => {
-  await app.launch({ user: await logIn('pro') });
+testInEachLanguage('shows a Pro account', async ({ app, t, captureScreen, logIn }) => {
+  await app.launchApp({ user: await logIn('pro') });
   await app.waitForText(t('pro'));
-  await capture('home-pro');
+  await captureScreen('home-pro');
 
   await app.openTab('settings');
-  await capture('settings-pro');
+  await captureScreen('settings-pro');
   await app.pressItem(t('settings:deleteAccount.label'));
-  await capture('settings-delete-account-dialog');
+  await captureScreen('settings-delete-account-dialog');
   await pressDialogButton(app, t('cancel'));
 
-  await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('Paywall'));
+  await app.openRoute('Paywall');
   await app.waitForText(t('paywall:active.title'));
-  await capture('paywall-active');
+  await captureScreen('paywall-active');
 });
 
-testInEachLanguage('web pages', async ({ page, capture }) => {
-  for (const pageName of ['privacy', 'terms', 'delete-account']) {
-    await page.goto(`${API_URL}/${pageName}`);
-    await capture(`web-${pageName}`);
-  }
+testInEachLanguage(
+  'shows Settings without an account',
+  async ({ app, t, captureScreen, user, network }) => {
+    const failRequests = await network.holdRequests('/account');
+    await app.launchApp({ user });
+    await app.openTab('settings');
+    await captureScreen('settings-loading');
+
+    failRequests();
+    await app.waitForText(t('errorTitle'));
+    await captureScreen('settings-error');
+  },
+);
+
+testInEachLanguage('shows Privacy without its text', async ({ app, t, captureScreen, network }) => {
+  const failRequests = await network.holdRequests('/legal/privacy');
+  await app.launchApp();
+  await app.openTab('settings');
+  await app.pressItem(t('settings:privacy.title'));
+  await app.waitForLoadingState();
+  await captureScreen('settings-privacy-loading');
+
+  failRequests();
+  await app.waitForText(t('errorTitle'));
+  await captureScreen('settings-privacy-error');
 });

@@ -1,54 +1,72 @@
+import { API_URL } from '../support/locations.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
-testInEachLanguage('tour', async ({ app, t, capture }) => {
-  await app.launch({ isTourSeen: false });
+testInEachLanguage('shows the tour', async ({ app, t, captureScreen }) => {
+  await app.launchApp({ isTourSeen: false });
   await app.waitForText(t('catalog:tour.photo.title'));
-  await capture('tour-1-photo');
+  await captureScreen('tour-1-photo');
   await app.pressButton(t('next'));
-  await capture('tour-2-book');
+  await captureScreen('tour-2-book');
   await app.pressButton(t('next'));
-  await capture('tour-3-share');
+  await captureScreen('tour-3-share');
 });
 
-testInEachLanguage('Home and details', async ({ app, t, capture, network }) => {
-  await app.launch();
-  await app.waitForText(t('catalog:home.create'));
-  await capture('home-guest');
-  await network.goOffline();
-  await capture('home-offline');
-  await network.goOnline();
-  await capture('home-end', { isScrolledToEnd: true });
+testInEachLanguage(
+  'shows Home and the catalog details',
+  async ({ app, t, captureScreen, catalogText, network }) => {
+    await app.launchApp();
+    await app.waitForText(t('catalog:home.create'));
+    await captureScreen('home-guest');
+    await network.goOffline();
+    await captureScreen('home-offline');
+    await network.goOnline();
+    await captureScreen('home-end', { isScrolledToEnd: true });
 
-  await app.pressButton('Anime');
-  await app.waitForText(t('catalog:detail.useThis'));
-  await capture('style-detail');
-  await capture('style-detail-end', { isScrolledToEnd: true });
-  await app.pressButton(t('back'));
+    await app.pressButton(catalogText.styles.anime.name);
+    await app.waitForText(t('catalog:detail.useThis'));
+    await captureScreen('style-detail');
+    await captureScreen('style-detail-end', { isScrolledToEnd: true });
+    await app.pressButton(t('back'));
 
-  await app.pressItem(/Tok[iy]o/);
-  await app.waitForText(t('catalog:detail.outline'));
-  await capture('template-detail');
-  await capture('template-detail-end', { isScrolledToEnd: true });
+    await app.pressItem(catalogText.templates['tokyo-detective'].title);
+    await app.waitForText(t('catalog:detail.outline'));
+    await captureScreen('template-detail');
+    await captureScreen('template-detail-end', { isScrolledToEnd: true });
 
-  await app.page.evaluate(() =>
-    globalThis.panelkin.navigation.setParams({ templateId: 'retired' }),
-  );
-  await app.waitForText(t('catalog:detail.notFound.title'));
-  await capture('template-detail-not-found');
-});
+    await app.page.evaluate(() =>
+      globalThis.panelkin.navigation.setParams({ templateId: 'retired' }),
+    );
+    await app.waitForText(t('catalog:detail.notFound.title'));
+    await captureScreen('template-detail-not-found');
+  },
+);
 
-testInEachLanguage('Home without a catalog', async ({ app, t, capture, network }) => {
+testInEachLanguage('shows Home without a catalog', async ({ app, t, captureScreen, network }) => {
   const failRequests = await network.holdRequests('/templates');
-  await app.launch();
+  await app.launchApp();
   await app.waitForLoadingState();
-  await capture('home-loading');
+  await captureScreen('home-loading');
+  await app.openRoute('TemplateDetail', { templateId: 'tokyo-detective' });
+  await captureScreen('template-detail-loading');
+  await app.pressButton(t('back'));
 
   failRequests();
   await app.waitForText(t('errorTitle'));
-  await capture('home-error');
+  await captureScreen('home-error');
 
   await network.goOffline();
   await app.pressButton(t('retry'));
   await app.waitForText(t('offline.title'));
-  await capture('home-offline-empty');
+  await captureScreen('home-offline-empty');
+});
+
+testInEachLanguage('shows a crash', async ({ app, page, t, captureScreen, consoleMonitor }) => {
+  consoleMonitor.allowMessages(/TypeError/);
+  // Home throws while it renders a template that is null.
+  await page.route(`${API_URL}/templates*`, (route) =>
+    route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: [null] }),
+  );
+  await app.launchApp();
+  await app.waitForText(t('errors:unknown'));
+  await captureScreen('crash');
 });

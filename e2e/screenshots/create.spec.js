@@ -1,81 +1,92 @@
 import { createPersonAndPetPhoto } from '../../server/test/support/photo-fixtures.js';
 import {
   choosePhoto,
+  chooseTemplate,
   getRenderButton,
+  launchOnOptions,
   openCreate,
   openOptions,
+  openTemplateTab,
   pressNext,
   typeStory,
 } from '../support/create-flow.js';
 import { pressDialogButton } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
-testInEachLanguage('story and options', async ({ app, t, capture, network }) => {
-  await app.launch();
-  await openCreate(app);
-  await choosePhoto(app, await createPersonAndPetPhoto());
-  await pressNext(app);
-  await capture('story-empty');
-  await typeStory(app, 'Hi');
-  await pressNext(app);
-  await app.waitForText(t('validation.tooShort', { minLength: 5 }));
-  await capture('story-invalid');
-  await typeStory(app);
-  await capture('story-own');
-  await app.pressItem(/Mondbäckerei|Moon bakery/i);
-  await app.waitForText(t('create:story.replaceTitle'));
-  await capture('story-replace-dialog');
-  await pressDialogButton(app, t('cancel'));
+testInEachLanguage(
+  'shows Story and Options',
+  async ({ app, t, captureScreen, catalogText, network }) => {
+    await app.launchApp();
+    await openCreate(app);
+    await choosePhoto(app, await createPersonAndPetPhoto());
+    await pressNext(app);
+    await captureScreen('story-empty');
+    await typeStory(app, 'Hi');
+    await pressNext(app);
+    await app.waitForText(t('validation.tooShort', { minLength: 5 }));
+    await captureScreen('story-invalid');
+    await typeStory(app);
+    await captureScreen('story-own');
+    await app.pressItem(catalogText.storyIdeas['moon-bakery'].label);
+    await app.waitForText(t('create:story.replaceTitle'));
+    await captureScreen('story-replace-dialog');
+    await pressDialogButton(app, t('cancel'));
 
-  await app.getByRole('tab', t('create:story.templateTab')).click();
-  await capture('story-template-grid');
-  await app.getByRole('radio', /Birthday|Geburtstag/).click();
-  await capture('story-template');
-  await app.pressButton(t('create:startOver.button'));
-  await capture('story-start-over-dialog');
-  await pressDialogButton(app, t('create:startOver.keep'));
-  await pressNext(app);
-  await capture('options-template');
+    await openTemplateTab(app);
+    await captureScreen('story-template-grid');
+    await pressNext(app);
+    await app.waitForText(t('create:story.templateRequired'));
+    await captureScreen('story-template-required');
+    await chooseTemplate(app, catalogText.templates['birthday-surprise']);
+    await captureScreen('story-template');
+    await app.pressButton(t('create:startOver.button'));
+    await captureScreen('story-start-over-dialog');
+    await pressDialogButton(app, t('create:startOver.keep'));
+    await pressNext(app);
+    await captureScreen('options-template');
 
-  await app.pressItem(t('create:language.title'));
-  await capture('options-languages');
-  await app.fillField(t('create:language.search'), 'xyz');
-  await capture('options-languages-empty');
-  await app.pressButton(t('close'));
+    await app.pressItem(t('create:language.title'));
+    await captureScreen('options-languages');
+    await app.fillField(t('create:language.search'), 'xyz');
+    await captureScreen('options-languages-empty');
+    await app.pressButton(t('close'));
 
-  await network.goOffline();
-  await capture('options-offline', { isScrolledToEnd: true });
-});
+    await network.goOffline();
+    await captureScreen('options-offline', { isScrolledToEnd: true });
+  },
+);
 
 testInEachLanguage(
-  'refused render',
-  async ({ app, t, capture, user, fakeModels, network, consoleMonitor }) => {
+  'shows a refused render',
+  async ({ app, t, captureScreen, user, fakeModels, network, consoleMonitor }) => {
     consoleMonitor.allowFailedRequests(422);
-    await app.launch({ user });
-    await openOptions(app);
-    await capture('options');
+    await launchOnOptions(app, user);
+    await captureScreen('options');
 
     await network.failRequests('/comics');
     await getRenderButton(app).click();
     await app.waitForText(t('errors:internal_error'));
-    await capture('options-error');
+    await captureScreen('options-error');
 
     await app.page.unrouteAll();
     await fakeModels.addRule({ task: 'safety', action: 'unsafe' });
     await getRenderButton(app).click();
     await app.waitForText(t('errors:unsafe'));
-    await capture('options-unsafe');
+    await captureScreen('options-unsafe');
   },
 );
 
-testInEachLanguage('options without languages', async ({ app, t, capture, network }) => {
-  const failRequests = await network.holdRequests('/caption-languages');
-  await app.launch();
-  await openOptions(app);
-  await app.waitForLoadingState();
-  await capture('options-loading');
+testInEachLanguage(
+  'shows Options without caption languages',
+  async ({ app, t, captureScreen, network }) => {
+    const failRequests = await network.holdRequests('/caption-languages');
+    await app.launchApp();
+    await openOptions(app);
+    await app.waitForLoadingState();
+    await captureScreen('options-loading');
 
-  failRequests();
-  await app.waitForText(t('errorTitle'));
-  await capture('options-load-error');
-});
+    failRequests();
+    await app.waitForText(t('errorTitle'));
+    await captureScreen('options-load-error');
+  },
+);

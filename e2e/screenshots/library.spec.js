@@ -2,8 +2,8 @@ import { openComic } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
 testInEachLanguage(
-  'comics of every status',
-  async ({ app, t, capture, user, fakeModels, locale, network }) => {
+  'shows done, partial and failed comics',
+  async ({ app, t, captureScreen, user, fakeModels, locale, network }) => {
     async function renderComic(templateId, rule) {
       await fakeModels.clearRules();
       await fakeModels.addRule(rule);
@@ -21,66 +21,69 @@ testInEachLanguage(
       styleId: 'anime',
       captionLang: locale,
     });
-    await app.launch({ user });
+    await app.launchApp({ user });
     await app.openTab('myComics');
     await app.waitForText(failedComic.title);
-    await capture('library');
+    await captureScreen('library');
     await network.goOffline();
-    await capture('library-offline');
+    await captureScreen('library-offline');
     await network.goOnline();
 
     await app.pressItem(t('shelf:status.failed'));
-    await capture('viewer-failed');
+    await captureScreen('viewer-failed');
     await app.pressButton(t('back'));
 
     await openComic(app, partialComic);
-    await capture('viewer-partial');
+    await captureScreen('viewer-partial');
     await app.getByRole('tab', t('library:modes.panels')).click();
     await app.pressButton(t('library:nextPanel'));
     await app.pressButton(t('library:nextPanel'));
-    await capture('viewer-partial-panel');
+    await captureScreen('viewer-partial-panel');
 
     await fakeModels.holdPanels();
     await app.getButton(t('library:actions.redo')).last().click();
     await app.waitForText(t('library:updateProgress.redo'));
-    await capture('viewer-redoing');
+    await captureScreen('viewer-redoing');
   },
 );
 
-testInEachLanguage('library without a list', async ({ app, t, capture, user, network }) => {
-  const failRequests = await network.holdRequests('/comics');
-  await app.launch({ user });
-  await app.openTab('myComics');
-  await app.waitForLoadingState();
-  await capture('library-loading');
+testInEachLanguage(
+  'shows the library without a list',
+  async ({ app, t, captureScreen, user, network }) => {
+    const failRequests = await network.holdRequests('/comics');
+    await app.launchApp({ user });
+    await app.openTab('myComics');
+    await app.waitForLoadingState();
+    await captureScreen('library-loading');
 
-  failRequests();
-  await app.waitForText(t('errorTitle'));
-  await capture('library-error');
-});
+    failRequests();
+    await app.waitForText(t('errorTitle'));
+    await captureScreen('library-error');
+  },
+);
 
 testInEachLanguage(
-  'a series and running renders',
-  async ({ app, t, capture, logIn, fakeModels, locale }) => {
+  'shows a series and running renders',
+  async ({ app, t, captureScreen, logIn, fakeModels, locale }) => {
     const user = await logIn('pro');
     const choices = { captionLang: locale, subjectNames: ['Eileen'] };
     const firstEpisode = await user.renderComic({ ...choices, templateId: 'space-crew' });
     await user.renderComic({ ...choices, templateId: 'birthday-surprise', styleId: 'anime' });
     await user.renderComic({ ...choices, previousComicId: firstEpisode.id });
     await user.renderComic({ ...choices, templateId: 'big-adventure' });
-    await app.launch({ user });
+    await app.launchApp({ user });
     await app.waitForText(t('catalog:home.latestComics'));
-    await capture('home-returning');
+    await captureScreen('home-returning');
     await app.openTab('myComics');
-    await capture('library-series');
-    await capture('library-series-end', { isScrolledToEnd: true });
+    await captureScreen('library-series');
+    await captureScreen('library-series-end', { isScrolledToEnd: true });
 
     await fakeModels.holdPanels();
     const renders = [await user.startComic(choices), await user.startComic(choices)];
     await app.page.reload();
     await app.openTab('home');
     await app.page.getByRole('button', { name: renders[0].title }).first().waitFor();
-    await capture('home-two-renders');
+    await captureScreen('home-two-renders');
     await app.page.goto('about:blank');
     for (const { id } of renders) await user.request.delete(`/comics/${id}`);
   },

@@ -4,54 +4,82 @@ import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 const choosePanel = (app, number) =>
   app.getByRole('button', new RegExp(`^${app.t('library:panelLabel', { number })}\\s`)).click();
 
-testInEachLanguage('panel editor', async ({ app, t, capture, user, locale }) => {
+testInEachLanguage('shows the panel editor', async ({ app, t, captureScreen, user, locale }) => {
   const comic = await user.renderComic({ captionLang: locale, subjectNames: ['Eileen'] });
-  await app.launch({ user, path: `/comics/${comic.id}` });
+  await app.launchApp({ user, path: `/comics/${comic.id}` });
   await app.pressButton(t('library:actions.edit'));
-  await capture('viewer-choose-panel');
+  await captureScreen('viewer-choose-panel');
   await choosePanel(app, 1);
-  await capture('viewer-panel-menu');
+  await captureScreen('viewer-panel-menu');
   await app.pressButton(t('library:actions.editText'));
-  await capture('editor');
+  await captureScreen('editor');
 
   await app.pressButton(t('editor:balloon.add'));
   const longText = 'WOW '.repeat(22);
   await app.page.getByPlaceholder(t('editor:balloon.placeholder')).last().fill(longText);
   await app.page.getByTestId('lettering-preview').waitFor();
-  await capture('editor-added-balloon', { isScrolledToEnd: true });
+  await captureScreen('editor-added-balloon', { isScrolledToEnd: true });
 
   await app.pressButton(t('close'));
-  await capture('editor-discard-dialog');
+  await captureScreen('editor-discard-dialog');
   await pressDialogButton(app, t('editor:discard.confirm'));
 });
 
-testInEachLanguage('redraw', async ({ app, t, capture, user, locale, fakeModels }) => {
-  const comic = await user.renderComic({ captionLang: locale, panelCount: 6 });
-  await fakeModels.holdPanels();
-  await app.launch({ user, path: `/comics/${comic.id}` });
-  await app.getByRole('tab', t('library:modes.panels')).click();
-  await capture('viewer-wide-panels');
-  await app.pressButton(t('library:actions.redraw'));
-  await capture('redraw');
+testInEachLanguage(
+  'shows a redraw and the versions',
+  async ({ app, t, captureScreen, user, locale, fakeModels }) => {
+    const comic = await user.renderComic({ captionLang: locale, panelCount: 6 });
+    await fakeModels.holdPanels();
+    await app.launchApp({ user, path: `/comics/${comic.id}` });
+    await app.getByRole('tab', t('library:modes.panels')).click();
+    await captureScreen('viewer-wide-panels');
+    await app.pressButton(t('library:actions.redraw'));
+    await captureScreen('redraw');
 
-  await app.pressButton(t('editor:redraw.start'));
-  await app.getByRole('tab', t('library:modes.page')).click();
-  await capture('viewer-redrawing');
-  await fakeModels.releaseRequest();
-  await app.getButton(t('library:offers.redraw.action')).waitFor();
-  const toastText = t('library:updates.redraw.done', { number: 1, title: comic.title });
-  await app.getText(toastText).waitFor({ state: 'hidden' });
-  await capture('viewer-redrawn');
-  await app.pressButton(t('library:offers.redraw.action'));
-  await capture('versions');
-});
+    await app.pressButton(t('editor:redraw.start'));
+    await app.getByRole('tab', t('library:modes.page')).click();
+    await captureScreen('viewer-redrawing');
+    await fakeModels.releaseRequest();
+    await app.getButton(t('library:offers.redraw.action')).waitFor();
+    const toastText = t('library:updates.redraw.done', { number: 1, title: comic.title });
+    await app.getText(toastText).waitFor({ state: 'hidden' });
+    await captureScreen('viewer-redrawn');
+    await app.pressButton(t('library:offers.redraw.action'));
+    await captureScreen('versions');
+  },
+);
 
-testInEachLanguage('used free redraws', async ({ app, t, capture, user, locale }) => {
-  let comic = await user.renderComic({ captionLang: locale });
-  while (comic.redrawsLeft > 0) comic = await user.redrawPanel(comic.id);
-  await app.launch({ user, path: `/comics/${comic.id}` });
-  await app.getByRole('tab', t('library:modes.panels')).click();
-  await app.pressButton(t('library:actions.redraw'));
-  await app.getButton(t('editor:redraw.goPro')).waitFor();
-  await capture('redraw-pro-offer');
-});
+testInEachLanguage(
+  'offers Pro after the last free redraw',
+  async ({ app, t, captureScreen, user, locale }) => {
+    let comic = await user.renderComic({ captionLang: locale });
+    while (comic.redrawsLeft > 0) comic = await user.redrawPanel(comic.id);
+    await app.launchApp({ user, path: `/comics/${comic.id}` });
+    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.pressButton(t('library:actions.redraw'));
+    await app.getButton(t('editor:redraw.goPro')).waitFor();
+    await captureScreen('redraw-pro-offer');
+  },
+);
+
+testInEachLanguage(
+  'shows refused changes',
+  async ({ app, t, captureScreen, user, fakeModels, network }) => {
+    const comic = await user.renderComic();
+    await network.failRequests(`/comics/${comic.id}/panels/0/preview`);
+    await fakeModels.addRule({ task: 'safety', action: 'unsafe' });
+    await app.launchApp({ user, path: `/comics/${comic.id}` });
+    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.pressButton(t('library:actions.editText'));
+    await app.fillField(t('editor:captionText.label'), t('editor:captionText.placeholder'));
+    await app.waitForText(t('editor:previewUnavailable'));
+    await captureScreen('editor-preview-failed');
+
+    await app.pressButton(t('save'));
+    await app.getButton(t('library:offers.lettering.action')).waitFor();
+    await captureScreen('viewer-text-refused');
+    await app.pressButton(t('library:offers.lettering.action'));
+    await app.waitForText(t('editor:unsaved.unsafe'));
+    await captureScreen('editor-text-refused');
+  },
+);

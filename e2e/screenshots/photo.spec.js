@@ -10,92 +10,116 @@ import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 const waitForSubjects = (app, count) =>
   app.waitForText(app.t('photo:step.subjectCount', { count }));
 
-testInEachLanguage('photo step', async ({ app, t, capture }) => {
-  await app.launch();
+testInEachLanguage('shows the Photo step and its editors', async ({ app, t, captureScreen }) => {
+  await app.launchApp();
   await openCreate(app);
-  await capture('photo-empty');
+  await captureScreen('photo-empty');
 
   await choosePhoto(app, await createPersonAndPetPhoto());
   await waitForSubjects(app, 2);
-  await capture('photo-subjects');
+  await captureScreen('photo-subjects');
 
   const subject = t('photo:subject.person', { number: 1 });
   await app.pressButton(t('photo:subject.edit', { subject }));
-  await capture('photo-subject-editor');
+  await captureScreen('photo-subject-editor');
   await app.pressButton(t('photo:subject.remove', { subject }));
-  await capture('photo-subject-removed');
+  await captureScreen('photo-subject-removed');
+
+  await app.pressButton(t('photo:mark.title'));
+  await captureScreen('photo-mark-menu');
+  await app.pressButton(t('photo:mark.pet'));
+  await captureScreen('photo-mark-subject');
+  await app.pressButton(t('cancel'));
 
   await addPhoto(app, await createGroupPhoto(6));
   await app.waitForText(t('photo:step.overLimit', { maxSubjectCount: 6, excessCount: 1 }));
-  await capture('photo-over-limit');
+  await captureScreen('photo-over-limit');
 
   await app.pressButton(t('photo:crop.title'));
   await app.pressButton(t('photo:crop.rotate'));
   await app.pressButton(t('photo:box.smaller'));
-  await capture('photo-editor');
+  await captureScreen('photo-editor');
 });
 
-testInEachLanguage('refused photos', async ({ app, t, capture, consoleMonitor }) => {
+testInEachLanguage('shows refused photos', async ({ app, t, captureScreen, consoleMonitor }) => {
   consoleMonitor.allowFailedRequests(422);
-  await app.launch();
+  await app.launchApp();
   await openCreate(app);
 
   await choosePhoto(app, await readFixture('coffee.jpg'));
   await app.waitForText(t('errors:no_subject'));
-  await capture('photo-no-subject');
+  await captureScreen('photo-no-subject');
 
   await choosePhoto(app, await createGroupPhoto(8));
   await app.waitForText(t('errors:too_many_subjects', { maxSubjectCount: 6 }));
-  await capture('photo-too-many-subjects');
+  await captureScreen('photo-too-many-subjects');
 });
 
-testInEachLanguage('saved characters', async ({ app, t, capture, user }) => {
+testInEachLanguage('shows saved characters', async ({ app, t, captureScreen, user }) => {
   await seedCharacters(user);
-  await app.launch({ user });
+  await app.launchApp({ user });
   await openCreate(app);
   await app.getByRole('checkbox', 'Mia').click();
-  await capture('photo-saved-characters');
+  await captureScreen('photo-saved-characters');
 
-  await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('Characters'));
+  await app.openRoute('Characters');
   await app.waitForText(t('photo:characters.intro'));
-  await capture('characters');
+  await captureScreen('characters');
   await app.pressButton(t('photo:characters.rename', { name: 'Mia' }));
-  await capture('characters-rename-dialog');
+  await captureScreen('characters-rename-dialog');
   await pressDialogButton(app, t('cancel'));
   await app.pressButton(t('photo:characters.delete', { name: 'Mia' }));
-  await capture('characters-delete-dialog');
+  await captureScreen('characters-delete-dialog');
 
   await app.pressButton(t('delete'));
   await app.waitForText(t('photo:characters.emptyTitle'));
-  await capture('characters-empty');
+  await captureScreen('characters-empty');
 });
 
-testInEachLanguage('denied permissions', async ({ app, t, capture }) => {
-  await app.launch();
+testInEachLanguage('shows denied permissions', async ({ app, t, captureScreen }) => {
+  await app.launchApp();
   await openCreate(app);
   await app.page.evaluate(() => globalThis.panelkin.photoSource.setPermissionGranted(false));
 
   for (const method of ['camera', 'library']) {
     await app.pressButton(t(`photo:step.${method}`));
     await app.waitForText(t(`photo:permission.${method}.title`));
-    await capture(`photo-${method}-denied`);
+    await captureScreen(`photo-${method}-denied`);
   }
 });
 
-testInEachLanguage('failing detection', async ({ app, t, capture, network }) => {
+testInEachLanguage('shows a failed detection', async ({ app, t, captureScreen, network }) => {
   const failRequests = await network.holdRequests('/photos/detect');
-  await app.launch();
+  await app.launchApp();
   await openCreate(app);
   await choosePhoto(app, await readFixture('astronaut.jpg'));
   await app.waitForText(t('photo:step.scanning'));
-  await capture('photo-scanning');
+  await captureScreen('photo-scanning');
 
   failRequests();
   await app.waitForText(t('errors:internal_error'));
-  await capture('photo-error');
+  await captureScreen('photo-error');
 
   await network.goOffline();
   await app.pressButton(t('retry'));
   await app.waitForText(t('photo:step.offline'));
-  await capture('photo-offline');
+  await captureScreen('photo-offline');
 });
+
+testInEachLanguage(
+  'shows characters that do not load',
+  async ({ app, t, captureScreen, user, network }) => {
+    const failRequests = await network.holdRequests('/subjects');
+    await app.launchApp({ user });
+    await openCreate(app);
+    await app.openRoute('Characters');
+    await app.waitForLoadingState();
+    await captureScreen('characters-loading');
+
+    failRequests();
+    await app.waitForText(t('errorTitle'));
+    await captureScreen('characters-error');
+    await app.pressButton(t('back'));
+    await captureScreen('photo-characters-error');
+  },
+);

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import { readEnvironment } from '../../server/src/infrastructure/configuration.js';
@@ -11,10 +11,10 @@ function createEmptyEnvironment() {
   return Object.fromEntries(Object.keys(readEnvironment()).map((name) => [name, '']));
 }
 
-function readAddresses(child, exitPromise) {
+function readAddresses(outputLines, exitPromise) {
   return new Promise((resolve, reject) => {
     let url;
-    createInterface(child.stdout).on('line', (line) => {
+    outputLines.on('line', (line) => {
       const [, name, port] = line.match(/^(API|Fake model server): http:.*:(\d+)/) ?? [];
       if (name === 'API') url = `http://127.0.0.1:${port}`;
       else if (name) resolve({ url, fakeModelUrl: `http://127.0.0.1:${port}` });
@@ -31,18 +31,25 @@ export async function startApiServer(settings) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitPromise = once(child, 'exit');
+  const outputLines = createInterface(child.stdout);
 
-  async function stop() {
+  /** Returns the next printed line that starts with `prefix`. The fake mailer prints each mail. */
+  async function waitForOutputLine(prefix) {
+    for await (const [line] of on(outputLines, 'line')) if (line.startsWith(prefix)) return line;
+  }
+
+  async function stopServer() {
     child.kill();
     await exitPromise;
     await environment.remove();
   }
 
   try {
-    const addresses = await readAddresses(child, exitPromise);
-    return { ...addresses, databaseUrl: environment.settings.DATABASE_URL, stop };
+    const addresses = await readAddresses(outputLines, exitPromise);
+    const databaseUrl = environment.settings.DATABASE_URL;
+    return { ...addresses, databaseUrl, waitForOutputLine, stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -14,6 +14,6 @@ export async function startAppServer() {
 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
-    stop: () => server.close().closeAllConnections(),
+    stopServer: () => server.close().closeAllConnections(),
   };
 }

@@ -27,15 +27,21 @@ export async function addPhoto(app, buffer) {
 }
 
 /** Gives `user` the saved characters Mia and Rex, and returns the comic that they come from. */
-export async function seedCharacters(user) {
+export async function seedCharacters(user, choices) {
   const { id: photoId } = await user.uploadPhoto(await createPersonAndPetPhoto());
-  return user.renderComic({ photoId, subjectNames: ['Mia', 'Rex'] });
+  return user.renderComic({ photoId, subjectNames: ['Mia', 'Rex'], ...choices });
 }
 
 export async function typeStory(app, storyText = STORY_TEXT) {
   await app.getByRole('tab', app.t('create:story.ownTab')).click();
   await app.fillField(app.t('create:story.label'), storyText);
 }
+
+export const openTemplateTab = (app) =>
+  app.getByRole('tab', app.t('create:story.templateTab')).click();
+
+export const chooseTemplate = (app, { title }) =>
+  app.page.getByRole('radio', { name: title }).click();
 
 /** Goes from Home to Options with a portrait and STORY_TEXT. */
 export async function openOptions(app) {
@@ -71,9 +77,9 @@ export async function launchOnOptions(app, user) {
     photoBase64: buffer.toString('base64'),
     draft: { photos: [photo], storyText: STORY_TEXT },
   };
-  await app.launch({ user, prepareDevice: () => app.page.evaluate(seedDraft, seed) });
+  await app.launchApp({ user, prepareDevice: () => app.page.evaluate(seedDraft, seed) });
   await app.waitForText(app.t('freeLeft', { count: await user.getCreditCount() }));
-  await app.page.evaluate(() => globalThis.panelkin.navigation.navigate('CreateOptions'));
+  await app.openRoute('CreateOptions');
   await expect(getRenderButton(app)).toBeVisible();
 }
 
@@ -86,7 +92,7 @@ export async function chooseCaptionLanguage(app, languageName) {
   await app.getByRole('radio', languageName).click();
 }
 
-/** Returns the comic that the server starts in reply to `action`. */
+/** Returns the comic that the server creates in response to `action`. */
 export async function waitForNewComic(app, action) {
   const [response] = await Promise.all([
     app.page.waitForResponse(

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-/** Controls the fake model server at `baseUrl`. docs/models.md describes its rules. */
+/** Controls the fake model server at `baseUrl`. docs/development.md describes its rules. */
 export function createFakeModelControl(baseUrl) {
   async function sendRequest(method, path, body) {
     const options = { method, body: JSON.stringify(body) };

@@ -8,7 +8,7 @@ import { createLaunchOptions } from './browser-options.js';
 import { monitorConsole } from './console-monitor.js';
 import { createFakeModelControl } from './fake-models.js';
 import { API_URL, APP_URL } from './locations.js';
-import { createTranslator } from './translator.js';
+import { createTranslator } from './translations.js';
 
 const SERVER_START_TIMEOUT_MS = 180_000;
 
@@ -16,7 +16,7 @@ const SERVER_OPTIONS = { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS };
 
 async function provideServer(server, use) {
   await use(server);
-  await server.stop();
+  await server.stopServer();
 }
 
 export const test = base.extend({
@@ -63,7 +63,7 @@ export const test = base.extend({
     await use(user);
     // An open app would log a 401 after the deletion.
     await page.goto('about:blank');
-    // Deleting the account ends its renders, which would otherwise meet the next test's rules.
+    // Deleting the account ends its renders, which would otherwise match the next test's rules.
     await user.request.delete('/account').expect(204);
   },
 

@@ -1,6 +1,6 @@
 import { API_URL } from './locations.js';
 
-/** Changes the API's replies for one page. `path` is exact, and may have a query string. */
+/** Changes the API's responses for one page. `path` is exact, and may have a query string. */
 export function createNetworkFaults(page, consoleMonitor) {
   const interceptPath = (path, handler) =>
     page.route((url) => url.origin === API_URL && url.pathname === path, handler);
@@ -8,11 +8,11 @@ export function createNetworkFaults(page, consoleMonitor) {
   return {
     /** Returns a function that lets the waiting requests, and later ones, fail with status 500. */
     async holdRequests(path) {
-      let release;
-      const released = new Promise((resolve) => (release = resolve));
-      await interceptPath(path, (route) => released.then(() => fulfillWithError(route)));
+      let releaseRequests;
+      const releasePromise = new Promise((resolve) => (releaseRequests = resolve));
+      await interceptPath(path, (route) => releasePromise.then(() => fulfillWithError(route)));
       consoleMonitor.allowFailedRequests(500);
-      return release;
+      return releaseRequests;
     },
     async failRequests(path) {
       (await this.holdRequests(path))();
@@ -29,6 +29,6 @@ function fulfillWithError(route) {
   return route.fulfill({
     status: 500,
     headers: { 'Access-Control-Allow-Origin': '*' },
-    json: { error: { code: 'internal_error', message: 'The test failed this request.' } },
+    json: { error: { code: 'internal_error', message: 'Simulated failure.' } },
   });
 }

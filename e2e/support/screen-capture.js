@@ -39,15 +39,15 @@ function trackImageRequests(page) {
   };
 }
 
-/** Returns `capture(name, options)`, which saves the page at every size in `viewports`. */
+/** Returns `captureScreen(name, options)`, which saves the page at every size in `viewports`. */
 export function createScreenCapture(page, outputDirectory, viewports) {
   const waitForImageRequests = trackImageRequests(page);
 
-  async function takeStableScreenshot(prepare) {
+  async function takeStableScreenshot(preparePage) {
     let image = Buffer.alloc(0);
     async function isUnchanged() {
       const previousImage = image;
-      await prepare();
+      await preparePage();
       await waitForImageRequests();
       await page.evaluate(waitForPaint);
       image = await page.screenshot({ animations: 'disabled' });
@@ -57,7 +57,7 @@ export function createScreenCapture(page, outputDirectory, viewports) {
     return image;
   }
 
-  return async function capture(name, { isScrolledToEnd = false } = {}) {
+  return async function captureScreen(name, { isScrolledToEnd = false } = {}) {
     // Starting at the current size saves one layout.
     const isAtFirstSize = page.viewportSize().width === viewports[0].width;
     for (const viewport of isAtFirstSize ? viewports : viewports.toReversed()) {

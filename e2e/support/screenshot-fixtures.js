@@ -6,21 +6,22 @@ import { test as base } from './fixtures.js';
 import { SCREENSHOT_DIRECTORY } from './locations.js';
 import { createNetworkFaults } from './network-faults.js';
 import { createScreenCapture } from './screen-capture.js';
+import { readCatalogText } from './translations.js';
 
-const LANGUAGES = ['en', 'de'];
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
 
-/** SCREENSHOT_VARIANTS, such as `en-390,de-320`, limits a run to these languages and widths. */
-function listViewports(locale) {
-  const variants = process.env.SCREENSHOT_VARIANTS?.split(',');
-  return VIEWPORTS.filter(({ width }) => !variants || variants.includes(`${locale}-${width}`));
-}
+// Each variant is one of the app's languages and the width of a viewport.
+const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'en-390,en-320,de-390,de-320').split(',');
+const LANGUAGES = new Set(VARIANTS.map((variant) => variant.split('-')[0]));
 
-export const test = base.extend({
-  capture: [
+const listViewports = (locale) =>
+  VIEWPORTS.filter(({ width }) => VARIANTS.includes(`${locale}-${width}`));
+
+const test = base.extend({
+  captureScreen: [
     async ({ page, locale, consoleMonitor }, use) => {
       // Reanimated reports the browser setting that playwright.config.js turns on for this project.
       consoleMonitor.allowMessages(/^warning: \[Reanimated\] Reduced motion setting is enabled/);
@@ -29,6 +30,8 @@ export const test = base.extend({
     },
     { auto: true },
   ],
+
+  catalogText: ({ locale }, use) => use(readCatalogText(locale)),
 
   network: ({ page, consoleMonitor }, use) => use(createNetworkFaults(page, consoleMonitor)),
 
@@ -45,7 +48,7 @@ export const test = base.extend({
 export function testInEachLanguage(title, body) {
   for (const locale of LANGUAGES) {
     const [viewport] = listViewports(locale);
-    if (!viewport) continue;
+    if (!viewport) throw new Error(`SCREENSHOT_VARIANTS must give ${locale} the width 320 or 390.`);
     test.describe(locale, () => {
       test.use({ locale, viewport });
       test(title, body);

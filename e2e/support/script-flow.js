@@ -6,8 +6,8 @@ export async function previewScript(app) {
   await expect(app.getText(app.t('create:script.hint'))).toBeVisible();
 }
 
-/** Edits the first words whose label starts with `label`. */
-export async function editWords(app, label, text) {
+/** Replaces the text of the first field whose label starts with `label`. */
+export async function editScriptText(app, label, text) {
   await app.pressItem(new RegExp(`^${label}`));
   await app.page.getByRole('textbox', { name: label }).fill(text);
 }
