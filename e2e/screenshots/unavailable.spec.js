@@ -62,7 +62,7 @@ testInEachLanguage(
   'shows a comic whose photo is deleted',
   async ({ app, t, captureScreen, user, locale }) => {
     const comic = await seedCharacters(user, { captionLang: locale });
-    await user.request.delete(`/subjects/${comic.subjects[0].subjectId}`).expect(204);
+    await user.request.delete(`/subjects/${comic.subjects[0].id}`).expect(204);
     await app.launchApp({ user, path: `/comics/${comic.id}` });
     await app.getByRole('tab', t('library:modes.panels')).click();
     await captureScreen('viewer-photo-deleted');
