@@ -6,6 +6,7 @@ import {
 import { addPhoto, choosePhoto, openCreate, seedCharacters } from '../support/create-flow.js';
 import { pressDialogButton } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
+import { sharp } from '../support/server-packages.js';
 
 const waitForSubjects = (app, count) =>
   app.waitForText(app.t('photo:step.subjectCount', { count }));
@@ -123,3 +124,13 @@ testInEachLanguage(
     await captureScreen('photo-characters-error');
   },
 );
+
+testInEachLanguage('shows a blurred background face', async ({ app, t, captureScreen }) => {
+  const portrait = await readFixture('astronaut.jpg');
+  const inset = { input: await sharp(portrait).resize(256).toBuffer(), gravity: 'northeast' };
+  await app.launchApp();
+  await openCreate(app);
+  await choosePhoto(app, await sharp(portrait).resize(1024).composite([inset]).toBuffer());
+  await app.waitForText(t('photo:step.backgroundNote'));
+  await captureScreen('photo-background-face');
+});

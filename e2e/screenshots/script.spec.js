@@ -6,7 +6,7 @@ import {
 } from '../support/create-flow.js';
 import { openComic } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
-import { editScriptText } from '../support/script-flow.js';
+import { editScriptText, previewScript } from '../support/script-flow.js';
 
 testInEachLanguage(
   'shows a sequel and its script preview',
@@ -58,3 +58,13 @@ testInEachLanguage(
     await captureScreen('viewer-replace-draft-dialog');
   },
 );
+
+testInEachLanguage('shows script text that overflows', async ({ app, t, captureScreen, user }) => {
+  await launchOnOptions(app, user);
+  await getPanelCountOption(app, 16).click();
+  await previewScript(app);
+  await editScriptText(app, t('create:script.captionLabel', { number: 1 }), 'WWWWWWWW '.repeat(10));
+  const message = app.getText(t('create:script.overflow', { number: 1 }));
+  await message.scrollIntoViewIfNeeded();
+  await captureScreen('script-overflow');
+});
