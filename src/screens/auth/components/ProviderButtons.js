@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.xs,
+    pointerEvents: 'none',
   },
   line: { flex: 1, height: 1, backgroundColor: COLORS.border },
   buttons: { gap: SPACING.md },
