@@ -3,7 +3,6 @@ import {
   choosePhoto,
   chooseTemplate,
   getRenderButton,
-  launchOnOptions,
   openCreate,
   openOptions,
   openTemplateTab,
@@ -60,7 +59,8 @@ testInEachLanguage(
   'shows a refused render',
   async ({ app, t, captureScreen, user, fakeModels, network, consoleMonitor }) => {
     consoleMonitor.allowFailedRequests(422);
-    await launchOnOptions(app, user);
+    await app.launchApp({ user });
+    await openOptions(app);
     await captureScreen('options');
 
     await network.failRequests('/comics');

@@ -10,7 +10,8 @@ import {
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 import { previewScript } from '../support/script-flow.js';
 
-// docs/images/screens.jpg shows these screenshots, after the tour and Home.
+// docs/images/screens.jpg is tour-2-book, home-guest and these three screenshots in en-390, joined
+// by ImageMagick's `montage -tile 5x -geometry +8+8 -background '#2A2A2C'`.
 testInEachLanguage(
   'shows the steps of a comic from a template',
   async ({ app, t, captureScreen, catalogText, user, fakeModels }) => {

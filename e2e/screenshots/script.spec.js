@@ -32,6 +32,7 @@ testInEachLanguage(
     await app.waitForText(t('create:script.version', { number: 2, total: 2 }));
     const captionLabel = t('create:script.captionLabel', { number: 1 });
     await editScriptText(app, captionLabel, 'Rex 𒀀');
+    await app.waitForText(t('create:script.invalidPanel', { number: 1 }));
     await captureScreen('script-invalid');
     await app.fillField(captionLabel, 'Rex!');
 
