@@ -42,9 +42,18 @@
   line-height: 1.3;
 }
 
+.card p + h2 {
+  margin-top: 12px;
+}
+
 .card h2 ~ p {
   color: #cfcfd1;
   line-height: 1.65;
+}
+
+/* Breaking only between phrases leaves the lines of a narrow card half empty. */
+.card :is(p, li):lang(ja) {
+  word-break: normal;
 }
 
 .card p a {
