@@ -17,7 +17,8 @@ const getPool = once(
       concurrentTasksPerWorker: 16,
       // The default blocks an idle thread, which would stall a stream that is still closing.
       atomics: 'disabled',
-      resourceLimits: { maxOldGenerationSizeMb: 384 },
+      // A small young generation frees the pixel buffers sooner.
+      resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 6 },
     }),
 );
 
