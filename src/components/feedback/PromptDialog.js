@@ -30,6 +30,7 @@ export function PromptDialog({
     onError: (error) => form.setError('text', { message: getErrorMessage(error, 'text') }),
     onClose,
   });
+  const isMultiline = limits.maxLength > MAX_SINGLE_LINE_LENGTH;
   const handleSave = form.handleSubmit(confirmDialog);
   // With autoFocus, Android shows no keyboard: the modal's window does not have the focus yet.
   const focusInput = () => form.setFocus('text');
@@ -42,7 +43,8 @@ export function PromptDialog({
         rules={{ validate: (text) => getTextError(text, limits) }}
         label={label}
         characterLimit={limits.maxLength}
-        multiline={limits.maxLength > MAX_SINGLE_LINE_LENGTH}
+        multiline={isMultiline}
+        isCompact={!isMultiline}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={handleSave}

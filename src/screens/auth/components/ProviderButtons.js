@@ -15,11 +15,11 @@ const BUTTON_VARIANTS = { apple: 'light', google: 'secondary' };
 // In a lower window, two labelled buttons would need a scroll.
 const MIN_WINDOW_HEIGHT_FOR_LABELS = 780;
 
-function Divider() {
+function Divider({ isCompact }) {
   const { t } = useTranslation('auth');
 
   return (
-    <View style={styles.divider}>
+    <View style={[styles.divider, isCompact && styles.compactDivider]}>
       <View style={styles.line} />
       <Text variant="caption" color="textSecondary">
         {t('or')}
@@ -74,7 +74,7 @@ export function ProviderButtons() {
 
   return (
     <>
-      <Divider />
+      <Divider isCompact={isLogoOnly} />
       {mutation.isError && <Notice message={getErrorMessage(mutation.error)} />}
       <View style={[styles.buttons, isLogoOnly && styles.row]}>{providers.map(renderButton)}</View>
     </>
@@ -86,10 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginTop: -SPACING.sm,
-    marginBottom: -SPACING.xs,
     pointerEvents: 'none',
   },
+  compactDivider: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
   line: { flex: 1, height: 1, backgroundColor: COLORS.border },
   buttons: { gap: SPACING.md },
   row: { flexDirection: 'row' },
