@@ -59,7 +59,7 @@ testInEachLanguage('shows Settings to a guest', async ({ app, t, captureScreen }
 testInEachLanguage('shows a free account', async ({ app, t, captureScreen, logIn }) => {
   await app.launchApp({ user: await logIn('free') });
   await app.openTab('myComics');
-  await app.waitForText(t('shelf:empty.title'));
+  await app.waitForText(t('library:empty.title'));
   await captureScreen('library-empty');
 
   await app.openTab('settings');

@@ -35,7 +35,7 @@ testInEachLanguage('shows sharing and export', async ({ app, t, captureScreen, u
   await chooseShareAction(app, t('export:actions.socialImage'));
   await capturePreview('social-post', 'export:social.previewLabel');
   await app.getByRole('tab', t('export:social.formats.story')).click();
-  await app.getByRole('radio', t('export:panelLabel', { number: 2 })).click();
+  await app.getByRole('radio', t('viewer:panelLabel', { number: 2 })).click();
   await capturePreview('social-story', 'export:social.previewLabel');
 });
 

@@ -29,20 +29,20 @@ testInEachLanguage(
     await captureScreen('library-offline');
     await network.goOnline();
 
-    await app.pressItem(t('shelf:status.failed'));
+    await app.pressItem(t('library:status.failed'));
     await captureScreen('viewer-failed');
     await app.pressButton(t('back'));
 
     await openComic(app, partialComic);
     await captureScreen('viewer-partial');
-    await app.getByRole('tab', t('library:modes.panels')).click();
-    await app.pressButton(t('library:nextPanel'));
-    await app.pressButton(t('library:nextPanel'));
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
+    await app.pressButton(t('viewer:nextPanel'));
+    await app.pressButton(t('viewer:nextPanel'));
     await captureScreen('viewer-partial-panel');
 
     await fakeModels.holdPanels();
-    await app.getButton(t('library:actions.redo')).last().click();
-    await app.waitForText(t('library:updateProgress.redo'));
+    await app.getButton(t('viewer:actions.redo')).last().click();
+    await app.waitForText(t('viewer:updateProgress.redo'));
     await captureScreen('viewer-redoing');
   },
 );

@@ -37,8 +37,8 @@ testInEachLanguage(
     await captureScreen('overview-rendering');
 
     await fakeModels.releaseRequest();
-    await app.getButton(t('library:actions.edit')).waitFor();
-    await app.getText(t('library:ready')).waitFor({ state: 'hidden' });
+    await app.getButton(t('viewer:actions.edit')).waitFor();
+    await app.getText(t('viewer:ready')).waitFor({ state: 'hidden' });
     await captureScreen('overview-page');
   },
 );

@@ -2,16 +2,16 @@ import { pressDialogButton } from '../support/library-flow.js';
 import { testInEachLanguage } from '../support/screenshot-fixtures.js';
 
 const choosePanel = (app, number) =>
-  app.getByRole('button', new RegExp(`^${app.t('library:panelLabel', { number })}\\s`)).click();
+  app.getByRole('button', new RegExp(`^${app.t('viewer:panelLabel', { number })}\\s`)).click();
 
 testInEachLanguage('shows the panel editor', async ({ app, t, captureScreen, user, locale }) => {
   const comic = await user.renderComic({ captionLang: locale, subjectNames: ['Eileen'] });
   await app.launchApp({ user, path: `/comics/${comic.id}` });
-  await app.pressButton(t('library:actions.edit'));
+  await app.pressButton(t('viewer:actions.edit'));
   await captureScreen('viewer-choose-panel');
   await choosePanel(app, 1);
   await captureScreen('viewer-panel-menu');
-  await app.pressButton(t('library:actions.editText'));
+  await app.pressButton(t('viewer:actions.editText'));
   await captureScreen('editor');
 
   await app.pressButton(t('editor:balloon.add'));
@@ -31,20 +31,20 @@ testInEachLanguage(
     const comic = await user.renderComic({ captionLang: locale, panelCount: 6 });
     await fakeModels.holdPanels();
     await app.launchApp({ user, path: `/comics/${comic.id}` });
-    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
     await captureScreen('viewer-wide-panels');
-    await app.pressButton(t('library:actions.redraw'));
+    await app.pressButton(t('viewer:actions.redraw'));
     await captureScreen('redraw');
 
     await app.pressButton(t('editor:redraw.start'));
-    await app.getByRole('tab', t('library:modes.page')).click();
+    await app.getByRole('tab', t('viewer:modes.page')).click();
     await captureScreen('viewer-redrawing');
     await fakeModels.releaseRequest();
-    await app.getButton(t('library:offers.redraw.action')).waitFor();
-    const toastText = t('library:updates.redraw.done', { number: 1, title: comic.title });
+    await app.getButton(t('viewer:offers.redraw.action')).waitFor();
+    const toastText = t('viewer:updates.redraw.done', { number: 1, title: comic.title });
     await app.getText(toastText).waitFor({ state: 'hidden' });
     await captureScreen('viewer-redrawn');
-    await app.pressButton(t('library:offers.redraw.action'));
+    await app.pressButton(t('viewer:offers.redraw.action'));
     await captureScreen('versions');
   },
 );
@@ -55,8 +55,8 @@ testInEachLanguage(
     let comic = await user.renderComic({ captionLang: locale });
     while (comic.redrawsLeft > 0) comic = await user.redrawPanel(comic.id);
     await app.launchApp({ user, path: `/comics/${comic.id}` });
-    await app.getByRole('tab', t('library:modes.panels')).click();
-    await app.pressButton(t('library:actions.redraw'));
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
+    await app.pressButton(t('viewer:actions.redraw'));
     await app.getButton(t('editor:redraw.goPro')).waitFor();
     await captureScreen('redraw-pro-offer');
   },
@@ -69,8 +69,8 @@ testInEachLanguage(
     await network.failRequests(`/comics/${comic.id}/panels/0/preview`);
     await fakeModels.addRule({ task: 'safety', action: 'unsafe' });
     await app.launchApp({ user, path: `/comics/${comic.id}` });
-    await app.getByRole('tab', t('library:modes.panels')).click();
-    await app.pressButton(t('library:actions.editText'));
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
+    await app.pressButton(t('viewer:actions.editText'));
     await app.fillField(t('editor:captionText.label'), t('editor:captionText.placeholder'));
     await app.waitForText(t('editor:previewUnavailable'));
     await captureScreen('editor-preview-failed');

@@ -25,7 +25,7 @@ testInEachLanguage(
     await app.pressButton(t('cancel'));
     await captureScreen('rendering-cancel-dialog');
     await pressDialogButton(app, t('create:rendering.cancel.confirm'));
-    await app.waitForText(t('library:outcomes.canceled.title'));
+    await app.waitForText(t('viewer:outcomes.canceled.title'));
     await app.getText(t('create:rendering.cancel.freeDone')).waitFor({ state: 'hidden' });
     await captureScreen('viewer-canceled');
   },

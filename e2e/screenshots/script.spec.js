@@ -15,7 +15,7 @@ testInEachLanguage(
     const comic = await seedCharacters(user, { captionLang: locale });
     await app.launchApp({ user });
     await openComic(app, comic);
-    await app.pressButton(t('library:actions.nextEpisode'));
+    await app.pressButton(t('viewer:actions.nextEpisode'));
     await captureScreen('story-sequel');
     await pressNext(app);
 
@@ -54,7 +54,7 @@ testInEachLanguage(
     const comic = await user.renderComic();
     await launchOnOptions(app, user);
     await app.openRoute('Viewer', { comicId: comic.id });
-    await app.pressButton(t('library:actions.nextEpisode'));
+    await app.pressButton(t('viewer:actions.nextEpisode'));
     await app.waitForText(t('create:replaceDraft.title'));
     await captureScreen('viewer-replace-draft-dialog');
   },

@@ -14,10 +14,10 @@ testInEachLanguage(
 
     await app.launchApp({ user });
     await app.openTab('myComics');
-    await app.waitForText(t('shelf:status.takenDown'));
+    await app.waitForText(t('library:status.takenDown'));
     await captureScreen('library-taken-down');
     await app.pressItem(comic.title);
-    await app.waitForText(t('library:takenDown'));
+    await app.waitForText(t('viewer:takenDown'));
     await captureScreen('viewer-taken-down');
   },
 );
@@ -34,7 +34,7 @@ testInEachLanguage(
 
     await network.goOffline();
     await app.page.unrouteAll();
-    await app.waitForText(t('shelf:needsConnection'));
+    await app.waitForText(t('library:needsConnection'));
     await captureScreen('library-online-only');
     await app.pressItem(comic.title);
     await app.waitForText(t('offline.title'));
@@ -50,7 +50,7 @@ testInEachLanguage(
     const comic = await user.waitForComic(id, ({ waitReason }) => waitReason === 'outage');
     await app.launchApp({ user });
     await app.openTab('myComics');
-    await app.waitForText(t('shelf:status.outage'));
+    await app.waitForText(t('library:status.outage'));
     await captureScreen('library-outage');
     await app.pressItem(comic.title);
     await app.waitForText(t('create:rendering.title'));
@@ -64,11 +64,11 @@ testInEachLanguage(
     const comic = await seedCharacters(user, { captionLang: locale });
     await user.request.delete(`/subjects/${comic.subjects[0].id}`).expect(204);
     await app.launchApp({ user, path: `/comics/${comic.id}` });
-    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
     await captureScreen('viewer-photo-deleted');
 
-    await app.getByRole('tab', t('library:modes.page')).click();
-    await app.pressButton(t('library:actions.nextEpisode'));
+    await app.getByRole('tab', t('viewer:modes.page')).click();
+    await app.pressButton(t('viewer:actions.nextEpisode'));
     await app.waitForText(t('photo:step.library'));
     await captureScreen('photo-missing-characters');
   },

@@ -21,24 +21,24 @@ testInEachLanguage(
 
     await openComicMenu(app);
     await captureScreen('viewer-action-sheet');
-    await app.getButton(t('library:actions.rename')).last().click();
-    await app.getByRole('textbox', t('library:rename.label')).waitFor();
+    await app.getButton(t('viewer:actions.rename')).last().click();
+    await app.getByRole('textbox', t('viewer:rename.label')).waitFor();
     await captureScreen('viewer-rename-dialog');
     await pressDialogButton(app, t('cancel'));
 
     await chooseComicAction(app, t('delete'));
-    await app.waitForText(t('library:deletion.title'));
+    await app.waitForText(t('viewer:deletion.title'));
     await captureScreen('viewer-delete-dialog');
     await pressDialogButton(app, t('cancel'));
 
-    await app.getByRole('tab', t('library:modes.panels')).click();
+    await app.getByRole('tab', t('viewer:modes.panels')).click();
     await captureScreen('viewer-panels');
 
     await fakeModels.addRule({ task: 'translation', action: 'hang' });
-    await chooseComicAction(app, t('library:actions.translate'));
+    await chooseComicAction(app, t('viewer:actions.translate'));
     await captureScreen('viewer-languages');
     await app.page.getByRole('radio', { checked: false }).first().click();
-    await app.waitForText(t('library:updateProgress.translation'));
+    await app.waitForText(t('viewer:updateProgress.translation'));
     await captureScreen('viewer-translating');
   },
 );
@@ -67,13 +67,13 @@ testInEachLanguage(
     consoleMonitor.allowFailedRequests(404);
     await app.page.unrouteAll();
     await app.pressButton(t('retry'));
-    await app.waitForText(t('library:missing.title'));
+    await app.waitForText(t('viewer:missing.title'));
     await captureScreen('viewer-missing');
   },
 );
 
 testInEachLanguage('shows the viewer to a guest', async ({ app, t, captureScreen }) => {
   await app.launchApp({ path: `/comics/${randomUUID()}` });
-  await app.waitForText(t('library:locked.title'));
+  await app.waitForText(t('viewer:locked.title'));
   await captureScreen('viewer-signed-out');
 });

@@ -1,12 +1,12 @@
 export const getComicPage = (app, { title }) =>
-  app.getByRole('img', app.t('library:pageLabel', { title }));
+  app.getByRole('img', app.t('viewer:pageLabel', { title }));
 
 export async function openComic(app, { title }) {
   await app.openTab('myComics');
   await app.pressItem(title);
 }
 
-export const openComicMenu = (app) => app.pressButton(app.t('library:moreActions'));
+export const openComicMenu = (app) => app.pressButton(app.t('viewer:moreActions'));
 
 export async function chooseComicAction(app, label) {
   await openComicMenu(app);

@@ -9,10 +9,10 @@ export const getPanelImageUrl = (panel) => panel.letteredImageUrl ?? panel.image
 export const countSubjects = (comic) => (comic.subjects ?? comic.subjectNames).length;
 
 export function getSpeakerName(speakerIndex, subjectNames) {
-  if (speakerIndex === null) return i18n.t('library:lettering.otherSpeaker');
+  if (speakerIndex === null) return i18n.t('viewer:lettering.otherSpeaker');
   return (
     subjectNames[speakerIndex] ||
-    i18n.t('library:lettering.unnamedSpeaker', { number: speakerIndex + 1 })
+    i18n.t('viewer:lettering.unnamedSpeaker', { number: speakerIndex + 1 })
   );
 }
 
@@ -22,15 +22,15 @@ export function getSpeakerName(speakerIndex, subjectNames) {
  */
 export function describePanel({ index, captionText, balloons = [], soundEffect }, subjectNames) {
   const lines = [
-    i18n.t('library:panelLabel', { number: index + 1 }),
+    i18n.t('viewer:panelLabel', { number: index + 1 }),
     captionText,
     ...balloons.map(({ speakerIndex, kind, text }) =>
-      i18n.t(`library:lettering.${kind}`, {
+      i18n.t(`viewer:lettering.${kind}`, {
         name: getSpeakerName(speakerIndex, subjectNames),
         text,
       }),
     ),
-    soundEffect && i18n.t('library:lettering.soundEffect', { text: soundEffect }),
+    soundEffect && i18n.t('viewer:lettering.soundEffect', { text: soundEffect }),
   ];
   return lines.filter(Boolean).join('\n');
 }

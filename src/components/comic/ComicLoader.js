@@ -14,7 +14,7 @@ import { PAGE_ASPECT_RATIO } from '@/utils/aspect-ratios';
 import { isInProgress } from '@/utils/comic-status';
 
 function UnavailableComic({ reason, icon, action }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
 
   return (
     <Screen header={<Header />}>
@@ -29,7 +29,7 @@ function UnavailableComic({ reason, icon, action }) {
 }
 
 function SignedInComic({ comicId, renderComic }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const query = useComicQuery(comicId);

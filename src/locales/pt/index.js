@@ -9,4 +9,4 @@ export { default as library } from './library.json';
 export { default as paywall } from './paywall.json';
 export { default as photo } from './photo.json';
 export { default as settings } from './settings.json';
-export { default as shelf } from './shelf.json';
+export { default as viewer } from './viewer.json';

@@ -14,7 +14,7 @@ import { ComicList, ComicListSkeleton } from './components/ComicList';
 import { CoverFan } from './components/CoverFan';
 
 export function MyComicsScreen({ navigation }) {
-  const { t } = useTranslation('shelf');
+  const { t } = useTranslation('library');
   const { isSignedIn } = useSession();
   const query = useComicsQuery();
   const hasComics = isSignedIn && query.data?.length > 0;

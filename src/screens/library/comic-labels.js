@@ -15,15 +15,15 @@ const STATUS_TONES = {
 
 /** Returns the props of the comic's Badge. The status `done` has no `tone`. */
 export function getStatusBadge(comic) {
-  if (comic.isTakenDown) return { label: i18n.t('shelf:status.takenDown'), tone: 'danger' };
+  if (comic.isTakenDown) return { label: i18n.t('library:status.takenDown'), tone: 'danger' };
   if (comic.waitReason) {
     return {
-      label: i18n.t(`shelf:status.${comic.waitReason}`),
+      label: i18n.t(`library:status.${comic.waitReason}`),
       tone: STATUS_TONES[comic.waitReason],
     };
   }
-  if (comic.isUpdating) return { label: i18n.t('shelf:status.updating'), tone: 'primary' };
-  const label = i18n.t(`shelf:status.${comic.status}`, {
+  if (comic.isUpdating) return { label: i18n.t('library:status.updating'), tone: 'primary' };
+  const label = i18n.t(`library:status.${comic.status}`, {
     number: getCurrentPanelNumber(comic),
     total: comic.panelCount,
     count: filterPanels(comic, 'failed').length,
@@ -34,8 +34,8 @@ export function getStatusBadge(comic) {
 export function formatCreationDate(createdAt) {
   const date = dayjs(createdAt);
   const today = dayjs();
-  if (date.isSame(today, 'day')) return i18n.t('shelf:today');
-  if (date.isSame(today.subtract(1, 'day'), 'day')) return i18n.t('shelf:yesterday');
+  if (date.isSame(today, 'day')) return i18n.t('library:today');
+  if (date.isSame(today.subtract(1, 'day'), 'day')) return i18n.t('library:yesterday');
   // dayjs has no localized format without the year.
   const fields = date.isSame(today, 'year') ? { day: 'numeric' } : { year: 'numeric' };
   return date.toDate().toLocaleDateString(i18n.language, { month: 'short', ...fields });

@@ -15,7 +15,7 @@ import { getUpdateOutcome } from './update-outcome';
 
 /** Observing the comic keeps it polled while the server works on it. */
 function UpdateReport({ update }) {
-  const { t } = useTranslation('library', { keyPrefix: 'updates' });
+  const { t } = useTranslation('viewer', { keyPrefix: 'updates' });
   const { showToast } = useToast();
   const { data: comic, error, isFetchedAfterMount } = useComicQuery(update.comicId);
   // After a restart, the cached comic can be older than the update.

@@ -15,7 +15,7 @@ const OPTION_INTERVAL = OPTION_SIZE + SPACING.xs;
 /** Selects a finished panel by its index. With `pageLabel`, the whole page is an option too: null. */
 export const PanelPicker = memo(function PanelPicker(props) {
   const { comic, label, pageLabel, value, onChange, isDisabled } = props;
-  const { t } = useTranslation('export');
+  const { t } = useTranslation('viewer');
   const scrollRef = useRef(null);
   const panelOptions = filterPanels(comic, 'done').map((panel) => ({
     panelIndex: panel.index,

@@ -18,7 +18,7 @@ import { ComicCover, COVER_ASPECT_RATIO } from './ComicCover';
 
 /** With `isEpisode`, the episode's number is shown in place of the title, which the cover has. */
 export const ComicCard = memo(function ComicCard({ comic, isEpisode = false, style }) {
-  const { t } = useTranslation('shelf');
+  const { t } = useTranslation('library');
   const navigation = useNavigation();
   const needsConnection = useIsImageUnreachable(comic.previewImageUrl);
   const statusBadge = getStatusBadge(comic);

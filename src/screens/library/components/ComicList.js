@@ -38,7 +38,7 @@ function renderRow({ item: row, index }) {
 }
 
 function NextPageStatus({ query }) {
-  const { t } = useTranslation('shelf');
+  const { t } = useTranslation('library');
   const isOnline = useIsOnline();
 
   if (!query.hasNextPage) return null;

@@ -32,7 +32,7 @@ export function SkeletonRow() {
 }
 
 export function SeriesRow({ row: { key, title, comics, episodeCount } }) {
-  const { t } = useTranslation('shelf');
+  const { t } = useTranslation('library');
 
   return (
     <View style={styles.series}>

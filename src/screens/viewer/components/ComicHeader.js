@@ -10,7 +10,7 @@ import { useComicActions } from '../hooks/useComicActions';
 
 /** The title, and a menu of secondary actions. Only a finished comic has a `translateAction`. */
 export function ComicHeader({ comic, translateAction }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const showActionMenu = useActionMenu();

@@ -30,7 +30,7 @@ import { ZoomablePage } from './ZoomablePage';
 const MODES = ['page', 'panels'];
 
 function PanelChoiceControls({ onCancel }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   useAnnouncement(t('choosePanel'));
 
   return (
@@ -45,7 +45,7 @@ function PanelChoiceControls({ onCancel }) {
 
 /** A done or partial comic, as a whole page or panel by panel. `isNew` reveals the page. */
 export function FinishedComic({ comic, isNew }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const { fileCache } = useServices();
   const showActionMenu = useActionMenu();
   const [mode, setMode] = useState('page');

@@ -12,7 +12,7 @@ import { Toolbar } from './Toolbar';
 
 /** In a short window, `hasNotice` collapses the controls to one row, so the page keeps its size. */
 export function PageControls({ comic, hasNotice, onEdit }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const isShortWindow = useIsShortWindow();
   const sharing = useShareActions(comic);
   const startNextEpisode = useStartNextEpisode();

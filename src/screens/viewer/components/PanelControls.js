@@ -19,7 +19,7 @@ function getSegmentColor(panel, isCurrent) {
 }
 
 function PanelPosition({ panels, panelCount, slideIndex, onSelect }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
 
   return (
     <View style={styles.row}>

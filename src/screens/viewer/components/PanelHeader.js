@@ -4,7 +4,7 @@ import { Header } from '@/components/navigation/Header';
 
 /** The header of a screen about one panel. */
 export function PanelHeader({ title, comic, index, right }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
 
   return (
     <Header

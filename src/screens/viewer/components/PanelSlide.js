@@ -12,7 +12,7 @@ import { fitInFrame } from '../reader-geometry';
 import { RedrawMark } from './RedrawMark';
 
 function MissingArt({ isPending }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
 
   return (
     <View style={styles.missingArt}>

@@ -28,7 +28,7 @@ const OUTCOME_ICONS = {
 
 /** Both buttons reopen Create with the comic's choices: on Options, or on Story. */
 function RetryControls({ comic }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const reviseStory = useReviseStory();
   const isPermanent = PERMANENT_FAILURE_CODES.includes(comic.failureCode);
 
@@ -54,7 +54,7 @@ function RetryControls({ comic }) {
 
 /** A failed or canceled comic: its outcome, its finished panels and the retry buttons. */
 export function UnfinishedComic({ comic }) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const [openSlideIndex, setOpenSlideIndex] = useState(null);
   const progressNotice = useProgressNotice(comic);
   const panels = filterPanels(comic, 'done');

@@ -33,7 +33,7 @@ const MIN_ZOOMED_SCALE = 1.01;
 export function ZoomablePage(props) {
   const { comic, frame, revealProgress, isChoosingPanel, onZoomChange, onTap, onSelectPanel } =
     props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const zoomRef = useRef(null);
   const [isZoomed, setIsZoomed] = useState(false);
   const [fullPageUrl, setFullPageUrl] = useState(null);

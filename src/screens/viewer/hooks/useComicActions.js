@@ -12,7 +12,7 @@ import { useIsEditingDisabled } from './useIsEditingDisabled';
 
 /** Renaming and deletion, as menu actions. */
 export function useComicActions(comic) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const navigation = useNavigation();
   const { showConfirmation, showPrompt } = useDialogs();
   const { showToast } = useToast();

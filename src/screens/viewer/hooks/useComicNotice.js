@@ -22,7 +22,7 @@ function getUpdateKind(comic) {
 
 /** The props of a ComicNotice about the running update, or undefined. */
 export function useProgressNotice(comic) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   if (!comic.isUpdating) return undefined;
 
   return {
@@ -34,7 +34,7 @@ export function useProgressNotice(comic) {
 
 /** The props of the ComicNotice with the highest priority for a finished comic, or undefined. */
 export function useComicNotice(comic, panelActions) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const progressNotice = useProgressNotice(comic);
   const redrawnIndex = useUpdatedPanelIndex(comic.id, isReadyRedraw);
   const unsavedIndex = useUpdatedPanelIndex(comic.id, isUnsavedLettering);

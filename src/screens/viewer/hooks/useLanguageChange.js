@@ -8,7 +8,7 @@ import { useIsEditingDisabled } from './useIsEditingDisabled';
 
 /** Returns the action that opens the language picker, and the picker's props. */
 export function useLanguageChange(comic) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const { showError } = useToast();
   const isEditingDisabled = useIsEditingDisabled(comic);
   const mutation = useTranslateComicMutation(comic.id);

@@ -12,7 +12,7 @@ import { useIsEditingDisabled } from './useIsEditingDisabled';
 
 /** The actions on the panels of `comic`, each as the props of a button or a menu action. */
 export function usePanelActions(comic) {
-  const { t } = useTranslation('library', { keyPrefix: 'actions' });
+  const { t } = useTranslation('viewer', { keyPrefix: 'actions' });
   const navigation = useNavigation();
   const { showError } = useToast();
   const isOnline = useIsOnline();

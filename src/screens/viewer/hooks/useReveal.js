@@ -10,7 +10,7 @@ const REVEAL_TIMING = { duration: 1600, easing: Easing.linear };
 
 /** A shared value that goes from 0 to 1 once the page of a new comic has loaded. Otherwise it is 1. */
 export function useReveal(comic, isNew) {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('viewer');
   const progress = useSharedValue(isNew ? 0 : 1);
   const isLoaded = useImageUriQuery(comic.previewImageUrl).isSuccess;
   const isStarted = isNew && isLoaded;
