@@ -92,10 +92,10 @@ describe('choosing', () => {
     const { api } = await openPhotoStepWithSubjects([], {
       'GET /subjects': createErrorReply(500, 'internal_error'),
     });
-    await findButton(/didn't load/);
+    await findButton('Reload your characters');
     api.setHandler('GET /subjects', { subjects: SAVED_SUBJECTS });
 
-    await pressButton(/didn't load/);
+    await pressButton('Reload your characters');
 
     expect(await screen.findByRole('checkbox', { name: 'Mia' })).toBeOnTheScreen();
   });
