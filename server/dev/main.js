@@ -46,5 +46,5 @@ await runProcess(async () => {
   if (configuration.runsApi) console.log(`API: http://localhost:${application.port}`);
   console.log(`Fake model server: ${fakeModels.url}`);
 
-  return { stop: () => application.stop().then(fakeModels.close) };
+  return { stopApplication: () => application.stopApplication().then(fakeModels.closeServer) };
 });

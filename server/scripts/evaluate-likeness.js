@@ -28,7 +28,7 @@ async function evaluateLikeness() {
     // A real run takes hours, so an interruption keeps the results so far.
     await writeReport(results, { ...options, configuration });
   }
-  await services.subjectDetector.close();
+  await services.subjectDetector.stopThreads();
 
   const panels = results.flatMap((result) => result.panels);
   console.log(`Total: ${formatSummary(panels)}`);

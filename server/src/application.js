@@ -149,9 +149,9 @@ export async function startApplication({ configuration, services, httpOptions })
   return {
     context,
     port: server?.port,
-    async stop() {
-      await Promise.all([server?.stop(), worker?.stop()]);
-      await Promise.all([context.subjectDetector.close(), context.database.destroy()]);
+    async stopApplication() {
+      await Promise.all([server?.stopServer(), worker?.stopWorker()]);
+      await Promise.all([context.subjectDetector.stopThreads(), context.database.destroy()]);
     },
   };
 }

@@ -20,7 +20,7 @@ export async function startFakeModelServer({
 } = {}) {
   const painter = isIllustrated ? createIllustratedPainter() : createPlainPainter();
   const { addRule, clearRules, takeAction } = createFailureRules();
-  const { waitForRelease, releaseOldest } = createHangingRequests();
+  const { waitForRelease, releaseOldestRequest } = createHangingRequests();
   const requests = [];
 
   function receiveRequest(request) {
@@ -28,7 +28,7 @@ export async function startFakeModelServer({
     return takeAction(request.task);
   }
 
-  function reset() {
+  function resetState() {
     clearRules();
     requests.length = 0;
   }
@@ -42,19 +42,19 @@ export async function startFakeModelServer({
     )
     .use('/control/rules', createControlRouter(addRule, reset))
     .post('/control/releases', (request, response) =>
-      response.sendStatus(releaseOldest() ? 204 : 409),
+      response.sendStatus(releaseOldestRequest() ? 204 : 409),
     )
     .listen(port, '127.0.0.1');
   await once(server, 'listening');
 
-  async function close() {
+  async function closeServer() {
     server.close();
     server.closeAllConnections();
-    await Promise.all([once(server, 'close'), painter.close()]);
+    await Promise.all([once(server, 'close'), painter.closePainter()]);
   }
 
   const url = `http://127.0.0.1:${server.address().port}/v1`;
-  return { url, requests, addRule, reset, releaseOldest, close };
+  return { url, requests, addRule, resetState, releaseOldestRequest, closeServer };
 }
 
 function createControlRouter(addRule, reset) {
@@ -69,7 +69,7 @@ function createControlRouter(addRule, reset) {
       }
     })
     .delete('/', (request, response) => {
-      reset();
+      resetState();
       response.sendStatus(204);
     });
 }

@@ -10,7 +10,7 @@ export function createHangingRequests() {
       });
     },
     /** Returns false when no request hangs. */
-    releaseOldest() {
+    releaseOldestRequest() {
       const [release] = releaseCallbacks;
       release?.();
       return releaseCallbacks.delete(release);

@@ -68,6 +68,6 @@ export async function* redrawSamples(imageModel, { ids, outputDirectory }) {
       yield id;
     }
   } finally {
-    await detector.close();
+    await detector.stopThreads();
   }
 }

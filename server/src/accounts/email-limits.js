@@ -6,6 +6,6 @@
 export async function consumeEmailLimits(rateLimiter, action, caller) {
   const { email, clientAddress, trustedDeviceId } = caller;
   const clientKey = trustedDeviceId ?? clientAddress;
-  await rateLimiter.consume(`${action}ByEmailAndAddress`, `${email} ${clientKey}`);
-  if (!trustedDeviceId) await rateLimiter.consume(`${action}ByEmail`, email);
+  await rateLimiter.consumeLimit(`${action}ByEmailAndAddress`, `${email} ${clientKey}`);
+  if (!trustedDeviceId) await rateLimiter.consumeLimit(`${action}ByEmail`, email);
 }

@@ -36,7 +36,7 @@ function addPasswordRoutes(router, context) {
   }
 
   router.post('/auth/signup', async (request, response) => {
-    await rateLimiter.consume('signUpByAddress', getClientAddress(request));
+    await rateLimiter.consumeLimit('signUpByAddress', getClientAddress(request));
     const email = parseNewEmailAddress(request.body.email);
     const fields = { ...request.body, email, locale: negotiateLanguage(request) };
     sendSession(response.status(201), await signUp(context, fields));
@@ -44,21 +44,21 @@ function addPasswordRoutes(router, context) {
 
   router.post('/auth/login', async (request, response) => {
     const email = parseRequestEmail(request);
-    await rateLimiter.consume('logInByAddress', getClientAddress(request));
+    await rateLimiter.consumeLimit('logInByAddress', getClientAddress(request));
     await consumeLimits('logIn', request);
     sendSession(response, await logIn(context, { ...request.body, email }));
   });
 
   router.post('/auth/password-reset', async (request, response) => {
     const email = parseRequestEmail(request);
-    await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
+    await rateLimiter.consumeLimit('passwordResetByAddress', getClientAddress(request));
     await consumeLimits('resetRequest', request);
     await requestPasswordReset(context, { email, language: findRequestedLanguage(request) });
     response.status(204).end();
   });
 
   router.post('/auth/password-reset/confirm', async (request, response) => {
-    await rateLimiter.consume('passwordResetByAddress', getClientAddress(request));
+    await rateLimiter.consumeLimit('passwordResetByAddress', getClientAddress(request));
     await consumeLimits('resetAttempt', request);
     const confirmation = { ...request.body, email: parseRequestEmail(request) };
     sendSession(response, await confirmPasswordReset(context, confirmation));
@@ -81,7 +81,7 @@ function addIdentityRoutes(router, context) {
 
   for (const provider of ['apple', 'google']) {
     router.post(`/auth/${provider}`, async (request, response) => {
-      await rateLimiter.consume('logInByAddress', getClientAddress(request));
+      await rateLimiter.consumeLimit('logInByAddress', getClientAddress(request));
       const credentials = { ...request.body, provider, locale: negotiateLanguage(request) };
       sendSession(response, await logInWithIdentity(context, credentials));
     });

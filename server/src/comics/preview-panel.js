@@ -25,7 +25,7 @@ async function renderPreview(context, comic, { panel, lettering }) {
 
 /** Letters panel `index` as an edit with `changes` would, and stores nothing. */
 export async function previewPanel(context, reference, { index, changes }) {
-  await context.rateLimiter.consume('panelPreviewByUser', reference.userId);
+  await context.rateLimiter.consumeLimit('panelPreviewByUser', reference.userId);
   const comic = await getOwnedComic(context.database, reference);
   assertHasPage(comic);
   const edit = resolvePanelEdit(comic, index, changes);

@@ -1,5 +1,5 @@
 import { ApiError } from '../http/api-error.js';
-import { tryCheckInRequest } from '../models/clients/model-deadline.js';
+import { tryCheckInRequest } from '../models/clients/try-check-in-request.js';
 import { ModelRefusalError } from '../models/clients/model-errors.js';
 import { checkTextSafety } from '../models/prompts/check-text-safety.js';
 

@@ -42,7 +42,7 @@ export function createHttpApp(context, options) {
 
   // The validator buffers an upload, so its rate limit comes first.
   app.post(['/photos', '/photos/detect'], async (request, response, next) => {
-    const refundCall = await rateLimiter.consume('photoByAddress', getClientAddress(request));
+    const refundCall = await rateLimiter.consumeLimit('photoByAddress', getClientAddress(request));
     response.on('finish', () => response.statusCode >= 500 && refundCall());
     next();
   });

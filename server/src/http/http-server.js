@@ -21,5 +21,5 @@ export async function startHttpServer(app, { host, port }) {
   await once(server, 'listening').catch(({ code }) => {
     throw new StartupError(`Cannot listen on port ${port} (${code}). Check HOST and PORT.`);
   });
-  return { port: server.address().port, stop: () => closeServer(server) };
+  return { port: server.address().port, stopServer: () => closeServer(server) };
 }

@@ -57,7 +57,7 @@ export function createRateLimiter(database, multiplier) {
   );
 
   /** Counts one call, and throws 429 past the limit. Resolves to a function that refunds the call. */
-  async function consume(limitName, key) {
+  async function consumeLimit(limitName, key) {
     const limiter = limiters[limitName];
     const keyHash = createHash('sha256').update(key).digest('base64url');
     await limiter.consume(keyHash).catch((rejection) => {
@@ -72,7 +72,7 @@ export function createRateLimiter(database, multiplier) {
 
   /** Counts one call and runs `callback`. A failure on the server's side is not counted. */
   async function runWithinLimit(limitName, key, callback) {
-    const refundCall = await consume(limitName, key);
+    const refundCall = await consumeLimit(limitName, key);
     try {
       return await callback();
     } catch (error) {
@@ -82,7 +82,7 @@ export function createRateLimiter(database, multiplier) {
     }
   }
 
-  return { consume, runWithinLimit };
+  return { consumeLimit, runWithinLimit };
 }
 
 export function createRateLimitTasks({ database }) {

@@ -9,7 +9,7 @@ export async function runProcess(startServices) {
   try {
     const services = await startServices();
     await stopSignal;
-    await services.stop();
+    await services.stopApplication();
     process.exit(0);
   } catch (error) {
     console.error(error instanceof StartupError ? error.message : error);

@@ -61,7 +61,7 @@ async function runWorkerPool(context, poolDefinition, stopSignal) {
   }
 }
 
-/** Runs jobs until `stop`. A pool that a database outage ends is replaced by a new one. */
+/** Runs jobs until `stopWorker`. A pool that a database outage ends is replaced by a new one. */
 export function startWorker(context, poolDefinitions) {
   const stopController = new AbortController();
 
@@ -76,7 +76,7 @@ export function startWorker(context, poolDefinitions) {
 
   const poolsStopped = Promise.all(poolDefinitions.map(runUntilStopped));
   return {
-    async stop() {
+    async stopWorker() {
       stopController.abort();
       await poolsStopped;
     },

@@ -46,7 +46,7 @@ export function createDeletionPageRouter(context) {
     if (emailError) return sendForm(response.status(400), { typedEmail, isEmailInvalid: true });
     try {
       const clientAddress = getClientAddress(request);
-      await rateLimiter.consume('deletionMailByAddress', clientAddress);
+      await rateLimiter.consumeLimit('deletionMailByAddress', clientAddress);
       await consumeEmailLimits(rateLimiter, 'deletionMail', { email, clientAddress });
     } catch (error) {
       const waitTime = handleRateLimitError(error, response, language);

@@ -1,7 +1,7 @@
 import { subtle } from 'node:crypto';
 import { assertAiConsent } from '../accounts/ai-consent.js';
 import { ApiError } from '../http/api-error.js';
-import { tryCheckInRequest } from '../models/clients/model-deadline.js';
+import { tryCheckInRequest } from '../models/clients/try-check-in-request.js';
 import { inspectPhoto } from '../models/prompts/inspect-photo.js';
 import { applyCorrections } from './corrections.js';
 import { detectPhotoSubjects } from './detect-photo-subjects.js';

@@ -36,8 +36,8 @@ export function createReportFormHandler({ database, rateLimiter }) {
     const invalidField = findInvalidField(form);
     if (invalidField) return sendPage(response.status(400), 'report', { form, invalidField });
     try {
-      await rateLimiter.consume('reportByAddress', getClientAddress(request));
-      await rateLimiter.consume('reportByLink', comic.shareSlug);
+      await rateLimiter.consumeLimit('reportByAddress', getClientAddress(request));
+      await rateLimiter.consumeLimit('reportByLink', comic.shareSlug);
     } catch (error) {
       const waitTime = handleRateLimitError(error, response, language);
       return sendPage(response, 'report', { form, waitTime });

@@ -106,7 +106,7 @@ describe('after many addresses have exhausted the limits of an email', () => {
 
   const exhaustLimit = (limitName, email) =>
     repeatRequest(RATE_LIMITS[limitName].points, () =>
-      server.context.rateLimiter.consume(limitName, email),
+      server.context.rateLimiter.consumeLimit(limitName, email),
     );
 
   async function resetPassword(cookie, email) {

@@ -12,7 +12,7 @@ const postEdits = async (scriptEdits) =>
 
 test("the comic has the script's text, in any style, with no further script or check", async () => {
   const script = await user.writeScript();
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 
   const comic = await user.renderComic({ scriptId: script.id, styleId: 'anime' });
 

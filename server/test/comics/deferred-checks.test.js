@@ -53,7 +53,7 @@ describe("the script's text", () => {
     const unchecked = await user.getComic(id);
     expect(unchecked).toMatchObject({ title, panelsDone: 0 });
     expect(unchecked.panels).toMatchObject(Array(4).fill({ captionText: '', balloons: [] }));
-    server.fakeModels.releaseOldest();
+    server.fakeModels.releaseOldestRequest();
     expect((await user.waitForComic(id)).status).toBe('done');
   });
 

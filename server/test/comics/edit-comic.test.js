@@ -102,7 +102,7 @@ describe('a panel', () => {
     const { body } = await editPanel({ captionText: '', balloons: [createBalloon('Hi')] });
     const [balloon] = body.panels[1].balloons;
     const box = { ...balloon.box, x: 0.6, y: 0.08 };
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
 
     const { body: moved } = await editPanel({ balloons: [{ ...balloon, box }] }).expect(200);
 
@@ -178,7 +178,7 @@ describe('when the safety check cannot answer in the request', () => {
   const delayChecks = () => server.fakeModels.addRule({ task: 'safety', action: 'unavailable' });
 
   async function finishChecks() {
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
     await server.drainJobs();
     return getComic();
   }
@@ -195,7 +195,7 @@ describe('when the safety check cannot answer in the request', () => {
   test('a later edit is applied after it', async () => {
     delayChecks();
     await editDetails({ title: 'First' }).expect(202);
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
 
     await editDetails({ title: 'Second' });
 

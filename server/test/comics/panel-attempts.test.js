@@ -89,9 +89,9 @@ describe('review', () => {
   /** Renders a comic whose last panel gets these review actions, and returns it. */
   async function renderWithLastReviews(actions) {
     const { id } = await startStalledComic(server, user, { panelsDone: 3 });
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
     actions.forEach((action, skip) => addRule({ task: 'review', skip, times: 1, action }));
-    server.fakeModels.releaseOldest();
+    server.fakeModels.releaseOldestRequest();
     return user.waitForComic(id);
   }
 

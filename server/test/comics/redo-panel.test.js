@@ -54,7 +54,7 @@ test('a failed redo sets updateFailureCode and keeps the stored page', async () 
 
 test('two panels that are redone at once are each drawn once', async () => {
   const partial = await renderWithFailedPanels(server, user, { failedCount: 2 });
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 
   await Promise.all([redoPanel(partial, 3), redoPanel(partial, 2)]);
 

@@ -19,7 +19,7 @@ let comic;
 
 beforeEach(async () => {
   comic = await user.renderComic();
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 });
 
 const editPanel = (changes) => user.request.patch(`/comics/${comic.id}/panels/0`).send(changes);
@@ -72,7 +72,7 @@ test("another panel's version gives 400", async () => {
 test('a panel keeps its image during a redraw', async () => {
   const { isUpdating, panels } = await startStalledRedraw();
 
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   expect(isUpdating).toBe(true);
   expect(panels[0]).toMatchObject({
@@ -86,7 +86,7 @@ test('a second redraw of a panel gives 409 while the first runs', async () => {
   await startStalledRedraw();
 
   const response = await user.postRedraw(comic.id);
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   expect(response).toMatchObject(createErrorResponse(409, 'comic_busy'));
 });
@@ -95,7 +95,7 @@ test('an edit during a redraw is kept', async () => {
   await startStalledRedraw();
 
   await editPanel({ captionText: 'Meanwhile' }).expect(200);
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   const [panel] = (await user.waitForComic(comic.id)).panels;
   expect(panel).toMatchObject({ captionText: 'Meanwhile', versionId: panel.versions[1].id });
@@ -219,7 +219,7 @@ test('deleting the comic during a redraw leaves no file', async () => {
   await startStalledRedraw();
 
   await user.request.delete(`/comics/${comic.id}`).expect(204);
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
   await server.drainJobs();
 
   expect(await listComicFileNames(server, comic.id)).toEqual([]);

@@ -35,7 +35,7 @@ test('later panels are drawn while the first is reviewed', async () => {
   const { id } = await user.startComic();
 
   const comic = await user.waitForComic(id, ({ panelsDone }) => panelsDone === 3);
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   expect(comic.status).toBe('rendering');
 });
@@ -77,7 +77,7 @@ test('a photo that is deleted during the render ends it and returns the credit',
   const { id, photoId } = await startStalledComic(server, user, { panelsDone: 1 });
   await server.context.database('photos').where({ id: photoId }).delete();
 
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   expect((await user.waitForComic(id)).failureCode).toBe('photo_expired');
   expect(server.listModelRequests('image')).toHaveLength(2);

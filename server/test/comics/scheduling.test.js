@@ -19,7 +19,7 @@ test("image slots are assigned round-robin, also when one user's comics outnumbe
   const otherUser = await server.signUp();
   await waitForLettering(otherUser, await otherUser.startComic({ styleId: 'anime' }));
 
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
   await waitUntil(() => server.listModelRequests('image').length >= 8);
 
   const isOtherUserByRequest = server
@@ -46,7 +46,7 @@ test("one user's scripts are written one at a time, concurrently with another us
   expect((await (await server.signUp()).renderComic()).status).toBe('done');
 
   expect(await user.getComic(id)).toMatchObject({ status: 'queued', waitReason: 'queue' });
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
   expect((await user.waitForComic(id)).status).toBe('done');
 });
 
@@ -58,7 +58,7 @@ test('waitReason is queue for a comic that waits for an image slot, and null for
 
   expect(waiting).toMatchObject({ waitReason: 'queue', estimatedSecondsLeft: null });
   expect((await user.getComic(drawing.id)).waitReason).toBeNull();
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
   expect((await user.waitForComic(id)).waitReason).toBeNull();
 });
 
@@ -69,7 +69,7 @@ test('a redraw waits for an image slot', async () => {
   await user.postRedraw(id).expect(202);
 
   expect((await user.waitForComic(id, ({ waitReason }) => waitReason)).waitReason).toBe('queue');
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
   expect((await user.waitForComic(id)).panels[0].versions).toHaveLength(2);
 });
 

@@ -162,7 +162,7 @@ test("a preview does not wait for another user's previews", async () => {
 
   expect(script.status).toBe('done');
   expect(server.listModelRequests('script')).toHaveLength(2);
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 });
 
 test('a preview gives 410 once it has expired, and is then deleted', async () => {

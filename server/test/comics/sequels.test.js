@@ -16,7 +16,7 @@ beforeEach(async () => {
     styleId: 'neon-noir',
     subjectNames: ['Mia'],
   });
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 });
 
 const renderSequel = ({ id }, choices) => user.renderComic({ previousComicId: id, ...choices });

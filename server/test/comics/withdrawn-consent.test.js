@@ -17,7 +17,7 @@ const user = useSignedUpUser(server);
 test('every request that would send a photo gives 403', async () => {
   const { id } = await renderWithFailedPanels(server, user);
   await withdrawAiConsent(server, user);
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 
   const responses = await Promise.all([
     user.request.post('/photos').attach('photo', await createGroupPhoto(2), 'photo.jpg'),
@@ -33,7 +33,7 @@ test('every request that would send a photo gives 403', async () => {
 
 test('a render stops and returns its credit, even with most panels done', async () => {
   const { id } = await startStalledComic(server, user, { panelsDone: 3 });
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
 
   await withdrawAiConsent(server, user);
 

@@ -28,7 +28,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await fake.close();
+  await fake.closeServer();
   await rm(directory, { recursive: true });
 });
 

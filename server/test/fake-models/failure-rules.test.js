@@ -10,8 +10,8 @@ import { createModelClients } from '../support/model-clients.js';
 const fakeModels = await startFakeModelServer();
 const { storyModel, imageModel } = createModelClients(fakeModels.url);
 const controlUrl = new URL('/control/rules', fakeModels.url);
-afterEach(fakeModels.reset);
-afterAll(fakeModels.close);
+afterEach(fakeModels.resetState);
+afterAll(fakeModels.closeServer);
 
 const checkText = (text = 'A picnic') => checkTextSafety(storyModel, { texts: [text] });
 const postRule = (rule) => fetch(controlUrl, { method: 'POST', body: JSON.stringify(rule) });

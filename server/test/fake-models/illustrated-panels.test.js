@@ -6,7 +6,7 @@ import { formatScene } from '../../dev/fake-models/scene-format.js';
 import { readFixture } from '../support/photo-fixtures.js';
 
 const painter = createIllustratedPainter();
-afterAll(() => painter.close());
+afterAll(() => painter.closePainter());
 
 const PERSON = { kind: 'person', crop: await readFixture('astronaut.jpg') };
 const PET = { kind: 'pet', crop: await readFixture('cat.jpg') };

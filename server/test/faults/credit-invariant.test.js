@@ -120,7 +120,7 @@ test('credits and allowances left plus those reserved or used always equal those
   await database.raw(RECORD_DELETIONS_SQL);
 
   const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
     const state = await createState();
     const { user } = state;
 

@@ -21,10 +21,10 @@ beforeAll(async () => {
 }, 120_000);
 
 afterAll(async () => {
-  await server.stop();
-  proxy.close();
-  await fakeModels.close();
-  await environment.remove();
+  await server.stopServer();
+  proxy.closeProxy();
+  await fakeModels.closeServer();
+  await environment.removeEnvironment();
 });
 
 test('four renders resume after a database outage and use one credit each', async () => {
@@ -32,9 +32,9 @@ test('four renders resume after a database outage and use one credit each', asyn
   const comics = await Promise.all(users.map((user) => user.startComic()));
   await users[0].waitForComic(comics[0].id, (comic) => comic.panelsDone >= 1);
 
-  proxy.interrupt();
+  proxy.dropConnections();
   await sleep(2000);
-  proxy.restore();
+  proxy.acceptConnections();
 
   for (const [index, user] of users.entries()) {
     expect((await user.waitForComic(comics[index].id)).status).toBe('done');
@@ -45,9 +45,9 @@ test('four renders resume after a database outage and use one credit each', asyn
 test('a request during an outage gets a 500 and keeps its session', async () => {
   const user = await signUp(server.url);
 
-  proxy.interrupt();
+  proxy.dropConnections();
   const { status } = await user.request.get('/account');
-  proxy.restore();
+  proxy.acceptConnections();
 
   expect(status).toBe(500);
   expect((await user.getAccount()).id).toBe(user.id);

@@ -107,7 +107,7 @@ test.each(['truncated-json', 'server-error'])(
     const { id } = await startStalledComic(server, user, { panelsDone: 3 });
     server.fakeModels.addRule({ task: 'review', action });
 
-    server.fakeModels.releaseOldest();
+    server.fakeModels.releaseOldestRequest();
     await server.drainJobs();
 
     const { panels } = await user.getComic(id);
@@ -119,10 +119,10 @@ test.each(['truncated-json', 'server-error'])(
 test('an outage sets waitReason and clears estimatedSecondsLeft until it ends', async () => {
   const { id } = await startStalledComic(server, user, { panelsDone: 1 });
   server.fakeModels.addRule({ task: 'review', action: 'unavailable' });
-  server.fakeModels.releaseOldest();
+  server.fakeModels.releaseOldestRequest();
 
   const delayedComic = await user.waitForComic(id, ({ waitReason }) => waitReason === 'outage');
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
   await server.drainJobs();
 
   expect(delayedComic.estimatedSecondsLeft).toBeNull();

@@ -17,7 +17,7 @@ const PAGE_COMMIT_LOCK_KEY = 1000;
 
 async function startWorkerProcess() {
   const worker = await startServerProcess({ ...server.settings, PROCESS_ROLE: 'worker' });
-  onTestFinished(() => worker.stop());
+  onTestFinished(() => worker.stopServer());
   return worker;
 }
 
@@ -27,12 +27,12 @@ async function startInProcessWorker(settings) {
     configuration: loadConfiguration({ ...server.settings, PROCESS_ROLE: 'worker', ...settings }),
     services: omit(server.context, ['configuration', 'database', 'imageModel', 'storyModel']),
   });
-  onTestFinished(() => worker.stop());
+  onTestFinished(() => worker.stopServer());
 }
 
 /** Replaces a killed worker without waiting for its heartbeat to expire. */
 async function killAndReplaceWorker(worker) {
-  await worker.stop('SIGKILL');
+  await worker.stopServer('SIGKILL');
   await server.context.database.raw(
     'select graphile_worker.force_unlock_workers(array_agg(pool_id)) from worker_heartbeats',
   );
@@ -79,7 +79,7 @@ test('a worker killed after panel 2 of 4 is resumed at panel 3 when its heartbea
   const user = await server.signUp();
   const stalledComic = await startStalledComic(server, user, { panelsDone: 2 });
 
-  await worker.stop('SIGKILL');
+  await worker.stopServer('SIGKILL');
   await startInProcessWorker();
 
   await expectCompletedOnce(user, stalledComic.id, 5);
@@ -135,7 +135,7 @@ test('a worker that gets SIGTERM unlocks its job and exits with code 0', async (
   const user = await server.signUp();
   const { id } = await startStalledComic(server, user, { panelsDone: 1 });
 
-  expect(await worker.stop('SIGTERM')).toBe(0);
+  expect(await worker.stopServer('SIGTERM')).toBe(0);
 
   const jobs = await server.context
     .database('graphile_worker.jobs')

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await modelServer.close();
+  await modelServer.closeServer();
   await rm(outputDirectory, { recursive: true });
 });
 

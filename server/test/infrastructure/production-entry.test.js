@@ -23,8 +23,8 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await server?.stop();
-  await environment.remove();
+  await server?.stopServer();
+  await environment.removeEnvironment();
 });
 
 test.each(TEST_LOGINS)('refuses the test login $email', async ({ email }) => {

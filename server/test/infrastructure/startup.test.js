@@ -64,7 +64,7 @@ test('an unreachable database says to set DATABASE_URL, without printing its pas
 
 test('an unwritable directory stops the start and names STORAGE_DIRECTORY', async () => {
   const environment = await createTestEnvironment();
-  onTestFinished(environment.remove);
+  onTestFinished(environment.removeEnvironment);
 
   const { status, stderr } = runProductionEntry({
     ...environment.settings,
@@ -93,11 +93,11 @@ test('an unreachable bucket fails the storage check and names S3_ENDPOINT', asyn
 
 test('processes that start together on an empty database all migrate and run', async () => {
   const environment = await createTestEnvironment({ isMigrated: false });
-  onTestFinished(environment.remove);
+  onTestFinished(environment.removeEnvironment);
   const startProcess = (role) =>
     startServerProcess({ ...REQUIRED_SETTINGS, ...environment.settings, PROCESS_ROLE: role });
 
   const servers = await Promise.all(['api', 'api', 'worker'].map(startProcess));
 
-  expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0, 0]);
+  expect(await Promise.all(servers.map((server) => server.stopServer()))).toEqual([0, 0, 0]);
 });

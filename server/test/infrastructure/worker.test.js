@@ -26,7 +26,7 @@ test('jobs that fail one after another during a database outage all run again', 
     startedDelays.push(delayMs);
     if (startedDelays.length > FAILURE_DELAYS_MS.length) return void finishedDelays.add(delayMs);
     await waitUntil(() => startedDelays.length >= FAILURE_DELAYS_MS.length);
-    proxy.interrupt();
+    proxy.dropConnections();
     await sleep(delayMs);
     throw new Error('The database is down.');
   }
@@ -37,15 +37,15 @@ test('jobs that fail one after another during a database outage all run again', 
     { concurrency: FAILURE_DELAYS_MS.length, taskList: { run_job: runJob }, cronItems: [] },
   ]);
   onTestFinished(async () => {
-    await worker.stop();
+    await worker.stopWorker();
     await database.destroy();
-    proxy.close();
-    await environment.remove();
+    proxy.closeProxy();
+    await environment.removeEnvironment();
   });
 
   await waitUntil(() => startedDelays.length === FAILURE_DELAYS_MS.length);
   await sleep(1000);
-  proxy.restore();
+  proxy.acceptConnections();
 
   await waitUntil(() => finishedDelays.size === FAILURE_DELAYS_MS.length);
   expect(finishedDelays).toEqual(new Set(FAILURE_DELAYS_MS));

@@ -11,7 +11,7 @@ import { startStrictImageServer } from './strict-image-server.js';
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/check-models.js', import.meta.url));
 const fake = await startFakeModelServer();
 const strictServer = await startStrictImageServer();
-afterAll(() => Promise.all([fake.close(), strictServer.closeServer()]));
+afterAll(() => Promise.all([fake.closeServer(), strictServer.closeServer()]));
 
 describe('the command', () => {
   function runCommand(environment) {
@@ -56,8 +56,8 @@ describe('the check at start', () => {
   });
 
   test('a closed port is logged with its setting', async () => {
-    const { url, close } = await startScriptedModelServer([]);
-    close();
+    const { url, closeServer } = await startScriptedModelServer([]);
+    closeServer();
 
     const messages = await collectErrors({ IMAGE_MODEL_URL: url });
 

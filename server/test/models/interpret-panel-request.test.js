@@ -8,7 +8,7 @@ import { createModelClients } from '../support/model-clients.js';
 import { SUBJECTS } from './prompt-fixtures.js';
 
 const fake = await startFakeModelServer();
-afterAll(fake.close);
+afterAll(fake.closeServer);
 
 const subjects = SUBJECTS.with(2, { ...SUBJECTS[2], kind: 'pet', outfit: 'a red cape' });
 

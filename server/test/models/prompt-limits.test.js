@@ -15,7 +15,7 @@ import { PHOTO as photo, SUBJECTS } from './prompt-fixtures.js';
 
 const fake = await startFakeModelServer();
 const { storyModel, imageModel } = createModelClients(fake.url);
-afterAll(fake.close);
+afterAll(fake.closeServer);
 
 const subjectNames = SUBJECTS.map(() => 'N'.repeat(20));
 const subjects = SUBJECTS.map((subject, index) => ({

@@ -9,7 +9,7 @@ async function uploadUncheckedPhoto(action = 'unavailable') {
   const user = await server.signUp();
   server.fakeModels.addRule({ task: 'photo', action });
   const photo = await user.uploadPhoto();
-  server.fakeModels.reset();
+  server.fakeModels.resetState();
   return { user, photo };
 }
 

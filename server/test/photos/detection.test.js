@@ -112,7 +112,7 @@ test('a full queue refuses one more photo, but finishes the queued ones and a pa
 
 test("a worker's detector finds whole heads in a drawing", async ({ onTestFinished }) => {
   const detector = createSubjectDetector({ threadCount: 2, acceptsPhotos: false });
-  onTestFinished(() => detector.close());
+  onTestFinished(() => detector.stopThreads());
   await detector.waitUntilReady();
 
   const boxes = await detector.detectDrawnFaces(drawing);

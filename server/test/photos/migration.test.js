@@ -57,7 +57,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await database.destroy();
-  await environment.remove();
+  await environment.removeEnvironment();
 });
 
 test("a format 1 photo's subjects become rows, with their crops and their latest names", async () => {

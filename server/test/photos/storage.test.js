@@ -156,10 +156,10 @@ test('an upload whose detection times out gets a retryable 503', async () => {
 
 test('an upload above the hourly limit of a user gets 429', async ({ onTestFinished }) => {
   const limitedServer = await startTestServer({ settings: { RATE_LIMIT_MULTIPLIER: '1' } });
-  onTestFinished(() => limitedServer.stop());
+  onTestFinished(() => limitedServer.stopServer());
   const user = await limitedServer.signUp();
   for (let count = 0; count < RATE_LIMITS.photoUploadByUser.points; count += 1) {
-    await limitedServer.context.rateLimiter.consume('photoUploadByUser', user.id);
+    await limitedServer.context.rateLimiter.consumeLimit('photoUploadByUser', user.id);
   }
 
   const { body } = await postPhoto(user, astronaut).expect(429);

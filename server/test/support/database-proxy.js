@@ -18,13 +18,13 @@ export async function startDatabaseProxy(databaseUrl) {
 
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxy.address().port}` }).href,
-    interrupt() {
+    dropConnections() {
       isDown = true;
       sockets.forEach((socket) => socket.destroy());
     },
-    restore() {
+    acceptConnections() {
       isDown = false;
     },
-    close: () => proxy.close(),
+    closeProxy: () => proxy.close(),
   };
 }

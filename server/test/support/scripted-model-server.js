@@ -37,11 +37,11 @@ export async function startScriptedModelServer(responses, environment) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  function close() {
+  function closeServer() {
     server.close();
     server.closeAllConnections();
   }
-  onTestFinished(close);
+  onTestFinished(closeServer);
   const url = `http://127.0.0.1:${server.address().port}/v1`;
-  return { url, requests, close, ...createModelClients(url, environment) };
+  return { url, requests, closeServer, ...createModelClients(url, environment) };
 }

@@ -29,7 +29,7 @@ export async function startServerProcess(settings, options = {}) {
     outputLines,
     isRunning: () => child.exitCode === null && child.signalCode === null,
     /** Resolves to the exit code. */
-    stop(signal = 'SIGTERM') {
+    stopServer(signal = 'SIGTERM') {
       child.kill(signal);
       return exit;
     },

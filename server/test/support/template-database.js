@@ -10,5 +10,5 @@ export default async function createTemplateDatabase() {
   const database = createDatabase(configuration, logger);
   await migrateDatabase({ configuration, database, logger }).finally(() => database.destroy());
   process.env.TEST_TEMPLATE_DATABASE = new URL(configuration.databaseUrl).pathname.slice(1);
-  return environment.remove;
+  return environment.removeEnvironment;
 }

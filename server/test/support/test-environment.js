@@ -42,7 +42,7 @@ export async function createTestEnvironment({ isMigrated = true } = {}) {
         .filter((entry) => entry.isFile())
         .map((entry) => relative(storageDirectory, join(entry.parentPath, entry.name)));
     },
-    async remove() {
+    async removeEnvironment() {
       await dropDatabase(databaseUrl);
       await rm(storageDirectory, { recursive: true, force: true });
     },

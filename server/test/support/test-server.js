@@ -16,7 +16,7 @@ const singlePersonDetector = {
   detectDrawnFaces: async () => [],
   detectPhotoFaces: async () => [],
   waitUntilReady: async () => {},
-  close: async () => {},
+  stopThreads: async () => {},
 };
 
 /**
@@ -38,7 +38,7 @@ export async function startTestServer({ settings, services, environment: givenEn
   };
   const configuration = loadConfiguration(allSettings);
   const logLines = [];
-  const { context, port, stop } = await startApplication({
+  const { context, port, stopApplication } = await startApplication({
     configuration,
     httpOptions: { validateResponses: true },
     services: {
@@ -64,10 +64,10 @@ export async function startTestServer({ settings, services, environment: givenEn
     listModelRequests: (task) => fakeModels.requests.filter((request) => request.task === task),
     drainJobs: () => drainJobs(context.database),
 
-    async stop() {
-      await stop();
-      await fakeModels.close();
-      await environment.remove();
+    async stopServer() {
+      await stopApplication();
+      await fakeModels.closeServer();
+      await environment.removeEnvironment();
     },
   };
 }
@@ -79,8 +79,8 @@ export function useTestServer(getOptions = () => ({})) {
     Object.assign(server, await startTestServer(await getOptions()));
   });
   beforeEach(() => {
-    server.fakeModels.reset();
+    server.fakeModels.resetState();
   });
-  afterAll(() => server.stop?.());
+  afterAll(() => server.stopServer?.());
   return server;
 }

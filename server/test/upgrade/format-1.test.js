@@ -17,7 +17,7 @@ beforeAll(async () => {
   await server.drainJobs();
 });
 
-afterAll(() => server?.stop());
+afterAll(() => server?.stopServer());
 
 const downloadFile = async (url) => (await user.request.get(url).expect(200)).body;
 const readOriginal = ({ userId, id }, url) =>

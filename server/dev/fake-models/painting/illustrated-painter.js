@@ -26,6 +26,6 @@ export function createIllustratedPainter() {
       pool.run(subjects, { name: 'prepareHeads' }).catch(noop);
     },
     findHeadBoxes: async (image) => (await headBoxIndex.findValue(image)) ?? [],
-    close: () => pool.destroy(),
+    closePainter: () => pool.destroy(),
   };
 }

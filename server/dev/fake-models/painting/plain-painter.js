@@ -46,6 +46,6 @@ export function createPlainPainter() {
         .toBuffer(),
     prepareHeads() {},
     findHeadBoxes,
-    close() {},
+    closePainter() {},
   };
 }

@@ -75,7 +75,7 @@ export async function approveScript(database, request, choices) {
 
 /** Resolves to whether approveScript would accept `changes` to panel `index`. */
 export async function checkPanelFit({ database, rateLimiter }, reference, { index, changes }) {
-  await rateLimiter.consume('panelPreviewByUser', reference.userId);
+  await rateLimiter.consumeLimit('panelPreviewByUser', reference.userId);
   const script = await getOwnedScript(database, reference);
   assertScriptIsDone(script);
   // 1.1.0 kept no choices with a finished script, so only approveScript can judge its edits.

@@ -71,6 +71,6 @@ export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
         facePool.warmUpThreads(DRAWN_FACE_OPTIONS),
         objectPool?.warmUpThreads(OBJECT_OPTIONS),
       ]),
-    close: () => Promise.all([facePool.stopThreads(), objectPool?.stopThreads()]),
+    stopThreads: () => Promise.all([facePool.stopThreads(), objectPool?.stopThreads()]),
   };
 }

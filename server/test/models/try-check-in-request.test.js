@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { tryCheckInRequest } from '../../src/models/clients/model-deadline.js';
+import { tryCheckInRequest } from '../../src/models/clients/try-check-in-request.js';
 import {
   ModelResponseError,
   ModelUnavailableError,
