@@ -40,7 +40,7 @@ export async function startFakeModelServer({
       '/v1',
       createModelRouter({ painter, receiveRequest, waitForRelease, storyDelayMs, imageDelayMs }),
     )
-    .use('/control/rules', createControlRouter(addRule, reset))
+    .use('/control/rules', createControlRouter(addRule, resetState))
     .post('/control/releases', (request, response) =>
       response.sendStatus(releaseOldestRequest() ? 204 : 409),
     )
@@ -57,7 +57,7 @@ export async function startFakeModelServer({
   return { url, requests, addRule, resetState, releaseOldestRequest, closeServer };
 }
 
-function createControlRouter(addRule, reset) {
+function createControlRouter(addRule, resetState) {
   return express
     .Router()
     .post('/', (request, response) => {

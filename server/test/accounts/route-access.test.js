@@ -15,6 +15,7 @@ const privateOperations = operations.filter((operation) => !isPublic(operation))
 const resourceOperations = privateOperations.filter(({ path }) => path.includes('{'));
 
 const VALID_BODIES = {
+  checkScriptPanelFit: { captionText: 'Mine now' },
   editComic: { title: 'Mine now' },
   translateComic: { captionLang: 'de' },
   editPanel: { captionText: 'Mine now' },
@@ -29,16 +30,20 @@ const server = useTestServer();
 let owner;
 let otherUser;
 let comic;
+let idsByResource;
 
 beforeAll(async () => {
   [owner, otherUser] = [await server.signUp(), await server.signUp()];
   const { id } = await owner.renderComic();
   await owner.request.post(`/comics/${id}/share`).expect(200);
   comic = await owner.getComic(id);
+  const script = await owner.writeScript();
+  idsByResource = { comics: id, scripts: script.id, subjects: comic.subjects[0].id };
 });
 
 function callOperation(request, { method, path, operationId }) {
-  const parameters = { id: comic.id, index: 0, fileName: comic.pageImageUrl.split('/').at(-1) };
+  const id = idsByResource[path.split('/')[1]];
+  const parameters = { id, index: 0, fileName: comic.pageImageUrl.split('/').at(-1) };
   const url = path.replace(/\{(\w+)\}/g, (match, name) => parameters[name]);
   return request[method](url)
     .query(REQUIRED_QUERIES[operationId] ?? {})

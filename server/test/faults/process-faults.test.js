@@ -27,7 +27,7 @@ async function startInProcessWorker(settings) {
     configuration: loadConfiguration({ ...server.settings, PROCESS_ROLE: 'worker', ...settings }),
     services: omit(server.context, ['configuration', 'database', 'imageModel', 'storyModel']),
   });
-  onTestFinished(() => worker.stopServer());
+  onTestFinished(() => worker.stopApplication());
 }
 
 /** Replaces a killed worker without waiting for its heartbeat to expire. */

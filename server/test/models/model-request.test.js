@@ -83,7 +83,7 @@ test('a dropped connection is a ModelUnavailableError', async () => {
   const pendingError = captureError(server);
   await vi.waitUntil(() => server.requests.length, { timeout: 5000 });
 
-  server.close();
+  server.closeServer();
 
   expect(await pendingError).toBeInstanceOf(ModelUnavailableError);
 });
@@ -119,7 +119,7 @@ test.each([
 
 test('the error for a closed port names the URL setting', async () => {
   const server = await startScriptedModelServer([]);
-  server.close();
+  server.closeServer();
 
   expect((await captureError(server)).message).toContain('ECONNREFUSED. Check IMAGE_MODEL_URL');
 });
