@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { resetDraft, updateDraft } from '@/state/draft';
-import { addDraftPhoto, applyDetection } from '@/state/draft-subjects';
+import { applyDetection, applyPickedPhoto } from '@/state/draft-subjects';
 
 import { createFakePhotoSource } from './fakes/photo-source';
 import { CAPTION_LANGUAGES } from './fixtures/caption-languages';
@@ -121,7 +121,7 @@ export async function openStep(routeName, { draft, ...options } = {}) {
   const photoSource = createFakePhotoSource();
   const photo = { ...(await photoSource.pickPhoto()), method: 'library' };
   resetDraft();
-  addDraftPhoto(photo);
+  applyPickedPhoto(photo);
   applyDetection(photo.fileName, SUBJECTS);
   updateDraft(draft);
   const app = await renderCreateApp({ ...options, services: { ...options.services, photoSource } });
