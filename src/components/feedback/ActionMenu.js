@@ -48,11 +48,18 @@ export function ActionMenu(props) {
       titleTextStyle: styles.title,
       textStyle: styles.option,
     };
-    providerRef.current.showActionSheetWithOptions({ ...options, ...appearance }, selectRow);
+    const sheetOptions = { ...options, ...appearance };
+    providerRef.current.showActionSheetWithOptions(sheetOptions, selectRow);
+    return sheetOptions;
   });
 
   useEffect(() => {
-    showSheet();
+    const sheetOptions = showSheet();
+    return () => {
+      // The library keeps its Android back handler when an open sheet unmounts. Without a
+      // `cancelButtonIndex`, that handler passes the press on.
+      sheetOptions.cancelButtonIndex = undefined;
+    };
   }, []);
 
   return (
