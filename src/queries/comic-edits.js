@@ -59,7 +59,7 @@ export function useRenameComicMutation(comicId) {
   );
 }
 
-/** Takes `{ index, value }`, where `value` is the body of the panel's PATCH. */
+/** Takes `{ index, value, previousImageUrl }`, where `value` is the body of the panel's PATCH. */
 export function useEditLetteringMutation(comicId) {
   return useUpdateMutation({ comicId, kind: 'lettering' }, (apiClient, { index, value }) =>
     apiClient.patch(getPanelPath(comicId, index), value),

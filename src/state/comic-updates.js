@@ -19,6 +19,7 @@ const KINDS_WITH_TYPED_TEXT = ['title', 'lettering', 'redraw'];
  * @property {'draft' | 'sent' | 'pending' | 'ready'} status `draft`: unsent or refused. `sent`: no
  *   reply has arrived. `pending`: the server is processing it. `ready`: a redraw has finished and
  *   the user has not chosen a version.
+ * @property {string} [previousImageUrl] The panel's `letteredImageUrl` when a lettering was sent.
  * @property {string} [failureCode] Why the server abandoned the update that is now a draft.
  */
 

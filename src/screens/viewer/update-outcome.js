@@ -13,7 +13,9 @@ const OUTCOME_RULES = {
     getFailureCode: getEditFailureCode,
   },
   lettering: {
-    isApplied: ({ panel, update }) => hasSameText(panel, update.value),
+    // The text cannot confirm a moved balloon. The image's URL changes with the lettering.
+    isApplied: ({ panel, update }) =>
+      hasSameText(panel, update.value) && panel.letteredImageUrl !== update.previousImageUrl,
     isRunning: isEditRunning,
     getFailureCode: getEditFailureCode,
   },

@@ -4,6 +4,7 @@ import { createErrorReply, NETWORK_FAILURE } from '@test/fakes/api';
 import { COMIC_ID, updatePanel } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import {
+  finishTransition,
   getCurrentRoute,
   navigateTo,
   pressButton,
@@ -11,8 +12,17 @@ import {
   typeText,
   waitForRoute,
 } from '@test/render-app';
-import { COMIC, openEditor, PATCH_ROUTE, saveAndGetRequest } from '@test/render-editor';
+import {
+  BOX,
+  COMIC,
+  createLetteredComic,
+  openEditor,
+  PATCH_ROUTE,
+  saveAndGetRequest,
+} from '@test/render-editor';
 import { choosePanelAction } from '@test/render-viewer';
+
+const NEW_LETTERING = { letteredImageUrl: `/comics/${COMIC_ID}/images/lettered-0-edited.jpg` };
 
 describe('typed text', () => {
   async function editCaption(patchReply) {
@@ -55,7 +65,7 @@ describe('typed text', () => {
 
   test('counts as saved when only the reply was lost', async () => {
     const { api, setComic } = await editCaption();
-    const editedComic = updatePanel(COMIC, 0, { captionText: 'Wrong way!' });
+    const editedComic = updatePanel(COMIC, 0, { ...NEW_LETTERING, captionText: 'Wrong way!' });
     api.setHandler(PATCH_ROUTE, () => setComic(editedComic) && NETWORK_FAILURE);
 
     await saveAndGetRequest(api);
@@ -106,5 +116,37 @@ describe('typed text', () => {
     await pressButton('Review');
 
     expect(screen.getByDisplayValue('Wrong way!')).toBeOnTheScreen();
+  });
+});
+
+describe('a moved balloon', () => {
+  async function saveMoveAndRestart(app, patchReply) {
+    app.api.setHandler(PATCH_ROUTE, patchReply);
+    await pressButton('Move balloon 1 down');
+    await pressButton('Save');
+    await screen.findByRole('alert');
+    await finishTransition();
+    await app.restartApp();
+    await navigateTo('Viewer', { comicId: COMIC_ID });
+    await screen.findByRole('button', { name: 'More actions' });
+  }
+
+  test('is restored after a server error and a restart', async () => {
+    const app = await openEditor();
+    await saveMoveAndRestart(app, createErrorReply(500, 'internal_error'));
+    app.api.setHandler(PATCH_ROUTE, COMIC);
+
+    await pressButton('Review');
+
+    expect((await saveAndGetRequest(app.api)).balloons[0].box).toEqual({ ...BOX, y: 0.33 });
+  });
+
+  test('counts as saved when only the reply was lost', async () => {
+    const app = await openEditor();
+    const movedComic = updatePanel(createLetteredComic({ isPinned: true }), 0, NEW_LETTERING);
+
+    await saveMoveAndRestart(app, () => app.setComic(movedComic) && NETWORK_FAILURE);
+
+    expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
   });
 });

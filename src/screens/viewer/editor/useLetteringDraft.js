@@ -67,10 +67,12 @@ export function useLetteringDraft(comicId, panel) {
     if (mutation.isError) mutation.reset();
   }
 
-  // `mutation.error` reports the failure.
-  const saveLettering = useSingleFlight(() =>
-    mutation.mutateAsync({ index, value: createLetteringRequest(editedLettering) }).catch(() => {}),
-  );
+  const saveLettering = useSingleFlight(() => {
+    const value = createLetteringRequest(editedLettering);
+    const previousImageUrl = panel.letteredImageUrl;
+    // `mutation.error` reports the failure.
+    return mutation.mutateAsync({ index, value, previousImageUrl }).catch(() => {});
+  });
 
   return {
     editedLettering,
