@@ -1,21 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
-import { RADII, SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
-function DetailSkeleton() {
+import { useHeroHeight } from './DetailHero';
+import { TitleBar } from './TitleBar';
+
+/** The hero runs under the title bar and the gutters, as that of DetailLayout does. */
+function DetailSkeleton({ barHeight }) {
+  const heroHeight = useHeroHeight();
+
   return (
-    <View style={styles.skeleton}>
-      <Skeleton width="100%" radius={RADII.xl} style={styles.hero} />
-      <Skeleton width="65%" height={32} />
-      <Skeleton width="85%" height={18} />
-    </View>
+    <>
+      <Skeleton height={heroHeight} radius={0} style={[styles.hero, { marginTop: -barHeight }]} />
+      <View style={styles.summary}>
+        <Skeleton width="65%" height={32} />
+        <Skeleton width="85%" height={18} />
+      </View>
+    </>
   );
 }
 
@@ -23,11 +32,14 @@ function DetailSkeleton() {
 export function DetailFallback({ query }) {
   const { t } = useTranslation('catalog');
   const navigation = useNavigation();
+  const barHeight = useSafeAreaInsets().top + SIZES.header;
+  const scrollPosition = useSharedValue(0);
 
   return (
-    <Screen header={<Header />}>
+    <Screen isFullBleed contentStyle={{ paddingTop: barHeight }}>
+      <TitleBar position={scrollPosition} />
       {query ? (
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton barHeight={barHeight} />} />
       ) : (
         <EmptyState
           icon="albums-outline"
@@ -44,6 +56,6 @@ export function DetailFallback({ query }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: SPACING.md },
-  hero: { aspectRatio: 1.2, marginBottom: SPACING.sm },
+  hero: { marginHorizontal: -SPACING.gutter },
+  summary: { gap: SPACING.md, marginTop: SPACING.lg },
 });
