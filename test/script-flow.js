@@ -44,7 +44,7 @@ export async function openScript(options) {
   return app;
 }
 
-export async function editWords(label, text) {
+export async function editScriptText(label, text) {
   await pressButton(new RegExp(`^${label}:`));
   await userEvent.paste(screen.getByLabelText(label), text);
 }

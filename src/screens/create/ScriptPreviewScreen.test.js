@@ -10,7 +10,7 @@ import {
 import { createErrorReply } from '@test/fakes/api';
 import { createProUser, createUser } from '@test/fixtures/user';
 import { advanceTime, navigateTo, pressButton, setOnline, waitForRoute } from '@test/render-app';
-import { createScript, editWords, openScript, requestScript } from '@test/script-flow';
+import { createScript, editScriptText, openScript, requestScript } from '@test/script-flow';
 
 describe('reading', () => {
   test('shows the title, the captions, the balloons and the sound effects', async () => {
@@ -50,9 +50,9 @@ describe('editing', () => {
   test('the comic is requested with the edited text', async () => {
     const { api } = await openScript();
 
-    await editWords('Title', ' Lost Again ');
-    await editWords('Caption of panel 1', 'Sunday.');
-    await editWords('Panel 1, Pet 2 thinks', 'Snacks?');
+    await editScriptText('Title', ' Lost Again ');
+    await editScriptText('Caption of panel 1', 'Sunday.');
+    await editScriptText('Panel 1, Pet 2 thinks', 'Snacks?');
 
     const { scriptEdits } = await renderComic(api);
     expect(scriptEdits.title).toBe('Lost Again');
@@ -69,7 +69,7 @@ describe('editing', () => {
   test('an emptied balloon is omitted', async () => {
     const { api } = await openScript();
 
-    await editWords('Panel 1, Person 1 says', ' ');
+    await editScriptText('Panel 1, Person 1 says', ' ');
 
     const { scriptEdits } = await renderComic(api);
     expect(scriptEdits.panels[0].balloons.map(({ text }) => text)).toEqual(['Not again.']);
@@ -82,15 +82,15 @@ describe('editing', () => {
   ])('invalid text in "%s" shows an error and disables Render', async (label, text, error) => {
     await openScript();
 
-    await editWords(label, text);
+    await editScriptText(label, text);
 
     expect(await screen.findByText(error)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Render' })).toBeDisabled());
+    expect(screen.getByRole('button', { name: 'Render' })).toBeDisabled();
   });
 
   test('edits persist across a restart, and Render on Options uses them', async () => {
     const { api, restartApp } = await openScript();
-    await editWords('Title', 'Lost Again');
+    await editScriptText('Title', 'Lost Again');
     await advanceTime(1000);
 
     await restartApp();
@@ -103,7 +103,7 @@ describe('editing', () => {
   test('text that does not fit its panel disables Render when typing pauses', async () => {
     await openScript({ handlers: { 'POST /scripts/script-1/panels/2/fit': { isFitting: false } } });
 
-    await editWords('Caption of panel 3', 'A long caption');
+    await editScriptText('Caption of panel 3', 'A long caption');
 
     expect(await screen.findByText("The words in panel 3 don't fit. Try fewer.")).toBeOnTheScreen();
     await waitFor(() => expect(screen.getByRole('button', { name: 'Render' })).toBeDisabled());
@@ -112,7 +112,7 @@ describe('editing', () => {
   test('text that Render refuses as too long is kept, and its panel is named', async () => {
     const refusal = createErrorReply(422, 'text_does_not_fit', { panelIndex: 2 });
     await openScript({ handlers: { 'POST /comics': refusal } });
-    await editWords('Caption of panel 3', 'A long caption');
+    await editScriptText('Caption of panel 3', 'A long caption');
 
     await pressEnabledButton('Render');
 

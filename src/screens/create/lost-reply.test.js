@@ -51,7 +51,7 @@ function createServer({ isApplied = true } = {}) {
   return server;
 }
 
-async function loseReply(server) {
+async function renderWithLostReply(server) {
   const app = await openOptionsStep({ account: createUser(), handlers: server.handlers });
   await pressEnabledButton('Render');
   await screen.findByText(/couldn't confirm the start/, {}, RETRIES_TIMEOUT);
@@ -75,7 +75,7 @@ describe('after a lost reply', () => {
 
   test('the comic opens automatically when the server is reachable', async () => {
     const server = createServer();
-    await loseReply(server);
+    await renderWithLostReply(server);
 
     server.isLookupLost = false;
 
@@ -84,7 +84,7 @@ describe('after a lost reply', () => {
 
   test('the comic opens after a restart', async () => {
     const server = createServer();
-    const { restartApp } = await loseReply(server);
+    const { restartApp } = await renderWithLostReply(server);
 
     server.isLookupLost = false;
 
@@ -95,7 +95,7 @@ describe('after a lost reply', () => {
 
   test('a restart does not start a comic whose request never arrived', async () => {
     const server = createServer({ isApplied: false });
-    const { api, restartApp } = await loseReply(server);
+    const { api, restartApp } = await renderWithLostReply(server);
     const requestCount = api.getRequests('POST /comics').length;
     server.isLookupLost = false;
 
@@ -108,7 +108,7 @@ describe('after a lost reply', () => {
 
   test('Render opens the comic, not the paywall, when it took the last credit', async () => {
     const server = createServer();
-    const { restartApp } = await loseReply(server);
+    const { restartApp } = await renderWithLostReply(server);
     await restartApp();
     await navigateTo('CreateOptions');
     await screen.findByText(/No free comics left/);
@@ -121,7 +121,7 @@ describe('after a lost reply', () => {
 
   test('changed choices start no second comic, and stay in the draft', async () => {
     const server = createServer();
-    await loseReply(server);
+    await renderWithLostReply(server);
     await pressRadio('6 panels');
     Object.assign(server, { isReplyLost: false, isLookupLost: false });
 

@@ -11,7 +11,7 @@ import {
 } from '@test/render-app';
 import {
   createScript,
-  editWords,
+  editScriptText,
   openScript,
   PENDING_SCRIPT,
   requestScript,
@@ -93,7 +93,7 @@ describe('the first version', () => {
 describe('another version', () => {
   async function requestRewrite(reply) {
     const app = await openScript();
-    await editWords('Title', 'My Title');
+    await editScriptText('Title', 'My Title');
     app.api.setHandler(ROUTE, reply);
     await typeText(NOTE_LABEL, ' Funnier ');
     await pressButton('Write another version');

@@ -12,7 +12,7 @@ import {
 import { createComic } from '@test/fixtures/comic';
 import { createUser } from '@test/fixtures/user';
 import { getCurrentRoute, navigateTo, pressButton, typeText, waitForRoute } from '@test/render-app';
-import { editWords, openScript } from '@test/script-flow';
+import { editScriptText, openScript } from '@test/script-flow';
 
 const SUBJECTS = SAVED_SUBJECTS.map(({ id, kind, name }) => ({ id, kind, name }));
 const SUBJECTS_AND_OPTIONS = {
@@ -81,7 +81,7 @@ describe('Next episode', () => {
     expect((await renderFromStoryStep(api)).storyText).toBe('The kitten returns');
   });
 
-  test('asks for a new photo when the old one has expired, and keeps the rest', async () => {
+  test('requires a new photo when the previous one has expired, and keeps the other choices', async () => {
     const subjects = SUBJECTS.map((subject) => ({ ...subject, id: null }));
     const { api } = await openComic(createEpisode({ subjects }));
 
@@ -172,7 +172,7 @@ describe('changing the story of an unfinished comic', () => {
     await openScript({
       handlers: { 'GET /comics/:id': comic, 'GET /subjects': { subjects: SAVED_SUBJECTS } },
     });
-    await editWords('Title', 'Lost Again');
+    await editScriptText('Title', 'Lost Again');
     await pressEnabledButton('Render');
 
     await pressEnabledButton('Change the story');

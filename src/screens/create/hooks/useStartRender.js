@@ -16,7 +16,7 @@ import { getScriptFields, getScriptState } from '@/utils/draft-choices';
 
 import { getPhotoProblem, getRenderProblem } from '../render-problem';
 import { useModelAccess } from './useModelAccess';
-import { useScriptCheck } from './useScriptCheck';
+import { useScriptTextError } from './useScriptCheck';
 
 /** A sent request cannot be canceled, so Back waits for its reply. */
 function useBlockBack(isBlocked) {
@@ -45,11 +45,10 @@ function useRenderAfterPurchase(isReady, startRender) {
 /** The message that names the first invalid or overflowing text of `script`, if any. */
 function useScriptError(script) {
   const { t } = useTranslation('create');
-  const { getScriptError } = useScriptCheck();
+  const textError = useScriptTextError(script?.id);
   const overflowingIndex = useOverflowingPanelIndex(script);
 
-  if (!script) return undefined;
-  if (overflowingIndex < 0) return getScriptError(script);
+  if (overflowingIndex < 0) return textError;
   return t('script.invalidPanel', { number: overflowingIndex + 1 });
 }
 

@@ -46,7 +46,8 @@ export function EditableText({
 }) {
   const { t } = useTranslation('create');
   const [isEditing, setIsEditing] = useState(false);
-  const error = useScriptCheck().getFieldError(value, fieldName);
+  const getFieldError = useScriptCheck();
+  const error = getFieldError(value, fieldName);
   const characterCount = countCharacters(value);
   const { maxLength } = limits[fieldName];
   const hasCounter = isEditing && isNearLimit(characterCount, maxLength);

@@ -11,14 +11,15 @@ import limits from '@/services/api/limits.json';
 import { useDraftValue } from '@/state/draft';
 import { editScriptNote } from '@/state/script-preview';
 
-import { useScriptCheck } from '../../hooks/useScriptCheck';
+import { useScriptCheck, useScriptTextError } from '../../hooks/useScriptCheck';
 
 /** Requests another version of `script` with a note. `writing` comes from useScriptWriting. */
 export function RewriteForm({ script, previewsLeft, writing, isLocked }) {
   const { t } = useTranslation('create');
   const isOnline = useIsOnline();
   const note = useDraftValue(({ scriptPreview }) => scriptPreview?.note ?? '');
-  const { getFieldError, getScriptError } = useScriptCheck();
+  const getFieldError = useScriptCheck();
+  const scriptError = useScriptTextError(script.id);
   const noteError = getFieldError(note, 'note');
   const { isWriting, isUnanswered, problem, writeScript } = writing;
 
@@ -61,7 +62,7 @@ export function RewriteForm({ script, previewsLeft, writing, isLocked }) {
         isCompact
         label={getButtonLabel()}
         isLoading={isWriting}
-        isDisabled={!isOnline || isLocked || Boolean(noteError || getScriptError(script))}
+        isDisabled={!isOnline || isLocked || Boolean(noteError || scriptError)}
         onPress={submitNote}
       />
       <Text variant="caption" color="textSecondary" align="center">
