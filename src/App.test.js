@@ -96,7 +96,7 @@ describe("a device that has an account's data and no token", () => {
     expect(screen.queryByText('Private Story', { includeHiddenElements: true })).toBeNull();
   });
 
-  test('gives another account neither the comics nor the draft', async () => {
+  test('hides the comics and the draft from another account', async () => {
     await restartWithoutToken();
     await navigateTo('SignIn');
 

@@ -57,7 +57,7 @@ describe('expired session', () => {
     expect(draft$.peek().storyText).toBe(STORY_TEXT);
   });
 
-  test('another account gets neither the screen nor the draft', async () => {
+  test('neither the screen nor the draft is restored for another account', async () => {
     await expireSessionOnCredits(createUser({ id: 'other-user' }));
 
     await submitCredentials();
@@ -76,7 +76,7 @@ describe('expired session', () => {
     expect(await AsyncStorage.getItem('comicUpdates')).not.toContain(STORY_TEXT);
   });
 
-  test('a guest who closes Sign in gets neither the screen nor the draft', async () => {
+  test('neither the screen nor the draft is restored when Sign in is closed', async () => {
     await expireSessionOnCredits();
 
     await pressButton('Close');

@@ -122,7 +122,7 @@ test('signing out deletes stored files and discards running and queued downloads
   expect(listNames()).toEqual([]);
 });
 
-test('a pruned image that waits in a prefetch is not requested', async () => {
+test('a pruned image that is queued for prefetch is not requested', async () => {
   const { fileCache, requestImage, listNames } = setUpCache();
   const request = deferResponse(requestImage);
   const prefetch = fileCache.prefetchFiles(['first', 'obsolete', 'last']);

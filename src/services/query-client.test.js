@@ -41,3 +41,12 @@ test('writes unchanged data again after the stored cache was removed', async () 
 
   expect(await persister.restoreClient()).toBeDefined();
 });
+
+test('writes the cache when a persisted query was removed', async () => {
+  const { queryClient, persister, saveCache } = await createSavedCache();
+
+  queryClient.removeQueries({ queryKey: ['account'] });
+  await saveCache();
+
+  expect((await persister.restoreClient()).clientState.queries).toEqual([]);
+});

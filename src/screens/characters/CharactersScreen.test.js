@@ -30,7 +30,7 @@ async function openCharacters(handlers) {
   return app;
 }
 
-async function deleteMia() {
+async function deleteFirstSubject() {
   await pressButton('Delete Mia');
   await pressButton('Delete');
 }
@@ -66,7 +66,7 @@ test('a list that failed to load can be retried', async () => {
   expect(await screen.findByText('Tom')).toBeOnTheScreen();
 });
 
-test('offline, the list stays and its actions are disabled', async () => {
+test('offline, the list is shown and its actions are disabled', async () => {
   await openCharacters();
   await screen.findByText('Tom');
 
@@ -102,7 +102,7 @@ describe('deleting', () => {
   ])('removes the whole photo from the list when the request %s', async (_outcome, reply) => {
     await openCharacters({ 'DELETE /subjects/mia-id': reply });
 
-    await deleteMia();
+    await deleteFirstSubject();
 
     await screen.findByText('Photo deleted');
     expect(screen.queryByText(/^(Mia|Rex)$/)).toBeNull();
@@ -113,7 +113,7 @@ describe('deleting', () => {
     const { services } = await openCharacters();
     await waitFor(() => expect(listCachedImages(services)).toHaveLength(3));
 
-    await deleteMia();
+    await deleteFirstSubject();
 
     await waitFor(() =>
       expect(listCachedImages(services)).toEqual([expect.stringContaining('tom-id')]),
@@ -125,7 +125,7 @@ describe('deleting', () => {
     await navigateTo('CreatePhoto');
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Rex' }));
     await pressButton('Back');
-    await deleteMia();
+    await deleteFirstSubject();
     await screen.findByText('Photo deleted');
     api.setHandler('GET /subjects', { subjects: [TOM] });
 
@@ -135,10 +135,10 @@ describe('deleting', () => {
     expect(screen.queryByText(/Rex/)).toBeNull();
   });
 
-  test('a failure is shown, and the subject stays', async () => {
+  test('a failure is shown, and the subject is kept', async () => {
     await openCharacters({ 'DELETE /subjects/:id': createErrorReply(500, 'internal_error') });
 
-    await deleteMia();
+    await deleteFirstSubject();
 
     await screen.findByText(/went wrong on our side/);
     await pressButton('Cancel');

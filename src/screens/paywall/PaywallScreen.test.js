@@ -126,7 +126,7 @@ test('restoring an active subscription returns with Pro', async () => {
   await waitForRoute('Credits');
 });
 
-test('restoring without a subscription says that none was found', async () => {
+test('restoring without a subscription reports that none was found', async () => {
   await openPaywall();
 
   await pressButton('Restore purchases');
@@ -155,7 +155,7 @@ test('plans that fail to load can be retried', async () => {
   expect(await screen.findAllByRole('radio')).toHaveLength(3);
 });
 
-test('a build without the native module says that purchases are unavailable', async () => {
+test('a build without the native module reports that purchases are unavailable', async () => {
   await openPaywall({ services: { billing: createBilling(null) } });
 
   expect(await screen.findByText('Purchases are unavailable')).toBeOnTheScreen();

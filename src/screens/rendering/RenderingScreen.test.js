@@ -105,7 +105,7 @@ describe('progress', () => {
   });
 });
 
-describe('the time left', () => {
+describe('the remaining time', () => {
   test.each([
     ['queue', 'Waiting in the queue'],
     ['outage', 'Drawing is delayed'],

@@ -6,7 +6,7 @@ const OPTIONS = { seed: 1 };
 
 const text = fc.string({ unit: fc.constantFrom('a', 'e', '\u0301', ' ', '\n', '🐶') });
 
-test('a stored request reopens as lettering that gives the same request', () => {
+test('a stored request round-trips through its lettering', () => {
   const balloon = fc.record({
     speakerIndex: fc.option(fc.nat(5)),
     kind: fc.constant('speech'),
