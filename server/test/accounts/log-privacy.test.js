@@ -21,6 +21,14 @@ async function renderAndShare(user) {
   return { story: STORY_TEXT, name: SUBJECT_NAME, slug: body.slug };
 }
 
+async function logInWithDeviceCookie({ email }) {
+  const postLogin = () =>
+    server.request.post('/auth/login').send({ email, password: TEST_PASSWORD });
+  const [cookie] = (await postLogin()).headers['set-cookie'][0].split(';');
+  await postLogin().set('Cookie', cookie).expect(200);
+  return cookie.split('=')[1];
+}
+
 async function sendFailingRequests(user) {
   const { database } = server.context;
   const malformedJson = `{"password": "${TEST_PASSWORD}`;
@@ -40,6 +48,7 @@ beforeAll(async () => {
   await user.request.post('/subscription').send({ store: 'fake', token: RECEIPT }).expect(200);
   Object.assign(secrets, await renderAndShare(user), { token: user.token, email: user.email });
   Object.assign(secrets, { deviceToken: DEVICE_TOKEN, receipt: RECEIPT });
+  secrets.deviceCookie = await logInWithDeviceCookie(user);
   await sendFailingRequests(user);
   await server.drainJobs();
 });
@@ -54,6 +63,7 @@ test.each([
   'password',
   'email',
   'deviceToken',
+  'deviceCookie',
   'receipt',
   'story',
   'name',

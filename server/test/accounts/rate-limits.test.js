@@ -95,14 +95,39 @@ test('reset requests and wrong codes from one address do not block a reset from 
   expect(response.status).toBe(200);
 });
 
-describe('after many addresses have exhausted the limits of an email', () => {
-  const getCookie = ({ headers }) => headers['set-cookie'][0].split(';')[0];
-  const postWithCookie = (cookie, path, body) => postFrom(200, path, body).set('Cookie', cookie);
+const getCookie = ({ headers }) => headers['set-cookie'][0].split(';')[0];
 
-  async function signUpDevice() {
-    const credentials = { email: createEmail(), password: TEST_PASSWORD };
-    return { credentials, cookie: getCookie(await postFrom(200, '/auth/signup', credentials)) };
-  }
+async function signUpDevice() {
+  const credentials = { email: createEmail(), password: TEST_PASSWORD };
+  return { credentials, cookie: getCookie(await postFrom(200, '/auth/signup', credentials)) };
+}
+
+test('the device cookie is HttpOnly, Secure, SameSite=Strict and limited to /auth', async () => {
+  const { headers } = await postFrom(1, '/auth/signup', { email: createEmail(), password });
+
+  expect(headers['set-cookie'][0].split('; ')).toEqual(
+    expect.arrayContaining(['HttpOnly', 'Secure', 'SameSite=Strict', 'Path=/auth']),
+  );
+});
+
+test('the device cookies of one account share one limit by email', async () => {
+  const { credentials } = await signUpDevice();
+
+  const responses = await repeatRequest(
+    RATE_LIMITS.resetRequestByEmail.points + 1,
+    async (index) => {
+      const cookie = getCookie(await postFrom(index, '/auth/login', credentials).expect(200));
+      const { email } = credentials;
+      return postFrom(index, '/auth/password-reset', { email }).set('Cookie', cookie);
+    },
+  );
+  await server.drainJobs();
+
+  expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+describe('after many addresses have exhausted the limits of an email', () => {
+  const postWithCookie = (cookie, path, body) => postFrom(200, path, body).set('Cookie', cookie);
 
   const exhaustLimit = (limitName, email) =>
     repeatRequest(RATE_LIMITS[limitName].points, () =>
