@@ -4,22 +4,25 @@ const MAX_DAY_COUNT = 10;
 // App Review can reuse its sandbox accounts, so their days must expire.
 const SUBSCRIBER_RETENTION = "interval '90 days'";
 
-/** Counts today for `key`. Returns false when MAX_DAY_COUNT other days are counted already. */
-async function claimDay(transaction, tableName, key) {
-  const earlierDays = await transaction(tableName)
-    .where(key)
-    .whereRaw('granted_on <> current_date');
-  if (earlierDays.length >= MAX_DAY_COUNT) return false;
-  await transaction(tableName).insert(key).onConflict().ignore();
+/**
+ * Counts today for `userId` and for `subscriberId`, each of which is optional. Returns false, and
+ * counts nothing, when either has MAX_DAY_COUNT other days.
+ */
+export async function claimTestDay(transaction, { userId, subscriberId }) {
+  const counters = [
+    userId && ['testPurchaseDays', { userId }],
+    subscriberId && ['testSubscriberDays', { subscriberIdHash: hashToken(subscriberId) }],
+  ].filter(Boolean);
+  for (const [tableName, key] of counters) {
+    const otherDays = await transaction(tableName)
+      .where(key)
+      .whereRaw('granted_on <> current_date');
+    if (otherDays.length >= MAX_DAY_COUNT) return false;
+  }
+  for (const [tableName, key] of counters) {
+    await transaction(tableName).insert(key).onConflict().ignore();
+  }
   return true;
-}
-
-export function claimUserTestDay(transaction, userId) {
-  return claimDay(transaction, 'testPurchaseDays', { userId });
-}
-
-export function claimSubscriberTestDay(transaction, subscriberId) {
-  return claimDay(transaction, 'testSubscriberDays', { subscriberIdHash: hashToken(subscriberId) });
 }
 
 export async function deleteOldSubscriberTestDays(database) {

@@ -1,4 +1,4 @@
-import { claimSubscriberTestDay, claimUserTestDay } from './test-day-repository.js';
+import { claimTestDay } from './test-day-repository.js';
 
 const MAX_GRANT_MS = 24 * 60 * 60 * 1000;
 
@@ -10,9 +10,7 @@ export async function limitTestPurchase(transaction, purchase, userId) {
   const isActive = purchase.expiresAt > new Date();
   if (!isActive) return purchase;
   const { subscriberId } = purchase;
-  const isGranted =
-    (!userId || (await claimUserTestDay(transaction, userId))) &&
-    (!subscriberId || (await claimSubscriberTestDay(transaction, subscriberId)));
+  const isGranted = await claimTestDay(transaction, { userId, subscriberId });
   const expiresAt = new Date(Math.min(purchase.expiresAt, Date.now() + MAX_GRANT_MS));
   return { ...purchase, expiresAt: isGranted ? expiresAt : null };
 }

@@ -75,6 +75,16 @@ test('an Apple account gets no Pro on an eleventh day through a new account', as
   expect((await postTransaction(await server.signUp(), SANDBOX)).body.isPro).toBe(false);
 });
 
+test("a day that the Apple account's limit refuses is not counted for the account", async () => {
+  await consumeSandboxDays(10);
+  user = await server.signUp();
+  await consumeSandboxDays(10);
+
+  const { body } = await postTransaction(user, { ...SANDBOX, originalTransactionId: randomUUID() });
+
+  expect(body.isPro).toBe(true);
+});
+
 test('a renewal without an owner gives no Pro on an eleventh day', async () => {
   await consumeSandboxDays(10);
   await user.request.delete('/account').expect(204);
