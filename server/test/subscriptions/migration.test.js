@@ -21,9 +21,9 @@ const [USER_ID, OTHER_USER_ID] = [randomUUID(), randomUUID()];
 
 /** Stores `purchases` in format 1, and returns the migrated database. */
 async function migrateRows(purchases) {
-  const { settings, remove } = await createTestEnvironment({ isMigrated: false });
+  const { settings, removeEnvironment } = await createTestEnvironment({ isMigrated: false });
   const database = createDatabase({ databaseUrl: settings.DATABASE_URL, databasePoolSize: 1 });
-  onTestFinished(() => database.destroy().then(remove));
+  onTestFinished(() => database.destroy().then(removeEnvironment));
   await createAccounts(database);
   await createPurchases(database);
   await database('users').insert(
