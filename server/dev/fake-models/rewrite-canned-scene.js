@@ -7,18 +7,18 @@ export function rewriteCannedScene({ panel, subjects, note }) {
   const namedIds = subjects
     .filter(({ name }) => name && note.toLowerCase().includes(name.toLowerCase()))
     .map(({ id }) => id);
-  const request = parseScene(`Subject 1 ${note}`);
+  const noteScene = parseScene(`Subject 1 ${note}`);
   // A text that names no location gets the same backdrop as an empty one.
-  const hasBackdrop = request.backdrop !== parseScene('').backdrop;
-  const figureChanges = omit(request.figures[0], ['subjectNumber']);
+  const hasBackdrop = noteScene.backdrop !== parseScene('').backdrop;
+  const figureChanges = omit(noteScene.figures[0], ['subjectNumber']);
   const isAddressed = ({ subjectNumber }) =>
     namedIds.length === 0 || namedIds.includes(`Subject ${subjectNumber}`);
   return {
     ...panel,
     scene: formatScene({
       ...scene,
-      ...request,
-      backdrop: hasBackdrop ? request.backdrop : scene.backdrop,
+      ...noteScene,
+      backdrop: hasBackdrop ? noteScene.backdrop : scene.backdrop,
       figures: scene.figures.map((figure) =>
         isAddressed(figure) ? { ...figure, ...figureChanges } : figure,
       ),

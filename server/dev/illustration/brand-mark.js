@@ -1,5 +1,5 @@
 // The mark is a "P" and a speech balloon, cut into comic panels that two laughing faces share.
-import { drawAt, drawEllipse, drawLine, drawPath, joinMarkup } from './svg/shapes.js';
+import { drawGroupAt, drawEllipse, drawLine, drawPath, joinMarkup } from './svg/shapes.js';
 
 export const BRAND_BACKGROUND = '#0d0d0d';
 const PRIMARY = '#00a6fb';
@@ -10,7 +10,7 @@ const RIGHT_PANEL = 'M556 150H590A245 245 0 0 1 590 640H488Z';
 const TAIL_PANEL = 'M196 674H446L232 878Q196 906 196 860Z';
 
 const drawFace = (placement, eyes) =>
-  drawAt(placement, [eyes, drawPath('M-62 34Q0 48 62 34C58 122-58 122-62 34Z', '#000')]);
+  drawGroupAt(placement, [eyes, drawPath('M-62 34Q0 48 62 34C58 122-58 122-62 34Z', '#000')]);
 
 /** The faces are holes, so the mark works on any background and in a single `color`. */
 export function drawBrandMark({ scale = 1, color } = {}) {
@@ -24,9 +24,9 @@ export function drawBrandMark({ scale = 1, color } = {}) {
     drawPath(RIGHT_PANEL, color ?? ACCENT),
     drawPath(TAIL_PANEL, color ?? PRIMARY),
   ]);
-  return drawAt(
+  return drawGroupAt(
     [500, 500, scale],
-    drawAt(
+    drawGroupAt(
       [-505, -512],
       [
         `<mask id="faces">${drawPath('M0 0H1000V1000H0Z', '#fff')}${faces}</mask>`,

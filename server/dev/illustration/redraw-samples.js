@@ -12,7 +12,7 @@ import { renderScene } from './render-scene.js';
 import { getArtStyle } from './styles/art-styles.js';
 import { WHITE } from './svg/color.js';
 import { renderLayer } from './svg/render-layer.js';
-import { drawAt } from './svg/shapes.js';
+import { drawGroupAt } from './svg/shapes.js';
 
 // The plainest style, so that the prompt and not the reference decides the look.
 const REFERENCE_STYLE_ID = 'cartoon';
@@ -21,7 +21,7 @@ const REFERENCE_SIZE = 768;
 async function createSubject({ subject, draw }, photo) {
   const { figure } = getArtStyle(REFERENCE_STYLE_ID);
   const frame = { width: REFERENCE_SIZE, height: REFERENCE_SIZE };
-  const portrait = await renderLayer(drawAt([500, 440, 1.7], draw(figure)), figure, frame);
+  const portrait = await renderLayer(drawGroupAt([500, 440, 1.7], draw(figure)), figure, frame);
   const crop = await openImage(portrait).flatten({ background: WHITE }).jpeg().toBuffer();
   return { ...subject, crop, photo };
 }

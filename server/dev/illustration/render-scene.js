@@ -2,7 +2,7 @@ import { applyEffects, compositeImages, encodePng } from './raster/image.js';
 import { drawBackdrop, renderBackdrop } from './render-backdrop.js';
 import { getArtStyle } from './styles/art-styles.js';
 import { renderLayer } from './svg/render-layer.js';
-import { drawAt } from './svg/shapes.js';
+import { drawGroupAt } from './svg/shapes.js';
 
 /**
  * Returns a PNG of `scene`, `size` pixels high: `{ backdrop, elements, effects, viewBox, aspectRatio }`.
@@ -14,7 +14,7 @@ export async function renderScene(scene, styleId, size) {
   const artStyle = getArtStyle(styleId);
   const frame = { width: Math.round(size * (scene.aspectRatio ?? 1)), height: size };
   const parts = scene.elements.map((element) =>
-    element.draw ? drawAt(element.placement, element.draw(artStyle.figure)) : element,
+    element.draw ? drawGroupAt(element.placement, element.draw(artStyle.figure)) : element,
   );
   const [backdrop, figures, effects] = await Promise.all([
     renderBackdrop(drawBackdrop(scene.backdrop), artStyle, { ...frame, viewBox: scene.viewBox }),

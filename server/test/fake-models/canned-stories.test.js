@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import {
   CANNED_LANGUAGES,
   listPanels,
-  readData,
+  readStoryData,
   STORY_IDS,
 } from '../../dev/fake-models/stories/story-data.js';
 import { PAGE_GRIDS } from '../../src/http/api-contract.js';
@@ -25,14 +25,14 @@ describe.each(CANNED_LANGUAGES)('in %s', (language) => {
   test('every panel has a row with a line for each balloon', () => {
     for (const id of STORY_IDS) {
       const lineCounts = listPanels(id, language).map(({ lines }) => lines.length);
-      const { panels } = readData(`storyboards/${id}`);
+      const { panels } = readStoryData(`storyboards/${id}`);
 
       expect(lineCounts, id).toEqual(panels.map(({ balloons }) => balloons.length));
     }
   });
 
   test('every text is printable', () => {
-    const texts = STORY_IDS.map((id) => readData(`lettering/${id}`)[language]);
+    const texts = STORY_IDS.map((id) => readStoryData(`lettering/${id}`)[language]);
 
     expect(findUnprintableCharacter(texts.join(' ').replaceAll('\n', ' '))).toBeUndefined();
   });

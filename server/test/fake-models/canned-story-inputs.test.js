@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { parseScene } from '../../dev/fake-models/scene-format.js';
-import { PLOT_IDS, readData } from '../../dev/fake-models/stories/story-data.js';
+import { PLOT_IDS, readStoryData } from '../../dev/fake-models/stories/story-data.js';
 import { getTemplateTitle } from '../../src/catalog/catalog-text.js';
 import { findTemplate, TEMPLATES } from '../../src/catalog/templates.js';
 import { APP_LANGUAGES } from '../../src/http/api-contract.js';
@@ -97,7 +97,7 @@ describe('a typed story', () => {
   test.each(APP_LANGUAGES)(
     'from the ideas in %s has the topic of the English one',
     async (language) => {
-      const { themes } = readData('themes');
+      const { themes } = readStoryData('themes');
       const findTopic = async (storyText) => {
         const lettering = joinLettering(await writeComic({ storyText }));
         return themes.find(({ topic }) => lettering.includes(topic.en)).topic.en;
@@ -116,7 +116,7 @@ describe('a typed story', () => {
   });
 
   test('can have any theme drawn', async () => {
-    for (const { topic, prop } of readData('themes').themes) {
+    for (const { topic, prop } of readStoryData('themes').themes) {
       const { panels } = await writeComic({ storyText: topic.en });
 
       expect(panels.map(({ scene }) => scene).join()).toContain(prop.replaceAll('-', ' '));

@@ -1,6 +1,6 @@
 import { clamp, omit, sortBy } from 'es-toolkit';
 import { drawNamedObject } from '../../illustration/objects/named-objects.js';
-import { drawAt, drawFlipped } from '../../illustration/svg/shapes.js';
+import { drawGroupAt, drawFlippedGroup } from '../../illustration/svg/shapes.js';
 import { parseOutfit } from '../scene-format.js';
 import { getCostume } from './figures/costumes.js';
 import { drawBody } from './figures/draw-body.js';
@@ -35,17 +35,20 @@ function createFigure({ kind, head, outfit }, index, { scene, isCrowded, figureC
 function drawLayers(figure) {
   const { x, y, chinY, bodyScale, headScale, facing, lean, headTilt } = figure;
   const drawOnBody = (parts) =>
-    drawAt([x, y, bodyScale, lean], drawAt([0, -chinY], facing < 0 ? drawFlipped(parts) : parts));
+    drawGroupAt(
+      [x, y, bodyScale, lean],
+      drawGroupAt([0, -chinY], facing < 0 ? drawFlippedGroup(parts) : parts),
+    );
   const { behindHead, heldProp, overHead } = drawBody(figure);
   return [
     drawOnBody(behindHead),
     drawOnBody(heldProp),
-    drawAt([x, y, headScale, headTilt], drawAt([0, -CHIN_Y], figure.headMarkup)),
+    drawGroupAt([x, y, headScale, headTilt], drawGroupAt([0, -CHIN_Y], figure.headMarkup)),
     drawOnBody(overHead),
   ];
 }
 
-// Within a row all bodies come first, so that no arm or prop covers a neighbour's face.
+// Within a row all bodies come first, so that no arm or prop covers a neighbor's face.
 function drawFigures(figures) {
   const layers = figures.flatMap((figure) =>
     drawLayers(figure).map((markup, layerIndex) => ({ markup, layerIndex, row: figure.row })),

@@ -5,7 +5,7 @@ import { applyEffects, compositeImages, openImage } from '../../illustration/ras
 import { drawBackdrop, renderBackdrop } from '../../illustration/render-backdrop.js';
 import { getArtStyle } from '../../illustration/styles/art-styles.js';
 import { renderLayer } from '../../illustration/svg/render-layer.js';
-import { CANVAS_SIZE, drawAt, drawFlipped } from '../../illustration/svg/shapes.js';
+import { CANVAS_SIZE, drawGroupAt, drawFlippedGroup } from '../../illustration/svg/shapes.js';
 import { parseScene } from '../scene-format.js';
 import { composePanel } from './compose-panel.js';
 import { getHead, prepareHead } from './heads/head-cache.js';
@@ -25,10 +25,10 @@ function frameBackdrop(parts, { width, height, shotType, random }) {
     Math.max(0, (CANVAS_SIZE * scale - side) / 2 - margin),
   );
   const verticalPosition = { 'low-angle': 0.8, medium: 0.1 }[shotType] ?? -0.8;
-  const centered = drawAt([-CANVAS_SIZE / 2, -CANVAS_SIZE / 2], parts);
-  return drawAt(
+  const centered = drawGroupAt([-CANVAS_SIZE / 2, -CANVAS_SIZE / 2], parts);
+  return drawGroupAt(
     [width / 2 + slackX * random(-1, 1), height / 2 + slackY * verticalPosition, scale, roll],
-    random() < 0.5 ? drawFlipped(centered) : centered,
+    random() < 0.5 ? drawFlippedGroup(centered) : centered,
   );
 }
 
@@ -64,7 +64,7 @@ export async function prepareHeads(subjects) {
 }
 
 /** A thread's first panel also compiles both networks and loads the props, which takes seconds. */
-async function warmUp() {
+async function warmUpThread() {
   const size = { width: 256, height: 256 };
   const crop = await sharp({ create: { ...size, channels: 3, background: 'gray' } })
     .jpeg()
@@ -79,4 +79,4 @@ async function warmUp() {
   });
 }
 
-await warmUp();
+await warmUpThread();

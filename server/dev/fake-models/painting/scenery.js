@@ -24,14 +24,14 @@ import { drawProp } from '../../illustration/svg/props.js';
 import {
   CANVAS_SIZE,
   createStarPath,
-  drawAt,
-  drawClipped,
+  drawGroupAt,
+  drawClippedGroup,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawSolid,
-  drawUnlined,
+  drawSolidShape,
+  drawUnlinedGroup,
 } from '../../illustration/svg/shapes.js';
 import { FOREGROUND_Y } from './staging.js';
 
@@ -46,7 +46,7 @@ const BURST_COLORS = [
 ];
 
 const drawTint = (color, opacity) =>
-  drawUnlined(drawRect([0, 0, CANVAS_SIZE, CANVAS_SIZE], color), opacity);
+  drawUnlinedGroup(drawRect([0, 0, CANVAS_SIZE, CANVAS_SIZE], color), opacity);
 
 function scatterItems(count, { width, height, random }, drawItem) {
   return range(count).map((index) =>
@@ -77,18 +77,18 @@ const EFFECTS = {
         index % 2 ? '#8a869e' : '#6b6780',
       ),
     ),
-  rain: () => [drawTint('#1d2b55', 0.35), drawRain(), drawAt([30, 20], drawRain())],
+  rain: () => [drawTint('#1d2b55', 0.35), drawRain(), drawGroupAt([30, 20], drawRain())],
   snow: (stage) => [
     drawTint('#e6f4ff', 0.4),
     scatterItems(60, stage, (point) => drawSparkle([...point, stage.random(8, 18)], WHITE)),
   ],
-  confetti: () => [drawConfetti(), drawAt([40, 190], drawConfetti())],
+  confetti: () => [drawConfetti(), drawGroupAt([40, 190], drawConfetti())],
   hearts: (stage) => scatterProps('red-heart', stage),
   music: (stage) => scatterProps('musical-notes', stage),
   sparkles: (stage) =>
     scatterItems(14, stage, (point) => drawSparkle([...point, stage.random(16, 44)])),
   speed: ({ width, height }) =>
-    drawAt([width / 2 - 500, height * 0.6 - 470], drawSpeedLines(WHITE, 330)),
+    drawGroupAt([width / 2 - 500, height * 0.6 - 470], drawSpeedLines(WHITE, 330)),
   rays: ({ focus }) => [
     drawRays(focus, '#ffe98a', 0.45),
     drawGlow([...focus, 380], '#fff6c2', 0.8),
@@ -103,7 +103,7 @@ const FOREGROUNDS = {
     const placement = [width / 2, y - 20, width / 740];
     return {
       behind: [drawCamperInterior(placement), drawCamperBody(placement)],
-      over: drawClipped(`M0 ${y - 24}H${width}V${CANVAS_SIZE}H0Z`, drawCamperBody(placement)),
+      over: drawClippedGroup(`M0 ${y - 24}H${width}V${CANVAS_SIZE}H0Z`, drawCamperBody(placement)),
     };
   },
   bed: ({ width }, y) => ({
@@ -113,7 +113,7 @@ const FOREGROUNDS = {
   boat: ({ width }, y) => ({
     behind: drawWater(y - 130, ['#5cc9f0', '#1f7fc4']),
     over: [
-      drawSolid(
+      drawSolidShape(
         `M10 ${y - 50}Q${width / 2} ${y + 30} ${width - 10} ${y - 50}L${width - 110} ${y + 170}H110Z`,
         '#c9743f',
       ),

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { CHIN_Y, FACE_SIZE } from './heads/head-frame.js';
 
 // `faceHeight`, `headTop` and `maxChinY` are fractions of the panel's height; the space above
-// `headTop` is for balloons. `headScale` enlarges a head on its body, so that it is recognisable in
+// `headTop` is for balloons. `headScale` enlarges a head on its body, so that it is recognizable in
 // a full figure.
 const SHOTS = {
   wide: { faceHeight: 0.18, headTop: 0.41, maxChinY: 0.72, headScale: 1.5, zoom: 1 },

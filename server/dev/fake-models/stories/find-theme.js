@@ -1,7 +1,7 @@
 import { maxBy, pick, uniq } from 'es-toolkit';
 import { countCodePoints } from '../../../src/models/prompts/prompt-text.js';
 import { findPropNames } from '../scene-format.js';
-import { readData } from './story-data.js';
+import { readStoryData } from './story-data.js';
 
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 const MAX_WHOLE_WORD_LENGTH = 4;
@@ -30,7 +30,7 @@ function findTopicWord(text, maxLength) {
  * word of `text` with at most `maxTopicLength` characters.
  */
 export function findTheme(text, { language, maxTopicLength }) {
-  const { themes, defaultTheme } = readData('themes');
+  const { themes, defaultTheme } = readStoryData('themes');
   const lowerCaseText = text.normalize().toLowerCase();
   const story = { text: lowerCaseText, words: lowerCaseText.match(/\p{L}+/gu) ?? [] };
   const matches = themes.filter(({ topic, keywords = '' }) =>

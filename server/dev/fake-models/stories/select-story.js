@@ -7,7 +7,7 @@ import {
   getTemplateTitle,
   listPanels,
   PLOT_IDS,
-  readData,
+  readStoryData,
   SEQUEL_ID,
 } from './story-data.js';
 import { ellipsizeText } from './text-patterns.js';
@@ -19,7 +19,7 @@ function hashText(text) {
   return createHash('sha256').update(text).digest().readUInt16BE();
 }
 
-/** The same `title` selects the same id. Each episode and any note move on to another. */
+/** The same `title` selects the same id. Each episode and any note select another. */
 function selectId(ids, title, { previousEpisode, note }) {
   const noteOffset = note ? 1 + (hashText(note) % (ids.length - 1)) : 0;
   return ids[(hashText(title) + (previousEpisode?.episodeNumber ?? 0) + noteOffset) % ids.length];
@@ -49,7 +49,7 @@ export function findPreviousStory(previousEpisode, language) {
   const id = FIRST_EPISODE_IDS.find(
     (storyId) => listPanels(storyId, language).at(-1).summary === ending,
   );
-  return id && readData(`storyboards/${id}`);
+  return id && readStoryData(`storyboards/${id}`);
 }
 
 function identifyStory(input, language) {
@@ -76,5 +76,5 @@ export function selectStory(input, language) {
   const panels = addGag(listPanels(id, language), gagPanels).filter(
     ({ minPanelCount }) => minPanelCount <= input.panelCount,
   );
-  return { ...readData(`storyboards/${id}`), id, title, panels };
+  return { ...readStoryData(`storyboards/${id}`), id, title, panels };
 }

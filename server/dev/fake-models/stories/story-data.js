@@ -14,7 +14,7 @@ export const SEQUEL_ID = 'house-guest';
 export const FIRST_EPISODE_IDS = [...TEMPLATES.map(({ id }) => id), ...PLOT_IDS];
 export const STORY_IDS = [...FIRST_EPISODE_IDS, SEQUEL_ID, ...GAG_IDS];
 
-export const readData = memoize((name) =>
+export const readStoryData = memoize((name) =>
   parse(readFileSync(new URL(`${name}.yaml`, import.meta.url), 'utf8')),
 );
 
@@ -30,19 +30,21 @@ function getCatalogTemplate(storyId, language) {
 export function getTemplateTitle(templateId, language) {
   return (
     getCatalogTemplate(templateId, language)?.title ??
-    readData(`lettering/${templateId}`).arabicTitle
+    readStoryData(`lettering/${templateId}`).arabicTitle
   );
 }
 
 /** The storyboard's panels, each with its `caption`, `lines` and `summary` patterns. */
 export function listPanels(storyId, language) {
-  const rows = readData(`lettering/${storyId}`)[language].trim().split('\n');
-  const { panels } = readData(`storyboards/${storyId}`);
+  const rows = readStoryData(`lettering/${storyId}`)[language].trim().split('\n');
+  const { panels } = readStoryData(`storyboards/${storyId}`);
   // A template's 6-panel page has one panel for each beat of its outline in the catalog.
   const beatPanels = panels.filter(({ minPanelCount }) => minPanelCount <= 6);
   const beats = getCatalogTemplate(storyId, language)?.beats ?? [];
   const formatSummary = (caption, line) =>
-    readData('phrases')[language].summary.replace('{caption}', caption).replace('{line}', line);
+    readStoryData('phrases')
+      [language].summary.replace('{caption}', caption)
+      .replace('{line}', line);
   return panels.map((panel, index) => {
     const [caption, line, reply, summary] = rows[index].split(' | ');
     return {

@@ -6,7 +6,7 @@ import {
   getCannedLanguage,
   getTemplateTitle,
   listPanels,
-  readData,
+  readStoryData,
   STORY_IDS,
 } from './story-data.js';
 import { ellipsizeText, formatPattern } from './text-patterns.js';
@@ -15,7 +15,7 @@ const WILDCARD_PATTERN = /\{(?:topic|text)\}/;
 
 /** Every pattern that a canned script can use, in the same order for each language. */
 const listPatterns = memoize((language) => {
-  const { themes, defaultTheme } = readData('themes');
+  const { themes, defaultTheme } = readStoryData('themes');
   return [
     ...STORY_IDS.flatMap((id) => listPanels(id, language)).flatMap((panel) => [
       panel.caption,
@@ -23,9 +23,9 @@ const listPatterns = memoize((language) => {
       panel.summary,
     ]),
     ...TEMPLATES.map(({ id }) => getTemplateTitle(id, language)),
-    ...Object.values(readData('sound-effects')).map((sound) => sound[language]),
+    ...Object.values(readStoryData('sound-effects')).map((sound) => sound[language]),
     ...[...themes, defaultTheme].map(({ topic }) => topic[language]),
-    ...Object.values(readData('phrases')[language]),
+    ...Object.values(readStoryData('phrases')[language]),
   ];
 });
 

@@ -1,12 +1,12 @@
 import { API_SCHEMAS, PAGE_GRIDS } from '../../../src/http/api-contract.js';
 import { measureDialogue } from '../../../src/models/prompts/text-limits.js';
-import { readData } from './story-data.js';
+import { readStoryData } from './story-data.js';
 import { ellipsizeText, formatPattern } from './text-patterns.js';
 
 // A name adds a line to a balloon, which a panel near its `dialogueLength` has no room for.
 const MAX_NAMED_DIALOGUE_RATIO = 0.7;
 
-function isFitting(balloons, { maxBalloonCount, dialogueLength }) {
+function isWithinLimits(balloons, { maxBalloonCount, dialogueLength }) {
   return balloons.length <= maxBalloonCount && measureDialogue(balloons) <= dialogueLength;
 }
 
@@ -24,7 +24,7 @@ function writeBalloons(panel, values, limits) {
     const text = formatPattern(panel.lines[index], values);
     return createBalloon(panel.subjectsByRole[role], kind, text);
   });
-  if (!reply || !isFitting([line, reply], limits)) return [line];
+  if (!reply || !isWithinLimits([line, reply], limits)) return [line];
   // A lone subject has both lines, so the reply becomes a second thought.
   const isMonologue = reply.speaker === line.speaker && reply.speaker !== 'other';
   return [line, isMonologue ? { ...reply, kind: 'thought' } : reply];
@@ -34,7 +34,7 @@ function writeBalloons(panel, values, limits) {
 function addQuotation([line], text, { panel: { figures }, limits }) {
   const { subject } = figures.find((figure) => figure.subject.kind === 'person') ?? figures[0];
   const quotation = createBalloon(subject, 'speech', text);
-  return isFitting([quotation, line], limits) ? [quotation, line] : [quotation];
+  return isWithinLimits([quotation, line], limits) ? [quotation, line] : [quotation];
 }
 
 /** Makes the first speaker call a listener by name: once for each name, and only in a short panel. */
@@ -67,7 +67,7 @@ function listOpeningCaptions({ previousEpisode, detail, note }, phrases) {
 
 /** The { summary, caption, balloons, soundEffect } of each of the cast `panels`. */
 export function writeLettering(panels, { input, language, topic }) {
-  const phrases = readData('phrases')[language];
+  const phrases = readStoryData('phrases')[language];
   const values = { hero: panels[0].subjectsByRole.hero.name, topic };
   const openingCaptions = listOpeningCaptions(input, phrases);
   const limits = PAGE_GRIDS[input.panelCount];
@@ -83,7 +83,7 @@ export function writeLettering(panels, { input, language, topic }) {
       balloons: quotation
         ? addQuotation(balloons, quotation, context)
         : addListenerName(balloons, context),
-      soundEffect: panel.sound ? readData('sound-effects')[panel.sound][language] : '',
+      soundEffect: panel.sound ? readStoryData('sound-effects')[panel.sound][language] : '',
     };
   });
 }

@@ -22,23 +22,23 @@ import { INK, WHITE } from '../svg/color.js';
 import { drawProp } from '../svg/props.js';
 import {
   createStarPath,
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawGradient,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawSymmetric,
-  drawUnlined,
+  drawItems,
+  drawSymmetricGroup,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const NEON_COLORS = ['#ff3d9e', '#22e6ff', '#ffd23f', '#8aff6b'];
 const HOUSE_COLORS = ['#ffb38a', '#8fdcd0', '#ffe08a', '#f7a8c9', '#a8c4ff'];
 
 const drawWaterTower = (placement, color) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawLine('M-56 0L-44-130M56 0L44-130M-52-20L46-120M52-20L-46-120', INK, 8),
     drawRect([-66, -270, 132, 144, 8], color),
     drawLine('M-66-230H66M-66-166H66', INK, 4),
@@ -53,8 +53,8 @@ const drawParapet = (color, mortarColor) => [
 
 const drawWetStreet = () => [
   drawGradient([0, 760, 1000, 240], ['#3a2270', '#120c33']),
-  drawRepeated(44, (index, random) =>
-    drawUnlined(
+  drawItems(44, (index, random) =>
+    drawUnlinedGroup(
       drawLine(
         `M${random(-20, 960)} ${random(772, 1000)}h${random(30, 130)}`,
         getCyclicItem(NEON_COLORS, index % 2),
@@ -69,7 +69,7 @@ export const drawTown = () => [
   drawSky(['#38b6ff', '#c9f0ff']),
   drawCloud([200, 150]),
   drawCloud([790, 210, 0.8]),
-  drawRepeated(5, (index) =>
+  drawItems(5, (index) =>
     drawHouse(
       [[500, 280, 720, 40, 960][index], 750, [0.98, 1.2, 1.12, 1.5, 1.42][index]],
       HOUSE_COLORS[index],
@@ -86,7 +86,7 @@ export const drawCity = () => [
   drawSky(['#ffb81f', '#ffe45c', '#fff6dc']),
   drawRays([500, 560], '#e5322d', 0.42),
   drawGlow([500, 480, 400], '#fff6dc', 0.9),
-  drawUnlined(drawSkyline(600, '#6fb8e6', '#fff6dc')),
+  drawUnlinedGroup(drawSkyline(600, '#6fb8e6', '#fff6dc')),
   drawBuilding([-30, 200, 170], '#1d5fb8'),
   drawBuilding([120, 440, 120], '#2f7fd0'),
   drawBuilding([770, 470, 120], '#2f7fd0'),
@@ -99,7 +99,7 @@ export const drawCitySky = () => [
   drawRays([500, 1000], WHITE, 0.2),
   drawCloud([150, 190, 1.2]),
   drawCloud([880, 400, 1.1]),
-  drawUnlined(drawSkyline(770, '#8fb8e0', '#fff6dc')),
+  drawUnlinedGroup(drawSkyline(770, '#8fb8e0', '#fff6dc')),
   drawSkyline(901, '#2f66b8'),
   drawWaterTower([90, 860, 0.8], '#d9452f'),
 ];
@@ -107,12 +107,12 @@ export const drawCitySky = () => [
 export const drawNeonAlley = () => [
   drawSky(['#0c0830', '#3a1a78', '#e0409a'], 760),
   drawSun([660, 130, 62], '#e6f6ff'),
-  drawUnlined(drawSkyline(430, '#3a2280', '#7fe9ff')),
-  drawAt(
+  drawUnlinedGroup(drawSkyline(430, '#3a2280', '#7fe9ff')),
+  drawGroupAt(
     [500, 0],
-    drawSymmetric([
+    drawSymmetricGroup([
       drawPath('M-520-20H-350L-170 330V780H-520Z', '#1e1450'),
-      drawRepeated(12, (index) => {
+      drawItems(12, (index) => {
         const [column, row] = [index % 3, Math.floor(index / 3)];
         return drawPath(
           `M${column * 100 - 470} ${130 + column * 90 + row * (150 - column * 22)}l54 ${44 - row * 10}v${64 - column * 8}l-54 ${row * 10 - 36}Z`,
@@ -139,12 +139,12 @@ export const drawRamenShop = () => [
   [190, 280, 720, 810].map((x, index) =>
     drawProp(index % 2 ? 'sake' : 'steaming-bowl', [x, 400, 86]),
   ),
-  drawRepeated(5, (index) => [
+  drawItems(5, (index) => [
     drawRect([134 + index * 147, 170, 143, 130, 4], '#d92f54'),
     drawLine(`M${180 + index * 147} 240q13-18 26 0t26 0`, '#fff0dc', 7),
   ]),
   drawPath('M40 180L130 60H870L960 180Z', '#2a2266'),
-  drawRepeated(15, (index) =>
+  drawItems(15, (index) =>
     drawLine(`M${150 + index * 50} 62L${80 + index * 60} 178`, '#4a3fa0', 5),
   ),
   drawRect([130, 620, 740, 150], '#5a2a33'),
@@ -158,7 +158,7 @@ export const drawNightRooftop = () => [
   drawSky(['#0c0830', '#35208a', '#ff4fa3'], 800),
   drawStars(400),
   drawSun([700, 260, 150], '#e6f6ff'),
-  drawUnlined(drawSkyline(560, '#4a2a94', '#ff9ed0')),
+  drawUnlinedGroup(drawSkyline(560, '#4a2a94', '#ff9ed0')),
   drawProp('tokyo-tower', [450, 420, 460]),
   drawSkyline(701, '#1e1450', '#7fe9ff'),
   drawWaterTower([930, 790, 1.1], '#2f2470'),

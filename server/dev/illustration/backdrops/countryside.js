@@ -13,18 +13,18 @@ import {
 import { WHITE } from '../svg/color.js';
 import { drawProp } from '../svg/props.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const drawFountain = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawLine(
       'M0-150q-50-90-84 60M0-150q50-90 84 60M0-150q-20-110-44-10M0-150q20-110 44-10',
       '#d9f6ff',
@@ -36,7 +36,7 @@ const drawFountain = (placement) =>
   ]);
 
 const drawSignpost = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawRect([-10, -380, 20, 380], '#8a5a3c'),
     drawPath('M-60-366L70-380L104-356L76-326L-56-314Z', '#ffd23f'),
     drawPath('M64-296L-70-304L-102-278L-72-252L62-246Z', '#ff7a59'),
@@ -47,8 +47,8 @@ export const drawPark = () => [
   drawSky(['#38b6ff', '#a5e6ff', '#fff6d6']),
   drawSun([700, 130, 56]),
   drawCloud([400, 130, 0.8]),
-  drawUnlined(drawSkyline(400, '#a3cdf0', '#dff3ff')),
-  drawRepeated(7, (index, random) => drawFoliage([index * 165, random(530, 570), 0.75], '#4fbf7a')),
+  drawUnlinedGroup(drawSkyline(400, '#a3cdf0', '#dff3ff')),
+  drawItems(7, (index, random) => drawFoliage([index * 165, random(530, 570), 0.75], '#4fbf7a')),
   drawHills(620, '#92dd5c', 30),
   drawEllipse([760, 690, 300, 52], '#5ccdf5'),
   drawFountain([840, 680, 0.95]),
@@ -63,10 +63,10 @@ export const drawMountains = () => [
   drawSky(['#2f9df4', '#a9e4ff', '#fff1cf']),
   drawSun([830, 130, 60]),
   drawCloud([170, 130, 0.9]),
-  drawUnlined([drawMountain([120, 250], '#a5b4ee'), drawMountain([900, 260], '#a5b4ee')]),
+  drawUnlinedGroup([drawMountain([120, 250], '#a5b4ee'), drawMountain([900, 260], '#a5b4ee')]),
   drawMountain([520, 130, 1.35], '#7f86dc'),
   drawCloud([800, 350, 0.7]),
-  drawUnlined(drawPineRow(670, '#3d9c9a')),
+  drawUnlinedGroup(drawPineRow(670, '#3d9c9a')),
   drawHills(650, '#9adf66', 50),
   drawHills(780, '#6cc653'),
   drawMeadowDetails(800, '#3c9a3f'),
@@ -78,11 +78,11 @@ export const drawMountains = () => [
 export const drawForest = () => [
   drawSky(['#1e7f7a', '#7fd6a4', '#f0f7b8']),
   drawGlow([560, 330, 420], '#fffbd0', 0.9),
-  drawUnlined(
-    drawRepeated(11, (index, random) => drawRect([index * 96, 0, random(20, 42), 760], '#4fae92')),
+  drawUnlinedGroup(
+    drawItems(11, (index, random) => drawRect([index * 96, 0, random(20, 42), 760], '#4fae92')),
     0.7,
   ),
-  drawUnlined(drawPineRow(750, '#3a9c80', 0.9)),
+  drawUnlinedGroup(drawPineRow(750, '#3a9c80', 0.9)),
   drawHills(710, '#6fc25c', 40),
   drawMeadowDetails(800, '#2f8a48'),
   drawTrail(720, '#e0c088'),
@@ -93,7 +93,7 @@ export const drawForest = () => [
     '#4a2c28',
     5,
   ),
-  drawRepeated(6, (index, random) => drawFoliage([index * 200, random(-10, 50), 1.1], '#1f8a5b')),
+  drawItems(6, (index, random) => drawFoliage([index * 200, random(-10, 50), 1.1], '#1f8a5b')),
   drawProp('mushroom', [860, 840, 110]),
   drawFoliage([30, 970, 1.1], '#1a7a55'),
   drawFoliage([990, 1000, 1], '#1a7a55'),
@@ -103,14 +103,14 @@ export const drawCampsite = () => [
   drawSky(['#120f45', '#3b2a8c', '#c9609a']),
   drawStars(),
   drawSun([820, 150, 62], '#fff6d6'),
-  drawUnlined([drawMountain([200, 330], '#4a3a9c'), drawMountain([720, 360], '#43348f')]),
-  drawUnlined(drawPineRow(745, '#211e63', 0.6)),
+  drawUnlinedGroup([drawMountain([200, 330], '#4a3a9c'), drawMountain([720, 360], '#43348f')]),
+  drawUnlinedGroup(drawPineRow(745, '#211e63', 0.6)),
   drawHills(730, '#23506b', 30),
   drawPath('M-40 800L120 520L330 800Z', '#ff8a3d'),
   drawPath('M50 800L120 560L190 800Z', '#ffe08a'),
   drawPine([960, 860, 1.9], '#153a55'),
   drawGlow([500, 900, 560, 300], '#ffb347', 0.75),
-  drawRepeated(14, (_, random) => drawSun([random(0, 1000), random(500, 900), 4], '#eaff8a')),
+  drawItems(14, (_, random) => drawSun([random(0, 1000), random(500, 900), 4], '#eaff8a')),
 ];
 
 export const drawCountryRoad = () => [
@@ -118,7 +118,7 @@ export const drawCountryRoad = () => [
   drawSun([220, 330, 54]),
   drawCloud([720, 140, 1.3]),
   drawCloud([200, 110, 0.8]),
-  drawUnlined(drawHills(450, '#8fa9c4', 110)),
+  drawUnlinedGroup(drawHills(450, '#8fa9c4', 110)),
   drawHills(530, '#b4c465', 90),
   [700, 750, 790].map((x) => drawEllipse([x, 455, 15, 58], '#3f6b45')),
   drawHills(620, '#e8bd52', 80),
@@ -133,12 +133,12 @@ export const drawSeaCliff = () => [
   drawSky(['#141a52', '#4a3f95', '#e2788a', '#ffc27a'], 620),
   drawStars(420),
   drawLine('M640 70L820 150', WHITE, 3),
-  drawUnlined(drawRect([0, 620, 1000, 380], '#33478f')),
-  drawRepeated(30, (_, random) =>
+  drawUnlinedGroup(drawRect([0, 620, 1000, 380], '#33478f')),
+  drawItems(30, (_, random) =>
     drawLine(`M${random(0, 950)} ${random(630, 800)}h${random(30, 90)}`, '#f5a98c', 4),
   ),
   drawPath('M740 680L800 560L1020 520V720Z', '#2d2a5e'),
-  drawUnlined(drawPath('M900 350L380 250V400Z', '#fff3b0'), 0.22),
+  drawUnlinedGroup(drawPath('M900 350L380 250V400Z', '#fff3b0'), 0.22),
   drawPath('M868 550L882 370H918L932 546Z', '#f5e9dc'),
   drawPath('M876 450L879 410H921L924 450ZM874 336L900 308L926 336Z', '#d9534a'),
   drawSun([900, 352, 17]),

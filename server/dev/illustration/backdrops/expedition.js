@@ -15,14 +15,14 @@ import {
 import { WHITE } from '../svg/color.js';
 import { drawProp } from '../svg/props.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const drawJungleFrame = () => [
@@ -36,7 +36,7 @@ const drawJungleFrame = () => [
 
 export const drawJungle = () => [
   drawSky(['#2fc4d6', '#c9f7d6', '#fff6b8']),
-  drawUnlined([
+  drawUnlinedGroup([
     drawHills(330, '#7fd6b5', 160),
     drawPalm([200, 520, 0.7], '#4fb89a'),
     drawPalm([760, 500, 0.6], '#4fb89a'),
@@ -51,11 +51,11 @@ export const drawJungle = () => [
   drawFoliage([110, 600, 1.4], '#2fa35c'),
   drawFoliage([900, 620, 1.4], '#2fa35c'),
   drawLine('M0 640Q500 860 1000 640', '#7d4e35', 10),
-  drawRepeated(13, (index) => {
+  drawItems(13, (index) => {
     const sag = 440 * (index / 12) * (1 - index / 12);
     return [
       drawLine(`M${index * 83.3} ${640 + sag}v170`, '#7d4e35', 5),
-      drawAt(
+      drawGroupAt(
         [index * 83.3, 820 + sag, 1, 20 - index * 3.3],
         drawRect([-36, -22, 72, 70, 6], '#d9a05c'),
       ),
@@ -67,10 +67,10 @@ export const drawJungle = () => [
 export const drawTemple = () => [
   drawSky(['#ff9a4d', '#ffd96b', '#fff6c9']),
   drawRays([500, 260], WHITE, 0.25),
-  drawUnlined(
-    drawRepeated(7, (index, random) => drawFoliage([index * 170, random(470, 560), 1], '#7fc46b')),
+  drawUnlinedGroup(
+    drawItems(7, (index, random) => drawFoliage([index * 170, random(470, 560), 1], '#7fc46b')),
   ),
-  drawRepeated(5, (index) => [
+  drawItems(5, (index) => [
     drawRect([350 - index * 62, 260 + index * 96, 300 + index * 124, 98], '#b5a888'),
     drawRect([338 - index * 62, 252 + index * 96, 324 + index * 124, 22, 4], '#d6caa5'),
     drawLeaf([360 - index * 62, 256 + index * 96, 0.3, 190], '#3fa35c'),
@@ -80,7 +80,7 @@ export const drawTemple = () => [
   drawRect([392, 108, 216, 28, 4], '#d6caa5'),
   drawRect([466, 166, 68, 88], '#3a2a33'),
   drawPath('M450 254H550L610 744H390Z', '#e6dbb8'),
-  drawRepeated(15, (index) =>
+  drawItems(15, (index) =>
     drawLine(`M${446 - index * 3.8} ${284 + index * 31}h${108 + index * 7.6}`, '#94866b', 3),
   ),
   drawHills(745, '#5cb54f', 16),
@@ -89,7 +89,7 @@ export const drawTemple = () => [
 ];
 
 export const drawBeach = () => [
-  drawUnlined([
+  drawUnlinedGroup([
     ['#e8604c', '#f07f5a', '#f59e6b', '#f7bd7a', '#fdd9a0'].map((color, index) =>
       drawRect([0, index * 120, 1000, 130], color),
     ),
@@ -101,7 +101,7 @@ export const drawBeach = () => [
   drawPath('M700 590L820 470L900 500L1020 420V590Z', '#8c3f45'),
   drawWater(580, ['#1b7f86', '#6cc0b3']),
   drawProp('sailboat', [190, 550, 120]),
-  drawUnlined(drawHills(760, '#fffaf0', 50)),
+  drawUnlinedGroup(drawHills(760, '#fffaf0', 50)),
   drawHills(790, '#f7d08a', 44),
   drawPalm([10, 900, 1.6], '#12605a'),
   drawProp('umbrella-on-ground', [910, 740, 280]),
@@ -113,7 +113,7 @@ export const drawCottage = () => [
   drawMountain([400, 170], '#8a7fe0'),
   drawMountain([760, 90, 1.3], '#6f66cf'),
   drawProp('castle', [120, 440, 240]),
-  drawUnlined(drawPineRow(685, '#2a8f80', 0.5)),
+  drawUnlinedGroup(drawPineRow(685, '#2a8f80', 0.5)),
   drawHills(650, '#7fd94f', 40),
   drawRect([730, 540, 290, 210], '#fff0d0'),
   drawLine('M740 540V750M860 540V750M740 620H1000', '#7d4e35', 10),
@@ -132,7 +132,10 @@ export const drawStormPeak = () => [
   drawPath('M820 90L750 270H806L740 450L890 220H826L880 90Z', '#fff08a'),
   drawCloud([840, 80, 1.7], '#5f54a8'),
   drawCloud([160, 110, 1.6], '#4f4594'),
-  drawUnlined([drawMountain([140, 400, 1.2], '#6a54b8'), drawMountain([860, 480, 1.1], '#6a54b8')]),
+  drawUnlinedGroup([
+    drawMountain([140, 400, 1.2], '#6a54b8'),
+    drawMountain([860, 480, 1.1], '#6a54b8'),
+  ]),
   drawHills(800, '#8f74c9', 40),
   drawCloud([120, 800, 2], '#e6c4e6'),
   drawCloud([880, 820, 2], '#e6c4e6'),

@@ -28,8 +28,8 @@ import {
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const drawGardenView = () => [
@@ -42,8 +42,8 @@ const drawGardenView = () => [
 
 export const drawKitchen = () => [
   drawRoom('#ffdf9e', '#d9925c'),
-  drawRepeated(32, (index) =>
-    drawUnlined(
+  drawItems(32, (index) =>
+    drawUnlinedGroup(
       drawRect(
         [(index % 16) * 50, 452 + Math.floor(index / 16) * 44, 46, 40, 5],
         index % 3 ? '#fffaf0' : '#8fdcd0',
@@ -129,8 +129,8 @@ export const drawBurst = () => [
   drawSky(['#7a3df0', '#ff4d9d', '#ffb347'], 1000),
   drawRays([500, 480], WHITE),
   drawGlow([500, 480, 460], '#fff3b0', 0.9),
-  drawUnlined(
-    drawRepeated(400, (index) => {
+  drawUnlinedGroup(
+    drawItems(400, (index) => {
       const [x, y] = [
         (index % 20) * 50 + (Math.floor(index / 20) % 2) * 25,
         Math.floor(index / 20) * 52,

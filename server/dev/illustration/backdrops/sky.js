@@ -12,14 +12,14 @@ import { drawProp } from '../svg/props.js';
 import {
   createEllipsePath,
   createStarPath,
-  drawAt,
-  drawClipped,
+  drawGroupAt,
+  drawClippedGroup,
   drawEllipse,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
+  drawItems,
 } from '../svg/shapes.js';
 
 const drawNebula = () => [
@@ -30,14 +30,14 @@ const drawNebula = () => [
 ];
 
 const drawCrystals = (placement, color) =>
-  drawAt(
+  drawGroupAt(
     placement,
     [
       [-34, 0.65],
       [30, 0.75],
       [0, 1],
     ].map(([angle, scale]) =>
-      drawAt(
+      drawGroupAt(
         [0, 0, scale, angle],
         [drawPath('M-26 0L-42-190L0-260L42-190L26 0Z', color), drawLine('M0-250V0', '#e6fffb', 4)],
       ),
@@ -82,13 +82,13 @@ export const drawCockpit = () => [
   drawLine('M0 130H1000M0 420H1000M110 0V760M890 0V760', '#8a96c4', 5),
   drawEllipse([500, 360, 400, 340], '#ff7a45'),
   drawEllipse([500, 360, 372, 312], '#f2f5ff'),
-  drawClipped(createEllipsePath([500, 360, 350, 290]), [
+  drawClippedGroup(createEllipsePath([500, 360, 350, 290]), [
     drawNebula(),
     drawProp('globe-showing-europe-africa', [690, 240, 250]),
   ]),
   drawFloor('#5a64a0', 800),
   drawPath('M-20 640L60 600H940L1020 640V810H-20Z', '#3f4785'),
-  drawRepeated(26, (index) =>
+  drawItems(26, (index) =>
     drawRect(
       [20 + (index % 13) * 76, 660 + Math.floor(index / 13) * 62, 50, 34, 12],
       getCyclicItem(PARTY_COLORS, index),

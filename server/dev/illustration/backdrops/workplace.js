@@ -31,8 +31,8 @@ import {
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const drawOfficeWithView = (wallColor, view) => [
@@ -68,7 +68,7 @@ export const drawBreakRoom = () => [
   drawRect([74, 134, 372, 252], WHITE),
   drawLine('M110 160V356H410', '#39405c', 5),
   drawLine('M124 200l70 40l54-44l70 110l40-20l44 56', '#e8483c', 9),
-  drawRepeated(3, (index) => drawRect([496, 150 + index * 76, 58, 58, 3], PARTY_COLORS[index * 2])),
+  drawItems(3, (index) => drawRect([496, 150 + index * 76, 58, 58, 3], PARTY_COLORS[index * 2])),
   drawClock([660, 110, 0.9]),
   drawCabinets([620, 610, 3, 190], '#5c8fd9'),
   drawRect([604, 584, 420, 28, 6], '#fff6e5'),
@@ -81,7 +81,7 @@ export const drawForecourt = () => [
   drawRays([560, 600], '#fff3b0', 0.16),
   drawSun([560, 560, 130], '#fff0a8'),
   drawCloud([760, 200, 0.9], '#ffd0d6'),
-  drawUnlined(drawSkyline(630, '#b565a5', '#ffd98a')),
+  drawUnlinedGroup(drawSkyline(630, '#b565a5', '#ffd98a')),
   drawFloor('#f0a88a', 740),
   drawBuilding([-40, 110, 220], '#4f5fb5'),
   drawRect([-10, 620, 220, 34, 6], '#ff7a59'),
@@ -96,7 +96,7 @@ export const drawSchool = () => [
   drawCloud([250, 300, 1.1]),
   drawRect([90, 400, 820, 330], '#fff0e0'),
   drawRect([76, 384, 848, 22], '#7f93c9'),
-  drawRepeated(30, (index) =>
+  drawItems(30, (index) =>
     drawRect([116 + (index % 10) * 78, 436 + Math.floor(index / 10) * 90, 62, 54], '#8fcdf5'),
   ),
   drawRect([420, 230, 160, 500], '#ffe2cc'),
@@ -115,9 +115,9 @@ export const drawSchoolRoof = () => [
   drawSun([760, 540, 70]),
   drawCloud([200, 220, 1.7], '#ffd0e0'),
   drawCloud([820, 330, 1.1], '#ffdcd0'),
-  drawUnlined(drawSkyline(690, '#a56fbf', '#ffe2b0')),
+  drawUnlinedGroup(drawSkyline(690, '#a56fbf', '#ffe2b0')),
   drawFloor('#d9b0cf', 790),
-  drawRepeated(21, (index) => drawRect([index * 50 - 4, 600, 8, 190], '#5a4a8f')),
+  drawItems(21, (index) => drawRect([index * 50 - 4, 600, 8, 190], '#5a4a8f')),
   drawRect([-10, 590, 1020, 16], '#6f5ca8'),
   drawFoliage([1000, 90, 1.3], '#ffa8cb'),
 ];
@@ -130,7 +130,7 @@ export const drawFestival = () => [
     [820, 250, '#5ff2e0'],
   ].map(([x, y, color]) => [
     drawGlow([x, y, 190], color, 0.45),
-    drawRepeated(20, (index) => {
+    drawItems(20, (index) => {
       const [sine, cosine] = [Math.sin(index * 0.314), Math.cos(index * 0.314)];
       return drawLine(
         `M${x + sine * (index % 2 ? 40 : 70)} ${y + cosine * (index % 2 ? 40 : 70)}l${sine * 60} ${cosine * 60}`,
@@ -139,8 +139,8 @@ export const drawFestival = () => [
       );
     }),
   ]),
-  drawUnlined(
-    drawRepeated(16, (index, random) => [
+  drawUnlinedGroup(
+    drawItems(16, (index, random) => [
       drawEllipse([index * 66, random(670, 700), 28], '#2a1a5e'),
       drawEllipse([index * 66, 780, 48, 76], '#2a1a5e'),
       drawLine(
@@ -152,8 +152,6 @@ export const drawFestival = () => [
   ),
   drawFloor('#c97a54', 790),
   drawLine('M0 20Q500 140 1000 20'),
-  drawRepeated(6, (index) =>
-    drawLantern([80 + index * 168, 84 + Math.sin(index * 0.63) * 42, 0.85]),
-  ),
+  drawItems(6, (index) => drawLantern([80 + index * 168, 84 + Math.sin(index * 0.63) * 42, 0.85])),
   drawProp('drum', [70, 800, 190]),
 ];

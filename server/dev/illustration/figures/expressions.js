@@ -1,11 +1,11 @@
 import { WHITE } from '../svg/color.js';
 import {
-  drawClipped,
+  drawClippedGroup,
   drawEllipse,
   drawLine,
   drawPath,
   drawRect,
-  drawUnlined,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const MOUTH_LINE_COLOR = '#3a1018';
@@ -50,9 +50,9 @@ export function drawMouth(mouth) {
   if (!isMouthOpen(mouth)) return drawLine(CLOSED_MOUTHS[mouth], MOUTH_LINE_COLOR, 5);
   const path = OPEN_MOUTHS[mouth];
   return [
-    drawUnlined([
+    drawUnlinedGroup([
       drawPath(path, '#5c1426'),
-      drawClipped(path, [
+      drawClippedGroup(path, [
         drawEllipse([3, 34, 22, 15], '#f5707f'),
         mouth !== 'gasp' && drawRect([-40, -14, 80, mouth === 'grin' ? 24 : 20], WHITE),
       ]),

@@ -1,13 +1,13 @@
 import { darkenColor, INK, lightenColor, WHITE } from '../svg/color.js';
 import {
   createEllipsePath,
-  drawAt,
-  drawClipped,
+  drawGroupAt,
+  drawClippedGroup,
   drawEllipse,
-  drawFlipped,
+  drawFlippedGroup,
   drawLine,
   drawPath,
-  drawUnlined,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const EYE_SHAPES = {
@@ -39,26 +39,26 @@ function drawOpenEye(state, { eyeShape, eyeColor, gaze, hasLashes }, side) {
   const lashes =
     hasLashes && eyeShape !== 'lifelike' && drawLine(`M${width - 4} ${-top * 0.4}l13-8`, INK, 5);
   return [
-    drawUnlined(
-      drawClipped(path, [
+    drawUnlinedGroup(
+      drawClippedGroup(path, [
         drawEllipse([0, 0, 44], '#fffdfa'),
-        drawAt(
+        drawGroupAt(
           [gaze[0] * 6, gaze[1] * height * 0.2, state === 'wide' ? 0.76 : 1],
           drawIris(iris, eyeColor),
         ),
-        drawUnlined(drawLine(lidPath, INK, 12), 0.18),
+        drawUnlinedGroup(drawLine(lidPath, INK, 12), 0.18),
       ]),
     ),
     eyeShape === 'round' && drawLine(path, INK, 2.5),
     drawLine(lidPath, INK, lidWidth),
-    side < 0 ? drawFlipped(lashes) : lashes,
+    side < 0 ? drawFlippedGroup(lashes) : lashes,
   ];
 }
 
 function drawDotEye(state, { gaze }) {
   const height = { narrow: 8, open: 13, wide: 16 }[state];
   const [x, y] = [gaze[0] * 4, gaze[1] * 4];
-  return drawUnlined([
+  return drawUnlinedGroup([
     drawPath(createEllipsePath([x, y, 10, height]), INK),
     drawEllipse([x - 3, y - height * 0.35, 3.2], WHITE),
   ]);
@@ -76,7 +76,7 @@ function drawEye(state, features, side) {
 export function drawEyes({ eyes, brows: [innerY, outerY] }, features) {
   const browY = EYEBROW_OFFSETS[features.eyeShape] ?? -43;
   return [-1, 1].map((side, index) => [
-    drawAt([side * 43, 0], drawEye(eyes[index] ?? eyes[0], features, side)),
+    drawGroupAt([side * 43, 0], drawEye(eyes[index] ?? eyes[0], features, side)),
     drawLine(
       `M${side * 22} ${browY + innerY}Q${side * 44} ${browY - 8 + (innerY + outerY) / 2} ${side * 66} ${browY + outerY}`,
       features.browColor,

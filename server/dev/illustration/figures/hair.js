@@ -5,9 +5,9 @@ import {
   createEllipsePath,
   drawGlow,
   drawLine,
-  drawRepeated,
-  drawSolid,
-  drawUnlined,
+  drawItems,
+  drawSolidShape,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 function createCurlsPath([x, y, radius], curlCount) {
@@ -87,18 +87,18 @@ const HAIRSTYLES = {
 };
 
 const drawCurls = (color) =>
-  drawUnlined(
-    drawRepeated(44, (_, random) =>
+  drawUnlinedGroup(
+    drawItems(44, (_, random) =>
       drawLine(`M${random(-160, 140)} ${random(-200, 60)}q8-12 18-2`, color, 3.5),
     ),
     0.55,
   );
 
 const drawStrands = (color) =>
-  drawRepeated(70, (index, random) => {
+  drawItems(70, (index, random) => {
     const x = random(-170, 170);
     const strandColor = index % 2 ? lightenColor(color, 0.16) : darkenColor(color, 0.35);
-    return drawUnlined(
+    return drawUnlinedGroup(
       drawLine(
         `M${random(-8, 30)} ${random(-175, -130)}C${x * 1.1} -130 ${x} -20 ${x * 1.05} 260`,
         strandColor,
@@ -121,7 +121,7 @@ function drawTexture({ hairstyle, hairColor }, { softness }) {
     );
   if (softness) return [drawStrands(hairColor), drawGlow([-48, -100, 60, 30], sheenColor, 0.6)];
   return [
-    drawUnlined(drawLine('M-78-82Q-62-108-34-114M-16-117h10', sheenColor, 10), 0.85),
+    drawUnlinedGroup(drawLine('M-78-82Q-62-108-34-114M-16-117h10', sheenColor, 10), 0.85),
     drawLine('M40-118Q80-96 92-52M22-104Q52-88 66-66', darkenColor(hairColor, 0.35), 2.5),
   ];
 }
@@ -129,14 +129,14 @@ function drawTexture({ hairstyle, hairColor }, { softness }) {
 export function drawBackHair(person, figureStyle) {
   const { back = [] } = HAIRSTYLES[person.hairstyle];
   const markings = drawTexture(person, figureStyle);
-  return back.map((path) => drawSolid(path, person.hairColor, { markings }));
+  return back.map((path) => drawSolidShape(path, person.hairColor, { markings }));
 }
 
 export function drawFrontHair(person, figureStyle) {
   const { front, isMerged } = HAIRSTYLES[person.hairstyle];
   const markings = drawTexture(person, figureStyle);
-  const hair = drawSolid(front, person.hairColor, { depth: isMerged ? 0 : 10, markings });
-  return isMerged ? drawUnlined(hair) : hair;
+  const hair = drawSolidShape(front, person.hairColor, { depth: isMerged ? 0 : 10, markings });
+  return isMerged ? drawUnlinedGroup(hair) : hair;
 }
 
 export const getFrontHairPath = ({ hairstyle }) => HAIRSTYLES[hairstyle].front;

@@ -1,14 +1,14 @@
 import { darkenColor, lightenColor, mixColors } from '../svg/color.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawSolid,
-  drawSymmetric,
-  drawUnlined,
+  drawSolidShape,
+  drawSymmetricGroup,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 import { GLASSES, HEADWEAR, HERO_MASK } from './accessories.js';
 import { EXPRESSIONS, drawMouth } from './expressions.js';
@@ -29,7 +29,7 @@ function drawNose(skinColor, { eyeShape, softness }) {
   return [
     drawGlow([9, 34, 15, 30], lineColor, 0.4),
     drawGlow([2, 53, 26, 11], lineColor, 0.7),
-    drawUnlined(drawEllipse([0, 42, 16, 11], mixColors(skinColor, '#f0705c', 0.14))),
+    drawUnlinedGroup(drawEllipse([0, 42, 16, 11], mixColors(skinColor, '#f0705c', 0.14))),
     drawGlow([-4, 28, 9, 22], lightenColor(skinColor, 0.55), 0.6),
   ];
 }
@@ -39,15 +39,15 @@ function drawFeatures(person, figureStyle) {
   const expression = EXPRESSIONS[person.expression ?? 'smile'];
   const browColor = mixColors(hairColor, '#16101f', 0.6);
   const lipColor = mixColors(skinColor, '#c9404f', 0.45);
-  return drawAt(
+  return drawGroupAt(
     [turn * 15, 0],
     [
-      drawSymmetric(drawGlow([60, 52, 32, 24], '#ff5a66', figureStyle.softness ? 0.26 : 0.42)),
+      drawSymmetricGroup(drawGlow([60, 52, 32, 24], '#ff5a66', figureStyle.softness ? 0.26 : 0.42)),
       figureStyle.softness &&
-        drawSymmetric(drawGlow([40, 2, 42, 30], darkenColor(skinColor, 0.5), 0.45)),
-      person.hasBeard && drawUnlined(drawRect([-38, 68, 76, 30, 15], skinColor)),
-      figureStyle.eyeShape === 'lifelike' && drawUnlined(drawPath(LIPS, lipColor), 0.8),
-      drawAt(
+        drawSymmetricGroup(drawGlow([40, 2, 42, 30], darkenColor(skinColor, 0.5), 0.45)),
+      person.hasBeard && drawUnlinedGroup(drawRect([-38, 68, 76, 30, 15], skinColor)),
+      figureStyle.eyeShape === 'lifelike' && drawUnlinedGroup(drawPath(LIPS, lipColor), 0.8),
+      drawGroupAt(
         [0, 12],
         [
           person.hasMask && HERO_MASK,
@@ -62,7 +62,10 @@ function drawFeatures(person, figureStyle) {
         ],
       ),
       drawNose(skinColor, figureStyle),
-      drawAt([0, 76, figureStyle.eyeShape === 'anime' ? 0.82 : 0.95], drawMouth(expression.mouth)),
+      drawGroupAt(
+        [0, 76, figureStyle.eyeShape === 'anime' ? 0.82 : 0.95],
+        drawMouth(expression.mouth),
+      ),
     ],
   );
 }
@@ -70,17 +73,20 @@ function drawFeatures(person, figureStyle) {
 export function drawHead(person, figureStyle) {
   const { skinColor, hairColor } = person;
   const isTapered = ['anime', 'natural', 'lifelike'].includes(figureStyle.eyeShape);
-  const hairShadow = drawAt([0, 11], drawPath(getFrontHairPath(person), darkenColor(skinColor)));
+  const hairShadow = drawGroupAt(
+    [0, 11],
+    drawPath(getFrontHairPath(person), darkenColor(skinColor)),
+  );
   return [
-    drawSymmetric([
+    drawSymmetricGroup([
       drawEllipse([99, 24, 18, 24], skinColor),
       drawLine('M102 14q9 8 1 22', darkenColor(skinColor, 0.35), 3),
     ]),
-    drawSolid(isTapered ? TAPERED_FACE : ROUND_FACE, skinColor, {
+    drawSolidShape(isTapered ? TAPERED_FACE : ROUND_FACE, skinColor, {
       depth: 14,
       markings: `<g class="lit">${hairShadow}</g>`,
     }),
-    person.hasBeard && drawSolid(BEARD, hairColor),
+    person.hasBeard && drawSolidShape(BEARD, hairColor),
     drawFeatures(person, figureStyle),
     drawFrontHair(person, figureStyle),
     HEADWEAR[person.headwear],

@@ -2,13 +2,13 @@ import { range } from 'es-toolkit';
 
 import { darkenColor } from '../svg/color.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawLine,
-  drawMerged,
+  drawMergedGroup,
   drawPath,
   drawRect,
-  drawSolid,
+  drawSolidShape,
 } from '../svg/shapes.js';
 
 const SHOULDER = [60, 194];
@@ -46,10 +46,10 @@ const LEG_POSES = {
 };
 
 // A tapered band along the curve through `joints`, open at its start so that it joins the body.
-function createLimbPath([start, middle, end], [startRadius, endRadius], [from, to]) {
+function createLimbPath([start, middle, end], [startRadius, endRadius], [startRatio, endRatio]) {
   const control = middle.map((value, axis) => value * 1.6 - (start[axis] + end[axis]) * 0.3);
   const edges = range(13).map((index) => {
-    const ratio = from + ((to - from) * index) / 12;
+    const ratio = startRatio + ((endRatio - startRatio) * index) / 12;
     const interpolatePoint = (first, second) =>
       first.map((value, axis) => value + (second[axis] - value) * ratio);
     const [before, after] = [interpolatePoint(start, control), interpolatePoint(control, end)];
@@ -66,9 +66,9 @@ function createLimbPath([start, middle, end], [startRadius, endRadius], [from, t
 
 function drawHand(shape, skinColor) {
   const drawFinger = (x, length, angle) =>
-    drawAt([x, -24, 1, angle], drawRect([-8, -length, 16, length, 8], skinColor));
+    drawGroupAt([x, -24, 1, angle], drawRect([-8, -length, 16, length, 8], skinColor));
   if (shape === 'open') {
-    return drawMerged([
+    return drawMergedGroup([
       drawFinger(-8, 44, -66),
       drawFinger(-12, 52, -14),
       drawFinger(0, 57, 2),
@@ -78,7 +78,7 @@ function drawHand(shape, skinColor) {
     ]);
   }
   return [
-    drawMerged([
+    drawMergedGroup([
       shape === 'point' && drawFinger(-14, 62, 0),
       drawEllipse([-24, -16, 11, 15], skinColor),
       drawRect([-27, -48, 56, 54, 22], skinColor),
@@ -87,28 +87,33 @@ function drawHand(shape, skinColor) {
   ];
 }
 
-/** Draws the arm from `from` (0 is the shoulder, 1 the wrist) to the hand. */
-export function drawArm({ elbow, wrist, hand }, { skinColor, topColor, hasShortSleeves }, from) {
+/** Draws the arm from `startRatio` (0 is the shoulder, 1 the wrist) to the hand. */
+export function drawArm(
+  { elbow, wrist, hand },
+  { skinColor, topColor, hasShortSleeves },
+  startRatio,
+) {
   const joints = [SHOULDER, elbow, wrist];
   const sleeveEnd = hasShortSleeves ? 0.36 : 0.99;
   const handAngle = (Math.atan2(wrist[0] - elbow[0], elbow[1] - wrist[1]) * 180) / Math.PI;
   return [
-    hasShortSleeves && drawPath(createLimbPath(joints, [28, 20], [from, 1]), skinColor),
-    drawAt([...wrist, 1, handAngle], drawHand(hand, skinColor)),
-    from < sleeveEnd && drawPath(createLimbPath(joints, [37, 25], [from, sleeveEnd]), topColor),
+    hasShortSleeves && drawPath(createLimbPath(joints, [28, 20], [startRatio, 1]), skinColor),
+    drawGroupAt([...wrist, 1, handAngle], drawHand(hand, skinColor)),
+    startRatio < sleeveEnd &&
+      drawPath(createLimbPath(joints, [37, 25], [startRatio, sleeveEnd]), topColor),
   ];
 }
 
 export function drawLeg(poseName, { bottomColor = '#35477d', shoeColor = '#fffaf0' }) {
   const { knee, ankle, footAngle } = LEG_POSES[poseName];
   return [
-    drawAt(
+    drawGroupAt(
       [...ankle, 1, footAngle],
       [
-        drawSolid('M-30-20H26Q30 4 54 10Q78 18 74 44H-34Z', shoeColor),
+        drawSolidShape('M-30-20H26Q30 4 54 10Q78 18 74 44H-34Z', shoeColor),
         drawRect([-37, 36, 114, 14, 7], darkenColor(shoeColor, 0.35)),
       ],
     ),
-    drawSolid(createLimbPath([HIP, knee, ankle], [44, 32], [0, 1]), bottomColor),
+    drawSolidShape(createLimbPath([HIP, knee, ankle], [44, 32], [0, 1]), bottomColor),
   ];
 }

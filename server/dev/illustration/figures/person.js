@@ -1,5 +1,5 @@
 import { drawProp } from '../svg/props.js';
-import { drawAt, drawFlipped } from '../svg/shapes.js';
+import { drawGroupAt, drawFlippedGroup } from '../svg/shapes.js';
 import { PEOPLE } from './character-presets.js';
 import { drawBackHair } from './hair.js';
 import { drawHead } from './head.js';
@@ -10,7 +10,7 @@ const NECK_Y = 120;
 const ELBOW_RATIO = 0.5;
 
 const drawPair = (poseNames, drawLimb) => [
-  drawFlipped(drawLimb(poseNames[0])),
+  drawFlippedGroup(drawLimb(poseNames[0])),
   drawLimb(poseNames[1]),
 ];
 
@@ -39,17 +39,17 @@ export const drawForearms = (person) =>
   );
 
 function drawPerson(person, figureStyle) {
-  const { arms, held = [], tilt = 0 } = person;
-  const placeOnNeck = (parts) =>
-    drawAt([0, NECK_Y, figureStyle.headScale, tilt], drawAt([0, -NECK_Y], parts));
+  const { arms, heldProps = [], tilt = 0 } = person;
+  const drawOnNeck = (parts) =>
+    drawGroupAt([0, NECK_Y, figureStyle.headScale, tilt], drawGroupAt([0, -NECK_Y], parts));
   return [
     person.capeColor && drawCape(person.capeColor),
-    placeOnNeck(drawBackHair(person, figureStyle)),
+    drawOnNeck(drawBackHair(person, figureStyle)),
     drawPersonBody(person),
-    placeOnNeck(drawHead(person, figureStyle)),
-    person.carried,
+    drawOnNeck(drawHead(person, figureStyle)),
+    person.carriedParts,
     drawForearms(person),
-    drawHeldProps(held, arms),
+    drawHeldProps(heldProps, arms),
   ];
 }
 

@@ -5,30 +5,30 @@ import {
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawSolid,
-  drawSymmetric,
-  drawUnlined,
+  drawItems,
+  drawSolidShape,
+  drawSymmetricGroup,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 const TORSO =
   'M-34 150Q-70 154-88 172Q-100 190-92 260Q-84 340-92 436Q0 458 92 436Q84 340 92 260Q100 190 88 172Q70 154 34 150Z';
 
-const drawCollar = (color) => drawSymmetric(drawPath('M0 190L34 144L58 160L36 210Z', color));
+const drawCollar = (color) => drawSymmetricGroup(drawPath('M0 190L34 144L58 160L36 210Z', color));
 const drawTie = (color) => drawPath('M-13 186H13L8 208L22 310L0 336L-22 310L-8 208Z', color);
 const drawLapels = (color) =>
-  drawSymmetric(drawPath('M34 146L74 164L62 212L76 226L26 310Z', color));
+  drawSymmetricGroup(drawPath('M34 146L74 164L62 212L76 226L26 310Z', color));
 
 // `pattern` is clipped to the torso, and `trim` lies over it.
 const OUTFITS = {
   tee: ({ accentColor }) => ({ pattern: drawPath(createStarPath([0, 280, 44, 21]), accentColor) }),
   stripes: ({ accentColor }) => ({
-    pattern: drawRepeated(6, (index) =>
+    pattern: drawItems(6, (index) =>
       drawLine(`M-110 ${206 + index * 44}q110 20 220 0`, accentColor, 17),
     ),
   }),
   pajamas: ({ accentColor }) => ({
-    pattern: drawRepeated(15, (index) =>
+    pattern: drawItems(15, (index) =>
       drawPath(
         createStarPath([
           (index % 4) * 50 - 80 + (Math.floor(index / 4) % 2) * 24,
@@ -52,7 +52,7 @@ const OUTFITS = {
     trim: [
       drawPath('M-44 350H44L62 412H-62Z', darkenColor(topColor, 0.08)),
       drawLine('M-20 200v70M20 200v56', accentColor, 6),
-      drawSymmetric(
+      drawSymmetricGroup(
         drawPath('M0 190Q30 176 38 136Q84 140 78 176Q56 210 0 204Z', lightenColor(topColor, 0.14)),
       ),
     ],
@@ -69,7 +69,7 @@ const OUTFITS = {
   }),
   sailor: ({ accentColor }) => ({
     trim: [
-      drawSymmetric([
+      drawSymmetricGroup([
         drawPath('M34 146L100 176L84 216L0 262V200Z', '#2f3f8f'),
         drawLine('M88 184L76 206L16 240', WHITE, 4),
         drawPath('M0 258L50 240L46 286ZM0 258L34 330L10 324Z', accentColor),
@@ -96,7 +96,7 @@ const OUTFITS = {
   }),
   explorer: ({ topColor, accentColor }) => ({
     trim: [
-      drawSymmetric([
+      drawSymmetricGroup([
         drawRect([20, 268, 46, 52, 7], darkenColor(topColor, 0.1)),
         drawPath('M58 156L80 166Q72 260 88 340L70 346Q54 250 58 156Z', '#7d4e35'),
       ]),
@@ -107,7 +107,7 @@ const OUTFITS = {
 };
 
 export const drawCape = (color) =>
-  drawSolid(
+  drawSolidShape(
     'M-70 160C-170 260-300 380-380 560Q-260 520-190 630Q-80 570 20 650Q120 580 200 620C170 420 130 260 70 160Z',
     color,
     { depth: 26 },
@@ -117,9 +117,9 @@ export function drawTorso(person) {
   const { skinColor, topColor, outfit } = person;
   const { pattern, trim } = OUTFITS[outfit](person);
   return [
-    drawSolid(TORSO, topColor, { depth: 20, markings: pattern }),
+    drawSolidShape(TORSO, topColor, { depth: 20, markings: pattern }),
     drawPath('M-30 90V154Q-26 188 0 188T30 154V90Z', skinColor),
-    drawUnlined(drawPath('M-28 100V134Q0 160 28 146V100Z', darkenColor(skinColor, 0.5)), 0.45),
+    drawUnlinedGroup(drawPath('M-28 100V134Q0 160 28 146V100Z', darkenColor(skinColor, 0.5)), 0.45),
     trim,
   ];
 }

@@ -1,6 +1,6 @@
 import { drawAlien, drawDragon, drawLuckyStar, drawRobot } from '../figures/creatures.js';
 import { drawProp } from '../svg/props.js';
-import { drawAt } from '../svg/shapes.js';
+import { drawGroupAt } from '../svg/shapes.js';
 import {
   drawMovingBox,
   drawMug,
@@ -26,7 +26,7 @@ const OBJECTS = {
   'three-eyed-alien': [(placement) => drawAlien(placement, '#7fe05a'), 0, 0.32],
   robot: [drawRobot, -31, 0.108],
   dragon: [
-    (placement) => drawAt(placement, drawDragon('cheer', { eyeShape: 'round' })),
+    (placement) => drawGroupAt(placement, drawDragon('cheer', { eyeShape: 'round' })),
     -17,
     0.175,
   ],

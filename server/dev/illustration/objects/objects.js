@@ -2,15 +2,15 @@ import { getCyclicItem, PARTY_COLORS } from '../scenery/atmosphere.js';
 import { darkenColor, INK, WHITE } from '../svg/color.js';
 import { drawProp } from '../svg/props.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawLine,
-  drawMerged,
+  drawMergedGroup,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawSolid,
-  drawUnlined,
+  drawItems,
+  drawSolidShape,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 export const drawTable = (y, color) => [
@@ -19,21 +19,21 @@ export const drawTable = (y, color) => [
 ];
 
 export const drawPicnicBlanket = (y) =>
-  drawSolid(`M130 ${y}H870L1060 1020H-60Z`, '#fffaf0', {
-    markings: drawUnlined(
-      drawRepeated(9, (index) =>
+  drawSolidShape(`M130 ${y}H870L1060 1020H-60Z`, '#fffaf0', {
+    markings: drawUnlinedGroup(
+      drawItems(9, (index) =>
         [
           drawLine(`M${130 + index * 92} ${y}L${index * 140 - 60} 1020`, '#f0384f', 46),
           drawLine(`M-60 ${y + 20 + index * 70}H1060`, '#f0384f', 30),
-        ].map((stripe) => drawUnlined(stripe, 0.5)),
+        ].map((stripe) => drawUnlinedGroup(stripe, 0.5)),
       ),
     ),
   });
 
 export const drawTrailMap = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawPath('M-150-90L-50-104L50-88L150-104V90L50 104L-50 88L-150 104Z', '#ffefc2'),
-    drawUnlined([
+    drawUnlinedGroup([
       drawPath('M-48-101L48-86V101L-48 86Z', '#edd194'),
       drawPath('M-146 40Q-90 20-70 88L-146 100Z', '#7fd0f0'),
     ]),
@@ -43,8 +43,8 @@ export const drawTrailMap = (placement) =>
   ]);
 
 export const drawTreatJar = (placement) =>
-  drawAt(placement, [
-    drawSolid(
+  drawGroupAt(placement, [
+    drawSolidShape(
       'M-56-84H56Q90-70 90-30V70Q90 100 60 100H-60Q-90 100-90 70V-30Q-90-70-56-84Z',
       '#c9f0ff',
     ),
@@ -60,7 +60,7 @@ export const drawTreatJar = (placement) =>
   ]);
 
 export const drawTieredCake = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawEllipse([0, 0, 240, 26], WHITE),
     [
       [200, -120, '#ff8fb8'],
@@ -73,22 +73,22 @@ export const drawTieredCake = (placement) =>
         '#fffaf0',
       ),
     ]),
-    drawRepeated(3, (index) => [
+    drawItems(3, (index) => [
       drawRect([index * 50 - 58, -380, 16, 62, 4], getCyclicItem(PARTY_COLORS, index * 3)),
       drawPath(`M${index * 50 - 50} -426q26 38 0 42q-26-4 0-42Z`, '#ffb81f'),
     ]),
   ]);
 
 export const drawTreasureChest = (placement) =>
-  drawAt(placement, [
-    drawRepeated(22, (index, random) =>
+  drawGroupAt(placement, [
+    drawItems(22, (index, random) =>
       drawEllipse(
         [random(-170, 170), -46 + index * 2 + random(-20, 10), 34, 24],
         index % 2 ? '#ffd23f' : '#ffb81f',
       ),
     ),
     drawProp('gem-stone', [110, -70, 90, 20]),
-    drawSolid('M-220 0H220L200 200H-200Z', '#a8602f'),
+    drawSolidShape('M-220 0H220L200 200H-200Z', '#a8602f'),
     drawRect([-230, -10, 460, 36, 8], '#ffc21f'),
     [-170, 130].map((x) => drawRect([x, 26, 40, 174], '#ffc21f')),
     drawRect([-36, 10, 72, 90, 14], '#ffd95c'),
@@ -96,27 +96,27 @@ export const drawTreasureChest = (placement) =>
   ]);
 
 export const drawMovingBox = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawProp('potted-plant', [-64, -84, 170, -8]),
     drawProp('trophy', [66, -76, 130, 12]),
-    drawSolid('M-130-40H130L120 110H-120Z', '#dba366'),
+    drawSolidShape('M-130-40H130L120 110H-120Z', '#dba366'),
     drawProp('red-heart', [0, 36, 70]),
   ]);
 
 export const drawFoam = (y, color) =>
-  drawMerged([
+  drawMergedGroup([
     drawRect([-20, y + 30, 1040, 1000 - y], color),
-    drawRepeated(15, (index, random) =>
+    drawItems(15, (index, random) =>
       drawEllipse([index * 72, y + random(0, 50), random(48, 84)], color),
     ),
   ]) +
-  drawRepeated(11, (_, random) =>
+  drawItems(11, (_, random) =>
     drawEllipse([random(0, 1000), random(y + 30, 1000), random(8, 24)], WHITE),
   );
 
 export const drawSplash = (placement, color) =>
-  drawAt(placement, [
-    drawSolid(
+  drawGroupAt(placement, [
+    drawSolidShape(
       'M-30 0C-40-70-90-130-160-110C-200-110-190-170-140-170Q-100-168-70-140C-100-200-120-250-76-256C-44-256-40-200-20-180C-20-250-10-300 24-290C56-276 26-220 40-170C70-230 130-250 136-210C136-180 90-170 84-130C140-160 200-130 176-100C150-80 70-130 30 0Z',
       color,
     ),
@@ -126,11 +126,13 @@ export const drawSplash = (placement, color) =>
       [60, -335, 10],
       [180, -262, 40],
       [226, -140, 70],
-    ].map(([x, y, angle]) => drawAt([x, y, 1, angle], drawPath('M0 22C-24-14 24-14 0 22Z', color))),
+    ].map(([x, y, angle]) =>
+      drawGroupAt([x, y, 1, angle], drawPath('M0 22C-24-14 24-14 0 22Z', color)),
+    ),
   ]);
 
 export const drawMug = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawLine('M-14-62q-14-16 0-30t0-26M16-62q-14-16 0-30', WHITE, 6),
     drawPath('M36-30C90-36 90 36 36 30V14C66 18 66-18 36-14Z', '#fffaf0'),
     drawRect([-44, -48, 88, 96, 14], '#fffaf0'),
@@ -138,13 +140,13 @@ export const drawMug = (placement) =>
   ]);
 
 export const drawSpeckledEgg = (placement) =>
-  drawAt(placement, [
-    drawSolid(
+  drawGroupAt(placement, [
+    drawSolidShape(
       'M0-150C70-150 116-30 116 30C116 170-116 170-116 30C-116-30-70-150 0-150Z',
       '#fff0c9',
       {
         depth: 20,
-        markings: drawRepeated(12, (_, random) =>
+        markings: drawItems(12, (_, random) =>
           drawEllipse([random(-100, 100), random(-130, 120), random(12, 24)], '#f0703f'),
         ),
       },
@@ -153,7 +155,7 @@ export const drawSpeckledEgg = (placement) =>
   ]);
 
 export const drawWave = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawPath(
       'M520 500V-120C440-360 120-400-20-230C120-280 220-160 190 0C160 200-100 330-520 360V500Z',
       '#1b7f86',
@@ -163,8 +165,8 @@ export const drawWave = (placement) =>
       '#6cc0b3',
       18,
     ),
-    drawMerged(
-      drawRepeated(9, (index) =>
+    drawMergedGroup(
+      drawItems(9, (index) =>
         drawEllipse([index * 62 - 10, -230 - Math.sin(index * 0.44) * 110, 46], '#fffaf0'),
       ),
     ),
@@ -172,7 +174,9 @@ export const drawWave = (placement) =>
 
 /** Short strokes that radiate over a head, for surprise or delight. */
 export const drawEmphasis = (placement, color = WHITE) =>
-  drawAt(
+  drawGroupAt(
     placement,
-    [-38, 0, 38].map((angle) => drawAt([0, 0, 1, angle], drawPath('M0-40L-11-110H11Z', color))),
+    [-38, 0, 38].map((angle) =>
+      drawGroupAt([0, 0, 1, angle], drawPath('M0-40L-11-110H11Z', color)),
+    ),
   );

@@ -2,14 +2,14 @@
 // interior and the body.
 import { darkenColor, INK, lightenColor, WHITE } from '../svg/color.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawSolid,
-  drawSymmetric,
+  drawItems,
+  drawSolidShape,
+  drawSymmetricGroup,
 } from '../svg/shapes.js';
 
 const drawHeadlight = (x, y) => [
@@ -18,26 +18,26 @@ const drawHeadlight = (x, y) => [
 ];
 
 export const drawConvertible = (placement, color) =>
-  drawAt(placement, [
-    drawSymmetric([
+  drawGroupAt(placement, [
+    drawSymmetricGroup([
       drawRect([270, 200, 100, 150, 30], '#2b2438'),
       drawEllipse([396, -30, 34, 24], '#e6ebf2'),
     ]),
     drawLine('M-350 10L-320-70H320L350 10', '#e6ebf2', 12),
-    drawSolid('M-350 0H350Q410 60 410 250H-410Q-410 60-350 0Z', color, { depth: 26 }),
-    drawSolid('M-220 0H220Q230 140 150 170H-150Q-230 140-220 0Z', lightenColor(color, 0.14)),
-    drawSymmetric(drawHeadlight(300, 130)),
+    drawSolidShape('M-350 0H350Q410 60 410 250H-410Q-410 60-350 0Z', color, { depth: 26 }),
+    drawSolidShape('M-220 0H220Q230 140 150 170H-150Q-230 140-220 0Z', lightenColor(color, 0.14)),
+    drawSymmetricGroup(drawHeadlight(300, 130)),
     drawRect([-150, 160, 300, 76, 32], '#3a3348'),
-    drawRepeated(9, (index) => drawLine(`M${index * 28 - 112} 170v56`, '#e6ebf2', 6)),
+    drawItems(9, (index) => drawLine(`M${index * 28 - 112} 170v56`, '#e6ebf2', 6)),
     drawRect([-430, 240, 860, 40, 20], '#e6ebf2'),
   ]);
 
 export const drawCamperInterior = (placement) =>
-  drawAt(placement, drawRect([-370, -320, 740, 340, 60], '#12404f'));
+  drawGroupAt(placement, drawRect([-370, -320, 740, 340, 60], '#12404f'));
 
 export const drawCamperBody = (placement) =>
-  drawAt(placement, [
-    drawSymmetric([
+  drawGroupAt(placement, [
+    drawSymmetricGroup([
       drawRect([250, 300, 110, 140, 30], '#12303a'),
       drawEllipse([426, -70, 26, 42], '#fdeccb'),
     ]),
@@ -48,17 +48,17 @@ export const drawCamperBody = (placement) =>
       'M-390 10V-260Q-390-370-270-370H270Q390-370 390-260V10ZM-350-10H350V-250Q350-306 290-306H-290Q-350-306-350-250Z',
       '#fdeccb',
     ),
-    drawSolid('M-394 0H394V330H-394Z', '#e8604c', { depth: 26 }),
+    drawSolidShape('M-394 0H394V330H-394Z', '#e8604c', { depth: 26 }),
     drawPath('M-394 0H394Q120 40 0 300Q-120 40-394 0Z', '#fdeccb'),
     drawEllipse([0, 110, 46], '#1b7f86'),
-    drawSymmetric(drawHeadlight(270, 190)),
+    drawSymmetricGroup(drawHeadlight(270, 190)),
     drawRect([-420, 310, 840, 46, 23], '#fdeccb'),
   ]);
 
 export const drawHeadboard = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawPath('M-340 40V-210Q0-380 340-210V40Z', '#c98f5c'),
-    drawSymmetric([
+    drawSymmetricGroup([
       drawRect([326, -270, 36, 330, 14], '#b57a4a'),
       drawEllipse([344, -284, 28], '#ffdb5c'),
       drawRect([16, -180, 290, 200, 64], '#fffaf0'),
@@ -66,25 +66,25 @@ export const drawHeadboard = (placement) =>
   ]);
 
 export const drawQuilt = (placement) =>
-  drawAt(placement, [
-    drawSolid('M-350 0Q0-40 350 0Q430 150 450 330Q0 400-450 330Q-430 150-350 0Z', '#7fb8ee', {
+  drawGroupAt(placement, [
+    drawSolidShape('M-350 0Q0-40 350 0Q430 150 450 330Q0 400-450 330Q-430 150-350 0Z', '#7fb8ee', {
       depth: 26,
-      markings: drawRepeated(32, (index) =>
+      markings: drawItems(32, (index) =>
         drawRect(
           [(index % 8) * 116 - 464, Math.floor(index / 8) * 104, 108, 96, 10],
           ['#ffd98a', '#f7a8c4', '#9fd0f7'][index % 3],
         ),
       ),
     }),
-    drawSolid('M-356-10Q0-54 356-10L384 56Q0 14-384 56Z', '#fffaf0'),
+    drawSolidShape('M-356-10Q0-54 356-10L384 56Q0 14-384 56Z', '#fffaf0'),
   ]);
 
 export const drawRocket = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawPath('M-60 190Q-70 320 0 420Q70 320 60 190Z', '#ff9a2e'),
     drawPath('M-30 190Q-34 280 0 330Q34 280 30 190Z', '#fff0a8'),
-    drawSymmetric(drawSolid('M80 40Q190 110 170 250L70 180Z', '#f0453f')),
-    drawSolid('M0-260C130-150 130 80 72 200H-72C-130 80-130-150 0-260Z', '#f2f5ff', {
+    drawSymmetricGroup(drawSolidShape('M80 40Q190 110 170 250L70 180Z', '#f0453f')),
+    drawSolidShape('M0-260C130-150 130 80 72 200H-72C-130 80-130-150 0-260Z', '#f2f5ff', {
       depth: 24,
       markings: drawRect([-120, -270, 240, 130], '#f0453f'),
     }),

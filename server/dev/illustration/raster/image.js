@@ -1,6 +1,8 @@
 // An image here is `{ data, width, height }` with unpremultiplied RGBA bytes.
 import sharp from 'sharp';
 
+import { CANVAS_SIZE } from '../svg/shapes.js';
+
 export async function readImage(pipeline) {
   const { data, info } = await pipeline.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   const bytes = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
@@ -21,7 +23,7 @@ export function compositeImages(bottomImage, topImage, blend = 'over') {
 }
 
 /** Pixels per canvas unit, which makes an effect look the same at every resolution. */
-export const getUnitSize = ({ width, height }) => Math.max(width, height) / 1000;
+export const getUnitSize = ({ width, height }) => Math.max(width, height) / CANVAS_SIZE;
 
 export const blurImage = (image, radius) =>
   readImage(openImage(image).blur(Math.max(0.3, radius * getUnitSize(image))));

@@ -1,4 +1,5 @@
 import { parseColor } from '../svg/color.js';
+import { CANVAS_SIZE } from '../svg/shapes.js';
 import { clampUnit, getLuminance, getUnitSize, mapPixels, openImage, readImage } from './image.js';
 
 const BAYER_MATRIX = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5];
@@ -49,7 +50,10 @@ export function applyHalftone(image) {
 }
 
 export async function applyPixelGrid(image) {
-  const cellSize = Math.max(2, Math.round((getUnitSize(image) * 1000) / PIXEL_ART_COLUMN_COUNT));
+  const cellSize = Math.max(
+    2,
+    Math.round((getUnitSize(image) * CANVAS_SIZE) / PIXEL_ART_COLUMN_COUNT),
+  );
   const [columnCount, rowCount] = [image.width, image.height].map((length) =>
     Math.ceil(length / cellSize),
   );

@@ -1,13 +1,13 @@
 import { darkenColor, INK, lightenColor } from '../svg/color.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 import { getCyclicItem } from './atmosphere.js';
 
@@ -17,9 +17,9 @@ export function drawBuilding([x, y, width], color, windowColor = '#ffe08a') {
   return [
     drawRect([x + width * 0.2, y - 26, width * 0.45, 30], darkenColor(color, 0.12)),
     drawRect([x, y, width, 1020 - y], color),
-    drawUnlined([
+    drawUnlinedGroup([
       drawRect([x + width - 14, y + 2, 12, 1020 - y], darkenColor(color)),
-      drawRepeated(columnCount * Math.floor((980 - y) / 44), (index, random) =>
+      drawItems(columnCount * Math.floor((980 - y) / 44), (index, random) =>
         drawRect(
           [
             x + 10 + (index % columnCount) * spacing,
@@ -35,7 +35,7 @@ export function drawBuilding([x, y, width], color, windowColor = '#ffe08a') {
 }
 
 export const drawSkyline = (y, color, windowColor) =>
-  drawRepeated(10 + (y % 3), (index, random) =>
+  drawItems(10 + (y % 3), (index, random) =>
     drawBuilding(
       [index * 104 - 30, y + random(-110, 90), random(86, 120)],
       lightenColor(color, random(0, 0.08)),
@@ -44,7 +44,7 @@ export const drawSkyline = (y, color, windowColor) =>
   );
 
 const drawAwning = ([x, y, width], color) =>
-  drawRepeated(7, (index) =>
+  drawItems(7, (index) =>
     drawPath(
       `M${x + (index * width) / 7} ${y}h${width / 7}v52a${width / 14} ${width / 16} 0 0 1 ${-width / 7} 0Z`,
       index % 2 ? '#fff6e5' : color,
@@ -52,7 +52,7 @@ const drawAwning = ([x, y, width], color) =>
   );
 
 export const drawHouse = (placement, color, roofColor = '#d9534a') =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawRect([34, -400, 26, 70], darkenColor(color)),
     drawRect([-95, -300, 190, 300], color),
     drawPath('M-110-296L-66-372H66L110-296Z', roofColor),
@@ -69,9 +69,9 @@ export const drawHouse = (placement, color, roofColor = '#d9534a') =>
   ]);
 
 export function drawBricks(mortarColor, top = 0) {
-  return drawRepeated(Math.ceil((1000 - top) / 50), (rowIndex) => {
+  return drawItems(Math.ceil((1000 - top) / 50), (rowIndex) => {
     const y = top + rowIndex * 50;
-    const joints = drawRepeated(9, (index) => `M${index * 120 + (rowIndex % 2) * 60} ${y}v50`);
+    const joints = drawItems(9, (index) => `M${index * 120 + (rowIndex % 2) * 60} ${y}v50`);
     return drawLine(`M0 ${y}H1000${joints}`, mortarColor, 5);
   });
 }
@@ -84,8 +84,8 @@ export const drawNeonSign = ([x, y, width, height], color) => [
     [lightenColor(color, 0.8), 3],
   ].map(([tubeColor, tubeWidth]) => [
     drawLine(`M${x + 4} ${y + 4}h${width - 8}v${height - 8}h${8 - width}Z`, tubeColor, tubeWidth),
-    drawRepeated(Math.floor(height / width), (index) =>
-      drawAt(
+    drawItems(Math.floor(height / width), (index) =>
+      drawGroupAt(
         [x + width / 2, y + width * (index + 0.6), width / 76],
         drawLine(
           getCyclicItem(
@@ -105,7 +105,7 @@ export const drawNeonSign = ([x, y, width, height], color) => [
 ];
 
 export const drawLantern = (placement, color = '#ff4b3e') =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawGlow([0, 0, 130], '#ff9a4d', 0.6),
     drawRect([-20, -58, 40, 116, 4], INK),
     drawEllipse([0, 0, 42, 50], color),
@@ -114,15 +114,15 @@ export const drawLantern = (placement, color = '#ff4b3e') =>
   ]);
 
 export const drawSprayPaint = (placement, color) =>
-  drawAt(
+  drawGroupAt(
     placement,
-    drawUnlined([
+    drawUnlinedGroup([
       drawGlow([0, 0, 250, 200], color, 0.9),
-      drawRepeated(9, (index, random) => [
+      drawItems(9, (index, random) => [
         drawEllipse([index * 28 - 112, random(-50, 40), random(44, 78)], color),
         drawLine(`M${index * 30 - 120} 20v${random(70, 250)}`, color, random(6, 15)),
       ]),
-      drawRepeated(40, (_, random) =>
+      drawItems(40, (_, random) =>
         drawEllipse([random(-220, 220), random(-170, 150), random(2, 7)], color),
       ),
     ]),

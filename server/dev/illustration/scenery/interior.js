@@ -1,15 +1,15 @@
 import { darkenColor, INK, lightenColor, WHITE } from '../svg/color.js';
 import {
-  drawAt,
-  drawClipped,
+  drawGroupAt,
+  drawClippedGroup,
   drawEllipse,
   drawGlow,
   drawGradient,
   drawLine,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 import { getCyclicItem, PARTY_COLORS } from './atmosphere.js';
 import { drawLeafCluster } from './nature.js';
@@ -18,15 +18,15 @@ const FLOOR_Y = 760;
 
 export const drawFloor = (color, y = FLOOR_Y) => [
   drawGradient([0, y, 1000, 1000 - y], [darkenColor(color, 0.14), color]),
-  drawRepeated(13, (index) =>
+  drawItems(13, (index) =>
     drawLine(`M${index * 100 - 100} ${y}L${index * 190 - 640} 1000`, darkenColor(color, 0.26), 3),
   ),
 ];
 
 export const drawRoom = (wallColor, floorColor) => [
   drawGradient([0, 0, 1000, 1000], [darkenColor(wallColor, 0.08), lightenColor(wallColor, 0.15)]),
-  drawUnlined(
-    drawRepeated(13, (index) => drawRect([index * 80, 0, 36, FLOOR_Y], WHITE)),
+  drawUnlinedGroup(
+    drawItems(13, (index) => drawRect([index * 80, 0, 36, FLOOR_Y], WHITE)),
     0.1,
   ),
   drawFloor(floorColor),
@@ -38,9 +38,9 @@ export function drawWindow([x, y, width, height], view, frameColor = '#fff6e5') 
   const paneCount = Math.max(2, Math.round(width / 200));
   return [
     drawRect([x - 14, y - 14, width + 28, height + 28, 8], frameColor),
-    drawClipped(`M${x} ${y}h${width}v${height}h${-width}Z`, drawUnlined(view)),
+    drawClippedGroup(`M${x} ${y}h${width}v${height}h${-width}Z`, drawUnlinedGroup(view)),
     drawRect([x, y, width, height], 'none'),
-    drawRepeated(paneCount - 1, (index) =>
+    drawItems(paneCount - 1, (index) =>
       drawRect([x + ((index + 1) * width) / paneCount - 6, y, 12, height], frameColor),
     ),
     drawRect([x - 28, y + height + 6, width + 56, 20, 6], frameColor),
@@ -48,7 +48,7 @@ export function drawWindow([x, y, width, height], view, frameColor = '#fff6e5') 
 }
 
 export const drawCurtain = (placement, color) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawPath(
       'M-50 0H50Q56 170 20 280Q54 380 52 470Q0 490-52 470Q-54 380-20 280Q-56 170-50 0Z',
       color,
@@ -62,8 +62,8 @@ export const drawCurtain = (placement, color) =>
   ]);
 
 export const drawBookshelf = (placement) =>
-  drawAt(placement, [
-    drawRepeated(7, (index, random) => {
+  drawGroupAt(placement, [
+    drawItems(7, (index, random) => {
       const height = random(64, 100);
       return drawRect(
         [index * 25 - 90, -height, 25, height, 3],
@@ -74,7 +74,7 @@ export const drawBookshelf = (placement) =>
   ]);
 
 export const drawPicture = (placement, color) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawRect([-62, -74, 124, 148, 6], '#8a5a3c'),
     drawRect([-50, -62, 100, 124], lightenColor(color, 0.65)),
     drawPath('M-50 62V30L-18-10L6 24L24 4L50 36V62Z', color),
@@ -82,7 +82,7 @@ export const drawPicture = (placement, color) =>
   ]);
 
 export const drawHouseplant = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawLeafCluster([0, -100, 0.85], '#2f9e63'),
     drawPath('M-60-110H60L46 0H-46Z', '#e8794a'),
     drawRect([-68, -124, 136, 28, 8], '#f29466'),
@@ -96,21 +96,21 @@ export const drawPendantLamp = ([x, y], color) => [
 ];
 
 export const drawCabinets = ([x, y, doorCount, height], color) =>
-  drawRepeated(doorCount, (index) => [
+  drawItems(doorCount, (index) => [
     drawRect([x + index * 130, y, 130, height, 4], color),
     drawRect([x + index * 130 + 16, y + 18, 98, height - 36, 6], lightenColor(color, 0.14)),
     drawEllipse([x + index * 130 + (index % 2 ? 32 : 98), y + height / 2, 7], '#ffd23f'),
   ]);
 
 export const drawClock = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawEllipse([0, 0, 56], '#e8604c'),
     drawEllipse([0, 0, 45], WHITE),
     drawLine('M0-34V0H-24', INK, 5),
   ]);
 
 export const drawDesk = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawRect([-150, -170, 110, 170], '#c9d3e0'),
     drawLine('M-150-112h110M-150-56h110M-108-140h26M-108-84h26M-108-28h26', '#66708a', 4),
     drawRect([128, -170, 16, 170], '#66708a'),
@@ -122,7 +122,7 @@ export const drawDesk = (placement) =>
   ]);
 
 export const drawCoffeeMachine = (placement) =>
-  drawAt(placement, [
+  drawGroupAt(placement, [
     drawRect([-120, -300, 240, 300, 22], '#c3cddc'),
     drawRect([-134, -330, 268, 110, 22], '#e8483c'),
     drawRect([-84, -180, 168, 150, 10], '#39405c'),

@@ -57,7 +57,7 @@ export const APP_SCENES = {
         expression: 'grin',
         arms: ['hold', 'hold'],
         turn: 0.6,
-        carried: drawTrailMap([0, 300, 0.8, -6]),
+        carriedParts: drawTrailMap([0, 300, 0.8, -6]),
       }),
       placePerson('erin', [640, 580, 0.95, -2], {
         expression: 'cheer',
@@ -75,7 +75,7 @@ export const APP_SCENES = {
         arms: ['hold', 'hold'],
         gaze: [0, 1],
         tilt: -10,
-        carried: drawTrailMap([0, 310, 0.9, 170]),
+        carriedParts: drawTrailMap([0, 310, 0.9, 170]),
       }),
       placePerson('erin', [650, 560, 0.82], {
         expression: 'deadpan',
@@ -113,7 +113,7 @@ export const APP_SCENES = {
         expression: 'content',
         arms: ['hug', 'chest'],
         tilt: -8,
-        carried: drawMug([20, 262, 1.1]),
+        carriedParts: drawMug([20, 262, 1.1]),
       }),
       placePet('biscuit', [500, 760, 0.82], { expression: 'laugh', tilt: 6 }),
     ],

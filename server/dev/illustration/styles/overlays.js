@@ -3,21 +3,21 @@ import { drawBricks, drawSprayPaint } from '../scenery/architecture.js';
 import { drawRain, drawSparkle, drawSpeedLines } from '../scenery/atmosphere.js';
 import { INK, WHITE } from '../svg/color.js';
 import {
-  drawAt,
+  drawGroupAt,
   drawEllipse,
   drawGlow,
   drawPath,
   drawRect,
-  drawRepeated,
-  drawUnlined,
+  drawItems,
+  drawUnlinedGroup,
 } from '../svg/shapes.js';
 
 export const drawAnimeOverlay = () => [
   drawGlow([860, 60, 460], '#fff2f8', 0.5),
-  drawUnlined(drawPath('M900-20L120 1000H330ZM920-20L520 1000H640Z', WHITE), 0.13),
-  drawUnlined(
-    drawRepeated(46, (index, random) =>
-      drawAt(
+  drawUnlinedGroup(drawPath('M900-20L120 1000H330ZM920-20L520 1000H640Z', WHITE), 0.13),
+  drawUnlinedGroup(
+    drawItems(46, (index, random) =>
+      drawGroupAt(
         [random(0, 1000), random(0, 1000), random(0.5, 1.4), random(0, 360)],
         drawPath(
           'M0 16C-16 2-11-12-4-16L0-10L4-16C11-12 16 2 0 16Z',
@@ -26,14 +26,14 @@ export const drawAnimeOverlay = () => [
       ),
     ),
   ),
-  drawRepeated(7, (_, random) => drawSparkle([random(0, 1000), random(0, 600), 24], WHITE)),
+  drawItems(7, (_, random) => drawSparkle([random(0, 1000), random(0, 600), 24], WHITE)),
 ];
 
 export const drawBokehOverlay = () => [
-  drawUnlined(drawRect([0, 0, 1000, 1000], '#0c1410'), 0.1),
+  drawUnlinedGroup(drawRect([0, 0, 1000, 1000], '#0c1410'), 0.1),
   drawGlow([120, 120, 560], '#ffe2a0', 0.6),
-  drawRepeated(34, (_, random) =>
-    drawUnlined(
+  drawItems(34, (_, random) =>
+    drawUnlinedGroup(
       drawEllipse([random(0, 1000), random(0, 620), random(14, 44)], '#fff1c9'),
       random(0.1, 0.42),
     ),
@@ -46,7 +46,7 @@ export const drawStreetsOverlay = () => [
   drawSprayPaint([90, 130, 0.9], '#ff2e93'),
   drawSprayPaint([930, 300, 0.75], '#d9ff1f'),
   drawSprayPaint([30, 720, 0.55], '#12e3ff'),
-  drawUnlined(drawBricks(INK), 0.3),
+  drawUnlinedGroup(drawBricks(INK), 0.3),
 ];
 
 export const drawNoirOverlay = () => [

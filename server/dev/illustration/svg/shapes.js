@@ -25,40 +25,40 @@ export const drawEllipse = (geometry, fill) => drawPath(createEllipsePath(geomet
 export const drawLine = (path, color = INK, width = 4) =>
   `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
 
-export const drawUnlined = (parts, opacity = 1) =>
+export const drawUnlinedGroup = (parts, opacity = 1) =>
   `<g stroke="none" opacity="${opacity}">${joinMarkup(parts)}</g>`;
 
 /** The root font size is the style's line width, so the `em` width cancels most of `scale`. */
-export const drawAt = ([x, y, scale = 1, rotation = 0], parts) =>
+export const drawGroupAt = ([x, y, scale = 1, rotation = 0], parts) =>
   `<g transform="translate(${x} ${y}) rotate(${rotation}) scale(${scale})" stroke-width="${scale ** -0.7}em">${joinMarkup(parts)}</g>`;
 
-export const drawFlipped = (parts) => `<g transform="scale(-1 1)">${joinMarkup(parts)}</g>`;
+export const drawFlippedGroup = (parts) => `<g transform="scale(-1 1)">${joinMarkup(parts)}</g>`;
 
 /** Draws `parts` and their reflection in the line x = 0. */
-export const drawSymmetric = (parts) => joinMarkup(parts) + drawFlipped(parts);
+export const drawSymmetricGroup = (parts) => joinMarkup(parts) + drawFlippedGroup(parts);
 
-export function drawClipped(path, parts) {
+export function drawClippedGroup(path, parts) {
   const id = createId(path);
   return `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${joinMarkup(parts)}</g>`;
 }
 
 /** Draws one outline around overlapping `parts`, with no lines between them. */
-export const drawMerged = (parts) => joinMarkup([parts, drawUnlined(parts)]);
+export const drawMergedGroup = (parts) => joinMarkup([parts, drawUnlinedGroup(parts)]);
 
 /** Calls `drawItem(index, random)` `count` times, with a generator seeded by `count`. */
-export function drawRepeated(count, drawItem) {
+export function drawItems(count, drawItem) {
   const random = createRandom(count);
   return joinMarkup(range(count).map((index) => drawItem(index, random)));
 }
 
 /** A shape lit from the upper left. Styles soften `.lit` and color `.rim` through CSS. */
-export function drawSolid(path, fill, { depth = 12, markings } = {}) {
+export function drawSolidShape(path, fill, { depth = 12, markings } = {}) {
   const drawShifted = (offset, color) =>
     `<path transform="translate(${-offset} ${-offset * 0.45})" d="${path}" fill="${color}"/>`;
   const shadowColor = darkenColor(fill, 0.22);
   return joinMarkup([
-    drawUnlined(
-      drawClipped(path, [
+    drawUnlinedGroup(
+      drawClippedGroup(path, [
         `<path class="rim" d="${path}" fill="${shadowColor}"/>`,
         `<g class="lit">${drawShifted(depth * 0.4, shadowColor)}${drawShifted(depth, fill)}</g>`,
         markings,
@@ -73,7 +73,7 @@ export function drawGradient([x, y, width, height], colors) {
   const stops = colors.map(
     (color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`,
   );
-  return `<linearGradient id="${id}" x2="0" y2="1">${stops.join('')}</linearGradient>${drawUnlined(drawRect([x, y, width, height], `url(#${id})`))}`;
+  return `<linearGradient id="${id}" x2="0" y2="1">${stops.join('')}</linearGradient>${drawUnlinedGroup(drawRect([x, y, width, height], `url(#${id})`))}`;
 }
 
 export function drawGlow(geometry, color, opacity = 0.7) {

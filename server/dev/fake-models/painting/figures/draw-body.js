@@ -10,12 +10,12 @@ import { drawCape } from '../../../illustration/figures/torso.js';
 import { drawNamedObject } from '../../../illustration/objects/named-objects.js';
 import { darkenColor, WHITE } from '../../../illustration/svg/color.js';
 import {
-  drawAt,
-  drawFlipped,
+  drawGroupAt,
+  drawFlippedGroup,
   drawLine,
   drawPath,
   drawRect,
-  drawSymmetric,
+  drawSymmetricGroup,
 } from '../../../illustration/svg/shapes.js';
 
 const HAND_PROP_SIZE = 235;
@@ -27,7 +27,7 @@ const drawMotionLines = (x, y) =>
   drawLine(`M${x} ${y}h-130M${x - 30} ${y + 60}h-170M${x} ${y + 120}h-110`, WHITE, 11);
 
 const drawStool = (height) => [
-  drawSymmetric(drawPath(`M70 ${PAW_Y}h36l22 ${height}h-32Z`, '#a8602f')),
+  drawSymmetricGroup(drawPath(`M70 ${PAW_Y}h36l22 ${height}h-32Z`, '#a8602f')),
   drawRect([-150, PAW_Y - 8, 300, 40, 18], '#e8604c'),
 ];
 
@@ -56,13 +56,13 @@ function drawPetFigure({ costume, head, pose, handProp, stoolHeight }) {
     patchColor: darkenColor(head.skinColor, 0.25),
     collarColor: costume.ownColor,
   };
-  const cape = costume.capeColor && drawAt([0, 20, 0.52], drawCape(costume.capeColor));
+  const cape = costume.capeColor && drawGroupAt([0, 20, 0.52], drawCape(costume.capeColor));
   if (pose.isMoving || pose.isAirborne) {
     return {
       behindHead: [
         drawMotionLines(-290, 60),
         drawLeapingPetBody(pet),
-        cape && drawAt([20, 70, 1, 62], cape),
+        cape && drawGroupAt([20, 70, 1, 62], cape),
       ],
       heldProp: handProp && drawNamedObject(handProp, [215, 170, HAND_PROP_SIZE * 0.8, 10]),
     };
@@ -72,8 +72,8 @@ function drawPetFigure({ costume, head, pose, handProp, stoolHeight }) {
     behindHead: [
       stoolHeight > MIN_STOOL_HEIGHT && drawStool(stoolHeight),
       cape,
-      drawFlipped(drawSittingPetBody(pet)),
-      isBackPawRaised && drawFlipped(drawRaisedPaw(pet)),
+      drawFlippedGroup(drawSittingPetBody(pet)),
+      isBackPawRaised && drawFlippedGroup(drawRaisedPaw(pet)),
       isFrontPawRaised && drawRaisedPaw(pet),
     ],
     heldProp:

@@ -2,13 +2,13 @@ import { clamp } from 'es-toolkit';
 import { HEADWEAR } from '../../../illustration/figures/accessories.js';
 import { drawNamedObject } from '../../../illustration/objects/named-objects.js';
 import {
-  drawAt,
-  drawClipped,
+  drawGroupAt,
+  drawClippedGroup,
   drawEllipse,
   drawPath,
-  drawSolid,
-  drawSymmetric,
-  drawUnlined,
+  drawSolidShape,
+  drawSymmetricGroup,
+  drawUnlinedGroup,
 } from '../../../illustration/svg/shapes.js';
 import { drawReaction } from './reactions.js';
 
@@ -52,15 +52,15 @@ function fitHelmet({ bounds: { left, top, right } }) {
 }
 
 function drawEars({ skinColor }) {
-  return drawSymmetric([
-    drawSolid('M30-104Q76-160 128-184Q156-110 138-30Z', skinColor),
-    drawUnlined(drawPath('M66-108Q92-138 118-152Q132-112 126-70Z', '#ffa8b5')),
+  return drawSymmetricGroup([
+    drawSolidShape('M30-104Q76-160 128-184Q156-110 138-30Z', skinColor),
+    drawUnlinedGroup(drawPath('M66-108Q92-138 118-152Q132-112 126-70Z', '#ffa8b5')),
   ]);
 }
 
 function drawPhoto({ imageUrl, imageBox: { x, y, width, height } }, clipY) {
   const image = `<image x="${x}" y="${y}" width="${width}" height="${height}" href="${imageUrl}"/>`;
-  return clipY ? drawClipped(`M${x} ${clipY}h${width}v${height}h${-width}Z`, image) : image;
+  return clipY ? drawClippedGroup(`M${x} ${clipY}h${width}v${height}h${-width}Z`, image) : image;
 }
 
 /** Returns the `markup` of a figure's head with all that it wears, and its `bounds`, in head coordinates. */
@@ -88,13 +88,13 @@ export function composeHead({ kind, head, costume: { headwear }, reaction, headP
       right: Math.max(right - center, hatRadius),
       bottom,
     },
-    markup: drawAt(
+    markup: drawGroupAt(
       [-center, 0],
       [
-        hasHelmet && drawAt([hat.x, hat.y, hat.scale], HELMET_BACK),
+        hasHelmet && drawGroupAt([hat.x, hat.y, hat.scale], HELMET_BACK),
         hasEars && drawEars(head),
         drawPhoto(head, hat?.clipY),
-        hat && drawAt([hat.x, hat.y, hat.scale], HEADWEAR[headwear]),
+        hat && drawGroupAt([hat.x, hat.y, hat.scale], HEADWEAR[headwear]),
         headProp && drawNamedObject(headProp, [center, propY, HEAD_PROP_SIZE, 8]),
         drawReaction(head, headProp && reaction === 'innocent' ? 'happy' : reaction),
       ],

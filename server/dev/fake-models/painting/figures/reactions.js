@@ -1,5 +1,6 @@
 // Marks over and around a photographed head, in head coordinates. The subject's own eyes stay
 // visible wherever the reaction allows it, because they carry most of the likeness.
+import { clamp } from 'es-toolkit';
 import { drawMouth } from '../../../illustration/figures/expressions.js';
 import { drawEmphasis } from '../../../illustration/objects/objects.js';
 import { darkenColor, INK, WHITE } from '../../../illustration/svg/color.js';
@@ -7,13 +8,13 @@ import { drawProp } from '../../../illustration/svg/props.js';
 import {
   createEllipsePath,
   createStarPath,
-  drawAt,
+  drawGroupAt,
   drawEllipse,
-  drawFlipped,
+  drawFlippedGroup,
   drawGlow,
   drawLine,
   drawPath,
-  drawUnlined,
+  drawUnlinedGroup,
 } from '../../../illustration/svg/shapes.js';
 
 const DROP = 'M0-30C10-10 18 0 18 10A18 18 0 0 1-18 10C-18 0-10-10 0-30Z';
@@ -23,9 +24,9 @@ const GOLD = '#ffd23f';
 /** Draws `parts` on each eye, mirrored so that positive x points away from the nose. */
 function drawOnEyes({ eyes }, parts) {
   if (!eyes) return '';
-  const scale = Math.min(1.45, Math.max(0.7, (eyes[1].x - eyes[0].x) / 92));
+  const scale = clamp((eyes[1].x - eyes[0].x) / 92, 0.7, 1.45);
   return eyes.map(({ x, y }, index) =>
-    drawAt([x, y, scale], index === 0 ? drawFlipped(parts) : parts),
+    drawGroupAt([x, y, scale], index === 0 ? drawFlippedGroup(parts) : parts),
   );
 }
 
@@ -33,16 +34,16 @@ function drawOnEyes({ eyes }, parts) {
 function replaceMouth({ mouth, skinColor }, shape, scale = 1.25) {
   if (!mouth) return '';
   const patch = drawGlow([0, 0, 72, 40], skinColor, 1);
-  return drawAt(
+  return drawGroupAt(
     [mouth.x, mouth.y],
-    [patch, patch, patch, patch, drawAt([0, -9, scale], drawMouth(shape))],
+    [patch, patch, patch, patch, drawGroupAt([0, -9, scale], drawMouth(shape))],
   );
 }
 
 function drawLids(head, slope) {
   const edge = `M-25 ${-2 + slope}L26 ${-2 - slope}`;
   return drawOnEyes(head, [
-    drawUnlined(
+    drawUnlinedGroup(
       drawPath(`${edge}Q22-21 0-21T-25 ${-2 + slope}Z`, darkenColor(head.skinColor, 0.08)),
     ),
     drawLine(edge, INK, 5.5),
@@ -63,8 +64,8 @@ const drawWideEyes = (head) =>
   drawOnEyes(head, [drawEllipse([0, -3, 22, 24], WHITE), drawEllipse([-2, -2, 6], INK)]);
 
 const drawSweat = ({ bounds }) => [
-  drawAt([bounds.right + 8, -64, 1, -18], drawPath(DROP, WATER_COLOR)),
-  drawAt([bounds.left - 10, -20, 0.7, 20], drawPath(DROP, WATER_COLOR)),
+  drawGroupAt([bounds.right + 8, -64, 1, -18], drawPath(DROP, WATER_COLOR)),
+  drawGroupAt([bounds.left - 10, -20, 0.7, 20], drawPath(DROP, WATER_COLOR)),
 ];
 
 const drawAtTemple = ({ bounds }, name, size) =>

@@ -38,6 +38,6 @@ export async function findFace(image) {
       ears,
     };
   });
-  // A neighbour's face at the edge of a crop can score higher than the subject's.
+  // A neighbor's face at the edge of a crop can score higher than the subject's.
   return maxBy(faces, ({ score, x }) => score * (1 - Math.abs(x / width - 0.5)));
 }

@@ -82,8 +82,8 @@ async function cutOutHead({ kind, crop }) {
 
 async function findOrCutOutHead(subject) {
   const { width } = await sharp(subject.crop).metadata();
-  const cached = await headIndex.findValue(subject.crop);
-  if (cached?.kind === subject.kind && cached.width * 1.5 > width) return cached.head;
+  const cacheEntry = await headIndex.findValue(subject.crop);
+  if (cacheEntry?.kind === subject.kind && cacheEntry.width * 1.5 > width) return cacheEntry.head;
   const head = await cutOutHead(subject);
   await headIndex.addValue(subject.crop, { kind: subject.kind, width, head });
   return head;

@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { loadGraphModel, runInference, tf } from '../../../../src/photos/detection/tensorflow.js';
+import { openImage } from '../../../illustration/raster/image.js';
 
 export const SEGMENTATION_SIZE = 256;
 const INPUT_SHAPE = [1, SEGMENTATION_SIZE, SEGMENTATION_SIZE, 3];
@@ -15,13 +15,12 @@ function predictConfidence(pixels) {
  * Takes a square RGBA image, and resolves to its RGBA `pixels` at SEGMENTATION_SIZE and each one's
  * `confidence`, from 0 (background or transparent) to 1 (subject).
  */
-export async function segmentSubject({ data, width, height }) {
-  const openResized = () =>
-    sharp(data, { raw: { width, height, channels: 4 } }).resize(SEGMENTATION_SIZE);
+export async function segmentSubject(image) {
+  const openResizedImage = () => openImage(image).resize(SEGMENTATION_SIZE);
   const [pixels, ...inputs] = await Promise.all([
-    openResized().raw().toBuffer(),
+    openResizedImage().raw().toBuffer(),
     ...[false, true].map((isMirrored) =>
-      openResized().flop(isMirrored).flatten({ background: 'gray' }).raw().toBuffer(),
+      openResizedImage().flop(isMirrored).flatten({ background: 'gray' }).raw().toBuffer(),
     ),
   ]);
   // The two orientations agree on the subject, but rarely on stray background.

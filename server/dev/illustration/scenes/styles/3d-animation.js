@@ -41,7 +41,7 @@ export const ANIMATION_3D = [
       placePerson('lucia', [680, 540, 1.05], {
         expression: 'grin',
         arms: ['hold', 'hold'],
-        carried: drawProp('camera', [0, 290, 200]),
+        carriedParts: drawProp('camera', [0, 290, 200]),
       }),
     ],
   },

@@ -34,7 +34,7 @@ export const ANIME = [
         turn: -1,
         tilt: -8,
         arms: ['chest', 'rest'],
-        held: [['love-letter', 120]],
+        heldProps: [['love-letter', 120]],
       }),
     ],
   },

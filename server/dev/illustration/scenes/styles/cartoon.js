@@ -23,7 +23,7 @@ export const CARTOON = [
       placePerson('rosa', [270, 400, 1.15], {
         expression: 'laugh',
         arms: ['hip', 'present'],
-        held: [null, ['cooking', 170]],
+        heldProps: [null, ['cooking', 170]],
       }),
       placePerson('zuri', [790, 560, 0.95], {
         expression: 'surprised',

@@ -67,7 +67,7 @@ export const BEDTIME_STORY = {
           expression: 'content',
           arms: ['rest', 'present'],
           turn: 1,
-          held: [null, ['light-bulb', 150]],
+          heldProps: [null, ['light-bulb', 150]],
         }),
         drawCloud([240, 990, 2.6]),
         drawLuckyStar([800, 820, 0.8, -10]),

@@ -31,7 +31,7 @@ export const BIG_ADVENTURE = {
         expression: 'wink',
         arms: ['hold', 'hold'],
         turn: -0.5,
-        carried: drawTrailMap([0, 310, 0.8, -6]),
+        carriedParts: drawTrailMap([0, 310, 0.8, -6]),
       }),
       drawProp('parrot', [770, 225, 200, 8]),
     ],

@@ -38,7 +38,7 @@ export const BIRTHDAY_SURPRISE = {
           arms: ['rest', 'chest'],
           turn: 0.7,
           tilt: 6,
-          held: [null, ['mobile-phone', 120]],
+          heldProps: [null, ['mobile-phone', 120]],
         }),
         placePet('ginger', [770, 660, 0.85], { expression: 'deadpan', gaze: [1, 0], tilt: 12 }),
       ],

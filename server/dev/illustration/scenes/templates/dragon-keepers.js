@@ -66,7 +66,7 @@ export const DRAGON_KEEPERS = {
           expression: 'panicked',
           arms: ['present', 'reach'],
           turn: -1,
-          held: [['bread', 140]],
+          heldProps: [['bread', 140]],
         }),
         drawTable(880, '#c9854a'),
         placeDragon([250, 560, 0.88, 5], 'laugh'),

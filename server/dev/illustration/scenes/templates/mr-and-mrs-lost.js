@@ -54,7 +54,7 @@ export const MR_AND_MRS_LOST = {
           expression: 'worried',
           arms: ['hold', 'hold'],
           gaze: [0, 1],
-          carried: drawTrailMap([0, 320, 0.9, 184]),
+          carriedParts: drawTrailMap([0, 320, 0.9, 184]),
         }),
         placePerson('erin', [790, 400, 1.3], {
           expression: 'deadpan',

@@ -4,7 +4,7 @@ import { drawCloud, drawSpeedLines } from '../../scenery/atmosphere.js';
 import { drawTable } from '../../objects/objects.js';
 import { drawRocket } from '../../objects/vehicles.js';
 import { drawProp } from '../../svg/props.js';
-import { drawGlow, drawRect, drawSolid } from '../../svg/shapes.js';
+import { drawGlow, drawRect, drawSolidShape } from '../../svg/shapes.js';
 
 const SUIT = {
   outfit: 'spacesuit',
@@ -56,7 +56,7 @@ export const SPACE_CREW = {
         }),
         drawTable(890, '#5a64b0'),
         drawRect([370, 870, 260, 50, 16], '#ffd23f'),
-        drawSolid('M400 872C400 750 600 750 600 872Z', '#f02f3f'),
+        drawSolidShape('M400 872C400 750 600 750 600 872Z', '#f02f3f'),
       ],
       effects: drawGlow([500, 820, 200], '#ff3f4f', 0.45),
     },

@@ -4,7 +4,7 @@ import { drawMovingBox, drawMug, drawTable } from '../../objects/objects.js';
 import { drawProp } from '../../svg/props.js';
 
 const LEAVER = { outfit: 'suit', topColor: '#2f7fd9', accentColor: '#ffd23f' };
-const WITH_BOX = { ...LEAVER, arms: ['hip', 'hip'], carried: drawMovingBox([0, 350, 0.9]) };
+const WITH_BOX = { ...LEAVER, arms: ['hip', 'hip'], carriedParts: drawMovingBox([0, 350, 0.9]) };
 
 export const TEAM_FAREWELL = {
   cover: {
@@ -31,7 +31,7 @@ export const TEAM_FAREWELL = {
           arms: ['rest', 'chest'],
           gaze: [0.6, 1],
           tilt: 7,
-          carried: drawMug([20, 262, 1.1]),
+          carriedParts: drawMug([20, 262, 1.1]),
         }),
         drawTable(910, '#e0a566'),
         drawMovingBox([780, 790, 1.4]),
@@ -55,13 +55,13 @@ export const TEAM_FAREWELL = {
           expression: 'cheer',
           arms: ['hold', 'hold'],
           turn: 1,
-          carried: drawProp('birthday-cake', [0, 280, 240]),
+          carriedParts: drawProp('birthday-cake', [0, 280, 240]),
         }),
         placePerson('kenji', [730, 530, 0.72], {
           expression: 'wink',
           arms: ['rest', 'chest'],
           turn: -1,
-          held: [null, ['bouquet', 190]],
+          heldProps: [null, ['bouquet', 190]],
         }),
         placePerson('malik', [520, 560, 0.95], {
           ...LEAVER,
