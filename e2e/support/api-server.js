@@ -41,7 +41,7 @@ export async function startApiServer(settings) {
   async function stopServer() {
     child.kill();
     await exitPromise;
-    await environment.remove();
+    await environment.removeEnvironment();
   }
 
   try {
