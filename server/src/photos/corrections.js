@@ -33,17 +33,13 @@ function findDetectedSubject(detectedSubjects, { kind, boundingBox, detectedBox 
   return maxBy(detectedSubjects.filter(isMatch), getIou);
 }
 
-/** Returns the background face that a correction keeps: only an added or relocated person has one. */
-function findBackgroundFace(backgroundFaces, { kind, boundingBox }, match) {
-  if (kind !== 'person' || (match && containsCenter(boundingBox, match.boundingBox)))
-    return undefined;
-  return minBy(
-    backgroundFaces.filter((face) => containsCenter(boundingBox, face.boundingBox)),
-    (face) => getCenterDistance(boundingBox, face.boundingBox),
-  );
+/** Returns the background faces that a correction keeps: only an added or relocated person has any. */
+function listKeptFaces(backgroundFaces, { kind, boundingBox }, match) {
+  if (kind !== 'person' || (match && containsCenter(boundingBox, match.boundingBox))) return [];
+  return backgroundFaces.filter((face) => containsCenter(boundingBox, face.boundingBox));
 }
 
-function createSubject(correction, { match, backgroundFace }, detectedSubjects) {
+function createSubject(correction, { match, keptFaces }, detectedSubjects) {
   const { kind, boundingBox, detectedBox } = correction;
   const isFramedByUser = detectedBox !== undefined && !isEqual(detectedBox, boundingBox);
   const isFace = !isFramedByUser && Boolean(match?.isFace);
@@ -51,7 +47,8 @@ function createSubject(correction, { match, backgroundFace }, detectedSubjects) 
   const cropBox = isFramedByUser
     ? boundingBox
     : getCropBox({ boundingBox, isFace, isApproximate: !match }, without(detectedSubjects, match));
-  const detection = backgroundFace ?? match;
+  const detection =
+    minBy(keptFaces, (face) => getCenterDistance(boundingBox, face.boundingBox)) ?? match;
   const headBox = detection?.isFace ? getCoreBox(detection) : null;
   return { kind, boundingBox, isFace, headBox, cropBox };
 }
@@ -71,12 +68,12 @@ export function applyCorrections(detections, corrections, blurBoxes = []) {
   );
   const items = (corrections ?? detectedSubjects).map((correction) => {
     const match = findDetectedSubject(detectedSubjects, correction);
-    const backgroundFace = findBackgroundFace(addableFaces, correction, match);
-    const subject = createSubject(correction, { match, backgroundFace }, detectedSubjects);
-    return { subject, match, backgroundFace };
+    const keptFaces = listKeptFaces(addableFaces, correction, match);
+    const subject = createSubject(correction, { match, keptFaces }, detectedSubjects);
+    return { subject, match, keptFaces };
   });
   const [keptDetections, removedDetections] = partition(detections, (detection) =>
-    items.some(({ match, backgroundFace }) => detection === match || detection === backgroundFace),
+    items.some(({ match, keptFaces }) => detection === match || keptFaces.includes(detection)),
   );
   return {
     subjects: items.map(({ subject }) => subject),

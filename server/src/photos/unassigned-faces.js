@@ -20,7 +20,8 @@ export async function listUnassignedFaces({ database, subjectDetector }, photo, 
   const row = await findPhoto(database, { userId, photoId });
   if (row?.unassignedFaces) return row.unassignedFaces;
 
-  const faceBoxes = (await subjectDetector.detectPhotoFaces(photo)).filter(
+  const petBoxes = subjects.filter(({ kind }) => kind === 'pet').map(({ box }) => box);
+  const faceBoxes = (await subjectDetector.detectPhotoFaces(photo, petBoxes)).filter(
     (faceBox) => !subjects.some((subject) => isFaceOfSubject(faceBox, subject)),
   );
   await saveUnassignedFaces(database, photoId, faceBoxes);

@@ -35,11 +35,6 @@ async function findRepeatedPhoto(database, { userId, contentHash }) {
   return subjects.length > 0 ? { id: photo.id, subjects } : undefined;
 }
 
-// A row without a cropBox was stored before background faces were blurred.
-async function hasCurrentFiles(storage, { subjects }) {
-  return subjects.every(({ cropBox }) => cropBox) && hasAllFiles(storage, subjects);
-}
-
 /** Adds each subject's noun and description, unless the check is left to the first render. */
 async function describeSubjects({ storyModel, logger }, subjects, { reference, crops }) {
   const runCheck = (signal) =>
@@ -67,7 +62,7 @@ async function preparePhoto(context, { imageBuffer, corrections, blurBoxes }) {
 export async function uploadPhoto(context, { userId, imageBuffer, corrections, blurBoxes }) {
   const contentHash = await hashContent({ imageBuffer, corrections, blurBoxes });
   const repeatedPhoto = await findRepeatedPhoto(context.database, { userId, contentHash });
-  if (repeatedPhoto && (await hasCurrentFiles(context.storage, repeatedPhoto))) {
+  if (repeatedPhoto && (await hasAllFiles(context.storage, repeatedPhoto.subjects))) {
     return repeatedPhoto;
   }
 

@@ -86,6 +86,46 @@ test("an omitted face is blurred inside a chosen pet's box", async () => {
   expect(await listVisibleFaces(photo)).toEqual(['blurred', 'blurred']);
 });
 
+test('after two boxes are swapped, the face in the chosen box stays sharp', async () => {
+  const [first, second] = await detectCouple();
+  const { subjectIds } = await uploadCouple([
+    { ...keepSubject(first), boundingBox: second.cropBox },
+    { ...keepSubject(second), boundingBox: first.cropBox },
+  ]);
+
+  const [{ photo }] = await loadSubjectReferences(server.context, [subjectIds[0]]);
+
+  expect(await listVisibleFaces(photo)).toEqual(['sharp', 'blurred']);
+});
+
+describe('a face that a box was moved away from', () => {
+  const CORNER_BOX = { x: 0.8, y: 0.8, width: 0.2, height: 0.2 };
+
+  test('stays sharp for a person who is added over it', async () => {
+    const [first] = await detectCouple();
+    const { subjectIds } = await uploadCouple([
+      { ...keepSubject(first), boundingBox: CORNER_BOX },
+      { kind: 'person', boundingBox: first.cropBox, detectedBox: null },
+    ]);
+
+    const [{ photo }] = await loadSubjectReferences(server.context, [subjectIds[0]]);
+
+    expect((await listVisibleFaces(photo))[0]).toBe('sharp');
+  });
+
+  test('is otherwise blurred when its subject is omitted', async () => {
+    const [first, second] = await detectCouple();
+    const { subjectIds } = await uploadCouple([
+      keepSubject(first),
+      { ...keepSubject(second), boundingBox: CORNER_BOX },
+    ]);
+
+    const [{ photo }] = await loadSubjectReferences(server.context, [subjectIds[0]]);
+
+    expect(await listVisibleFaces(photo)).toEqual(['sharp', 'blurred']);
+  });
+});
+
 test('with every subject chosen, the stored files are passed on unchanged', async () => {
   const { photo, subjectIds } = await uploadOverlappingCouple();
 
@@ -150,6 +190,29 @@ describe('a photo stored by an earlier release', () => {
 
     const reference = await readStoredImage(server, photo, 'reference.jpg');
     expect(await listVisibleFaces(reference)).toEqual(['sharp', 'sharp']);
+  });
+
+  test('a crop that is cut again from a face box includes the hair', async () => {
+    const { subjectIds } = await storePetOverFace({ hasHeadBox: false });
+
+    const [{ crop }] = await loadSubjectReferences(server.context, [subjectIds[0]]);
+
+    const [faceBox] = await server.context.subjectDetector.detectPhotoFaces(crop, []);
+    expect(faceBox.y).toBeGreaterThan(0.45 * faceBox.height);
+  });
+
+  test('a repeated upload does not blur a subject whose box an earlier detector found', async () => {
+    const { user, photo, subjectIds } = await uploadCouple();
+    const selectRows = () => server.context.database('subjects').where({ photoId: photo.id });
+    await selectRows().update({ cropBox: null, isFace: false, headBox: null });
+    await selectRows()
+      .where({ index: 0 })
+      .update({ box: { ...FULL_BOX, width: 0.5 } });
+
+    await user.uploadPhoto(couple);
+
+    const [reference] = await loadSubjectReferences(server.context, subjectIds);
+    expect(await listVisibleFaces(reference.photo)).toEqual(['sharp', 'sharp']);
   });
 
   test('its faces are detected only once', async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { selectHumanFaces, selectSubjects } from '../../src/photos/detection/select-subjects.js';
 
 const BODY_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.8 };
@@ -67,8 +67,33 @@ test('the face of a pet that is too small to be a subject is not background', ()
   expect(selectKinds(faces, [pet])).toEqual(['person']);
 });
 
-test('without body detection, a face in profile is human and the face of a dog is not', () => {
-  const [profile, dog] = [createFace(0.73), createFace(0.52, DISTANT_FACE_BOX)];
+test("a small, low-scoring face on a subject's body is not background", () => {
+  const heldPetFace = createFace(0.72, { ...DISTANT_FACE_BOX, x: 0.3, y: 0.6 });
 
-  expect(selectHumanFaces([profile, dog])).toEqual([FACE_BOX]);
+  expect(selectKinds([createFace(0.9), heldPetFace], [createBody('person', 0.9)])).toEqual([
+    'person',
+  ]);
+});
+
+test('a small, low-scoring face on a body of its own is background', () => {
+  const faces = [createFace(0.9), createFace(0.72, DISTANT_FACE_BOX)];
+  const bystander = { label: 'person', score: 0.4, box: DISTANT_BODY_BOX };
+
+  expect(selectKinds(faces, [bystander])).toEqual(['person', 'background']);
+});
+
+describe('without body detection', () => {
+  test.each([
+    [0.52, []],
+    [0.73, [FACE_BOX]],
+  ])('a score of %d gives the human faces %j', (score, expectedBoxes) => {
+    expect(selectHumanFaces([createFace(score)], [])).toEqual(expectedBoxes);
+  });
+
+  test.each([
+    [0.72, []],
+    [0.9, [FACE_BOX]],
+  ])("a score of %d in a pet's box gives the human faces %j", (score, expectedBoxes) => {
+    expect(selectHumanFaces([createFace(score)], [BODY_BOX])).toEqual(expectedBoxes);
+  });
 });

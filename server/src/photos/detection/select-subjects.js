@@ -1,5 +1,6 @@
 import { groupBy, partition } from 'es-toolkit';
 import {
+  containsCenter,
   getArea,
   getContainment,
   getIntersectionOverUnion,
@@ -20,7 +21,7 @@ const MIN_FACE_CONTAINMENT = 0.7;
 const PET = { minScore: 0.3, minArea: 0.02, minRelativeArea: 0.15, maxNonPetIou: 0.7 };
 const FACE = { minScore: 0.8, minScoreOnPerson: 0.55, minHeight: 0.03, minRelativeHeight: 0.4 };
 const FACELESS_PERSON = { minScore: 0.6, minArea: 0.02, minRelativeArea: 0.25 };
-// For use without NanoDet. In 20 photos, human faces scored from 0.73 and pets' up to 0.52.
+// For use without NanoDet. A face in profile scores about 0.73, and a pug's face up to 0.72.
 const MIN_HUMAN_FACE_SCORE = 0.65;
 
 function suppressByIou(detections, maxIou) {
@@ -105,11 +106,12 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
   const facelessPeople = selectProminentBodies(people, FACELESS_PERSON).filter(
     (person) => !faces.some((face) => containsFace(person, face)),
   );
-  // A small face can belong to a subject that was detected by its body, or to a small pet.
+  // A small face can belong to a subject that was detected by its body, or to a small or held pet.
+  const bystanders = people.filter((person) => !faces.some((face) => containsFace(person, face)));
   const backgroundFaces = smallFaces.filter(
     (face) =>
       ![...faces, ...facelessPeople].some((subject) => containsFace(subject, face)) &&
-      isHumanFace(face, { people, pets: petCandidates }),
+      isHumanFace(face, { people: bystanders, pets: petCandidates }),
   );
   const subjects = sortLeftToRight([
     ...createDetections(faces, { kind: 'person', isFace: true }),
@@ -120,10 +122,12 @@ export function selectSubjects({ faceCandidates, objectCandidates }) {
   return [...subjects, ...createDetections(backgroundFaces, backgroundFields)];
 }
 
-/** Returns the box of each human face, judged by its score alone. */
-export function selectHumanFaces(faceCandidates) {
+/** Returns the box of each human face, judged by its score. One in `petBoxes` needs a higher score. */
+export function selectHumanFaces(faceCandidates, petBoxes) {
+  const getMinScore = ({ box }) =>
+    petBoxes.some((petBox) => containsCenter(petBox, box)) ? FACE.minScore : MIN_HUMAN_FACE_SCORE;
   return suppressByIou(faceCandidates, MAX_FACE_IOU)
-    .filter(({ score }) => score >= MIN_HUMAN_FACE_SCORE)
+    .filter((face) => face.score >= getMinScore(face))
     .map(({ box }) => roundBox(box));
 }
 

@@ -58,9 +58,10 @@ export function createSubjectDetector({ threadCount, acceptsPhotos = true }) {
         pendingPhotoCount -= 1;
       }
     },
-    /** Resolves to the face boxes of a stored photo. */
-    async detectPhotoFaces(imageBuffer) {
-      return selectHumanFaces(await detectFaceCandidates(imageBuffer, PHOTO_FACE_OPTIONS));
+    /** Resolves to the boxes of the human faces in a stored photo, whose pets are in `petBoxes`. */
+    async detectPhotoFaces(imageBuffer, petBoxes) {
+      const candidates = await detectFaceCandidates(imageBuffer, PHOTO_FACE_OPTIONS);
+      return selectHumanFaces(candidates, petBoxes);
     },
     /** Resolves to the head boxes of a panel's art. */
     async detectDrawnFaces(imageBuffer) {
