@@ -11,7 +11,7 @@ async function listEntries(path) {
   return (await server.request.get(path)).body;
 }
 
-test.each(['/templates', '/styles'])('every image that %s names is served', async (path) => {
+test.each(['/templates', '/styles'])('every image URL in %s is served', async (path) => {
   const urls = (await listEntries(path))
     .flatMap(({ thumbUrl, coverUrl, sampleUrls }) => [thumbUrl, coverUrl, ...sampleUrls])
     .filter(Boolean);
@@ -22,17 +22,22 @@ test.each(['/templates', '/styles'])('every image that %s names is served', asyn
   }
 });
 
-test('an image has a versioned URL and may be cached as immutable', async () => {
+test('an image URL has a version', async () => {
+  const [{ thumbUrl }] = await listEntries('/templates');
+
+  expect(thumbUrl).toMatch(/\?v=[0-9a-f]{10}$/);
+});
+
+test('an image is served as immutable', async () => {
   const [{ thumbUrl }] = await listEntries('/templates');
 
   const { headers } = await server.request.get(thumbUrl);
 
-  expect(thumbUrl).toMatch(/\?v=[0-9a-f]{10}$/);
   expect(headers['cache-control']).toBe('public, max-age=31536000, immutable');
 });
 
 test.each(['/catalog/styles/unknown/thumbnail.webp', '/catalog/styles'])(
-  '%s answers not_found',
+  '%s responds with not_found',
   async (path) => {
     const { body } = await server.request.get(path).expect(404);
 
@@ -40,7 +45,7 @@ test.each(['/catalog/styles/unknown/thumbnail.webp', '/catalog/styles'])(
   },
 );
 
-test('redrawing an image changes the art version', async () => {
+test('changing an image file changes the art version', async () => {
   const directory = await mkdtemp(join(tmpdir(), 'catalog-art-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   await writeFile(join(directory, 'cover.webp'), 'first');

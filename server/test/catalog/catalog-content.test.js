@@ -59,14 +59,14 @@ describe.each(TEMPLATES)('template $id', (template) => {
   });
 });
 
-test('each look belongs to exactly one template', () => {
+test('each template style belongs to exactly one template', () => {
   const lookIds = STYLES.filter((style) => style.kind === 'template').map((style) => style.id);
   const referencedIds = TEMPLATES.map((template) => template.lookStyleId).filter(Boolean);
 
   expect(referencedIds.toSorted()).toEqual(lookIds.toSorted());
 });
 
-test.each(STYLES)('the art direction of $id has no negation and invites no writing', (style) => {
+test.each(STYLES)('the art direction of $id has no negation and no term for lettering', (style) => {
   expect(style.artDirection).not.toMatch(
     /\b(no|not|never|without|avoid|comic|speech|text|lettering)\b|["<>]/i,
   );

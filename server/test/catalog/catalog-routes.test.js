@@ -4,25 +4,25 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-function getList(path, acceptLanguage = 'en') {
+function getCatalogResponse(path, acceptLanguage = 'en') {
   return server.request.get(path).set('Accept-Language', acceptLanguage).expect(200);
 }
 
 describe.each(['/templates', '/styles', '/caption-languages', '/story-ideas'])('GET %s', (path) => {
-  test.each(APP_LANGUAGES)('answers a guest in %s', async (language) => {
-    const { headers } = await getList(path, language);
+  test.each(APP_LANGUAGES)('responds without authentication in %s', async (language) => {
+    const { headers } = await getCatalogResponse(path, language);
 
     expect(headers['content-language']).toBe(language);
   });
 
-  test('tells caches that it varies by language', async () => {
-    const { headers } = await getList(path);
+  test('sets Vary to Accept-Language', async () => {
+    const { headers } = await getCatalogResponse(path);
 
     expect(headers.vary).toContain('Accept-Language');
   });
 
-  test('answers 304 to its own ETag', async () => {
-    const { headers } = await getList(path);
+  test('responds with 304 to its own ETag', async () => {
+    const { headers } = await getCatalogResponse(path);
 
     const response = await server.request.get(path).set('If-None-Match', headers.etag);
 
@@ -38,14 +38,14 @@ test.each([
   ['*', 'Best Friends'],
   ['', 'Best Friends'],
   [';;q=,', 'Best Friends'],
-])('Accept-Language "%s" gives the title "%s"', async (acceptLanguage, expectedTitle) => {
-  const { body } = await getList('/templates', acceptLanguage);
+])('Accept-Language "%s" selects the title "%s"', async (acceptLanguage, expectedTitle) => {
+  const { body } = await getCatalogResponse('/templates', acceptLanguage);
 
   expect(body[0].title).toBe(expectedTitle);
 });
 
 test('the templates include the eight original stories by name', async () => {
-  const { body } = await getList('/templates');
+  const { body } = await getCatalogResponse('/templates');
 
   expect(body.map((template) => template.title)).toEqual(
     expect.arrayContaining([
@@ -61,8 +61,8 @@ test('the templates include the eight original stories by name', async () => {
   );
 });
 
-test('the seven global styles come before the looks', async () => {
-  const { body } = await getList('/styles');
+test('the seven global styles precede the template styles', async () => {
+  const { body } = await getCatalogResponse('/styles');
 
   expect(body.map((style) => style.kind)).toEqual([
     ...Array(7).fill('global'),
@@ -71,7 +71,7 @@ test('the seven global styles come before the looks', async () => {
 });
 
 test('a caption language has its translated, native and English names', async () => {
-  const { body } = await getList('/caption-languages', 'fr');
+  const { body } = await getCatalogResponse('/caption-languages', 'fr');
 
   expect(body).toContainEqual({
     code: 'ar',
@@ -83,13 +83,13 @@ test('a caption language has its translated, native and English names', async ()
 });
 
 test('caption languages are sorted by their translated name', async () => {
-  const { body } = await getList('/caption-languages', 'fr');
+  const { body } = await getCatalogResponse('/caption-languages', 'fr');
 
   expect(body.slice(0, 3).map(({ name }) => name)).toEqual(['Allemand', 'Anglais', 'Arabe']);
 });
 
 test('the two Chinese caption languages are named by their script', async () => {
-  const { body } = await getList('/caption-languages');
+  const { body } = await getCatalogResponse('/caption-languages');
 
   expect(body.filter(({ code }) => code.startsWith('zh'))).toMatchObject([
     { code: 'zh', name: 'Simplified Chinese', nativeName: '简体中文' },
@@ -99,21 +99,21 @@ test('the two Chinese caption languages are named by their script', async () => 
 
 describe('GET /printable-characters', () => {
   test('lists Tamil and no hieroglyphs', async () => {
-    const { body } = await getList('/printable-characters');
+    const { body } = await getCatalogResponse('/printable-characters');
 
     const isListed = (codePoint) =>
       body.ranges.some(([first, last]) => first <= codePoint && codePoint <= last);
     expect([...'க𓀀'].filter((character) => isListed(character.codePointAt(0)))).toEqual(['க']);
   });
 
-  test('can be cached for a day', async () => {
-    const { headers } = await getList('/printable-characters');
+  test('sets max-age to one day', async () => {
+    const { headers } = await getCatalogResponse('/printable-characters');
 
     expect(headers['cache-control']).toBe('public, max-age=86400');
   });
 
-  test('answers 304 to its own ETag', async () => {
-    const { headers } = await getList('/printable-characters');
+  test('responds with 304 to its own ETag', async () => {
+    const { headers } = await getCatalogResponse('/printable-characters');
 
     await server.request
       .get('/printable-characters')
@@ -126,7 +126,7 @@ test.each([
   ['birthday-surprise', 'Zum Feiern', 'Wer hat Geburtstag?'],
   ['family-trip', 'Familie und Tiere', null],
 ])('%s has the occasion "%s" and the lead question %j', async (id, name, leadQuestion) => {
-  const { body } = await getList('/templates', 'de');
+  const { body } = await getCatalogResponse('/templates', 'de');
 
   expect(body.find((template) => template.id === id)).toMatchObject({
     occasion: { name },

@@ -9,11 +9,15 @@ import { startFakeModelServer } from '../../dev/fake-models/fake-model-server.js
 import { readFixture } from '../support/photo-fixtures.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/evaluate-likeness.js', import.meta.url));
-const fake = await startFakeModelServer();
+const fakeServer = await startFakeModelServer();
 const directory = await mkdtemp(join(tmpdir(), 'panelkin-evaluation-'));
 
 function runEvaluation(args) {
-  const env = { INIT_CWD: directory, STORY_MODEL_URL: fake.url, IMAGE_MODEL_URL: fake.url };
+  const env = {
+    INIT_CWD: directory,
+    STORY_MODEL_URL: fakeServer.url,
+    IMAGE_MODEL_URL: fakeServer.url,
+  };
   return promisify(execFile)(process.execPath, [SCRIPT_PATH, ...args], { env });
 }
 
@@ -28,14 +32,14 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await fake.closeServer();
+  await fakeServer.closeServer();
   await rm(directory, { recursive: true });
 });
 
 describe('a run in which panel 1 passes on a retry and panel 4 gets no image', () => {
   beforeAll(async () => {
-    fake.addRule({ task: 'review', action: 'poor-likeness', times: 1 });
-    fake.addRule({ task: 'image', action: 'no-image', skip: 4 });
+    fakeServer.addRule({ task: 'review', action: 'poor-likeness', times: 1 });
+    fakeServer.addRule({ task: 'image', action: 'no-image', skip: 4 });
     await runEvaluation(['photos', 'output']);
   });
 

@@ -60,7 +60,7 @@ test('deletes every account with that address, and no other', async () => {
   expect(await Promise.all(users.map(getAccountStatus))).toEqual([401, 401, 200]);
 });
 
-test('refuses an expired link', async () => {
+test('rejects an expired link', async () => {
   const { token } = await requestLink(user.email);
   await server.context.database('deletionTokens').update({ expiresAt: new Date(0) });
 
@@ -69,7 +69,7 @@ test('refuses an expired link', async () => {
   expect(await getAccountStatus(user)).toBe(200);
 });
 
-test.each(['', '?token=unknown', '?token=a&token=b'])('refuses the link "%s"', async (query) => {
+test.each(['', '?token=unknown', '?token=a&token=b'])('rejects the link "%s"', async (query) => {
   expect((await server.request.get(`/delete-account/confirm${query}`)).status).toBe(410);
 });
 
@@ -81,7 +81,7 @@ test('responds to an unknown address with the same page and sends no mail', asyn
   expect(inbox.messages).toEqual([]);
 });
 
-test('delivers a working link after the SMTP server refused once', async () => {
+test('retries the mail after an SMTP rejection', async () => {
   inbox.refusalCount = 1;
 
   expect((await postToken((await requestLink(user.email)).token)).status).toBe(200);
@@ -94,13 +94,13 @@ test.each(APP_LANGUAGES)('writes the mail in the language of the page, %s', asyn
   expect(inbox.messages[0].text).toContain(DELETION_MAIL_TEXTS[language].instruction);
 });
 
-test('shows an invalid address again as text, with an error', async () => {
+test('renders an invalid address escaped, with an error', async () => {
   const { text } = await postEmail('"><b>').expect(400);
 
   expect(text).toMatch(/value="&quot;&gt;&lt;b&gt;".*Enter an email address/s);
 });
 
-test('refuses an address of more than 254 characters', async () => {
+test('rejects an address of more than 254 characters', async () => {
   expect((await postEmail(`${'a'.repeat(250)}@comics.test`)).status).toBe(400);
 });
 

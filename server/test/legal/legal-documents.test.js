@@ -48,16 +48,21 @@ describe.each(['privacy', 'terms'])('%s', (name) => {
 });
 
 describe.each(['/privacy', '/terms', '/delete-account'])('the page %s', (path) => {
-  test("shows the operator's name as text, with the address and the contact", async () => {
+  test("shows the operator's name escaped, with the address and the contact", async () => {
     const { text } = await getLocalizedResponse(path, 'en');
 
     expect(text).toMatch(/Ink &amp; &lt;Paper&gt; Ltd.*1 Test Street.*privacy@comics\.test/s);
   });
 
-  test('prefers the lang parameter, and keeps it in its links', async () => {
+  test('prefers the lang parameter to Accept-Language', async () => {
     const { text } = await getLocalizedResponse(`${path}?lang=ja`, 'de');
 
     expect(text).toContain('<html lang="ja">');
+  });
+
+  test('keeps the lang parameter in its links', async () => {
+    const { text } = await getLocalizedResponse(`${path}?lang=ja`, 'de');
+
     expect(text).toContain('href="/terms?lang=ja"');
   });
 

@@ -9,13 +9,17 @@ import { startScriptedModelServer } from '../support/scripted-model-server.js';
 import { startStrictImageServer } from './strict-image-server.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/check-models.js', import.meta.url));
-const fake = await startFakeModelServer();
+const fakeServer = await startFakeModelServer();
 const strictServer = await startStrictImageServer();
-afterAll(() => Promise.all([fake.closeServer(), strictServer.closeServer()]));
+afterAll(() => Promise.all([fakeServer.closeServer(), strictServer.closeServer()]));
 
-describe('the command', () => {
+describe('the check-models script', () => {
   function runCommand(environment) {
-    const env = { STORY_MODEL_URL: fake.url, IMAGE_MODEL_URL: strictServer.url, ...environment };
+    const env = {
+      STORY_MODEL_URL: fakeServer.url,
+      IMAGE_MODEL_URL: strictServer.url,
+      ...environment,
+    };
     return promisify(execFile)(process.execPath, [SCRIPT_PATH], { env });
   }
 
@@ -35,11 +39,11 @@ describe('the command', () => {
   });
 });
 
-describe('the check at start', () => {
+describe('the startup check', () => {
   async function collectErrors(environment) {
     const messages = [];
     await checkModelServers({
-      configuration: createModelConfiguration(fake.url, environment),
+      configuration: createModelConfiguration(fakeServer.url, environment),
       logger: { error: (message) => messages.push(message) },
     });
     return messages;
@@ -50,7 +54,7 @@ describe('the check at start', () => {
   });
 
   test('a URL without /v1 is logged with its setting', async () => {
-    const messages = await collectErrors({ STORY_MODEL_URL: new URL(fake.url).origin });
+    const messages = await collectErrors({ STORY_MODEL_URL: new URL(fakeServer.url).origin });
 
     expect(messages).toEqual([expect.stringContaining('STORY_MODEL_URL, which ends in /v1')]);
   });

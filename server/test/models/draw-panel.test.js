@@ -30,8 +30,8 @@ async function runPanelRequest({
   return { image, references, prompt: body.get('prompt') };
 }
 
-/** The colour at the centre of each tile of a sheet, row by row. */
-async function readTileColours(sheet, columnCount, rowCount) {
+/** The color at the centre of each tile of a sheet, row by row. */
+async function readTileColors(sheet, columnCount, rowCount) {
   const pixels = await sharp(sheet)
     .resize(columnCount, rowCount, { fit: 'fill', kernel: 'nearest' })
     .raw()
@@ -44,14 +44,24 @@ async function readTileColours(sheet, columnCount, rowCount) {
 }
 
 describe('references', () => {
-  test('a panel with the second and third subjects sends those crops, then the photo', async () => {
-    const panel = { scene: 'Subject 3 lifts Subject 2.', subjectIndexes: [1, 2] };
+  describe('of a panel with the second and third subjects', () => {
+    const options = {
+      panel: { scene: 'Subject 3 lifts Subject 2.', subjectIndexes: [1, 2] },
+      subjects: SUBJECTS.slice(0, 3),
+    };
 
-    const { references, prompt } = await runPanelRequest({ panel, subjects: SUBJECTS.slice(0, 3) });
+    test('are those crops, then the photo', async () => {
+      const { references } = await runPanelRequest(options);
 
-    expect(references).toEqual([SUBJECTS[1].crop, SUBJECTS[2].crop, PHOTO]);
-    expect(prompt).toContain('the woman from image 2 lifts the woman from image 1.');
-    expect(prompt).toContain(`the woman from image 1: ${SUBJECTS[1].description}`);
+      expect(references).toEqual([SUBJECTS[1].crop, SUBJECTS[2].crop, PHOTO]);
+    });
+
+    test('are numbered by their index in the request', async () => {
+      const { prompt } = await runPanelRequest(options);
+
+      expect(prompt).toContain('the woman from image 2 lifts the woman from image 1.');
+      expect(prompt).toContain(`the woman from image 1: ${SUBJECTS[1].description}`);
+    });
   });
 
   test('different panels of one dog send the same crop and description', async () => {
@@ -76,10 +86,10 @@ describe('references', () => {
       panel: { subjectIndexes: [0, 1, 2, 3, 4, 5] },
     });
 
-    const colours = await Promise.all(
-      references.slice(0, 2).map((sheet) => readTileColours(sheet, 3, 1)),
+    const colors = await Promise.all(
+      references.slice(0, 2).map((sheet) => readTileColors(sheet, 3, 1)),
     );
-    expect(colours.flat()).toEqual(SUBJECTS.map(({ colour }) => colour));
+    expect(colors.flat()).toEqual(SUBJECTS.map(({ color }) => color));
     expect(prompt).toContain(`the middle of image 2: ${SUBJECTS[4].description}`);
   });
 
@@ -97,7 +107,7 @@ describe('references', () => {
     expect(references).toEqual([SUBJECTS[0].crop, SUBJECTS[1].crop, PHOTO, otherPhoto]);
   });
 
-  test('at a limit of 2, one crop is sent as it is', async () => {
+  test('at a limit of 2, one crop is sent unchanged', async () => {
     const { references } = await runPanelRequest({
       environment: { IMAGE_MODEL_REFERENCE_LIMIT: '2' },
     });
@@ -111,7 +121,7 @@ describe('references', () => {
     const { references, prompt } = await runPanelRequest({ environment });
 
     expect(references).toHaveLength(1);
-    expect(await readTileColours(references[0], 2, 1)).toEqual([SUBJECTS[0].colour, '#000000']);
+    expect(await readTileColors(references[0], 2, 1)).toEqual([SUBJECTS[0].color, '#000000']);
     expect(prompt).toMatch(/woman from the left of image 1.*photo in the right of image 1/s);
   });
 
@@ -125,14 +135,15 @@ describe('references', () => {
 });
 
 describe('prompt', () => {
-  test('it has the art direction and asks for headroom', async () => {
-    const { prompt } = await runPanelRequest();
-
-    expect(prompt).toContain(STYLE.artDirection);
-    expect(prompt).toContain('headroom');
+  test('has the art direction', async () => {
+    expect((await runPanelRequest()).prompt).toContain(STYLE.artDirection);
   });
 
-  test('it describes the subjects of the panel and no others', async () => {
+  test('requests headroom', async () => {
+    expect((await runPanelRequest()).prompt).toContain('headroom');
+  });
+
+  test('describes the subjects of the panel and no others', async () => {
     const { prompt } = await runPanelRequest();
 
     expect(SUBJECTS.filter(({ description }) => prompt.includes(description))).toEqual([
@@ -140,7 +151,7 @@ describe('prompt', () => {
     ]);
   });
 
-  test('it gives positions from left to right, each with one outfit', async () => {
+  test('gives positions from left to right, each with one outfit', async () => {
     const subjects = [SUBJECTS[0], { ...SUBJECTS[1], outfit: 'a yellow raincoat' }];
 
     const { prompt } = await runPanelRequest({ panel: { subjectIndexes: [1, 0] }, subjects });
@@ -149,13 +160,13 @@ describe('prompt', () => {
     expect(prompt).toMatch(/On the right.*hairstyle 1\. Outfit: the same as in the photo$/m);
   });
 
-  test('a subject without a noun is called by its kind', async () => {
+  test('a subject without a noun is referred to by its kind', async () => {
     const { prompt } = await runPanelRequest({ subjects: [{ ...SUBJECTS[0], noun: null }] });
 
     expect(prompt).toContain('the person from image 1');
   });
 
-  test('it has neither the caption nor a name', async () => {
+  test('has neither the caption nor a name', async () => {
     const subjects = [{ ...SUBJECTS[0], name: 'Mia' }];
 
     const { prompt } = await runPanelRequest({ panel: { captionText: '猫が逃げた！' }, subjects });

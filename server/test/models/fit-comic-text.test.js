@@ -37,8 +37,8 @@ test('only the caption of 91 characters and the title of 61 are rewritten', asyn
 test.each([
   ['is still too long', { texts: [LONG_CAPTION] }],
   ['is empty', { texts: [''] }],
-  ['is no JSON', 'Sorry.'],
-])('when the rewrite %s, the caption is cut between words', async (_, rewrite) => {
+  ['is not JSON', 'Sorry.'],
+])('when the rewrite %s, the caption is truncated at a word boundary', async (_, rewrite) => {
   const { script } = await runScript([createReply({ caption: LONG_CAPTION }), rewrite]);
 
   expect(script.panels[0].captionText).toBe(`${'word '.repeat(17).trim()}…`);
@@ -55,7 +55,7 @@ test.each([
   expect(getInput(requests[1]).texts.map(({ maxLength }) => maxLength)).toEqual(expectedLengths);
 });
 
-test('a line a little over the capacity is not cut when the rewrite fails', async () => {
+test('a balloon slightly above the capacity is not truncated when the rewrite fails', async () => {
   const text = 'This line has just a few words too many.';
 
   const { script } = await runScript([createReply(createDialogue(text), 16)], { panelCount: 16 });

@@ -18,7 +18,7 @@ test('the crops in subject order are followed by the photo', async () => {
   expect(getImages(requests[0])).toEqual([SUBJECTS[0].crop, SUBJECTS[1].crop, PHOTO]);
 });
 
-test('a long description is cut between words', async () => {
+test('a long description is truncated at a word boundary', async () => {
   const { subjects } = await runInspection(['green cardigan, '.repeat(20), ' child\n']);
 
   expect(subjects.map(({ description }) => description)).toEqual([

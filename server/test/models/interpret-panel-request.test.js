@@ -22,7 +22,7 @@ async function interpretPanel(subjectIndexes, environment) {
   return interpretPanelRequest(fake.requests.at(-1));
 }
 
-async function readColour(image) {
+async function readColor(image) {
   const pixel = await sharp(image).resize(1, 1).raw().toBuffer();
   return `#${Array.from(pixel, (value) => (value > 127 ? 'ff' : '00')).join('')}`;
 }
@@ -49,7 +49,7 @@ test.each(['1', '2', '3', '7'])(
       IMAGE_MODEL_REFERENCE_LABEL: '<image{n}>',
     });
 
-    const colours = await Promise.all(panel.subjects.map(({ crop }) => readColour(crop)));
-    expect(colours).toEqual(indexes.map((index) => SUBJECTS[index].colour));
+    const colors = await Promise.all(panel.subjects.map(({ crop }) => readColor(crop)));
+    expect(colors).toEqual(indexes.map((index) => SUBJECTS[index].color));
   },
 );

@@ -17,7 +17,7 @@ async function prepareImage(pipeline, subject = { photo, crop }) {
 test.each([
   ['black', createImage('#000000', SIZE), 'blank'],
   ['white', createImage('#ffffff', SIZE), 'blank'],
-  ['one colour', createImage('#3366cc', SIZE), 'blank'],
+  ['one color', createImage('#3366cc', SIZE), 'blank'],
   ['transparent', createImage('#000000', SIZE).ensureAlpha(0), 'blank'],
   ['black with noise', sharp({ create: { ...SIZE, channels: 3, noise: NOISE } }), 'blank'],
   [
@@ -48,7 +48,7 @@ test.each([
   expect(await prepareImage(pipeline)).toBeInstanceOf(Buffer);
 });
 
-test('a dark scene is not mistaken for a dark photo', async () => {
+test('a dark scene is not rejected as a copy of a dark photo', async () => {
   const darkPhoto = await sharp(photo).linear(0.1, 0).toBuffer();
 
   const image = await prepareImage(sharp(crop).linear(0.15, 0), {

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { writeScript } from '../../src/models/prompts/write-script.js';
 import { createChatResponse, startScriptedModelServer } from '../support/scripted-model-server.js';
 
-const CROP_COLOURS = ['#ff0000', '#00ff00', '#0000ff', '#ffff00', '#ff00ff', '#00ffff'];
+const CROP_COLORS = ['#ff0000', '#00ff00', '#0000ff', '#ffff00', '#ff00ff', '#00ffff'];
 
 export function createImage(background, { width = 96, height = 96 } = {}) {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -10,19 +10,19 @@ export function createImage(background, { width = 96, height = 96 } = {}) {
 
 export const PHOTO = await createImage('#000000').jpeg().toBuffer();
 
-/** Six people, each with a crop of one pure colour. */
+/** Six people, each with a crop of one pure color. */
 export const SUBJECTS = await Promise.all(
-  CROP_COLOURS.map(async (colour, index) => ({
+  CROP_COLORS.map(async (color, index) => ({
     kind: 'person',
     description: `adult with hairstyle ${index + 1}`,
     noun: 'woman',
     photo: PHOTO,
-    colour,
-    crop: await createImage(colour).jpeg().toBuffer(),
+    color,
+    crop: await createImage(color).jpeg().toBuffer(),
   })),
 );
 
-/** A picture of the SVG `shapes`, on a canvas of 100 by 100 units. */
+/** An image of the SVG `shapes`, on a canvas of 100 by 100 units. */
 export function drawShapes(background, shapes, size = 320) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100"><rect width="100" height="100" fill="${background}"/>${shapes}</svg>`;
   return sharp(Buffer.from(svg));
@@ -54,7 +54,7 @@ export function createScriptReply(panelCount, panel = {}) {
   };
 }
 
-/** Writes a script through a server that answers with `replies` in order. */
+/** Writes a script through a server that responds with `replies` in order. */
 export async function runScript(replies, options) {
   const { storyModel, requests } = await startScriptedModelServer(
     replies.map((reply) => createChatResponse(reply)),

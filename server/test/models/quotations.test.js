@@ -22,7 +22,7 @@ test.each([
   expect(findQuotations(text)).toEqual(expected);
 });
 
-test('a quotation longer than a balloon is split between words', () => {
+test('a quotation longer than a balloon is split at a word boundary', () => {
   const phrase = Array.from({ length: 25 }, (_, index) => `word${index}`).join(' ');
 
   const parts = findQuotations(`"${phrase}"`);
@@ -56,7 +56,7 @@ test('a line that differs in case or punctuation gets the exact wording', async 
   expect(lines).toEqual([undefined, QUOTATION, undefined, undefined]);
 });
 
-test('a quotation that the model paraphrased is spoken in the last silent panel', async () => {
+test('a quotation that the model paraphrased is added to the last panel without balloons', async () => {
   const { lines } = await runScriptWithDialogue('I know a better way.');
 
   expect(lines).toEqual([undefined, 'I know a better way.', undefined, QUOTATION]);
@@ -68,7 +68,7 @@ test("a quotation may exceed the panel's capacity", async () => {
   expect([lines[1], requests.length]).toEqual([QUOTATION, 1]);
 });
 
-test('every quotation is spoken, whatever the script has', () => {
+test('every quotation is in a balloon, for any script', () => {
   const line = fc.constantFrom('A', 'B', 'C', 'D', 'A B', 'other');
   const panel = fc
     .array(line, { maxLength: 2 })

@@ -30,7 +30,7 @@ test('no more requests run than the concurrency allows', () => {
   expect(startedNames).toEqual(['check', 'review']);
 });
 
-test('scripts leave a slot in which a check starts at once', () => {
+test('writing requests leave one slot free for a check', () => {
   const { addRequest, startedNames } = createRecordingQueue(3);
 
   for (const name of ['writing', 'writing', 'writing', 'check']) addRequest(name);

@@ -67,7 +67,7 @@ describe.each(Object.entries(CHECKS))('%s', (checkName, sendCheck) => {
   });
 });
 
-test('the check of a comic covers every text that a reader sees', async () => {
+test('the check of a comic covers every lettered text', async () => {
   const { storyModel, requests } = await startScriptedModelServer([createChatResponse(SAFE_REPLY)]);
   const panels = [
     { summary: 'Summary', captionText: 'Caption', balloons: [{ text: 'Hi' }], soundEffect: 'POW' },

@@ -161,7 +161,7 @@ describe('reply', () => {
     expect(error.stack).not.toContain('private');
   });
 
-  test('a second attempt tells the model what was wrong with the first', async () => {
+  test('a second attempt includes the validation error of the first', async () => {
     const responses = [createChatResponse({ text: 1 }), VALID_RESPONSE];
     const { storyModel, requests } = await startScriptedModelServer(responses);
 

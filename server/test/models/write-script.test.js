@@ -19,7 +19,7 @@ describe('request', () => {
     },
   );
 
-  test('the schema has no string length, which breaks or cuts text on some servers', async () => {
+  test('the schema has no string length, which breaks or truncates text on some servers', async () => {
     const { requests } = await runScript([createScriptReply(4)]);
 
     expect(JSON.stringify(requests[0].body.response_format)).not.toMatch(/m(in|ax)Length/);
@@ -153,7 +153,7 @@ describe('subjects', () => {
 describe('dialogue', () => {
   const createBalloon = (speaker, text = 'Hello') => ({ speaker, kind: 'speech', text });
 
-  async function getFirstPanel(panel, options) {
+  async function writeFirstPanel(panel, options) {
     const reply = createScriptReply(options?.panelCount ?? 4, panel);
     const { script } = await runScript([reply], { subjects: SUBJECTS.slice(0, 2), ...options });
     return script.panels[0];
@@ -165,7 +165,7 @@ describe('dialogue', () => {
   ])(
     'in %s, the first speaker is in the panel, where reading starts',
     async (captionLang, expected) => {
-      const panel = await getFirstPanel(
+      const panel = await writeFirstPanel(
         { balloons: [createBalloon('Subject 2')] },
         { captionLang },
       );
@@ -175,7 +175,7 @@ describe('dialogue', () => {
   );
 
   test('a speaker who is not a subject has no index', async () => {
-    const panel = await getFirstPanel({
+    const panel = await writeFirstPanel({
       balloons: ['other', 'Waiter'].map((id) => createBalloon(id)),
     });
 
@@ -185,15 +185,23 @@ describe('dialogue', () => {
   test("a pet's balloon has the kind thought", async () => {
     const subjects = [{ ...SUBJECTS[0], kind: 'pet' }];
 
-    const panel = await getFirstPanel({ balloons: [createBalloon('Subject 1')] }, { subjects });
+    const panel = await writeFirstPanel({ balloons: [createBalloon('Subject 1')] }, { subjects });
 
     expect(panel.balloons).toEqual([{ speakerIndex: 0, kind: 'thought', text: 'Hello' }]);
   });
 
-  test("empty balloons, and those above the grid's count, are dropped", async () => {
-    const balloons = [' ', 'One', 'Two'].map((text) => createBalloon('Subject 1', text));
+  test('a blank balloon is dropped', async () => {
+    const balloons = [' ', 'One'].map((text) => createBalloon('Subject 1', text));
 
-    const panel = await getFirstPanel({ balloons }, { panelCount: 16 });
+    const panel = await writeFirstPanel({ balloons }, { panelCount: 16 });
+
+    expect(panel.balloons.map(({ text }) => text)).toEqual(['One']);
+  });
+
+  test("balloons above the grid's maxBalloonCount are dropped", async () => {
+    const balloons = ['One', 'Two'].map((text) => createBalloon('Subject 1', text));
+
+    const panel = await writeFirstPanel({ balloons }, { panelCount: 16 });
 
     expect(panel.balloons.map(({ text }) => text)).toEqual(['One']);
   });
@@ -201,7 +209,7 @@ describe('dialogue', () => {
   test('an id in the dialogue becomes the name', async () => {
     const balloons = [createBalloon('other', 'Hi, Subject 1!')];
 
-    const panel = await getFirstPanel(
+    const panel = await writeFirstPanel(
       { balloons },
       { subjects: [{ ...SUBJECTS[0], name: 'Mia' }] },
     );
@@ -210,13 +218,13 @@ describe('dialogue', () => {
   });
 
   test('characters that cannot be printed are removed', async () => {
-    const panel = await getFirstPanel({ caption: 'A 𓀀 picnic', soundEffect: '\ue000' });
+    const panel = await writeFirstPanel({ caption: 'A 𓀀 picnic', soundEffect: '\ue000' });
 
     expect(panel).toMatchObject({ captionText: 'A picnic', soundEffect: null });
   });
 
   test('a blank caption is replaced by the summary', async () => {
-    expect((await getFirstPanel({ caption: ' ' })).captionText).toBe('The basket is opened.');
+    expect((await writeFirstPanel({ caption: ' ' })).captionText).toBe('The basket is opened.');
   });
 });
 
