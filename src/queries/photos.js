@@ -8,7 +8,7 @@ import { AppError, getErrorCode } from '@/services/api/errors';
 import limits from '@/services/api/limits.json';
 import { draft$, useDraft } from '@/state/draft';
 import { applyDetection, removeDraftSubject, updateDraftPhoto } from '@/state/draft-subjects';
-import { listBlurBoxes, listUploadSubjects } from '@/utils/photo-subjects';
+import { getUploadDetectedBox, listBlurBoxes, listUploadSubjects } from '@/utils/photo-subjects';
 
 import { useHasAiConsent } from './consent';
 import { createSubjectsOptions } from './subjects';
@@ -80,10 +80,10 @@ const listUploads = (draft) =>
 
 function createUploadOptions(services, { photo, subjects }) {
   // Without `detectedBox`, a box over a removed face could count as keeping that face.
-  const corrections = subjects.map(({ kind, boundingBox, detectedBox }) => ({
-    kind,
-    boundingBox,
-    detectedBox,
+  const corrections = subjects.map((subject) => ({
+    kind: subject.kind,
+    boundingBox: subject.boundingBox,
+    detectedBox: getUploadDetectedBox(subject, photo),
   }));
   const blurBoxes = listBlurBoxes(photo, subjects);
 

@@ -56,7 +56,7 @@ export function updateDraftPhoto(photoKey, changes) {
   updateDraft({ photos: getChangedPhotos(photoKey, changes) });
 }
 
-export function addDraftPhoto(photo) {
+function addDraftPhoto(photo) {
   updateDraft({ photos: [...draft$.peek().photos, { ...photo, detectedSubjects: null }] });
 }
 

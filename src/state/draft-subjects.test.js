@@ -2,15 +2,15 @@ import fc from 'fast-check';
 
 import { clipBox, containsPoint, FULL_BOX, getArea, getCenter } from '@/utils/boxes';
 import { getLeadIndex } from '@/utils/draft-choices';
-import { getEditedBox } from '@/utils/photo-edits';
+import { getEditedBox, NO_EDIT } from '@/utils/photo-edits';
 import { createDetectedFields, listRemovedSubjects } from '@/utils/photo-subjects';
 import { matchBox } from '@test/box-editor';
 
 import { draft$, resetDraft, updateDraft } from './draft';
 import {
-  addDraftPhoto,
   addPhotoSubject,
   applyDetection,
+  applyPickedPhoto,
   removeDraftSubject,
   replaceWithEditedPhoto,
   updateDraftSubject,
@@ -33,7 +33,7 @@ const listRemovedBoxes = () =>
 /** Starts a draft with Mia on the left and Tom on the right, and returns their keys. */
 function startDraft() {
   resetDraft();
-  addDraftPhoto({ fileName: 'photo' });
+  applyPickedPhoto({ fileName: 'photo' });
   applyDetection('photo', [LEFT_FACE, RIGHT_FACE].map(createPerson));
   const [miaKey, tomKey] = getSubjects().map(({ key }) => key);
   updateDraftSubject(miaKey, { name: 'Mia' });
@@ -92,7 +92,7 @@ describe('a crop', () => {
 
   test('does not duplicate a marked subject that is now detected', () => {
     resetDraft();
-    addDraftPhoto({ fileName: 'photo' });
+    applyPickedPhoto({ fileName: 'photo' });
     applyDetection('photo', []);
     markPerson(RIGHT_BODY);
 
@@ -109,6 +109,20 @@ describe('a crop', () => {
     cropPhoto(FULL_BOX, [LEFT_FACE, RIGHT_BODY]);
 
     expect(listRemovedBoxes()).toEqual([matchBox(RIGHT_BODY)]);
+  });
+
+  test("does not remove a marked person who is now detected inside a removed pet's box", () => {
+    const pet = { ...createPerson(RIGHT_BODY), kind: 'pet' };
+    resetDraft();
+    applyPickedPhoto({ fileName: 'photo' });
+    applyDetection('photo', [pet]);
+    removeDraftSubject(getSubjects()[0].key);
+    markPerson(RIGHT_FACE);
+
+    replaceWithEditedPhoto('photo', { fileName: 'edited', edit: NO_EDIT });
+    applyDetection('edited', [pet, createPerson(RIGHT_FACE)]);
+
+    expect(listRemovedBoxes()).toEqual([RIGHT_BODY]);
   });
 
   test('keeps the names of a 1.1.0 draft, which have no boxes', () => {

@@ -98,9 +98,16 @@ const listRemovedRegions = (photo) =>
     return { kind, boundingBox: box, cropBox: box, blurBox: box, isUndetected: true };
   });
 
-/** A detection that overlaps a removed region is removed, unless it matches a kept box better. */
-function isRemovedDetection({ boundingBox }, removedRegions, subjects) {
+/**
+ * A detection that overlaps a removed region is removed, unless it matches a kept box better. One
+ * that the user has framed, such as a held pet, is removed only by a region of its own kind.
+ */
+function isRemovedDetection({ kind, boundingBox }, removedRegions, subjects) {
+  const framedBoxes = subjects
+    .filter((subject) => subject.kind === kind)
+    .flatMap(({ framedBox }) => framedBox ?? []);
   const removedBoxes = removedRegions
+    .filter((region) => region.kind === kind || !overlapsAny(boundingBox, framedBoxes))
     .map((region) => region.boundingBox)
     .filter((box) => areOverlapping(box, boundingBox));
   const keptBoxes = subjects.flatMap(({ detectedBox }) => detectedBox ?? []);

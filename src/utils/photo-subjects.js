@@ -15,6 +15,9 @@ const MARKED_BOX_SIZE = 0.45;
 
 const FACE_AVATAR_SCALE = 1.45;
 
+// The server rejects an upload with more.
+const MAX_BLUR_BOX_COUNT = 36;
+
 const getShortSide = ({ width, height }) => Math.min(width, height);
 
 export const findPhoto = (photos, photoKey) => photos.find(({ fileName }) => fileName === photoKey);
@@ -82,37 +85,61 @@ export const findDuplicateSubject = (subject, subjects) =>
         limits.photo.maxSubjectOverlap,
   );
 
-/** The regions of `photo` that the upload must ask the server to blur. */
-export const listBlurBoxes = (photo, subjects) =>
+/** The `detectedBox` of `subject` for the upload. The server does not know an undetected region. */
+export function getUploadDetectedBox(subject, photo) {
+  const detection = photo.detectedSubjects?.find((detected) => isKeptBy(detected, subject));
+  return detection?.isUndetected ? null : subject.detectedBox;
+}
+
+const containsCenter = (box, { boundingBox }) => containsPoint(box, getCenter(boundingBox));
+
+const listUndetectedBoxes = (photo, subjects) =>
   listRemovedSubjects(photo, subjects)
     .filter(({ isUndetected }) => isUndetected)
     .map(({ blurBox }) => blurBox);
 
-/** A person who is marked, or moved off their detection, keeps the most central face in the box. */
-function findKeptFace({ kind, boundingBox, detectedBox }, faces) {
-  if (kind !== 'person') return undefined;
-  if (detectedBox && containsPoint(boundingBox, getCenter(detectedBox))) return undefined;
-  const center = getCenter(boundingBox);
+/** The boxes of the people who are marked, or moved off their detection. */
+const listMarkedPersonBoxes = (photo, subjects) =>
+  listPhotoSubjects(subjects, photo)
+    .filter((subject) => {
+      const detectedBox = getUploadDetectedBox(subject, photo);
+      const hasDetection =
+        detectedBox && containsPoint(subject.boundingBox, getCenter(detectedBox));
+      return subject.kind === 'person' && !hasDetection;
+    })
+    .map(({ boundingBox }) => boundingBox);
+
+function findCentralFace(box, faces) {
+  const center = getCenter(box);
   const getDistance = (face) => {
     const { x, y } = getCenter(face.boundingBox);
     return Math.hypot(x - center.x, y - center.y);
   };
   return faces
-    .filter((face) => containsPoint(boundingBox, getCenter(face.boundingBox)))
+    .filter((face) => containsCenter(box, face))
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-/** The background faces of `photo` that none of `subjects` keeps. */
+/** The background faces of `photo`, except the most central one in each marked person's box. */
 export function listBlurredFaces(photo, subjects) {
   const faces = photo.backgroundFaces ?? [];
-  const blurBoxes = listBlurBoxes(photo, subjects);
+  const undetectedBoxes = listUndetectedBoxes(photo, subjects);
   const keepableFaces = faces.filter(
-    ({ boundingBox }) => !blurBoxes.some((box) => containsPoint(box, getCenter(boundingBox))),
+    (face) => !undetectedBoxes.some((box) => containsCenter(box, face)),
   );
-  const keptFaces = listPhotoSubjects(subjects, photo).map((subject) =>
-    findKeptFace(subject, keepableFaces),
+  const keptFaces = listMarkedPersonBoxes(photo, subjects).map((box) =>
+    findCentralFace(box, keepableFaces),
   );
   return faces.filter((face) => !keptFaces.includes(face));
+}
+
+/** The regions of `photo` that the server blurs only if the upload lists them. */
+export function listBlurBoxes(photo, subjects) {
+  const personBoxes = listMarkedPersonBoxes(photo, subjects);
+  const faceBoxes = listBlurredFaces(photo, subjects)
+    .filter((face) => personBoxes.some((box) => containsCenter(box, face)))
+    .map(({ boundingBox }) => boundingBox);
+  return [...listUndetectedBoxes(photo, subjects), ...faceBoxes].slice(0, MAX_BLUR_BOX_COUNT);
 }
 
 /** The blurred and the sharp regions of `photo`, bottom to top, as the server composes them. */

@@ -5,6 +5,7 @@ import {
   createMarkedFields,
   getAvatarBox,
   getCropBox,
+  listBlurBoxes,
   listBlurLayers,
 } from './photo-subjects';
 
@@ -58,6 +59,21 @@ describe('a background face', () => {
 
   test('is sharp when it is the most central one in the box of a marked person', () => {
     expect(listBlurredBoxes('person')).toEqual([RIGHT_FACE.blurBox, RIGHT_FACE.boundingBox]);
+  });
+
+  test('is among the blur boxes when a marked person has a more central one', () => {
+    const subject = createMarkedFields(photo, 'person', { x: 0.38, y: 0.3 });
+
+    expect(listBlurBoxes(photo, [subject])).toEqual([RIGHT_FACE.boundingBox]);
+  });
+
+  test('is sharp when a removal that an edit carried over is undone', () => {
+    const region = { ...LEFT_FACE, isFace: false, isUndetected: true };
+    const editedPhoto = { ...photo, detectedSubjects: [region] };
+
+    const layers = listBlurLayers(editedPhoto, [createDetectedFields(editedPhoto, region)]);
+
+    expect(layers).not.toContainEqual({ box: LEFT_FACE.boundingBox, isBlurred: true });
   });
 
   test('stays blurred in the box of a marked pet', () => {
