@@ -133,9 +133,12 @@ function createWorkerPools(context) {
  */
 export async function startApplication({ configuration, services, httpOptions }) {
   const context = createContext(configuration, services);
-  startRenderPool();
   // An upload that arrived before the detector had loaded would miss its deadline.
-  await Promise.all([migrateDatabase(context), context.subjectDetector.waitUntilReady()]);
+  await Promise.all([
+    migrateDatabase(context),
+    context.subjectDetector.waitUntilReady(),
+    startRenderPool(context.logger),
+  ]);
   await assertStorageIsWritable(context);
   // Not awaited: it only logs, and a model server may start later than this one.
   checkModelServers(context);

@@ -6,6 +6,7 @@ import { hashJson } from '../infrastructure/hash-json.js';
 import { runRenderTask } from '../pages/render-pool.js';
 import { restoreFile } from './comic-files.js';
 import { isRefunded } from './comic-status.js';
+import { createKeyedQueues } from './keyed-queues.js';
 import { LETTERING_FIELDS } from './panel-lettering.js';
 
 export const PAGE_IMAGE_KINDS = ['page', 'preview', 'linkPreview', 'thumbnail'];
@@ -18,6 +19,8 @@ const REFUNDED_PANEL_WIDTH = 384;
 
 // One page keeps two cores busy. More at a time would take CPU time from the event loop.
 const pageQueue = new PQueue({ concurrency: 1 });
+// Each user has at most one page in pageQueue, so users alternate.
+const getUserPageQueue = createKeyedQueues();
 const renderQueue = new PQueue({ concurrency: 2 });
 const imageCache = new LRUCache({
   maxSize: 32_000_000,
@@ -73,9 +76,11 @@ export async function loadComicArt(context, comic) {
 }
 
 /** Resolves to an image for each of PAGE_IMAGE_KINDS. */
-export async function composePageImages(context, comic) {
-  const art = await loadComicArt(context, comic);
-  return pageQueue.add(() => runRenderTask('composePage', art, { scale: context.pageScale }));
+export function composePageImages(context, comic) {
+  return getUserPageQueue(comic.userId).add(async () => {
+    const art = await loadComicArt(context, comic);
+    return pageQueue.add(() => runRenderTask('composePage', art, { scale: context.pageScale }));
+  });
 }
 
 export function readPanelImage({ storage }, comic, panel) {

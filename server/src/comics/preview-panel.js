@@ -11,8 +11,7 @@ import { serializeBalloons } from './serialize-comic.js';
 // The editor loads a preview for each pause in typing.
 const PREVIEW_WIDTH = 720;
 
-async function renderPreview(context, comic, { panel, lettering }) {
-  const editedPanel = await loadPanelArt(context, { ...panel, ...lettering });
+async function renderPreview(context, comic, { panel, lettering, editedPanel }) {
   const options = { width: PREVIEW_WIDTH, scale: context.pageScale };
   const preview = await runRenderTask('previewLettering', comic, editedPanel, options);
   const { image, balloonBoxes, isFitting } = preview;
@@ -24,11 +23,15 @@ async function renderPreview(context, comic, { panel, lettering }) {
 }
 
 /** Letters panel `index` as an edit with `changes` would, and stores nothing. */
-export async function previewPanel(context, reference, { index, changes }) {
+export async function previewPanel(context, reference, { index, changes, signal }) {
   await context.rateLimiter.consumeLimit('panelPreviewByUser', reference.userId);
   const comic = await getOwnedComic(context.database, reference);
   assertHasPage(comic);
-  const edit = resolvePanelEdit(comic, index, changes);
+  const { panel, lettering } = resolvePanelEdit(comic, index, changes);
   assertPrintableText(listPanelTexts({ balloons: [], ...changes }));
-  return runInLayoutQueue(reference, () => renderPreview(context, comic, edit));
+  // Outside the queue, whose only slot must not wait for the storage.
+  const editedPanel = await loadPanelArt(context, { ...panel, ...lettering });
+  return runInLayoutQueue({ userId: reference.userId, signal }, () =>
+    renderPreview(context, comic, { panel, lettering, editedPanel }),
+  );
 }

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
+import { createCloseSignal } from '../pages/request-queue.js';
 import { cancelComic } from './cancel-comic.js';
 import { readComicImage } from './comic-images.js';
 import { findEtagColumns, listComics } from './comic-repository.js';
@@ -53,7 +54,7 @@ function createPanelsRouter(context) {
   });
 
   router.post('/comics/:id/panels/:index/preview', async (request, response) => {
-    const edit = getPanelEdit(request);
+    const edit = { ...getPanelEdit(request), signal: createCloseSignal(response) };
     response.set(NO_STORE).json(await previewPanel(context, getComicReference(request), edit));
   });
 

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { once } from 'es-toolkit';
+import { once, range } from 'es-toolkit';
 import Piscina from 'piscina';
 import { restoreBuffers } from './restore-buffers.js';
 
@@ -22,10 +22,12 @@ const getPool = once(
     }),
 );
 
-/** Starts the threads, so that the first task does not wait for their modules to load. */
-export function startRenderPool() {
-  getPool();
-}
+/** Resolves once the threads have loaded their modules, and rejects if one cannot. */
+export const startRenderPool = once((logger) => {
+  // Piscina replaces a failed thread and rejects its tasks. If it had none, Piscina emits the error.
+  getPool().on('error', (error) => logger.error({ error }, 'An idle render thread failed'));
+  return Promise.all(range(THREAD_COUNT).map(() => runRenderTask('noop')));
+});
 
 /** Calls the function `taskName` of render-worker.js's TASKS in a worker thread. */
 export async function runRenderTask(taskName, ...taskArguments) {

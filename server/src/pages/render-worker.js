@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import sharp from 'sharp';
 import { createBookPdf, generateSeriesBookPdf } from './book/book-pdf.js';
 import { composePage } from './compose-page.js';
@@ -24,6 +25,7 @@ const TASKS = {
   createThumbnail,
   letterPanel,
   measureLettering,
+  noop,
   previewLettering,
 };
 

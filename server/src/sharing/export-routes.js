@@ -1,10 +1,9 @@
-import { finished } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { assertHasPage } from '../comics/comic-status.js';
 import { getOwnedComic } from '../comics/owned-comic.js';
 import { getComicReference } from '../comics/routes.js';
-import { createRequestQueue } from '../pages/request-queue.js';
+import { createCloseSignal, createRequestQueue } from '../pages/request-queue.js';
 import {
   exportBook,
   exportCover,
@@ -39,13 +38,6 @@ async function sendFile(response, { fileName, content }) {
     content.destroy();
     if (!isAbandoned) throw error;
   });
-}
-
-/** Aborts when the response ends or the client disconnects. */
-function createCloseSignal(response) {
-  const controller = new AbortController();
-  finished(response, () => controller.abort());
-  return controller.signal;
 }
 
 export function createExportRouter(context) {

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { findUser } from '../../accounts/user-repository.js';
+import { createCloseSignal } from '../../pages/request-queue.js';
 import { getDailyScriptLimit } from '../allowances.js';
 import { LETTERING_FIELDS } from '../panel-lettering.js';
 import { getIdempotentRequest, getPanelEdit, NO_STORE } from '../routes.js';
@@ -41,11 +42,8 @@ export function createScriptsRouter(context) {
   });
 
   router.post('/scripts/:id/panels/:index/fit', async (request, response) => {
-    const isFitting = await checkPanelFit(
-      context,
-      getScriptReference(request),
-      getPanelEdit(request),
-    );
+    const edit = { ...getPanelEdit(request), signal: createCloseSignal(response) };
+    const isFitting = await checkPanelFit(context, getScriptReference(request), edit);
     response.set(NO_STORE).json({ isFitting });
   });
 

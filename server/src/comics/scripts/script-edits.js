@@ -6,9 +6,10 @@ import { fitLettering, LETTERING_FIELDS, listPanelTexts } from '../panel-letteri
 import { createOverflowError, listNewTexts, resolvePanelEdit } from '../revise-comic.js';
 import { assertScriptIsDone, getOwnedScript, hashStory } from './owned-script.js';
 
-/** A script's `content` in the form of a comic without art. */
-const createDraft = (content, choices) => ({
+/** A stored script in the form of a comic without art. */
+const createDraft = ({ userId, content }, choices) => ({
   ...choices,
+  userId,
   title: content.title,
   panels: content.panels.map((panel, index) => ({ ...panel, index })),
 });
@@ -55,7 +56,7 @@ export async function resolveEditedScript(database, { userId, body }, choices) {
     throw new ApiError(409, 'script_mismatch', `Script ${scriptId} was written for other choices.`);
   }
 
-  const draft = createDraft(storedScript.content, choices);
+  const draft = createDraft(storedScript, choices);
   const script = { ...storedScript.content, ...applyScriptEdits(draft, scriptEdits ?? {}) };
   const editedTexts = listNewTexts(draft, script);
   assertPrintableText(editedTexts);
@@ -74,14 +75,20 @@ export async function approveScript(database, request, choices) {
 }
 
 /** Resolves to whether approveScript would accept `changes` to panel `index`. */
-export async function checkPanelFit({ database, rateLimiter }, reference, { index, changes }) {
+export async function checkPanelFit(
+  { database, rateLimiter },
+  reference,
+  { index, changes, signal },
+) {
   await rateLimiter.consumeLimit('panelPreviewByUser', reference.userId);
   const script = await getOwnedScript(database, reference);
   assertScriptIsDone(script);
   // 1.1.0 kept no choices with a finished script, so only approveScript can judge its edits.
   if (!script.input) return true;
-  const draft = createDraft(script.content, script.input);
+  const draft = createDraft(script, script.input);
   const lettering = resolveLettering(draft, index, changes);
   assertPrintableText(listPanelTexts(lettering));
-  return runInLayoutQueue(reference, () => isLetteringFitting(draft, index, lettering));
+  return runInLayoutQueue({ userId: reference.userId, signal }, () =>
+    isLetteringFitting(draft, index, lettering),
+  );
 }
