@@ -44,5 +44,10 @@ export async function writeSeriesBook({ series, episodes, output, paperSize }) {
     receiveEpisodes(episodes),
     paperSize,
   );
-  await ReadableStream.from(chunks).pipeTo(output);
+  try {
+    await ReadableStream.from(chunks).pipeTo(output);
+  } finally {
+    // A download that ends in the front pages never reads `episodes`, whose sender would keep one.
+    await episodes.cancel();
+  }
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { expect, test, vi } from 'vitest';
+import * as sharedPool from '../../src/pages/render-pool.js';
 import { createComicArt } from './test-images.js';
 
 const comic = await createComicArt({ styleId: 'realistic' });
@@ -50,4 +51,19 @@ test('fails the tasks of ended threads, and runs the next task', async () => {
   expect(await runRenderTask('measureLettering', comic, comic.panels[0])).toMatchObject({
     isFitting: true,
   });
+});
+
+test('releases the episodes of a series that is abandoned at its cover', async () => {
+  let isReleased = false;
+  function* generateEpisodes() {
+    try {
+      for (;;) yield comic;
+    } finally {
+      isReleased = true;
+    }
+  }
+
+  sharedPool.streamSeriesBookPdf(comic, generateEpisodes(), 'a4').destroy();
+
+  await expect.poll(() => isReleased, { timeout: 15_000 }).toBe(true);
 });
