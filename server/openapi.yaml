@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Panelkin API
-  version: 1.1.0
+  version: 1.2.0
   description: >-
     Text lengths count code points after trimming and NFC normalization. Image URLs are relative
     to the server's root. Another user's resource answers 404. Any route can also answer
@@ -73,6 +73,10 @@ paths:
     post:
       operationId: logIn
       summary: Starts a session.
+      description: >-
+        A successful sign-in, sign-up or password reset sets the cookie panelkin_device (Path=/auth,
+        HttpOnly, Secure, SameSite=Strict). It grants no access. A sign-in or reset request that sends
+        it has rate limits that other clients' guesses do not use.
       security: []
       requestBody:
         required: true
@@ -1466,7 +1470,7 @@ components:
           description: >-
             Faces that are too small to be subjects. The upload blurs each one's blurBox. A person
             whose boundingBox does not hold the centre of its detectedBox, such as an added one,
-            keeps sharp the one background face in that box that is nearest to the box's centre.
+            keeps sharp every background face in that box whose centre is not in one of blurBoxes.
           items: { $ref: '#/components/schemas/Subject' }
     Photo:
       type: object
