@@ -155,7 +155,9 @@ test('an upload whose detection times out gets a retryable 503', async () => {
 });
 
 test('an upload above the hourly limit of a user gets 429', async ({ onTestFinished }) => {
-  const limitedServer = await startTestServer({ settings: { RATE_LIMIT_MULTIPLIER: '1' } });
+  const limitedServer = await startTestServer({
+    settings: { PROCESS_ROLE: 'api', RATE_LIMIT_MULTIPLIER: '1' },
+  });
   onTestFinished(() => limitedServer.stopServer());
   const user = await limitedServer.signUp();
   for (let count = 0; count < RATE_LIMITS.photoUploadByUser.points; count += 1) {
