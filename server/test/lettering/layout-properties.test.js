@@ -27,14 +27,12 @@ const anyBox = fc
     createFraction(6, 60),
   )
   .map(([x, y, width, height]) => ({ x: x * (1 - width), y: y * (1 - height), width, height }));
-const anyHeads = fc
-  .array(fc.tuple(anyBox, fc.nat(4)), { maxLength: 6 })
-  .map((heads) =>
-    heads.map(([box, randomInteger], index) => ({
-      subjectIndex: randomInteger ? index : null,
-      box,
-    })),
-  );
+const anyHeads = fc.array(fc.tuple(anyBox, fc.nat(4)), { maxLength: 6 }).map((heads) =>
+  heads.map(([box, randomInteger], index) => ({
+    subjectIndex: randomInteger ? index : null,
+    box,
+  })),
+);
 
 function createAnyPanel({ captionText, balloonText, name }) {
   const balloon = fc.record({
