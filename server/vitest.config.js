@@ -10,7 +10,7 @@ export default defineConfig({
     globalSetup: 'test/support/template-database.js',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // Each test file runs a whole server with its own database connections.
-    maxWorkers: 4,
+    // Each test file runs a whole server. A fourth would come close to PostgreSQL's 100 connections.
+    maxWorkers: 3,
   },
 });

@@ -105,6 +105,7 @@ test('of 40 simultaneous renames 9 are applied and 31 get 409, without blocking 
     statuses.push((await startRename(id, `Title ${index}`)).status),
   );
   await waitUntil(() => statuses.length === 31);
+  await blocker.waitUntilBlocked();
 
   expect((await otherUser.getAccount()).id).toBe(otherUser.id);
 

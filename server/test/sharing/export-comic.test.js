@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { BOOK_QUEUE_OPTIONS } from '../../src/sharing/export-routes.js';
 import { parsePdf } from '../pages/parse-pdf.js';
 import { renderWithFailedPanels, startStalledComic } from '../support/comic-scenarios.js';
@@ -113,14 +113,18 @@ describe('a full book queue', () => {
   }
 
   test('drops the waiting requests whose clients disconnect', async () => {
+    const runExport = vi.spyOn(server.context.rateLimiter, 'runWithinLimit');
+    onTestFinished(() => runExport.mockRestore());
     const controller = new AbortController();
     await overfillQueue(controller.signal);
 
     controller.abort();
 
-    const listDropLogLines = () =>
-      server.logLines.filter((line) => line.includes('The client disconnected.'));
-    await expect.poll(listDropLogLines, { timeout: 10_000 }).toHaveLength(maxWaitingCount);
+    const listDroppedExports = () =>
+      runExport.mock.settledResults.filter(
+        ({ value }) => value?.message === 'The client disconnected.',
+      );
+    await expect.poll(listDroppedExports, { timeout: 10_000 }).toHaveLength(maxWaitingCount);
   });
 
   test('refuses a further request with 503', async () => {
